@@ -1,0 +1,99 @@
+// The wording that makes a figure the odometer reading or the asking price, or something else.
+import { AMOUNT, ODOMETER_KM } from '../../limits.js';
+import { containing, endingWith, startingWith, wordSet } from '../words/wordList.js';
+
+/** Words that may stand before either kind of figure without changing its meaning. */
+export const NEUTRAL = wordSet(`
+  hi hey hello gday mate sorry thanks cheers please pls ok okay yes yeah yep yup um umm hmm ah oh
+  well so and but just only now currently today exactly about abt approx approximately around round
+  roughly it its is are the my i im ive we has have got be actually honestly right sure oops
+  meant correction ono neg firm km kms selling sell rego
+`);
+
+/** Words that may follow either kind of figure. Any other may give it another meaning. */
+const NEUTRAL_AFTER = `
+  and, but, so, with, mate, thanks?, thx, ta, cheers, please, pls, lol, haha, ish, approx\\w*,
+  roughly, exactly, even, only, now, today, currently, atm, at the moment, right now, or so,
+  or thereabouts, sorry, its, it (?:is|has|comes), im, i (?:want|reckon|just), id, full, one owner,
+  always, mostly, mainly, all, comes, great, good, excellent, very, runs, drives, log ?books?, rego,
+  auto, manual, diesel, petrol, not, as (?:of|at) (?:today|now|this \\w+), contact`;
+
+/** Says that a figure is past, future, someone else's or about something else. */
+export const SOMETHING_ELSE = containing(`
+  not, isnt, wasnt, never, dont, wont, wouldnt, cant, was(?! thinking| hoping| looking| after| at work),
+  were(?! thinking| hoping| looking| after| asking), had(?! a look), when, ago, since, last, next, every, per, until, till,
+  due, used to, if, servic\\w+, warranty, engine, motor, gearbox, belt, clutch, tyres, brakes,
+  battery, rebuil\\w+, replaced, repairs?, paid, pay, bought, cost\\w*, spent, owe[sd]?, owing, loan,
+  finance, payout, insur\\w+, offered, quoted, dealers?, trade, valu\\w+, red ?book, carsales, gumtree,
+  marketplace, facebook, online, others?, similar, said, told, reckons, they, theyre, he, she,
+  someone, rrp, retail, deposit, fees?, post ?code, miles?`);
+
+/** After a figure, these words take it back even when the first word after it was harmless. */
+export const SPOILS_AFTER = containing(`
+  ago, when, since, last, was, were, too, miles?, owing, owed, paid, offered, each, usd, us, nzd,
+  engine, motor, (?:is|would be) (?:a joke|ridiculous|an insult), not (?:enough|right|correct)`);
+
+/** In the next clause, these words say that the figure was something else. */
+export const DISOWNS = startingWith(`
+  (?:but |and |though )?(?:that|thats|which|it|its|this)(?: is| was)? (?:was|what|when|in miles|miles|
+  how much|the (?:trade|payout|loan|postcode)|my postcode|from|before|at (?:the )?last|too),
+  (?:in )?miles, according to, when, at (?:the )?last, last (?:time|year|service), a joke, what a joke,
+  (?:but |and )?(?:the )?(?:odo\\w*|speedo|cluster|dash) (?:is |was |has been )?(?:broken|replaced|stopped)`);
+
+const ROUGHLY =
+  '(?: (?:is|are|of|at|on|now|currently|only|just|about|around|approx\\w*|roughly|exactly|for|reading|reads|says|shows|showing))*';
+
+/**
+ * For each fact: its `range`, the `units` that mark it, the `label` that names it just before the
+ * figure or (`labelAfter`) just after, and the other words that are understood on either side.
+ */
+export const FIGURE_FACTS = {
+  odometerKm: {
+    // "85" and "120km" are usually thousands, so small readings are left to staff.
+    range: { min: 500, max: ODOMETER_KM.max },
+    units: ['km'],
+    label: endingWith(`
+      (?:odo|odom[a-z]+|speedo|mileage|milage|kms?|ks|klms|kilomet[a-z]+|clock)${ROUGHLY},
+      (?:its|it has|shes|car has|cars)(?: only| just| now)? (?:done|travelled)${ROUGHLY}`),
+    labelAfter: startingWith('on the (?:clock|odo\\w*|dash|speedo)'),
+    before: wordSet(`
+      done says reads reading shows showing sitting sits on at with dash clock odo odometer speedo
+      checked check looked look had a went out up to shes she her old girl ticked clicked hit turned
+      current total genuine low travelled looks like as of this morning was work back home in here
+      there you go for delay late reply wait took long one owner good great condition cond`),
+    after:
+      startingWith(`${NEUTRAL_AFTER}, on (?:it|her|there|the (?:clock|odo\\w*|dash|speedo|dot)),
+      genuine, original, highway, country, asking, want\\w*, price, looking, hoping, after(?!\\s\\w),
+      just (?:checked|looked|had|been), still, from new, so far, total, to be exact, serviced`),
+  },
+  askingPrice: {
+    range: AMOUNT,
+    units: ['dollars', 'grand'],
+    label: endingWith(`
+      (?:asking|askin|ask|price|prise|want|wanting|chasing|(?:im|am|were|are|was) after)(?: to get)?${ROUGHLY},
+      (?:hoping|looking)(?: for| to get)${ROUGHLY}, (?:id|i would|wed)(?: be happy with| like| take)(?: to get)?${ROUGHLY}`),
+    labelAfter: startingWith('ono, neg, negotiable, firm, or near\\w* offer, or best offer, obo'),
+    before: wordSet(`
+      asking askin ask price prise want wanting wanted after chasing hoping hope hopefully looking
+      for to get like love id ill wed would will take accept happy with put list up at lets let go
+      say try start starting make do thinking reckon was were am ideally least minimum min need sale
+      give me can you aiming keen on bottom line lowest a fair of in mind advertise her`),
+    after: startingWith(`${NEUTRAL_AFTER}, ono, o n o, neg\\w*, firm, obo, ovno, cash, flat, tops,
+      or (?:near\\w*|best|close|offers?|ono), min, minimum, ideally, hopefully, if (?:possible|i can),
+      (?:would|will|should|d) (?:be|do), sounds, seems, is (?:my|the|what i(?:m|d)? (?:want|after|like|asking|hoping)|fine|good|fair|ok),
+      for (?:it|her|the (?:car|ute|lot)|a quick sale|quick sale), as is, inc\\w*, open to, no (?:less|offers|low\\w*),
+      asking, price, drive ?away, done, odo\\w*, kms?, to start, happy to`),
+  },
+};
+
+/** Idioms whose words would otherwise mislead, with what they mean. */
+export const IDIOMS = [
+  [
+    /\b(?:i )?(?:won'?t|wouldn'?t|will not|not) (?:take|taking|accept|go|going|sell for) (?:any(?:thing)? )?(?:less than|lower than|under|below)/gi,
+    'asking',
+  ],
+  [/\b(?:no|nothing|not) (?:less than|lower than|under|below)/gi, 'at least'],
+  [/\b(?:ticked|clicked|rolled|turned) over\b/gi, 'hit'],
+  [/\b(?:how|what) about\b/gi, 'say'],
+  [/(?<=\d), (?=000\b)/g, ','],
+];

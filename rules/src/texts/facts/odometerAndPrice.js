@@ -1,0 +1,90 @@
+// Reads the odometer and the asking price. A figure counts only when the words around it are known.
+import { clausesOf } from '../clauses.js';
+import { figuresIn, maskRanges } from '../figures.js';
+import { spellInDigits } from '../numberWords.js';
+import { isCarWord } from '../words/carWords.js';
+import { stateAt } from '../words/stateWords.js';
+import { exactly } from '../words/wordList.js';
+import { isDoubted, onlyValue } from './doubt.js';
+import {
+  DISOWNS,
+  FIGURE_FACTS,
+  IDIOMS,
+  NEUTRAL,
+  SOMETHING_ELSE,
+  SPOILS_AFTER,
+} from './figureWording.js';
+import { hasStandardShape } from './plateShapes.js';
+
+const FACT_NAMES = Object.keys(FIGURE_FACTS);
+const SMALLEST_FIGURE = 500;
+const JOINS_A_RANGE = exactly('|to|or|and|maybe|between|from|(?:or|to) (?:maybe|even|about)');
+const UNCLEAR = Symbol('unclear');
+
+/** Which fact a figure would be: by its unit, else its label, else the question that stands. */
+function factOf({ unit, before, after }, question) {
+  const marked = (test) => FACT_NAMES.find((name) => test(FIGURE_FACTS[name]));
+  const labelled =
+    marked(({ label }) => label.test(before.join(' '))) ??
+    marked(({ labelAfter }) => labelAfter.test(after.join(' ')));
+  // Asked for kilometres, people do say "85 grand".
+  if (unit === 'grand' && question === 'odometerKm') return labelled;
+  if (unit) return marked(({ units }) => units.includes(unit));
+  return labelled ?? FACT_NAMES.find((name) => name === question);
+}
+
+const describesCar = (word) => isCarWord(word) || hasStandardShape(word) || stateAt([word], 0);
+
+/** "2017 Corolla" is a year and "2 keys" a count; "2000" alone is a price and "18 to" starts a range. */
+function isIncidental({ value, unit, mayBeYear, before, after }, wording) {
+  if (mayBeYear) {
+    const isRound = value % 50 === 0;
+    return (
+      !isRound ||
+      before.at(-1) === 'a' ||
+      [before.at(-1), after[0]].some((word) => word && isCarWord(word))
+    );
+  }
+  if (unit || !(value < SMALLEST_FIGURE)) return false;
+  const standsAlone = before.every((word) => NEUTRAL.has(word) || wording.before.has(word));
+  return !(
+    JOINS_A_RANGE.test(after.join(' ')) &&
+    (standsAlone || JOINS_A_RANGE.test(before.at(-1)))
+  );
+}
+
+/** A figure's value if it is stated as the fact, null if it is something else, or UNCLEAR. */
+function judge(figure, wording, clauses, index) {
+  const [before, after] = [figure.before.join(' '), figure.after.join(' ')];
+  if (isIncidental(figure, wording)) return null;
+  if (SOMETHING_ELSE.test(before) || SPOILS_AFTER.test(after)) return null;
+
+  const previous = clauses[index - 1]?.plain ?? '';
+  const followsOtherTopic = SOMETHING_ELSE.test(previous) && !/\d/.test(previous);
+  const isKnown = (word) => NEUTRAL.has(word) || wording.before.has(word) || describesCar(word);
+  const isIntroduced =
+    wording.label.test(before) || (figure.before.every(isKnown) && !followsOtherTopic);
+  const isClosed = !after || wording.after.test(after) || describesCar(figure.after[0]);
+  const isMeant =
+    !clauses[index].isQuestion &&
+    !isDoubted(clauses, index) &&
+    !DISOWNS.test(clauses[index + 1]?.plain ?? '');
+  const isInRange = figure.value >= wording.range.min && figure.value <= wording.range.max;
+  return isIntroduced && isClosed && isMeant && isInRange ? figure.value : UNCLEAR;
+}
+
+/** `{ odometerKm, askingPrice }`, each only if every figure that could be it is clear and agrees. */
+export function readOdometerAndPrice(body, question) {
+  const text = IDIOMS.reduce((said, idiom) => said.replace(...idiom), spellInDigits(body));
+  const clauses = clausesOf(maskRanges(text));
+  const readings = { odometerKm: [], askingPrice: [] };
+  clauses.forEach((clause, index) => {
+    for (const figure of figuresIn(clause.text)) {
+      const fact = factOf(figure, question);
+      const reading = fact ? judge(figure, FIGURE_FACTS[fact], clauses, index) : null;
+      if (reading !== null) readings[fact].push(reading);
+    }
+  });
+  const settle = (values) => (values.includes(UNCLEAR) ? undefined : onlyValue(values));
+  return { odometerKm: settle(readings.odometerKm), askingPrice: settle(readings.askingPrice) };
+}

@@ -1,0 +1,124 @@
+// Reads the number plate: one of a standard shape anywhere, or any other that is called a plate.
+import { isCarWord, isModelName, MAKE_WORDS } from '../words/carWords.js';
+import { withoutCourtesy } from '../words/courtesy.js';
+import { isEveryday } from '../words/everydayWords.js';
+import { stateAt, statesIn } from '../words/stateWords.js';
+import { containing, endingWith, exactly, startingWith } from '../words/wordList.js';
+import { isDoubted, onlyValue } from './doubt.js';
+import { canBePlate, hasStandardShape } from './plateShapes.js';
+
+const MOST_PIECES = 3;
+const LABEL = endingWith(`
+  (?:rego|reg|regi?stration|regn|plates?|numberplates?)(?: number| no| num)?(?: is| are| r| its| reads| says)?`);
+const PERSONALISED = containing('personali[sz]ed, custom, vanity');
+const OTHER_PLATE_BEFORE = containing(`
+  (?:not|isnt|wasnt|aint|was|were|used to be|instead of|ignore)(?: \\w+)?$, (?:old|previous|other) (?:rego|plates?),
+  (?:ref|reference|code|licen[cs]e(?! plate)|policy|invoice|order|vin|chassis|engine|flight|unit|box|password|
+  member|ad)(?: number| no)?(?: is)?$, (?:starts?|starting|begins?|ends?|ending) (?:with|in), like$`);
+const OTHER_PLATE_AFTER = startingWith(`
+  (?:is|was) (?:not|wrong|(?:my|the) (?:old|other|wrong)), isnt, wasnt, something, series, was`);
+const DISOWNED = containing('(?:thats|that was|was) (?:my|the) (?:old|other|wrong)');
+const ENDS_A_PLATE = startingWith('and, in, on, its, it, from, for, im, i, rego, with, registered');
+const ASKS_IF_RIGHT = exactly('(?:is it|was it|)');
+
+const isWordy = (word) => /^[a-z]{2,}$/.test(word) && (isEveryday(word) || isCarWord(word));
+
+/** Whether pieces written apart ("1QZ 4KD") make one plate, unlike "for 500" or "qld 200". */
+function joinsUp({ pieces, typed, isLabelled, isAlone }) {
+  if (pieces.some((piece) => piece.length > 2 && stateAt([piece], 0))) return false;
+  const isInCapitals = typed.every((piece) => piece === piece.toUpperCase());
+  if (isInCapitals && (isLabelled || isAlone)) return !/^(?:is|its|was|for)$/.test(pieces[0]);
+  return !pieces.some(isWordy) && (isInCapitals || isLabelled || isAlone);
+}
+
+function isStandard(candidate) {
+  const { plate, pieces, before, isLabelled } = candidate;
+  if (!hasStandardShape(plate) || (pieces.length > 1 && !joinsUp(candidate))) return false;
+  if (isLabelled) return true;
+  // After a make, a short code is a model that we may not know.
+  return !isModelName(plate) && !(MAKE_WORDS.has(before.at(-1)) && plate.length < 6);
+}
+
+function isPersonalised({ plate, pieces, typed, after, isLabelled, isAlone }, context) {
+  const rest = withoutCourtesy(after.join(' '));
+  const isComplete = !rest || ENDS_A_PLATE.test(rest) || stateAt(after, 0) || isCarWord(after[0]);
+  if (!isComplete || pieces.some((piece) => isWordy(piece) || stateAt([piece], 0))) return false;
+  if (/^\d+$/.test(plate)) {
+    // All digits is the Northern Territory's older issue.
+    return plate.length === 6 && (isLabelled || (isAlone && context.namesNorthernTerritory));
+  }
+  const isInCapitals = typed.every((piece) => piece === piece.toUpperCase());
+  if (pieces.length > 1 && !(isLabelled && isInCapitals)) return false;
+  if (!/\d/.test(plate)) {
+    return isLabelled && (isInCapitals ? context.hasLowerCase || context.saysPersonalised : false);
+  }
+  if (isLabelled) return !isModelName(plate) || context.saysPersonalised;
+  return isAlone && context.isAsked && /^[a-z]{2,}\d{2,}[a-z]*$/.test(plate) && !isModelName(plate);
+}
+
+/** The words with the states' names taken out. */
+function withoutStates(words) {
+  const states = statesIn(words);
+  return words.filter((_, at) => !states.some(({ start, end }) => at >= start && at < end));
+}
+
+function candidateAt({ words, typed }, start, end, previous) {
+  const [before, after] = [words.slice(0, start), words.slice(end)];
+  const lead = withoutStates(before.slice(-6)).join(' ');
+  const others = withoutCourtesy([lead, ...withoutStates(after.slice(0, 6))].join(' '));
+  return {
+    plate: words.slice(start, end).join(''),
+    pieces: words.slice(start, end),
+    typed: typed.slice(start, end),
+    before,
+    after,
+    isLabelled: LABEL.test(start ? lead : (previous?.plain ?? '')),
+    isAlone: /^(?:its|it is|yes|yep|yeah|ok|)$/.test(others),
+  };
+}
+
+/** The plates in a clause, taking the longest that starts at each word. */
+function platesIn(clause, previous, context) {
+  const found = [];
+  for (let start = 0; start < clause.words.length; start += 1) {
+    const candidates = [];
+    for (let end = Math.min(start + MOST_PIECES, clause.words.length); end > start; end -= 1) {
+      if (canBePlate(clause.words.slice(start, end).join(''))) {
+        candidates.push(candidateAt(clause, start, end, previous));
+      }
+    }
+    const plate =
+      candidates.find(isStandard) ?? candidates.find((each) => isPersonalised(each, context));
+    if (plate) {
+      found.push(plate);
+      start += plate.pieces.length - 1;
+    }
+  }
+  return found;
+}
+
+/** The one plate that a text gives as the seller's, in capitals without spaces. */
+export function readRegistration(clauses, question) {
+  const context = {
+    isAsked: question === 'registration',
+    hasLowerCase: clauses.some(({ text }) => /[a-z]/.test(text)),
+    saysPersonalised: clauses.some(({ plain }) => PERSONALISED.test(plain)),
+    namesNorthernTerritory: clauses.some(({ words }) =>
+      statesIn(words).some(({ code }) => code === 'NT'),
+    ),
+  };
+  const readings = clauses.flatMap((clause, index) =>
+    platesIn(clause, clauses[index - 1], context)
+      .filter(({ before }) => !OTHER_PLATE_BEFORE.test(before.join(' ')))
+      .filter(({ after }) => !OTHER_PLATE_AFTER.test(after.join(' ')))
+      .map(({ plate, before, after }) => {
+        const isUnsure =
+          isDoubted(clauses, index) ||
+          after[0] === 'or' ||
+          DISOWNED.test(`${after.join(' ')} ${clauses[index + 1]?.plain}`) ||
+          (clause.isQuestion && !after.length && ASKS_IF_RIGHT.test(before.join(' ')));
+        return isUnsure ? undefined : plate.toUpperCase();
+      }),
+  );
+  return onlyValue(readings);
+}
