@@ -1,0 +1,31 @@
+// Wires the providers, the error boundary, the navigator and the toast host.
+import { StatusBar } from 'expo-status-bar';
+import { useState } from 'react';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { Provider } from 'react-redux';
+import { PersistGate } from 'redux-persist/integration/react';
+import ErrorBoundary from './src/components/feedback/ErrorBoundary';
+import ToastHost from './src/components/feedback/ToastHost';
+import GestureRoot from './src/components/layout/GestureRoot';
+import RootNavigator from './src/navigation/RootNavigator';
+import { createAppStore } from './src/store/createAppStore';
+
+export default function App() {
+  const [{ store, persistor }] = useState(createAppStore);
+
+  return (
+    <GestureRoot>
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+        <StatusBar style="light" />
+        <ErrorBoundary>
+          <Provider store={store}>
+            <PersistGate persistor={persistor}>
+              <RootNavigator />
+            </PersistGate>
+          </Provider>
+        </ErrorBoundary>
+        <ToastHost />
+      </SafeAreaProvider>
+    </GestureRoot>
+  );
+}

@@ -1,0 +1,52 @@
+// The one way to the server: adds the token, gives up after 10 s, and gives every failure one shape.
+import { create, isCancel } from 'axios';
+import { bearer, REQUEST_TIMEOUT_MS, SERVER_URL } from '../config/server';
+import { FAILURES } from '../utils/failures';
+
+const GATEWAY_STATUSES = [502, 503, 504];
+
+const http = create({
+  timeout: REQUEST_TIMEOUT_MS,
+  transitional: { clarifyTimeoutError: true },
+});
+
+let session = { getToken: () => null, onReply() {}, onFailure() {} };
+
+/** Lets the store supply the token and hear how each request ended. */
+export function connectClient(listener) {
+  session = listener;
+}
+
+function failureOf(error) {
+  if (isCancel(error)) return FAILURES.cancelled;
+  if (error.code === 'ETIMEDOUT') return FAILURES.timeout;
+  if (!error.response) return FAILURES.unreachable;
+
+  const { status, data } = error.response;
+  if (data?.code) return { status, code: data.code, message: data.message, fields: data.fields };
+  return GATEWAY_STATUSES.includes(status) ? FAILURES.unreachable : FAILURES.unexpected;
+}
+
+/**
+ * Sends an axios request and resolves with the reply's body, or rejects with { code, message, fields }.
+ * An answer that arrives after its session ended is dropped, so it cannot refill the cache.
+ */
+export async function request({ headers, ...config }) {
+  const { getToken, onReply, onFailure } = session;
+  const token = getToken();
+  const { data, failure } = await http
+    .request({
+      baseURL: SERVER_URL,
+      ...config,
+      headers: { ...(token && bearer(token)), ...headers },
+    })
+    .catch((error) => ({ failure: failureOf(error) }));
+
+  if (token && token !== getToken()) throw FAILURES.cancelled;
+  if (failure) {
+    onFailure(failure, { url: config.url, signedIn: Boolean(token) });
+    throw failure;
+  }
+  onReply(data);
+  return data;
+}

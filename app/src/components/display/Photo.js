@@ -1,0 +1,40 @@
+// A photo from our server, which asks for the session token. A pale icon stands in until it shows.
+import { Image } from 'expo-image';
+import Car from 'lucide-react-native/icons/car';
+import { memo, useContext } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { COLORS } from '../../constants/theme';
+import { TokenContext } from '../../context/TokenContext';
+import { usePhotoSource } from '../../services/photoCache';
+
+function Photo({ url, label = '', fit = 'cover', style, ...rest }) {
+  const source = usePhotoSource(url, useContext(TokenContext));
+
+  return (
+    <View style={[styles.frame, style]}>
+      {(!source || fit === 'cover') && <Car aria-hidden size={32} color={COLORS.pale} />}
+      {source && (
+        <Image
+          source={source}
+          accessibilityLabel={label}
+          contentFit={fit}
+          cachePolicy="memory-disk"
+          recyclingKey={url}
+          style={StyleSheet.absoluteFill}
+          {...rest}
+        />
+      )}
+    </View>
+  );
+}
+
+export default memo(Photo);
+
+const styles = StyleSheet.create({
+  frame: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    overflow: 'hidden',
+    backgroundColor: COLORS.muted,
+  },
+});

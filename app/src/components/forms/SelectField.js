@@ -1,0 +1,44 @@
+// A labelled choice of one value from a list. No choice is the empty string.
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import { StyleSheet, View } from 'react-native';
+import { COLORS } from '../../constants/theme';
+import { toOption } from '../../utils/options';
+import Field, { controlBox } from './Field';
+import SelectControl from './SelectControl';
+
+export default function SelectField({
+  label,
+  error,
+  hint,
+  options,
+  value,
+  onChange,
+  placeholder = 'Choose…',
+  disabled = false,
+  style,
+  children,
+}) {
+  return (
+    <Field label={label} error={error} hint={hint} style={style}>
+      <View style={[controlBox({ error, disabled }), styles.holder]}>
+        <SelectControl
+          label={label}
+          placeholder={placeholder}
+          options={options.map(toOption)}
+          value={value ?? ''}
+          onChange={onChange}
+          disabled={disabled}
+        />
+        <View style={styles.chevron}>
+          <ChevronDown aria-hidden size={20} color={COLORS.slate} />
+        </View>
+      </View>
+      {children}
+    </Field>
+  );
+}
+
+const styles = StyleSheet.create({
+  holder: { justifyContent: 'center' },
+  chevron: { position: 'absolute', right: 12, pointerEvents: 'none' },
+});

@@ -1,0 +1,4 @@
+// Hands the session token to photos, which load outside the API client.
+import { createContext } from 'react';
+
+export const TokenContext = createContext(null);

@@ -1,0 +1,16 @@
+// The time on the server's clock, in milliseconds, which ticks while the component is mounted.
+import { useEffect, useState } from 'react';
+import { useSelector } from 'react-redux';
+import { selectClockOffset } from '../store/connectionSlice';
+
+export function useServerNow(tickMs = 1000) {
+  const offset = useSelector(selectClockOffset);
+  const [deviceNow, setDeviceNow] = useState(Date.now);
+
+  useEffect(() => {
+    const timer = setInterval(() => setDeviceNow(Date.now()), tickMs);
+    return () => clearInterval(timer);
+  }, [tickMs]);
+
+  return deviceNow + offset;
+}

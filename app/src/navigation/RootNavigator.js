@@ -1,0 +1,66 @@
+// Shows the screens of whoever is signed in. Each account gets a fresh tree of its own.
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { useMemo, useState } from 'react';
+import { PRODUCT_NAME } from '../constants/product';
+import { COLORS } from '../constants/theme';
+import { TokenContext } from '../context/TokenContext';
+import { useBadge } from '../hooks/useBadge';
+import { useConnectionUpkeep } from '../hooks/useConnectionUpkeep';
+import { useSession } from '../hooks/useSession';
+import { createLinking, releaseHeldLink, startingState } from './linking';
+import { navigationRef, openWaitingScreen } from './navigationRef';
+import RootStack from './RootStack';
+import { screensFor } from './screenTables';
+
+const THEME = {
+  ...DefaultTheme,
+  colors: { ...DefaultTheme.colors, primary: COLORS.brand, background: COLORS.page },
+};
+
+const pageTitle = (title, badge) =>
+  `${badge > 0 ? `(${badge}) ` : ''}${title ? `${title} · ` : ''}${PRODUCT_NAME}`;
+
+function AccountTree({ role, followsLaunchLink, onReady }) {
+  const badge = useBadge();
+  const screens = useMemo(() => screensFor(role), [role]);
+  const linking = useMemo(() => createLinking(screens), [screens]);
+  const stack = useMemo(() => <RootStack screens={screens} />, [screens]);
+  const [initialState] = useState(() => (followsLaunchLink ? undefined : startingState(linking)));
+
+  const handleReady = () => {
+    if (role) releaseHeldLink();
+    openWaitingScreen();
+    onReady();
+  };
+
+  return (
+    <NavigationContainer
+      ref={navigationRef}
+      theme={THEME}
+      linking={linking}
+      initialState={initialState}
+      documentTitle={{ formatter: (options) => pageTitle(options?.title, badge) }}
+      onReady={handleReady}
+    >
+      {stack}
+    </NavigationContainer>
+  );
+}
+
+export default function RootNavigator() {
+  const { restored, role, token } = useSession();
+  const [launched, setLaunched] = useState(false);
+  useConnectionUpkeep();
+
+  if (!restored) return null;
+  return (
+    <TokenContext value={token}>
+      <AccountTree
+        key={token}
+        role={role}
+        followsLaunchLink={!launched}
+        onReady={() => setLaunched(true)}
+      />
+    </TokenContext>
+  );
+}

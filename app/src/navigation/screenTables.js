@@ -1,0 +1,199 @@
+// Every screen, with its title, its web address and the capability that it needs.
+import { can } from '@dealer-car-buying/rules/roles';
+import Building from 'lucide-react-native/icons/building';
+import Car from 'lucide-react-native/icons/car';
+import Handshake from 'lucide-react-native/icons/handshake';
+import Inbox from 'lucide-react-native/icons/inbox';
+import Tag from 'lucide-react-native/icons/tag';
+import Users from 'lucide-react-native/icons/users';
+import { lazy } from 'react';
+import SignInScreen from '../screens/auth/SignInScreen';
+import DealDoneScreen from '../screens/dealer/DealDoneScreen';
+import ListingDetailScreen from '../screens/dealer/ListingDetailScreen';
+import MyQuotesScreen from '../screens/dealer/MyQuotesScreen';
+import NewScreen from '../screens/dealer/NewScreen';
+import PassedCarsScreen from '../screens/dealer/PassedCarsScreen';
+import QuoteEntryScreen from '../screens/dealer/QuoteEntryScreen';
+
+// A dealer's daily screens are in the first download, so they open offline. The rest load on demand.
+const TABS = [
+  {
+    name: 'New',
+    title: 'New',
+    path: 'new',
+    needs: 'quote',
+    icon: Car,
+    showsBadge: true,
+    component: NewScreen,
+  },
+  {
+    name: 'MyQuotes',
+    title: 'My Quotes',
+    path: 'quotes',
+    needs: 'quote',
+    icon: Tag,
+    component: MyQuotesScreen,
+  },
+  {
+    name: 'DealDone',
+    title: 'Deal Done',
+    path: 'deals',
+    needs: 'quote',
+    icon: Handshake,
+    component: DealDoneScreen,
+  },
+  {
+    name: 'Intake',
+    title: 'Intake',
+    path: 'intake',
+    needs: 'runIntake',
+    icon: Inbox,
+    component: lazy(() => import('../screens/intake/IntakeScreen')),
+  },
+  {
+    name: 'StaffListings',
+    title: 'Listings',
+    path: 'staff/listings',
+    needs: 'runIntake',
+    icon: Car,
+    component: lazy(() => import('../screens/listings/StaffListingsScreen')),
+  },
+  {
+    name: 'Dealerships',
+    title: 'Dealerships',
+    path: 'staff/dealerships',
+    needs: 'runIntake',
+    icon: Building,
+    component: lazy(() => import('../screens/admin/DealershipsScreen')),
+  },
+  {
+    name: 'StaffAccounts',
+    title: 'Staff',
+    path: 'staff/accounts',
+    needs: 'administer',
+    icon: Users,
+    component: lazy(() => import('../screens/admin/StaffAccountsScreen')),
+  },
+];
+
+/** These open over the tabs. `tab` is the one that the sidebar then marks. */
+const DETAILS = [
+  {
+    name: 'PassedCars',
+    title: 'Passed cars',
+    path: 'passed',
+    needs: 'quote',
+    component: PassedCarsScreen,
+  },
+  {
+    name: 'ListingDetail',
+    title: 'Listing',
+    path: 'listings/:id',
+    needs: 'quote',
+    component: ListingDetailScreen,
+  },
+  {
+    name: 'QuoteEntry',
+    title: 'Quote',
+    path: 'listings/:id/quote',
+    needs: 'quote',
+    component: QuoteEntryScreen,
+  },
+  {
+    name: 'Settings',
+    title: 'Settings',
+    path: 'settings',
+    needs: 'useAccount',
+    component: lazy(() => import('../screens/account/SettingsScreen')),
+  },
+  {
+    name: 'NewPassword',
+    title: 'Change password',
+    path: 'settings/password',
+    needs: 'useAccount',
+    component: lazy(() => import('../screens/account/NewPasswordScreen')),
+  },
+  {
+    name: 'BuyingProfile',
+    title: 'Buying profile',
+    path: 'settings/buying-profile',
+    needs: 'editProfile',
+    component: lazy(() => import('../screens/account/BuyingProfileScreen')),
+  },
+  {
+    name: 'Team',
+    title: 'Team',
+    path: 'settings/team',
+    needs: 'manageTeam',
+    component: lazy(() => import('../screens/account/TeamScreen')),
+  },
+  {
+    name: 'Thread',
+    title: 'Thread',
+    path: 'intake/:phone',
+    needs: 'runIntake',
+    tab: 'Intake',
+    component: lazy(() => import('../screens/intake/ThreadScreen')),
+  },
+  {
+    name: 'ListingEditor',
+    title: 'Listing editor',
+    path: 'staff/listing/:id?',
+    needs: 'runIntake',
+    tab: 'StaffListings',
+    component: lazy(() => import('../screens/listings/ListingEditorScreen')),
+  },
+  {
+    name: 'RecordAcceptance',
+    title: 'Record acceptance',
+    path: 'staff/listing/:id/accept',
+    parse: { offerNumber: Number },
+    needs: 'runIntake',
+    tab: 'StaffListings',
+    component: lazy(() => import('../screens/listings/RecordAcceptanceScreen')),
+  },
+  {
+    name: 'Dealership',
+    title: 'Dealership',
+    path: 'staff/dealership/:id?',
+    needs: 'runIntake',
+    tab: 'Dealerships',
+    component: lazy(() => import('../screens/admin/DealershipScreen')),
+  },
+];
+
+/** An invitation also opens for someone who is signed in, and then replaces their session. */
+const ACTIVATE = {
+  name: 'Activate',
+  title: 'Set your password',
+  path: 'activate',
+  component: lazy(() => import('../screens/auth/ActivateScreen')),
+};
+
+const SIGNED_OUT = [
+  { name: 'SignIn', title: 'Sign in', path: 'sign-in', component: SignInScreen },
+  {
+    name: 'RecoverPassword',
+    title: 'Forgot password',
+    path: 'forgot',
+    component: lazy(() => import('../screens/auth/RecoverPasswordScreen')),
+  },
+  {
+    name: 'FirstAdmin',
+    title: 'Create the first admin',
+    path: 'setup',
+    component: lazy(() => import('../screens/auth/FirstAdminScreen')),
+  },
+  ACTIVATE,
+];
+
+/** The screens of a role, or with no role those for signing in. `home` is the stack's first. */
+export function screensFor(role) {
+  if (!role) return { home: 'SignIn', tabs: [], stack: SIGNED_OUT };
+  const allowed = (screen) => can(role, screen.needs);
+  return {
+    home: 'Tabs',
+    tabs: TABS.filter(allowed),
+    stack: [...DETAILS.filter(allowed), ACTIVATE],
+  };
+}

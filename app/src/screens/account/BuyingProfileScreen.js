@@ -1,0 +1,6 @@
+// What the dealership buys.
+import Screen from '../../components/layout/Screen';
+
+export default function BuyingProfileScreen() {
+  return <Screen />;
+}

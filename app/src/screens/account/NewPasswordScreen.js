@@ -1,0 +1,6 @@
+// Changes the password.
+import Screen from '../../components/layout/Screen';
+
+export default function NewPasswordScreen() {
+  return <Screen />;
+}

@@ -1,0 +1,6 @@
+// One dealership.
+import Screen from '../../components/layout/Screen';
+
+export default function DealershipScreen() {
+  return <Screen />;
+}

@@ -1,0 +1,6 @@
+// The operator's staff.
+import Screen from '../../components/layout/Screen';
+
+export default function StaffAccountsScreen() {
+  return <Screen />;
+}

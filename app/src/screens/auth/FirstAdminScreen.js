@@ -1,0 +1,6 @@
+// Creates the first admin.
+import Screen from '../../components/layout/Screen';
+
+export default function FirstAdminScreen() {
+  return <Screen />;
+}

@@ -1,0 +1,90 @@
+// Signs a dealer or a staff member in with their email and password.
+import { useRef } from 'react';
+import SampleSignIns from '../../components/auth/SampleSignIns';
+import Button from '../../components/controls/Button';
+import Banner from '../../components/feedback/Banner';
+import FailureBanner from '../../components/feedback/FailureBanner';
+import TextField from '../../components/forms/TextField';
+import AuthScreen from '../../components/layout/AuthScreen';
+import Row from '../../components/layout/Row';
+import { PRODUCT_NAME } from '../../constants/product';
+import { useForm } from '../../hooks/useForm';
+import { useOperator } from '../../hooks/useOperator';
+import { useSession } from '../../hooks/useSession';
+
+const findBlanks = ({ email, password }) => ({
+  email: !email.trim() && 'Enter your email',
+  password: !password && 'Enter your password',
+});
+
+const whoToAsk = ({ name, contact }) => name && `Contact ${name}${contact ? `: ${contact}` : '.'}`;
+
+export default function SignInScreen({ navigation }) {
+  const { signIn, endedBecause } = useSession();
+  const operator = useOperator();
+  const form = useForm({ email: '', password: '' });
+  const passwordInput = useRef(null);
+
+  const submit = () => form.submit(signIn, findBlanks);
+  const failure = form.failure ?? (form.dirty ? null : endedBecause);
+
+  return (
+    <AuthScreen title={PRODUCT_NAME} intro="Private sellers’ cars, for licensed dealers.">
+      {operator.needsFirstAdmin && (
+        <Banner
+          rounded
+          tone="info"
+          message="This server has no accounts yet"
+          detail="Open the link that it printed when it started, to create the first admin."
+        />
+      )}
+      <TextField
+        label="Email"
+        kind="email"
+        enterKeyHint="next"
+        onSubmitEditing={() => passwordInput.current.focus()}
+        blurOnSubmit={false}
+        {...form.field('email')}
+      />
+      <TextField
+        ref={passwordInput}
+        label="Password"
+        kind="password"
+        autoComplete="current-password"
+        enterKeyHint="go"
+        onSubmitEditing={submit}
+        {...form.field('password')}
+      />
+      <FailureBanner
+        error={failure}
+        detail={failure?.code === 'dealership_inactive' && whoToAsk(operator)}
+        onRetry={submit}
+      />
+      <Button title="Sign in" busy={form.busy} onPress={submit} />
+      <Row minWidth={148}>
+        <Button
+          compact
+          variant="link"
+          title="Forgot password?"
+          onPress={() => navigation.navigate('RecoverPassword')}
+        />
+        <Button
+          compact
+          variant="link"
+          title="Use an invitation"
+          onPress={() => navigation.navigate('Activate')}
+        />
+      </Row>
+      {operator.demoSignIns?.length > 0 && (
+        <SampleSignIns
+          accounts={operator.demoSignIns}
+          onChoose={({ email, password }) => {
+            form.setValue('email', email);
+            form.setValue('password', password);
+            form.submit(() => signIn({ email, password }));
+          }}
+        />
+      )}
+    </AuthScreen>
+  );
+}

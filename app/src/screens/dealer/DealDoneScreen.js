@@ -1,0 +1,6 @@
+// The deals that the dealership won.
+import Screen from '../../components/layout/Screen';
+
+export default function DealDoneScreen() {
+  return <Screen />;
+}

@@ -1,0 +1,6 @@
+// One car.
+import Screen from '../../components/layout/Screen';
+
+export default function ListingDetailScreen() {
+  return <Screen />;
+}

@@ -1,0 +1,6 @@
+// The queue of sellers' texts.
+import Screen from '../../components/layout/Screen';
+
+export default function IntakeScreen() {
+  return <Screen />;
+}

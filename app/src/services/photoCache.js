@@ -1,0 +1,10 @@
+// Loads photos with the session token on a phone, where expo-image keeps them on disk.
+import { Image } from 'expo-image';
+import { useMemo } from 'react';
+import { bearer, SERVER_URL } from '../config/server';
+
+/** The image source for a photo's path on our server. */
+export const usePhotoSource = (path, token) =>
+  useMemo(() => (path ? { uri: SERVER_URL + path, headers: bearer(token) } : null), [path, token]);
+
+export const forgetPhotos = () => Promise.all([Image.clearMemoryCache(), Image.clearDiskCache()]);

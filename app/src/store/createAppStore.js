@@ -1,0 +1,34 @@
+// Builds the store, restores what the device kept, and connects the API client to it.
+import { configureStore } from '@reduxjs/toolkit';
+import { PERSIST, persistStore, REHYDRATE } from 'redux-persist';
+import { connectClient } from '../api/client';
+import { baseApi } from './baseApi';
+import { createClientListener } from './clientListener';
+import { connectionSlice } from './connectionSlice';
+import { listenerMiddleware } from './listeners';
+import { sessionSlice } from './sessionSlice';
+import { restoreSession } from './sessionThunks';
+import { keptOnDevice } from './sliceWrappers';
+
+const createReducers = () => ({
+  session: keptOnDevice('session', sessionSlice.reducer, { whitelist: ['me', 'badge'] }),
+  connection: keptOnDevice('connection', connectionSlice.reducer, { whitelist: ['clockOffsetMs'] }),
+  [baseApi.reducerPath]: baseApi.reducer,
+});
+
+// The development checks walk the whole state, which a long list makes slow without it being wrong.
+const CHECKS = {
+  immutableCheck: false,
+  serializableCheck: { ignoredActions: [PERSIST, REHYDRATE], ignoreState: true },
+};
+
+export function createAppStore() {
+  const store = configureStore({
+    reducer: createReducers(),
+    middleware: (defaults) =>
+      defaults(CHECKS).prepend(listenerMiddleware).concat(baseApi.middleware),
+  });
+  connectClient(createClientListener(store));
+  const persistor = persistStore(store, null, () => store.dispatch(restoreSession()));
+  return { store, persistor };
+}

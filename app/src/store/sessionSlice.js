@@ -1,0 +1,53 @@
+// Who is signed in. `me` and the badge are kept on the device, so the app can open offline.
+import { createSlice } from '@reduxjs/toolkit';
+import { serverEventReceived, sessionEnded } from './events';
+
+const initialState = { restored: false, token: null, me: null, badge: 0, endedBecause: null };
+
+function takeMe(state, { badge, now: _now, ...me }) {
+  state.me = me;
+  state.badge = badge;
+}
+
+export const sessionSlice = createSlice({
+  name: 'session',
+  initialState,
+  reducers: {
+    tokenRestored(state, { payload: token }) {
+      state.token = token;
+      state.restored = true;
+    },
+    sessionStarted(state, { payload: { token, me } }) {
+      state.token = token;
+      state.endedBecause = null;
+      takeMe(state, me);
+    },
+    meReceived(state, { payload: me }) {
+      takeMe(state, me);
+    },
+    badgeChanged(state, { payload: badge }) {
+      state.badge = badge;
+    },
+  },
+  extraReducers: (builder) =>
+    builder
+      .addCase(sessionEnded, (_, { payload: endedBecause = null }) => ({
+        ...initialState,
+        restored: true,
+        endedBecause,
+      }))
+      .addCase(serverEventReceived, (state, { payload }) => {
+        state.badge = payload.badge ?? state.badge;
+      }),
+  selectors: {
+    selectRestored: (session) => session.restored,
+    selectToken: (session) => session.token,
+    selectMe: (session) => session.me,
+    selectBadge: (session) => session.badge,
+    selectEndedBecause: (session) => session.endedBecause,
+  },
+});
+
+export const { tokenRestored, sessionStarted, meReceived, badgeChanged } = sessionSlice.actions;
+export const { selectRestored, selectToken, selectMe, selectBadge, selectEndedBecause } =
+  sessionSlice.selectors;

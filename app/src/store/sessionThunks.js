@@ -1,0 +1,51 @@
+// Starts, restores and ends the session.
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { request } from '../api/client';
+import { ENDPOINTS } from '../config/endpoints';
+import { forgetPhotos } from '../services/photoCache';
+import { eraseToken, readToken, writeToken } from '../services/tokenStore';
+import { baseApi } from './baseApi';
+import { sessionEnded } from './events';
+import { meReceived, selectMe, selectToken, sessionStarted, tokenRestored } from './sessionSlice';
+
+/** Wipes the account from memory and storage. `refusal` is what the sign-in screen then says. */
+export const endSession = (refusal) => async (dispatch) => {
+  dispatch(sessionEnded(refusal));
+  dispatch(baseApi.util.resetApiState());
+  await Promise.allSettled([eraseToken(), AsyncStorage.clear(), forgetPhotos()]);
+};
+
+/** Takes the { token, me } of a sign-in, an activation or the first admin's setup. */
+export const startSession =
+  ({ token, me }) =>
+  async (dispatch, getState) => {
+    if (selectToken(getState())) await dispatch(signOut());
+    await writeToken(token);
+    dispatch(sessionStarted({ token, me }));
+  };
+
+/** Posts to an endpoint that answers as signing in does, and starts that session. */
+export const authenticate = (url, data) => async (dispatch) =>
+  dispatch(startSession(await request({ method: 'POST', url, data })));
+
+/** Does not wait for the server, so that signing out works offline too. */
+export const signOut = () => (dispatch) => {
+  request({ method: 'POST', url: ENDPOINTS.signOut }).catch(() => {});
+  return dispatch(endSession());
+};
+
+/** A failure needs no handling here: the store has already marked it offline or signed out. */
+export const refreshMe = () => async (dispatch, getState) => {
+  const me = await request({ url: ENDPOINTS.me }).catch(() => null);
+  if (!me) return;
+  // Browser tabs share their storage, so the cache can belong to someone other than the token.
+  if (me.id === selectMe(getState()).id) dispatch(meReceived(me));
+  else await dispatch(endSession());
+};
+
+/** A token without its account, or the reverse, is what a reinstall or a cut-off sign-out leaves. */
+export const restoreSession = () => async (dispatch, getState) => {
+  const token = await readToken().catch(() => null);
+  if (token && selectMe(getState())) dispatch(tokenRestored(token));
+  else await dispatch(endSession());
+};

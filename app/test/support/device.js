@@ -1,0 +1,51 @@
+// Stands in for the phone's native parts. Each test starts on a connected phone with empty storage.
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { configure } from '@testing-library/react-native';
+import axios from 'axios';
+
+jest.mock('@react-native-async-storage/async-storage', () =>
+  require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
+
+jest.mock('@react-native-community/netinfo', () => ({
+  ...require('@react-native-community/netinfo/jest/netinfo-mock'),
+  addEventListener: require('./network').addNetworkListener,
+}));
+
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+
+jest.mock('expo-secure-store', () => {
+  const secrets = new Map();
+  return {
+    secrets,
+    getItemAsync: async (key) => secrets.get(key) ?? null,
+    setItemAsync: async (key, value) => void secrets.set(key, value),
+    deleteItemAsync: async (key) => void secrets.delete(key),
+  };
+});
+
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
+  const box = (height) => () => ({ x: 0, y: 0, width: 400, height });
+  return {
+    ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
+    measureParentSize: box(900),
+    measureFirstChildLayout: box(900),
+    measureItemLayout: box(100),
+  };
+});
+
+jest.mock('../../src/config/serverUrl', () => require('./serverAddress').address);
+
+axios.defaults.adapter = 'http';
+axios.defaults.proxy = false;
+
+configure({ asyncUtilTimeout: 20_000 });
+
+beforeEach(async () => {
+  require('./network').setNetwork({ isConnected: true, isInternetReachable: null });
+  jest.requireMock('expo-secure-store').secrets.clear();
+  await AsyncStorage.clear();
+});

@@ -1,0 +1,42 @@
+// Builds the web app, with compressed copies of its files: node scripts/buildWeb.js [outDir]
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { readdir, readFile, writeFile } from 'node:fs/promises';
+import { createRequire } from 'node:module';
+import path from 'node:path';
+import { fileURLToPath } from 'node:url';
+import { promisify } from 'node:util';
+import zlib from 'node:zlib';
+
+const APP_DIR = fileURLToPath(new URL('../app', import.meta.url));
+const COMPRESSIBLE = /\.(js|css|html|json|svg|ico)$/;
+const COMPRESSORS = { br: promisify(zlib.brotliCompress), gz: promisify(zlib.gzip) };
+
+async function exportWebApp(outDir) {
+  const expo = createRequire(import.meta.url).resolve('expo/bin/cli');
+  const child = spawn(process.execPath, [expo, 'export', '-p', 'web', '--output-dir', outDir], {
+    cwd: APP_DIR,
+    stdio: ['ignore', 'inherit', 'inherit'],
+    env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', NODE_ENV: 'production' },
+  });
+  const [exitCode] = await once(child, 'close');
+  if (exitCode !== 0) throw new Error('The web app could not be built; see the messages above.');
+}
+
+async function writeCompressedCopies(file) {
+  const bytes = await readFile(file);
+  for (const [extension, compress] of Object.entries(COMPRESSORS)) {
+    await writeFile(`${file}.${extension}`, await compress(bytes));
+  }
+}
+
+/** Exports the web app into `outDir`, replacing what is there. */
+export async function buildWeb(outDir = path.join(APP_DIR, 'dist')) {
+  const target = path.resolve(outDir);
+  await exportWebApp(target);
+  const names = await readdir(target, { recursive: true });
+  const files = names.filter((name) => COMPRESSIBLE.test(name));
+  await Promise.all(files.map((name) => writeCompressedCopies(path.join(target, name))));
+}
+
+if (process.argv[1] === fileURLToPath(import.meta.url)) await buildWeb(process.argv[2]);
