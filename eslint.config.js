@@ -1,0 +1,74 @@
+// Lints every workspace, and holds each layer to the direction in which it may import.
+import js from '@eslint/js';
+import expo from 'eslint-config-expo/flat.js';
+import { defineConfig, globalIgnores } from 'eslint/config';
+import globals from 'globals';
+
+/** Zones from a table of each layer and the layers that it must not import. */
+const zones = (root, forbidden) =>
+  Object.entries(forbidden).map(([layer, others]) => ({
+    target: `${root}/${layer}`,
+    from: others.map((other) => `${root}/${other}`),
+  }));
+
+const HTTP_LAYERS = ['routes', 'controllers', 'middleware'];
+const VIEW_LAYERS = ['navigation', 'screens'];
+
+const IMPORT_ZONES = [
+  { target: './rules', from: ['./server', './app'] },
+  { target: './server', from: './app' },
+  { target: './app/src', from: './server' },
+  ...zones('./server/src', {
+    routes: ['services', 'models', 'db', 'jobs'],
+    controllers: ['routes', 'models', 'db', 'jobs'],
+    middleware: ['routes', 'controllers', 'models', 'db', 'jobs'],
+    presenters: [...HTTP_LAYERS, 'services', 'models', 'db', 'jobs'],
+    jobs: [...HTTP_LAYERS, 'models', 'db'],
+    services: [...HTTP_LAYERS, 'presenters', 'jobs', 'adapters', 'db'],
+    models: [...HTTP_LAYERS, 'presenters', 'jobs', 'adapters', 'services'],
+    db: [...HTTP_LAYERS, 'presenters', 'jobs', 'adapters', 'services', 'models'],
+    adapters: [...HTTP_LAYERS, 'presenters', 'jobs', 'services', 'models', 'db'],
+    utils: [...HTTP_LAYERS, 'presenters', 'jobs', 'adapters', 'services', 'models', 'db'],
+  }),
+  ...zones('./app/src', {
+    screens: ['navigation', 'store', 'api'],
+    components: [...VIEW_LAYERS, 'store', 'api'],
+    hooks: VIEW_LAYERS,
+    store: [...VIEW_LAYERS, 'components', 'hooks'],
+    api: [...VIEW_LAYERS, 'components', 'hooks', 'store'],
+    services: [...VIEW_LAYERS, 'components', 'hooks', 'store'],
+  }),
+];
+
+const forbidPackages = (files, packages) => ({
+  files,
+  rules: { 'no-restricted-imports': ['error', ...packages] },
+});
+
+export default defineConfig([
+  globalIgnores(['app/dist', 'app/.expo', 'app/android', 'app/ios', 'data']),
+  js.configs.recommended,
+  expo,
+  {
+    rules: {
+      eqeqeq: 'error',
+      'no-unused-vars': ['error', { argsIgnorePattern: '^_', ignoreRestSiblings: true }],
+      'prefer-const': 'error',
+      'import/no-cycle': ['error', { ignoreExternal: true }],
+      'import/no-restricted-paths': [
+        'error',
+        { basePath: import.meta.dirname, zones: IMPORT_ZONES },
+      ],
+      // The resolver does not read packages' `exports`; the bundler and the tests do.
+      'import/no-unresolved': ['error', { ignore: ['^[^.]'] }],
+      'react-hooks/exhaustive-deps': 'error',
+    },
+  },
+  { ignores: ['app/src/**', 'rules/src/**'], languageOptions: { globals: globals.node } },
+  { files: ['app/test/**', 'app/jest*'], languageOptions: { globals: globals.jest } },
+  forbidPackages(['server/src/{services,controllers,presenters,jobs}/**'], ['express', 'kysely']),
+  forbidPackages(
+    ['app/src/{screens,components}/**'],
+    ['react-redux', 'axios', 'lucide-react-native'],
+  ),
+]);
