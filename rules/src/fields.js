@@ -1,0 +1,75 @@
+// Kinds of form field. Each has a label and a `read` that gives `{ value }` or `{ error }`.
+import { formatNumber } from './formats.js';
+import { MAX_NAME_LENGTH, isWithin } from './limits.js';
+import { parseDay, spellingLookup, tidyLine } from './typed.js';
+
+export const isBlank = (typed) =>
+  typeof typed === 'string' ? tidyLine(typed) === '' : (typed ?? null) === null;
+
+export const textField = (label, { maxLength = MAX_NAME_LENGTH, tidy = tidyLine } = {}) => ({
+  label,
+  read(typed) {
+    const value = tidy(typed);
+    return value.length > maxLength
+      ? { error: `${label} can be at most ${formatNumber(maxLength)} characters` }
+      : { value };
+  },
+});
+
+export const choiceField = (label, options, find = spellingLookup(options)) => ({
+  label,
+  options,
+  read(typed) {
+    const value = find(typed);
+    return value ? { value } : { error: `${label} must be one of: ${options.join(', ')}` };
+  },
+});
+
+export const numberField = (label, range, { parse, format = formatNumber }) => ({
+  label,
+  read(typed) {
+    const value = parse(typed);
+    return isWithin(value, range)
+      ? { value }
+      : {
+          error: `${label} must be a whole number from ${format(range.min)} to ${format(range.max)}`,
+        };
+  },
+});
+
+export const dayField = (label) => ({
+  label,
+  read(typed) {
+    const value = parseDay(typed);
+    return value ? { value } : { error: `${label} must be a date such as 14/03/2027` };
+  },
+});
+
+/** A field that also refuses any value for which `findProblem` gives a message. */
+export const checkedField = (field, findProblem) => ({
+  ...field,
+  read(typed, now) {
+    const result = field.read(typed, now);
+    const error = result.error ?? findProblem(result.value, now);
+    return error ? { error } : result;
+  },
+});
+
+/** Reads one field. A blank is null, unless the field is `required`. */
+export function readField(field, typed, now) {
+  if (!isBlank(typed)) return field.read(typed, now);
+  return field.required ? { error: `${field.label} is required` } : { value: null };
+}
+
+/** Reads the fields that `typed` holds into `{ values, errors }`, both keyed by field name. */
+export function readFields(fields, typed, now) {
+  const values = {};
+  const errors = {};
+  for (const [name, field] of Object.entries(fields)) {
+    if (typed[name] === undefined) continue;
+    const { value, error } = readField(field, typed[name], now);
+    if (error) errors[name] = error;
+    else values[name] = value;
+  }
+  return { values, errors };
+}
