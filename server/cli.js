@@ -1,0 +1,26 @@
+#!/usr/bin/env node
+// The `dealer-car-buying` command.
+import { OperatorError } from './src/utils/errors.js';
+
+const COMMANDS = {
+  start: {
+    help: 'Serve the API, the web app and the jobs',
+    load: () => import('./src/commands/start.js'),
+  },
+};
+
+const [name, ...parameters] = process.argv.slice(2);
+
+try {
+  if (!Object.hasOwn(COMMANDS, name)) {
+    const lines = Object.entries(COMMANDS).map(
+      ([command, { help }]) => `  ${command.padEnd(14)}${help}`,
+    );
+    throw new OperatorError(`Usage: dealer-car-buying <command>\n\n${lines.join('\n')}`);
+  }
+  const { run } = await COMMANDS[name].load();
+  await run(parameters);
+} catch (error) {
+  console.error(error instanceof OperatorError ? error.message : error);
+  process.exit(1);
+}

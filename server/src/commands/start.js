@@ -1,0 +1,9 @@
+// `dealer-car-buying start`: serves until the process is told to stop.
+import { startServer } from '../../server.js';
+import { readSettings } from '../config/settings.js';
+
+export async function run() {
+  const { context, stop } = await startServer(readSettings(process.env));
+  for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, stop);
+  console.log(`Dealer Car Buying is at ${context.publicUrl}/app/`);
+}

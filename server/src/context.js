@@ -1,0 +1,42 @@
+// Builds what every service is handed: the database, the clock, the settings and the adapters.
+import { LRUCache } from 'lru-cache';
+import { createImages } from './adapters/images.js';
+import { createPhotoStore } from './adapters/photoStore/index.js';
+import { createWorkers } from './adapters/workers.js';
+import { connectDatabase } from './db/connect.js';
+import { migrate } from './db/migrate.js';
+import { openSignals } from './db/signals.js';
+import { transact } from './db/transact.js';
+import { createLog } from './utils/log.js';
+
+/** `overrides` replaces any of the parts, as tests do with the clock. */
+export async function openContext(settings, overrides = {}) {
+  const log = overrides.log ?? createLog(settings.LOG_LEVEL);
+  const db = connectDatabase(settings, log);
+  try {
+    await migrate(db);
+  } catch (error) {
+    await db.destroy();
+    throw error;
+  }
+  const workers = overrides.workers ?? createWorkers();
+  const context = {
+    settings,
+    log,
+    db,
+    clock: { now: Date.now },
+    signals: await openSignals(settings.DATABASE_URL, log),
+    workers,
+    images: createImages(workers),
+    photoStore: createPhotoStore(settings),
+    openCards: new LRUCache({ max: 20_000 }),
+    transact: (work) => transact(context, work),
+    ...overrides,
+  };
+  return context;
+}
+
+export async function closeContext({ db, signals, workers }) {
+  await Promise.all([signals.close(), workers.close()]);
+  await db.destroy();
+}

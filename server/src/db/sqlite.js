@@ -1,0 +1,49 @@
+// SQLite in one file, or in memory, with every commit flushed to disk.
+import { mkdirSync, writeFileSync } from 'node:fs';
+import path from 'node:path';
+import Database from 'better-sqlite3';
+import { CompiledQuery, SqliteAdapter, SqliteDialect, SqliteDriver } from 'kysely';
+import { LRUCache } from 'lru-cache';
+
+// Taking the write lock first makes a transaction wait for a command in another process, not fail.
+class ImmediateDriver extends SqliteDriver {
+  async beginTransaction(connection) {
+    await connection.executeQuery(CompiledQuery.raw('begin immediate'));
+  }
+
+  // A full disk rolls the transaction back itself, and a second rollback would hide that error.
+  async rollbackTransaction(connection) {
+    await super.rollbackTransaction(connection).catch(() => {});
+  }
+}
+
+// SQLite can roll back schema changes, though Kysely assumes that it cannot.
+class AtomicMigrationAdapter extends SqliteAdapter {
+  get supportsTransactionalDdl() {
+    return true;
+  }
+}
+
+function openFile(file) {
+  mkdirSync(path.dirname(file), { recursive: true, mode: 0o700 });
+  // SQLite gives its journal files the mode of the database file.
+  writeFileSync(file, '', { flag: 'a', mode: 0o600 });
+  return new Database(file);
+}
+
+/** The dialect for `file`, or for a database in memory when `file` is null. */
+export function sqliteDialect(file) {
+  const connection = file ? openFile(file) : new Database(':memory:');
+  connection.pragma('journal_mode = WAL');
+  connection.pragma('synchronous = FULL');
+  connection.pragma('foreign_keys = ON');
+
+  const statements = new LRUCache({ max: 500, memoMethod: (text) => connection.prepare(text) });
+  const config = {
+    database: { prepare: (text) => statements.memo(text), close: () => connection.close() },
+  };
+  return Object.assign(new SqliteDialect(config), {
+    createDriver: () => new ImmediateDriver(config),
+    createAdapter: () => new AtomicMigrationAdapter(),
+  });
+}

@@ -1,0 +1,76 @@
+// Listings, as the use cases that change them see them.
+import { sql } from 'kysely';
+import { v7 as newId } from 'uuid';
+import { compileOnce } from '../db/compileOnce.js';
+import { isUniqueViolation } from '../db/dialect.js';
+
+const isOpen = sql`status = 'open'`;
+
+export const insert = (db, values) =>
+  db
+    .insertInto('listings')
+    .values({ id: newId(), status: 'draft', ...values })
+    .returningAll()
+    .executeTakeFirst();
+
+export const find = (db, id) =>
+  db.selectFrom('listings').selectAll().where('id', '=', id).executeTakeFirst();
+
+const bumpVersion = compileOnce((db, { id }) =>
+  db
+    .updateTable('listings')
+    .set({ version: sql`version + 1` })
+    .where('id', '=', id)
+    .returningAll(),
+);
+
+/** Holds the listing's row until the transaction ends, and gives it as it then stands. */
+export const lock = async (db, id) => (await bumpVersion(db, { id }))[0];
+
+export const update = (db, id, values) =>
+  db.updateTable('listings').set(values).where('id', '=', id).returningAll().executeTakeFirst();
+
+/** Like `update`, but gives null if the VIN is taken; the transaction must then be abandoned. */
+export const claimVin = (db, id, values) =>
+  update(db, id, values).catch((error) => {
+    if (isUniqueViolation(error)) return null;
+    throw error;
+  });
+
+export const listByVin = (db, vin) =>
+  db
+    .selectFrom('listings')
+    .select(['id', 'status', 'expiresAt', 'createdAt', 'askingPrice'])
+    .where('vin', '=', vin)
+    .orderBy('createdAt', 'desc')
+    .execute();
+
+export const findRelisting = (db, id) =>
+  db.selectFrom('listings').select('id').where('relistedFromId', '=', id).executeTakeFirst();
+
+/** What routing needs of every listing that still takes quotes. */
+export const listTakingQuotes = (db, now) =>
+  db
+    .selectFrom('listings')
+    .select(['id', 'state', 'bodyType', 'make'])
+    .where(isOpen)
+    .where('closesAt', '>', now)
+    .execute();
+
+export const listDueToExpire = (db, now, limit) =>
+  db
+    .selectFrom('listings')
+    .select('id')
+    .where(isOpen)
+    .where('expiresAt', '<=', now)
+    .orderBy('expiresAt')
+    .limit(limit)
+    .execute();
+
+export const findDueToForget = (db, now) =>
+  db
+    .selectFrom('listings')
+    .select('id')
+    .where('forgetRoutingAt', '<=', now)
+    .limit(1)
+    .executeTakeFirst();

@@ -1,0 +1,15 @@
+// Which listings each member has opened, and which of those they passed on.
+
+/** Keeps the first `readAt`. `passedAt` changes only when it is given. */
+export const save = (db, { memberId, listingId, readAt, passedAt }) =>
+  db
+    .insertInto('listingReads')
+    .values({ memberId, listingId, readAt, passedAt })
+    .onConflict((conflict) => {
+      const sameRead = conflict.columns(['memberId', 'listingId']);
+      return passedAt === undefined ? sameRead.doNothing() : sameRead.doUpdateSet({ passedAt });
+    })
+    .execute();
+
+export const removeOfListing = (db, listingId) =>
+  db.deleteFrom('listingReads').where('listingId', '=', listingId).execute();

@@ -1,0 +1,67 @@
+// Quotes: one row per dealership per listing, holding its current amount.
+import { v7 as newId } from 'uuid';
+import { compileOnce } from '../db/compileOnce.js';
+
+const selectOwn = compileOnce((db, { listingId, dealershipId }) =>
+  db
+    .selectFrom('quotes')
+    .selectAll()
+    .where('listingId', '=', listingId)
+    .where('dealershipId', '=', dealershipId),
+);
+
+export const findOwn = async (db, listingId, dealershipId) =>
+  (await selectOwn(db, { listingId, dealershipId }))[0];
+
+const upsert = compileOnce(
+  (db, { id, listingId, dealershipId, memberId, amount, offerNumber, now }) => {
+    const standing = { memberId, amount, offerNumber, status: 'active', updatedAt: now };
+    return db
+      .insertInto('quotes')
+      .values({ id, listingId, dealershipId, createdAt: now, ...standing })
+      .onConflict((conflict) =>
+        conflict.columns(['listingId', 'dealershipId']).doUpdateSet(standing),
+      )
+      .returning('id');
+  },
+);
+
+/** Makes the dealership's quote stand at `amount`, and gives its id. */
+export const stand = async (db, values) => (await upsert(db, { id: newId(), ...values }))[0].id;
+
+/** A listing's quotes with their dealerships, highest first; the earlier of equal ones leads. */
+export const listOfListing = (db, listingId) =>
+  db
+    .selectFrom('quotes as q')
+    .innerJoin('dealerships as d', 'd.id', 'q.dealershipId')
+    .selectAll('q')
+    .select(['d.name as dealershipName', 'd.status as dealershipStatus'])
+    .where('q.listingId', '=', listingId)
+    .orderBy('q.amount', 'desc')
+    .orderBy('q.updatedAt')
+    .orderBy('q.offerNumber')
+    .execute();
+
+export const listActiveOfDealership = (db, dealershipId) =>
+  db
+    .selectFrom('quotes')
+    .select(['id', 'listingId'])
+    .where('dealershipId', '=', dealershipId)
+    .where('status', '=', 'active')
+    .orderBy('listingId')
+    .execute();
+
+export const setStatus = (db, id, status) =>
+  db.updateTable('quotes').set({ status }).where('id', '=', id).execute();
+
+/** Gives a listing's standing quotes their final status, and returns their dealerships' ids. */
+export async function settleActive(db, listingId, status) {
+  const settled = await db
+    .updateTable('quotes')
+    .set({ status })
+    .where('listingId', '=', listingId)
+    .where('status', '=', 'active')
+    .returning('dealershipId')
+    .execute();
+  return settled.map(({ dealershipId }) => dealershipId);
+}

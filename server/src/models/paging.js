@@ -1,0 +1,29 @@
+// Keyset paging: a page continues after the sort value and key of the last row before it.
+import { PAGE_SIZE } from '@dealer-car-buying/rules/limits';
+import { sql } from 'kysely';
+
+const expressionOf = (column) => (typeof column === 'string' ? sql.ref(column) : column);
+
+/** Orders a query by `by`, then by the unique `key`, and limits it to one page and a row more. */
+export function pageQuery(query, { by, key, direction = 'desc' }, cursor) {
+  const [sortValue, sortKey] = [by, key].map(expressionOf);
+  const after = sql.raw(direction === 'desc' ? '<' : '>');
+  return query
+    .select([sortValue.as('sortValue'), sortKey.as('sortKey')])
+    .$if(Boolean(cursor), (rest) =>
+      rest.where(sql`(${sortValue}, ${sortKey}) ${after} (${cursor[0]}, ${cursor[1]})`),
+    )
+    .orderBy(sortValue, direction)
+    .orderBy(sortKey, direction)
+    .limit(sql.lit(PAGE_SIZE + 1));
+}
+
+/** The rows of a `pageQuery` as `{ rows, next }`, where `next` is null on the last page. */
+export function toPage(rows) {
+  if (rows.length <= PAGE_SIZE) return { rows, next: null };
+  const last = rows[PAGE_SIZE - 1];
+  return { rows: rows.slice(0, PAGE_SIZE), next: [last.sortValue, last.sortKey] };
+}
+
+export const fetchPage = async (query, order, cursor) =>
+  toPage(await pageQuery(query, order, cursor).execute());

@@ -1,0 +1,29 @@
+// What is sent about accounts. The API calls an admin `staff`, with `isAdmin` set.
+import { pick } from '../utils/pick.js';
+import { toIso } from './common.js';
+
+export const presentMember = (member) => ({
+  ...pick(member, ['id', 'email', 'displayName', 'status']),
+  role: member.dealershipId ? member.role : 'staff',
+  isAdmin: member.role === 'admin',
+});
+
+export const presentMe = ({ member, dealership, badge, settings, now }) => ({
+  ...presentMember(member),
+  dealership: dealership && pick(dealership, ['id', 'name', 'licenceNumber', 'status']),
+  notificationsEnabled: Boolean(member.notificationsEnabled),
+  badge,
+  operator: { name: settings.OPERATOR_NAME, contact: settings.OPERATOR_CONTACT ?? null },
+  now: toIso(now),
+});
+
+export function presentSignIn(token, account) {
+  const me = presentMe(account);
+  return { token, role: me.role, dealershipStatus: me.dealership?.status ?? null, me };
+}
+
+export const presentInvitation = ({ code, link, mailed }) => ({
+  inviteCode: code,
+  inviteLink: link,
+  mailed,
+});

@@ -1,0 +1,28 @@
+// Pieces that every audience's replies share.
+import { encodeCursor } from '../utils/schemas.js';
+
+export const toIso = (time) => (time ? new Date(time).toISOString() : null);
+
+export const presentPage = ({ rows, next }, presentRow) => ({
+  items: rows.map((row) => presentRow(row)),
+  nextCursor: next && encodeCursor(next),
+});
+
+export function presentPhoto({ id, listingId, width, height }, size = 'large') {
+  const path = `/listings/${listingId}/photos/${id}`;
+  return { id, width, height, url: `${path}/${size}`, cardUrl: `${path}/card` };
+}
+
+/** A list's `photos`: the first one, in the card's size. */
+export const presentFirstPhoto = ({
+  id: listingId,
+  photoId: id,
+  photoWidth: width,
+  photoHeight: height,
+}) => (id ? [presentPhoto({ id, listingId, width, height }, 'card')] : []);
+
+export const presentRevision = ({ amount, memberName, at }) => ({
+  amount,
+  memberName,
+  at: toIso(at),
+});

@@ -1,0 +1,30 @@
+// Wires the route table into Express, so that every route passes the same checks in one order.
+import { authenticate } from '../middleware/authenticate.js';
+import { readJson } from '../middleware/bodies.js';
+import { validate } from '../middleware/validate.js';
+
+/**
+ * A route is `{ method, path, summary, access, handler }`, with optional zod schemas (`params`,
+ * `query`, `headers`, `body`), `guards` (functions from the context to middleware) and `readBody`
+ * (middleware in place of the JSON reader). `access` is `public` or a capability. The handler gets
+ * `(context, { member, request, response, ...validated })` and returns the reply, or sends its own.
+ */
+export function mountRoutes(app, context, routes) {
+  for (const route of routes) {
+    const answer = async (request, response) => {
+      const input = { ...validate(route, request), member: request.member, request, response };
+      const reply = await route.handler(context, input);
+      if (!response.headersSent) response.set('Cache-Control', 'no-store').json(reply ?? {});
+    };
+    const steps = [
+      route.access !== 'public' && authenticate(context, route.access),
+      ...(route.guards ?? []).map((guard) => guard(context)),
+      route.readBody ?? (route.body && readJson),
+      answer,
+    ];
+    app[route.method](route.path, ...steps.filter(Boolean));
+  }
+}
+
+/** Routes that share their `access` and any other settings. */
+export const routesWith = (shared, routes) => routes.map((route) => ({ ...shared, ...route }));

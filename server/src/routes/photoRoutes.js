@@ -1,0 +1,41 @@
+// A listing's photos.
+import { PHOTO_COUNT } from '@dealer-car-buying/rules/limits';
+import { z } from 'zod';
+import * as photos from '../controllers/photoController.js';
+import { readPhotos } from '../middleware/bodies.js';
+import { id, idParams } from '../utils/schemas.js';
+import { routesWith } from './mountRoutes.js';
+
+const photoParams = z.object({ id, photoId: id });
+
+export const photoRoutes = routesWith({ access: 'runIntake', params: idParams }, [
+  {
+    method: 'get',
+    path: '/listings/:id/photos/:photoId/:size',
+    summary: 'A photo, as a JPEG',
+    access: ['quote', 'runIntake'],
+    params: photoParams.extend({ size: z.enum(['card', 'large']) }),
+    handler: photos.download,
+  },
+  {
+    method: 'post',
+    path: '/listings/:id/photos',
+    summary: 'Add a photo, sent as the multipart field "photo"',
+    readBody: readPhotos(1),
+    handler: photos.upload,
+  },
+  {
+    method: 'put',
+    path: '/staff/listings/:id/photos/order',
+    summary: 'Put the photos in order',
+    body: z.object({ photoIds: z.array(id).max(PHOTO_COUNT.max) }),
+    handler: photos.order,
+  },
+  {
+    method: 'delete',
+    path: '/staff/listings/:id/photos/:photoId',
+    summary: 'Remove a photo',
+    params: photoParams,
+    handler: photos.remove,
+  },
+]);

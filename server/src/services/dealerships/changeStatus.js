@@ -1,0 +1,26 @@
+// Staff close, suspend or reinstate a dealership. Its name and records always stay.
+import { DEALERSHIP_CHANGES } from '@dealer-car-buying/rules/lifecycle';
+import * as Dealership from '../../models/Dealership.js';
+import * as Session from '../../models/Session.js';
+import { Refusal, found } from '../../utils/errors.js';
+import { withdrawQuotesOf } from '../quotes/withdrawQuote.js';
+import { changesBetween, recordEvent } from '../recordEvent.js';
+
+export const changeDealershipStatus = (context, member, id, status) =>
+  context.transact(async (tx) => {
+    const before = found(await Dealership.lock(tx.db, id), 'Dealership');
+    if (before.status === status) return;
+    if (!DEALERSHIP_CHANGES[before.status].includes(status)) {
+      throw new Refusal('wrong_status', `${before.name} is closed, and closure cannot be undone`);
+    }
+    const closedAt = status === 'closed' ? tx.clock.now() : null;
+    const dealership = await Dealership.update(tx.db, id, { status, closedAt });
+    await recordEvent(tx, member, 'dealership_edited', {
+      dealershipId: id,
+      changes: changesBetween(before, { status }),
+    });
+    // While it is inactive its tokens are refused with the reason. They must not work again after.
+    if (status === 'active') await Session.removeOfDealership(tx.db, id);
+    else await withdrawQuotesOf(tx, member, dealership);
+    tx.signal({ topic: 'access' });
+  });

@@ -1,0 +1,66 @@
+// Gathers what a dealership's member sees: the three tabs, a listing's detail and the badge.
+import * as DealerListing from '../../models/DealerListing.js';
+import * as Photo from '../../models/Photo.js';
+import * as QuoteRevision from '../../models/QuoteRevision.js';
+import * as Routing from '../../models/Routing.js';
+import { found } from '../../utils/errors.js';
+
+const TABS = {
+  new: DealerListing.listNew,
+  quoted: DealerListing.listQuoted,
+  done: DealerListing.listDone,
+};
+
+const viewerOf = ({ clock }, member) => ({
+  memberId: member.id,
+  dealershipId: member.dealershipId,
+  now: clock.now(),
+});
+
+/** A listing that was not routed to a dealership does not exist for it. */
+export async function requireRouted({ db }, member, listingId) {
+  found(await Routing.reaches(db, listingId, member.dealershipId), 'Listing');
+}
+
+/** The count of open, routed, unquoted listings that the member has not read. Staff have none. */
+export const countBadge = async (context, member) =>
+  member.dealershipId ? DealerListing.countBadge(context.db, viewerOf(context, member)) : 0;
+
+/**
+ * Pairs each row with its card. Only open listings' cards are cached: they cannot change, whereas
+ * erasing a seller alters a listing that has ended.
+ */
+async function withCards({ db, openCards }, rows) {
+  const cached = rows.map(({ id, status }) => status === 'open' && openCards.get(id));
+  const missingIds = rows.filter((_, index) => !cached[index]).map(({ id }) => id);
+  const cards = missingIds.length ? await DealerListing.listCards(db, missingIds) : [];
+  return rows.map((standing, index) => {
+    const card = cached[index] || cards.find(({ id }) => id === standing.id);
+    if (!cached[index] && standing.status === 'open') openCards.set(card.id, card);
+    return { card, standing };
+  });
+}
+
+export async function viewTab(context, member, { tab, ...filter }) {
+  const viewer = viewerOf(context, member);
+  const [{ rows, next }, badge, summary] = await Promise.all([
+    TABS[tab](context.db, viewer, filter),
+    DealerListing.countBadge(context.db, viewer),
+    tab === 'quoted' ? DealerListing.sumOpenQuotes(context.db, viewer) : undefined,
+  ]);
+  return { rows: await withCards(context, rows), next, badge, summary, now: viewer.now };
+}
+
+export async function viewDealerListing(context, member, id) {
+  await requireRouted(context, member, id);
+  const viewer = viewerOf(context, member);
+  const [listing, photos, badge] = await Promise.all([
+    DealerListing.findDetail(context.db, viewer, id),
+    Photo.listOfListing(context.db, id),
+    DealerListing.countBadge(context.db, viewer),
+  ]);
+  const revisions = listing.quoteId
+    ? await QuoteRevision.listOfQuote(context.db, listing.quoteId)
+    : [];
+  return { listing, photos, revisions, badge, now: viewer.now };
+}

@@ -1,0 +1,102 @@
+// Creates drafts and edits listings, from values as staff type them.
+import { readFields } from '@dealer-car-buying/rules/fields';
+import { LISTING_FIELDS, SELLER_FIELDS } from '@dealer-car-buying/rules/listingFields';
+import { SELLER_FIELDS_AFTER_PUBLISH, VERIFIED_FIELDS } from '@dealer-car-buying/rules/publishing';
+import { searchTextOf } from '@dealer-car-buying/rules/search';
+import * as Listing from '../../models/Listing.js';
+import * as SellerContact from '../../models/SellerContact.js';
+import { refuseFields } from '../../utils/errors.js';
+import { toMobile } from '../../utils/phones.js';
+import { changesBetween, recordEvent } from '../recordEvent.js';
+import { sellerPhoneChanged } from '../sellers/sellerNews.js';
+import { withoutChoice } from './choice.js';
+import { lockListingFor, requireAllowed } from './lockListing.js';
+
+const sellerErrors = (errors) =>
+  Object.fromEntries(Object.entries(errors).map(([name, message]) => [`seller.${name}`, message]));
+
+function readTyped(typed, now) {
+  const facts = readFields(LISTING_FIELDS, typed, now);
+  const seller = readFields(SELLER_FIELDS, typed.seller ?? {}, now);
+  if (seller.values.phone) {
+    seller.values.phone = toMobile(seller.values.phone);
+    if (!seller.values.phone)
+      seller.errors.phone = 'Enter an Australian mobile, such as 0491 570 006';
+  }
+  refuseFields({ ...facts.errors, ...sellerErrors(seller.errors) });
+  return { facts: facts.values, seller: seller.values };
+}
+
+/** Adds a draft of clean values, inside the caller's transaction. */
+export async function insertDraft(tx, member, { facts, seller }) {
+  const listing = await Listing.insert(tx.db, {
+    ...facts,
+    searchText: searchTextOf(facts),
+    createdByStaffId: member.id,
+    createdAt: tx.clock.now(),
+  });
+  await recordEvent(tx, member, 'created', { listingId: listing.id });
+  if (Object.values(seller).some(Boolean)) await SellerContact.save(tx.db, listing.id, seller);
+  if (seller.phone)
+    await sellerPhoneChanged(tx, listing, { phone: seller.phone, previousPhone: null });
+  return listing;
+}
+
+export function createDraft(context, member, typed) {
+  const values = readTyped(typed, context.clock.now());
+  return context.transact((tx) => insertDraft(tx, member, values));
+}
+
+async function editFacts(tx, member, listing, facts) {
+  const changes = changesBetween(listing, facts);
+  if (!changes.length) return listing;
+  requireAllowed(listing, 'editFacts', tx.clock.now());
+  const needsVerifying = changes.some(({ field }) => VERIFIED_FIELDS.includes(field));
+  await recordEvent(tx, member, 'edited', { listingId: listing.id, changes });
+  return Listing.update(tx.db, listing.id, {
+    ...facts,
+    ...(needsVerifying && { status: 'draft', verifiedAt: null, verifiedByStaffId: null }),
+    searchText: searchTextOf({ ...listing, ...facts }),
+    editVersion: listing.editVersion + 1,
+  });
+}
+
+function requireSellerEditable(listing, changes, now) {
+  for (const { field, to } of changes) {
+    if (!SELLER_FIELDS_AFTER_PUBLISH.includes(field)) requireAllowed(listing, 'editFacts', now);
+    if (listing.publishedAt && to === null) {
+      refuseFields(
+        sellerErrors({
+          [field]: `${SELLER_FIELDS[field].label} is required once a listing is published`,
+        }),
+      );
+    }
+  }
+}
+
+async function editSeller(tx, member, listing, seller) {
+  const changes = changesBetween(await SellerContact.find(tx.db, listing.id), seller);
+  if (!changes.length) return;
+  requireSellerEditable(listing, changes, tx.clock.now());
+  await SellerContact.save(tx.db, listing.id, seller);
+  await recordEvent(tx, member, 'seller_edited', { listingId: listing.id, changes });
+
+  const phoneChange = changes.find(({ field }) => field === 'phone');
+  const edited = await Listing.update(tx.db, listing.id, {
+    ...(phoneChange && withoutChoice(listing)),
+    editVersion: listing.editVersion + 1,
+  });
+  if (phoneChange)
+    await sellerPhoneChanged(tx, edited, {
+      phone: phoneChange.to,
+      previousPhone: phoneChange.from,
+    });
+}
+
+export function editListing(context, member, id, typed) {
+  const { facts, seller } = readTyped(typed, context.clock.now());
+  return context.transact(async (tx) => {
+    const listing = await lockListingFor(tx, id, 'editSeller', typed.editVersion);
+    await editSeller(tx, member, await editFacts(tx, member, listing, facts), seller);
+  });
+}

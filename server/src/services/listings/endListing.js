@@ -1,0 +1,24 @@
+// The one way in which a listing ends, whether it is accepted, expires or is withdrawn.
+import { QUOTE_STATUS_ON_ENDING } from '@dealer-car-buying/rules/quotes';
+import * as Listing from '../../models/Listing.js';
+import * as Quote from '../../models/Quote.js';
+import { announceToDealerships } from '../notifications/announce.js';
+import { tellSeller } from '../sellers/sellerNews.js';
+import { withoutChoice } from './choice.js';
+import { endRouting } from './routing.js';
+
+/** Ends a listing that the caller has locked, and tells the seller and those whose quotes stood. */
+export async function endListing(tx, listing, { status, acceptedQuoteId }) {
+  const ended = await Listing.update(tx.db, listing.id, {
+    ...withoutChoice(listing),
+    ...(status === 'withdrawn' && { quoteCount: 0 }),
+    status,
+    acceptedQuoteId,
+    endedAt: tx.clock.now(),
+  });
+  const quoteStatus = QUOTE_STATUS_ON_ENDING[status];
+  const dealershipIds = await Quote.settleActive(tx.db, listing.id, quoteStatus);
+  await tellSeller(tx, ended, status);
+  await endRouting(tx, ended);
+  await announceToDealerships(tx, quoteStatus, ended, dealershipIds);
+}

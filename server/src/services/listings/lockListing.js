@@ -1,0 +1,40 @@
+// The first step of every change to a listing.
+import { allows, statusAt } from '@dealer-car-buying/rules/lifecycle';
+import * as Listing from '../../models/Listing.js';
+import { Refusal, found } from '../../utils/errors.js';
+
+const STATUS_WORDS = { draft: 'a draft that is not yet verified', open: 'already published' };
+
+const REFUSED_ACTIONS = {
+  editFacts:
+    'the facts and photos that dealers priced cannot change. Withdraw and relist it instead',
+  editSeller: 'its seller cannot change',
+  addPhoto: 'it takes no more photos',
+  verify: 'it cannot be verified',
+  publish: 'it cannot be published',
+  accept: 'no offer can be accepted',
+  withdrawQuote: 'its quotes cannot be withdrawn',
+  withdraw: 'it cannot be withdrawn',
+};
+
+export function requireAllowed(listing, action, now) {
+  const status = statusAt(listing, now);
+  if (allows(status, action)) return;
+  throw new Refusal(
+    'wrong_status',
+    `This listing is ${STATUS_WORDS[status] ?? status}, so ${REFUSED_ACTIONS[action]}`,
+  );
+}
+
+/** Locks the listing. Read the clock only after this, since the lock may be a long time coming. */
+export const lockListing = async (tx, id) => found(await Listing.lock(tx.db, id), 'Listing');
+
+/** Locks the listing for an action, which its status, and any `editVersion` given, must allow. */
+export async function lockListingFor(tx, id, action, editVersion) {
+  const listing = await lockListing(tx, id);
+  requireAllowed(listing, action, tx.clock.now());
+  if (editVersion !== undefined && editVersion !== listing.editVersion) {
+    throw new Refusal('edit_conflict', 'Someone else has edited this listing since you opened it');
+  }
+  return listing;
+}

@@ -1,0 +1,40 @@
+// Sends listings to the dealerships that buy them.
+import { isMatch } from '@dealer-car-buying/rules/routing';
+import * as Announcement from '../../models/Announcement.js';
+import * as Dealership from '../../models/Dealership.js';
+import * as Listing from '../../models/Listing.js';
+import * as Routing from '../../models/Routing.js';
+
+const idsOf = (rows) => rows.map(({ id }) => id);
+
+// Routing shares the announcements' lock, so that a listing and a dealership that appear at the
+// same moment still find each other, and none is routed a listing that has just ended.
+const lockRouting = (tx) => Announcement.takeSequence(tx.db);
+
+export async function matchingDealershipIds({ db }, listing) {
+  const candidates = await Dealership.listCandidates(db, listing);
+  return idsOf(candidates.filter((dealership) => isMatch(listing, dealership)));
+}
+
+/** Routes a listing at publish, and gives the ids of the dealerships that it reached. */
+export async function routeListing(tx, listing) {
+  await lockRouting(tx);
+  const dealershipIds = await matchingDealershipIds(tx, listing);
+  await Routing.insert(tx.db, [listing.id], dealershipIds);
+  return dealershipIds;
+}
+
+/** Gives a new dealership the matching listings that are already open. */
+export async function routeOpenListings(tx, dealership) {
+  await lockRouting(tx);
+  const listings = await Listing.listTakingQuotes(tx.db, tx.clock.now());
+  const matches = listings.filter((listing) => isMatch(listing, dealership));
+  await Routing.insert(tx.db, idsOf(matches), [dealership.id]);
+}
+
+/** Takes a listing that has ended out of every dealership's New tab. */
+export async function endRouting(tx, listing) {
+  await lockRouting(tx);
+  await Routing.stopWaiting(tx.db, listing.id);
+  tx.signal({ topic: 'listing', listingId: listing.id, hasEnded: true });
+}

@@ -1,0 +1,64 @@
+// Adds, removes, orders and serves a listing's photos.
+import { PHOTO_COUNT } from '@dealer-car-buying/rules/limits';
+import * as Listing from '../../models/Listing.js';
+import * as Photo from '../../models/Photo.js';
+import { Refusal, found } from '../../utils/errors.js';
+import { requireRouted } from '../listings/dealerViews.js';
+import { lockListingFor } from '../listings/lockListing.js';
+import { recordEvent } from '../recordEvent.js';
+import { readPhotoFile, removePhotoFiles, storePhotoFiles } from './photoFiles.js';
+
+/** Puts stored files last among a listing's photos, inside the caller's transaction. */
+export async function appendPhoto(tx, member, listingId, stored) {
+  const { photoCount } = await lockListingFor(tx, listingId, 'addPhoto');
+  if (photoCount >= PHOTO_COUNT.max) {
+    throw new Refusal('too_large', `A listing can have at most ${PHOTO_COUNT.max} photos`);
+  }
+  await Listing.update(tx.db, listingId, { photoCount: photoCount + 1 });
+  await recordEvent(tx, member, 'photo_added', { listingId });
+  return Photo.insert(tx.db, { ...stored, listingId, position: photoCount });
+}
+
+export async function addPhoto(context, member, listingId, bytes) {
+  const stored = await storePhotoFiles(context, bytes);
+  try {
+    return await context.transact((tx) => appendPhoto(tx, member, listingId, stored));
+  } catch (error) {
+    // After any other error the commit may have gone through, and then the files are needed.
+    if (error instanceof Refusal) await removePhotoFiles(context, stored.storageKey);
+    throw error;
+  }
+}
+
+const idsOf = (photos) => photos.map(({ id }) => id);
+
+export async function removePhoto(context, member, listingId, { photoId }) {
+  const unusedKey = await context.transact(async (tx) => {
+    await lockListingFor(tx, listingId, 'editFacts');
+    const { storageKey } = found(await Photo.find(tx.db, listingId, photoId), 'Photo');
+    await Photo.remove(tx.db, photoId);
+    const remaining = await Photo.listOfListing(tx.db, listingId);
+    await Photo.putInOrder(tx.db, idsOf(remaining));
+    await Listing.update(tx.db, listingId, { photoCount: remaining.length });
+    await recordEvent(tx, member, 'photo_removed', { listingId });
+    return (await Photo.isStorageKeyUsed(tx.db, storageKey)) ? null : storageKey;
+  });
+  if (unusedKey) await removePhotoFiles(context, unusedKey);
+}
+
+export const orderPhotos = (context, _member, listingId, { photoIds }) =>
+  context.transact(async (tx) => {
+    await lockListingFor(tx, listingId, 'editFacts');
+    const currentIds = idsOf(await Photo.listOfListing(tx.db, listingId));
+    if (String(currentIds.toSorted()) !== String(photoIds.toSorted())) {
+      throw new Refusal('edit_conflict', "The order must name each of the listing's photos once");
+    }
+    await Photo.putInOrder(tx.db, photoIds);
+    tx.signal({ topic: 'listing', listingId });
+  });
+
+export async function readPhoto(context, member, { id, photoId, size }) {
+  if (member.dealershipId) await requireRouted(context, member, id);
+  const { storageKey } = found(await Photo.find(context.db, id, photoId), 'Photo');
+  return readPhotoFile(context, storageKey, size);
+}

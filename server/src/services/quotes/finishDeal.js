@@ -1,0 +1,40 @@
+// A deal ends: the dealership completes it, or staff record that it fell through.
+import * as Deal from '../../models/Deal.js';
+import { Refusal, found } from '../../utils/errors.js';
+import { lockListing } from '../listings/lockListing.js';
+import { announceToDealerships } from '../notifications/announce.js';
+import { recordEvent } from '../recordEvent.js';
+import { tellSeller } from '../sellers/sellerNews.js';
+
+async function lockStandingDeal(tx, listingId) {
+  const listing = await lockListing(tx, listingId);
+  const deal = await Deal.findOfListing(tx.db, listingId);
+  if (!deal) throw new Refusal('wrong_status', 'This listing has no deal');
+  if (deal.fellThroughAt) throw new Refusal('wrong_status', 'This deal has fallen through');
+  return { listing, deal };
+}
+
+/** Resolves to the listing's id. Completing a deal twice changes nothing. */
+export const completeDeal = (context, member, dealId) =>
+  context.transact(async (tx) => {
+    const { listingId, dealershipId } = found(
+      await Deal.findOwn(tx.db, dealId, member.dealershipId),
+      'Deal',
+    );
+    const { deal } = await lockStandingDeal(tx, listingId);
+    if (deal.completedAt) return listingId;
+    await Deal.update(tx.db, dealId, { completedAt: tx.clock.now() });
+    await recordEvent(tx, member, 'completed', { listingId, dealershipId });
+    tx.signal({ topic: 'listing', listingId, dealershipId });
+    return listingId;
+  });
+
+export const recordFallThrough = (context, member, listingId, { reason }) =>
+  context.transact(async (tx) => {
+    const { listing, deal } = await lockStandingDeal(tx, listingId);
+    const { dealershipId } = deal;
+    await Deal.update(tx.db, deal.id, { fellThroughAt: tx.clock.now(), fellThroughReason: reason });
+    await recordEvent(tx, member, 'fell_through', { listingId, dealershipId, reason });
+    await tellSeller(tx, listing, 'fellThrough');
+    await announceToDealerships(tx, 'deal_fell_through', listing, [dealershipId]);
+  });

@@ -1,0 +1,63 @@
+// Takes a quote off the seller's menu: one that was mistyped, or all those of an inactive dealership.
+import * as Listing from '../../models/Listing.js';
+import * as Quote from '../../models/Quote.js';
+import { Refusal, found } from '../../utils/errors.js';
+import { withoutChoice } from '../listings/choice.js';
+import { lockListing, lockListingFor } from '../listings/lockListing.js';
+import { announceToDealerships } from '../notifications/announce.js';
+import { recordEvent } from '../recordEvent.js';
+import { offerWithdrawn } from '../sellers/sellerNews.js';
+
+async function withdrawStanding(tx, member, { listing, quote, reason }) {
+  const { dealershipId, offerNumber, amount } = quote;
+  const wasChosen = listing.choiceOfferNumber === offerNumber;
+  await Quote.setStatus(tx.db, quote.id, 'withdrawn');
+  const updated = await Listing.update(tx.db, listing.id, {
+    ...(wasChosen && withoutChoice(listing)),
+    quoteCount: listing.quoteCount - 1,
+  });
+  await recordEvent(tx, member, 'quote_withdrawn', {
+    listingId: listing.id,
+    dealershipId,
+    offerNumber,
+    amount,
+    reason,
+  });
+  await offerWithdrawn(tx, updated, { offerNumber, wasChosen });
+}
+
+export const withdrawQuote = (context, member, listingId, { quoteId, reason }) =>
+  context.transact(async (tx) => {
+    const listing = await lockListingFor(tx, listingId, 'withdrawQuote');
+    const quotes = await Quote.listOfListing(tx.db, listingId);
+    const quote = found(
+      quotes.find(({ id }) => id === quoteId),
+      'Quote',
+    );
+    if (quote.status !== 'active')
+      throw new Refusal('wrong_status', 'That quote is already withdrawn');
+    await withdrawStanding(tx, member, { listing, quote, reason });
+    await announceToDealerships(tx, 'quote_withdrawn', listing, [quote.dealershipId]);
+  });
+
+/**
+ * Withdraws the standing quotes of a dealership that the caller has locked. That includes those
+ * whose expiry is not yet recorded, since a text still to be read may hold their listing open.
+ */
+export async function withdrawQuotesOf(tx, member, dealership) {
+  const listings = [];
+  for (const { listingId } of await Quote.listActiveOfDealership(tx.db, dealership.id)) {
+    listings.push(await lockListing(tx, listingId));
+  }
+  for (const listing of listings) {
+    // The quote may have been accepted or withdrawn while its listing's lock was awaited.
+    const quote = await Quote.findOwn(tx.db, listing.id, dealership.id);
+    if (quote.status === 'active') {
+      await withdrawStanding(tx, member, {
+        listing,
+        quote,
+        reason: `Dealership ${dealership.status}`,
+      });
+    }
+  }
+}

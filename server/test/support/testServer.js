@@ -1,0 +1,72 @@
+// The real server on a free port, with a data folder of its own.
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+import { startServer } from '../../server.js';
+import { createWorkers } from '../../src/adapters/workers.js';
+import { readSettings } from '../../src/config/settings.js';
+import { JOBS } from '../../src/jobs/index.js';
+import { ADMIN_EMAIL, PASSWORD, WEBHOOK_SECRET, createMarket } from './market.js';
+
+export const TEST_ENVIRONMENT = {
+  PORT: '0',
+  LOG_LEVEL: 'error',
+  ADMIN_EMAIL,
+  ADMIN_PASSWORD: PASSWORD,
+  SMS_WEBHOOK_SECRET: WEBHOOK_SECRET,
+  SMS_MENU_GAP_SECONDS: '0',
+  SMS_QUIET_HOURS: 'off',
+};
+
+// Noon in Sydney.
+const FAKE_START = Date.parse('2027-03-01T01:00:00Z');
+
+function createClock(isLive) {
+  let offset = 0;
+  const base = isLive ? Date.now : () => FAKE_START;
+  return {
+    now: () => base() + offset,
+    advance: (milliseconds) => void (offset += milliseconds),
+    set: (time) => void (offset = new Date(time) - base()),
+  };
+}
+
+/**
+ * By default the clock stands still and jobs run only in `runJobs()`. With `live` the clock ticks
+ * and the jobs run by themselves. Either way `clock.advance` and `clock.set` move it. The result
+ * also has everything from `createMarket`.
+ */
+export async function startTestServer({ env, live = false, ...parts } = {}) {
+  const dataDir = await mkdtemp(path.join(tmpdir(), 'dealer-car-buying-'));
+  const clock = createClock(live);
+  const server = { clock, dataDir };
+  let running;
+
+  server.resume = async () => {
+    const PORT = server.url ? new URL(server.url).port : '0';
+    const settings = readSettings({ ...TEST_ENVIRONMENT, DATA_DIR: dataDir, PORT, ...env });
+    const workers = createWorkers({ passwordCost: 4 });
+    running = await startServer(settings, { clock, workers, jobs: live ? JOBS : [], ...parts });
+    Object.assign(server, { url: running.url, context: running.context });
+  };
+
+  /** Stops the server but keeps its data and port for `resume`. */
+  server.pause = async () => {
+    const stopping = running;
+    running = null;
+    await stopping?.stop();
+  };
+
+  server.stop = async () => {
+    await server.pause();
+    await rm(dataDir, { recursive: true, force: true });
+  };
+
+  /** Runs the jobs until none has more to do. A second pass takes up what the first caused. */
+  server.runJobs = async () => {
+    for (const { run } of [...JOBS, ...JOBS]) while (await run(server.context));
+  };
+
+  await server.resume();
+  return Object.assign(server, await createMarket(server));
+}
