@@ -34,4 +34,6 @@ const project = ({ watchPlugins: _onlyValidAtTheTop, ...preset }) => ({
 module.exports = {
   projects: [getIOSPreset(), getAndroidPreset()].map(project),
   testTimeout: 120_000,
+  // RTK Query keeps a minute's timer for each query that a closed screen leaves in its cache.
+  forceExit: true,
 };

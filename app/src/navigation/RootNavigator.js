@@ -23,12 +23,15 @@ const pageTitle = (title, badge) =>
 function AccountTree({ role, followsLaunchLink, onReady }) {
   const badge = useBadge();
   const screens = useMemo(() => screensFor(role), [role]);
-  const linking = useMemo(() => createLinking(screens), [screens]);
+  const linking = useMemo(
+    () => createLinking(screens, followsLaunchLink),
+    [screens, followsLaunchLink],
+  );
   const stack = useMemo(() => <RootStack screens={screens} />, [screens]);
   const [initialState] = useState(() => (followsLaunchLink ? undefined : startingState(linking)));
 
   const handleReady = () => {
-    if (role) releaseHeldLink();
+    if (role || !followsLaunchLink) releaseHeldLink();
     openWaitingScreen();
     onReady();
   };

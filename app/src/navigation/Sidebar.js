@@ -24,7 +24,7 @@ export default function Sidebar({ screens, state, navigation }) {
   return (
     <View role="navigation" style={[styles.sidebar, rail && styles.rail, { paddingTop: top }]}>
       <View style={styles.brand}>
-        <Logo onBrand size={38} />
+        <Logo size={38} style={styles.logo} />
         {!rail && <Text style={styles.product}>{PRODUCT_NAME}</Text>}
       </View>
       <View role="tablist" aria-orientation="vertical" style={styles.tabs}>
@@ -38,6 +38,7 @@ export default function Sidebar({ screens, state, navigation }) {
               selected={selected}
               color={color}
               style={[styles.tab, selected && styles.selected]}
+              badgeStyle={styles.badge}
               onPress={() => navigation.dispatch(StackActions.popTo('Tabs', { screen: tab.name }))}
             >
               {!rail && <Text style={[TEXT.button, { color }]}>{tab.title}</Text>}
@@ -63,6 +64,7 @@ const styles = StyleSheet.create({
   sidebar: { width: LAYOUT.sidebarWidth, paddingHorizontal: 11, backgroundColor: COLORS.brand },
   rail: { width: LAYOUT.railWidth },
   brand: { flexDirection: 'row', alignItems: 'center', gap: 10, padding: 5, marginVertical: 12 },
+  logo: { borderWidth: 2, borderColor: COLORS.card },
   product: { ...TEXT.button, flex: 1, fontWeight: '700', color: COLORS.textOnBrand },
   tabs: { flex: 1, gap: SPACING.xs, paddingTop: SPACING.sm },
   tab: {
@@ -72,6 +74,7 @@ const styles = StyleSheet.create({
     padding: 12,
     borderRadius: RADIUS.control,
   },
+  badge: { left: SPACING.lg },
   selected: { backgroundColor: COLORS.card },
   account: {
     gap: 2,

@@ -22,6 +22,7 @@ export default function TabBar({ tabs, state, navigation, insets }) {
               selected={selected}
               color={color}
               style={styles.tab}
+              badgeStyle={styles.badge}
               onPress={() => open(state.routes[position])}
             >
               <Text numberOfLines={1} maxFontSizeMultiplier={1.3} style={[TEXT.pill, { color }]}>
@@ -37,6 +38,7 @@ export default function TabBar({ tabs, state, navigation, insets }) {
 
 const styles = StyleSheet.create({
   bar: { backgroundColor: COLORS.card, borderTopWidth: 1, borderTopColor: COLORS.border },
+  badge: { left: '50%', marginLeft: SPACING.xs },
   tabs: { flexDirection: 'row' },
   tab: { flex: 1, alignItems: 'center', gap: 2, paddingTop: 10, paddingBottom: SPACING.sm },
 });

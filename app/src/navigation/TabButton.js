@@ -1,40 +1,38 @@
 // One tab of the bottom bar or the sidebar: its icon, its badge and the label that it is given.
-import { Pressable, StyleSheet, Text, View } from 'react-native';
+import { Pressable, StyleSheet, Text } from 'react-native';
 import { COLORS, RADIUS, STATES, TEXT } from '../constants/theme';
 import { useBadge } from '../hooks/useBadge';
 
-export default function TabButton({ tab, selected, color, style, onPress, children }) {
+export default function TabButton({ tab, selected, color, style, badgeStyle, onPress, children }) {
   const { title, icon: Icon, showsBadge } = tab;
   const badge = useBadge();
   const unread = showsBadge ? badge : 0;
+  const count = unread > 99 ? '99+' : unread;
 
   return (
     <Pressable
       role="tab"
       aria-selected={selected}
-      aria-label={unread > 0 ? `${title}, ${unread} unread` : title}
+      aria-label={unread > 0 ? `${title}, ${count} unread` : title}
       onPress={onPress}
       style={({ pressed }) => [style, pressed && STATES.pressed]}
     >
-      <View>
-        <Icon aria-hidden size={24} color={color} />
-        {unread > 0 && (
-          <View style={styles.badgeAnchor}>
-            <Text testID="tab-badge" allowFontScaling={false} style={styles.badge}>
-              {unread > 99 ? '99+' : unread}
-            </Text>
-          </View>
-        )}
-      </View>
+      <Icon aria-hidden size={24} color={color} />
       {children}
+      {unread > 0 && (
+        <Text testID="tab-badge" allowFontScaling={false} style={[styles.badge, badgeStyle]}>
+          {count}
+        </Text>
+      )}
     </Pressable>
   );
 }
 
 const styles = StyleSheet.create({
-  badgeAnchor: { position: 'absolute', top: -7, left: 14, width: 40, alignItems: 'flex-start' },
   badge: {
     ...TEXT.pill,
+    position: 'absolute',
+    top: 3,
     minWidth: 20,
     paddingHorizontal: 4,
     lineHeight: 16,

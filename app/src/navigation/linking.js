@@ -6,7 +6,8 @@ let heldPath = null;
 const pathsOf = (screens) =>
   Object.fromEntries(screens.map(({ name, path, parse }) => [name, { path, parse }]));
 
-export function createLinking({ home, tabs, stack }) {
+/** The link that launched the app is followed by its first tree only, not again after a sign-out. */
+export function createLinking({ home, tabs, stack }, followsLaunchLink) {
   const signedIn = tabs.length > 0;
   const config = {
     path: 'app',
@@ -17,6 +18,7 @@ export function createLinking({ home, tabs, stack }) {
   return {
     prefixes: ['dealercarbuying://'],
     config,
+    ...(!followsLaunchLink && { getInitialURL: () => null }),
     getStateFromPath(path) {
       const state = getStateFromPath(path, config);
       if (!state && !signedIn) heldPath = path;

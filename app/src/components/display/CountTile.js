@@ -19,7 +19,6 @@ export default function CountTile({ icon: Icon, count, label, tone = 'slate', on
   return (
     <Pressable
       role="button"
-      aria-label={`${label}: ${count}`}
       onPress={onPress}
       style={({ pressed }) => [styles.grow, pressed && STATES.pressed]}
     >

@@ -1,23 +1,13 @@
-// The product's mark: a car on a rounded square.
-import Car from 'lucide-react-native/icons/car';
-import { StyleSheet, View } from 'react-native';
-import { COLORS } from '../../constants/theme';
+// The product's mark.
+import { Image } from 'expo-image';
+import logo from '../../../assets/logo.svg';
 
-export default function Logo({ size, onBrand = false }) {
-  const [ink, backgroundColor] = onBrand
-    ? [COLORS.brand, COLORS.card]
-    : [COLORS.textOnBrand, COLORS.brand];
-
+export default function Logo({ size, style }) {
   return (
-    <View
-      aria-hidden
-      style={[styles.mark, { width: size, height: size, borderRadius: size / 4, backgroundColor }]}
-    >
-      <Car size={size * 0.64} color={ink} />
-    </View>
+    <Image
+      source={logo}
+      accessibilityLabel=""
+      style={[{ width: size, height: size, borderRadius: size / 4 }, style]}
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  mark: { alignItems: 'center', justifyContent: 'center' },
-});

@@ -21,6 +21,7 @@ const styles = StyleSheet.create({
     minHeight: LAYOUT.fieldHeight - 2,
     paddingLeft: 14,
     paddingRight: 40,
+    fontFamily: 'System',
     fontSize: TEXT.body.fontSize,
     color: COLORS.text,
     borderWidth: 0,

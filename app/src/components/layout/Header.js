@@ -2,7 +2,7 @@
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import { Pressable, StyleSheet, Text, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { COLORS, LAYOUT, SPACING, STATES, TEXT } from '../../constants/theme';
+import { COLORS, LAYOUT, RADIUS, SPACING, TEXT } from '../../constants/theme';
 import IconButton from '../controls/IconButton';
 import Avatar from '../display/Avatar';
 
@@ -36,14 +36,15 @@ export default function Header({
           <IconButton key={action.label} color={color} {...action} />
         ))}
         {onOpenSettings && (
-          <Pressable
-            role="button"
-            aria-label="Settings"
-            onPress={onOpenSettings}
-            style={({ pressed }) => [styles.avatar, pressed && STATES.pressed]}
-          >
+          <View style={styles.avatar}>
             <Avatar name={userName} onBrand={!wide} />
-          </Pressable>
+            <Pressable
+              role="button"
+              aria-label="Settings"
+              onPress={onOpenSettings}
+              style={({ pressed }) => [StyleSheet.absoluteFill, pressed && styles.pressed]}
+            />
+          </View>
         )}
       </View>
     </View>
@@ -60,6 +61,7 @@ const styles = StyleSheet.create({
   },
   row: { minHeight: 56, flexDirection: 'row', alignItems: 'center' },
   titles: { flex: 1, paddingHorizontal: SPACING.sm, paddingVertical: SPACING.xs },
+  pressed: { borderRadius: RADIUS.round, backgroundColor: COLORS.scrim, opacity: 0.4 },
   avatar: {
     width: LAYOUT.touchTarget,
     height: LAYOUT.touchTarget,

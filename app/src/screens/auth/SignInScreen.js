@@ -1,12 +1,12 @@
 // Signs a dealer or a staff member in with their email and password.
 import { useRef } from 'react';
+import { StyleSheet, View } from 'react-native';
 import SampleSignIns from '../../components/auth/SampleSignIns';
 import Button from '../../components/controls/Button';
 import Banner from '../../components/feedback/Banner';
 import FailureBanner from '../../components/feedback/FailureBanner';
 import TextField from '../../components/forms/TextField';
 import AuthScreen from '../../components/layout/AuthScreen';
-import Row from '../../components/layout/Row';
 import { PRODUCT_NAME } from '../../constants/product';
 import { useForm } from '../../hooks/useForm';
 import { useOperator } from '../../hooks/useOperator';
@@ -61,7 +61,7 @@ export default function SignInScreen({ navigation }) {
         onRetry={submit}
       />
       <Button title="Sign in" busy={form.busy} onPress={submit} />
-      <Row minWidth={148}>
+      <View style={styles.links}>
         <Button
           compact
           variant="link"
@@ -74,7 +74,7 @@ export default function SignInScreen({ navigation }) {
           title="Use an invitation"
           onPress={() => navigation.navigate('Activate')}
         />
-      </Row>
+      </View>
       {operator.demoSignIns?.length > 0 && (
         <SampleSignIns
           accounts={operator.demoSignIns}
@@ -88,3 +88,7 @@ export default function SignInScreen({ navigation }) {
     </AuthScreen>
   );
 }
+
+const styles = StyleSheet.create({
+  links: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-around' },
+});
