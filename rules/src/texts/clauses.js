@@ -10,6 +10,8 @@ const CLAUSE_END = new RegExp(
 );
 const WORD = /[\p{L}\p{M}\d$]+(?:(?:'|(?<=\d)[.,](?=\d))[\p{L}\p{M}\d$]+)*/gu;
 const DOTTED_LETTERS = /\b[a-z]\.[a-z]\b(?:\.[a-z]\b)?/gi;
+const DASH_IN_A_PLATE =
+  /(?<=\b[a-z]{3}) - (?=\d{3}(?![\w,]))|(?<=(?<![\w,])\d{3}) - (?=[a-z]{3}\b)/gi;
 const DOTTED_ABBREVIATION = /\b(approx|no|reg|mr|mrs|ms|dr|mt)\.(?= ?\w)/gi;
 
 const OPENS_A_QUESTION = startingWith(`
@@ -36,6 +38,7 @@ export function clausesOf(tidy) {
   const pieces = tidy
     .replace(DOTTED_LETTERS, (letters) => letters.replaceAll('.', ''))
     .replace(DOTTED_ABBREVIATION, '$1 ')
+    .replace(DASH_IN_A_PLATE, ' ')
     .split(CLAUSE_END);
   const clauses = [];
   for (let index = 0; index < pieces.length; index += 2) {

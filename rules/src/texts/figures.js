@@ -6,7 +6,7 @@ import { MAKE_WORDS } from './words/carWords.js';
 export const NO_VALUE = '0,0';
 
 const DIGITS = '\\d{1,3} \\d{3}(?![\\d,]| ?k\\b)|\\d{1,3} 000|\\d+(?:[.,]\\d+)*';
-const KM = "kms?|km's|klms?|kls|kmz|k's|ks|kays|clicks|kilo ?m[a-z]+|kilos|klicks";
+const KM = "km's|kms?|klms?|kls|kmz|k's|ks|kays|clicks|kilo ?m[a-z]+|kilos|klicks";
 const FIGURE = new RegExp(
   `(?<![\\p{L}\\d.,$])(?<sign>(?:au?|aud ?)?\\$ ?|aud ?)?(?<digits>${DIGITS})` +
     `(?: ?(?<scale>k|thousand|thous?|grand|gs?)(?!'s))?` +

@@ -38,7 +38,7 @@ const WORDING = {
   withdraw: {
     request: exactly(`
       (?:cancel+|withdraw|withdrawl?al|delist|unlist)(?: ${THE_CAR}| listing| everything| the whole thing)?(?: from sale)?,
-      (?:its |car |cars |already |just |been )*sold(?: it)?(?: already| privately| elsewhere| yesterday| today)?,
+      (?:already |just |been )+sold, sold (?:already|privately|elsewhere|yesterday|today),
       pull out, pull the pin, call it off`),
     phrases: containing(`
       (?:cancel|withdraw|withdrawing|remove|delete|pull|end|stop|take down) (?:the |my |this |our )?(?:listing|ad|sale),
@@ -73,8 +73,10 @@ const ONLY_AT_TIMES = containing(
   'at night, at work, so (?:late|early), (?:after|before|until|till|during) \\w+, and (?:call|ring), (?:call|ring) (?:me )?instead',
 );
 const ASKS_ABOUT_IT = containing(
-  '(?:can|could|do|should) (?:i|we), how, what, why, did, has, is it',
+  '(?:can|could|do|should) (?:i|we), how, what, why, did, ^has, is it',
 );
+
+const NAMES_AN_OFFER = containing('(?:offer|option|number|to) \\d\\d?');
 
 const requestIn = (plain) =>
   withoutCourtesy(plain).replace(REQUEST_OPENER, '').replace(REQUEST_CLOSER, '');
@@ -97,8 +99,7 @@ export function readIntent(clauses) {
   const isQuestion = clauses.some((clause) => clause.isQuestion);
   if (CARRIER_STOP.test(whole) && !(isQuestion && whole === 'cancel')) return 'stop';
   if (wants('stop', clauses) && !ONLY_AT_TIMES.test(whole)) return 'stop';
-  if (wants('withdraw', clauses) && !CONDITIONAL.test(whole) && !ASKS_ABOUT_IT.test(whole)) {
-    return 'withdraw';
-  }
+  const isSettled = ![CONDITIONAL, ASKS_ABOUT_IT, NAMES_AN_OFFER].some((sign) => sign.test(whole));
+  if (isSettled && wants('withdraw', clauses)) return 'withdraw';
   return Object.keys(KEYWORDS).find((intent) => KEYWORDS[intent].test(requestIn(whole))) ?? null;
 }

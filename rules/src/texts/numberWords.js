@@ -36,6 +36,7 @@ function belowThousand(words) {
 }
 
 function inDigits(phrase) {
+  if (/thousand k$/i.test(phrase)) return `${inDigits(phrase.slice(0, -2))} km`;
   const words = phrase
     .toLowerCase()
     .split(/[ ,-]+/)

@@ -32,6 +32,13 @@ export function canBeName(typedWords) {
   const parts = typedWords.filter((typed) => !TITLES.has(typed.toLowerCase()));
   const [first, ...rest] = parts;
   if (!first || parts.length > LONGEST_NAME_WORDS) return false;
+  // "Will do" and "will advise" are promises.
+  if (
+    /^will$/i.test(first) &&
+    !rest.every((typed) => isCapitalised(typed) && isUnfamiliar(typed))
+  ) {
+    return false;
+  }
   const fitsLater = (typed) =>
     isUnfamiliar(typed) ||
     isGivenName(typed) ||

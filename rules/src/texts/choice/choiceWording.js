@@ -1,13 +1,16 @@
 // The sentences that choose an offer. A text with any other word in it chooses nothing.
 import { anyOf } from '../words/wordList.js';
 
+const THANKED_FOR = 'for (?:that|the offers|(?:all )?your help|everything)';
 const AGREEMENT = anyOf(`
   yes, yeah, yep, yup, ok, okay, sure, alright, righto, great, perfect, awesome, sweet, cool, lovely,
   beauty, excellent, brilliant, no worries, all good, then, now, definitely, and, so, well,
-  for (?:that|the offers|your help|everything)`);
-const SUBJECT = anyOf('i, ill, id, im, ive, we, well, wed, were, weve, lets, let us');
+  ${THANKED_FOR}`);
+const SUBJECT = anyOf(
+  'i, ill, (?:id|wed)(?= like| love), im, ive, we, well, were, weve, lets, let us',
+);
 const LEADING_UP = anyOf(`
-  will, would, am, are, have, shall, like to, love to, want to, wish to, happy to, going to, gonna,
+  will, would(?= like| love), am, are, have, shall, like to, love to, want to, wish to, happy to, going to, gonna,
   decided to, happily, gladly, just, hereby`);
 const TAKING = anyOf(`
   accept, accepting, accepted, acept, accpet, except, take, taking, choose, chose, chosen, pick, select,
@@ -15,7 +18,7 @@ const TAKING = anyOf(`
   happy with, decided on, confirm, agree to, my choice is, yes to`);
 // These pick a number from a menu, but with a bare amount they name a price of the seller's own.
 const PREFERRING = anyOf(
-  'want, (?<=d )like, go, do, have, make it, its, give me(?= offer| option| number)',
+  'want, (?<=d )like, go, (?<=ll )(?:do|have), make it, its, give me(?= offer| option| number)',
 );
 const APPROVAL = anyOf(`
   it is, for me, (?:is|sounds|looks) (?:good|great|fine|ok|perfect)(?: to me| with me)?, is the one,
@@ -26,13 +29,14 @@ const CLOSING = anyOf(`
 
 const NUMBERED = `(?:(?:the )?(?:offer|option|opt|ofer|offr|choice|quote|bid|dealer) )?(?:(?:number|num|no|nr) )?NUMBER `;
 const DETAIL = `(?:(?:for|at|from|of|on|with|by) )?(?:the |my )?(?:(?:AMOUNT|DEALER|CAR) |(?:offer|one) (?=for|at|from|of|on))(?:offer |one )?`;
-const ANY_AGREEMENT = `(?:${AGREEMENT} ){0,4}`;
+// Few words may trail the number, since "4 sure", "4 now" and "2 good" are text-speak.
+const TRAILING = `(?:${anyOf(`yes, yep, then, and, definitely, ${THANKED_FOR}`)} ){0,3}`;
 
 const CHOICE = new RegExp(
-  `^${ANY_AGREEMENT}(?:(?:for )?(?:the |my )?(?:CAR ){1,4})?(?:${CLOSING} (?=${SUBJECT} |${TAKING} |offer |option |number ))?` +
+  `^(?:${AGREEMENT} ){0,4}(?:(?:for )?(?:the |my )?(?:CAR ){1,4})?(?:${CLOSING} (?=${SUBJECT} |${TAKING} |offer |option |number ))?` +
     `(?:(?:${SUBJECT} )?(?:${LEADING_UP} ){0,3}(?:${TAKING}|${PREFERRING}) )?` +
     `(?:${DETAIL}){0,3}(?:${NUMBERED})?(?:${DETAIL}){0,6}` +
-    `${ANY_AGREEMENT}(?:${APPROVAL} )?(?:${CLOSING} ){0,2}${ANY_AGREEMENT}$`,
+    `${TRAILING}(?:${APPROVAL} )?(?:${CLOSING} ){0,2}${TRAILING}$`,
 );
 const ACCEPTS = new RegExp(`\\b(?:${TAKING}|${CLOSING})\\b`);
 

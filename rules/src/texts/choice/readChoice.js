@@ -11,6 +11,7 @@ function resolve(named, { offers, carCount, otherCars }) {
   const [number] = named.NUMBER;
   const isNamedCar = (car) => named.CAR.every((name) => fitsCar(name, car));
   const forCar = offers.filter(({ car }) => isNamedCar(car));
+  if (named.CAR.length && !forCar.length && !otherCars.some(isNamedCar)) return {};
   const numbered = forCar.filter(({ offerNumber }) => !number || offerNumber === number);
   if (number && numbered.length === 0) return { unavailableOffer: number };
 

@@ -6,7 +6,7 @@ const HEDGE = containing(`
   might, could be, (?<!you |u )think, guess\\w*, dunno, no idea, idk, dont know, either,
   cant (?:remember|recall|read), from memory, or something, something like, give or take,
   (?:will|ill|to|gotta|let me|lemme) (?:have to )?(?:double )?(?:check|confirm), jk, joking,
-  kidding, i wish, yeah right, as if, in my dreams, for example, eg, example`);
+  kidding, i wish$, yeah right, as if, in my dreams, for example, eg, example`);
 
 const RETRACTION = startingWith(`
   (?:but |oh |oops |sorry |actually )*(?:no wait|wait|hang on|hold on|scratch that|ignore|disregard|

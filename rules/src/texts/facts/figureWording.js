@@ -5,7 +5,7 @@ import { containing, endingWith, startingWith, wordSet } from '../words/wordList
 /** Words that may stand before either kind of figure without changing its meaning. */
 export const NEUTRAL = wordSet(`
   hi hey hello gday mate sorry thanks cheers please pls ok okay yes yeah yep yup um umm hmm ah oh
-  well so and but just only now currently today exactly about abt approx approximately around round
+  well so and but just only now currently today exactly about abt bout approx approximately around round
   roughly it its is are the my i im ive we has have got be actually honestly right sure oops
   meant correction ono neg firm km kms selling sell rego
 `);
@@ -13,10 +13,10 @@ export const NEUTRAL = wordSet(`
 /** Words that may follow either kind of figure. Any other may give it another meaning. */
 const NEUTRAL_AFTER = `
   and, but, so, with, mate, thanks?, thx, ta, cheers, please, pls, lol, haha, ish, approx\\w*,
-  roughly, exactly, even, only, now, today, currently, atm, at the moment, right now, or so,
+  roughly, exactly, even, only, now, today, currently, atm, mark, at the moment, right now, or so,
   or thereabouts, sorry, its, it (?:is|has|comes), im, i (?:want|reckon|just), id, full, one owner,
   always, mostly, mainly, all, comes, great, good, excellent, very, runs, drives, log ?books?, rego,
-  auto, manual, diesel, petrol, not, as (?:of|at) (?:today|now|this \\w+), contact`;
+  auto, manual, diesel, petrol, basically, barely, hardly, never, immaculate, pretty, really, no (?:accidents|issues|problems), not, as (?:of|at) (?:today|now|this \\w+), contact`;
 
 /** Says that a figure is past, future, someone else's or about something else. */
 export const SOMETHING_ELSE = containing(`
@@ -26,7 +26,7 @@ export const SOMETHING_ELSE = containing(`
   battery, rebuil\\w+, replaced, repairs?, paid, pay, bought, cost\\w*, spent, owe[sd]?, owing, loan,
   finance, payout, insur\\w+, offered, quoted, dealers?, trade, valu\\w+, red ?book, carsales, gumtree,
   marketplace, facebook, online, others?, similar, said, told, reckons, they, theyre, he, she,
-  someone, rrp, retail, deposit, fees?, post ?code, miles?`);
+  someone, rrp, retail, (?:up|down|close) to, deposit, fees?, post ?code, miles?`);
 
 /** After a figure, these words take it back even when the first word after it was harmless. */
 export const SPOILS_AFTER = containing(`
@@ -55,14 +55,14 @@ export const FIGURE_FACTS = {
     label: endingWith(`
       (?:odo|odom[a-z]+|speedo|mileage|milage|kms?|ks|klms|kilomet[a-z]+|clock)${ROUGHLY},
       (?:its|it has|shes|car has|cars)(?: only| just| now)? (?:done|travelled)${ROUGHLY}`),
-    labelAfter: startingWith('on the (?:clock|odo\\w*|dash|speedo)'),
+    labelAfter: startingWith('on (?:the )?(?:clock|odo\\w*|dash|speedo)'),
     before: wordSet(`
       done says reads reading shows showing sitting sits on at with dash clock odo odometer speedo
       checked check looked look had a went out up to shes she her old girl ticked clicked hit turned
       current total genuine low travelled looks like as of this morning was work back home in here
       there you go for delay late reply wait took long one owner good great condition cond`),
     after:
-      startingWith(`${NEUTRAL_AFTER}, on (?:it|her|there|the (?:clock|odo\\w*|dash|speedo|dot)),
+      startingWith(`${NEUTRAL_AFTER}, on (?:it|her|there|(?:the )?(?:clock|odo\\w*|dash|speedo|dot)),
       genuine, original, highway, country, asking, want\\w*, price, looking, hoping, after(?!\\s\\w),
       just (?:checked|looked|had|been), still, from new, so far, total, to be exact, serviced`),
   },
@@ -71,7 +71,7 @@ export const FIGURE_FACTS = {
     units: ['dollars', 'grand'],
     label: endingWith(`
       (?:asking|askin|ask|price|prise|want|wanting|chasing|(?:im|am|were|are|was) after)(?: to get)?${ROUGHLY},
-      (?:hoping|looking)(?: for| to get)${ROUGHLY}, (?:id|i would|wed)(?: be happy with| like| take)(?: to get)?${ROUGHLY}`),
+      (?:hoping|looking)(?: for| to get)${ROUGHLY}, (?:id|i would|wed)(?: be (?:happy|stoked|rapt|ok|fine) with| like| take)(?: to get)?${ROUGHLY}`),
     labelAfter: startingWith('ono, neg, negotiable, firm, or near\\w* offer, or best offer, obo'),
     before: wordSet(`
       asking askin ask price prise want wanting wanted after chasing hoping hope hopefully looking
@@ -80,7 +80,8 @@ export const FIGURE_FACTS = {
       give me can you aiming keen on bottom line lowest a fair of in mind advertise her`),
     after: startingWith(`${NEUTRAL_AFTER}, ono, o n o, neg\\w*, firm, obo, ovno, cash, flat, tops,
       or (?:near\\w*|best|close|offers?|ono), min, minimum, ideally, hopefully, if (?:possible|i can),
-      (?:would|will|should|d) (?:be|do), sounds, seems, is (?:my|the|what i(?:m|d)? (?:want|after|like|asking|hoping)|fine|good|fair|ok),
+      (?:would|will|should) do, (?:would be|sounds|seems) (?:good|great|nice|fine|fair|ideal|ok|right|about right|perfect|awesome|reasonable),
+      is (?:my|the|what i(?:m|d)? (?:want|after|like|asking|hoping)|fine|good|fair|ok),
       for (?:it|her|the (?:car|ute|lot)|a quick sale|quick sale), as is, inc\\w*, open to, no (?:less|offers|low\\w*),
       asking, price, drive ?away, done, odo\\w*, kms?, to start, happy to`),
   },

@@ -2,6 +2,7 @@
 import { clausesOf } from '../clauses.js';
 import { figuresIn, maskRanges } from '../figures.js';
 import { spellInDigits } from '../numberWords.js';
+import { UNKNOWN_EMOJI } from '../tidyText.js';
 import { isCarWord } from '../words/carWords.js';
 import { stateAt } from '../words/stateWords.js';
 import { exactly } from '../words/wordList.js';
@@ -19,6 +20,9 @@ import { hasStandardShape } from './plateShapes.js';
 const FACT_NAMES = Object.keys(FIGURE_FACTS);
 const SMALLEST_FIGURE = 500;
 const JOINS_A_RANGE = exactly('|to|or|and|maybe|between|from|(?:or|to) (?:maybe|even|about)');
+const LATEST_TIME = 2359;
+const JOKE_SIZED = 500_000;
+const LAUGHTER = new RegExp(`\\b(?:lol|lmao|(?:ha)+)\\b|${UNKNOWN_EMOJI}`, 'i');
 const UNCLEAR = Symbol('unclear');
 
 /** Which fact a figure would be: by its unit, else its label, else the question that stands. */
@@ -37,6 +41,7 @@ const describesCar = (word) => isCarWord(word) || hasStandardShape(word) || stat
 
 /** "2017 Corolla" is a year and "2 keys" a count; "2000" alone is a price and "18 to" starts a range. */
 function isIncidental({ value, unit, mayBeYear, before, after }, wording) {
+  if (!unit && before.at(-1) === 'at' && value <= LATEST_TIME) return true;
   if (mayBeYear) {
     const isRound = value % 50 === 0;
     return (
@@ -85,6 +90,7 @@ export function readOdometerAndPrice(body, question) {
       if (reading !== null) readings[fact].push(reading);
     }
   });
-  const settle = (values) => (values.includes(UNCLEAR) ? undefined : onlyValue(values));
+  const isUnclear = (value) => value === UNCLEAR || (value >= JOKE_SIZED && LAUGHTER.test(body));
+  const settle = (values) => (values.some(isUnclear) ? undefined : onlyValue(values));
   return { odometerKm: settle(readings.odometerKm), askingPrice: settle(readings.askingPrice) };
 }

@@ -8,15 +8,17 @@ import { isDoubted, onlyValue } from './doubt.js';
 import { canBePlate, hasStandardShape } from './plateShapes.js';
 
 const MOST_PIECES = 3;
+const MOST_SPELT_OUT = 7;
 const LABEL = endingWith(`
   (?:rego|reg|regi?stration|regn|plates?|numberplates?)(?: number| no| num)?(?: is| are| r| its| reads| says)?`);
 const PERSONALISED = containing('personali[sz]ed, custom, vanity');
 const OTHER_PLATE_BEFORE = containing(`
   (?:not|isnt|wasnt|aint|was|were|used to be|instead of|ignore)(?: \\w+)?$, (?:old|previous|other) (?:rego|plates?),
   (?:ref|reference|code|licen[cs]e(?! plate)|policy|invoice|order|vin|chassis|engine|flight|unit|box|password|
-  member|ad)(?: number| no)?(?: is)?$, (?:starts?|starting|begins?|ends?|ending) (?:with|in), like$`);
+  member|ad)(?: is)?$, (?:starts?|starting|begins?|ends?|ending) (?:with|in), like$`);
+const OTHER_NUMBER = /\b(?!(?:car|vehicle|my|the|its) )\w+ (?:number|no|num|id)(?: is)?$/;
 const OTHER_PLATE_AFTER = startingWith(`
-  (?:is|was) (?:not|wrong|(?:my|the) (?:old|other|wrong)), isnt, wasnt, something, series, was`);
+  (?:is|was) (?:not|wrong|(?:my|the) (?:old|other|wrong|wifes|husbands|mates)), isnt, wasnt, something, series, was`);
 const DISOWNED = containing('(?:thats|that was|was) (?:my|the) (?:old|other|wrong)');
 const ENDS_A_PLATE = startingWith('and, in, on, its, it, from, for, im, i, rego, with, registered');
 const ASKS_IF_RIGHT = exactly('(?:is it|was it|)');
@@ -24,17 +26,19 @@ const ASKS_IF_RIGHT = exactly('(?:is it|was it|)');
 const isWordy = (word) => /^[a-z]{2,}$/.test(word) && (isEveryday(word) || isCarWord(word));
 
 /** Whether pieces written apart ("1QZ 4KD") make one plate, unlike "for 500" or "qld 200". */
-function joinsUp({ pieces, typed, isLabelled, isAlone }) {
+function joinsUp({ pieces, typed, after, isLabelled, isAlone }, isAsked) {
   if (pieces.some((piece) => piece.length > 2 && stateAt([piece], 0))) return false;
   const isInCapitals = typed.every((piece) => piece === piece.toUpperCase());
-  if (isInCapitals && (isLabelled || isAlone)) return !/^(?:is|its|was|for)$/.test(pieces[0]);
-  return !pieces.some(isWordy) && (isInCapitals || isLabelled || isAlone);
+  const isExpected = isLabelled || (isAsked && (isAlone || stateAt(after, 0)));
+  if (isInCapitals && isExpected) return !/^(?:is|its|was|for)$/.test(pieces[0]);
+  return !pieces.some(isWordy) && (isExpected || (isInCapitals && isAsked));
 }
 
-function isStandard(candidate) {
+function isStandard(candidate, { isAsked }) {
   const { plate, pieces, before, isLabelled } = candidate;
-  if (!hasStandardShape(plate) || (pieces.length > 1 && !joinsUp(candidate))) return false;
+  if (!hasStandardShape(plate) || (pieces.length > 1 && !joinsUp(candidate, isAsked))) return false;
   if (isLabelled) return true;
+  if (OTHER_NUMBER.test(before.join(' '))) return false;
   // After a make, a short code is a model that we may not know.
   return !isModelName(plate) && !(MAKE_WORDS.has(before.at(-1)) && plate.length < 6);
 }
@@ -82,13 +86,17 @@ function platesIn(clause, previous, context) {
   const found = [];
   for (let start = 0; start < clause.words.length; start += 1) {
     const candidates = [];
-    for (let end = Math.min(start + MOST_PIECES, clause.words.length); end > start; end -= 1) {
-      if (canBePlate(clause.words.slice(start, end).join(''))) {
+    for (let end = Math.min(start + MOST_SPELT_OUT, clause.words.length); end > start; end -= 1) {
+      const pieces = clause.words.slice(start, end);
+      const isSpeltOut =
+        pieces.every((piece) => piece.length === 1) && hasStandardShape(pieces.join(''));
+      if ((pieces.length <= MOST_PIECES || isSpeltOut) && canBePlate(pieces.join(''))) {
         candidates.push(candidateAt(clause, start, end, previous));
       }
     }
     const plate =
-      candidates.find(isStandard) ?? candidates.find((each) => isPersonalised(each, context));
+      candidates.find((each) => isStandard(each, context)) ??
+      candidates.find((each) => isPersonalised(each, context));
     if (plate) {
       found.push(plate);
       start += plate.pieces.length - 1;

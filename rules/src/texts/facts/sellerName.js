@@ -9,7 +9,7 @@ const SAYS_NAME = /(?:\bmy (?:full |first )?|^(?:the |full |first )?)name(?:'?s|
 const INTRODUCES = /^(?:it'?s|it is|this is|i'?m|i am) (.+)|^(.+) (?:here|speaking)\b/i;
 const ANSWERS = /^(?:(?:you can |u can |just )?call me|just|put|ask for) (.+)/i;
 const AFTER_A_NAME = new RegExp(
-  ` (?:from|in|here|speaking|is fine|i|i'?m|rego|${CONTACT})\\b.*`,
+  ` (?:from|in|here|speaking|is fine|by the way|btw|i|i'?m|rego|${CONTACT})\\b.*`,
   'i',
 );
 

@@ -11,7 +11,7 @@ const LABEL = endingWith(`
 const LABEL_AFTER = startingWith('rego, reg, regod, registered, registration, plates?, plated');
 const ELSEWHERE = containing(`
   was, were(?! in), used to, mov\\w+, going, heading, bought, came, originally, previously, transfer\\w*,
-  chang\\w+, holiday\\w*, visiting, trip, licen[cs]e(?! plate), name, if, no, old(?= \\w*$), ex`);
+  chang\\w+, holiday\\w*, visiting, trip, licen[cs]e(?! plate), name, if, no$, old(?= \\w*$), ex`);
 const WHEREABOUTS = endingWith('in, from');
 const MAY_BE_A_PERSON = /^vic(?:toria)?$/;
 const ADDRESSES_A_PERSON = endingWith(
@@ -39,6 +39,8 @@ function judge({ start, end }, { words, typed, isQuestion }, previous, plate) {
   if (isQuestion && !followsPlate && !leadsPlate) return null;
   if (LABEL_AFTER.test(tail)) return 'labelled';
   if (LABEL.test(lead) && (isClosed || WHEREABOUTS.test(lead))) return 'labelled';
+  // Right after the plate, a code that is no English word needs no more support.
+  if (followsPlate && /^(?:nsw|qld|wa|sa|tas|nt|vic)$/.test(words[start])) return 'labelled';
   if (!isClosed)
     return words[start] === 'act' || MAY_BE_A_PERSON.test(words[start]) ? null : 'unclear';
   if (followsPlate || leadsPlate) return 'labelled';

@@ -33,7 +33,7 @@ const AWAY = containing(
 // Everyday words that are also parts of place names, as in The Gap, Mt Isa and Safety Bay.
 const PLACE_WORDS = wordSet(`
   the st mt pt nth sth new old top long white black blue red grey silver town city centre junction
-  of little high main green golden waters banks wells hope rest`);
+  why mile happy airport liberty of little high main green golden waters banks wells hope rest`);
 const TOO_WIDE = exactly(`
   (?:the )?(?:north|south|east|west|bush|coast|hills|sticks|outback)(?:ern| side|side)?,
   (?:north|south|east|west)ern (?:suburbs|sydney|melbourne), the \\w+s of \\w+`);
