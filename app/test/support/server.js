@@ -1,0 +1,61 @@
+// Starts the real server in a child process, since jest's phone environment cannot load it.
+import { fork } from 'node:child_process';
+import { once } from 'node:events';
+import { pointAppAt } from './serverAddress';
+
+export const PASSWORD = 'sample password';
+export const ADMIN_EMAIL = 'admin@example.com';
+
+const SIGN_INS = ['addDealer', 'addManager', 'signIn', 'activate'];
+const SCENES = ['addDraft', 'publish', 'quote', 'accept', 'text', 'thread'];
+const CONTROLS = ['advanceClock', 'runJobs', 'pause', 'resume'];
+const HTTP_METHODS = ['get', 'post', 'put', 'patch', 'delete'];
+
+const methods = (names, build) => Object.fromEntries(names.map((name) => [name, build(name)]));
+
+/**
+ * Starts a live server and points the app at it. The result has the calls listed above, as the
+ * server's own test support defines them, plus `url`, `staff`, `nobody` and `stop`. Await each one.
+ */
+export async function startServer(options = {}) {
+  const child = fork(require.resolve('./serverProcess.mjs'), [JSON.stringify(options)], {
+    execArgv: [],
+  });
+  const exited = once(child, 'exit');
+  const waiting = new Map();
+  let lastId = 0;
+
+  child.on('message', ({ id, result, error }) => waiting.get(id)?.(result, error));
+  const ask = (name, ...parameters) =>
+    new Promise((resolve, reject) => {
+      waiting.set(++lastId, (result, error) => (error ? reject(Error(error)) : resolve(result)));
+      child.send({ id: lastId, name, parameters });
+    });
+  const asking = (name) => ask.bind(null, name);
+  const withClient = (person) => ({
+    ...person,
+    ...methods(HTTP_METHODS, (method) => ask.bind(null, 'call', person.token, method)),
+  });
+
+  await Promise.race([once(child, 'message'), exited]);
+  if (!child.connected) throw Error('The server did not start; see the messages above.');
+  const url = await ask('url');
+  pointAppAt(url);
+
+  return {
+    url,
+    nobody: withClient({}),
+    staff: withClient({ email: ADMIN_EMAIL, token: await ask('staffToken') }),
+    ...methods([...SCENES, ...CONTROLS], asking),
+    ...methods(
+      SIGN_INS,
+      (name) =>
+        async (...given) =>
+          withClient(await ask(name, ...given)),
+    ),
+    async stop() {
+      child.disconnect();
+      await exited;
+    },
+  };
+}
