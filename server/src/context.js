@@ -3,22 +3,16 @@ import { LRUCache } from 'lru-cache';
 import { createImages } from './adapters/images.js';
 import { createPhotoStore } from './adapters/photoStore/index.js';
 import { createWorkers } from './adapters/workers.js';
-import { connectDatabase } from './db/connect.js';
-import { migrate } from './db/migrate.js';
+import { openDatabase } from './db/openDatabase.js';
 import { openSignals } from './db/signals.js';
 import { transact } from './db/transact.js';
+import { createRequestRates } from './services/operations/requestRates.js';
 import { createLog } from './utils/log.js';
 
 /** `overrides` replaces any of the parts, as tests do with the clock. */
 export async function openContext(settings, overrides = {}) {
   const log = overrides.log ?? createLog(settings.LOG_LEVEL);
-  const db = connectDatabase(settings, log);
-  try {
-    await migrate(db);
-  } catch (error) {
-    await db.destroy();
-    throw error;
-  }
+  const db = await openDatabase(settings, log);
   const workers = overrides.workers ?? createWorkers();
   const context = {
     settings,
@@ -30,6 +24,7 @@ export async function openContext(settings, overrides = {}) {
     images: createImages(workers),
     photoStore: createPhotoStore(settings),
     openCards: new LRUCache({ max: 20_000 }),
+    requestRates: createRequestRates(),
     transact: (work) => transact(context, work),
     ...overrides,
   };

@@ -1,6 +1,7 @@
 // The Express app: the API at the root and the web app under /app/.
 import compression from 'compression';
 import express from 'express';
+import { browserRules } from './middleware/browserRules.js';
 import { logRequests } from './middleware/logRequests.js';
 import { refuseUnknownRoute, sendRefusal } from './middleware/refusals.js';
 import { serveWebApp } from './middleware/webApp.js';
@@ -10,7 +11,10 @@ import { mountRoutes } from './routes/mountRoutes.js';
 export function createApp(context) {
   const app = express();
   app.set('etag', false);
-  app.use(logRequests(context.log), compression());
+  app.set('trust proxy', context.settings.TRUST_PROXY);
+  app.disable('x-powered-by');
+  app.locals.routes = ROUTES;
+  app.use(logRequests(context.log), browserRules(context.settings), compression());
   mountRoutes(app, context, ROUTES);
   app.get('/', (_request, response) => response.redirect('/app/'));
   app.use('/app', serveWebApp(context.settings.WEB_DIR));

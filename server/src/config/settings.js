@@ -10,6 +10,24 @@ const wholeNumber = (min, max) =>
 const address = (protocol, example) => z.url({ protocol, error: `must look like ${example}` });
 const folder = z.string().transform((typed) => path.resolve(typed));
 const oneOf = (...names) => z.string().toLowerCase().pipe(z.enum(names));
+const perMinute = wholeNumber(1, 1e9);
+const listOf = (item) =>
+  z
+    .string()
+    .transform((typed) => typed.split(/[\s,]+/).filter(Boolean))
+    .pipe(z.array(item));
+const origin = address(/^https?$/, 'https://app.example.com').transform(
+  (typed) => new URL(typed).origin,
+);
+
+const PROXY_HINT = 'must be the number of proxies in front, or their addresses, such as loopback';
+const proxyAddress = z.union([
+  z.enum(['loopback', 'linklocal', 'uniquelocal']),
+  z.ipv4(),
+  z.ipv6(),
+  z.cidrv4(),
+  z.cidrv6(),
+]);
 
 const quietHours = z
   .string()
@@ -27,6 +45,18 @@ const SETTINGS = z.object({
     .string()
     .regex(/^postgres(ql)?:\/\//, 'must start with postgres://')
     .optional(),
+  DATABASE_TIMEOUT_SECONDS: wholeNumber(1, 3600).default(8),
+  S3_URL: address(/^https?$/, 'https://s3.example.com/bucket').optional(),
+  S3_REGION: z.string().default('us-east-1'),
+  S3_ACCESS_KEY_ID: z.string().optional(),
+  S3_SECRET_ACCESS_KEY: z.string().optional(),
+  CORS_ORIGINS: listOf(origin).optional(),
+  TRUST_PROXY: z.union([wholeNumber(0, 9), listOf(proxyAddress)], PROXY_HINT).default(0),
+  REQUESTS_PER_MINUTE: perMinute.default(6000),
+  UPLOADS_PER_MINUTE: perMinute.default(600),
+  QUOTES_PER_MINUTE: perMinute.default(600),
+  INBOUND_TEXTS_PER_MINUTE: perMinute.default(3000),
+  SELLER_RETENTION_DAYS: wholeNumber(30, 36_500).optional(),
   LOG_LEVEL: oneOf('debug', 'info', 'warn', 'error', 'silent').default('info'),
 
   ADMIN_EMAIL: fromField(EMAIL_FIELD).optional(),
@@ -45,6 +75,11 @@ const SETTINGS = z.object({
 
 /** Each of these, when it applies, needs the settings that it lists. */
 const DEPENDENT_SETTINGS = [
+  {
+    when: (settings) => settings.S3_URL,
+    needs: ['S3_ACCESS_KEY_ID', 'S3_SECRET_ACCESS_KEY'],
+    because: 'S3_URL is set',
+  },
   {
     when: (settings) => settings.ADMIN_EMAIL,
     needs: ['ADMIN_PASSWORD'],

@@ -9,14 +9,29 @@ pg.types.setTypeParser(pg.types.builtins.NUMERIC, Number);
 
 /** Prepares the statements of `compileOnce`, so that PostgreSQL parses each once a connection. */
 class PreparingClient extends pg.Client {
-  query(text, values, callback) {
+  async query(text, values) {
     const name = statementNameOf(text);
-    return super.query(name ? { name, text } : text, values, callback);
+    try {
+      return await super.query(name ? { name, text } : text, values);
+    } catch (error) {
+      // With no answer from PostgreSQL, the connection may be anywhere in a transaction.
+      if (!(error instanceof pg.DatabaseError)) this.connection.stream.destroy();
+      throw error;
+    }
   }
 }
 
-export function postgresDialect(connectionString, log) {
+const timeLimits = (seconds) => ({
+  statement_timeout: seconds * 1000,
+  // For a PostgreSQL that hangs, and so cannot report its own time-out.
+  query_timeout: (seconds + 1) * 1000,
+  // For a server process that hangs while it holds a listing's lock.
+  idle_in_transaction_session_timeout: seconds * 4000,
+});
+
+export function postgresDialect(connectionString, log, timeoutSeconds) {
   const pool = new pg.Pool({
+    ...(timeoutSeconds && timeLimits(timeoutSeconds)),
     connectionString,
     Client: PreparingClient,
     connectionTimeoutMillis: 5000,

@@ -2,7 +2,7 @@
 import { mkdirSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import Database from 'better-sqlite3';
-import { CompiledQuery, SqliteAdapter, SqliteDialect, SqliteDriver } from 'kysely';
+import { CompiledQuery, SqliteDialect, SqliteDriver } from 'kysely';
 import { LRUCache } from 'lru-cache';
 
 // Taking the write lock first makes a transaction wait for a command in another process, not fail.
@@ -14,13 +14,6 @@ class ImmediateDriver extends SqliteDriver {
   // A full disk rolls the transaction back itself, and a second rollback would hide that error.
   async rollbackTransaction(connection) {
     await super.rollbackTransaction(connection).catch(() => {});
-  }
-}
-
-// SQLite can roll back schema changes, though Kysely assumes that it cannot.
-class AtomicMigrationAdapter extends SqliteAdapter {
-  get supportsTransactionalDdl() {
-    return true;
   }
 }
 
@@ -37,6 +30,8 @@ export function sqliteDialect(file) {
   connection.pragma('journal_mode = WAL');
   connection.pragma('synchronous = FULL');
   connection.pragma('foreign_keys = ON');
+  // Overwrites deleted rows, so that an erased seller cannot be read back from the file.
+  connection.pragma('secure_delete = ON');
 
   const statements = new LRUCache({ max: 500, memoMethod: (text) => connection.prepare(text) });
   const config = {
@@ -44,6 +39,5 @@ export function sqliteDialect(file) {
   };
   return Object.assign(new SqliteDialect(config), {
     createDriver: () => new ImmediateDriver(config),
-    createAdapter: () => new AtomicMigrationAdapter(),
   });
 }

@@ -5,9 +5,21 @@ import multer from 'multer';
 import { Refusal } from '../utils/errors.js';
 
 const MAX_JSON_BYTES = 64 * 1024;
+const MAX_JSON_DEPTH = 10;
+
+const parseJson = express.json({ limit: MAX_JSON_BYTES, type: () => true });
+
+const isDeeperThan = (depth, value) =>
+  value instanceof Object &&
+  (depth === 0 || Object.values(value).some((inner) => isDeeperThan(depth - 1, inner)));
 
 /** Any body is read as JSON, so that one sent with another content type is not ignored. */
-export const readJson = express.json({ limit: MAX_JSON_BYTES, type: () => true });
+export function readJson(request, response, next) {
+  parseJson(request, response, (error) => {
+    if (!isDeeperThan(MAX_JSON_DEPTH, request.body)) return next(error);
+    return next(new Refusal('invalid', `The body is nested more than ${MAX_JSON_DEPTH} deep`));
+  });
+}
 
 function refusalFor(error) {
   if (error.code === 'LIMIT_FILE_SIZE') {
@@ -21,6 +33,8 @@ export function readPhotos(maxCount) {
   // The parser refuses a file that reaches its limit.
   const limits = { fileSize: MAX_PHOTO_BYTES + 1, fields: 10, fieldSize: MAX_JSON_BYTES };
   const read = multer({ limits }).array('photo', maxCount);
-  return (request, response, next) =>
+  const middleware = (request, response, next) =>
     read(request, response, (error) => next(error && refusalFor(error)));
+  // The mark is for the OpenAPI description.
+  return Object.assign(middleware, { readsPhotos: true });
 }

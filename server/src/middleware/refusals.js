@@ -1,6 +1,7 @@
 // Turns whatever a request threw into the one refusal format.
 import { REFUSALS } from '@dealer-car-buying/rules/refusals';
 import { Refusal } from '../utils/errors.js';
+import { isOutage } from '../utils/outages.js';
 
 function toRefusal(error) {
   if (error instanceof Refusal) return error;
@@ -21,12 +22,13 @@ export function sendRefusal(log) {
     const refusal = toRefusal(error);
     if (!refusal) log.error({ route: request.route?.path, err: error }, 'a request failed');
     if (response.headersSent) return response.destroy();
-    if (!refusal) {
+    response.type('json').set('Cache-Control', 'no-store');
+    if (!refusal && !isOutage(error)) {
       return response
         .status(500)
         .json({ code: 'server_error', message: 'Something went wrong on our side' });
     }
-    const { code, message, fields } = refusal;
+    const { code, message, fields } = refusal ?? new Refusal('unavailable');
     return response.status(REFUSALS[code].status).json({ code, message, fields });
   };
 }

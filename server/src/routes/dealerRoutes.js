@@ -48,6 +48,7 @@ export const dealerRoutes = [
       method: 'put',
       path: '/listings/:id/quote',
       summary: 'Make a first quote or raise it',
+      limit: 'quotes',
       headers: z.object({ 'idempotency-key': z.string().max(200).optional() }),
       body: z.object({ amount: z.int(AMOUNT_MESSAGE).min(AMOUNT.min).max(AMOUNT.max) }),
       handler: dealer.quote,

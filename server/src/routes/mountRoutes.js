@@ -1,12 +1,14 @@
 // Wires the route table into Express, so that every route passes the same checks in one order.
 import { authenticate } from '../middleware/authenticate.js';
 import { readJson } from '../middleware/bodies.js';
+import { limitRate } from '../middleware/limitRate.js';
 import { validate } from '../middleware/validate.js';
 
 /**
  * A route is `{ method, path, summary, access, handler }`, with optional zod schemas (`params`,
- * `query`, `headers`, `body`), `guards` (functions from the context to middleware) and `readBody`
- * (middleware in place of the JSON reader). `access` is `public` or a capability. The handler gets
+ * `query`, `headers`, `body`), `guards` (functions from the context to middleware), `limit` (a kind
+ * of rate limit, counted after the guards) and `readBody` (middleware in place of the JSON reader).
+ * `access` is `public` or a capability. The handler gets
  * `(context, { member, request, response, ...validated })` and returns the reply, or sends its own.
  */
 export function mountRoutes(app, context, routes) {
@@ -18,7 +20,9 @@ export function mountRoutes(app, context, routes) {
     };
     const steps = [
       route.access !== 'public' && authenticate(context, route.access),
+      limitRate(context, 'requests'),
       ...(route.guards ?? []).map((guard) => guard(context)),
+      route.limit && limitRate(context, route.limit),
       route.readBody ?? (route.body && readJson),
       answer,
     ];

@@ -1,10 +1,27 @@
-// The server's own state.
+// The server's own state and description.
+import * as system from '../controllers/systemController.js';
+
+let description;
+
+// Loaded on first use, which keeps the generator out of the server's start.
+async function describeOnce(_context, { request }) {
+  const { describeApi } = await import('./describeApi.js');
+  return (description ??= describeApi(request.app.locals.routes));
+}
+
 export const systemRoutes = [
   {
     method: 'get',
     path: '/health',
-    summary: 'Whether the server is ready',
+    summary: 'Whether the database and the photo store answer and can be written to',
     access: 'public',
-    handler: () => ({ status: 'ok' }),
+    handler: system.showHealth,
+  },
+  {
+    method: 'get',
+    path: '/openapi.json',
+    summary: 'This description',
+    access: 'public',
+    handler: describeOnce,
   },
 ];

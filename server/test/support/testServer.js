@@ -16,6 +16,11 @@ export const TEST_ENVIRONMENT = {
   SMS_WEBHOOK_SECRET: WEBHOOK_SECRET,
   SMS_MENU_GAP_SECONDS: '0',
   SMS_QUIET_HOURS: 'off',
+  // On a clock that stands still, a whole test falls in one minute.
+  REQUESTS_PER_MINUTE: '1000000',
+  UPLOADS_PER_MINUTE: '1000000',
+  QUOTES_PER_MINUTE: '1000000',
+  INBOUND_TEXTS_PER_MINUTE: '1000000',
 };
 
 // Noon in Sydney.

@@ -12,7 +12,10 @@ export function createDiskStore(folder) {
       const handle = await open(parent);
       await handle.sync().finally(() => handle.close());
     },
-    get: (key) => readFile(fileOf(key)),
+    get: (key) =>
+      readFile(fileOf(key)).catch((error) => {
+        if (error.code !== 'ENOENT') throw error;
+      }),
     remove: (key) => rm(fileOf(key), { force: true }),
   };
 }

@@ -1,7 +1,12 @@
-// Picks where photos are kept. A store has `put(key, bytes)`, `get(key)` and `remove(key)`.
+// Picks where photos are kept. A store has `put(key, bytes)`, `remove(key)` and `get(key)`, which
+// resolves to undefined for a key that it does not hold.
 import path from 'node:path';
 import { createDiskStore } from './diskStore.js';
 import { createMemoryStore } from './memoryStore.js';
+import { createS3Store } from './s3Store.js';
 
-export const createPhotoStore = ({ DATA_DIR }) =>
-  DATA_DIR ? createDiskStore(path.join(DATA_DIR, 'photos')) : createMemoryStore();
+export function createPhotoStore(settings) {
+  if (!settings.DATA_DIR) return createMemoryStore();
+  if (settings.S3_URL) return createS3Store(settings);
+  return createDiskStore(path.join(settings.DATA_DIR, 'photos'));
+}

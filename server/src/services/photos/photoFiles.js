@@ -1,5 +1,6 @@
 // The two files, card and large, that the photo store keeps for each storage key.
 import { randomUUID } from 'node:crypto';
+import { found } from '../../utils/errors.js';
 
 const SIZES = ['card', 'large'];
 
@@ -13,8 +14,10 @@ export async function storePhotoFiles({ images, photoStore }, bytes) {
   return { storageKey, width, height };
 }
 
-export const readPhotoFile = ({ photoStore }, storageKey, size) =>
-  photoStore.get(fileKey(storageKey, size));
+export const fileKeysOf = (storageKey) => SIZES.map((size) => fileKey(storageKey, size));
+
+export const readPhotoFile = async ({ photoStore }, storageKey, size) =>
+  found(await photoStore.get(fileKey(storageKey, size)), 'Photo');
 
 export const removePhotoFiles = ({ photoStore }, storageKey) =>
-  Promise.all(SIZES.map((size) => photoStore.remove(fileKey(storageKey, size))));
+  Promise.all(fileKeysOf(storageKey).map((key) => photoStore.remove(key)));

@@ -1,0 +1,4 @@
+// This release's version.
+import { createRequire } from 'node:module';
+
+export const VERSION = createRequire(import.meta.url)('../../../package.json').version;

@@ -1,0 +1,7 @@
+// The server's own state.
+import { requireHealthy } from '../services/operations/health.js';
+
+export async function showHealth(context) {
+  await requireHealthy(context);
+  return { status: 'ok' };
+}

@@ -1,0 +1,57 @@
+// The listening socket, and a stop that lets requests in flight finish.
+import { once } from 'node:events';
+import { createServer } from 'node:http';
+import { OperatorError } from './utils/errors.js';
+
+const GRACE_MS = 15_000;
+const SWEEP_MS = 20;
+// Longer than a proxy keeps an idle connection, so that it never reuses one that is closing.
+const KEEP_ALIVE_MS = 75_000;
+
+const LISTEN_PROBLEMS = {
+  EADDRINUSE: 'another program is using that port. Stop it, or set PORT',
+  EACCES: 'this user may not use that port. Set PORT to 1024 or more',
+};
+
+function addressOf(server) {
+  const { address, port } = server.address();
+  if (['0.0.0.0', '::'].includes(address)) return `http://localhost:${port}`;
+  return `http://${address.includes(':') ? `[${address}]` : address}:${port}`;
+}
+
+const isEventStream = (response) => /event-stream/.test(response.getHeader('content-type'));
+
+/** Resolves to `{ url, close }` once `app` is being served. */
+export async function listen(app, { HOST, PORT }) {
+  // Each open connection, with its latest response.
+  const connections = new Map();
+  const server = createServer({ keepAliveTimeout: KEEP_ALIVE_MS }, (request, response) => {
+    connections.set(request.socket, response);
+    app(request, response);
+  });
+  server.on('connection', (socket) => {
+    connections.set(socket, null);
+    socket.once('close', () => connections.delete(socket));
+  });
+  await once(server.listen(PORT, HOST), 'listening').catch((error) => {
+    const problem = LISTEN_PROBLEMS[error.code] ?? `${error.message}. Check HOST`;
+    throw new OperatorError(`Cannot listen on ${HOST}:${PORT}: ${problem}.`);
+  });
+
+  // An event stream never finishes; its device reconnects and catches up.
+  function dropUnneeded() {
+    for (const [socket, response] of connections) {
+      if (!response || response.writableFinished || isEventStream(response)) socket.destroy();
+    }
+  }
+
+  async function close() {
+    const closed = once(server.close(), 'close');
+    const sweep = setInterval(dropUnneeded, SWEEP_MS);
+    const deadline = setTimeout(() => server.closeAllConnections(), GRACE_MS);
+    await closed;
+    clearInterval(sweep);
+    clearTimeout(deadline);
+  }
+  return { url: addressOf(server), close };
+}
