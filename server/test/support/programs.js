@@ -3,13 +3,14 @@ import { existsSync, readdirSync } from 'node:fs';
 import path from 'node:path';
 import which from 'which';
 
-// Debian keeps these programs off the PATH.
+// Debian and .ci/run keep these programs off the PATH.
 const POSTGRES_ROOT = '/usr/lib/postgresql';
 const EXTRA_FOLDERS = [
   ...(existsSync(POSTGRES_ROOT) ? readdirSync(POSTGRES_ROOT) : []).map((version) =>
     path.join(POSTGRES_ROOT, version, 'bin'),
   ),
   '/usr/sbin',
+  '/opt/seaweedfs/bin',
 ];
 
 export const findProgram = (name) =>
