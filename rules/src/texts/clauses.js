@@ -10,12 +10,13 @@ const CLAUSE_END = new RegExp(
 );
 const WORD = /[\p{L}\p{M}\d$]+(?:(?:'|(?<=\d)[.,](?=\d))[\p{L}\p{M}\d$]+)*/gu;
 const DOTTED_LETTERS = /\b[a-z]\.[a-z]\b(?:\.[a-z]\b)?/gi;
-const DASH_IN_A_PLATE =
-  /(?<=\b[a-z]{3}) - (?=\d{3}(?![\w,]))|(?<=(?<![\w,])\d{3}) - (?=[a-z]{3}\b)/gi;
+const MARK_IN_A_PLATE =
+  /(?<=\b[a-z]{3})(?: - |\.)(?=\d{3}(?![\w,]))|(?<=(?<![\w,])\d{3})(?: - |\.)(?=[a-z]{3}\b)/gi;
 const DOTTED_ABBREVIATION = /\b(approx|no|reg|mr|mrs|ms|dr|mt)\.(?= ?\w)/gi;
 
 const OPENS_A_QUESTION = startingWith(`
-  (?:is|are|would|will|does|do|can|could|should|did) (?:it|that|this|you|u|they|i|we|anyone|\\S*\\d\\S*),
+  (?:is|are|would|will|does|do|can|could|should|did) (?:it|that|this|you|u|they|i|we|anyone|
+  \\S*\\d\\S*),
   why, what if, how come`);
 
 /** The words of a text as they were typed. */
@@ -38,7 +39,7 @@ export function clausesOf(tidy) {
   const pieces = tidy
     .replace(DOTTED_LETTERS, (letters) => letters.replaceAll('.', ''))
     .replace(DOTTED_ABBREVIATION, '$1 ')
-    .replace(DASH_IN_A_PLATE, ' ')
+    .replace(MARK_IN_A_PLATE, ' ')
     .split(CLAUSE_END);
   const clauses = [];
   for (let index = 0; index < pieces.length; index += 2) {

@@ -31,7 +31,7 @@ export const maskRanges = (text) =>
 function valueOf(digits, scale) {
   if (/^0\d/.test(digits)) return NaN;
   if (/^\d{1,3}(?:\.\d{1,3})?$/.test(digits) && scale) return Math.round(Number(digits) * 1000);
-  const whole = digits.replace(/\.00?$/, '');
+  const whole = digits.replace(/\.00?$|(?<=\d{5}|,\d{3})\.\d$/, '');
   return /^(?:\d+|\d{1,3}(?:[, .]\d{3})+)$/.test(whole) ? Number(whole.replace(/\D/g, '')) : NaN;
 }
 

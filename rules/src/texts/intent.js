@@ -23,32 +23,48 @@ const THE_CAR =
 const WORDING = {
   stop: {
     request: exactly(`
-      sto+p+(?: stop)*(?: it| all| this| that| these| them| everything)?, stop sending, stopall, unsub, opt ?out,
-      remove me, go away, (?:fuck|piss|bugger|f) off, no more, take me off, quit it`),
+      sto+p+(?: stop)*(?: it| all| this| that| these| them| everything)?, stop sending, stopall,
+      unsub, opt ?out,
+      remove me, go away, (?:fuck|piss|bugger|f) off, no more, take me off, quit it,
+      stop (?:i(?! mean)|im|ive|you|youre|or|wrong|not|dont) .*`),
     phrases: containing(`
-      (?:stop|quit|cease) ${TEXTING}, stop sending (?:me |us )?(?:these|this|them|those|stuff|things|${TEXTS}),
-      (?:stop|end|cancel) (?:with )?(?:all )?(?:the |these |your |all |further )?${TEXTS}, un ?subscribe?, unsuscribe,
-      opt(?:ing)? (?:me )?out, leave me alone, (?:remove|delete|lose) (?:my|this) (?:phone |mobile )?(?:number|details),
-      (?:take|remove) (?:me|my number|this number) (?:off|from), no (?:more|further) (?:${TEXTS}|contact)`),
+      (?:just|i said) stop$,
+      (?:stop|quit|cease) ${TEXTING},
+      stop sending (?:me |us )?(?:these|this|them|those|stuff|things|${TEXTS}),
+      (?:stop|end|cancel) (?:with )?(?:all )?(?:the |these |your |all |further )?${TEXTS},
+      un ?subscribe?, unsuscribe,
+      opt(?:ing)? (?:me )?out, leave me alone,
+      (?:remove|delete|lose) (?:my|this) (?:phone |mobile )?(?:number|details),
+      (?:take|remove) (?:me|my number|this number) (?:off|from),
+      no (?:more|further) (?:${TEXTS}|contact)`),
     refusals: containing(`
-      (?:dont|do not|never) (?:ever )?${TEXTING}(?: or \\w+)?(?: me| us| this number)?(?: again| any ?more|$),
-      (?:dont|do not|no longer) (?:want|wish|send)(?: me)?(?: to (?:get|receive))?(?: any| any ?more| these| your| further)* ${TEXTS},
+      (?:dont|do not|never) (?:ever )?${TEXTING}(?: or \\w+)?(?: me| us| this number|
+      (?= again| any))(?: again| any ?more|$),
+      (?:dont|do not|no longer) (?:want|wish|send)(?: me)?(?: to (?:get|
+      receive))?(?: any| any ?more| these| your| further)* ${TEXTS},
       (?:dont|do not) (?:want|wish) to (?:be contacted|hear from (?:you|u))`),
   },
   withdraw: {
     request: exactly(`
-      (?:cancel+|withdraw|withdrawl?al|delist|unlist)(?: ${THE_CAR}| listing| everything| the whole thing)?(?: from sale)?,
+      (?:cancel+|withdraw|withdrawl?al|delist|
+      unlist)(?: ${THE_CAR}| listing| everything| the whole thing)?(?: from sale)?,
       (?:already |just |been )+sold, sold (?:already|privately|elsewhere|yesterday|today),
+      (?:cancel|withdraw)(?: ${THE_CAR})? (?:i(?! mean)|im|ive|we|weve|were|as|sold|changed) .*,
       pull out, pull the pin, call it off`),
     phrases: containing(`
-      (?:cancel|withdraw|withdrawing|remove|delete|pull|end|stop|take down) (?:the |my |this |our )?(?:listing|ad|sale),
-      withdraw(?:ing)? ${THE_CAR}, take ${THE_CAR} (?:down|off the market|off$|off (?:the|your) \\w+),
-      (?:^|(?:i|ive|we|weve|have|just|already) )sold ${THE_CAR}, (?:car|cars|ute|its|it) (?:is |has |has been |been )?(?:now |already )?sold(?! as| with),
-      (?:keeping|decided to keep|going to keep|gonna keep|(?:ill|will) (?:just )?keep) ${THE_CAR}(?: now| after all| instead| for now|$),
-      changed my mind about selling, cancel(?: it)?$(?<=(?:sold|mind|selling|car|it) cancel(?: it)?)`),
+      (?:cancel|withdraw|withdrawing|remove|delete|pull|end|stop|take down) (?:the |my |this |
+      our )?(?:listing|ad|sale),
+      withdraw(?:ing)? ${THE_CAR},
+      take ${THE_CAR} (?:down|off the market|off$|off (?:the|your) \\w+),
+      (?:^|(?:i|ive|we|weve|have|just|already) )sold ${THE_CAR},
+      (?:car|cars|ute|its|it) (?:is |has |has been |been )?(?:now |already )?sold(?! as| with),
+      (?:keeping|decided to keep|going to keep|gonna keep|(?:ill|
+      will) (?:just )?keep) ${THE_CAR}(?: now| after all| instead| for now|$),
+      changed my mind about selling, (?:sold|mind|selling|car|it) cancel(?: it)?$`),
     refusals: containing(`
       (?:not|no longer) (?:selling|for sale)(?: ${THE_CAR})?(?: any ?more| now| after all|$),
-      (?:dont|do not|no longer) (?:want|wish) to sell(?: ${THE_CAR})?(?: any ?more| now| after all|$),
+      (?:dont|do not|no longer) (?:want|wish) to sell(?: ${THE_CAR})?(?: any ?more| now| after all|
+      $),
       decided (?:not to|against) sell(?:ing)?(?: ${THE_CAR})?(?: now| after all|$)`),
   },
 };
@@ -59,7 +75,8 @@ const SHOW_ME =
 /** These are the whole text or nothing: "help me sell my car" is no call for HELP. */
 const KEYWORDS = {
   start: exactly(`
-    (?:start|unstop|restart|resume|resubscribe|subscribe|opt (?:me )?(?:back )?in)(?: ${TEXTS}| the ${TEXTS}| ${TEXTING}(?: me)?)?(?: again)?`),
+    (?:start|unstop|restart|resume|resubscribe|subscribe|
+    opt (?:me )?(?:back )?in)(?: ${TEXTS}| the ${TEXTS}| ${TEXTING}(?: me)?)?(?: again)?`),
   help: exactly('(?:i need |need |can i (?:get|have) )?(?:some )?(?:help+|halp|hlp)(?: me)?, info'),
   offers: exactly(`
     ${SHOW_ME}(?:current |latest |other |new |more )?(?:offers|menu)(?: again| yet| so far| list)?,
@@ -69,9 +86,8 @@ const KEYWORDS = {
 const CONDITIONAL = containing(
   'if, unless, otherwise, or, might, maybe, thinking, later, when, before, nearly, almost',
 );
-const ONLY_AT_TIMES = containing(
-  'at night, at work, so (?:late|early), (?:after|before|until|till|during) \\w+, and (?:call|ring), (?:call|ring) (?:me )?instead',
-);
+const ONLY_AT_TIMES =
+  /^(?: me| us)? (?:at (?:night|work|\d)|so (?:late|early)|(?:after|before) \d|during|until|till)/;
 const ASKS_ABOUT_IT = containing(
   '(?:can|could|do|should) (?:i|we), how, what, why, did, ^has, is it',
 );
@@ -84,10 +100,10 @@ const requestIn = (plain) =>
 function wants(intent, clauses) {
   const { request, phrases, refusals } = WORDING[intent];
   return clauses.some(({ plain }) => {
-    const said = withoutCourtesy(plain);
+    const said = withoutCourtesy(plain.replace(/\b(?:please|pls|plz) stop$/, 'just stop'));
     if (request.test(requestIn(plain))) return true;
     const match = phrases.exec(said) ?? refusals.exec(said);
-    if (!match) return false;
+    if (!match || ONLY_AT_TIMES.test(said.slice(match.index + match[0].length))) return false;
     const lead = said.slice(0, match.index).split(' ').slice(-5).join(' ');
     return !isNegated(lead) && !/\b(?:if|why|did|have you) /.test(lead);
   });
@@ -98,7 +114,7 @@ export function readIntent(clauses) {
   const whole = clauses.map(({ plain }) => plain).join(' ');
   const isQuestion = clauses.some((clause) => clause.isQuestion);
   if (CARRIER_STOP.test(whole) && !(isQuestion && whole === 'cancel')) return 'stop';
-  if (wants('stop', clauses) && !ONLY_AT_TIMES.test(whole)) return 'stop';
+  if (wants('stop', clauses)) return 'stop';
   const isSettled = ![CONDITIONAL, ASKS_ABOUT_IT, NAMES_AN_OFFER].some((sign) => sign.test(whole));
   if (isSettled && wants('withdraw', clauses)) return 'withdraw';
   return Object.keys(KEYWORDS).find((intent) => KEYWORDS[intent].test(requestIn(whole))) ?? null;

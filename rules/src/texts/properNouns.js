@@ -53,6 +53,7 @@ export const isSurelyName = (typedWords) =>
   canBeName(typedWords) &&
   isGivenName(typedWords[0]) &&
   typedWords.length <= 2 &&
+  typedWords.every((typed) => isCapitalised(typed) === isCapitalised(typedWords[0])) &&
   !stateAt(wordsOf(typedWords.at(-1)), 0);
 
 function capitaliseWord(typed) {

@@ -8,7 +8,7 @@ import { containing, wordSet } from './words/wordList.js';
 const DEVICE_FOOTER =
   /\b(?:sent (?:from|via|with|using) (?:my )?(?:iphone|ipad|samsung|galaxy|android|pixel|phone|mobile|siri|outlook|apple watch)|get outlook for (?:ios|android))(?: galaxy| smartphone| phone| device)*\.?$/i;
 const LAST_SIGN_OFF =
-  /^(.*)\b(regards|rgds|sincerely|cheers|thanks|thank you|thankyou|thx|ta)\b[ ,.!;\n-]+(.+)$/is;
+  /^(.*)\b(?<!kind |best |warm )((?:kind |best |warm )?regards|rgds|sincerely|cheers|thanks|thank you|thankyou|thx|ta)\b[ ,.!;\n-]+(.+)$/is;
 const FORMAL_SIGN_OFF = /regards|rgds|sincerely/i;
 const NAME_SET_APART = /^(.+)(?:[\n.,;!]| -) ?([\p{L}' ]+)$/su;
 const CARD_SEPARATOR = /[\n|,]| - /;

@@ -56,6 +56,22 @@ check(
 );
 
 check(
+  'names that hold numbers',
+  {
+    offers: [
+      { ...offerOn('old', { ...MAZDA, year: 2000 }, 1, 1500), dealershipName: 'Two Wells Motors' },
+      offerOn('old', { ...MAZDA, year: 2000 }, 2, 1200),
+    ],
+  },
+  {
+    'accept two': 'old 2',
+    'accept Two Wells Motors': 'old 1',
+    '1 for 2000': 'nothing',
+    '1 for the 2000 Mazda': 'old 1',
+  },
+);
+
+check(
   'three open cars',
   {
     carCount: 3,

@@ -1,7 +1,7 @@
 // What holds for every text: reactions, opt-outs, the length limit, and seeded properties.
 import assert from 'node:assert/strict';
 import { describe, it } from 'node:test';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { AMOUNT, isWithin, ODOMETER_KM } from '../../src/limits.js';
 import { STATE_CODES } from '../../src/states.js';
 import { LONGEST_TEXT, readSellerText } from '../../src/texts/readSellerText.js';

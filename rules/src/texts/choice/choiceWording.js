@@ -3,29 +3,35 @@ import { anyOf } from '../words/wordList.js';
 
 const THANKED_FOR = 'for (?:that|the offers|(?:all )?your help|everything)';
 const AGREEMENT = anyOf(`
-  yes, yeah, yep, yup, ok, okay, sure, alright, righto, great, perfect, awesome, sweet, cool, lovely,
-  beauty, excellent, brilliant, no worries, all good, then, now, definitely, and, so, well,
+  yes, yeah, yep, yup, ok, okay, sure, alright, righto, great, perfect, awesome, sweet, cool,
+  lovely,
+  beauty, excellent, brilliant, no worries, all good, then, now, definitely,
+  (?:and|so|well)(?! NUMBER),
   ${THANKED_FOR}`);
 const SUBJECT = anyOf(
-  'i, ill, (?:id|wed)(?= like| love), im, ive, we, well, were, weve, lets, let us',
+  'i, ill, (?:id|wed)(?= like| love), im, ive, we, well(?! NUMBER), were, weve, lets, let us',
 );
 const LEADING_UP = anyOf(`
-  will, would(?= like| love), am, are, have, shall, like to, love to, want to, wish to, happy to, going to, gonna,
+  will, would(?= like| love), am, are, have, shall, like to, love to, want to, wish to, happy to,
+  going to, gonna,
   decided to, happily, gladly, just, hereby`);
 const TAKING = anyOf(`
-  accept, accepting, accepted, acept, accpet, except, take, taking, choose, chose, chosen, pick, select,
-  go with, going with, go for, going for, go ahead with, proceed with, sell (?:it )?to, sold to, lock in,
+  accept, accepting, accepted, acept, accpet, take, taking, choose, chose, chosen, pick, select,
+  go with, going with, go for, going for, go ahead with, proceed with, sell (?:it )?to, sold to,
+  lock in,
   happy with, decided on, confirm, agree to, my choice is, yes to`);
 // These pick a number from a menu, but with a bare amount they name a price of the seller's own.
 const PREFERRING = anyOf(
-  'want, (?<=d )like, go, (?<=ll )(?:do|have), make it, its, give me(?= offer| option| number)',
+  'want, (?<=d )like, go, (?<=ll )(?:do|have), give me(?= offer| option| number)',
 );
 const APPROVAL = anyOf(`
   it is, for me, (?:is|sounds|looks) (?:good|great|fine|ok|perfect)(?: to me| with me)?, is the one,
   is the winner, wins, works(?: for me)?, will do, suits(?: me)?`);
 const CLOSING = anyOf(`
-  (?:is )?accepted, (?:i |we )?accept(?: it| that)?, (?:ill|i will|well|we will) take (?:it|that), sold,
-  done deal, (?:its a )?deal, done, lock it in, lets do it, go ahead, confirmed, happy with that, is my choice`);
+  (?:is )?accepted, (?:i |we )?accept(?: it| that)?, (?:ill|i will|well|we will) take (?:it|that),
+  sold,
+  done deal, (?:its a )?deal, lock it in, lets do it, go ahead, confirmed, happy with that,
+  is my choice`);
 
 const NUMBERED = `(?:(?:the )?(?:offer|option|opt|ofer|offr|choice|quote|bid|dealer) )?(?:(?:number|num|no|nr) )?NUMBER `;
 const DETAIL = `(?:(?:for|at|from|of|on|with|by) )?(?:the |my )?(?:(?:AMOUNT|DEALER|CAR) |(?:offer|one) (?=for|at|from|of|on))(?:offer |one )?`;

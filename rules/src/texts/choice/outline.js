@@ -12,6 +12,8 @@ const SPELLING = [
   // Only "no 4" and "no. 4" say number; "no, 4" and "no thanks 4" start with a refusal.
   [/\bno\b(?!\.? ?#?(?:\d|one|two|three|four|five))/gi, 'refusal'],
   [/\b(offer|option|opt|number|no|accept)(?=\d)/gi, '$1 '],
+  // An apology may be a refusal or a correction.
+  [/\bsorry\b/gi, 'refusal'],
   [/#/g, ' '],
   [/@/g, ' at '],
   // Text-speak: "happy 2 accept", "thanks 4 that".
@@ -26,11 +28,12 @@ const COUNTS_ONE = /^(?:|offer|option|number|no|accept|with)$/;
 
 const squash = (name) => wordsOf(String(name ?? '')).join('');
 
-/** Whether a name, in lower case without spaces, is a car's plate, make, model or year. */
-export const fitsCar = (name, { registration, year, make, model }) =>
-  [registration, year, make, model, `${make} ${model}`, wordsOf(model ?? '')[0]].some(
-    (part) => squash(part) === name,
-  ) || findMake(name) === make;
+/** Whether a name, in lower case without spaces, is a car's plate, make or model. */
+export function fitsCar(name, { registration, year, make, model }) {
+  const descriptions = [make, model, wordsOf(model)[0], `${make} ${model}`];
+  const names = [registration, ...descriptions, ...descriptions.map((each) => `${year} ${each}`)];
+  return names.some((each) => squash(each) === name) || findMake(name) === make;
+}
 
 /** Whether a name, in lower case without spaces, is a dealership's name or its first words. */
 export function fitsDealership(name, dealershipName) {
@@ -46,8 +49,8 @@ export function fitsDealership(name, dealershipName) {
 function nameAt(words, start, { dealershipNames, cars }) {
   for (let end = Math.min(start + LONGEST_NAME_WORDS, words.length); end > start; end -= 1) {
     const name = words.slice(start, end).join('');
-    // The 3 of a Mazda 3 is an offer's number unless its make comes first.
-    if (/^\d{1,3}$/.test(name)) continue;
+    // Alone, these are numbers and amounts, even with a 2000 Mazda 3 or a Two Wells Motors in play.
+    if (/^\d{1,5}$/.test(name) || NUMBER_WORDS.has(name)) continue;
     if (cars.some((car) => fitsCar(name, car))) return { kind: 'CAR', value: name, end };
     if (dealershipNames.some((each) => fitsDealership(name, each))) {
       return { kind: 'DEALER', value: name, end };

@@ -4,7 +4,8 @@ import { containing, exactly, startingWith } from '../words/wordList.js';
 const HEDGE = containing(`
   not (?:\\w+ )?(?:sure|certain), unsure, maybe, perhaps, possibly, probably, prob[sz]?, prolly,
   might, could be, (?<!you |u )think, guess\\w*, dunno, no idea, idk, dont know, either,
-  cant (?:remember|recall|read), from memory, or something, something like, give or take,
+  cant (?:remember|recall|read), from memory, dont quote me, or something, something like,
+  give or take,
   (?:will|ill|to|gotta|let me|lemme) (?:have to )?(?:double )?(?:check|confirm), jk, joking,
   kidding, i wish$, yeah right, as if, in my dreams, for example, eg, example`);
 

@@ -4,7 +4,7 @@ import { containing, endingWith, startingWith, wordSet } from '../words/wordList
 
 /** Words that may stand before either kind of figure without changing its meaning. */
 export const NEUTRAL = wordSet(`
-  hi hey hello gday mate sorry thanks cheers please pls ok okay yes yeah yep yup um umm hmm ah oh
+  hi hey hello gday mate sorry thanks cheers please pls ok okay yes yeah yep yup um ah oh
   well so and but just only now currently today exactly about abt bout approx approximately around round
   roughly it its is are the my i im ive we has have got be actually honestly right sure oops
   meant correction ono neg firm km kms selling sell rego
@@ -16,29 +16,39 @@ const NEUTRAL_AFTER = `
   roughly, exactly, even, only, now, today, currently, atm, mark, at the moment, right now, or so,
   or thereabouts, sorry, its, it (?:is|has|comes), im, i (?:want|reckon|just), id, full, one owner,
   always, mostly, mainly, all, comes, great, good, excellent, very, runs, drives, log ?books?, rego,
-  auto, manual, diesel, petrol, basically, barely, hardly, never, immaculate, pretty, really, no (?:accidents|issues|problems), not, as (?:of|at) (?:today|now|this \\w+), contact`;
+  auto, manual, diesel, petrol, basically, barely, hardly, never, immaculate, pretty, really,
+  no (?:accidents|issues|problems), not, as (?:of|at) (?:today|now|this \\w+), contact`;
 
 /** Says that a figure is past, future, someone else's or about something else. */
 export const SOMETHING_ELSE = containing(`
-  not, isnt, wasnt, never, dont, wont, wouldnt, cant, was(?! thinking| hoping| looking| after| at work),
-  were(?! thinking| hoping| looking| after| asking), had(?! a look), when, ago, since, last, next, every, per, until, till,
+  not, isnt, wasnt, never, dont, wont, wouldnt, cant,
+  was(?! thinking| hoping| looking| after| at work),
+  were(?! thinking| hoping| looking| after| asking), had(?! a look), when, ago, since, last, next,
+  every, per, until, till,
   due, used to, if, servic\\w+, warranty, engine, motor, gearbox, belt, clutch, tyres, brakes,
-  battery, rebuil\\w+, replaced, repairs?, paid, pay, bought, cost\\w*, spent, owe[sd]?, owing, loan,
-  finance, payout, insur\\w+, offered, quoted, dealers?, trade, valu\\w+, red ?book, carsales, gumtree,
+  battery, rebuil\\w+, replaced, repairs?, paid, pay, bought, cost\\w*, spent, owe[sd]?, owing,
+  loan,
+  finance, payout, insur\\w+, offered, quoted, dealers?, trade, valu\\w+, red ?book, carsales,
+  gumtree,
   marketplace, facebook, online, others?, similar, said, told, reckons, they, theyre, he, she,
-  someone, rrp, retail, (?:up|down|close) to, deposit, fees?, post ?code, miles?`);
+  someone, rrp, retail, (?:up|down|close) to, rego(?: is)?$, deposit, fees?, post ?code, miles?`);
 
 /** After a figure, these words take it back even when the first word after it was harmless. */
 export const SPOILS_AFTER = containing(`
-  ago, when, since, last, was, were, too, miles?, owing, owed, paid, offered, each, usd, us, nzd,
+  ago, when, since, last, was, were, too, miles?, owing, owed, paid, offered, each, plus, swap,
+  usd, us, nzd,
   engine, motor, (?:is|would be) (?:a joke|ridiculous|an insult), not (?:enough|right|correct)`);
 
 /** In the next clause, these words say that the figure was something else. */
 export const DISOWNS = startingWith(`
-  (?:but |and |though )?(?:that|thats|which|it|its|this)(?: is| was)? (?:was|what|when|in miles|miles|
-  how much|the (?:trade|payout|loan|postcode)|my postcode|from|before|at (?:the )?last|too),
-  (?:in )?miles, according to, when, at (?:the )?last, last (?:time|year|service), a joke, what a joke,
-  (?:but |and )?(?:the )?(?:odo\\w*|speedo|cluster|dash) (?:is |was |has been )?(?:broken|replaced|stopped)`);
+  (?:but |and |though |actually |sorry |oops )?(?:that|thats|which|it|its|
+  this)(?: is| was)? (?:was|what|when|in miles|miles|
+  how much|the (?:trade|payout|loan|postcode)|my postcode|(?:my|the) (?:other|old)|from|before|
+  at (?:the )?last|too),
+  (?:in )?miles, and (?:something|a bit|change), according to, when, at (?:the )?last,
+  last (?:time|year|service), a joke, what a joke,
+  (?:but |and )?(?:the )?(?:odo\\w*|speedo|cluster|dash) (?:is |was |has been )?(?:broken|replaced|
+  stopped)`);
 
 const ROUGHLY =
   '(?: (?:is|are|of|at|on|now|currently|only|just|about|around|approx\\w*|roughly|exactly|for|reading|reads|says|shows|showing))*';
@@ -70,14 +80,17 @@ export const FIGURE_FACTS = {
     range: AMOUNT,
     units: ['dollars', 'grand'],
     label: endingWith(`
-      (?:asking|askin|ask|price|prise|want|wanting|chasing|(?:im|am|were|are|was) after)(?: to get)?${ROUGHLY},
-      (?:hoping|looking)(?: for| to get)${ROUGHLY}, (?:id|i would|wed)(?: be (?:happy|stoked|rapt|ok|fine) with| like| take)(?: to get)?${ROUGHLY}`),
+      (?:asking|askin|ask|price|prise|want|wanting|chasing|(?:im|am|were|are|
+      was) after)(?: to get)?${ROUGHLY},
+      (?:hoping|looking)(?: for| to get)${ROUGHLY},
+      (?:id|i would|wed)(?: be (?:happy|stoked|rapt|ok|
+      fine) with| like| take)(?: to get)?${ROUGHLY}`),
     labelAfter: startingWith('ono, neg, negotiable, firm, or near\\w* offer, or best offer, obo'),
     before: wordSet(`
       asking askin ask price prise want wanting wanted after chasing hoping hope hopefully looking
       for to get like love id ill wed would will take accept happy with put list up at lets let go
       say try start starting make do thinking reckon was were am ideally least minimum min need sale
-      give me can you aiming keen on bottom line lowest a fair of in mind advertise her`),
+      give gimme me can you aiming keen on bottom line lowest a fair of in mind advertise her`),
     after: startingWith(`${NEUTRAL_AFTER}, ono, o n o, neg\\w*, firm, obo, ovno, cash, flat, tops,
       or (?:near\\w*|best|close|offers?|ono), min, minimum, ideally, hopefully, if (?:possible|i can),
       (?:would|will|should) do, (?:would be|sounds|seems) (?:good|great|nice|fine|fair|ideal|ok|right|about right|perfect|awesome|reasonable),
@@ -95,6 +108,9 @@ export const IDIOMS = [
   ],
   [/\b(?:no|nothing|not) (?:less than|lower than|under|below)/gi, 'at least'],
   [/\b(?:ticked|clicked|rolled|turned) over\b/gi, 'hit'],
+  [/\b(?:anything|everything|all) but\b/gi, 'not'],
+  [/^a grand\b/gi, '1 grand'],
+  [/\b(?:u+m+|h+m+)\b/gi, 'um'],
   [/\b(?:how|what) about\b/gi, 'say'],
   [/(?<=\d), (?=000\b)/g, ','],
 ];

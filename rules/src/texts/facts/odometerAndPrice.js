@@ -21,6 +21,7 @@ const FACT_NAMES = Object.keys(FIGURE_FACTS);
 const SMALLEST_FIGURE = 500;
 const JOINS_A_RANGE = exactly('|to|or|and|maybe|between|from|(?:or|to) (?:maybe|even|about)');
 const LATEST_TIME = 2359;
+const LARGEST_MODEL_NUMBER = 5008;
 const JOKE_SIZED = 500_000;
 const LAUGHTER = new RegExp(`\\b(?:lol|lmao|(?:ha)+)\\b|${UNKNOWN_EMOJI}`, 'i');
 const UNCLEAR = Symbol('unclear');
@@ -39,17 +40,13 @@ function factOf({ unit, before, after }, question) {
 
 const describesCar = (word) => isCarWord(word) || hasStandardShape(word) || stateAt([word], 0);
 
-/** "2017 Corolla" is a year and "2 keys" a count; "2000" alone is a price and "18 to" starts a range. */
+/** Whether a figure is a year, a time, a model or a count. A small one may also start a range. */
 function isIncidental({ value, unit, mayBeYear, before, after }, wording) {
+  if (mayBeYear && value % 50 !== 0) return true;
   if (!unit && before.at(-1) === 'at' && value <= LATEST_TIME) return true;
-  if (mayBeYear) {
-    const isRound = value % 50 === 0;
-    return (
-      !isRound ||
-      before.at(-1) === 'a' ||
-      [before.at(-1), after[0]].some((word) => word && isCarWord(word))
-    );
-  }
+  const namesModel =
+    before.at(-1) === 'a' || [...before.slice(-1), ...after.slice(0, 1)].some(isCarWord);
+  if (!unit && namesModel && value <= LARGEST_MODEL_NUMBER) return true;
   if (unit || !(value < SMALLEST_FIGURE)) return false;
   const standsAlone = before.every((word) => NEUTRAL.has(word) || wording.before.has(word));
   return !(
@@ -68,7 +65,8 @@ function judge(figure, wording, clauses, index) {
   const followsOtherTopic = SOMETHING_ELSE.test(previous) && !/\d/.test(previous);
   const isKnown = (word) => NEUTRAL.has(word) || wording.before.has(word) || describesCar(word);
   const isIntroduced =
-    wording.label.test(before) || (figure.before.every(isKnown) && !followsOtherTopic);
+    wording.label.test(before) ||
+    (figure.before.every(isKnown) && !followsOtherTopic && figure.before.at(-1) !== 'a');
   const isClosed = !after || wording.after.test(after) || describesCar(figure.after[0]);
   const isMeant =
     !clauses[index].isQuestion &&

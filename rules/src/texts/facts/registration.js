@@ -10,16 +10,23 @@ import { canBePlate, hasStandardShape } from './plateShapes.js';
 const MOST_PIECES = 3;
 const MOST_SPELT_OUT = 7;
 const LABEL = endingWith(`
-  (?:rego|reg|regi?stration|regn|plates?|numberplates?)(?: number| no| num)?(?: is| are| r| its| reads| says)?`);
+  (?:rego|reg|regi?stration|regn|plates?|
+  numberplates?)(?: number| no| num)?(?: is| are| r| its| reads| says)?`);
 const PERSONALISED = containing('personali[sz]ed, custom, vanity');
 const OTHER_PLATE_BEFORE = containing(`
-  (?:not|isnt|wasnt|aint|was|were|used to be|instead of|ignore)(?: \\w+)?$, (?:old|previous|other) (?:rego|plates?),
-  (?:ref|reference|code|licen[cs]e(?! plate)|policy|invoice|order|vin|chassis|engine|flight|unit|box|password|
+  (?:not|isnt|wasnt|aint|dont|sold|was|were|used to be|instead of|ignore)(?: \\w+)?$,
+  (?:old|previous|other) (?:rego|plates?),
+  (?:ref|reference|code|licen[cs]e(?! plate)|policy|invoice|order|vin|chassis|engine|flight|unit|
+  box|password|
   member|ad)(?: is)?$, (?:starts?|starting|begins?|ends?|ending) (?:with|in), like$`);
 const OTHER_NUMBER = /\b(?!(?:car|vehicle|my|the|its) )\w+ (?:number|no|num|id)(?: is)?$/;
 const OTHER_PLATE_AFTER = startingWith(`
-  (?:is|was) (?:not|wrong|(?:my|the) (?:old|other|wrong|wifes|husbands|mates)), isnt, wasnt, something, series, was`);
-const DISOWNED = containing('(?:thats|that was|was) (?:my|the) (?:old|other|wrong)');
+  (?:is|was) (?:not|wrong|(?:my|the) (?:old|other|wrong|wifes|husbands|mates)), isnt, wasnt,
+  something, series, was,
+  promo, code, \\d$`);
+const DISOWNED = containing(`
+  (?:thats|that was|was) (?:my|the) (?:old|other|wrong|trailer|bike|caravan),
+  (?:oops|sorry|no) thats`);
 const ENDS_A_PLATE = startingWith('and, in, on, its, it, from, for, im, i, rego, with, registered');
 const ASKS_IF_RIGHT = exactly('(?:is it|was it|)');
 
@@ -39,11 +46,12 @@ function isStandard(candidate, { isAsked }) {
   if (!hasStandardShape(plate) || (pieces.length > 1 && !joinsUp(candidate, isAsked))) return false;
   if (isLabelled) return true;
   if (OTHER_NUMBER.test(before.join(' '))) return false;
-  // After a make, a short code is a model that we may not know.
-  return !isModelName(plate) && !(MAKE_WORDS.has(before.at(-1)) && plate.length < 6);
+  // Right after a make comes a model, which we may not know.
+  const mayBeModel = MAKE_WORDS.has(before.at(-1)) && !/^\d[a-z]/.test(plate);
+  return !isModelName(plate) && !mayBeModel;
 }
 
-function isPersonalised({ plate, pieces, typed, after, isLabelled, isAlone }, context) {
+function isPersonalised({ plate, pieces, typed, before, after, isLabelled, isAlone }, context) {
   const rest = withoutCourtesy(after.join(' '));
   const isComplete = !rest || ENDS_A_PLATE.test(rest) || stateAt(after, 0) || isCarWord(after[0]);
   if (!isComplete || pieces.some((piece) => isWordy(piece) || stateAt([piece], 0))) return false;
@@ -54,7 +62,10 @@ function isPersonalised({ plate, pieces, typed, after, isLabelled, isAlone }, co
   const isInCapitals = typed.every((piece) => piece === piece.toUpperCase());
   if (pieces.length > 1 && !(isLabelled && isInCapitals)) return false;
   if (!/\d/.test(plate)) {
-    return isLabelled && (isInCapitals ? context.hasLowerCase || context.saysPersonalised : false);
+    // Without a digit it could be any word, as in "rego PENDING".
+    const standsOut = isInCapitals && context.hasLowerCase;
+    const isBackedUp = before.some((word) => word.startsWith('plate')) || stateAt(after, 0);
+    return isLabelled && (context.saysPersonalised || (standsOut && Boolean(isBackedUp)));
   }
   if (isLabelled) return !isModelName(plate) || context.saysPersonalised;
   return isAlone && context.isAsked && /^[a-z]{2,}\d{2,}[a-z]*$/.test(plate) && !isModelName(plate);

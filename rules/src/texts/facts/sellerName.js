@@ -1,7 +1,8 @@
 // Reads the seller's name: the answer when it was asked for, or else a plain introduction.
+import { wordsOf } from '../clauses.js';
 import { CONTACT } from '../contactDetails.js';
 import { canBeName, capitalise, isSurelyName, nameWordsOf } from '../properNouns.js';
-import { stateAt } from '../words/stateWords.js';
+import { statesIn } from '../words/stateWords.js';
 import { onlyValue } from './doubt.js';
 import { isSmallTalk, withoutOpener, withoutThanks } from './smallTalk.js';
 
@@ -32,7 +33,9 @@ function bareName(clauses) {
   const [first, ...rest] = clauses.filter((clause) => !isSmallTalk(clause));
   if (!first || first.isQuestion) return null;
   const name = nameIn(withoutOpener(first.text));
-  const isState = stateAt(first.words, 0) && !/^vic/.test(first.plain);
+  const isState = statesIn(wordsOf(name.join(' '))).some(
+    ({ code, start }) => start > 0 || code !== 'VIC',
+  );
   // "Smith, John" and "Dave and Sue" leave it open what to call them.
   const hasRival =
     name.length === 1 &&

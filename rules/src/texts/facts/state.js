@@ -7,10 +7,12 @@ import { containing, endingWith, startingWith, wordSet } from '../words/wordList
 import { isDoubted, isNegated, onlyValue } from './doubt.js';
 
 const LABEL = endingWith(`
-  (?:registered|regod|regoed|regd|rego|reg|registration|plated|plates|state)(?: is| are| its)?(?: still)?(?: in| from)?`);
+  (?:registered|regod|regoed|regd|rego|reg|registration|plated|plates|
+  state)(?: is| are| its)?(?: still)?(?: in the| in| from)?`);
 const LABEL_AFTER = startingWith('rego, reg, regod, registered, registration, plates?, plated');
 const ELSEWHERE = containing(`
-  was, were(?! in), used to, mov\\w+, going, heading, bought, came, originally, previously, transfer\\w*,
+  was, were(?! in), used to, mov\\w+, going, heading, bought, came, originally, previously,
+  transfer\\w*,
   chang\\w+, holiday\\w*, visiting, trip, licen[cs]e(?! plate), name, if, no$, old(?= \\w*$), ex`);
 const WHEREABOUTS = endingWith('in, from');
 const MAY_BE_A_PERSON = /^vic(?:toria)?$/;
@@ -22,7 +24,8 @@ const KNOWN_BEFORE = wordSet(`
   yep ok oh um and but so now still currently all good sunny up down over out thats be would rego
   plate plates number my sell selling want to for sale actually meant`);
 const KNOWN_AFTER = startingWith(`
-  and, its, it, im, i, in, with, now, here, based, car, of course, lol, obviously, not, want\\w*, selling,
+  and, its, it, im, i, in, with, now, here, based, car, of course, lol, obviously, not, want\\w*,
+  selling,
   looking, asking, done, how, what, keen, for sale, contact, \\S*\\d\\S*`);
 
 /** How surely a mention is the state of registration: 'labelled', 'plain', 'unclear' or null. */
@@ -56,7 +59,7 @@ function judge({ start, end }, { words, typed, isQuestion }, previous, plate) {
     isCarWord(word) ||
     /\d/.test(word) ||
     plate?.toLowerCase().includes(word) ||
-    (isCapitalised(typed[at]) && isUnfamiliar(typed[at]));
+    ((isCapitalised(typed[at]) || at === start - 1) && isUnfamiliar(typed[at]));
   return before.every(isKnown) && before.at(-1) !== 'to' ? 'plain' : 'unclear';
 }
 

@@ -18,7 +18,7 @@ const SAYS_HOME = new RegExp(
   'i',
 );
 const SAYS_WHERE = new RegExp(
-  `\\b${anyOf(`i'?m, i am, we'?re, we are, car'?s, car is, it'?s, it is`)} (?:out |up |down |over )?(?:in|from) (.+)`,
+  `\\b${anyOf(`i'?m, i am, we'?re, we are, car'?s, car is`)} (?:out |up |down |over )?(?:in|from) (.+)`,
   'i',
 );
 const LEADS_AN_ANSWER =
@@ -47,7 +47,7 @@ function placeIn(text) {
   const typed = nameWordsOf(
     withoutThanks(text)
       .replace(/ (?:near|area)\b.*/i, '')
-      .replace(/^\d{4} | \d{4}$/, ''),
+      .replace(/^\d{4} | \d{4}(?=$| [a-z]{2,3}$)/i, ''),
   );
   const state = statesIn(typed.map((word) => wordsOf(word).join(''))).find(
     ({ end }) => end === typed.length,
@@ -94,6 +94,10 @@ export function readSuburb(clauses, question) {
     (clause, index) => !clause.isQuestion && !isNegated(clause.plain) && !isDoubted(clauses, index),
   );
   const places = sure.map((clause) => statedIn(clause, isAsked, isAway)).filter(Boolean);
-  const bare = isAsked && !isAway && sure[0] === clauses[0] && bareSuburb(sure);
+  const bare =
+    isAsked &&
+    !isAway &&
+    (sure[0] === clauses[0] || /^not \S+$/.test(clauses[0].plain)) &&
+    bareSuburb(sure);
   return onlyValue([...places, ...(bare ? [bare] : [])].map(capitalise));
 }
