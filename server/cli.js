@@ -7,6 +7,14 @@ const COMMANDS = {
     help: 'Serve the API, the web app and the jobs',
     load: () => import('./src/commands/start.js'),
   },
+  backup: {
+    help: 'Copy the database and photos into a new folder, while the server runs',
+    load: () => import('./src/commands/backup.js'),
+  },
+  restore: {
+    help: "Fill an empty database and photo store from a backup's folder",
+    load: () => import('./src/commands/restore.js'),
+  },
 };
 
 const [name, ...parameters] = process.argv.slice(2);

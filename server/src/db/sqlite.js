@@ -2,7 +2,7 @@
 import { mkdirSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import Database from 'better-sqlite3';
-import { CompiledQuery, SqliteDialect, SqliteDriver } from 'kysely';
+import { CompiledQuery, Kysely, SqliteDialect, SqliteDriver } from 'kysely';
 import { LRUCache } from 'lru-cache';
 
 // Taking the write lock first makes a transaction wait for a command in another process, not fail.
@@ -40,4 +40,12 @@ export function sqliteDialect(file) {
   return Object.assign(new SqliteDialect(config), {
     createDriver: () => new ImmediateDriver(config),
   });
+}
+
+/** Runs `work` on a backup's database, which is a single file with no journal left beside it. */
+export async function withBackupFile(file, { readonly }, work) {
+  const db = new Kysely({
+    dialect: new SqliteDialect({ database: new Database(file, { readonly }) }),
+  });
+  return work(db).finally(() => db.destroy());
 }

@@ -2,8 +2,10 @@
 import { mkdir, open, readFile, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
+export const relativePathOf = (key) => `${key.slice(0, 2)}/${key}`;
+
 export function createDiskStore(folder) {
-  const fileOf = (key) => path.join(folder, key.slice(0, 2), key);
+  const fileOf = (key) => path.join(folder, relativePathOf(key));
   return {
     async put(key, bytes) {
       const parent = path.dirname(fileOf(key));

@@ -1,0 +1,12 @@
+// `dealer-car-buying restore <folder>`: fills the database and photo store that the settings name.
+import { restoreBackup } from '../backup/restoreBackup.js';
+import { readSettings } from '../config/settings.js';
+import { folderFrom, withStores } from './withStores.js';
+
+export async function run(parameters) {
+  const folder = folderFrom('restore', parameters);
+  const { rowCount, fileCount } = await withStores(readSettings(process.env), (stores) =>
+    restoreBackup(folder, stores),
+  );
+  console.log(`Restored ${rowCount} rows and ${fileCount} photo files from ${folder}`);
+}
