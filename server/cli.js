@@ -15,6 +15,10 @@ const COMMANDS = {
     help: "Fill an empty database and photo store from a backup's folder",
     load: () => import('./src/commands/restore.js'),
   },
+  'reset-admin': {
+    help: 'Print a password reset link for an admin, named by email if there are several',
+    load: () => import('./src/commands/resetAdmin.js'),
+  },
 };
 
 const [name, ...parameters] = process.argv.slice(2);

@@ -1,7 +1,7 @@
 // Starts one server process: builds the adapters, listens and runs the jobs.
 import { closeContext, openContext } from './src/context.js';
 import { createApp } from './src/createApp.js';
-import { listen } from './src/httpServer.js';
+import { listen, publicUrlOf } from './src/httpServer.js';
 import { JOBS } from './src/jobs/index.js';
 import { startJobs } from './src/jobs/runner.js';
 import { createAdminFromSettings } from './src/services/accounts/firstAdmin.js';
@@ -18,11 +18,11 @@ export async function startServer(settings, { jobs = JOBS, ...parts } = {}) {
     throw error;
   }
   const { url } = http;
-  context.publicUrl = (settings.PUBLIC_URL ?? url).replace(/\/+$/, '');
+  context.publicUrl = publicUrlOf(settings, url);
   const stopJobs = startJobs(context, jobs);
 
   async function stop() {
-    await Promise.all([http.close(), stopJobs()]);
+    await Promise.all([context.streams.close(), http.close(), stopJobs()]);
     await closeContext(context);
   }
   return { url, context, stop };

@@ -1,12 +1,14 @@
 // Builds what every service is handed: the database, the clock, the settings and the adapters.
 import { LRUCache } from 'lru-cache';
 import { createImages } from './adapters/images.js';
+import { createMailer } from './adapters/mail.js';
 import { createPhotoStore } from './adapters/photoStore/index.js';
 import { createWorkers } from './adapters/workers.js';
 import { openDatabase } from './db/openDatabase.js';
 import { openSignals } from './db/signals.js';
 import { transact } from './db/transact.js';
 import { createRequestRates } from './services/operations/requestRates.js';
+import { createStreamHub } from './services/notifications/streamHub.js';
 import { createLog } from './utils/log.js';
 
 /** `overrides` replaces any of the parts, as tests do with the clock. */
@@ -23,15 +25,18 @@ export async function openContext(settings, overrides = {}) {
     workers,
     images: createImages(workers),
     photoStore: createPhotoStore(settings),
+    mailer: createMailer(settings),
     openCards: new LRUCache({ max: 20_000 }),
     requestRates: createRequestRates(),
     transact: (work) => transact(context, work),
     ...overrides,
   };
+  context.streams = createStreamHub(context);
   return context;
 }
 
-export async function closeContext({ db, signals, workers }) {
+export async function closeContext({ db, signals, streams, workers }) {
+  await streams.close();
   await Promise.all([signals.close(), workers.close()]);
   await db.destroy();
 }

@@ -13,11 +13,13 @@ const LISTEN_PROBLEMS = {
   EACCES: 'this user may not use that port. Set PORT to 1024 or more',
 };
 
-function addressOf(server) {
-  const { address, port } = server.address();
+export function urlOf({ address, port }) {
   if (['0.0.0.0', '::'].includes(address)) return `http://localhost:${port}`;
   return `http://${address.includes(':') ? `[${address}]` : address}:${port}`;
 }
+
+/** The address in links, for a server that listens at `url`. */
+export const publicUrlOf = ({ PUBLIC_URL }, url) => (PUBLIC_URL ?? url).replace(/\/+$/, '');
 
 const isEventStream = (response) => /event-stream/.test(response.getHeader('content-type'));
 
@@ -53,5 +55,5 @@ export async function listen(app, { HOST, PORT }) {
     clearInterval(sweep);
     clearTimeout(deadline);
   }
-  return { url: addressOf(server), close };
+  return { url: urlOf(server.address()), close };
 }

@@ -1,10 +1,13 @@
 // `dealer-car-buying start`: serves until the process is told to stop.
 import { startServer } from '../../server.js';
 import { readSettings } from '../config/settings.js';
+import { createFirstAdminLink } from '../services/accounts/firstAdmin.js';
 import { stopOnSignal } from './stopOnSignal.js';
 
 export async function run() {
   const { context, stop } = await startServer(readSettings(process.env));
   stopOnSignal(stop);
+  const link = await createFirstAdminLink(context);
   console.log(`Dealer Car Buying is at ${context.publicUrl}/app/`);
+  if (link) console.log(`Create the first admin here (works once, for 1 hour):\n${link}`);
 }

@@ -71,6 +71,7 @@ const SETTINGS = z.object({
   SMS_QUIET_HOURS: quietHours.prefault('21-8'),
 
   SMTP_URL: address(/^smtps?$/, 'smtp://user:password@mail.example.com:587').optional(),
+  MAIL_FROM: fromField(EMAIL_FIELD).optional(),
 });
 
 /** Each of these, when it applies, needs the settings that it lists. */

@@ -1,21 +1,38 @@
 // Signing in and out, and the member's own account.
-import { presentMe, presentSignIn } from '../presenters/accountPresenter.js';
+import { presentMe, presentOperator, presentSignIn } from '../presenters/accountPresenter.js';
+import { needsFirstAdmin, setUpFirstAdmin } from '../services/accounts/firstAdmin.js';
 import { activate } from '../services/accounts/invitations.js';
-import { viewOwnAccount } from '../services/accounts/ownAccount.js';
+import { editOwnAccount, viewOwnAccount } from '../services/accounts/ownAccount.js';
+import { changeOwnPassword, requestReset } from '../services/accounts/passwords.js';
 import { signIn, signOut } from '../services/accounts/sessions.js';
 
-const signingInBy =
-  (useCase) =>
-  async (context, { body }) => {
-    const { token, member } = await useCase(context, body);
-    return presentSignIn(token, await viewOwnAccount(context, member));
-  };
+const withAddress = ({ body, request }) => ({ ...body, address: request.ip });
+
+const signingInBy = (useCase) => async (context, input) => {
+  const { token, member } = await useCase(context, withAddress(input));
+  return presentSignIn(token, await viewOwnAccount(context, member));
+};
+
+export const showOperator = async (context) =>
+  presentOperator(context, await needsFirstAdmin(context));
 
 export const withPassword = signingInBy(signIn);
 
 export const withCode = signingInBy(activate);
 
+export const asFirstAdmin = signingInBy(setUpFirstAdmin);
+
+export const askForReset = (context, input) => requestReset(context, withAddress(input));
+
 export const endSession = (context, { member }) => signOut(context, member);
 
 export const showMe = async (context, { member }) =>
   presentMe(await viewOwnAccount(context, member));
+
+export async function editMe(context, { member, body }) {
+  await editOwnAccount(context, member, body);
+  return showMe(context, { member });
+}
+
+export const replaceOwnPassword = (context, input) =>
+  changeOwnPassword(context, input.member, withAddress(input));

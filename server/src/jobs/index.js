@@ -1,12 +1,22 @@
 // Every background job. Each is safe to run in several processes at once.
 import { HOUR, SECOND } from '@dealer-car-buying/rules/durations';
+import { forgetExpired } from '../services/accounts/forgetExpired.js';
+import { answerResetRequest } from '../services/accounts/passwords.js';
 import { expireDueListings } from '../services/listings/expireListings.js';
 import { forgetOldRoutings } from '../services/listings/forgetOldRoutings.js';
+import { forgetOldAnnouncements } from '../services/notifications/forgetOldAnnouncements.js';
+import { mailMissedNotifications } from '../services/notifications/mailFallback.js';
+import { sendDueMail } from '../services/notifications/outbox.js';
 import { forgetRequestCounts, shareRequestCounts } from '../services/operations/requestRates.js';
 
 export const JOBS = [
   { name: 'expire listings', everyMs: SECOND, run: expireDueListings },
   { name: 'forget old routings', everyMs: HOUR, run: forgetOldRoutings },
+  { name: 'answer reset requests', everyMs: SECOND, run: answerResetRequest },
+  { name: 'mail missed notifications', everyMs: SECOND, run: mailMissedNotifications },
+  { name: 'send mail', everyMs: SECOND, wakeOn: ['mail'], run: sendDueMail },
+  { name: 'forget old announcements', everyMs: HOUR, run: forgetOldAnnouncements },
+  { name: 'forget expired codes and limits', everyMs: HOUR, run: forgetExpired },
   { name: 'share request counts', everyMs: SECOND, run: shareRequestCounts },
   { name: 'forget request counts', everyMs: HOUR, run: forgetRequestCounts },
 ];

@@ -1,40 +1,35 @@
-// Announcements, and the notification of each that every member of its audience gets.
-import { sql } from 'kysely';
+// Announcements: what happened to a listing, worded once for everyone who is told of it.
+import * as Counter from './Counter.js';
 
 /**
  * Takes the next sequence number and holds its lock until the transaction ends. So announcements
  * commit in the order of their numbers, and a stream that resumes after one misses none.
  */
-export async function takeSequence(db) {
-  const { value } = await db
-    .updateTable('counters')
-    .set({ value: sql`value + 1` })
-    .where('name', '=', 'announcements')
-    .returning('value')
-    .executeTakeFirst();
-  return value;
-}
+export const takeSequence = (db) => Counter.advance(db, 'announcements');
 
-/** The audience is the active members of those `dealershipIds` that are active, or staff for null. */
-export async function insert(db, announcement, dealershipIds) {
+export const lastSequence = (db) => Counter.read(db, 'announcements');
+
+/** Resolves to the announcement's sequence number. */
+export async function insert(db, announcement) {
   const sequence = await takeSequence(db);
   await db
     .insertInto('announcements')
     .values({ sequence, ...announcement })
     .execute();
-  const members = db
-    .selectFrom('members as m')
-    .select(['m.id', sql.lit(sequence).as('sequence')])
-    .where('m.status', '=', 'active');
-  const audience = dealershipIds
-    ? members
-        .innerJoin('dealerships as d', 'd.id', 'm.dealershipId')
-        .where('d.id', 'in', dealershipIds)
-        .where('d.status', '=', 'active')
-    : members.where('m.dealershipId', 'is', null);
-  await db
-    .insertInto('notifications')
-    .columns(['memberId', 'sequence'])
-    .expression(audience)
-    .execute();
+  return sequence;
 }
+
+export const listBetween = (db, after, through) =>
+  db
+    .selectFrom('announcements')
+    .selectAll()
+    .where('sequence', '>', after)
+    .where('sequence', '<=', through)
+    .execute();
+
+export const findOldest = (db) =>
+  db.selectFrom('announcements').selectAll().orderBy('sequence').limit(1).executeTakeFirst();
+
+/** Its notifications go with it. */
+export const remove = (db, sequence) =>
+  db.deleteFrom('announcements').where('sequence', '=', sequence).execute();

@@ -73,22 +73,44 @@ export async function listNew(db, viewer, filter) {
   );
 }
 
-const selectBadge = compileOnce((db, viewer) =>
-  waitingFor(db, viewer)
-    .select((eb) => eb.fn.countAll().as('badge'))
-    .where(({ not, exists, selectFrom }) =>
-      not(
-        exists(
-          selectFrom('listingReads as seen')
-            .select('seen.listingId')
-            .whereRef('seen.listingId', '=', 'r.listingId')
-            .where('seen.memberId', '=', viewer.memberId),
-        ),
+const unreadBy = (db, viewer) =>
+  waitingFor(db, viewer).where(({ not, exists, selectFrom }) =>
+    not(
+      exists(
+        selectFrom('listingReads as seen')
+          .select('seen.listingId')
+          .whereRef('seen.listingId', '=', 'r.listingId')
+          .where('seen.memberId', '=', viewer.memberId),
       ),
     ),
-);
+  );
+
+const badgeOf = (db, viewer) => unreadBy(db, viewer).select((eb) => eb.fn.countAll().as('badge'));
+
+const selectBadge = compileOnce(badgeOf);
 
 export const countBadge = async (db, viewer) => (await selectBadge(db, viewer))[0].badge;
+
+/** Many members' badges from one query, as a map by member id. */
+export async function countBadges(db, memberIds, now) {
+  if (!memberIds.length) return new Map();
+  const viewer = { memberId: sql.ref('m.id'), dealershipId: sql.ref('m.dealershipId'), now };
+  const rows = await db
+    .selectFrom('members as m')
+    .select(['m.id', badgeOf(db, viewer).as('badge')])
+    .where('m.id', 'in', memberIds)
+    .execute();
+  return new Map(rows.map(({ id, badge }) => [id, badge]));
+}
+
+/** Those of `listingIds` that count towards the viewer's badge. */
+export async function filterUnread(db, viewer, listingIds) {
+  const rows = await unreadBy(db, viewer)
+    .select('r.listingId')
+    .where('r.listingId', 'in', listingIds)
+    .execute();
+  return rows.map(({ listingId }) => listingId);
+}
 
 const quotesOf = (db, { dealershipId }) =>
   db

@@ -8,12 +8,24 @@ export const presentMember = (member) => ({
   isAdmin: member.role === 'admin',
 });
 
+const presentContact = (settings) => ({
+  name: settings.OPERATOR_NAME,
+  contact: settings.OPERATOR_CONTACT ?? null,
+});
+
+export const presentOperator = ({ settings, mailer, demoSignIns }, needsFirstAdmin) => ({
+  ...presentContact(settings),
+  needsFirstAdmin,
+  mailConfigured: Boolean(mailer),
+  demoSignIns: demoSignIns ?? [],
+});
+
 export const presentMe = ({ member, dealership, badge, settings, now }) => ({
   ...presentMember(member),
   dealership: dealership && pick(dealership, ['id', 'name', 'licenceNumber', 'status']),
   notificationsEnabled: Boolean(member.notificationsEnabled),
   badge,
-  operator: { name: settings.OPERATOR_NAME, contact: settings.OPERATOR_CONTACT ?? null },
+  operator: presentContact(settings),
   now: toIso(now),
 });
 

@@ -2,14 +2,18 @@
 import { authRoutes } from './authRoutes.js';
 import { dealerRoutes } from './dealerRoutes.js';
 import { dealershipRoutes } from './dealershipRoutes.js';
+import { notificationRoutes } from './notificationRoutes.js';
 import { photoRoutes } from './photoRoutes.js';
 import { staffListingRoutes } from './staffListingRoutes.js';
 import { systemRoutes } from './systemRoutes.js';
+import { teamRoutes } from './teamRoutes.js';
 
 export const ROUTES = [
   ...dealerRoutes,
   ...photoRoutes,
   ...authRoutes,
+  ...notificationRoutes,
+  ...teamRoutes,
   ...dealershipRoutes,
   ...staffListingRoutes,
   ...systemRoutes,

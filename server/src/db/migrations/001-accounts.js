@@ -50,11 +50,13 @@ export async function up(db) {
     where: `status = 'active'`,
   });
   await createIndex(db, 'membersByDealership', 'members', ['dealershipId', 'status']);
+  await createIndex(db, 'membersByAuthUser', 'members', ['authUserId']);
   await refuseDeletes(db, 'members');
 
   await createTable(db, 'sessions', {
     tokenHash: 'text primary key',
     memberId: 'uuid not null references members',
+    pushToken: 'text unique',
     createdAt: 'bigint not null',
   });
   await createIndex(db, 'sessionsByMember', 'sessions', ['memberId']);
@@ -63,7 +65,18 @@ export async function up(db) {
     codeHash: 'text primary key',
     purpose: `text not null check (purpose in ('invitation', 'reset', 'firstAdmin'))`,
     memberId: 'uuid references members',
+    issuedById: 'uuid references members',
     expiresAt: 'bigint not null',
   });
   await createIndex(db, 'accessCodesByMember', 'accessCodes', ['memberId']);
+  await createIndex(db, 'accessCodesByExpiry', 'accessCodes', ['expiresAt']);
+
+  await createTable(db, 'resetRequests', { email: 'text primary key' });
+
+  await createTable(db, 'allowances', {
+    key: 'text primary key',
+    used: 'integer not null',
+    resetsAt: 'bigint not null',
+  });
+  await createIndex(db, 'allowancesByReset', 'allowances', ['resetsAt']);
 }

@@ -1,7 +1,9 @@
-// A member's view of their own account.
+// A member's view of their own account, and what they may change in it.
 import * as Dealership from '../../models/Dealership.js';
 import * as Member from '../../models/Member.js';
 import { countBadge } from '../listings/dealerViews.js';
+import { changesBetween } from '../recordEvent.js';
+import { recordAccountEvent } from './accountEvents.js';
 
 export async function viewOwnAccount(context, { id, dealershipId }) {
   const [member, dealership, badge] = await Promise.all([
@@ -10,4 +12,13 @@ export async function viewOwnAccount(context, { id, dealershipId }) {
     countBadge(context, { id, dealershipId }),
   ]);
   return { member, dealership, badge, settings: context.settings, now: context.clock.now() };
+}
+
+export async function editOwnAccount(context, member, values) {
+  const changes = changesBetween(member, values);
+  if (!changes.length) return;
+  await context.transact(async (tx) => {
+    await Member.update(tx.db, member.id, values);
+    await recordAccountEvent(tx, member, 'member_edited', member, { changes });
+  });
 }

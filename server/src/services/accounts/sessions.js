@@ -1,17 +1,13 @@
 // Signing in and out, and knowing who is behind a token.
-import * as Member from '../../models/Member.js';
 import * as Session from '../../models/Session.js';
 import { Refusal } from '../../utils/errors.js';
 import { hashSecret, newSecret } from '../../utils/secrets.js';
+import { lockAccounts, requireAccess } from './access.js';
+import { isPasswordCurrent, tryPassword } from './attempts.js';
 
 /** Read from the database on every request, so that losing access takes effect at once. */
-export async function memberForToken({ db }, token) {
-  const member = token && (await Session.findMember(db, hashSecret(token)));
-  if (member?.status !== 'active') throw new Refusal('signed_out');
-  if (member.dealershipId && member.dealershipStatus !== 'active')
-    throw new Refusal('dealership_inactive');
-  return member;
-}
+export const memberForToken = async ({ db }, token) =>
+  requireAccess(token && (await Session.findMember(db, hashSecret(token))));
 
 /** Signs a member in inside the caller's transaction, which an inactive dealership rolls back. */
 export async function startSession(tx, memberId) {
@@ -24,12 +20,14 @@ export async function startSession(tx, memberId) {
   return { token, member: await memberForToken(tx, token) };
 }
 
-export async function signIn(context, { email, password }) {
-  const member = await Member.findActiveByEmail(context.db, email);
-  if (!member || !(await context.workers.checkPassword(password, member.passwordHash))) {
-    throw new Refusal('wrong_credentials');
-  }
-  return context.transact((tx) => startSession(tx, member.id));
+export async function signIn(context, credentials) {
+  const member = await tryPassword(context, credentials);
+  if (!member) throw new Refusal('wrong_credentials');
+  return context.transact(async (tx) => {
+    await lockAccounts(tx);
+    if (!(await isPasswordCurrent(tx, member))) throw new Refusal('wrong_credentials');
+    return startSession(tx, member.id);
+  });
 }
 
 export const signOut = (context, member) =>
@@ -37,3 +35,14 @@ export const signOut = (context, member) =>
     await Session.remove(tx.db, member.tokenHash);
     tx.signal({ topic: 'access' });
   });
+
+/** The token goes to this device, and the streams that another member has on it end. */
+export async function claimPushToken(context, member, pushToken) {
+  const [holder] = await Session.listHolders(context.db, [pushToken]);
+  if (holder?.tokenHash === member.tokenHash) return;
+  await context.transact(async (tx) => {
+    await lockAccounts(tx);
+    await Session.movePushToken(tx.db, pushToken, member.tokenHash);
+    tx.signal({ topic: 'access', pushToken });
+  });
+}

@@ -1,6 +1,8 @@
 // Writes members' notifications in the transaction of their cause.
 import { carTitle, formatDollars, formatKilometres } from '@dealer-car-buying/rules/formats';
 import * as Announcement from '../../models/Announcement.js';
+import * as Notification from '../../models/Notification.js';
+import { mailDueAtFor } from './mailFallback.js';
 
 // Each is worded from the listing alone, which holds no seller's details and no quote.
 const WORDING = {
@@ -31,9 +33,15 @@ const WORDING = {
 
 async function announce(tx, kind, listing, dealershipIds) {
   const words = WORDING[kind](carTitle(listing), listing);
-  await Announcement.insert(
+  const sequence = await Announcement.insert(tx.db, {
+    kind,
+    listingId: listing.id,
+    createdAt: tx.clock.now(),
+    ...words,
+  });
+  await Notification.insertForAudience(
     tx.db,
-    { kind, listingId: listing.id, createdAt: tx.clock.now(), ...words },
+    { sequence, mailDueAt: mailDueAtFor(tx) },
     dealershipIds,
   );
   tx.signal({ topic: 'announcement' });

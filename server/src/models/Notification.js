@@ -1,0 +1,97 @@
+// One member's copy of an announcement. `mailDueAt` is set until it is picked up or mailed.
+import { sql } from 'kysely';
+
+const AWAITS_MAIL = sql`"mailDueAt" is not null`;
+
+/** The audience is the active members of those `dealershipIds` that are active, or staff for null. */
+export function insertForAudience(db, { sequence, mailDueAt }, dealershipIds) {
+  const dueIfWanted = sql`case when m."notificationsEnabled" = 1 then cast(${mailDueAt} as bigint) end`;
+  const members = db
+    .selectFrom('members as m')
+    .select(['m.id', sql.lit(sequence).as('sequence'), dueIfWanted.as('mailDueAt')])
+    .where('m.status', '=', 'active');
+  const audience = dealershipIds
+    ? members
+        .innerJoin('dealerships as d', 'd.id', 'm.dealershipId')
+        .where('d.id', 'in', dealershipIds)
+        .where('d.status', '=', 'active')
+    : members.where('m.dealershipId', 'is', null);
+  return db
+    .insertInto('notifications')
+    .columns(['memberId', 'sequence', 'mailDueAt'])
+    .expression(audience)
+    .execute();
+}
+
+export const listBetween = (db, after, through) =>
+  db
+    .selectFrom('notifications')
+    .select(['memberId', 'sequence'])
+    .where('sequence', '>', after)
+    .where('sequence', '<=', through)
+    .orderBy('sequence')
+    .execute();
+
+const announcedTo = (db, memberId) =>
+  db
+    .selectFrom('notifications as n')
+    .innerJoin('announcements as a', 'a.sequence', 'n.sequence')
+    .selectAll('a')
+    .where('n.memberId', '=', memberId);
+
+/** The latest `limit` announcements to a member within a range, oldest first. */
+export async function listLatest(db, memberId, { after, through, limit }) {
+  const latest = await announcedTo(db, memberId)
+    .where('n.sequence', '>', after)
+    .where('n.sequence', '<=', through)
+    .orderBy('n.sequence', 'desc')
+    .limit(limit)
+    .execute();
+  return latest.reverse();
+}
+
+export const markPickedUp = (db, memberIds, { after, through }) =>
+  db
+    .updateTable('notifications')
+    .set({ mailDueAt: null })
+    .where('memberId', 'in', memberIds)
+    .where('sequence', '>', after)
+    .where('sequence', '<=', through)
+    .where(AWAITS_MAIL)
+    .execute();
+
+/** The members of the `limit` notifications that have waited longest for their mail. */
+export async function listMembersDueMail(db, now, limit) {
+  const due = await db
+    .selectFrom('notifications')
+    .select('memberId')
+    .where(AWAITS_MAIL)
+    .where('mailDueAt', '<=', now)
+    .orderBy('mailDueAt')
+    .limit(limit)
+    .execute();
+  return [...new Set(due.map(({ memberId }) => memberId))];
+}
+
+/** Oldest first, each with the seller's choice that waits on its listing, if one does. */
+export const listDueMail = (db, memberId, now) =>
+  announcedTo(db, memberId)
+    .innerJoin('listings as l', 'l.id', 'a.listingId')
+    .select('l.choiceAt')
+    .where(AWAITS_MAIL)
+    .where('n.mailDueAt', '<=', now)
+    .orderBy('n.sequence')
+    .execute();
+
+/** Moves the mail of those that still await it to `mailDueAt`, or settles it with null. */
+export async function setMailDue(db, memberId, notifications, mailDueAt) {
+  if (!notifications.length) return;
+  const sequences = notifications.map(({ sequence }) => sequence);
+  await db
+    .updateTable('notifications')
+    .set({ mailDueAt })
+    .where('memberId', '=', memberId)
+    .where('sequence', 'in', sequences)
+    .where(AWAITS_MAIL)
+    .execute();
+}

@@ -1,0 +1,15 @@
+// Emails that asked for a password reset, whether or not they have an account.
+
+export const insert = (db, email) =>
+  db
+    .insertInto('resetRequests')
+    .values({ email })
+    .onConflict((conflict) => conflict.doNothing())
+    .execute();
+
+export const findAny = (db) =>
+  db.selectFrom('resetRequests').select('email').limit(1).executeTakeFirst();
+
+/** Resolves to the request, unless another process took it first. */
+export const take = (db, email) =>
+  db.deleteFrom('resetRequests').where('email', '=', email).returningAll().executeTakeFirst();

@@ -1,0 +1,81 @@
+// A dealership's team, for its owners, and every account, for admins.
+import { DISPLAY_NAME_FIELD, EMAIL_FIELD } from '@dealer-car-buying/rules/accounts';
+import { z } from 'zod';
+import * as team from '../controllers/teamController.js';
+import { cursorOf, fromField, idParams } from '../utils/schemas.js';
+import { routesWith } from './mountRoutes.js';
+
+const page = z.object({ cursor: cursorOf() });
+const invitee = z.object({
+  email: fromField(EMAIL_FIELD),
+  displayName: fromField(DISPLAY_NAME_FIELD).optional(),
+});
+
+const memberRoutes = (path) => [
+  {
+    method: 'post',
+    path: `${path}/:id/resend`,
+    summary: 'Send a new invitation, which voids the earlier one',
+    params: idParams,
+    handler: team.resend,
+  },
+  {
+    method: 'delete',
+    path: `${path}/:id`,
+    summary: 'Remove a member, which ends their access at once',
+    params: idParams,
+    handler: team.remove,
+  },
+];
+
+export const teamRoutes = [
+  ...routesWith({ access: 'manageTeam' }, [
+    {
+      method: 'get',
+      path: '/dealership/members',
+      summary: "A page of the dealership's members",
+      query: page,
+      handler: team.list,
+    },
+    {
+      method: 'post',
+      path: '/dealership/members',
+      summary: 'Invite a manager',
+      body: invitee,
+      handler: team.addManager,
+    },
+    ...memberRoutes('/dealership/members'),
+  ]),
+  ...routesWith({ access: 'administer' }, [
+    {
+      method: 'get',
+      path: '/staff/members',
+      summary: 'A page of staff accounts',
+      query: page,
+      handler: team.list,
+    },
+    {
+      method: 'post',
+      path: '/staff/members',
+      summary: 'Invite a staff member or an admin',
+      body: invitee.extend({ isAdmin: z.boolean().optional() }),
+      handler: team.addStaff,
+    },
+    {
+      method: 'post',
+      path: '/staff/dealerships/:id/owners',
+      summary: 'Invite another owner of a dealership',
+      params: idParams,
+      body: invitee,
+      handler: team.addOwner,
+    },
+    {
+      method: 'post',
+      path: '/staff/members/:id/reset-link',
+      summary: 'Issue a password reset link for any account',
+      params: idParams,
+      handler: team.resetLink,
+    },
+    ...memberRoutes('/staff/members'),
+  ]),
+];

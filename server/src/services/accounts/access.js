@@ -1,0 +1,31 @@
+// Who has access, and the lock under which that changes.
+import * as Counter from '../../models/Counter.js';
+import * as Member from '../../models/Member.js';
+import * as Session from '../../models/Session.js';
+import { Refusal } from '../../utils/errors.js';
+
+export const isInActiveTeam = (member) =>
+  !member.dealershipId || member.dealershipStatus === 'active';
+
+export const hasAccess = (member) => member?.status === 'active' && isInActiveTeam(member);
+
+export function requireAccess(member) {
+  if (member?.status !== 'active') throw new Refusal('signed_out');
+  if (!isInActiveTeam(member)) throw new Refusal('dealership_inactive');
+  return member;
+}
+
+/**
+ * Changes to accounts are few and short, so they take turns on one lock, before any listing's.
+ * `actor`, when given, may have lost access while waiting, and is then refused.
+ */
+export async function lockAccounts(tx, actor) {
+  await Counter.advance(tx.db, 'accounts');
+  if (actor) requireAccess(await Member.find(tx.db, actor.id));
+}
+
+/** Signs a member out everywhere, or everywhere else, and ends those devices' streams. */
+export async function endSessions(tx, memberId, keptTokenHash) {
+  await Session.removeOfMember(tx.db, memberId, keptTokenHash);
+  tx.signal({ topic: 'access' });
+}

@@ -1,0 +1,59 @@
+// Issues and redeems the single-use codes in invitation, reset and first-admin links.
+import { DAY, HOUR } from '@dealer-car-buying/rules/durations';
+import * as AccessCode from '../../models/AccessCode.js';
+import { Refusal } from '../../utils/errors.js';
+import { hashSecret, newSecret } from '../../utils/secrets.js';
+import { codeMail } from '../notifications/mailWording.js';
+import { queueMail } from '../notifications/outbox.js';
+import { isInActiveTeam, lockAccounts } from './access.js';
+import { countAttempt, limitOn, refuseIfSpent } from './attempts.js';
+
+const PURPOSES = {
+  invitation: { life: 7 * DAY, screen: 'activate' },
+  reset: { life: HOUR, screen: 'activate' },
+  firstAdmin: { life: HOUR, screen: 'setup' },
+};
+
+export async function createCode(tx, purpose, people) {
+  const { life, screen } = PURPOSES[purpose];
+  const code = newSecret();
+  const stored = { codeHash: hashSecret(code), expiresAt: tx.clock.now() + life };
+  await AccessCode.insert(tx.db, { ...stored, purpose, ...people });
+  return { code, link: `${tx.publicUrl}/app/${screen}?code=${code}`, stored };
+}
+
+/** Voids the member's earlier codes, and mails a new one. `issuer` is null unless one is shown it. */
+export async function issueCode(tx, issuer, purpose, member) {
+  await AccessCode.removeOfMember(tx.db, member.id);
+  const people = { memberId: member.id, issuedById: issuer?.id };
+  const { code, link, stored } = await createCode(tx, purpose, people);
+  const mailed = Boolean(tx.mailer) && isInActiveTeam(member);
+  if (mailed) await queueMail(tx, member, { ...codeMail(tx, purpose, member, link), ...stored });
+  return { member, code, link, mailed };
+}
+
+/**
+ * Runs `redeem(tx, { accessCode, passwordHash })` under the accounts lock, if the code is live and
+ * for one of `purposes`. `redeem` must void it. A dead code is counted, and costs no hashing.
+ */
+export async function redeemCode(context, purposes, { code, password, address }, redeem) {
+  const limit = limitOn('codesFromAddress', address);
+  const findCode = async ({ db, clock }) => {
+    const accessCode = await AccessCode.findLive(db, hashSecret(code), clock.now());
+    if (!purposes.includes(accessCode?.purpose)) throw new Refusal('bad_code');
+    return accessCode;
+  };
+
+  await refuseIfSpent(context, limit);
+  try {
+    await findCode(context);
+    const passwordHash = await context.workers.hashPassword(password);
+    return await context.transact(async (tx) => {
+      await lockAccounts(tx);
+      return redeem(tx, { accessCode: await findCode(tx), passwordHash });
+    });
+  } catch (error) {
+    if (error instanceof Refusal) await countAttempt(context, limit);
+    throw error;
+  }
+}

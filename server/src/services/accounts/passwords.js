@@ -1,0 +1,51 @@
+// Changing a password, and asking for a reset when it is forgotten.
+import * as AccessCode from '../../models/AccessCode.js';
+import * as Member from '../../models/Member.js';
+import * as ResetRequest from '../../models/ResetRequest.js';
+import { refuseFields } from '../../utils/errors.js';
+import { endSessions, hasAccess, lockAccounts } from './access.js';
+import { recordAccountEvent } from './accountEvents.js';
+import { countAttempt, isPasswordCurrent, limitOn, tryPassword } from './attempts.js';
+import { issueCode } from './codes.js';
+
+const WRONG_PASSWORD = { currentPassword: 'That is not your current password' };
+
+/** Whoever knew the old password, or holds a reset link, is shut out. */
+export async function replacePassword(tx, member, passwordHash, keptTokenHash) {
+  await Member.setPasswordHash(tx.db, member, passwordHash);
+  await AccessCode.removeOfMember(tx.db, member.id);
+  await endSessions(tx, member.id, keptTokenHash);
+  await recordAccountEvent(tx, member, 'password_changed', member);
+}
+
+export async function changeOwnPassword(context, { id, tokenHash }, input) {
+  const { currentPassword, password, address } = input;
+  const { email } = await Member.find(context.db, id);
+  const member = await tryPassword(context, { email, password: currentPassword, address });
+  if (member?.id !== id) refuseFields(WRONG_PASSWORD);
+  const passwordHash = await context.workers.hashPassword(password);
+  await context.transact(async (tx) => {
+    await lockAccounts(tx, member);
+    if (!(await isPasswordCurrent(tx, member))) refuseFields(WRONG_PASSWORD);
+    await replacePassword(tx, member, passwordHash, tokenHash);
+  });
+}
+
+/** Only notes the email, so that the reply and its timing are the same with or without an account. */
+export async function requestReset(context, { email, address }) {
+  await countAttempt(context, limitOn('resetsFromAddress', address));
+  await countAttempt(context, limitOn('resetsForEmail', email));
+  if (context.mailer) await ResetRequest.insert(context.db, email);
+}
+
+export async function answerResetRequest(context) {
+  const request = await ResetRequest.findAny(context.db);
+  if (!request) return false;
+  await context.transact(async (tx) => {
+    await lockAccounts(tx);
+    if (!(await ResetRequest.take(tx.db, request.email))) return;
+    const member = await Member.findActiveByEmail(tx.db, request.email);
+    if (hasAccess(member)) await issueCode(tx, null, 'reset', member);
+  });
+  return true;
+}

@@ -1,0 +1,38 @@
+// The open event streams of one process, and whether each may still be written to.
+import { setImmediate as yieldToRequests } from 'node:timers/promises';
+import * as Session from '../../models/Session.js';
+import { hasAccess } from '../accounts/access.js';
+
+const STREAMS_PER_SLICE = 50;
+
+/** SQLite answers without yielding, so work on many streams goes in slices with requests between. */
+export async function inSlices(streams, work) {
+  for (let start = 0; start < streams.length; start += STREAMS_PER_SLICE) {
+    await work(streams.slice(start, start + STREAMS_PER_SLICE));
+    await yieldToRequests();
+  }
+}
+
+/** Those of the streams whose push token another member has since claimed. */
+export async function listDispossessed({ db }, streams) {
+  const pushTokens = streams.map(({ pushToken }) => pushToken).filter(Boolean);
+  const holders = await Session.listHolders(db, pushTokens);
+  return streams.filter(({ pushToken, member }) =>
+    holders.some((holder) => holder.pushToken === pushToken && holder.memberId !== member.id),
+  );
+}
+
+/** Ends the streams that have lost access, and gives the rest, each with its member read afresh. */
+export async function keepAllowed(context, streams) {
+  const tokenHashes = streams.map(({ member }) => member.tokenHash);
+  const [members, dispossessed] = await Promise.all([
+    Session.listMembers(context.db, tokenHashes),
+    listDispossessed(context, streams),
+  ]);
+  for (const stream of streams) {
+    const member = members.find(({ tokenHash }) => tokenHash === stream.member.tokenHash);
+    if (hasAccess(member) && !dispossessed.includes(stream)) stream.member = member;
+    else stream.channel.end();
+  }
+  return streams.filter(({ channel }) => channel.isOpen());
+}

@@ -1,0 +1,46 @@
+// The words of every mail. None holds a seller's details or a quote.
+import { formatCount } from '@dealer-car-buying/rules/formats';
+import { ROLE_LABELS } from '@dealer-car-buying/rules/roles';
+
+const MAX_DIGEST_ENTRIES = 30;
+
+const signature = ({ OPERATOR_NAME, OPERATOR_CONTACT }) =>
+  [OPERATOR_NAME, OPERATOR_CONTACT].filter(Boolean).join('\n');
+
+const letter = ({ settings }, subject, paragraphs) => ({
+  subject,
+  body: `${[...paragraphs.filter(Boolean), signature(settings)].join('\n\n')}\n`,
+});
+
+export function codeMail(context, purpose, member, link) {
+  const operator = context.settings.OPERATOR_NAME;
+  if (purpose === 'reset') {
+    return letter(context, `Reset your ${operator} password`, [
+      `Choose a new password for ${member.email} here:`,
+      link,
+      'The link works once, for 1 hour. If you did not ask for it, ignore this email and your password stays as it is.',
+    ]);
+  }
+  const team = member.dealershipName ? `${member.dealershipName} on ${operator}` : operator;
+  return letter(context, `You are invited to ${operator}`, [
+    `You are invited to join ${team} (role: ${ROLE_LABELS[member.role]}). Choose your password here:`,
+    link,
+    'The link works once, for 7 days.',
+  ]);
+}
+
+/** One mail for one or more notifications. `noun` counts them in the subject when there are several. */
+export function notificationMail(context, member, notifications, noun) {
+  const listingsUrl = `${context.publicUrl}/app/${member.dealershipId ? 'listings' : 'staff/listing'}`;
+  const entries = notifications
+    .slice(-MAX_DIGEST_ENTRIES)
+    .map(({ title, body, listingId }) => `${title}\n${body}\n${listingsUrl}/${listingId}`);
+  const leftOut = notifications.length - entries.length;
+  const subject =
+    notifications.length === 1 ? notifications[0].title : formatCount(notifications.length, noun);
+  return letter(context, subject, [
+    ...entries,
+    leftOut && `And ${leftOut} more in the app: ${context.publicUrl}/app/`,
+    'You get this email when the app is not open. To stop it, turn off notifications in Settings.',
+  ]);
+}

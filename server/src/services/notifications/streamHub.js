@@ -1,0 +1,138 @@
+// Serves all of a process's event streams from one loop, which signals and a poll both wake.
+// The loop does one thing at a time, so nothing is lost or repeated between catch-up and live.
+import { SECOND } from '@dealer-car-buying/rules/durations';
+import * as Announcement from '../../models/Announcement.js';
+import { Refusal } from '../../utils/errors.js';
+import { deliverAnnouncements, welcome } from './delivery.js';
+import { HINTED_TOPICS, deliverHints } from './hints.js';
+import { inSlices, keepAllowed, listDispossessed } from './listeners.js';
+
+export const MAX_STREAMS_PER_MEMBER = 25;
+
+const POLL_EVERY = SECOND / 2;
+const RECHECK_EVERY = 5 * SECOND;
+const HEARTBEAT_EVERY = 20 * SECOND;
+const GATHER_HINTS_FOR = SECOND / 5;
+const ANNOUNCEMENTS_PER_BATCH = 10;
+const JOINERS_PER_TURN = 50;
+
+export function createStreamHub(context) {
+  const streams = new Set();
+  const joiners = [];
+  const signals = [];
+  const doubted = new Set();
+  let cursor = 0;
+  let areHintsDue = false;
+  let hintTimer = null;
+  let isWanted = false;
+  let isClosed = false;
+  let running = null;
+
+  const liveStreams = () => [...streams].filter(({ isLive }) => isLive);
+
+  async function deliverNews() {
+    const last = await Announcement.lastSequence(context.db);
+    while (cursor < last && liveStreams().length) {
+      const through = Math.min(cursor + ANNOUNCEMENTS_PER_BATCH, last);
+      await deliverAnnouncements(context, liveStreams(), { after: cursor, through });
+      cursor = through;
+    }
+    cursor = last;
+  }
+
+  async function takeTurn() {
+    // Taken before the cursor moves, so that it cannot be behind an id that a joiner has seen.
+    const joining = joiners.splice(0, JOINERS_PER_TURN);
+    if (joiners.length) isWanted = true;
+    try {
+      const toRecheck = [...doubted];
+      doubted.clear();
+      await inSlices(toRecheck, (slice) => keepAllowed(context, slice));
+      await deliverNews();
+      await welcome(context, joining, cursor);
+      for (const stream of joining) stream.isLive = true;
+      if (areHintsDue) {
+        areHintsDue = false;
+        await deliverHints(context, liveStreams(), signals.splice(0));
+      }
+    } catch (error) {
+      context.log.error({ err: error }, 'event streams could not be served');
+      for (const { isLive, channel } of joining) if (!isLive) channel.end();
+    }
+  }
+
+  async function drain() {
+    while (isWanted && !isClosed) {
+      isWanted = false;
+      await takeTurn();
+      await new Promise(setImmediate);
+    }
+    running = null;
+  }
+
+  function wake() {
+    if (!streams.size) return;
+    isWanted = true;
+    running ??= new Promise(setImmediate).then(drain);
+  }
+
+  function recheck({ pushToken } = {}) {
+    for (const stream of streams) {
+      if (!pushToken || stream.pushToken === pushToken) doubted.add(stream);
+    }
+    wake();
+  }
+
+  function gatherHint(signal) {
+    if (!streams.size) return;
+    signals.push(signal);
+    hintTimer ??= setTimeout(() => {
+      hintTimer = null;
+      areHintsDue = true;
+      wake();
+    }, GATHER_HINTS_FOR);
+  }
+
+  const timers = [
+    setInterval(wake, POLL_EVERY),
+    setInterval(recheck, RECHECK_EVERY),
+    setInterval(() => liveStreams().forEach(({ channel }) => channel.beat()), HEARTBEAT_EVERY),
+  ];
+  const unsubscribers = [
+    context.signals.on('announcement', wake),
+    context.signals.on('access', recheck),
+    ...HINTED_TOPICS.map((topic) => context.signals.on(topic, gatherHint)),
+  ];
+
+  return {
+    /**
+     * Serves a stream, `{ member, channel, pushToken?, lastId?, acknowledges }`, and resolves when
+     * it has ended. The channel has `notify`, `hint`, `beat`, `end`, `isOpen` and `ended`.
+     */
+    async serve(stream) {
+      if ((await listDispossessed(context, [stream])).length) {
+        throw new Refusal('forbidden', 'This push token now belongs to another account');
+      }
+      if (isClosed) throw new Refusal('unavailable');
+      const own = [...streams].filter(({ member }) => member.id === stream.member.id);
+      if (own.length >= MAX_STREAMS_PER_MEMBER) {
+        const message = `An account can have at most ${MAX_STREAMS_PER_MEMBER} event streams open`;
+        throw new Refusal('too_many_requests', message);
+      }
+      streams.add(stream);
+      joiners.push(stream);
+      wake();
+      await stream.channel.ended;
+      streams.delete(stream);
+    },
+
+    /** Ends every stream and refuses new ones. */
+    async close() {
+      isClosed = true;
+      [...timers, hintTimer].forEach(clearTimeout);
+      unsubscribers.forEach((unsubscribe) => unsubscribe());
+      for (const { channel } of streams) channel.end();
+      await running;
+    },
+  };
+}
