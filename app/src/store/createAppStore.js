@@ -8,11 +8,13 @@ import { connectionSlice } from './connectionSlice';
 import { listenerMiddleware } from './listeners';
 import { sessionSlice } from './sessionSlice';
 import { restoreSession } from './sessionThunks';
-import { keptOnDevice } from './sliceWrappers';
+import { keptOnDevice, wipedAtSignOut } from './sliceWrappers';
+import { unsentRepliesSlice } from './unsentRepliesSlice';
 
 const createReducers = () => ({
   session: keptOnDevice('session', sessionSlice.reducer, { whitelist: ['me', 'badge'] }),
   connection: keptOnDevice('connection', connectionSlice.reducer, { whitelist: ['clockOffsetMs'] }),
+  unsentReplies: keptOnDevice('unsentReplies', wipedAtSignOut(unsentRepliesSlice.reducer)),
   [baseApi.reducerPath]: baseApi.reducer,
 });
 

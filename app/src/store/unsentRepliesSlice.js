@@ -1,0 +1,24 @@
+// Replies that staff have typed and not yet sent, by phone, each with the text that it answers.
+import { createSlice } from '@reduxjs/toolkit';
+
+export const unsentRepliesSlice = createSlice({
+  name: 'unsentReplies',
+  initialState: { byPhone: {} },
+  reducers: {
+    replyTyped({ byPhone }, { payload: { phone, body, lastMessageId } }) {
+      if (body) byPhone[phone] = { afterMessageId: lastMessageId, ...byPhone[phone], body };
+      else delete byPhone[phone];
+    },
+
+    /** Whatever was typed while the reply was on its way stays, as the start of the next one. */
+    replySent({ byPhone }, { payload: { phone, body, lastMessageId } }) {
+      const rest = byPhone[phone]?.body.replace(body, '').trimStart();
+      if (rest) byPhone[phone] = { afterMessageId: lastMessageId, body: rest };
+      else delete byPhone[phone];
+    },
+  },
+  selectors: { selectUnsentReplies: (state) => state.byPhone },
+});
+
+export const { replyTyped, replySent } = unsentRepliesSlice.actions;
+export const { selectUnsentReplies } = unsentRepliesSlice.selectors;
