@@ -6,9 +6,10 @@ import { COLORS } from '../constants/theme';
 import { TokenContext } from '../context/TokenContext';
 import { useBadge } from '../hooks/useBadge';
 import { useConnectionUpkeep } from '../hooks/useConnectionUpkeep';
+import { usePush } from '../hooks/usePush';
 import { useSession } from '../hooks/useSession';
 import { createLinking, releaseHeldLink, startingState } from './linking';
-import { navigationRef, openWaitingScreen } from './navigationRef';
+import { navigationRef, openScreen, openWaitingScreen } from './navigationRef';
 import RootStack from './RootStack';
 import { screensFor } from './screenTables';
 
@@ -54,6 +55,7 @@ export default function RootNavigator() {
   const { restored, role, token } = useSession();
   const [launched, setLaunched] = useState(false);
   useConnectionUpkeep();
+  usePush(openScreen);
 
   if (!restored) return null;
   return (

@@ -37,6 +37,15 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
   };
 });
 
+jest.mock('expo/fetch', () => require('./streamingFetch'));
+jest.mock('expo-notifications', () => require('./tray').expoNotifications);
+jest.mock('expo-task-manager', () => ({ defineTask: jest.fn() }));
+jest.mock('expo-background-task', () => ({
+  BackgroundTaskResult: { Success: 1, Failed: 2 },
+  registerTaskAsync: jest.fn(async () => {}),
+  unregisterTaskAsync: jest.fn(async () => {}),
+}));
+
 jest.mock('../../src/config/serverUrl', () => require('./serverAddress').address);
 
 axios.defaults.adapter = 'http';
@@ -45,6 +54,7 @@ axios.defaults.proxy = false;
 configure({ asyncUtilTimeout: 20_000 });
 
 beforeEach(async () => {
+  require('./tray').resetTray();
   require('./network').setNetwork({ isConnected: true, isInternetReachable: null });
   jest.requireMock('expo-secure-store').secrets.clear();
   await AsyncStorage.clear();

@@ -1,4 +1,5 @@
 // Draws the toasts that services/toast.js asks for, above the tab bar or a screen's footer.
+import Bell from 'lucide-react-native/icons/bell';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { Pressable, StyleSheet, Text, View } from 'react-native';
@@ -37,7 +38,11 @@ const drawWith = (icon) =>
     );
   };
 
-const TOAST_KINDS = { success: drawWith(CircleCheck), error: drawWith(CircleAlert) };
+const TOAST_KINDS = {
+  success: drawWith(CircleCheck),
+  error: drawWith(CircleAlert),
+  news: drawWith(Bell),
+};
 
 export default function ToastHost() {
   const { bottom } = useSafeAreaInsets();

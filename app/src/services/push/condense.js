@@ -1,0 +1,19 @@
+// Folds a burst of notifications, as after a gap, into a few that are worth an alert.
+
+function summarise(notifications) {
+  const count = notifications.length;
+  const onlyNewCars = notifications.every(({ kind }) => kind === 'new_listing');
+  return {
+    id: notifications.at(-1).id,
+    kind: 'summary',
+    title: onlyNewCars ? `${count} new cars` : `${count} updates`,
+    body: `${notifications.at(-1).title}, and ${count - 1} more`,
+  };
+}
+
+/** At most `limit` notifications. Wins are the last to be folded away, and come last, so on top. */
+export function condense(notifications, limit) {
+  if (notifications.length <= limit) return notifications;
+  const wins = notifications.filter(({ kind }) => kind === 'won').slice(0, limit - 1);
+  return [summarise(notifications.filter((each) => !wins.includes(each))), ...wins];
+}
