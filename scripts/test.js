@@ -11,8 +11,7 @@ const BROWSERS_AT_ONCE = Math.max(1, Math.floor(CORES / 2));
 
 const skipped = new Set();
 
-const runNpm = (...parameters) =>
-  runProgram('npm', parameters, { shell: process.platform === 'win32' });
+const runNpm = (...parameters) => runProgram('npm', parameters);
 
 // Node 20 takes no patterns, and later versions take no folders.
 const testFilesIn = (folder) =>

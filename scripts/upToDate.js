@@ -36,7 +36,6 @@ export async function ensureInstalled() {
   const flags = ['--include=dev', '--global=false', '--no-audit', '--no-fund'];
   const succeeded = await runProgram('npm', [...command, ...flags], {
     env: { SKIP_PREPARE: '1' },
-    shell: process.platform === 'win32',
   });
   if (!succeeded) fail('The dependencies could not be installed; see the messages above.');
 }
