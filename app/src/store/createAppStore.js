@@ -6,6 +6,7 @@ import { baseApi } from './baseApi';
 import { createClientListener } from './clientListener';
 import { connectionSlice } from './connectionSlice';
 import { listenerMiddleware } from './listeners';
+import { listingEditsSlice } from './listingEditsSlice';
 import { sessionSlice } from './sessionSlice';
 import { restoreSession } from './sessionThunks';
 import { keptOnDevice, wipedAtSignOut } from './sliceWrappers';
@@ -15,6 +16,7 @@ const createReducers = () => ({
   session: keptOnDevice('session', sessionSlice.reducer, { whitelist: ['me', 'badge'] }),
   connection: keptOnDevice('connection', connectionSlice.reducer, { whitelist: ['clockOffsetMs'] }),
   unsentReplies: keptOnDevice('unsentReplies', wipedAtSignOut(unsentRepliesSlice.reducer)),
+  listingEdits: wipedAtSignOut(listingEditsSlice.reducer),
   [baseApi.reducerPath]: baseApi.reducer,
 });
 

@@ -1,6 +1,31 @@
-// Edits, verifies and publishes a listing.
+// Edits, verifies and publishes a listing, then follows its offers to the end.
+import { carTitle } from '@dealer-car-buying/rules/formats';
+import ConfirmDialog from '../../components/feedback/ConfirmDialog';
 import Screen from '../../components/layout/Screen';
+import { useLeaveGuard } from '../../hooks/useLeaveGuard';
+import { useListingForm } from '../../hooks/useListingForm';
+import { useStaffListing } from '../../hooks/useStaffListing';
+import ListingPane from './ListingPane';
 
-export default function ListingEditorScreen() {
-  return <Screen />;
+export default function ListingEditorScreen({ route, navigation }) {
+  const id = route.params?.id;
+  const { listing } = useStaffListing(id);
+  const { changed, drop } = useListingForm(id, listing);
+  const guard = useLeaveGuard(changed.length > 0);
+
+  function discard() {
+    drop();
+    guard.onConfirm();
+  }
+
+  return (
+    <Screen
+      scroll={false}
+      width="full"
+      subtitle={id ? listing && carTitle(listing) : 'New listing'}
+    >
+      <ListingPane id={id} onCreated={(newId) => navigation.setParams({ id: newId })} />
+      <ConfirmDialog {...guard} onConfirm={discard} />
+    </Screen>
+  );
 }

@@ -1,6 +1,75 @@
-// Records the seller's choice.
+// Takes the offer number that the seller replied with, and confirms it before their phone is released.
+import { allows } from '@dealer-car-buying/rules/lifecycle';
+import Button from '../../components/controls/Button';
+import Banner from '../../components/feedback/Banner';
+import ErrorState from '../../components/feedback/ErrorState';
+import { SkeletonCards } from '../../components/feedback/Skeleton';
+import FormSection from '../../components/forms/FormSection';
+import TextField from '../../components/forms/TextField';
 import Screen from '../../components/layout/Screen';
+import ListingNotices from '../../components/listings/ListingNotices';
+import ListingSummary from '../../components/listings/ListingSummary';
+import AcceptanceDialog from '../../components/listings/offers/AcceptanceDialog';
+import ChoiceCard from '../../components/listings/offers/ChoiceCard';
+import DealCard from '../../components/listings/offers/DealCard';
+import OfferPicker from '../../components/listings/offers/OfferPicker';
+import { useAcceptance } from '../../hooks/useAcceptance';
+import { showToast } from '../../services/toast';
 
-export default function RecordAcceptanceScreen() {
-  return <Screen />;
+function findObstacle({ status, quotes, deal }) {
+  if (deal) return 'An acceptance is already recorded';
+  if (!allows(status, 'accept')) return 'Only an open listing can have an offer accepted';
+  return quotes.some((quote) => quote.status === 'active') ? null : 'No offer is standing';
+}
+
+function Acceptance({ id, givenNumber, navigation }) {
+  const { listing, error, refetch, act, offerNumber, numberField, review, confirmation } =
+    useAcceptance(id, givenNumber, ({ dealershipName }) => {
+      showToast(`Acceptance recorded for ${dealershipName}`);
+      navigation.goBack();
+    });
+
+  if (!listing) {
+    return (
+      <Screen>{error ? <ErrorState error={error} onRetry={refetch} /> : <SkeletonCards />}</Screen>
+    );
+  }
+
+  const obstacle = findObstacle(listing);
+  const footer = obstacle ? (
+    <Button
+      variant="secondary"
+      title="Open the listing"
+      onPress={() => navigation.popTo('ListingEditor', { id })}
+    />
+  ) : (
+    <Button title="Record acceptance" onPress={review} />
+  );
+
+  return (
+    <Screen footer={footer} banner={obstacle && <Banner tone="info" message={obstacle} />}>
+      <ListingSummary listing={listing} brief />
+      <ListingNotices listing={listing} />
+      {listing.deal && <DealCard deal={listing.deal} />}
+      {!obstacle && listing.choice && <ChoiceCard listing={listing} act={act} />}
+      {!obstacle && (
+        <FormSection title="The seller’s choice">
+          <TextField
+            label="Offer number"
+            kind="number"
+            hint="Type the number that the seller replied with, or pick the offer."
+            onSubmitEditing={review}
+            {...numberField}
+          />
+          <OfferPicker listing={listing} offerNumber={offerNumber} onPick={numberField.onChange} />
+        </FormSection>
+      )}
+      {confirmation && <AcceptanceDialog listing={listing} {...confirmation} />}
+    </Screen>
+  );
+}
+
+export default function RecordAcceptanceScreen({ route: { params }, navigation }) {
+  const { id, offerNumber } = params;
+  return <Acceptance key={id} id={id} givenNumber={offerNumber} navigation={navigation} />;
 }

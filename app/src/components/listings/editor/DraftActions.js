@@ -1,0 +1,74 @@
+// Save, Verify and Publish, beside a line on what the listing still needs.
+import { useState } from 'react';
+import { StyleSheet, Text, View } from 'react-native';
+import { COLORS, SPACING, TEXT } from '../../../constants/theme';
+import Button from '../../controls/Button';
+import ConfirmDialog from '../../feedback/ConfirmDialog';
+import { describeMatches } from './PublishChecklist';
+
+const MOST_NAMED = 2;
+
+function describeReadiness(missing, matchCount) {
+  if (!missing.length) {
+    return matchCount === undefined ? 'Ready' : `Ready · ${describeMatches(matchCount)}`;
+  }
+  const named = missing.slice(0, MOST_NAMED).map(({ label }) => label);
+  const more = missing.length - named.length;
+  return `Still needs: ${named.join(', ')}${more ? ` and ${more} more` : ''}`;
+}
+
+export default function DraftActions({ editor, readiness, compact }) {
+  const { form, run, busyWith } = editor;
+  const { checklist, matchCount, isVerified } = readiness;
+  const [isWarning, setIsWarning] = useState(false);
+  const missing = checklist.filter(({ done }) => !done);
+  const reachesNobody = !missing.length && matchCount === 0;
+
+  const button = (action, title, { isNext, disabled, onPress = () => run(action) }) => (
+    <Button
+      title={title}
+      variant={isNext ? 'primary' : 'secondary'}
+      busy={busyWith === action}
+      disabled={busyWith ? busyWith !== action : disabled}
+      onPress={onPress}
+      style={compact ? styles.share : styles.button}
+    />
+  );
+
+  return (
+    <View style={compact ? styles.stacked : styles.inline}>
+      <Text style={[TEXT.secondary, !compact && styles.grow, reachesNobody && styles.warning]}>
+        {describeReadiness(missing, matchCount)}
+      </Text>
+      <View style={styles.inline}>
+        {button('save', 'Save', { disabled: !form.changed.length })}
+        {button('verify', 'Verify', { isNext: !isVerified, disabled: isVerified })}
+        {button('publish', 'Publish', {
+          isNext: isVerified,
+          disabled: !isVerified,
+          onPress: () => (reachesNobody ? setIsWarning(true) : run('publish')),
+        })}
+      </View>
+      <ConfirmDialog
+        visible={isWarning}
+        title="No dealership will get this car"
+        message="None buys this kind of car in this state, so the seller is unlikely to get an offer."
+        confirmTitle="Publish anyway"
+        onCancel={() => setIsWarning(false)}
+        onConfirm={() => {
+          setIsWarning(false);
+          run('publish');
+        }}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  stacked: { gap: SPACING.sm },
+  inline: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  grow: { flex: 1 },
+  share: { flex: 1, paddingHorizontal: SPACING.xs },
+  button: { minWidth: 115 },
+  warning: { color: COLORS.warning, fontWeight: '600' },
+});

@@ -1,0 +1,28 @@
+// One field's change, old → new.
+import { StyleSheet, Text } from 'react-native';
+import { COLORS, TEXT } from '../../../constants/theme';
+import { FORM_FIELDS, writeValue } from '../../../utils/listingForm';
+
+export function OldToNew({ from, to }) {
+  return (
+    <Text>
+      <Text style={styles.before}>{from}</Text> → <Text style={styles.after}>{to}</Text>
+    </Text>
+  );
+}
+
+export default function ValueChange({ name, from, to }) {
+  const write = (value) => writeValue(name, value ?? null) || 'blank';
+
+  return (
+    <Text style={styles.line}>
+      {FORM_FIELDS[name].label}: <OldToNew from={write(from)} to={write(to)} />
+    </Text>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: { ...TEXT.secondary, color: COLORS.slate },
+  before: { color: COLORS.danger, fontWeight: '500' },
+  after: { color: COLORS.success, fontWeight: '500' },
+});

@@ -1,0 +1,59 @@
+// The choice that the seller texted, in their own words, waiting for staff to record or dismiss it.
+import { formatMoment } from '@dealer-car-buying/rules/formats';
+import { useState } from 'react';
+import { StyleSheet, Text } from 'react-native';
+import { BANNER_TONES, COLORS, RADIUS, TEXT } from '../../../constants/theme';
+import Button from '../../controls/Button';
+import Card from '../../layout/Card';
+import Row from '../../layout/Row';
+import ActionDialog from '../ActionDialog';
+import OfferLine from './OfferLine';
+
+/** Without `onRecord` it shows only the text, for the screen that does the recording. */
+export default function ChoiceCard({ listing: { choice, quotes }, act, onRecord }) {
+  const [isDismissing, setIsDismissing] = useState(false);
+  const quote = quotes.find(({ offerNumber }) => offerNumber === choice.offerNumber);
+
+  return (
+    <Card
+      title={`The seller chose offer ${choice.offerNumber}`}
+      subtitle={`Texted ${formatMoment(choice.at)}`}
+      style={styles.card}
+    >
+      {choice.text ? <Text style={styles.words}>“{choice.text}”</Text> : null}
+      {onRecord && quote && <OfferLine quote={quote} />}
+      <Row minWidth={170}>
+        {onRecord && (
+          <Button title="Record acceptance" onPress={() => onRecord(choice.offerNumber)} />
+        )}
+        <Button
+          compact={!onRecord}
+          variant="secondary"
+          title="Dismiss choice"
+          onPress={() => setIsDismissing(true)}
+        />
+      </Row>
+      {isDismissing && (
+        <ActionDialog
+          title="Dismiss this choice?"
+          message="No deal is made. If quoting has already closed, the listing expires."
+          confirmTitle="Dismiss it"
+          doneMessage="Choice dismissed"
+          onAct={() => act('dismiss-choice')}
+          onClose={() => setIsDismissing(false)}
+        />
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: 12, borderWidth: 1, borderColor: COLORS.warning },
+  words: {
+    ...TEXT.body,
+    padding: 12,
+    overflow: 'hidden',
+    borderRadius: RADIUS.control,
+    backgroundColor: BANNER_TONES.warning.backgroundColor,
+  },
+});

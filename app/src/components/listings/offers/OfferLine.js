@@ -1,0 +1,46 @@
+// An offer at a glance: its number on the seller's menu, the dealership and the amount.
+import { formatDollars } from '@dealer-car-buying/rules/formats';
+import { StyleSheet, Text, View } from 'react-native';
+import { COLORS, SPACING, TEXT } from '../../../constants/theme';
+import DealershipName from '../../display/DealershipName';
+import Pill from '../../display/Pill';
+
+const OUTCOME_PILLS = {
+  accepted: { label: 'Accepted', tone: 'green' },
+  lost: { label: 'Not chosen', tone: 'grey' },
+  expired: { label: 'Expired', tone: 'grey' },
+  withdrawn: { label: 'Withdrawn', tone: 'red' },
+};
+
+const RANKS = { accepted: 0, active: 1, lost: 1, expired: 1, withdrawn: 2 };
+
+/** The winner first and withdrawn offers last; otherwise highest first, as on the seller's menu. */
+export const rankOffers = (quotes) =>
+  [...quotes].sort((a, b) => RANKS[a.status] - RANKS[b.status] || b.amount - a.amount);
+
+export default function OfferLine({ quote, isChosen }) {
+  const { offerNumber, amount, status, dealershipName, dealershipStatus } = quote;
+  const pill = OUTCOME_PILLS[status] ?? (isChosen && { label: 'Seller’s choice', tone: 'amber' });
+
+  return (
+    <View style={styles.line}>
+      <View style={styles.top}>
+        <Text style={styles.number}>Offer {offerNumber}</Text>
+        {pill ? <Pill {...pill} style={styles.pill} /> : null}
+        <Text style={[styles.amount, status === 'withdrawn' && styles.struck]}>
+          {formatDollars(amount)}
+        </Text>
+      </View>
+      <DealershipName name={dealershipName} status={dealershipStatus} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: { gap: 2 },
+  top: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.sm },
+  number: { ...TEXT.label, color: COLORS.brandPressed },
+  pill: { alignSelf: 'center' },
+  amount: { ...TEXT.heading, marginLeft: 'auto' },
+  struck: { color: COLORS.textOnMuted, textDecorationLine: 'line-through' },
+});

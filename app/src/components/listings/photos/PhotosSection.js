@@ -1,0 +1,122 @@
+// The listing's photos, those still being sent, and the buttons that add more.
+import { allows } from '@dealer-car-buying/rules/lifecycle';
+import { PHOTO_COUNT } from '@dealer-car-buying/rules/limits';
+import Camera from 'lucide-react-native/icons/camera';
+import Images from 'lucide-react-native/icons/images';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { RADIUS, SPACING } from '../../../constants/theme';
+import Button from '../../controls/Button';
+import Photo from '../../display/Photo';
+import Pill from '../../display/Pill';
+import Banner from '../../feedback/Banner';
+import Dialog from '../../feedback/Dialog';
+import FailureBanner from '../../feedback/FailureBanner';
+import FormSection from '../../forms/FormSection';
+import Row from '../../layout/Row';
+import ActionDialog from '../ActionDialog';
+import PhotoTile from './PhotoTile';
+import UploadRow from './UploadRow';
+
+function PhotoFailure({ photos: { failure, add } }) {
+  if (failure?.code !== 'camera_denied') return <FailureBanner error={failure} />;
+  return (
+    <Banner
+      rounded
+      message={failure.message}
+      detail="Allow it in the phone’s settings, or use photos that you already have."
+      action={{ title: 'Choose from library', onPress: () => add('library') }}
+    />
+  );
+}
+
+function hintFor(status, count) {
+  if (count >= PHOTO_COUNT.max) return `A listing holds at most ${PHOTO_COUNT.max} photos.`;
+  if (status === 'open') return 'More can be added, but none can be moved or deleted now.';
+  return allows(status, 'editFacts')
+    ? `Add ${PHOTO_COUNT.min} to ${PHOTO_COUNT.max}. Dealers see the cover first.`
+    : null;
+}
+
+export default function PhotosSection({ status = 'draft', photos, columns }) {
+  const { stored, uploads } = photos;
+  const [viewed, setViewed] = useState(null);
+  const [removing, setRemoving] = useState(null);
+  const canAdd = allows(status, 'addPhoto') && stored.length < PHOTO_COUNT.max;
+  if (!canAdd && !stored.length && !uploads.length) return null;
+
+  const adder = (source, title, icon) => (
+    <Button variant="secondary" icon={icon} title={title} onPress={() => photos.add(source)} />
+  );
+
+  return (
+    <FormSection
+      title="Photos"
+      hint={hintFor(status, stored.length)}
+      aside={
+        <Pill
+          label={`${stored.length} added`}
+          tone={stored.length >= PHOTO_COUNT.min ? 'green' : 'grey'}
+        />
+      }
+    >
+      {stored.length > 0 && (
+        <View style={styles.grid}>
+          {stored.map((photo, index) => (
+            <View key={photo.id} style={[styles.cell, { width: `${100 / columns}%` }]}>
+              <PhotoTile
+                photos={photos}
+                index={index}
+                canArrange={allows(status, 'editFacts')}
+                onView={() => setViewed(photo)}
+                onRemove={() => setRemoving(photo)}
+              />
+            </View>
+          ))}
+        </View>
+      )}
+      {uploads.length > 0 && (
+        <View style={styles.uploads}>
+          {uploads.map((upload) => (
+            <UploadRow
+              key={upload.key}
+              upload={upload}
+              onRetry={() => photos.retry(upload)}
+              onDismiss={() => photos.dismiss(upload)}
+            />
+          ))}
+        </View>
+      )}
+      <PhotoFailure photos={photos} />
+      {canAdd && (
+        <Row>
+          {adder('camera', 'Camera', Camera)}
+          {adder('library', 'Library', Images)}
+        </Row>
+      )}
+      {viewed && (
+        <Dialog visible title="Photo" maxWidth={900} onClose={() => setViewed(null)}>
+          <Photo url={viewed.url} label="The photo, enlarged" fit="contain" style={styles.large} />
+        </Dialog>
+      )}
+      {removing && (
+        <ActionDialog
+          title="Delete this photo?"
+          confirmTitle="Delete"
+          doneMessage="Photo deleted"
+          onAct={() => photos.remove(removing)}
+          onClose={() => setRemoving(null)}
+        >
+          <Photo url={removing.cardUrl} style={styles.large} />
+        </ActionDialog>
+      )}
+    </FormSection>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -SPACING.xs },
+  cell: { padding: SPACING.xs },
+  uploads: { gap: SPACING.sm },
+  large: { aspectRatio: 4 / 3, borderRadius: RADIUS.control },
+});

@@ -1,0 +1,120 @@
+// Saves, verifies and publishes the listing in the editor. Verify and Publish save first.
+import { useRef, useState } from 'react';
+import { useDispatch } from 'react-redux';
+import { showToast } from '../services/toast';
+import { editsSaved } from '../store/listingEditsSlice';
+import { staffListingApi } from '../store/staffListingApi';
+import { changesFrom, FORM_FIELDS, storedValue, toListingValues } from '../utils/listingForm';
+import { useListingForm } from './useListingForm';
+import { useStaffListing } from './useStaffListing';
+
+const DONE_MESSAGES = { save: 'Saved', verify: 'Verified', publish: 'Published' };
+
+const namesOf = (fields) => fields.map(({ label }) => label).join(', ');
+
+function findFormProblem({ changed, contested }) {
+  const invalid = changed.filter(({ error }) => error);
+  if (invalid.length) return { message: `Not saved. Check: ${namesOf(invalid)}` };
+  return contested.length ? { message: `Choose which to keep: ${namesOf(contested)}` } : null;
+}
+
+export function useListingEditor(id, onCreated) {
+  const dispatch = useDispatch();
+  const { listing, error, refetch } = useStaffListing(id);
+  const form = useListingForm(id, listing);
+  const [saveListing] = staffListingApi.useSaveListingMutation();
+  const [actOnListing] = staffListingApi.useActOnListingMutation();
+  const [busyWith, setBusyWith] = useState(null);
+  const [failure, setFailure] = useState(null);
+  // State changes too late to stop a second press in the same frame.
+  const running = useRef(false);
+  const creation = useRef(null);
+
+  async function send(fields) {
+    const values = { id, editVersion: listing?.editVersion, ...toListingValues(fields) };
+    const saved = await saveListing(values).unwrap();
+    const sent = fields.map(({ key, text }) => ({
+      key,
+      typed: text,
+      stored: storedValue(saved, key),
+    }));
+    dispatch(editsSaved({ id, savedId: saved.id, sent }));
+    if (!id) onCreated(saved.id);
+    return saved;
+  }
+
+  /** Creates the draft once, whether Save or a photo asks first. */
+  function create(fields) {
+    creation.current ??= send(fields).catch((refusal) => {
+      creation.current = null;
+      throw refusal;
+    });
+    return creation.current;
+  }
+
+  async function explain(refusal, action) {
+    form.showErrors(refusal.fields);
+    if (refusal.code === 'edit_conflict') {
+      const { data: latest = listing } = await refetch();
+      return { ...refusal, action, missed: changesFrom(listing, latest) };
+    }
+    const named = Object.keys(refusal.fields ?? {}).flatMap((key) => FORM_FIELDS[key] ?? []);
+    const isAboutFields = refusal.code === 'invalid' && named.length > 0;
+    return isAboutFields
+      ? { message: `Not saved. Check: ${namesOf(named)}` }
+      : { ...refusal, action };
+  }
+
+  /** `action` is save, verify or publish. */
+  async function run(action) {
+    if (running.current) return;
+    const problem = findFormProblem(form);
+    form.showErrors();
+    setFailure(problem);
+    if (problem) return;
+
+    running.current = true;
+    setBusyWith(action);
+    try {
+      let saved = listing;
+      if (!id) saved = await create(form.changed);
+      else if (form.changed.length) saved = await send(form.changed);
+      if (action !== 'save') {
+        await actOnListing({ id: saved.id, action, editVersion: saved.editVersion }).unwrap();
+      }
+      showToast(DONE_MESSAGES[action]);
+    } catch (refusal) {
+      setFailure(await explain(refusal, action));
+    } finally {
+      running.current = false;
+      setBusyWith(null);
+    }
+  }
+
+  const clearingFailure =
+    (handler) =>
+    (...values) => {
+      setFailure(null);
+      handler(...values);
+    };
+
+  return {
+    listing,
+    error,
+    refetch,
+    run,
+    busyWith,
+    failure,
+    form: {
+      ...form,
+      keepMine: clearingFailure(form.keepMine),
+      drop: clearingFailure(form.drop),
+      field(key) {
+        const props = form.field(key);
+        return { ...props, onChange: clearingFailure(props.onChange) };
+      },
+    },
+    /** A photo needs a listing to belong to. What was typed stays unsaved, so it cannot be refused. */
+    requireId: async () => id ?? (await create([])).id,
+  };
+}

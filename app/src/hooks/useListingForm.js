@@ -1,0 +1,55 @@
+// The Listing editor's form. Typing lies over the live listing, so a colleague's save never wipes it.
+import { useState } from 'react';
+import { useDispatch, useSelector } from 'react-redux';
+import { editsDropped, fieldEdited, selectEdits } from '../store/listingEditsSlice';
+import { isEditable, readForm, toListingValues, writeValue } from '../utils/listingForm';
+import { useServerNow } from './useServerNow';
+
+const CLOCK_TICK_MS = 60_000;
+
+export function useListingForm(id, listing) {
+  const dispatch = useDispatch();
+  const edits = useSelector((state) => selectEdits(state, id));
+  const now = useServerNow(CLOCK_TICK_MS);
+  const [typingIn, setTypingIn] = useState(null);
+  const [refused, setRefused] = useState({});
+
+  const fields = readForm(listing, edits, now);
+  const changed = fields.filter((each) => each.changed && isEditable(listing, each.key));
+  const type = (key, typed, base) => dispatch(fieldEdited({ id, key, typed, base }));
+
+  /** The props of the field that edits `key`. Its error waits until the typing is done. */
+  function field(key) {
+    const { label, text, value, error, base } = fields.find((each) => each.key === key);
+    return {
+      label,
+      value: text,
+      error: refused[key] ?? (typingIn === key ? undefined : error),
+      onChange(typed) {
+        type(key, typed, base);
+        setTypingIn(key);
+        setRefused(({ [key]: _cleared, ...others }) => others);
+      },
+      onBlur() {
+        setTypingIn(null);
+        if (edits[key] && !error) type(key, writeValue(key, value), base);
+      },
+    };
+  }
+
+  return {
+    now,
+    field,
+    changed,
+    values: toListingValues(fields),
+    contested: changed.filter((each) => each.contested),
+    /** Edits that can no longer be saved, because the listing was published or ended first. */
+    stranded: fields.filter((each) => each.changed && !isEditable(listing, each.key)),
+    keepMine: ({ key, text, stored }) => type(key, text, stored),
+    drop: (dropped) => dispatch(editsDropped({ id, keys: dropped?.map(({ key }) => key) })),
+    showErrors(refusedFields = {}) {
+      setTypingIn(null);
+      setRefused(refusedFields);
+    },
+  };
+}

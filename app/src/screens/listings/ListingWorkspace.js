@@ -1,0 +1,144 @@
+// One listing's sections, in one column or two, over the bar that saves, verifies and publishes it.
+import { useNavigation } from '@react-navigation/native';
+import MessageSquare from 'lucide-react-native/icons/message-square';
+import { useEffect, useRef } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import Button from '../../components/controls/Button';
+import ErrorState from '../../components/feedback/ErrorState';
+import FailureBanner from '../../components/feedback/FailureBanner';
+import { SkeletonCards } from '../../components/feedback/Skeleton';
+import Row from '../../components/layout/Row';
+import DraftSections from '../../components/listings/editor/DraftSections';
+import EditorFooter from '../../components/listings/editor/EditorFooter';
+import FrozenFacts from '../../components/listings/editor/FrozenFacts';
+import PublishChecklist from '../../components/listings/editor/PublishChecklist';
+import SellerSection from '../../components/listings/editor/SellerSection';
+import EndingActions from '../../components/listings/EndingActions';
+import OtherListings from '../../components/listings/history/OtherListings';
+import Timeline from '../../components/listings/history/Timeline';
+import ListingNotices from '../../components/listings/ListingNotices';
+import ListingSummary from '../../components/listings/ListingSummary';
+import ChoiceCard from '../../components/listings/offers/ChoiceCard';
+import DealCard from '../../components/listings/offers/DealCard';
+import OffersSection from '../../components/listings/offers/OffersSection';
+import PhotosSection from '../../components/listings/photos/PhotosSection';
+import { COLORS, LAYOUT, SPACING } from '../../constants/theme';
+import { useLayout } from '../../hooks/useLayout';
+import { useListingEditor } from '../../hooks/useListingEditor';
+import { useListingPhotos } from '../../hooks/useListingPhotos';
+import { useReadiness } from '../../hooks/useReadiness';
+import { useListingAction } from '../../hooks/useStaffListing';
+
+const TWO_COLUMNS_FROM = 1020;
+
+export default function ListingWorkspace({ id, narrow, onCreated }) {
+  const navigation = useNavigation();
+  const { wide, contentWidth } = useLayout();
+  const editor = useListingEditor(id, onCreated);
+  const { listing, form, error, refetch } = editor;
+  const photos = useListingPhotos(listing, editor.requireId);
+  const readiness = useReadiness(listing, form);
+  const act = useListingAction(id);
+  const scroller = useRef(null);
+  const { isDraft } = readiness;
+
+  // Publishing swaps the form for the offers, which are at the top.
+  useEffect(() => {
+    scroller.current?.scrollTo({ y: 0, animated: false });
+  }, [isDraft]);
+
+  if (id && !listing) {
+    return error ? (
+      <ErrorState error={error} onRetry={refetch} />
+    ) : (
+      <SkeletonCards style={styles.page} />
+    );
+  }
+
+  const compact = narrow || !wide;
+  const hasTwoColumns = !narrow && contentWidth >= TWO_COLUMNS_FROM;
+  const openListing = (otherId) => navigation.push('ListingEditor', { id: otherId });
+  const openThread = () => navigation.navigate('Thread', { phone: listing.seller.phone });
+  const record = (offerNumber) =>
+    navigation.navigate('RecordAcceptance', { id, ...(offerNumber && { offerNumber }) });
+
+  const summary = listing && (
+    <ListingSummary listing={listing}>
+      <Row minWidth={150} style={styles.actions}>
+        {!narrow && listing.seller?.phone && (
+          <Button
+            compact
+            variant="secondary"
+            icon={MessageSquare}
+            title="Seller’s thread"
+            onPress={openThread}
+          />
+        )}
+        <EndingActions listing={listing} act={act} onOpenListing={openListing} />
+      </Row>
+    </ListingSummary>
+  );
+  const sellerAndPhotos = (
+    <>
+      <SellerSection listing={listing} form={form} />
+      <PhotosSection status={listing?.status} photos={photos} columns={compact ? 2 : 4} />
+    </>
+  );
+
+  return (
+    <View style={styles.pane}>
+      <ScrollView
+        ref={scroller}
+        tabIndex={0}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={[styles.page, hasTwoColumns && styles.columns]}
+      >
+        <View style={[styles.column, hasTwoColumns && styles.main]}>
+          <FailureBanner error={error} detail="This may be out of date." onRetry={refetch} />
+          {!hasTwoColumns && summary}
+          {listing && <ListingNotices listing={listing} />}
+          {isDraft ? (
+            <DraftSections listing={listing} form={form} isVerified={readiness.isVerified}>
+              {sellerAndPhotos}
+            </DraftSections>
+          ) : (
+            <>
+              {listing.choice && listing.status === 'open' && (
+                <ChoiceCard listing={listing} act={act} onRecord={record} />
+              )}
+              {listing.deal && <DealCard deal={listing.deal} />}
+              {listing.publishedAt && (
+                <OffersSection listing={listing} act={act} onRecord={record} />
+              )}
+              <FrozenFacts listing={listing} />
+              {sellerAndPhotos}
+            </>
+          )}
+        </View>
+        <View style={[styles.column, hasTwoColumns && styles.side]}>
+          {hasTwoColumns && summary}
+          {isDraft && <PublishChecklist {...readiness} />}
+          {listing && <OtherListings listing={listing} onOpenListing={openListing} />}
+          {listing && <Timeline timeline={listing.timeline} />}
+        </View>
+      </ScrollView>
+      <EditorFooter editor={editor} readiness={readiness} compact={compact} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  pane: { flex: 1, backgroundColor: COLORS.page },
+  page: {
+    width: '100%',
+    maxWidth: LAYOUT.pageWidth,
+    alignSelf: 'center',
+    padding: SPACING.md,
+    gap: SPACING.md,
+  },
+  columns: { flexDirection: 'row', alignItems: 'flex-start' },
+  column: { gap: SPACING.md },
+  main: { flex: 1 },
+  side: { width: 380 },
+  actions: { marginTop: SPACING.xs, gap: SPACING.sm },
+});

@@ -1,0 +1,89 @@
+// The Listing editor's fields as one flat form, laid over the stored listing.
+import { readField } from '@dealer-car-buying/rules/fields';
+import {
+  formatDay,
+  formatDollars,
+  formatKilometres,
+  formatPhone,
+} from '@dealer-car-buying/rules/formats';
+import { allows } from '@dealer-car-buying/rules/lifecycle';
+import { LISTING_FIELDS, SELLER_FIELDS } from '@dealer-car-buying/rules/listingFields';
+import { SELLER_FIELDS_AFTER_PUBLISH } from '@dealer-car-buying/rules/publishing';
+
+const SELLER_PREFIX = 'seller.';
+
+/** Keyed as the server keys its errors: `vin`, `seller.phone`. */
+export const FORM_FIELDS = {
+  ...LISTING_FIELDS,
+  ...Object.fromEntries(
+    Object.entries(SELLER_FIELDS).map(([name, field]) => [SELLER_PREFIX + name, field]),
+  ),
+};
+
+const FORMATS = {
+  odometerKm: formatKilometres,
+  askingPrice: formatDollars,
+  regoExpiry: formatDay,
+  ppsrDate: formatDay,
+  'seller.phone': formatPhone,
+};
+
+const sellerNameOf = (key) => key.startsWith(SELLER_PREFIX) && key.slice(SELLER_PREFIX.length);
+
+/** The form's key for a field that the timeline names. */
+export const formKeyOf = (name) => (name in SELLER_FIELDS ? SELLER_PREFIX + name : name);
+
+export const storedValue = (listing, key) =>
+  (sellerNameOf(key) ? listing?.seller?.[sellerNameOf(key)] : listing?.[key]) ?? null;
+
+/** A clean value as people write it, which its field reads back as the same value. */
+export const writeValue = (key, value) => (value === null ? '' : (FORMATS[key] ?? String)(value));
+
+export function isEditable(listing, key) {
+  const staysOpen = SELLER_FIELDS_AFTER_PUBLISH.includes(sellerNameOf(key));
+  return allows(listing?.status ?? 'draft', staysOpen ? 'editSeller' : 'editFacts');
+}
+
+// Only the server judges a phone; this just sees that a stored one was typed again.
+const asStoredPhone = (typed) =>
+  typed.replace(/[ ().-]/g, '').replace(/^(?:\+?610?|0)(4\d{8})$/, '+61$1');
+
+function readTyped(key, typed, now) {
+  const result = readField(FORM_FIELDS[key], typed, now);
+  return key === 'seller.phone' && result.value ? { value: asStoredPhone(result.value) } : result;
+}
+
+/**
+ * Every field as `{ key, label, text, value, error, stored, base, changed, contested }`.
+ * A field is contested when a colleague saved it while it was being typed in here.
+ */
+export const readForm = (listing, edits, now) =>
+  Object.entries(FORM_FIELDS).map(([key, { label }]) => {
+    const stored = storedValue(listing, key);
+    const edit = edits[key];
+    const { value = null, error } = edit ? readTyped(key, edit.typed, now) : { value: stored };
+    const isUntouched = !edit || (!error && value === edit.base && value !== stored);
+    if (isUntouched) {
+      return { key, label, text: writeValue(key, stored), value: stored, stored, base: stored };
+    }
+    const changed = Boolean(error) || value !== stored;
+    const base = changed ? edit.base : stored;
+    const contested = base !== stored;
+    return { key, label, text: edit.typed, value, error, stored, base, changed, contested };
+  });
+
+/** Fields as the server takes them, with the seller's nested. */
+export function toListingValues(fields) {
+  const values = {};
+  for (const { key, value } of fields) {
+    if (sellerNameOf(key)) values.seller = { ...values.seller, [sellerNameOf(key)]: value };
+    else values[key] = value;
+  }
+  return values;
+}
+
+/** The fields that differ between two readings of a listing, as `{ key, from, to }`. */
+export const changesFrom = (before, after) =>
+  Object.keys(FORM_FIELDS)
+    .map((key) => ({ key, from: storedValue(before, key), to: storedValue(after, key) }))
+    .filter(({ from, to }) => from !== to);
