@@ -47,9 +47,15 @@ export async function startTestServer({ env, live = false, ...parts } = {}) {
   const server = { clock, dataDir };
   let running;
 
-  server.resume = async () => {
+  server.resume = async (newEnv) => {
     const PORT = server.url ? new URL(server.url).port : '0';
-    const settings = readSettings({ ...TEST_ENVIRONMENT, DATA_DIR: dataDir, PORT, ...env });
+    const settings = readSettings({
+      ...TEST_ENVIRONMENT,
+      DATA_DIR: dataDir,
+      PORT,
+      ...env,
+      ...newEnv,
+    });
     const workers = createWorkers({ passwordCost: 4 });
     running = await startServer(settings, { clock, workers, jobs: live ? JOBS : [], ...parts });
     Object.assign(server, { url: running.url, context: running.context });
