@@ -1,0 +1,53 @@
+// When a changed menu, and the reminder before closing, are texted.
+import { HOUR, MINUTE, SECOND } from './durations.js';
+import { STATES } from './states.js';
+
+const FINAL_STRETCH = 15 * MINUTE;
+const FINAL_GAP = 30 * SECOND;
+const STILL_AWAKE = 15 * MINUTE;
+const REMINDER_LEAD = 3 * HOUR;
+// Every Australian time zone starts its hours on a UTC half hour.
+const HALF_HOUR = 30 * MINUTE;
+
+const hourFormats = new Map();
+
+/** Whether `time` is within `quietHours` (`[from, until]`, or null for none) in a state. */
+export function isQuietTime(time, state, quietHours) {
+  if (!quietHours) return false;
+  if (!hourFormats.has(state)) {
+    const options = { hour: 'numeric', hourCycle: 'h23', timeZone: STATES[state].timeZone };
+    hourFormats.set(state, new Intl.DateTimeFormat('en-US', options));
+  }
+  const [from, until] = quietHours;
+  const hour = Number(hourFormats.get(state).format(time));
+  return (hour - from + 24) % 24 < (until - from + 24) % 24;
+}
+
+/** The nearest half hour outside quiet hours: the next for `direction` 1, the last for -1. */
+function nearestWakingTime(time, state, quietHours, direction) {
+  let waking = Math.floor(time / HALF_HOUR) * HALF_HOUR;
+  while (isQuietTime(waking, state, quietHours)) waking += direction * HALF_HOUR;
+  return waking;
+}
+
+/** When a menu that has changed may go out. `lastSentAt` and `lastHeardAt` may be null. */
+export function menuDueAt({ listing, now, lastSentAt, lastHeardAt, gap, quietHours }) {
+  const { state, closesAt } = listing;
+  const finalStretchAt = closesAt - FINAL_STRETCH;
+  const gapEndsAt = lastSentAt
+    ? Math.min(lastSentAt + gap, Math.max(lastSentAt + FINAL_GAP, finalStretchAt))
+    : now;
+  const dueAt = Math.max(now, gapEndsAt);
+  const isAwake = lastHeardAt && dueAt - lastHeardAt < STILL_AWAKE;
+  if (isAwake || !isQuietTime(dueAt, state, quietHours)) return dueAt;
+  const morning = nearestWakingTime(dueAt, state, quietHours, 1);
+  return morning < finalStretchAt ? morning : dueAt;
+}
+
+/** When to remind the seller: shortly before closing, or the evening before if that is at night. */
+export function reminderAt({ state, publishedAt, closesAt }, quietHours) {
+  const time = closesAt - Math.min(REMINDER_LEAD, Math.floor((closesAt - publishedAt) / 4));
+  if (!isQuietTime(time, state, quietHours)) return time;
+  const evening = nearestWakingTime(time, state, quietHours, -1);
+  return evening > publishedAt ? evening : time;
+}
