@@ -1,8 +1,12 @@
 // Turns what people type into clean values.
 
+// Zero-width spaces and direction marks come along when a number is pasted from a phone.
+const INVISIBLE = /[\u00ad\u200b\u200e\u200f\u202a-\u202e\u2060\u2066-\u2069]/g;
+
 /** Text on one line, with single spaces and no control characters. */
 export const tidyLine = (typed) =>
   String(typed)
+    .replace(INVISIBLE, '')
     .replace(/[\s\p{Cc}]+/gu, ' ')
     .trim();
 
@@ -25,7 +29,7 @@ export function spellingLookup(names, aliases = {}) {
 
 /** A plate or VIN in upper case, without the spaces, dots and dashes that people add. */
 export const tidyCode = (typed) =>
-  String(typed)
+  tidyLine(typed)
     .toUpperCase()
     .replace(/[\s.·•\p{Pd}]/gu, '');
 
@@ -45,33 +49,55 @@ export function parseWholeNumber(typed) {
 export const parseDollars = (typed) =>
   parseWholeNumber(tidyLine(typed).replace(/^(?:aud ?\$?|au?\$|\$)|(?:\$|aud)$/gi, ''));
 
+// After five digits or a thousands comma, a bare "k" can only be the unit.
+const DISTANCE_UNIT = /(?:kl?ms?|kilomet(?:re|er)s?|(?<=(?:\d{5}|,\d{3}) ?)ks?)\.?$/i;
+
 export const parseKilometres = (typed) =>
-  parseWholeNumber(tidyLine(typed).replace(/(?:kl?ms?|kilomet(?:re|er)s?)\.?$/i, ''));
+  parseWholeNumber(tidyLine(typed).replace(DISTANCE_UNIT, ''));
 
-const DAY_FIRST = /^(?<day>\d\d?)[/. -](?<month>\d\d?)[/. -](?<year>(?:\d\d)?\d\d)$/;
+const DAY_FIRST =
+  /^(?<day>\d\d?)(?:st|nd|rd|th)?[/. -](?<month>\d\d?|[a-z]{3,}),?[/. -](?<year>(?:\d\d)?\d\d)$/;
 const YEAR_FIRST = /^(?<year>\d{4})-(?<month>\d\d?)-(?<day>\d\d?)$/;
+const MONTHS =
+  'january february march april may june july august september october november december';
 
-/** An Australian `14/3/2027` or an ISO date as `2027-03-14`; null if there is no such day. */
+const monthIndexOf = (month) =>
+  /\d/.test(month) ? month - 1 : MONTHS.split(' ').findIndex((name) => name.startsWith(month));
+
+/** `14/3/2027`, `14 March 2027` or an ISO date as `2027-03-14`; null if there is no such day. */
 export function parseDay(typed) {
-  const text = tidyLine(typed);
+  const text = tidyLine(typed).toLowerCase();
   const parts = (YEAR_FIRST.exec(text) ?? DAY_FIRST.exec(text))?.groups;
   if (!parts) return null;
-  const date = new Date(Date.UTC(parts.year.padStart(4, '20'), parts.month - 1, parts.day));
-  const exists = date.getUTCMonth() === parts.month - 1 && date.getUTCFullYear() >= 2000;
+  const month = monthIndexOf(parts.month);
+  const date = new Date(Date.UTC(parts.year.padStart(4, '20'), month, parts.day));
+  const exists = date.getUTCMonth() === month && date.getUTCFullYear() >= 2000;
   return exists ? date.toISOString().slice(0, 10) : null;
 }
 
-// Dates, distances, prices and VINs are digits that a note may hold.
-const HARMLESS_DIGITS =
-  /\b(?:[0-3]?\d[/.-][01]?\d[/.-](?:19|20)?\d\d|(?:19|20)\d\d-[01]\d-[0-3]\d|(?:19|20)\d\d ?[-/] ?(?:19|20)\d\d|\d{1,3}(?:,\d{3})+|[A-Z\d]{17})\b(?![/.-]\d)/g;
-const PHONE_NUMBER =
-  /(?:^|\D)(?:(?:\+?61[\W_]{0,3}0?|0)[\W_]{0,3}[2-578](?:[\W_]{0,3}\d){8}|4(?:[ .-]?\d){8}|[2-9]\d{3}[ .-]?\d{4})(?!\d)/;
+const YEAR = String.raw`(?:19|20)\d\d`;
+const DATES_AND_FIGURES = [
+  String.raw`[0-3]?\d[/.-][01]?\d[/.-](?:19|20)?\d\d`,
+  String.raw`${YEAR}-[01]\d-[0-3]\d`,
+  String.raw`[01]?\d/${YEAR}`,
+  String.raw`\d{1,3}(?:,\d{3})+`,
+  String.raw`[A-HJ-NPR-Z\d]{17}`,
+].join('|');
+// One that runs on into more digits, as in 04.00.12.10.11, is part of something longer.
+const HARMLESS = new RegExp(String.raw`(?<!\d[/.,-])\b(?:${DATES_AND_FIGURES})\b(?![/.-]\d)`, 'g');
+const WHOLE_PHONE =
+  /(?<!\d)(?:(?:61[\W_]{0,3}0?|0)[\W_]{0,3}[2-578](?:[\W_]{0,3}\d){8}|4\d\d(?:[ .-]?\d{3}){2}|1[38]00(?:[ .-]?\d{3}){2})(?!\d)/;
+
+// Eight digits with no area code also spell two years, or a range of prices or distances.
+const QUANTITY = new RegExp(String.raw`\b${YEAR}\b|\$ ?\d+|\b\d{1,6} ?(?:kms?|cc|kg|rpm)\b`, 'gi');
+const LOCAL_PHONE = /(?<!\d)[2-9]\d{3}[ .-]?\d{4}(?!\d)/;
 
 /** Whether text holds an Australian phone number, however it is spaced. */
 export function holdsPhoneNumber(typed) {
   const text = tidyLine(typed)
     .normalize('NFKC')
-    .replace(/\p{Cf}/gu, '')
-    .replace(/\bo(?=\d)|(?<=\d ?)o(?= ?\d)/gi, '0');
-  return PHONE_NUMBER.test(text.replace(HARMLESS_DIGITS, 'n'));
+    .replace(/\p{Pd}/gu, '-')
+    .replace(/o(?=\d)|(?<=\d ?)o(?= ?\d)/gi, '0')
+    .replace(HARMLESS, 'n');
+  return WHOLE_PHONE.test(text) || LOCAL_PHONE.test(text.replace(QUANTITY, 'n'));
 }

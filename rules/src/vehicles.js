@@ -37,7 +37,7 @@ export const MAKES = [
   'Smart', 'Subaru', 'Suzuki', 'Tesla', 'Toyota', 'Volkswagen', 'Volvo', 'XPeng', 'Zeekr',
 ];
 
-export const findMake = spellingLookup(MAKES, {
+export const MAKE_ALIASES = {
   'Alfa Romeo': ['Alfa'],
   Chevrolet: ['Chev', 'Chevy'],
   GWM: ['Great Wall', 'Haval'],
@@ -45,7 +45,9 @@ export const findMake = spellingLookup(MAKES, {
   'Land Rover': ['Range Rover'],
   'Mercedes-Benz': ['Mercedes', 'Merc', 'Benz'],
   Volkswagen: ['VW'],
-});
+};
+
+export const findMake = spellingLookup(MAKES, MAKE_ALIASES);
 
 /** The listed spelling of a make; an unlisted make stays as typed. */
 export const tidyMake = (typed) => findMake(typed) ?? tidyLine(typed);

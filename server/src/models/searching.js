@@ -6,8 +6,10 @@ import { sql } from 'kysely';
 export function matchesCar(eb, typed) {
   const { words, code } = readSearch(typed);
   if (!code) return eb.lit(false);
+  const beginsAWord = (word) => eb('l.searchText', 'like', `% ${word}%`);
   return eb.or([
-    eb.and(words.map((word) => eb('l.searchText', 'like', `% ${word}%`))),
+    eb.and(words.map(beginsAWord)),
+    beginsAWord(code.toLowerCase()),
     eb('l.registration', 'like', `%${code}%`),
   ]);
 }
