@@ -3,11 +3,14 @@ import { DEALERSHIP_CHANGES } from '@dealer-car-buying/rules/lifecycle';
 import * as Dealership from '../../models/Dealership.js';
 import * as Session from '../../models/Session.js';
 import { Refusal, found } from '../../utils/errors.js';
+import { expireDueListings } from '../listings/expireListings.js';
 import { withdrawQuotesOf } from '../quotes/withdrawQuote.js';
 import { changesBetween, recordEvent } from '../recordEvent.js';
 
-export const changeDealershipStatus = (context, member, id, status) =>
-  context.transact(async (tx) => {
+export async function changeDealershipStatus(context, member, id, status) {
+  // A quote that has already expired must stay so, even if the expiry job is behind.
+  while (await expireDueListings(context));
+  await context.transact(async (tx) => {
     const before = found(await Dealership.lock(tx.db, id), 'Dealership');
     if (before.status === status) return;
     if (!DEALERSHIP_CHANGES[before.status].includes(status)) {
@@ -24,3 +27,4 @@ export const changeDealershipStatus = (context, member, id, status) =>
     else await withdrawQuotesOf(tx, member, dealership);
     tx.signal({ topic: 'access' });
   });
+}

@@ -3,6 +3,7 @@ import { readFields } from '@dealer-car-buying/rules/fields';
 import { LISTING_FIELDS, SELLER_FIELDS } from '@dealer-car-buying/rules/listingFields';
 import { SELLER_FIELDS_AFTER_PUBLISH, VERIFIED_FIELDS } from '@dealer-car-buying/rules/publishing';
 import { searchTextOf } from '@dealer-car-buying/rules/search';
+import * as Deal from '../../models/Deal.js';
 import * as Listing from '../../models/Listing.js';
 import * as SellerContact from '../../models/SellerContact.js';
 import { refuseFields } from '../../utils/errors.js';
@@ -80,6 +81,9 @@ async function editSeller(tx, member, listing, seller) {
   requireSellerEditable(listing, changes, tx.clock.now());
   await SellerContact.save(tx.db, listing.id, seller);
   await recordEvent(tx, member, 'seller_edited', { listingId: listing.id, changes });
+
+  const deal = await Deal.findOfListing(tx.db, listing.id);
+  if (deal) tx.signal({ topic: 'listing', listingId: listing.id, dealershipId: deal.dealershipId });
 
   const phoneChange = changes.find(({ field }) => field === 'phone');
   const edited = await Listing.update(tx.db, listing.id, {

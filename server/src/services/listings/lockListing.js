@@ -8,7 +8,7 @@ const STATUS_WORDS = { draft: 'a draft that is not yet verified', open: 'already
 const REFUSED_ACTIONS = {
   editFacts:
     'the facts and photos that dealers priced cannot change. Withdraw and relist it instead',
-  editSeller: 'its seller cannot change',
+  editSeller: 'it cannot be edited',
   addPhoto: 'it takes no more photos',
   verify: 'it cannot be verified',
   publish: 'it cannot be published',

@@ -1,5 +1,5 @@
 // Starts a new, linked draft of a car whose listing came to nothing. Old quotes do not revive.
-import { canRelist, statusAt } from '@dealer-car-buying/rules/lifecycle';
+import { canRelist } from '@dealer-car-buying/rules/lifecycle';
 import { LISTING_FIELDS } from '@dealer-car-buying/rules/listingFields';
 import * as Deal from '../../models/Deal.js';
 import * as Listing from '../../models/Listing.js';
@@ -16,7 +16,7 @@ export const relistListing = (context, member, id) =>
   context.transact(async (tx) => {
     await expireIfDue(tx, id);
     const old = await lockListing(tx, id);
-    if (!canRelist(statusAt(old, tx.clock.now()), await Deal.findOfListing(tx.db, id))) {
+    if (!canRelist(old.status, await Deal.findOfListing(tx.db, id))) {
       throw new Refusal(
         'wrong_status',
         'Only a listing that expired, was withdrawn or fell through can be relisted',

@@ -1,0 +1,78 @@
+// What the simulation can do to a listing. Any action may be refused, but none may fail.
+import assert from 'node:assert/strict';
+import { HOUR } from '@dealer-car-buying/rules/durations';
+import { dealerPath, staffPath } from '../support.js';
+
+async function attempt(client, ...call) {
+  const { status, body } = await client.request(...call);
+  assert.ok(status < 500, `${call[0]} ${call[1]} got ${status}`);
+  client.replies?.push(body);
+  return status === 200 ? body : null;
+}
+
+const oneOf = (list, roll) => list[roll % list.length];
+const offerNumberOf = ({ listing, roll }) => oneOf(listing.quotes, roll)?.offerNumber ?? 1;
+const byStaff = ({ market, listing }, action, body) =>
+  attempt(market.staff, 'post', staffPath(listing, action), body);
+
+async function quote({ dealer, listing, ledger, roll }, sendCount = 1) {
+  // Amounts drift up, so most raises are taken. The last two digits are the dealership's own.
+  const amount = 10_000 + (ledger.quotes.length * 3 + (roll % 8)) * 100 + dealer.number;
+  const headers = { 'idempotency-key': crypto.randomUUID() };
+  const send = () => attempt(dealer, 'put', dealerPath(listing, 'quote'), { amount }, headers);
+  const replies = await Promise.all(Array.from({ length: sendCount }, send));
+  if (replies.some(Boolean)) ledger.quotes.push({ dealershipId: dealer.dealership.id, amount });
+}
+
+async function accept(scene) {
+  const accepted = await byStaff(scene, 'accept', { offerNumber: offerNumberOf(scene) });
+  if (!accepted) return;
+  assert.equal(scene.ledger.deal, null, 'two acceptances were acknowledged');
+  scene.ledger.deal = accepted.deal;
+}
+
+async function textChoice(scene) {
+  const body = String(offerNumberOf(scene));
+  await scene.market.text(scene.listing.seller.phone, body);
+  scene.ledger.texts.push(body);
+}
+
+function withdrawQuote(scene) {
+  const id = oneOf(scene.listing.quotes, scene.roll)?.id;
+  return id && byStaff(scene, `quotes/${id}/withdraw`, { reason: 'Mistyped' });
+}
+
+async function deactivate({ market, dealer, roll }) {
+  const status = roll % 3 ? 'suspended' : 'closed';
+  const path = `/staff/dealerships/${dealer.dealership.id}/status`;
+  const isChanged = await attempt(market.staff, 'put', path, { status });
+  if (isChanged && dealer.inactive !== 'closed') dealer.inactive = status;
+}
+
+/** Each is `[weight, run]`, where `run` takes `{ market, dealer, listing, ledger, roll }`. */
+export const ACTIONS = {
+  quote: [20, (scene) => quote(scene)],
+  retriedQuote: [4, (scene) => quote(scene, 2)],
+  accept: [5, accept],
+  textChoice: [3, textChoice],
+  withdrawQuote: [2, withdrawQuote],
+  withdraw: [1, (scene) => byStaff(scene, 'withdraw')],
+  fallThrough: [2, (scene) => byStaff(scene, 'fall-through', { reason: 'No show' })],
+  complete: [
+    2,
+    ({ dealer, listing }) =>
+      listing.deal && attempt(dealer, 'post', `/deals/${listing.deal.id}/complete`),
+  ],
+  pass: [1, ({ dealer, listing }) => attempt(dealer, 'put', dealerPath(listing, 'pass'))],
+  deactivate: [1, deactivate],
+  wait: [3, ({ market, roll }) => market.clock.advance((roll % 30) * HOUR)],
+  runJobs: [5, ({ market }) => market.runJobs()],
+};
+
+/** What a dealer's app fetches to show its three tabs and one listing. */
+export const lookAround = (dealer, listing) =>
+  Promise.all(
+    [dealerPath(listing), ...['new', 'quoted', 'done'].map((tab) => `/listings?tab=${tab}`)].map(
+      (path) => attempt(dealer, 'get', path),
+    ),
+  );

@@ -1,0 +1,44 @@
+// The promise that nothing acknowledged is lost, nor the notifications that it causes.
+import assert from 'node:assert/strict';
+
+const keyOf = ({ dealershipId, amount }) => `${dealershipId} ${amount}`;
+
+/** `ledger` holds the `quotes`, `deal` and `texts` that got a 200. Nothing refused may be kept. */
+export function assertLedgerKept(ledger, listing, thread) {
+  const revisions = listing.quotes.flatMap(({ dealershipId, revisions: own }) =>
+    own.map(({ amount }) => keyOf({ dealershipId, amount })),
+  );
+  assert.deepEqual(
+    revisions.sort(),
+    ledger.quotes.map(keyOf).sort(),
+    'the quotes kept are not those acknowledged',
+  );
+  assert.equal(
+    listing.deal && keyOf(listing.deal),
+    ledger.deal && keyOf(ledger.deal),
+    'the deal is not the one acknowledged',
+  );
+  const texts = thread.messages
+    .filter(({ direction }) => direction === 'in')
+    .map(({ body }) => body);
+  assert.deepEqual(
+    texts.sort(),
+    ledger.texts.toSorted(),
+    'the texts kept are not those acknowledged',
+  );
+}
+
+const NOTICE_FOR = { accepted: 'won', lost: 'lost', expired: 'expired' };
+
+/** A dealership that was active throughout is told once how its standing quote ended. */
+export function assertOutcomeTold(listing, dealershipId, notifications) {
+  const quote = listing.quotes.find((each) => each.dealershipId === dealershipId);
+  const isRecorded = listing.timeline.some(({ kind }) => kind === listing.status);
+  const told = notifications
+    .filter(
+      ({ listingId, kind }) => listingId === listing.id && Object.values(NOTICE_FOR).includes(kind),
+    )
+    .map(({ kind }) => kind);
+  const due = isRecorded && NOTICE_FOR[quote?.status];
+  assert.deepEqual(told, due ? [due] : [], 'a dealer was not told the outcome exactly once');
+}

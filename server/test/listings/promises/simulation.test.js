@@ -1,0 +1,45 @@
+// Random actions keep the three promises. SIMULATION_SEED and SIMULATION_STEPS explore further.
+import assert from 'node:assert/strict';
+import { it } from 'node:test';
+import * as fc from 'fast-check';
+import { describeOnBothDatabases } from '../../support/databases.js';
+import { UNLIMITED } from '../support.js';
+import { ACTIONS } from './actions.js';
+import { createSimulation } from './simulation.js';
+
+const SEED = Number(process.env.SIMULATION_SEED ?? 2027);
+const STEP_COUNT = Number(process.env.SIMULATION_STEPS ?? 200);
+const STEPS_PER_RESTART = 100;
+
+const roll = fc.nat(9999);
+const name = fc.oneof(
+  ...Object.entries(ACTIONS).map(([key, [weight]]) => ({ arbitrary: fc.constant(key), weight })),
+);
+const actions = fc.array(fc.record({ name, dealer: roll, roll }), { minLength: 1, maxLength: 4 });
+const STEPS = fc.sample(fc.record({ roll, actions }), {
+  seed: SEED,
+  numRuns: STEP_COUNT,
+  unbiased: true,
+});
+
+describeOnBothDatabases('a simulated market', ({ start }) => {
+  it(`stays sealed, loses nothing and ends each listing once (seed ${SEED})`, async (test) => {
+    const simulation = await createSimulation(await start({ env: UNLIMITED }));
+    for (const [index, step] of STEPS.entries()) {
+      await simulation.step(step).catch((error) => {
+        test.diagnostic(
+          `step ${index + 1} failed: ${step.actions.map((action) => action.name).join(', ')}`,
+        );
+        throw error;
+      });
+      if ((index + 1) % STEPS_PER_RESTART === 0) await simulation.restart();
+    }
+
+    const kinds = simulation.cars.flatMap(({ listing }) =>
+      listing.timeline.map(({ kind }) => kind),
+    );
+    test.diagnostic(`${simulation.cars.length} listings, ${kinds.length} timeline entries`);
+    for (const kind of ['raised', 'accepted', 'expired', 'withdrawn', 'quote_withdrawn'])
+      assert.ok(kinds.includes(kind), `the run never reached "${kind}"`);
+  });
+});

@@ -1,0 +1,64 @@
+// Scenes and look-ups that the listing suites share.
+import { holdChoice } from '../../src/services/listings/choice.js';
+import { lockListing } from '../../src/services/listings/lockListing.js';
+
+/** Settings for long runs, since a clock that stands still never starts a new minute. */
+export const UNLIMITED = {
+  REQUESTS_PER_MINUTE: '1000000',
+  QUOTES_PER_MINUTE: '1000000',
+  UPLOADS_PER_MINUTE: '1000000',
+};
+
+export const staffPath = (listing, action = '') =>
+  `/staff/listings/${listing.id}${action && `/${action}`}`;
+export const dealerPath = (listing, action = '') =>
+  `/listings/${listing.id}${action && `/${action}`}`;
+
+export const idsOf = (rows) => rows.map(({ id }) => id);
+export const amountsOf = (rows) => rows.map(({ amount }) => amount);
+
+/** The ids on the first page of a dealer's list, such as `tab=new&sort=km`. */
+export const listed = async (dealer, query) =>
+  idsOf((await dealer.get(`/listings?${query}`)).items);
+
+export const setStatus = ({ staff }, { dealership }, status) =>
+  staff.put(`/staff/dealerships/${dealership.id}/status`, { status });
+
+/** An open listing on which `first` has offer 1 at $18,000 and `second` offer 2 at $19,250. */
+export async function twoOffers(market) {
+  const [first, second] = [await market.addDealer(), await market.addDealer()];
+  const listing = await market.publish();
+  await market.quote(first, listing, 18_000);
+  await market.quote(second, listing, 19_250);
+  return { first, second, listing };
+}
+
+/** Holds a choice as a seller's text does, without the conversation that leads up to one. */
+export const chooseOffer = ({ context, clock }, listing, offerNumber) =>
+  context.transact(async (tx) =>
+    holdChoice(tx, await lockListing(tx, listing.id), {
+      offerNumber,
+      at: clock.now(),
+      messageId: null,
+    }),
+  );
+
+/** The notifications written for a signed-in member, oldest first. */
+export const notificationsOf = ({ context }, { me }) =>
+  context.db
+    .selectFrom('notifications as n')
+    .innerJoin('announcements as a', 'a.sequence', 'n.sequence')
+    .select(['a.kind', 'a.listingId', 'a.title', 'a.body'])
+    .where('n.memberId', '=', me.id)
+    .orderBy('n.sequence')
+    .execute();
+
+export const noticeKindsOf = async (market, member) =>
+  (await notificationsOf(market, member)).map(({ kind }) => kind);
+
+/** The texts sent or queued to a listing's seller, oldest first. */
+export async function textsTo(market, listing) {
+  await market.runJobs();
+  const { messages } = await market.thread(listing.seller.phone);
+  return messages.filter(({ direction }) => direction === 'out').map(({ body }) => body);
+}
