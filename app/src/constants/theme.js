@@ -78,3 +78,6 @@ export const LAYOUT = {
 
 /** Marks a pressed or disabled control that has no colour of its own for that state. */
 export const STATES = { pressed: { opacity: 0.7 }, disabled: { opacity: 0.5 } };
+
+/** How much a double tap enlarges a photo. */
+export const PHOTO_ZOOM = 2.5;

@@ -1,4 +1,5 @@
 // Shows the screens of whoever is signed in. Each account gets a fresh tree of its own.
+import { can } from '@dealer-car-buying/rules/roles';
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
 import { PRODUCT_NAME } from '../constants/product';
@@ -8,6 +9,7 @@ import { useBadge } from '../hooks/useBadge';
 import { useConnectionUpkeep } from '../hooks/useConnectionUpkeep';
 import { usePush } from '../hooks/usePush';
 import { useSession } from '../hooks/useSession';
+import DealerUpkeep from './DealerUpkeep';
 import { createLinking, releaseHeldLink, startingState } from './linking';
 import { navigationRef, openScreen, openWaitingScreen } from './navigationRef';
 import RootStack from './RootStack';
@@ -47,6 +49,7 @@ function AccountTree({ role, followsLaunchLink, onReady }) {
       onReady={handleReady}
     >
       {stack}
+      {role && can(role, 'quote') && <DealerUpkeep />}
     </NavigationContainer>
   );
 }

@@ -8,3 +8,7 @@ export const usePhotoSource = (path, token) =>
   useMemo(() => (path ? { uri: SERVER_URL + path, headers: bearer(token) } : null), [path, token]);
 
 export const forgetPhotos = () => Promise.all([Image.clearMemoryCache(), Image.clearDiskCache()]);
+
+/** Puts a photo on disk before it is first shown. */
+export const keepPhoto = (path, token) =>
+  Image.prefetch(SERVER_URL + path, { cachePolicy: 'disk', headers: bearer(token) });

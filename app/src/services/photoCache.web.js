@@ -41,3 +41,6 @@ export function usePhotoSource(path, token) {
 }
 
 export const forgetPhotos = async () => [...sources.keys()].forEach(forget);
+
+/** Downloads a photo before it is first shown. The browser's cache keeps it over a reload. */
+export const keepPhoto = (path, token) => sources.has(path) || downloadOnce(path, token);

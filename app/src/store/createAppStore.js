@@ -7,6 +7,9 @@ import { createClientListener } from './clientListener';
 import { connectionSlice } from './connectionSlice';
 import { listenerMiddleware } from './listeners';
 import { listingEditsSlice } from './listingEditsSlice';
+import './listings/followServerEvents';
+import { KEPT_CACHE } from './listings/keptCache';
+import { listingsSlice } from './listings/listingsSlice';
 import { sessionSlice } from './sessionSlice';
 import { restoreSession } from './sessionThunks';
 import { keptOnDevice, wipedAtSignOut } from './sliceWrappers';
@@ -17,6 +20,7 @@ const createReducers = () => ({
   connection: keptOnDevice('connection', connectionSlice.reducer, { whitelist: ['clockOffsetMs'] }),
   unsentReplies: keptOnDevice('unsentReplies', wipedAtSignOut(unsentRepliesSlice.reducer)),
   listingEdits: wipedAtSignOut(listingEditsSlice.reducer),
+  listings: keptOnDevice('listings', wipedAtSignOut(listingsSlice.reducer), KEPT_CACHE),
   [baseApi.reducerPath]: baseApi.reducer,
 });
 

@@ -5,6 +5,7 @@ import helmet from 'helmet';
 const CONTENT_POLICY = {
   defaultSrc: ["'none'"],
   scriptSrc: ["'self'"],
+  workerSrc: ["'self'"],
   // react-native-web writes its styles into the page.
   styleSrc: ["'self'", "'unsafe-inline'"],
   // Photos need the bearer token, so the app fetches them and shows them from memory.

@@ -16,6 +16,7 @@ const VARIANTS = {
     pressedFill: COLORS.brandTint,
     edge: COLORS.danger,
   },
+  quiet: { ink: COLORS.textOnMuted, fill: COLORS.clear, pressedFill: COLORS.border },
   link: { ink: COLORS.brandPressed, fill: COLORS.clear, pressedFill: COLORS.brandTint },
 };
 

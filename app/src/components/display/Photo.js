@@ -7,8 +7,11 @@ import { COLORS } from '../../constants/theme';
 import { TokenContext } from '../../context/TokenContext';
 import { usePhotoSource } from '../../services/photoCache';
 
-function Photo({ url, label = '', fit = 'cover', style, ...rest }) {
-  const source = usePhotoSource(url, useContext(TokenContext));
+/** `previewUrl` is a smaller copy, which shows until the photo itself has loaded. */
+function Photo({ url, previewUrl, label = '', fit = 'cover', style, ...rest }) {
+  const token = useContext(TokenContext);
+  const preview = usePhotoSource(previewUrl, token);
+  const source = usePhotoSource(url, token) ?? preview;
 
   return (
     <View style={[styles.frame, style]}>
@@ -16,6 +19,8 @@ function Photo({ url, label = '', fit = 'cover', style, ...rest }) {
       {source && (
         <Image
           source={source}
+          placeholder={preview}
+          placeholderContentFit={fit}
           accessibilityLabel={label}
           contentFit={fit}
           cachePolicy="memory-disk"

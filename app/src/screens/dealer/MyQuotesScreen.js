@@ -1,6 +1,50 @@
-// The dealership's quotes.
-import Screen from '../../components/layout/Screen';
+// Cars that the dealership has quoted on and not won, the latest quote first.
+import { STANDING_LABELS } from '@dealer-car-buying/rules/quotes';
+import Tag from 'lucide-react-native/icons/tag';
+import { useMemo, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import ChipRow from '../../components/controls/ChipRow';
+import CarListScreen from '../../components/dealer/CarListScreen';
+import QuoteCard from '../../components/dealer/QuoteCard';
+import QuoteTotals from '../../components/dealer/QuoteTotals';
+import EmptyState from '../../components/feedback/EmptyState';
+import { ALL_QUOTED } from '../../constants/dealerTabs';
+import { SPACING } from '../../constants/theme';
+import { useListingView } from '../../hooks/dealer/useListingView';
 
-export default function MyQuotesScreen() {
-  return <Screen />;
+const STATUSES = [
+  { value: undefined, label: 'All' },
+  ...Object.entries(STANDING_LABELS).map(([value, label]) => ({ value, label })),
+];
+
+export default function MyQuotesScreen({ navigation }) {
+  const [status, setStatus] = useState();
+  const filter = useMemo(() => ({ ...ALL_QUOTED, status }), [status]);
+  const view = useListingView(filter);
+
+  const header = (view.list.items.length > 0 || status) && (
+    <View style={styles.header}>
+      {view.summary && <QuoteTotals {...view.summary} />}
+      <ChipRow label="Status" options={STATUSES} value={status} onChange={setStatus} />
+    </View>
+  );
+
+  const empty = status ? (
+    <EmptyState
+      icon={Tag}
+      title="No quotes with this status"
+      action={{ title: 'Show all quotes', onPress: () => setStatus(undefined) }}
+    />
+  ) : (
+    <EmptyState
+      icon={Tag}
+      title="You have not quoted yet"
+      hint="Open a car in New and enter your price. You can follow and raise it here."
+      action={{ title: 'See new cars', onPress: () => navigation.navigate('New') }}
+    />
+  );
+
+  return <CarListScreen view={view} card={QuoteCard} header={header} empty={empty} />;
 }
+
+const styles = StyleSheet.create({ header: { gap: SPACING.sm, marginBottom: -SPACING.sm } });

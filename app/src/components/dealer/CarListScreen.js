@@ -1,0 +1,63 @@
+// The frame of a dealer's list: refresh, the offline banner, and as many columns as fit.
+import { formatMoment } from '@dealer-car-buying/rules/formats';
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import { createElement, useCallback } from 'react';
+import { LAYOUT } from '../../constants/theme';
+import { useOpenListing } from '../../hooks/dealer/useOpenListing';
+import { useLayout } from '../../hooks/useLayout';
+import OfflineBanner from '../feedback/OfflineBanner';
+import Screen from '../layout/Screen';
+import List from '../lists/List';
+import CarSkeletons from './CarSkeletons';
+
+const NARROWEST_TILE = 330;
+
+/** `view` is from useListingView. Each row is a `card` with `cardProps`, which must be memoised. */
+export default function CarListScreen({
+  view: { list, offline, updatedAt },
+  card,
+  cardProps,
+  action,
+  banner,
+  children,
+  ...listProps
+}) {
+  const { contentWidth } = useLayout();
+  const open = useOpenListing();
+  const columns = Math.floor(Math.min(contentWidth, LAYOUT.pageWidth) / NARROWEST_TILE) || 1;
+  const tile = columns > 1;
+
+  const renderItem = useCallback(
+    (listing) => createElement(card, { listing, tile, offline, onOpen: open, ...cardProps }),
+    [card, tile, offline, open, cardProps],
+  );
+
+  const refresh = {
+    icon: RefreshCw,
+    label: 'Refresh',
+    busy: list.refreshing,
+    onPress: list.onRefresh,
+  };
+  const offlineBanner = updatedAt && (
+    <OfflineBanner detail={`Updated ${formatMoment(updatedAt)}`} />
+  );
+
+  return (
+    <Screen
+      width="page"
+      scroll={false}
+      actions={[action, refresh]}
+      banner={offline ? offlineBanner : banner}
+    >
+      <List
+        {...list}
+        {...listProps}
+        columns={columns}
+        renderItem={renderItem}
+        skeleton={<CarSkeletons columns={columns} />}
+        keyboardDismissMode="on-drag"
+      />
+      {children}
+    </Screen>
+  );
+}

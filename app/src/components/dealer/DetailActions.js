@@ -1,0 +1,40 @@
+// The buttons of a listing that has not been won: Quote, and beside it Pass or Next car.
+import { standingAmount } from '@dealer-car-buying/rules/quotes';
+import ArrowRight from 'lucide-react-native/icons/arrow-right';
+import EyeOff from 'lucide-react-native/icons/eye-off';
+import Undo2 from 'lucide-react-native/icons/undo-2';
+import { StyleSheet, View } from 'react-native';
+import Button from '../controls/Button';
+
+/** `onNext` is left out when New holds no other car. */
+export default function DetailActions({ listing, isOpen, offline, onQuote, onToggle, onNext }) {
+  const { myQuote, passed } = listing;
+  const canPass = isOpen && !myQuote;
+  const leadsOn = !canPass && Boolean(onNext);
+
+  return (
+    <View style={styles.row}>
+      {canPass && (
+        <Button
+          variant="secondary"
+          icon={passed ? Undo2 : EyeOff}
+          title={passed ? 'Restore' : 'Pass'}
+          disabled={offline}
+          onPress={onToggle}
+        />
+      )}
+      <Button
+        variant={leadsOn ? 'secondary' : 'primary'}
+        title={standingAmount(myQuote) ? 'Raise quote' : 'Quote'}
+        disabled={!isOpen || offline}
+        onPress={onQuote}
+        style={styles.share}
+      />
+      {leadsOn && (
+        <Button icon={ArrowRight} title="Next car" onPress={onNext} style={styles.share} />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ row: { flexDirection: 'row', gap: 12 }, share: { flex: 1 } });

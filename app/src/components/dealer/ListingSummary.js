@@ -1,0 +1,59 @@
+// What a dealer prices from at a glance: the car, the asking price, the time and the competition.
+import { carTitle, formatKilometres, formatMoment } from '@dealer-car-buying/rules/formats';
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
+import Gauge from 'lucide-react-native/icons/gauge';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import Users from 'lucide-react-native/icons/users';
+import { StyleSheet, Text, View } from 'react-native';
+import { SPACING, TEXT } from '../../constants/theme';
+import IconRow from '../display/IconRow';
+import Card from '../layout/Card';
+import Figure from './Figure';
+import TimeLeft from './TimeLeft';
+import { describeBuild, describePlace, describeRivals } from './wording';
+
+export default function ListingSummary({ listing, isOpen, children }) {
+  const { askingPrice, closesAt, odometerKm, status } = listing;
+  const ranItsWindow = status === 'open' || status === 'expired';
+
+  return (
+    <Card style={styles.card}>
+      <View style={styles.titles}>
+        <Text role="heading" aria-level={2} style={TEXT.heading}>
+          {carTitle(listing)}
+        </Text>
+        <Text style={TEXT.secondary}>{describeBuild(listing)}</Text>
+      </View>
+      <View style={styles.price}>
+        <Figure label="Asking price" amount={askingPrice} textStyle={TEXT.display} />
+        {isOpen && <TimeLeft closesAt={closesAt} style={styles.time} />}
+      </View>
+      <View style={styles.facts}>
+        <IconRow icon={Gauge} style={styles.fact}>
+          {formatKilometres(odometerKm)}
+        </IconRow>
+        <IconRow icon={MapPin} style={styles.fact}>
+          {describePlace(listing)}
+        </IconRow>
+        <IconRow icon={Users} style={styles.fact}>
+          {describeRivals(listing)}
+        </IconRow>
+        {ranItsWindow && (
+          <IconRow icon={CalendarClock} style={styles.fact}>
+            {`${isOpen ? 'Closes' : 'Closed'} ${formatMoment(closesAt)}`}
+          </IconRow>
+        )}
+      </View>
+      {children}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: 12 },
+  titles: { gap: 2 },
+  price: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between' },
+  time: { alignSelf: 'center' },
+  facts: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.md, rowGap: 6 },
+  fact: { minWidth: 120, flexShrink: 1 },
+});

@@ -1,0 +1,21 @@
+// A pill that counts down to the close of quoting, and grows more urgent as that nears.
+import { HOUR } from '@dealer-car-buying/rules/durations';
+import { formatTimeLeft } from '@dealer-car-buying/rules/formats';
+import Clock from 'lucide-react-native/icons/clock';
+import { useCountdown } from '../../hooks/dealer/useCountdown';
+import Pill from '../display/Pill';
+
+function toneFor(left) {
+  if (left <= 0 || left > 6 * HOUR) return 'grey';
+  return left > HOUR ? 'amber' : 'red';
+}
+
+export default function TimeLeft({ closesAt, style }) {
+  const reading = useCountdown(
+    closesAt,
+    (now) => `${formatTimeLeft(closesAt, now)}|${toneFor(Date.parse(closesAt) - now)}`,
+  );
+  const [label, tone] = reading.split('|');
+
+  return <Pill icon={Clock} label={label} tone={tone} style={style} />;
+}

@@ -1,0 +1,18 @@
+// The lines that several of the dealer's screens write about a listing.
+import { formatCount, formatDollars } from '@dealer-car-buying/rules/formats';
+
+export const joinFacts = (...facts) => facts.filter(Boolean).join(' · ');
+
+export const describeBuild = ({ variant, bodyType, transmission, fuel }) =>
+  joinFacts(variant, bodyType, transmission, fuel);
+
+export const describePlace = ({ suburb, state }) => (suburb ? `${suburb}, ${state}` : state);
+
+export const describeRivals = ({ otherQuoteCount }) => formatCount(otherQuoteCount, 'other quote');
+
+/** `$2,500 under asking`. */
+export function compareWithAsking(amount, { askingPrice }) {
+  if (amount === askingPrice) return 'Matches the asking price';
+  const side = amount < askingPrice ? 'under' : 'over';
+  return `${formatDollars(Math.abs(amount - askingPrice))} ${side} asking`;
+}
