@@ -3,6 +3,7 @@ import { LRUCache } from 'lru-cache';
 import { createImages } from './adapters/images.js';
 import { createMailer } from './adapters/mail.js';
 import { createPhotoStore } from './adapters/photoStore/index.js';
+import { createSmsGateway } from './adapters/sms/index.js';
 import { createWorkers } from './adapters/workers.js';
 import { openDatabase } from './db/openDatabase.js';
 import { openSignals } from './db/signals.js';
@@ -26,11 +27,13 @@ export async function openContext(settings, overrides = {}) {
     images: createImages(workers),
     photoStore: createPhotoStore(settings),
     mailer: createMailer(settings),
+    sms: createSmsGateway(settings),
     openCards: new LRUCache({ max: 20_000 }),
     requestRates: createRequestRates(),
     transact: (work) => transact(context, work),
     ...overrides,
   };
+  context.startedAt = context.clock.now();
   context.streams = createStreamHub(context);
   return context;
 }

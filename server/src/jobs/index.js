@@ -8,8 +8,15 @@ import { forgetOldAnnouncements } from '../services/notifications/forgetOldAnnou
 import { mailMissedNotifications } from '../services/notifications/mailFallback.js';
 import { sendDueMail } from '../services/notifications/outbox.js';
 import { forgetRequestCounts, shareRequestCounts } from '../services/operations/requestRates.js';
+import { readStoredTexts } from '../services/sellers/inbox.js';
+import { sendDueMenus, sendDueReminders } from '../services/sellers/menus.js';
+import { sendQueuedTexts } from '../services/sellers/outbox.js';
 
 export const JOBS = [
+  { name: 'read texts', everyMs: SECOND, wakeOn: ['inbox'], run: readStoredTexts },
+  { name: 'send menus', everyMs: SECOND / 2, wakeOn: ['menu'], run: sendDueMenus },
+  { name: 'send reminders', everyMs: SECOND, run: sendDueReminders },
+  { name: 'send texts', everyMs: SECOND, wakeOn: ['outbox'], run: sendQueuedTexts },
   { name: 'expire listings', everyMs: SECOND, run: expireDueListings },
   { name: 'forget old routings', everyMs: HOUR, run: forgetOldRoutings },
   { name: 'answer reset requests', everyMs: SECOND, run: answerResetRequest },

@@ -47,10 +47,11 @@ const presentDeal = (deal) => ({
   fellThroughAt: toIso(deal.fellThroughAt),
 });
 
-const presentChoice = ({ choiceOfferNumber, choiceAt }, text) => ({
+const presentChoice = ({ choiceOfferNumber, choiceAt }, { choiceText, laterText }) => ({
   offerNumber: choiceOfferNumber,
   at: toIso(choiceAt),
-  text,
+  text: choiceText,
+  laterText,
 });
 
 const presentEarlier = (listing, now) => ({
@@ -77,7 +78,7 @@ export function presentStaffListing(view) {
     seller: seller ? presentSeller(seller) : null,
     sellerOptedOut: conversation.optedOut,
     sellerWantsToWithdraw: conversation.wantsToWithdraw,
-    choice: listing.choiceAt ? presentChoice(listing, conversation.choiceText) : null,
+    choice: listing.choiceAt ? presentChoice(listing, conversation) : null,
     quotes: view.quotes.map((quote) => presentQuote(quote, basics.status, view.revisions)),
     deal: deal ? presentDeal(deal) : null,
     flagged: isFlagged(deal),

@@ -4,9 +4,11 @@ import { dealerRoutes } from './dealerRoutes.js';
 import { dealershipRoutes } from './dealershipRoutes.js';
 import { notificationRoutes } from './notificationRoutes.js';
 import { photoRoutes } from './photoRoutes.js';
+import { smsRoutes } from './smsRoutes.js';
 import { staffListingRoutes } from './staffListingRoutes.js';
 import { systemRoutes } from './systemRoutes.js';
 import { teamRoutes } from './teamRoutes.js';
+import { threadRoutes } from './threadRoutes.js';
 
 export const ROUTES = [
   ...dealerRoutes,
@@ -16,5 +18,7 @@ export const ROUTES = [
   ...teamRoutes,
   ...dealershipRoutes,
   ...staffListingRoutes,
+  ...threadRoutes,
+  ...smsRoutes,
   ...systemRoutes,
 ];

@@ -9,7 +9,7 @@ import * as SellerContact from '../../models/SellerContact.js';
 import { refuseFields } from '../../utils/errors.js';
 import { toMobile } from '../../utils/phones.js';
 import { changesBetween, recordEvent } from '../recordEvent.js';
-import { sellerPhoneChanged } from '../sellers/sellerNews.js';
+import { listingEdited, sellerPhoneChanged } from '../sellers/sellerNews.js';
 import { withoutChoice } from './choice.js';
 import { lockListingFor, requireAllowed } from './lockListing.js';
 
@@ -101,6 +101,8 @@ export function editListing(context, member, id, typed) {
   const { facts, seller } = readTyped(typed, context.clock.now());
   return context.transact(async (tx) => {
     const listing = await lockListingFor(tx, id, 'editSeller', typed.editVersion);
-    await editSeller(tx, member, await editFacts(tx, member, listing, facts), seller);
+    const edited = await editFacts(tx, member, listing, facts);
+    await editSeller(tx, member, edited, seller);
+    await listingEdited(tx, edited);
   });
 }

@@ -16,6 +16,16 @@ export async function storePhotoFiles({ images, photoStore }, bytes) {
 
 export const fileKeysOf = (storageKey) => SIZES.map((size) => fileKey(storageKey, size));
 
+/** Copies a photo's files, and resolves to the copy's storage key. */
+export async function copyPhotoFiles(context, sourceKey) {
+  const storageKey = randomUUID();
+  for (const size of SIZES) {
+    const bytes = await readPhotoFile(context, sourceKey, size);
+    await context.photoStore.put(fileKey(storageKey, size), bytes);
+  }
+  return storageKey;
+}
+
 export const readPhotoFile = async ({ photoStore }, storageKey, size) =>
   found(await photoStore.get(fileKey(storageKey, size)), 'Photo');
 

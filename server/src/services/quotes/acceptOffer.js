@@ -9,7 +9,7 @@ import { endListing } from '../listings/endListing.js';
 import { lockListing, lockListingFor } from '../listings/lockListing.js';
 import { announceToDealerships } from '../notifications/announce.js';
 import { recordEvent } from '../recordEvent.js';
-import { resendMenu } from '../sellers/sellerNews.js';
+import { choiceDismissed, resendMenu } from '../sellers/sellerNews.js';
 
 async function makeDeal(tx, member, listing, quote) {
   const { id: quoteId, dealershipId, amount, offerNumber } = quote;
@@ -69,4 +69,5 @@ export const dismissChoice = (context, member, listingId) =>
       listingId,
       offerNumber: listing.choiceOfferNumber,
     });
+    await choiceDismissed(tx, listing);
   });

@@ -1,0 +1,142 @@
+// Texts in both directions. Unread ones are the inbox, and queued ones the outbox.
+import { sql } from 'kysely';
+import { v7 as newId } from 'uuid';
+
+const SHOWN_COUNT = 100;
+
+const hasStatus = (status, table = 'm') => sql`${sql.ref(`${table}.status`)} = ${sql.lit(status)}`;
+const wentOut = sql`m.status in ('sent', 'delivered')`;
+
+const textsOf = (db, phone) => db.selectFrom('smsMessages as m').where('m.phone', '=', phone);
+const latestOf = (db, phone) => textsOf(db, phone).selectAll('m').orderBy('m.position', 'desc');
+const firstOf = (query) => query.limit(1).executeTakeFirst();
+
+export const insert = (db, values) =>
+  db
+    .insertInto('smsMessages')
+    .values({ id: newId(), ...values })
+    .returningAll()
+    .executeTakeFirst();
+
+export const find = (db, id) =>
+  db.selectFrom('smsMessages').selectAll().where('id', '=', id).executeTakeFirst();
+
+export const update = (db, id, values) =>
+  db.updateTable('smsMessages').set(values).where('id', '=', id).returningAll().executeTakeFirst();
+
+export const findByGatewayId = (db, phone, gatewayId) =>
+  textsOf(db, phone).select('m.id').where('m.gatewayId', '=', gatewayId).executeTakeFirst();
+
+/** A thread's latest texts with their authors, last stored first. */
+export const listLatest = (db, phone) =>
+  latestOf(db, phone)
+    .leftJoin('members as author', 'author.id', 'm.authorId')
+    .select('author.displayName as authorName')
+    .limit(SHOWN_COUNT)
+    .execute();
+
+/** The last text that a person, seller or staff, added after `position`. */
+export const findWrittenAfter = (db, phone, position) =>
+  firstOf(
+    latestOf(db, phone)
+      .where('m.position', '>', position)
+      .where((eb) => eb.or([eb('m.direction', '=', 'in'), eb('m.kind', '=', 'staff')])),
+  );
+
+/** The seller's other texts from the time of `message` on, last stored first. */
+export const listReceivedSince = (db, { id, phone, at, position }) =>
+  latestOf(db, phone)
+    .where('m.direction', '=', 'in')
+    .where('m.id', '<>', id)
+    .where(sql`(m.at, m.position) > (${at}, ${position})`)
+    .limit(SHOWN_COUNT)
+    .execute();
+
+export const findLastRead = (db, phone) =>
+  firstOf(latestOf(db, phone).where(hasStatus('received')));
+
+/** The earliest written of a phone's texts that have yet to be read. */
+export const findNextUnread = (db, phone) =>
+  firstOf(
+    textsOf(db, phone).selectAll().where(hasStatus('unread')).orderBy('m.at').orderBy('m.position'),
+  );
+
+export const listPhonesWithUnread = (db, now, limit) =>
+  db
+    .selectFrom('smsMessages as m')
+    .select('m.phone')
+    .where(hasStatus('unread'))
+    .groupBy('m.phone')
+    .having(sql`max(m."dueAt")`, '<=', now)
+    .limit(limit)
+    .execute();
+
+/** The first text that asked the standing question and really went out. */
+export const findQuestion = (db, { phone, questionPosition }) =>
+  firstOf(
+    textsOf(db, phone)
+      .selectAll()
+      .where('m.position', '>=', questionPosition)
+      .where('m.kind', '=', 'question')
+      .where(wentOut)
+      .orderBy('m.position'),
+  );
+
+export const findLastFromStaff = (db, phone) =>
+  firstOf(latestOf(db, phone).where('m.kind', '=', 'staff').where(wentOut));
+
+/** The menus with offers in them that went to a phone, oldest first. */
+export const listSentMenus = (db, phone) =>
+  textsOf(db, phone)
+    .select(['m.listingId', 'm.offers', 'm.sentAt', 'm.position'])
+    .where('m.offers', '<>', '[]')
+    .where(wentOut)
+    .orderBy('m.position')
+    .execute();
+
+export const findQueuedMenu = (db, phone, listingId) =>
+  firstOf(
+    textsOf(db, phone)
+      .select('m.id')
+      .where(hasStatus('queued'))
+      .where('m.kind', '=', 'menu')
+      .where('m.listingId', '=', listingId),
+  );
+
+/** Cancels a phone's unsent texts that have the given column values. */
+export const cancelQueued = (db, phone, values = {}) =>
+  db
+    .updateTable('smsMessages')
+    .set({ status: 'cancelled' })
+    .where(hasStatus('queued', 'smsMessages'))
+    .where((eb) => eb.and({ phone, ...values }))
+    .execute();
+
+/** Due texts that are first in line for their phone, leaving out phones with a text still unread. */
+export function listSendable(db, now, limit) {
+  const others = (status) =>
+    db
+      .selectFrom('smsMessages as other')
+      .select('other.position')
+      .whereRef('other.phone', '=', 'm.phone')
+      .where(hasStatus(status, 'other'));
+  return db
+    .selectFrom('smsMessages as m')
+    .select(['m.id', 'm.phone', 'm.kind', 'm.listingId'])
+    .where(hasStatus('queued'))
+    .where('m.dueAt', '<=', now)
+    .where(sql`not exists ${others('queued').whereRef('other.position', '<', 'm.position')}`)
+    .where(sql`not exists ${others('unread')}`)
+    .orderBy('m.dueAt')
+    .limit(limit)
+    .execute();
+}
+
+export async function oldestQueuedAt(db) {
+  const { storedAt } = await db
+    .selectFrom('smsMessages as m')
+    .select(sql`min(m."storedAt")`.as('storedAt'))
+    .where(hasStatus('queued'))
+    .executeTakeFirst();
+  return storedAt;
+}

@@ -1,0 +1,83 @@
+// Threads as Intake queues and searches them. A waiting choice puts a thread in that queue alone.
+import { ENQUIRY_LIFE } from '@dealer-car-buying/rules/conversation';
+import { sql } from 'kysely';
+import { toThread } from './Thread.js';
+import { fetchPage } from './paging.js';
+import { phoneDigitsOf } from './searching.js';
+
+const waitingChoices = (db, now) =>
+  db
+    .selectFrom('listings as l')
+    .innerJoin('sellerContacts as seller', 'seller.listingId', 'l.id')
+    .where('l.choiceAt', 'is not', null)
+    .where('l.expiresAt', '>', now);
+
+/** Every choice that waits for staff, oldest first, with the seller's own words. */
+export const listChoices = (db, now) =>
+  waitingChoices(db, now)
+    .leftJoin('smsMessages as m', 'm.id', 'l.choiceMessageId')
+    .select(['seller.phone', 'l.id as listingId', 'l.choiceOfferNumber as offerNumber'])
+    .select(['l.choiceAt as at', 'm.body as text'])
+    .orderBy('l.choiceAt')
+    .execute();
+
+function inQueue(db, queue, now) {
+  const choosers = waitingChoices(db, now).select('seller.phone');
+  if (queue === 'choice') return sql`t.phone in ${choosers}`;
+  const since = queue === 'waiting' ? now - ENQUIRY_LIFE : 0;
+  return sql`t.queue = ${queue} and t."waitingSince" > ${since} and t.phone not in ${choosers}`;
+}
+
+function orderOf(db, queue, now) {
+  const key = 't.phone';
+  if (queue === 'all') return { by: 't.lastAt', key };
+  const choiceAt = waitingChoices(db, now)
+    .select(sql`min(l."choiceAt")`.as('at'))
+    .whereRef('seller.phone', '=', 't.phone');
+  return { by: queue === 'choice' ? sql`${choiceAt}` : 't.waitingSince', key, direction: 'asc' };
+}
+
+/** A name, plate or VIN as searches compare it: letters and digits only, so never a wildcard. */
+export const searchKeyOf = (text) =>
+  text
+    .normalize('NFKD')
+    .toLowerCase()
+    .replace(/[^\p{L}\d]/gu, '');
+
+function matchesSearch(eb, typed) {
+  const words = typed.split(' ').map(searchKeyOf).filter(Boolean);
+  const digits = phoneDigitsOf(typed);
+  const conditions = [
+    words.length && eb.and(words.map((word) => eb('t.searchText', 'like', `%${word}%`))),
+    digits && eb('t.phone', 'like', `%${digits}%`),
+  ];
+  return eb.or(conditions.filter(Boolean));
+}
+
+const withClaimer = (db) =>
+  db
+    .selectFrom('threads as t')
+    .leftJoin('members as claimer', (join) =>
+      join.onRef('claimer.id', '=', 't.claimedById').on('claimer.status', '=', 'active'),
+    )
+    .selectAll('t')
+    .select('claimer.displayName as claimedByName');
+
+export const find = async (db, phone) =>
+  toThread(await withClaimer(db).where('t.phone', '=', phone).executeTakeFirst());
+
+export async function listPage(db, { queue, q, cursor }, now) {
+  const query = withClaimer(db)
+    .$if(queue !== 'all', (all) => all.where(inQueue(db, queue, now)))
+    .$if(Boolean(q), (all) => all.where((eb) => matchesSearch(eb, q)));
+  const { rows, next } = await fetchPage(query, orderOf(db, queue, now), cursor);
+  return { rows: rows.map(toThread), next };
+}
+
+export function countByQueue(db, now) {
+  const count = db.selectFrom('threads as t').select(sql`count(*)`.as('count'));
+  const counts = ['choice', 'reply', 'waiting'].map((queue) =>
+    count.where(inQueue(db, queue, now)).as(queue),
+  );
+  return db.selectNoFrom([...counts, count.as('all')]).executeTakeFirst();
+}

@@ -1,0 +1,43 @@
+// One row per sender: where their conversation stands.
+import { sql } from 'kysely';
+import { compileOnce } from '../db/compileOnce.js';
+
+export const toThread = (row) => row && { ...row, facts: JSON.parse(row.facts) };
+
+export const find = async (db, phone) =>
+  toThread(
+    await db.selectFrom('threads').selectAll().where('phone', '=', phone).executeTakeFirst(),
+  );
+
+const upsert = compileOnce((db, { phone, canText, now }) =>
+  db
+    .insertInto('threads')
+    .values({ phone, canText, lastAt: now })
+    .onConflict((conflict) =>
+      conflict.column('phone').doUpdateSet({ version: sql`threads.version + 1` }),
+    )
+    .returningAll(),
+);
+
+/** Holds a phone's thread until the transaction ends, starting one if there is none. */
+export const lock = async (db, values) => toThread((await upsert(db, values))[0]);
+
+export const save = (db, { phone, facts, ...values }) =>
+  db
+    .updateTable('threads')
+    .set({ ...values, facts: JSON.stringify(facts) })
+    .where('phone', '=', phone)
+    .execute();
+
+const selectListings = compileOnce((db, { phone }) =>
+  db
+    .selectFrom('sellerContacts as seller')
+    .innerJoin('listings as l', 'l.id', 'seller.listingId')
+    .selectAll('l')
+    .where('seller.phone', '=', phone)
+    .orderBy('l.createdAt', 'desc')
+    .orderBy('l.id', 'desc'),
+);
+
+/** The listings whose seller has this phone, newest first. */
+export const listListings = (db, phone) => selectListings(db, { phone });

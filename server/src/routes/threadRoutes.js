@@ -1,0 +1,93 @@
+// What staff call from Intake.
+import { MAX_REPLY_PARTS } from '@dealer-car-buying/rules/conversation';
+import { PART_LENGTH } from '@dealer-car-buying/rules/gsm';
+import { SegmentedMessage } from 'sms-segments-calculator';
+import { z } from 'zod';
+import * as threads from '../controllers/threadController.js';
+import { toMobile } from '../utils/phones.js';
+import { cursorOf, id, idParams, searchText, storableText } from '../utils/schemas.js';
+import { routesWith } from './mountRoutes.js';
+import { sender } from './smsRoutes.js';
+
+const phoneParams = z.object({ phone: sender });
+
+const TOO_LONG = `A text can be at most ${MAX_REPLY_PARTS} parts. Shorten it, or send two`;
+const textBody = storableText
+  .trim()
+  .min(1, 'Type a message first')
+  .max(MAX_REPLY_PARTS * PART_LENGTH, TOO_LONG)
+  .transform((typed) => typed.toWellFormed())
+  .refine((body) => new SegmentedMessage(body).segmentsCount <= MAX_REPLY_PARTS, TOO_LONG);
+
+const action = (method, name, summary, handler, body) => ({
+  method,
+  path: `/staff/threads/:phone/${name}`,
+  summary,
+  params: phoneParams,
+  body,
+  handler,
+});
+
+export const threadRoutes = routesWith({ access: 'runIntake' }, [
+  {
+    method: 'get',
+    path: '/staff/threads',
+    summary: "A page of threads, with each queue's count",
+    query: z.object({
+      queue: z.enum(['choice', 'reply', 'waiting', 'all']).default('all'),
+      q: searchText,
+      cursor: cursorOf(z.int(), storableText),
+    }),
+    handler: threads.list,
+  },
+  {
+    method: 'get',
+    path: '/staff/threads/:phone',
+    summary: 'A thread with its latest texts',
+    params: phoneParams,
+    handler: threads.show,
+  },
+  action(
+    'post',
+    'messages',
+    'Text the seller',
+    threads.reply,
+    z.object({ body: textBody, afterMessageId: id.nullish() }),
+  ),
+  action('put', 'claim', 'Claim the thread', threads.claim),
+  action('delete', 'claim', 'Release the thread', threads.release),
+  action('post', 'resolve', 'Mark the thread as dealt with', threads.resolve),
+  action('post', 'close', 'Close the thread as spam', threads.close),
+  action('post', 'enquiries', 'Start asking about another car', threads.startEnquiry),
+  action('post', 'draft', "Create a draft from the thread's facts", threads.draft),
+  {
+    method: 'post',
+    path: '/staff/listings/:id/pictures',
+    summary: "Add the seller's pictures that the listing lacks",
+    params: idParams,
+    handler: threads.copyPictures,
+  },
+  {
+    method: 'get',
+    path: '/staff/pictures/:id',
+    summary: "A seller's picture, as a JPEG",
+    params: idParams,
+    handler: threads.downloadPicture,
+  },
+  {
+    method: 'post',
+    path: '/staff/practice-texts',
+    summary: 'Text in as a seller, with the local gateway only',
+    body: z.object({
+      from: sender.refine(toMobile, 'Enter an Australian mobile, such as 0491 570 006'),
+      body: textBody,
+    }),
+    handler: threads.practise,
+  },
+  {
+    method: 'get',
+    path: '/staff/status',
+    summary: 'Whether texts and mail are getting out',
+    handler: threads.status,
+  },
+]);

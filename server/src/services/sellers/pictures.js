@@ -1,0 +1,65 @@
+// Turns sellers' pictures into stored photos, shows them to staff and copies them to a listing.
+import { PHOTO_COUNT } from '@dealer-car-buying/rules/limits';
+import * as Listing from '../../models/Listing.js';
+import * as Photo from '../../models/Photo.js';
+import * as SellerContact from '../../models/SellerContact.js';
+import * as SmsPicture from '../../models/SmsPicture.js';
+import { Refusal, found } from '../../utils/errors.js';
+import { lockListingFor, requireAllowed } from '../listings/lockListing.js';
+import { appendPhoto } from '../photos/listingPhotos.js';
+import {
+  copyPhotoFiles,
+  readPhotoFile,
+  removePhotoFiles,
+  storePhotoFiles,
+} from '../photos/photoFiles.js';
+import { changeSellerThread } from './menus.js';
+import { leaveQueue } from './threads.js';
+
+/** Converts a text's raw pictures. One that is no picture is left with no storage key. */
+export async function convertPictures(context, messageId) {
+  let picture;
+  while ((picture = await SmsPicture.findRaw(context.db, messageId))) {
+    const stored = await storePhotoFiles(context, picture.raw).catch((error) => {
+      if (error instanceof Refusal) return null;
+      throw error;
+    });
+    const isOurs = await SmsPicture.replaceRaw(context.db, picture.id, stored);
+    if (stored && !isOurs) await removePhotoFiles(context, stored.storageKey);
+  }
+}
+
+export async function readPicture(context, id) {
+  const { storageKey } = found(await SmsPicture.find(context.db, id), 'Picture');
+  return readPhotoFile(context, storageKey, 'large');
+}
+
+async function listLacking({ db }, listingId) {
+  const seller = await SellerContact.find(db, listingId);
+  const pictures = seller?.phone ? await SmsPicture.listOfPhone(db, seller.phone) : [];
+  const photos = await Photo.listOfListing(db, listingId);
+  return pictures
+    .filter((picture) => picture.listingId === listingId)
+    .filter(({ id }) => !photos.some(({ pictureId }) => pictureId === id))
+    .slice(0, PHOTO_COUNT.max - photos.length);
+}
+
+/** Copies the enquiry's pictures that a listing lacks, as many as it has room for. */
+export async function addPictures(context, member, listingId) {
+  const listing = found(await Listing.find(context.db, listingId), 'Listing');
+  requireAllowed(listing, 'addPhoto', context.clock.now());
+  for (const { id, storageKey: source, width, height } of await listLacking(context, listingId)) {
+    // A copy, so that removing the photo from the listing leaves the thread's picture alone.
+    const storageKey = await copyPhotoFiles(context, source);
+    const isAdded = await context.transact(async (tx) => {
+      await lockListingFor(tx, listingId, 'addPhoto');
+      if (!(await listLacking(tx, listingId)).some((picture) => picture.id === id)) return false;
+      await appendPhoto(tx, member, listingId, { storageKey, width, height, pictureId: id });
+      await changeSellerThread(tx, listing, (thread) => {
+        if (thread.staffReason === 'pictures') leaveQueue(thread);
+      });
+      return true;
+    });
+    if (!isAdded) await removePhotoFiles(context, storageKey);
+  }
+}
