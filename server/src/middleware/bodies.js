@@ -30,8 +30,7 @@ function refusalFor(error) {
 
 /** Reads up to `maxCount` multipart files named `photo` into `request.files`. */
 export function readPhotos(maxCount) {
-  // The parser refuses a file that reaches its limit.
-  const limits = { fileSize: MAX_PHOTO_BYTES + 1, fields: 10, fieldSize: MAX_JSON_BYTES };
+  const limits = { fileSize: MAX_PHOTO_BYTES, fields: 10, fieldSize: MAX_JSON_BYTES };
   const read = multer({ limits }).array('photo', maxCount);
   const middleware = (request, response, next) =>
     read(request, response, (error) => next(error && refusalFor(error)));
