@@ -1,6 +1,41 @@
-// One seller's texts.
+// One seller's thread: alone on a phone, and on the desk with its queue on a wide screen.
+import { formatPhone } from '@dealer-car-buying/rules/formats';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import { useState } from 'react';
+import OfflineBanner from '../../components/feedback/OfflineBanner';
 import Screen from '../../components/layout/Screen';
+import { useLayout } from '../../hooks/useLayout';
+import { useOffline } from '../../hooks/useOffline';
+import { useThread } from '../../hooks/useThread';
+import IntakeDesk from './IntakeDesk';
+import ThreadPane from './ThreadPane';
 
-export default function ThreadScreen() {
-  return <Screen />;
+function ThreadAlone({ phone }) {
+  const loaded = useThread(phone);
+  const offline = useOffline();
+  const [detailsOpen, setDetailsOpen] = useState(false);
+  const name = loaded.thread?.facts.name;
+
+  return (
+    <Screen
+      scroll={false}
+      width="full"
+      title={name ?? formatPhone(phone)}
+      subtitle={name && formatPhone(phone)}
+      banner={offline && <OfflineBanner />}
+      actions={[
+        loaded.thread && { icon: Ellipsis, label: 'More', onPress: () => setDetailsOpen(true) },
+      ]}
+    >
+      <ThreadPane {...loaded} detailsOpen={detailsOpen} onDetails={setDetailsOpen} />
+    </Screen>
+  );
+}
+
+export default function ThreadScreen({ navigation, route }) {
+  const { wide } = useLayout();
+  const { phone } = route.params;
+
+  if (!wide) return <ThreadAlone key={phone} phone={phone} />;
+  return <IntakeDesk phone={phone} onOpen={(next) => navigation.setParams({ phone: next })} />;
 }

@@ -1,0 +1,35 @@
+// The car that a thread is about, with the next step: make its draft, or open its listing.
+import { currentListing, factRows, joinParts } from '../../utils/threads';
+import Button from '../controls/Button';
+import { STATUS_PILLS } from '../listings/ListingStatus';
+import PaneBar from './PaneBar';
+
+export default function CarBar({ thread, busy, onMakeDraft, onOpenListing }) {
+  const listing = currentListing(thread);
+  const read = Object.fromEntries(factRows(thread.facts).map(({ key, text }) => [key, text]));
+
+  if (listing) {
+    const plate = listing.registration !== listing.title && listing.registration;
+    return (
+      <PaneBar
+        title={listing.title}
+        detail={joinParts([STATUS_PILLS[listing.status].label, plate])}
+      >
+        <Button
+          compact
+          variant="secondary"
+          title="Open listing"
+          onPress={() => onOpenListing(listing.id)}
+        />
+      </PaneBar>
+    );
+  }
+  return (
+    <PaneBar
+      title={joinParts([read.registration ?? 'No rego yet', read.state])}
+      detail={joinParts([read.odometerKm, read.askingPrice, read.suburb])}
+    >
+      <Button compact title="Make draft" busy={busy} onPress={onMakeDraft} />
+    </PaneBar>
+  );
+}

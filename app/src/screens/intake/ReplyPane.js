@@ -1,0 +1,121 @@
+// The foot of a thread: who has claimed it, the reply box and its tools.
+import { SAVED_REPLIES } from '@dealer-car-buying/rules/sellerWording';
+import FlaskConical from 'lucide-react-native/icons/flask-conical';
+import Hand from 'lucide-react-native/icons/hand';
+import MessageSquareOff from 'lucide-react-native/icons/message-square-off';
+import MessageSquareText from 'lucide-react-native/icons/message-square-text';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Button from '../../components/controls/Button';
+import Banner from '../../components/feedback/Banner';
+import Sheet from '../../components/feedback/Sheet';
+import OptionRow from '../../components/intake/OptionRow';
+import ReplyBox from '../../components/intake/ReplyBox';
+import { COLORS, SPACING } from '../../constants/theme';
+import { useReply } from '../../hooks/useReply';
+import { useSession } from '../../hooks/useSession';
+import { useStaffStatus } from '../../hooks/useStaffStatus';
+import { canBeTexted } from '../../utils/threads';
+import PracticeSheet from './PracticeSheet';
+
+const OPTED_OUT = {
+  message: 'The seller has opted out',
+  detail: 'No text can go to them until they text START.',
+};
+const NOT_A_MOBILE = { message: 'This sender cannot be texted' };
+
+const newsOf = ({ direction, authorName }) =>
+  direction === 'in' ? 'The seller texted again.' : `${authorName} replied.`;
+
+const Tool = (button) => <Button compact variant="link" style={styles.tool} {...button} />;
+
+export default function ReplyPane({ thread, actions }) {
+  const { me } = useSession();
+  const { canPractise } = useStaffStatus();
+  const reply = useReply(thread);
+  const [sheet, setSheet] = useState(null);
+
+  const { claimedBy, optedOut } = thread;
+  const mine = claimedBy?.id === me?.id;
+  const canReply = canBeTexted(thread);
+  const closeSheet = () => setSheet(null);
+
+  function insert({ body }) {
+    reply.type([reply.body.trimEnd(), body].filter(Boolean).join(' '));
+    closeSheet();
+  }
+
+  return (
+    <View style={styles.foot}>
+      {claimedBy && !mine && (
+        <Banner
+          tone="info"
+          icon={Hand}
+          message={`${claimedBy.displayName} has claimed this thread`}
+          action={{ title: 'Take over', onPress: () => actions.run('claim') }}
+        />
+      )}
+      {canReply && reply.overtakenBy && (
+        <Banner
+          message="This thread changed while you were typing"
+          detail={newsOf(reply.overtakenBy)}
+          action={{ title: 'Send anyway', onPress: reply.sendAnyway }}
+        />
+      )}
+      {reply.failure && <Banner tone="error" message={reply.failure.message} />}
+      {canReply ? (
+        <ReplyBox
+          body={reply.body}
+          sending={reply.sending}
+          held={Boolean(reply.overtakenBy)}
+          onType={reply.type}
+          onSend={reply.send}
+        />
+      ) : (
+        <Banner icon={MessageSquareOff} {...(optedOut ? OPTED_OUT : NOT_A_MOBILE)} />
+      )}
+
+      <View style={styles.tools}>
+        {canReply && (
+          <Tool icon={MessageSquareText} title="Saved replies" onPress={() => setSheet('saved')} />
+        )}
+        {(mine || !claimedBy) && (
+          <Tool
+            icon={Hand}
+            title={mine ? 'Release' : 'Claim'}
+            busy={['claim', 'release'].includes(actions.pending)}
+            onPress={() => actions.run(mine ? 'release' : 'claim')}
+          />
+        )}
+        {canPractise && thread.canText && (
+          <Tool
+            icon={FlaskConical}
+            title="Practice"
+            label="Practice text"
+            onPress={() => setSheet('practice')}
+          />
+        )}
+      </View>
+
+      <Sheet visible={sheet === 'saved'} title="Saved replies" onClose={closeSheet}>
+        <View>
+          {SAVED_REPLIES.map((saved) => (
+            <OptionRow
+              key={saved.label}
+              title={saved.label}
+              detail={saved.body}
+              onPress={() => insert(saved)}
+            />
+          ))}
+        </View>
+      </Sheet>
+      {sheet === 'practice' && <PracticeSheet thread={thread} onClose={closeSheet} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  foot: { borderTopWidth: 1, borderTopColor: COLORS.border, backgroundColor: COLORS.card },
+  tools: { flexDirection: 'row', flexWrap: 'wrap', paddingHorizontal: SPACING.sm },
+  tool: { gap: 6, paddingHorizontal: 6 },
+});

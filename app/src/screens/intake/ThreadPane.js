@@ -1,0 +1,114 @@
+// A thread from top to bottom: its car, what it asks of staff, the texts and the reply box.
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+import Banner from '../../components/feedback/Banner';
+import ConfirmDialog from '../../components/feedback/ConfirmDialog';
+import ErrorState from '../../components/feedback/ErrorState';
+import { SkeletonCards } from '../../components/feedback/Skeleton';
+import CarBar from '../../components/intake/CarBar';
+import Conversation from '../../components/intake/Conversation';
+import ThreadDetailsSheet from '../../components/intake/ThreadDetailsSheet';
+import ThreadNotices from '../../components/intake/ThreadNotices';
+import { SPACING } from '../../constants/theme';
+import ReplyPane from './ReplyPane';
+
+const QUESTIONS = {
+  dismissChoice: {
+    title: 'Dismiss this choice?',
+    message: 'No offer is accepted. If quoting has already closed, the listing expires.',
+    confirmTitle: 'Dismiss choice',
+  },
+  startEnquiry: {
+    title: 'Start a second car?',
+    message: "The seller is asked for the other car's rego. Any listing of theirs carries on.",
+    confirmTitle: 'Start',
+  },
+  close: {
+    title: 'Close as spam?',
+    message: 'The thread leaves the queues and gets no automatic texts.',
+    confirmTitle: 'Close thread',
+    danger: true,
+  },
+};
+
+export default function ThreadPane({
+  thread,
+  error,
+  refetch,
+  actions,
+  besideListing = false,
+  detailsOpen,
+  onDetails,
+}) {
+  const navigation = useNavigation();
+  const [question, setQuestion] = useState(null);
+
+  if (error?.code === 'not_found') {
+    return <ErrorState title="There is no thread with this number" />;
+  }
+  if (!thread && error) return <ErrorState error={error} onRetry={refetch} />;
+  if (!thread) return <SkeletonCards count={2} style={styles.loading} />;
+
+  const openListing = (id) => navigation.navigate('ListingEditor', { id });
+
+  async function makeDraft() {
+    const draft = await actions.run('makeDraft');
+    if (draft) openListing(draft.id);
+  }
+
+  function recordChoice() {
+    const { listingId, offerNumber } = thread.choice;
+    navigation.navigate('RecordAcceptance', { id: listingId, offerNumber });
+  }
+
+  function confirm() {
+    setQuestion(null);
+    // A colleague may have dealt with the choice while the question was open.
+    if (question !== 'dismissChoice' || thread.choice) actions.run(question);
+  }
+
+  return (
+    <>
+      {!besideListing && (
+        <CarBar
+          thread={thread}
+          busy={actions.pending === 'makeDraft'}
+          onMakeDraft={makeDraft}
+          onOpenListing={openListing}
+        />
+      )}
+      {actions.failure && (
+        <Banner
+          tone="error"
+          message={actions.failure.message}
+          action={{ title: 'OK', onPress: actions.clearFailure }}
+        />
+      )}
+      <ThreadNotices
+        thread={thread}
+        actions={actions}
+        onRecordChoice={recordChoice}
+        onDismissChoice={() => setQuestion('dismissChoice')}
+      />
+      <Conversation messages={thread.messages} />
+      <ReplyPane thread={thread} actions={actions} />
+      <ThreadDetailsSheet
+        thread={thread}
+        visible={detailsOpen}
+        onClose={() => onDetails(false)}
+        onOpenListing={openListing}
+        onResolve={() => actions.run('resolve')}
+        onAsk={setQuestion}
+      />
+      <ConfirmDialog
+        {...QUESTIONS[question]}
+        visible={Boolean(question)}
+        onConfirm={confirm}
+        onCancel={() => setQuestion(null)}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ loading: { padding: SPACING.md } });
