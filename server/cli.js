@@ -7,6 +7,10 @@ const COMMANDS = {
     help: 'Serve the API, the web app and the jobs',
     load: () => import('./src/commands/start.js'),
   },
+  demo: {
+    help: 'Serve sample data from memory',
+    load: () => import('./src/commands/demo.js'),
+  },
   backup: {
     help: 'Copy the database and photos into a new folder, while the server runs',
     load: () => import('./src/commands/backup.js'),

@@ -6,12 +6,15 @@ import { JOBS } from './src/jobs/index.js';
 import { startJobs } from './src/jobs/runner.js';
 import { createAdminFromSettings } from './src/services/accounts/firstAdmin.js';
 
-/** Resolves once requests are answered. `parts` replaces parts of the context. */
-export async function startServer(settings, { jobs = JOBS, ...parts } = {}) {
+/**
+ * Resolves once requests are answered. `prepare` runs on the context before the first of them, and
+ * `parts` replaces parts of the context.
+ */
+export async function startServer(settings, { jobs = JOBS, prepare = createAdminFromSettings, ...parts } = {}) {
   const context = await openContext(settings, parts);
   let http;
   try {
-    await createAdminFromSettings(context);
+    await prepare(context);
     http = await listen(createApp(context), settings);
   } catch (error) {
     await closeContext(context);

@@ -42,3 +42,8 @@ export function startJobs(context, jobs) {
   const stoppers = jobs.map((job) => startJob(context, job));
   return () => Promise.all(stoppers.map((stop) => stop()));
 }
+
+/** Runs the jobs in turn until none has more to do. A second pass takes up what the first caused. */
+export async function runUntilIdle(context, jobs) {
+  for (const { run } of [...jobs, ...jobs]) while (await run(context));
+}

@@ -2,10 +2,12 @@
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
+import { setTimeout as delay } from 'node:timers/promises';
 import { startServer } from '../../server.js';
 import { createWorkers } from '../../src/adapters/workers.js';
 import { readSettings } from '../../src/config/settings.js';
 import { JOBS } from '../../src/jobs/index.js';
+import { runUntilIdle } from '../../src/jobs/runner.js';
 import { ADMIN_EMAIL, PASSWORD, WEBHOOK_SECRET, createMarket } from './market.js';
 
 export const TEST_ENVIRONMENT = {
@@ -66,6 +68,8 @@ export async function startTestServer({ env, live = false, ...parts } = {}) {
     const stopping = running;
     running = null;
     await stopping?.stop();
+    // Lets fetch notice that its kept-alive sockets have closed, so that it does not reuse one.
+    await delay(50);
   };
 
   server.stop = async () => {
@@ -73,10 +77,7 @@ export async function startTestServer({ env, live = false, ...parts } = {}) {
     await rm(dataDir, { recursive: true, force: true });
   };
 
-  /** Runs the jobs until none has more to do. A second pass takes up what the first caused. */
-  server.runJobs = async () => {
-    for (const { run } of [...JOBS, ...JOBS]) while (await run(server.context));
-  };
+  server.runJobs = () => runUntilIdle(server.context, JOBS);
 
   await server.resume();
   return Object.assign(server, await createMarket(server));
