@@ -8,6 +8,7 @@ import ErrorBoundary from './src/components/feedback/ErrorBoundary';
 import ToastHost from './src/components/feedback/ToastHost';
 import GestureRoot from './src/components/layout/GestureRoot';
 import RootNavigator from './src/navigation/RootNavigator';
+import { reportCrash } from './src/services/crashReports';
 import { createAppStore } from './src/store/createAppStore';
 
 export default function App() {
@@ -17,7 +18,7 @@ export default function App() {
     <GestureRoot>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <StatusBar style="light" />
-        <ErrorBoundary>
+        <ErrorBoundary onError={reportCrash}>
           <Provider store={store}>
             <PersistGate persistor={persistor}>
               <RootNavigator />

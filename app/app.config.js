@@ -1,8 +1,19 @@
 // Expo's settings for the iOS, Android and web builds.
+const firebaseFiles = require('./firebaseFiles');
 const { version } = require('./package.json');
 
 const BRAND_RED = '#DC2626';
 const APP_ID = 'au.dealercarbuying.app';
+
+// Firebase needs static frameworks on iOS, and those need it from CocoaPods, not Swift packages.
+const FIREBASE_PLUGINS = [
+  ['@react-native-firebase/app', { ios: { disableSPM: true } }],
+  '@react-native-firebase/crashlytics',
+  [
+    'expo-build-properties',
+    { ios: { useFrameworks: 'static', forceStaticLinking: ['RNFBApp', 'RNFBCrashlytics'] } },
+  ],
+];
 
 module.exports = {
   name: 'Dealer Car Buying',
@@ -12,9 +23,10 @@ module.exports = {
   orientation: 'portrait',
   userInterfaceStyle: 'light',
   icon: './assets/icon.png',
-  ios: { bundleIdentifier: APP_ID, supportsTablet: true },
+  ios: { bundleIdentifier: APP_ID, supportsTablet: true, googleServicesFile: firebaseFiles?.ios },
   android: {
     package: APP_ID,
+    googleServicesFile: firebaseFiles?.android,
     adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: BRAND_RED },
     // The cache can hold a seller's phone number, which must not reach a cloud backup.
     allowBackup: false,
@@ -22,6 +34,7 @@ module.exports = {
   web: { output: 'single', favicon: './assets/favicon.png', lang: 'en-AU', themeColor: BRAND_RED },
   experiments: { baseUrl: '/app' },
   plugins: [
+    ...(firebaseFiles ? FIREBASE_PLUGINS : []),
     'expo-background-task',
     'expo-image',
     'expo-secure-store',

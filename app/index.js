@@ -1,5 +1,7 @@
 // The entry point on every platform.
 import { registerRootComponent } from 'expo';
 import App from './App';
+import { startCrashReports } from './src/services/crashReports';
 
+startCrashReports();
 registerRootComponent(App);

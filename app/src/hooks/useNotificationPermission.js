@@ -1,27 +1,27 @@
 // Whether this device may show notifications, and the way to put that right when it may not.
 import { useCallback, useEffect, useState } from 'react';
 import { watchForeground } from '../services/push/foreground';
-import { askPermission, readPermission, TRAY } from '../services/push/notifier';
+import { askPermission, readPermission, TRAY, watchPermission } from '../services/push/notifier';
 
-/** `remedy` is null when nothing is wrong, or else a Banner's `message`, `detail` and `action`. */
+const message = 'Notifications are off on this device';
+
+const REMEDIES = {
+  undetermined: { message, action: { title: 'Turn on', onPress: askPermission } },
+  denied: TRAY.openSettings
+    ? { message, action: { title: 'Open settings', onPress: TRAY.openSettings } }
+    : { message: 'Allow notifications in your browser’s site settings' },
+};
+
+/** Gives null when there is nothing to put right, or else a Banner's `message` and `action`. */
 export function useNotificationPermission() {
   const [permission, setPermission] = useState(null);
   const check = useCallback(() => readPermission().then(setPermission), []);
 
   useEffect(() => {
     check();
-    return watchForeground(check);
+    const stops = [watchForeground(check), watchPermission(check)];
+    return () => stops.forEach((stop) => stop());
   }, [check]);
 
-  const ask = useCallback(() => askPermission().then(check), [check]);
-  const remedies = {
-    undetermined: { message: 'Notifications are off', action: { title: 'Turn on', onPress: ask } },
-    denied: TRAY.openSettings
-      ? {
-          message: 'Notifications are off',
-          action: { title: 'Open settings', onPress: TRAY.openSettings },
-        }
-      : { message: 'Notifications are off', detail: 'Allow them in your browser’s site settings.' },
-  };
-  return { permission, ask, remedy: remedies[permission] ?? null };
+  return REMEDIES[permission] ?? null;
 }

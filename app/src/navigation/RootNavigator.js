@@ -7,6 +7,7 @@ import { COLORS } from '../constants/theme';
 import { TokenContext } from '../context/TokenContext';
 import { useBadge } from '../hooks/useBadge';
 import { useConnectionUpkeep } from '../hooks/useConnectionUpkeep';
+import { useCrashMember } from '../hooks/useCrashMember';
 import { usePush } from '../hooks/usePush';
 import { useSession } from '../hooks/useSession';
 import DealerUpkeep from './DealerUpkeep';
@@ -58,6 +59,7 @@ export default function RootNavigator() {
   const { restored, role, token } = useSession();
   const [launched, setLaunched] = useState(false);
   useConnectionUpkeep();
+  useCrashMember();
   usePush(openScreen);
 
   if (!restored) return null;

@@ -2,8 +2,10 @@
 import { setStringAsync } from 'expo-clipboard';
 import { showToast } from './toast';
 
-/** `name` says what was copied, as in "VIN copied". */
+/** `name` says what was copied, as in "VIN copied". Resolves to whether it was. */
 export async function copyText(text, name) {
-  if (await setStringAsync(text)) showToast(`${name} copied`);
+  const copied = await setStringAsync(text);
+  if (copied) showToast(`${name} copied`);
   else showToast(`${name} could not be copied`, { tone: 'error' });
+  return copied;
 }

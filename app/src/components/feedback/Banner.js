@@ -3,8 +3,10 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Info from 'lucide-react-native/icons/info';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import X from 'lucide-react-native/icons/x';
 import { Pressable, StyleSheet, Text, View } from 'react-native';
 import { BANNER_TONES, LAYOUT, RADIUS, SPACING, STATES, TEXT } from '../../constants/theme';
+import IconButton from '../controls/IconButton';
 
 const ICONS = { warning: TriangleAlert, error: CircleAlert, info: Info, success: CircleCheck };
 
@@ -14,6 +16,7 @@ export default function Banner({
   tone = 'warning',
   icon: Icon = ICONS[tone],
   action,
+  onDismiss,
   rounded = false,
 }) {
   const { color, backgroundColor } = BANNER_TONES[tone];
@@ -37,6 +40,16 @@ export default function Banner({
           <Text style={[styles.actionTitle, { color }]}>{action.title}</Text>
         </Pressable>
       )}
+      {onDismiss && (
+        <IconButton
+          icon={X}
+          label="Dismiss"
+          size={18}
+          color={color}
+          onPress={onDismiss}
+          style={styles.dismiss}
+        />
+      )}
     </View>
   );
 }
@@ -51,5 +64,6 @@ const styles = StyleSheet.create({
     maxWidth: '40%',
     justifyContent: 'center',
   },
+  dismiss: { marginLeft: -SPACING.sm, marginRight: -12 },
   actionTitle: { ...TEXT.label, textAlign: 'right', textDecorationLine: 'underline' },
 });

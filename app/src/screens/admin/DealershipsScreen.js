@@ -1,6 +1,91 @@
-// Every dealership.
+// Staff's searchable list of dealerships: cards on a phone, a table on a desk.
+import Building from 'lucide-react-native/icons/building';
+import Plus from 'lucide-react-native/icons/plus';
+import SearchX from 'lucide-react-native/icons/search-x';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import DealershipFacts from '../../components/admin/DealershipFacts';
+import { DealershipTableHead, DealershipTableRow } from '../../components/admin/DealershipTable';
+import Button from '../../components/controls/Button';
+import ChipRow from '../../components/controls/ChipRow';
+import SearchBox from '../../components/controls/SearchBox';
+import EmptyState from '../../components/feedback/EmptyState';
+import Card from '../../components/layout/Card';
 import Screen from '../../components/layout/Screen';
+import List from '../../components/lists/List';
+import { SPACING } from '../../constants/theme';
+import { useDealerships } from '../../hooks/useDealerships';
+import { useDebounced } from '../../hooks/useDebounced';
+import { useLayout } from '../../hooks/useLayout';
+import { useSession } from '../../hooks/useSession';
 
-export default function DealershipsScreen() {
-  return <Screen />;
+const CREATE_TITLE = 'New dealership';
+
+const STATUSES = [
+  { value: undefined, label: 'All' },
+  { value: 'active', label: 'Active' },
+  { value: 'suspended', label: 'Suspended' },
+  { value: 'closed', label: 'Closed' },
+];
+
+export default function DealershipsScreen({ navigation }) {
+  const { can } = useSession();
+  const { wide } = useLayout();
+  const [search, setSearch] = useState('');
+  const [status, setStatus] = useState();
+  const q = useDebounced(search.trim());
+  const list = useDealerships({ q, status });
+
+  const create = can('administer') && (() => navigation.navigate('Dealership'));
+  const renderItem = (dealership) => {
+    const open = () => navigation.navigate('Dealership', { id: dealership.id });
+    if (wide) return <DealershipTableRow dealership={dealership} onPress={open} />;
+    return (
+      <Card onPress={open}>
+        <DealershipFacts dealership={dealership} />
+      </Card>
+    );
+  };
+
+  const empty =
+    q || status ? (
+      <EmptyState icon={SearchX} title="No dealerships match" hint="Try another name or status." />
+    ) : (
+      <EmptyState
+        icon={Building}
+        title="No dealerships yet"
+        hint={create ? 'Add one, and its owner is invited to sign in.' : 'An admin adds them.'}
+        action={create ? { title: 'Add the first dealership', onPress: create } : undefined}
+      />
+    );
+
+  return (
+    <Screen
+      scroll={false}
+      width="page"
+      actions={[!wide && create && { icon: Plus, label: CREATE_TITLE, onPress: create }]}
+    >
+      <View style={[styles.filters, wide && styles.deskFilters]}>
+        <View style={wide && styles.deskSearch}>
+          <SearchBox value={search} onChange={setSearch} placeholder="Search name or licence" />
+        </View>
+        <ChipRow label="Status" options={STATUSES} value={status} onChange={setStatus} />
+        {wide && create && <Button compact icon={Plus} title={CREATE_TITLE} onPress={create} />}
+      </View>
+      {wide && list.items.length > 0 && <DealershipTableHead />}
+      <List {...list} gap={wide ? 0 : undefined} renderItem={renderItem} empty={empty} />
+    </Screen>
+  );
 }
+
+const styles = StyleSheet.create({
+  filters: { paddingHorizontal: SPACING.md, paddingTop: SPACING.md, gap: SPACING.sm },
+  deskFilters: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: SPACING.md,
+    paddingBottom: SPACING.md,
+  },
+  deskSearch: { flexGrow: 1, flexBasis: 240 },
+});

@@ -3,6 +3,7 @@ import Car from 'lucide-react-native/icons/car';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useMemo } from 'react';
+import PermissionBanner from '../../components/account/PermissionBanner';
 import ArrivalsPill from '../../components/dealer/ArrivalsPill';
 import CarListScreen from '../../components/dealer/CarListScreen';
 import NewCard from '../../components/dealer/NewCard';
@@ -50,6 +51,7 @@ export default function NewScreen({ navigation }) {
         label: 'Passed cars',
         onPress: () => navigation.navigate('PassedCars'),
       }}
+      banner={<PermissionBanner />}
       header={tools}
       empty={empty}
       {...arrivals.listProps}

@@ -1,5 +1,6 @@
 // The local PushChannel: needs no server, and fires a test notification on demand.
 import { setIconBadge } from './notifier';
+import { createSubscribers } from './subscribers';
 
 const TEST_NOTIFICATION = {
   kind: 'test',
@@ -7,14 +8,11 @@ const TEST_NOTIFICATION = {
   body: 'Notifications are working on this device.',
 };
 
-const handlers = new Set();
+const receivers = createSubscribers();
 
 export const localPushChannel = {
   register: async () => 'local',
-  onReceive(handler) {
-    handlers.add(handler);
-    return () => handlers.delete(handler);
-  },
+  onReceive: receivers.add,
   setBadge: setIconBadge,
-  fire: () => handlers.forEach((handler) => handler(TEST_NOTIFICATION)),
+  fire: () => receivers.tell(TEST_NOTIFICATION),
 };

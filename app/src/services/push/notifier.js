@@ -4,10 +4,13 @@ import { openSettings } from 'expo-linking';
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 import { isInFront } from './foreground';
+import { createSubscribers } from './subscribers';
 
 const CHANNEL_ID = 'listings';
 const ASKED_KEY = 'askedForNotifications';
 const LAST_TAP_KEY = 'lastNotificationTap';
+
+const permissionWatchers = createSubscribers();
 
 Notifications.setNotificationHandler({
   handleNotification: async () => ({
@@ -35,7 +38,10 @@ export const readPermission = async () => (await Notifications.getPermissionsAsy
 export async function askPermission() {
   await createAndroidChannel();
   await Notifications.requestPermissionsAsync();
+  permissionWatchers.tell();
 }
+
+export const watchPermission = permissionWatchers.add;
 
 /** Asks at sign-in, while the system will still show its prompt. Android reports that as denied. */
 export async function askPermissionUnprompted() {

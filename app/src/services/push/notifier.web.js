@@ -1,6 +1,9 @@
 // The browser's notifications. The page's title carries the badge, since there is no icon.
+import { createSubscribers } from './subscribers';
+
 const shown = new Set();
-const tapHandlers = new Set();
+const tapWatchers = createSubscribers();
+const permissionWatchers = createSubscribers();
 
 /** A browser has no link to its settings, and may be running at an empty desk. */
 export const TRAY = { countsAsSeen: false, openSettings: null };
@@ -12,7 +15,10 @@ export async function readPermission() {
   return permission === 'default' ? 'undetermined' : permission;
 }
 
-export const askPermission = () => window.Notification.requestPermission();
+export const askPermission = () =>
+  window.Notification.requestPermission().then(permissionWatchers.tell);
+
+export const watchPermission = permissionWatchers.add;
 
 /** A browser may ask only on a tap. */
 export async function askPermissionUnprompted() {}
@@ -25,7 +31,7 @@ export async function showInTray({ id, title, body, kind, listingId }) {
   notification.onclick = () => {
     window.focus();
     notification.close();
-    tapHandlers.forEach((onTap) => onTap({ kind, listingId }));
+    tapWatchers.tell({ kind, listingId });
   };
 }
 
@@ -33,7 +39,4 @@ export const clearTray = async () => shown.forEach((notification) => notificatio
 
 export async function setIconBadge() {}
 
-export function watchTaps(onTap) {
-  tapHandlers.add(onTap);
-  return () => tapHandlers.delete(onTap);
-}
+export const watchTaps = tapWatchers.add;

@@ -1,0 +1,49 @@
+// Invites someone by email.
+import { DISPLAY_NAME_FIELD, EMAIL_FIELD } from '@dealer-car-buying/rules/accounts';
+import { Text } from 'react-native';
+import { TEXT } from '../../constants/theme';
+import { useForm } from '../../hooks/useForm';
+import { checkWith } from '../../utils/fieldErrors';
+import ChipRow from '../controls/ChipRow';
+import FormSheet from '../forms/FormSheet';
+import TextField from '../forms/TextField';
+
+const check = checkWith({ email: EMAIL_FIELD, displayName: DISPLAY_NAME_FIELD });
+
+const STAFF_ROLES = [
+  { value: false, label: 'Staff' },
+  { value: true, label: 'Admin' },
+];
+
+export default function InviteSheet({ title, about, offersAdmin, onInvite, onClose }) {
+  const form = useForm({ email: '', displayName: '', ...(offersAdmin && { isAdmin: false }) });
+  const invite = () => form.submit(onInvite, check);
+
+  return (
+    <FormSheet
+      title={title}
+      form={form}
+      submitTitle="Send invitation"
+      onSubmit={invite}
+      onClose={onClose}
+    >
+      <Text style={TEXT.secondary}>{about}</Text>
+      <TextField
+        label="Email"
+        kind="email"
+        autoComplete="off"
+        onSubmitEditing={invite}
+        {...form.field('email')}
+      />
+      <TextField
+        label="Name (optional)"
+        autoCapitalize="words"
+        onSubmitEditing={invite}
+        {...form.field('displayName')}
+      />
+      {offersAdmin && (
+        <ChipRow wrap label="Role" options={STAFF_ROLES} {...form.field('isAdmin')} />
+      )}
+    </FormSheet>
+  );
+}

@@ -1,0 +1,15 @@
+// The platform's switch, in the brand's colour.
+import { Switch } from 'react-native';
+import { COLORS } from '../../constants/theme';
+
+export default function Toggle({ label, value, onChange }) {
+  return (
+    <Switch
+      aria-label={label}
+      value={value}
+      onValueChange={onChange}
+      trackColor={{ false: COLORS.fieldBorder, true: COLORS.brand }}
+      thumbColor={COLORS.card}
+    />
+  );
+}

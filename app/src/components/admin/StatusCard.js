@@ -1,0 +1,85 @@
+// Suspends, reinstates or closes a dealership, after saying what will follow.
+import { formatCount } from '@dealer-car-buying/rules/formats';
+import { DEALERSHIP_CHANGES } from '@dealer-car-buying/rules/lifecycle';
+import { useState } from 'react';
+import { showToast } from '../../services/toast';
+import Button from '../controls/Button';
+import ConfirmAction from '../feedback/ConfirmAction';
+import Card from '../layout/Card';
+import Row from '../layout/Row';
+
+const STANDINGS = {
+  active: 'Active. Its members can sign in, and matching cars reach it.',
+  suspended: 'Suspended. Its members cannot sign in, and no cars reach it.',
+  closed: 'Closed for good. Its name stays on its quotes and deals.',
+};
+
+function lossOfAccess({ openQuoteCount, unfinishedDeals }) {
+  return [
+    'Its members lose access at once, and no more cars reach it.',
+    openQuoteCount > 0 &&
+      `${formatCount(openQuoteCount, 'open quote')} will be withdrawn from sellers’ menus.`,
+    unfinishedDeals.length > 0 &&
+      `${formatCount(unfinishedDeals.length, 'unfinished deal')} will be flagged for staff.`,
+  ]
+    .filter(Boolean)
+    .join(' ');
+}
+
+const CHANGES = {
+  active: {
+    verb: 'Reinstate',
+    done: 'reinstated',
+    explain: () =>
+      'Its members can sign in again, and new cars will reach it. Quotes that were withdrawn stay withdrawn.',
+  },
+  suspended: {
+    verb: 'Suspend',
+    done: 'suspended',
+    explain: (dealership) => `${lossOfAccess(dealership)} You can reinstate it later.`,
+  },
+  closed: {
+    verb: 'Close',
+    done: 'closed',
+    explain: (dealership) =>
+      `${lossOfAccess(dealership)} Its name stays on its records. Closing cannot be undone.`,
+  },
+};
+
+export default function StatusCard({ dealership, onChange }) {
+  const [wanted, setWanted] = useState(null);
+  const nextStatuses = DEALERSHIP_CHANGES[dealership.status];
+  const change = CHANGES[wanted];
+
+  async function apply() {
+    await onChange(wanted);
+    showToast(`${dealership.name} was ${change.done}`);
+  }
+
+  return (
+    <Card title="Status" subtitle={STANDINGS[dealership.status]}>
+      {nextStatuses.length > 0 && (
+        <Row minWidth={150}>
+          {nextStatuses.map((status) => (
+            <Button
+              key={status}
+              variant={status === 'closed' ? 'danger' : 'secondary'}
+              title={`${CHANGES[status].verb} dealership`}
+              onPress={() => setWanted(status)}
+            />
+          ))}
+        </Row>
+      )}
+      {change && (
+        <ConfirmAction
+          danger={wanted !== 'active'}
+          title={`${change.verb} ${dealership.name}?`}
+          message={change.explain(dealership)}
+          confirmTitle={change.verb}
+          action={apply}
+          onClose={() => setWanted(null)}
+        />
+      )}
+    </Card>
+  );
+}
