@@ -56,6 +56,14 @@ describeOnBothDatabases('mail about accounts', ({ start }) => {
     assert.equal((await tryCode(market, inviteCode)).status, 200);
   });
 
+  it('limits the invitations that an owner can have mailed', async (test) => {
+    const market = await startWithMail(test, start);
+    const owner = await market.addDealer();
+    await times(100, () => owner.post('/dealership/members', { email }));
+    await owner.refused('too_many_requests', 'post', '/dealership/members', { email });
+    assert.equal((await market.mailAfter()).length, 1);
+  });
+
   it('retries with back-off, and sends only the latest code', async (test) => {
     const market = await startWithMail(test, start);
     market.mailbox.refusal = 451;

@@ -2,9 +2,9 @@
 import assert from 'node:assert/strict';
 import { it } from 'node:test';
 import { DAY, MINUTE, SECOND } from '@dealer-car-buying/rules/durations';
-import { holdChoice } from '../../src/services/listings/choice.js';
 import { mailMissedNotifications } from '../../src/services/notifications/mailFallback.js';
 import { times } from '../accounts/support.js';
+import { chooseOffer } from '../listings/support.js';
 import { describeOnBothDatabases } from '../support/databases.js';
 import { startMailServer, startWithMail } from '../support/mailServer.js';
 import { ADMIN_EMAIL } from '../support/market.js';
@@ -104,9 +104,7 @@ describeOnBothDatabases('the mail fallback', ({ start }) => {
     const [recorded, waiting] = await times(2, () => market.publish());
     for (const listing of [recorded, waiting]) {
       await market.quote(owner, listing, 18_000);
-      const choice = { offerNumber: 1, at: market.clock.now(), messageId: null };
-      const stored = { ...listing, closesAt: Date.parse(listing.closesAt) };
-      await market.context.transact((tx) => holdChoice(tx, stored, choice));
+      await chooseOffer(market, listing, 1);
     }
     await market.accept(recorded, 1);
     market.clock.advance(WAIT);

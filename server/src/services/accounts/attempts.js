@@ -1,4 +1,4 @@
-// Limits on guessing passwords and codes, and on asking for resets.
+// Limits on guessing passwords and codes, and on mail that users can cause.
 import { isPasswordTooLong } from '@dealer-car-buying/rules/accounts';
 import { MINUTE } from '@dealer-car-buying/rules/durations';
 import * as Allowance from '../../models/Allowance.js';
@@ -14,6 +14,7 @@ const MAX_ATTEMPTS = {
   codesFromAddress: 30,
   resetsForEmail: 5,
   resetsFromAddress: 30,
+  invitationMailsByOwner: 100,
 };
 
 export const limitOn = (name, ...subject) => ({

@@ -5,6 +5,7 @@ import * as Member from '../../models/Member.js';
 import { Refusal } from '../../utils/errors.js';
 import { lockAccounts } from './access.js';
 import { recordAccountEvent } from './accountEvents.js';
+import { countAttempt, limitOn } from './attempts.js';
 import { issueCode, redeemCode } from './codes.js';
 import { replacePassword } from './passwords.js';
 import { startSession } from './sessions.js';
@@ -23,6 +24,9 @@ export const insertMember = ({ db, clock }, { displayName, ...values }) =>
 /** Gives a pending member a new code. The caller holds the accounts lock. */
 export async function sendInvitation(tx, inviter, member) {
   await requireUnusedEmail(tx, member.email);
+  if (tx.mailer && inviter.dealershipId) {
+    await countAttempt(tx, limitOn('invitationMailsByOwner', inviter.id));
+  }
   await recordAccountEvent(tx, inviter, 'member_invited', member);
   return issueCode(tx, inviter, 'invitation', member);
 }

@@ -1,0 +1,71 @@
+// Who may call the routes about listings, photos, quotes and deals.
+import { chooseOffer } from '../listings/support.js';
+import { photoForm, sampleJpeg } from '../support/market.js';
+import { DEALERS, ITS_DEALERS, ITS_DEALERS_AND_STAFF, STAFF, sending } from './scene.js';
+
+const REASON = { reason: 'A sample reason' };
+
+const STAGES = {
+  draft: (scene) => scene.addDraft(),
+  verified: async (scene) =>
+    scene.staff.post(`/staff/listings/${(await scene.addDraft()).id}/verify`),
+  open: (scene) => scene.publish(),
+  quoted: (scene) => scene.quoted(),
+  async chosen(scene) {
+    const listing = await scene.quoted();
+    await chooseOffer(scene, listing, 1);
+    return listing;
+  },
+  won: (scene) => scene.won(),
+  withdrawn: async (scene) =>
+    scene.staff.post(`/staff/listings/${(await scene.publish()).id}/withdraw`),
+};
+
+/** A call on a new listing at that stage. `more` gives the rest of the call from the listing. */
+const on = (stage, more) => async (scene) => {
+  const listing = await STAGES[stage](scene);
+  return { id: listing.id, ...(await more?.(listing)) };
+};
+const firstPhoto = ({ photos }) => ({ photoId: photos[0].id, size: 'card' });
+
+export const LISTING_ROWS = {
+  'GET /listings': [DEALERS, () => ({ query: { tab: 'new' } })],
+  'GET /listings/:id': [ITS_DEALERS, on('open')],
+  'POST /listings/:id/read': [ITS_DEALERS, on('open')],
+  'PUT /listings/:id/pass': [ITS_DEALERS, on('open')],
+  'DELETE /listings/:id/pass': [ITS_DEALERS, on('open')],
+  'PUT /listings/:id/quote': [ITS_DEALERS, on('open', sending({ amount: 18_000 }))],
+  'POST /deals/:id/complete': [ITS_DEALERS, on('won', ({ deal }) => ({ id: deal.id }))],
+
+  'GET /listings/:id/photos/:photoId/:size': [ITS_DEALERS_AND_STAFF, on('open', firstPhoto)],
+  'POST /listings/:id/photos': [
+    STAFF,
+    on('draft', async () => ({ body: photoForm(await sampleJpeg()) })),
+  ],
+  'PUT /staff/listings/:id/photos/order': [
+    STAFF,
+    on('draft', ({ photos }) => ({ body: { photoIds: photos.map(({ id }) => id).reverse() } })),
+  ],
+  'DELETE /staff/listings/:id/photos/:photoId': [STAFF, on('draft', firstPhoto)],
+
+  'GET /staff/listings': [STAFF],
+  'GET /staff/listings/counts': [STAFF],
+  'GET /staff/routing-preview': [
+    STAFF,
+    () => ({ query: { state: 'VIC', bodyType: 'Sedan', make: 'Toyota' } }),
+  ],
+  'POST /staff/listings': [STAFF, sending({ registration: 'ABC123' })],
+  'GET /staff/listings/:id': [STAFF, on('open')],
+  'PATCH /staff/listings/:id': [STAFF, on('draft', sending({ colour: 'Blue' }))],
+  'POST /staff/listings/:id/verify': [STAFF, on('draft')],
+  'POST /staff/listings/:id/publish': [STAFF, on('verified')],
+  'POST /staff/listings/:id/withdraw': [STAFF, on('open')],
+  'POST /staff/listings/:id/accept': [STAFF, on('quoted', sending({ offerNumber: 1 }))],
+  'POST /staff/listings/:id/dismiss-choice': [STAFF, on('chosen')],
+  'POST /staff/listings/:id/fall-through': [STAFF, on('won', sending(REASON))],
+  'POST /staff/listings/:id/relist': [STAFF, on('withdrawn')],
+  'POST /staff/listings/:id/quotes/:quoteId/withdraw': [
+    STAFF,
+    on('quoted', ({ quotes }) => ({ quoteId: quotes[0].id, body: REASON })),
+  ],
+};

@@ -1,0 +1,51 @@
+// Who may call the routes about sellers' texts. No member's token opens a gateway's route.
+import { createClient } from '../support/client.js';
+import { WEBHOOK_SECRET, photoForm, sampleJpeg, samplePhone } from '../support/market.js';
+import { STAFF, always } from './scene.js';
+
+const GATEWAY_ONLY = always('wrong_credentials');
+
+let serial = 5000;
+
+/** A new thread whose seller has texted a rego with a picture. */
+async function newThread(scene) {
+  const phone = samplePhone(++serial);
+  const form = photoForm(await sampleJpeg());
+  const fields = { id: crypto.randomUUID(), from: phone, body: 'ABC123' };
+  for (const [name, value] of Object.entries(fields)) form.append(name, value);
+  await createClient(scene, WEBHOOK_SECRET).post('/sms/inbound', form);
+  await scene.runJobs();
+  return scene.thread(phone);
+}
+
+const onThread = (body) => async (scene) => ({ phone: (await newThread(scene)).phone, body });
+
+export const TEXT_ROWS = {
+  'POST /sms/inbound': [GATEWAY_ONLY],
+  'POST /sms/kannel': [GATEWAY_ONLY],
+  'GET /sms/kannel/receipt': [GATEWAY_ONLY],
+  'POST /sms/android': [GATEWAY_ONLY],
+
+  'GET /staff/status': [STAFF],
+  'POST /staff/practice-texts': [STAFF, () => ({ body: { from: samplePhone(0), body: 'Hello' } })],
+  'GET /staff/threads': [STAFF],
+  'GET /staff/threads/:phone': [STAFF, onThread()],
+  'POST /staff/threads/:phone/messages': [STAFF, onThread({ body: 'Thanks' })],
+  'PUT /staff/threads/:phone/claim': [STAFF, onThread()],
+  'DELETE /staff/threads/:phone/claim': [STAFF, onThread()],
+  'POST /staff/threads/:phone/resolve': [STAFF, onThread()],
+  'POST /staff/threads/:phone/close': [STAFF, onThread()],
+  'POST /staff/threads/:phone/enquiries': [STAFF, onThread()],
+  'POST /staff/threads/:phone/draft': [STAFF, onThread()],
+  'GET /staff/pictures/:id': [
+    STAFF,
+    async (scene) => ({ id: (await newThread(scene)).pictures[0].id }),
+  ],
+  'POST /staff/listings/:id/pictures': [
+    STAFF,
+    async (scene) => {
+      const { phone } = await newThread(scene);
+      return { id: (await scene.addDraft({ seller: { phone } })).id };
+    },
+  ],
+};
