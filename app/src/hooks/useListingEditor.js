@@ -10,12 +10,17 @@ import { useStaffListing } from './useStaffListing';
 
 const DONE_MESSAGES = { save: 'Saved', verify: 'Verified', publish: 'Published' };
 
-const namesOf = (fields) => fields.map(({ label }) => label).join(', ');
+const notSaved = (fields) => ({
+  message: 'Not saved',
+  detail: fields
+    .map(({ label, error }) => (error.includes(label) ? error : `${label}: ${error}`))
+    .join('\n'),
+});
 
 function findFormProblem({ changed, contested }) {
   const invalid = changed.filter(({ error }) => error);
-  if (invalid.length) return { message: `Not saved. Check: ${namesOf(invalid)}` };
-  return contested.length ? { message: `Choose which to keep: ${namesOf(contested)}` } : null;
+  if (invalid.length) return notSaved(invalid);
+  return contested.length ? { message: 'Choose which change to keep' } : null;
 }
 
 export function useListingEditor(id, onCreated) {
@@ -30,16 +35,17 @@ export function useListingEditor(id, onCreated) {
   const running = useRef(false);
   const creation = useRef(null);
 
-  async function send(fields) {
-    const values = { id, editVersion: listing?.editVersion, ...toListingValues(fields) };
+  /** Saves `fields` to `target`, or with no target creates the listing. */
+  async function send(fields, target) {
+    const values = { id: target?.id, editVersion: target?.editVersion, ...toListingValues(fields) };
     const saved = await saveListing(values).unwrap();
     const sent = fields.map(({ key, text }) => ({
       key,
       typed: text,
       stored: storedValue(saved, key),
     }));
-    dispatch(editsSaved({ id, savedId: saved.id, sent }));
-    if (!id) onCreated(saved.id);
+    dispatch(editsSaved({ id: target?.id, savedId: saved.id, sent }));
+    if (!target) onCreated(saved.id);
     return saved;
   }
 
@@ -58,11 +64,10 @@ export function useListingEditor(id, onCreated) {
       const { data: latest = listing } = await refetch();
       return { ...refusal, action, missed: changesFrom(listing, latest) };
     }
-    const named = Object.keys(refusal.fields ?? {}).flatMap((key) => FORM_FIELDS[key] ?? []);
-    const isAboutFields = refusal.code === 'invalid' && named.length > 0;
-    return isAboutFields
-      ? { message: `Not saved. Check: ${namesOf(named)}` }
-      : { ...refusal, action };
+    const invalid = Object.entries(refusal.code === 'invalid' ? (refusal.fields ?? {}) : {})
+      .filter(([key]) => key in FORM_FIELDS)
+      .map(([key, message]) => ({ label: FORM_FIELDS[key].label, error: message }));
+    return invalid.length ? notSaved(invalid) : { ...refusal, action };
   }
 
   /** `action` is save, verify or publish. */
@@ -76,9 +81,9 @@ export function useListingEditor(id, onCreated) {
     running.current = true;
     setBusyWith(action);
     try {
-      let saved = listing;
-      if (!id) saved = await create(form.changed);
-      else if (form.changed.length) saved = await send(form.changed);
+      let saved = listing ?? (await creation.current);
+      if (!saved) saved = await create(form.changed);
+      else if (form.changed.length) saved = await send(form.changed, saved);
       if (action !== 'save') {
         await actOnListing({ id: saved.id, action, editVersion: saved.editVersion }).unwrap();
       }

@@ -17,10 +17,12 @@ export function useListingForm(id, listing) {
   const fields = readForm(listing, edits, now);
   const changed = fields.filter((each) => each.changed && isEditable(listing, each.key));
   const type = (key, typed, base) => dispatch(fieldEdited({ id, key, typed, base }));
+  const drop = (dropped) => dispatch(editsDropped({ id, keys: dropped?.map(({ key }) => key) }));
 
   /** The props of the field that edits `key`. Its error waits until the typing is done. */
   function field(key) {
-    const { label, text, value, error, base } = fields.find((each) => each.key === key);
+    const state = fields.find((each) => each.key === key);
+    const { label, text, value, error, base } = state;
     return {
       label,
       value: text,
@@ -32,7 +34,8 @@ export function useListingForm(id, listing) {
       },
       onBlur() {
         setTypingIn(null);
-        if (edits[key] && !error) type(key, writeValue(key, value), base);
+        if (!state.changed) drop([state]);
+        else if (!error) type(key, writeValue(key, value), base);
       },
     };
   }
@@ -46,7 +49,7 @@ export function useListingForm(id, listing) {
     /** Edits that can no longer be saved, because the listing was published or ended first. */
     stranded: fields.filter((each) => each.changed && !isEditable(listing, each.key)),
     keepMine: ({ key, text, stored }) => type(key, text, stored),
-    drop: (dropped) => dispatch(editsDropped({ id, keys: dropped?.map(({ key }) => key) })),
+    drop,
     showErrors(refusedFields = {}) {
       setTypingIn(null);
       setRefused(refusedFields);

@@ -2,6 +2,7 @@
 import { nanoid } from '@reduxjs/toolkit';
 import { useEffect, useRef, useState } from 'react';
 import { useDispatch } from 'react-redux';
+import { REQUEST_TIMEOUT_MS } from '../config/server';
 import { pickPhotos, prepareUpload } from '../services/photoPicker';
 import { showToast } from '../services/toast';
 import { staffListingApi, uploadListingPhoto } from '../store/staffListingApi';
@@ -26,23 +27,35 @@ export function useListingPhotos(listing, requireId) {
 
   const update = ({ key }, values) =>
     setUploads((all) => all.map((each) => (each.key === key ? { ...each, ...values } : each)));
-  const dismiss = ({ key }) => setUploads((all) => all.filter((each) => each.key !== key));
 
-  async function send(upload) {
+  function dismiss({ key, attempt }) {
+    attempt?.abort();
+    setUploads((all) => all.filter((each) => each.key !== key));
+  }
+
+  async function send(upload, signal) {
+    if (signal.aborted) return;
+    const slowTimer = setTimeout(() => update(upload, { isSlow: true }), REQUEST_TIMEOUT_MS);
     try {
       const file = await prepareUpload(upload);
-      const onProgress = (progress) => update(upload, { progress });
-      await dispatch(uploadListingPhoto(await requireId(), file, onProgress));
+      const onProgress = (progress) => signal.aborted || update(upload, { progress });
+      await dispatch(uploadListingPhoto(await requireId(), file, { signal, onProgress }));
       dismiss(upload);
     } catch (error) {
+      if (signal.aborted) return;
       update(upload, { error });
       if (!isShown.current) showToast(`${upload.name} was not added`, { tone: 'error' });
+    } finally {
+      clearTimeout(slowTimer);
     }
   }
 
+  /** Sends a photo after the others, in place of any attempt that is still under way. */
   function enqueue(upload) {
-    update(upload, { progress: 0, error: null });
-    queue.current = queue.current.then(() => send(upload));
+    upload.attempt?.abort();
+    const attempt = new AbortController();
+    update(upload, { attempt, progress: 0, isSlow: false, error: null });
+    queue.current = queue.current.then(() => send(upload, attempt.signal));
   }
 
   /** `source` is camera or library. */

@@ -76,24 +76,27 @@ export const staffListingApi = baseApi
   });
 
 /** Not a mutation, since the cache holds back every refetch while one of those is pending. */
-export const uploadListingPhoto = (id, file, onProgress) => async (dispatch) => {
-  const data = new FormData();
-  data.append('photo', file);
-  const photo = await request({
-    method: 'POST',
-    url: ENDPOINTS.uploadPhoto(id),
-    data,
-    headers: { 'Content-Type': 'multipart/form-data' },
-    timeout: UPLOAD_TIMEOUT_MS,
-    onUploadProgress: ({ progress = 0 }) => onProgress(progress),
-  });
-  dispatch(
-    baseApi.util.updateQueryData('staffListing', id, ({ photos }) => {
-      if (!photos.some((known) => known.id === photo.id)) photos.push(photo);
-    }),
-  );
-  dispatch(baseApi.util.invalidateTags([OVERVIEW, tagOf(id)]));
-};
+export const uploadListingPhoto =
+  (id, file, { signal, onProgress }) =>
+  async (dispatch) => {
+    const data = new FormData();
+    data.append('photo', file);
+    const photo = await request({
+      method: 'POST',
+      url: ENDPOINTS.uploadPhoto(id),
+      data,
+      headers: { 'Content-Type': 'multipart/form-data' },
+      signal,
+      timeout: UPLOAD_TIMEOUT_MS,
+      onUploadProgress: ({ progress = 0 }) => onProgress(progress),
+    });
+    dispatch(
+      baseApi.util.updateQueryData('staffListing', id, ({ photos }) => {
+        if (!photos.some((known) => known.id === photo.id)) photos.push(photo);
+      }),
+    );
+    dispatch(baseApi.util.invalidateTags([OVERVIEW, tagOf(id)]));
+  };
 
 function tagsTouchedBy({ topic, listingId, phone }) {
   if (topic === 'thread') return [tagOf(phone)];

@@ -61,11 +61,10 @@ export const readForm = (listing, edits, now) =>
   Object.entries(FORM_FIELDS).map(([key, { label }]) => {
     const stored = storedValue(listing, key);
     const edit = edits[key];
-    const { value = null, error } = edit ? readTyped(key, edit.typed, now) : { value: stored };
-    const isUntouched = !edit || (!error && value === edit.base && value !== stored);
-    if (isUntouched) {
+    if (!edit) {
       return { key, label, text: writeValue(key, stored), value: stored, stored, base: stored };
     }
+    const { value = null, error } = readTyped(key, edit.typed, now);
     const changed = Boolean(error) || value !== stored;
     const base = changed ? edit.base : stored;
     const contested = base !== stored;

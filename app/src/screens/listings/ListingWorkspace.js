@@ -2,13 +2,14 @@
 import { useNavigation } from '@react-navigation/native';
 import MessageSquare from 'lucide-react-native/icons/message-square';
 import { useEffect, useRef } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Button from '../../components/controls/Button';
 import ErrorState from '../../components/feedback/ErrorState';
 import FailureBanner from '../../components/feedback/FailureBanner';
 import { SkeletonCards } from '../../components/feedback/Skeleton';
-import Row from '../../components/layout/Row';
+import ButtonRow from '../../components/listings/ButtonRow';
 import DraftSections from '../../components/listings/editor/DraftSections';
+import EditorColumns from '../../components/listings/editor/EditorColumns';
 import EditorFooter from '../../components/listings/editor/EditorFooter';
 import FrozenFacts from '../../components/listings/editor/FrozenFacts';
 import PublishChecklist from '../../components/listings/editor/PublishChecklist';
@@ -22,7 +23,7 @@ import ChoiceCard from '../../components/listings/offers/ChoiceCard';
 import DealCard from '../../components/listings/offers/DealCard';
 import OffersSection from '../../components/listings/offers/OffersSection';
 import PhotosSection from '../../components/listings/photos/PhotosSection';
-import { COLORS, LAYOUT, SPACING } from '../../constants/theme';
+import { COLORS, SPACING } from '../../constants/theme';
 import { useLayout } from '../../hooks/useLayout';
 import { useListingEditor } from '../../hooks/useListingEditor';
 import { useListingPhotos } from '../../hooks/useListingPhotos';
@@ -51,7 +52,7 @@ export default function ListingWorkspace({ id, narrow, onCreated }) {
     return error ? (
       <ErrorState error={error} onRetry={refetch} />
     ) : (
-      <SkeletonCards style={styles.page} />
+      <SkeletonCards style={styles.loading} />
     );
   }
 
@@ -64,18 +65,19 @@ export default function ListingWorkspace({ id, narrow, onCreated }) {
 
   const summary = listing && (
     <ListingSummary listing={listing}>
-      <Row minWidth={150} style={styles.actions}>
+      <ButtonRow>
         {!narrow && listing.seller?.phone && (
           <Button
             compact
             variant="secondary"
             icon={MessageSquare}
-            title="Seller’s thread"
+            title="Thread"
+            label="Seller’s thread"
             onPress={openThread}
           />
         )}
         <EndingActions listing={listing} act={act} onOpenListing={openListing} />
-      </Row>
+      </ButtonRow>
     </ListingSummary>
   );
   const sellerAndPhotos = (
@@ -85,43 +87,37 @@ export default function ListingWorkspace({ id, narrow, onCreated }) {
     </>
   );
 
+  const side = (
+    <>
+      {hasTwoColumns && summary}
+      {isDraft && <PublishChecklist {...readiness} />}
+      {listing && <OtherListings listing={listing} onOpenListing={openListing} />}
+      {listing && <Timeline timeline={listing.timeline} />}
+    </>
+  );
+
   return (
     <View style={styles.pane}>
-      <ScrollView
-        ref={scroller}
-        tabIndex={0}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={[styles.page, hasTwoColumns && styles.columns]}
-      >
-        <View style={[styles.column, hasTwoColumns && styles.main]}>
-          <FailureBanner error={error} detail="This may be out of date." onRetry={refetch} />
-          {!hasTwoColumns && summary}
-          {listing && <ListingNotices listing={listing} />}
-          {isDraft ? (
-            <DraftSections listing={listing} form={form} isVerified={readiness.isVerified}>
-              {sellerAndPhotos}
-            </DraftSections>
-          ) : (
-            <>
-              {listing.choice && listing.status === 'open' && (
-                <ChoiceCard listing={listing} act={act} onRecord={record} />
-              )}
-              {listing.deal && <DealCard deal={listing.deal} />}
-              {listing.publishedAt && (
-                <OffersSection listing={listing} act={act} onRecord={record} />
-              )}
-              <FrozenFacts listing={listing} />
-              {sellerAndPhotos}
-            </>
-          )}
-        </View>
-        <View style={[styles.column, hasTwoColumns && styles.side]}>
-          {hasTwoColumns && summary}
-          {isDraft && <PublishChecklist {...readiness} />}
-          {listing && <OtherListings listing={listing} onOpenListing={openListing} />}
-          {listing && <Timeline timeline={listing.timeline} />}
-        </View>
-      </ScrollView>
+      <EditorColumns split={hasTwoColumns} side={side} scrollRef={scroller}>
+        <FailureBanner error={error} detail="This may be out of date." onRetry={refetch} />
+        {!hasTwoColumns && summary}
+        {listing && <ListingNotices listing={listing} />}
+        {isDraft ? (
+          <DraftSections listing={listing} form={form} isVerified={readiness.isVerified}>
+            {sellerAndPhotos}
+          </DraftSections>
+        ) : (
+          <>
+            {listing.choice && listing.status === 'open' && (
+              <ChoiceCard listing={listing} act={act} onRecord={record} />
+            )}
+            {listing.deal && <DealCard deal={listing.deal} />}
+            {listing.publishedAt && <OffersSection listing={listing} act={act} onRecord={record} />}
+            <FrozenFacts listing={listing} />
+            {sellerAndPhotos}
+          </>
+        )}
+      </EditorColumns>
       <EditorFooter editor={editor} readiness={readiness} compact={compact} />
     </View>
   );
@@ -129,16 +125,5 @@ export default function ListingWorkspace({ id, narrow, onCreated }) {
 
 const styles = StyleSheet.create({
   pane: { flex: 1, backgroundColor: COLORS.page },
-  page: {
-    width: '100%',
-    maxWidth: LAYOUT.pageWidth,
-    alignSelf: 'center',
-    padding: SPACING.md,
-    gap: SPACING.md,
-  },
-  columns: { flexDirection: 'row', alignItems: 'flex-start' },
-  column: { gap: SPACING.md },
-  main: { flex: 1 },
-  side: { width: 380 },
-  actions: { marginTop: SPACING.xs, gap: SPACING.sm },
+  loading: { padding: SPACING.md },
 });

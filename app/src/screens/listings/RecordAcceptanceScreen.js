@@ -53,7 +53,7 @@ function Acceptance({ id, givenNumber, navigation }) {
       {listing.deal && <DealCard deal={listing.deal} />}
       {!obstacle && listing.choice && <ChoiceCard listing={listing} act={act} />}
       {!obstacle && (
-        <FormSection title="The seller’s choice">
+        <FormSection title="Offer to accept">
           <TextField
             label="Offer number"
             kind="number"

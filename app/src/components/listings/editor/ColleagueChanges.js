@@ -22,7 +22,7 @@ function Clash({ listing, form }) {
       </Text>
       <ValueChange name={field.key} from={field.base} to={field.stored} />
       <Text style={TEXT.label}>Yours: {field.text || 'blank'}</Text>
-      <Row>
+      <Row style={styles.answers}>
         <Button compact variant="secondary" title="Use theirs" onPress={() => form.drop([field])} />
         <Button
           compact
@@ -64,5 +64,6 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.control,
     backgroundColor: BANNER_TONES.warning.backgroundColor,
   },
+  answers: { maxWidth: 380 },
   title: { ...TEXT.label, color: BANNER_TONES.warning.color },
 });

@@ -20,7 +20,13 @@ export default function EditorFooter({ editor, readiness, compact }) {
       <View style={styles.column}>
         {hasNotice && (
           <ScrollView tabIndex={0} style={styles.notices} contentContainerStyle={styles.stack}>
-            {!hasClash && <FailureBanner error={failure} onRetry={() => run(failure.action)} />}
+            {!hasClash && (
+              <FailureBanner
+                error={failure}
+                detail={failure?.detail}
+                onRetry={() => run(failure.action)}
+              />
+            )}
             <ColleagueChanges listing={listing} form={form} missed={failure?.missed} />
           </ScrollView>
         )}

@@ -13,9 +13,7 @@ export const describeMatches = (count) => `Matches ${formatCount(count, 'dealers
 
 function Matches({ count }) {
   if (count === undefined) {
-    return (
-      <Text style={TEXT.secondary}>State, body type and make decide which dealerships get it.</Text>
-    );
+    return <Text style={TEXT.secondary}>State, body type and make decide who gets it.</Text>;
   }
   return (
     <Banner

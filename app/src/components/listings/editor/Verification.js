@@ -8,7 +8,7 @@ import { TEXT } from '../../../constants/theme';
 import { openWebPage } from '../../../services/webPages';
 import Button from '../../controls/Button';
 import Banner from '../../feedback/Banner';
-import Row from '../../layout/Row';
+import ButtonRow from '../ButtonRow';
 
 export function VerifiedBy({ listing: { verifiedAt, verifiedByName } }) {
   return verifiedAt ? (
@@ -47,13 +47,13 @@ export default function Verification({ listing, state, isVerified }) {
             : 'Check the registration and VIN against the official records, then Verify.'}
         </Text>
       )}
-      <Row minWidth={150}>
+      <ButtonRow>
         <CheckLink
           title={state ? `${state} rego check` : 'Rego check'}
           url={STATES[state]?.regoCheckUrl}
         />
-        <CheckLink title="PPSR search" url={PPSR_URL} />
-      </Row>
+        <CheckLink title="PPSR" url={PPSR_URL} />
+      </ButtonRow>
     </>
   );
 }

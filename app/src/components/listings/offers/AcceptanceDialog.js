@@ -14,7 +14,7 @@ export default function AcceptanceDialog({ listing, quote, ...dialog }) {
     <ConfirmDialog
       visible
       title={`Accept ${formatDollars(quote.amount)} from ${quote.dealershipName}?`}
-      confirmTitle={isByText ? 'Confirm' : 'Accept anyway'}
+      confirmTitle="Confirm"
       {...dialog}
     >
       {!isByText && (

@@ -5,8 +5,8 @@ import { StyleSheet, Text } from 'react-native';
 import { BANNER_TONES, COLORS, RADIUS, TEXT } from '../../../constants/theme';
 import Button from '../../controls/Button';
 import Card from '../../layout/Card';
-import Row from '../../layout/Row';
 import ActionDialog from '../ActionDialog';
+import ButtonRow from '../ButtonRow';
 import OfferLine from './OfferLine';
 
 /** Without `onRecord` it shows only the text, for the screen that does the recording. */
@@ -22,17 +22,18 @@ export default function ChoiceCard({ listing: { choice, quotes }, act, onRecord 
     >
       {choice.text ? <Text style={styles.words}>“{choice.text}”</Text> : null}
       {onRecord && quote && <OfferLine quote={quote} />}
-      <Row minWidth={170}>
+      <ButtonRow>
         {onRecord && (
           <Button title="Record acceptance" onPress={() => onRecord(choice.offerNumber)} />
         )}
         <Button
           compact={!onRecord}
           variant="secondary"
-          title="Dismiss choice"
+          title="Dismiss"
+          label="Dismiss choice"
           onPress={() => setIsDismissing(true)}
         />
-      </Row>
+      </ButtonRow>
       {isDismissing && (
         <ActionDialog
           title="Dismiss this choice?"

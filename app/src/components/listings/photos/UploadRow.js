@@ -11,8 +11,11 @@ import IconButton from '../../controls/IconButton';
 const FINAL_CODES = ['invalid', 'wrong_status'];
 
 export default function UploadRow({ upload, onRetry, onDismiss }) {
-  const { name, uri, progress = 0, error } = upload;
+  const { name, uri, progress = 0, isSlow, error } = upload;
   const percent = Math.round(progress * 100);
+  // Once every byte has gone the server may keep the photo, so stopping could add it twice.
+  const canStop = Boolean(error) || progress < 1;
+  const canRetry = error ? !FINAL_CODES.includes(error.code) : isSlow && canStop;
 
   return (
     <View style={[styles.row, error && styles.failed]}>
@@ -42,11 +45,15 @@ export default function UploadRow({ upload, onRetry, onDismiss }) {
         )}
       </View>
       <View style={styles.tools}>
-        {!error && <Text style={styles.percent}>{percent ? `${percent}%` : 'Waiting'}</Text>}
-        {error && !FINAL_CODES.includes(error.code) && (
+        {!error && (
+          <Text style={styles.percent}>
+            {percent ? `${percent}%` : isSlow ? 'Slow' : 'Waiting'}
+          </Text>
+        )}
+        {canRetry && (
           <IconButton icon={RotateCw} size={20} label={`Retry ${name}`} onPress={onRetry} />
         )}
-        {error && <IconButton icon={X} size={20} label={`Remove ${name}`} onPress={onDismiss} />}
+        {canStop && <IconButton icon={X} size={20} label={`Remove ${name}`} onPress={onDismiss} />}
       </View>
     </View>
   );
@@ -74,6 +81,6 @@ const styles = StyleSheet.create({
   error: { ...TEXT.secondary, color: COLORS.danger },
   track: { height: 6, borderRadius: RADIUS.round, backgroundColor: COLORS.pale },
   bar: { height: 6, borderRadius: RADIUS.round, backgroundColor: COLORS.brand },
-  tools: { flexDirection: 'row' },
-  percent: { ...TEXT.caption, width: 56, textAlign: 'center', color: COLORS.textOnMuted },
+  tools: { flexDirection: 'row', alignItems: 'center' },
+  percent: { ...TEXT.caption, minWidth: 44, textAlign: 'center', color: COLORS.textOnMuted },
 });
