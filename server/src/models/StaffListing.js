@@ -1,6 +1,7 @@
 // Listings as staff browse and search them.
 import { readSearch } from '@dealer-car-buying/rules/search';
 import { sql } from 'kysely';
+import { toMobile } from '../utils/phones.js';
 import { flaggedListingIds } from './Deal.js';
 import { withFirstPhoto } from './Photo.js';
 import { fetchPage } from './paging.js';
@@ -8,6 +9,7 @@ import { holdsText, matchesCar, phoneDigitsOf } from './searching.js';
 
 // Any shorter code would be found in most VINs.
 const MIN_VIN_SEARCH = 5;
+const WHOLE_VIN = /^[A-HJ-NPR-Z\d]{16}\d$/;
 
 function hasStatus(db, status, now) {
   if (status === 'flagged') return sql`l.id in ${flaggedListingIds(db)}`;
@@ -17,14 +19,21 @@ function hasStatus(db, status, now) {
   return sql`l.status = ${status}`;
 }
 
+/** Sellers are searched in one pass of their own table, far quicker than a look-up per listing. */
+const hasSeller = (eb, condition) =>
+  eb('l.id', 'in', eb.selectFrom('sellerContacts').select('listingId').where(condition));
+
 function matchesSearch(eb, typed) {
+  const mobile = toMobile(typed);
+  if (mobile) return hasSeller(eb, eb('phone', '=', mobile));
   const { code } = readSearch(typed);
+  if (WHOLE_VIN.test(typed.toUpperCase())) return eb('l.vin', '=', code);
+
   const digits = phoneDigitsOf(typed);
   const conditions = [
     matchesCar(eb, typed),
-    holdsText('seller.name', typed),
     code.length >= MIN_VIN_SEARCH && eb('l.vin', 'like', `%${code}%`),
-    digits && eb('seller.phone', 'like', `%${digits}%`),
+    hasSeller(eb, digits ? eb('phone', 'like', `%${digits}%`) : holdsText('name', typed)),
   ];
   return eb.or(conditions.filter(Boolean));
 }

@@ -68,7 +68,14 @@ async function createListings(db) {
     where: '"relistedFromId" is not null',
   });
   await createIndex(db, 'listingsByVin', 'listings', ['vin']);
-  await createIndex(db, 'listingsByAge', 'listings', ['createdAt', 'id']);
+  // It carries what staff search by, so that a search need not read the listings themselves.
+  await createIndex(db, 'listingsByAge', 'listings', [
+    'createdAt',
+    'id',
+    'searchText',
+    'registration',
+    'vin',
+  ]);
   await createIndex(db, 'listingsByStatus', 'listings', ['status', 'createdAt', 'id']);
   await createIndex(db, 'listingsByExpiry', 'listings', ['expiresAt'], {
     where: `status = 'open'`,

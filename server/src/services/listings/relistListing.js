@@ -1,5 +1,5 @@
 // Starts a new, linked draft of a car whose listing came to nothing. Old quotes do not revive.
-import { canRelist } from '@dealer-car-buying/rules/lifecycle';
+import { canRelist, statusAt } from '@dealer-car-buying/rules/lifecycle';
 import { LISTING_FIELDS } from '@dealer-car-buying/rules/listingFields';
 import * as Deal from '../../models/Deal.js';
 import * as Listing from '../../models/Listing.js';
@@ -16,6 +16,12 @@ export const relistListing = (context, member, id) =>
   context.transact(async (tx) => {
     await expireIfDue(tx, id);
     const old = await lockListing(tx, id);
+    if (statusAt(old, tx.clock.now()) !== old.status) {
+      throw new Refusal(
+        'wrong_status',
+        "This listing has only just closed, and the seller's choice may be on its way. Try again in a few minutes",
+      );
+    }
     if (!canRelist(old.status, await Deal.findOfListing(tx.db, id))) {
       throw new Refusal(
         'wrong_status',
