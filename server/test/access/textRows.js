@@ -1,7 +1,7 @@
 // Who may call the routes about sellers' texts. No member's token opens a gateway's route.
 import { createClient } from '../support/client.js';
 import { WEBHOOK_SECRET, photoForm, sampleJpeg, samplePhone } from '../support/market.js';
-import { STAFF, always } from './scene.js';
+import { ADMINS, STAFF, always } from './scene.js';
 
 const GATEWAY_ONLY = always('wrong_credentials');
 
@@ -25,6 +25,11 @@ export const TEXT_ROWS = {
   'POST /sms/kannel': [GATEWAY_ONLY],
   'GET /sms/kannel/receipt': [GATEWAY_ONLY],
   'POST /sms/android': [GATEWAY_ONLY],
+
+  'POST /staff/sellers/erase': [
+    ADMINS,
+    async (scene) => ({ body: { phone: (await newThread(scene)).phone } }),
+  ],
 
   'GET /staff/status': [STAFF],
   'POST /staff/practice-texts': [STAFF, () => ({ body: { from: samplePhone(0), body: 'Hello' } })],
