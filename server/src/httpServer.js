@@ -21,8 +21,6 @@ export function urlOf({ address, port }) {
 /** The address in links, for a server that listens at `url`. */
 export const publicUrlOf = ({ PUBLIC_URL }, url) => (PUBLIC_URL ?? url).replace(/\/+$/, '');
 
-const isEventStream = (response) => /event-stream/.test(response.getHeader('content-type'));
-
 /** Resolves to `{ url, close }` once `app` is being served. */
 export async function listen(app, { HOST, PORT }) {
   // Each open connection, with its latest response.
@@ -40,16 +38,16 @@ export async function listen(app, { HOST, PORT }) {
     throw new OperatorError(`Cannot listen on ${HOST}:${PORT}: ${problem}.`);
   });
 
-  // An event stream never finishes; its device reconnects and catches up.
-  function dropUnneeded() {
+  // Node's own sweep spares a connection that has sent nothing yet, as browsers open ahead.
+  function dropIdle() {
     for (const [socket, response] of connections) {
-      if (!response || response.writableFinished || isEventStream(response)) socket.destroy();
+      if (!response || response.writableFinished) socket.destroy();
     }
   }
 
   async function close() {
     const closed = once(server.close(), 'close');
-    const sweep = setInterval(dropUnneeded, SWEEP_MS);
+    const sweep = setInterval(dropIdle, SWEEP_MS);
     const deadline = setTimeout(() => server.closeAllConnections(), GRACE_MS);
     await closed;
     clearInterval(sweep);

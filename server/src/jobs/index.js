@@ -7,6 +7,7 @@ import { forgetOldRoutings } from '../services/listings/forgetOldRoutings.js';
 import { forgetOldAnnouncements } from '../services/notifications/forgetOldAnnouncements.js';
 import { mailMissedNotifications } from '../services/notifications/mailFallback.js';
 import { sendDueMail } from '../services/notifications/outbox.js';
+import { eraseDormantSellers, finishErasures } from '../services/operations/eraseSeller.js';
 import { forgetRequestCounts, shareRequestCounts } from '../services/operations/requestRates.js';
 import { readStoredTexts } from '../services/sellers/inbox.js';
 import { sendDueMenus, sendDueReminders } from '../services/sellers/menus.js';
@@ -26,4 +27,6 @@ export const JOBS = [
   { name: 'forget expired codes and limits', everyMs: HOUR, run: forgetExpired },
   { name: 'share request counts', everyMs: SECOND, run: shareRequestCounts },
   { name: 'forget request counts', everyMs: HOUR, run: forgetRequestCounts },
+  { name: 'erase dormant sellers', everyMs: HOUR, run: eraseDormantSellers },
+  { name: 'finish erasures', everyMs: 10 * SECOND, run: finishErasures },
 ];

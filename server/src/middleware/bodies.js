@@ -32,8 +32,6 @@ function refusalFor(error) {
 export function readPhotos(maxCount) {
   const limits = { fileSize: MAX_PHOTO_BYTES, fields: 10, fieldSize: MAX_JSON_BYTES };
   const read = multer({ limits }).array('photo', maxCount);
-  const middleware = (request, response, next) =>
+  return (request, response, next) =>
     read(request, response, (error) => next(error && refusalFor(error)));
-  // The mark is for the OpenAPI description.
-  return Object.assign(middleware, { readsPhotos: true });
 }

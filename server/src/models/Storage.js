@@ -10,6 +10,14 @@ export const ping = (db) => sql`select 1`.execute(db);
  */
 export async function dropDeletedContent(db) {
   if (isPostgres(db)) return true;
-  const { rows } = await sql`pragma wal_checkpoint(truncate)`.execute(db);
-  return !rows[0].busy;
+  return db.connection().execute(async (connection) => {
+    const pragma = async (text) => (await sql.raw(`pragma ${text}`).execute(connection)).rows[0];
+    const { timeout } = await pragma('busy_timeout');
+    // Waiting for that reader would hold up every request.
+    await pragma('busy_timeout = 0');
+    const { busy } = await pragma('wal_checkpoint(truncate)').finally(() =>
+      pragma(`busy_timeout = ${timeout}`),
+    );
+    return !busy;
+  });
 }

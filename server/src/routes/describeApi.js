@@ -27,17 +27,16 @@ const parametersOf = (route) =>
     }));
   });
 
-function requestBodyOf({ body, readBody }) {
+function requestBodyOf({ body, takesPhotos }) {
   const schema = body ? toJsonSchema(body) : { type: 'object' };
   const photo = { type: 'string', contentMediaType: 'application/octet-stream' };
-  const readsPhotos = [readBody].flat().some((reader) => reader?.readsPhotos);
   const content = {
     ...(body && { 'application/json': { schema } }),
-    ...(readsPhotos && {
+    ...(takesPhotos && {
       'multipart/form-data': { schema: { ...schema, properties: { ...schema.properties, photo } } },
     }),
   };
-  return body || readsPhotos ? { content } : undefined;
+  return body || takesPhotos ? { content } : undefined;
 }
 
 const operationOf = (route) => ({

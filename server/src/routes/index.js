@@ -4,6 +4,7 @@ import { dealerRoutes } from './dealerRoutes.js';
 import { dealershipRoutes } from './dealershipRoutes.js';
 import { notificationRoutes } from './notificationRoutes.js';
 import { photoRoutes } from './photoRoutes.js';
+import { privacyRoutes } from './privacyRoutes.js';
 import { smsRoutes } from './smsRoutes.js';
 import { staffListingRoutes } from './staffListingRoutes.js';
 import { systemRoutes } from './systemRoutes.js';
@@ -20,5 +21,6 @@ export const ROUTES = [
   ...staffListingRoutes,
   ...threadRoutes,
   ...smsRoutes,
+  ...privacyRoutes,
   ...systemRoutes,
 ];

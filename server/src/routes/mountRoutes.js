@@ -8,6 +8,7 @@ import { validate } from '../middleware/validate.js';
  * A route is `{ method, path, summary, access, handler }`, with optional zod schemas (`params`,
  * `query`, `headers`, `body`), `guards` (functions from the context to middleware), `limit` (a kind
  * of rate limit, counted after the guards) and `readBody` (middleware in place of the JSON reader).
+ * `takesPhotos` tells the OpenAPI description of a multipart body.
  * `access` is `public` or a capability. The handler gets
  * `(context, { member, request, response, ...validated })` and returns the reply, or sends its own.
  */

@@ -23,6 +23,7 @@ export const photoRoutes = routesWith({ access: 'runIntake', params: idParams },
     summary: 'Add a photo, sent as the multipart field "photo"',
     limit: 'uploads',
     readBody: readPhotos(1),
+    takesPhotos: true,
     handler: photos.upload,
   },
   {

@@ -60,6 +60,7 @@ export const smsRoutes = routesWith({ method: 'post', access: 'public' }, [
     guards: [requireBearerSecret],
     limit: 'texts',
     readBody: readJsonOrPictures,
+    takesPhotos: true,
     body: z.object({
       id: gatewayId,
       from: sender,

@@ -1,5 +1,5 @@
 // What the server keeps for its own upkeep.
-import { createTable } from '../schema.js';
+import { createIndex, createTable } from '../schema.js';
 
 export async function up(db) {
   await createTable(
@@ -10,5 +10,11 @@ export async function up(db) {
   );
 
   // An erasure notes its photo files here in its transaction, so that a crash leaves none behind.
-  await createTable(db, 'discardedPhotos', { discardedKey: 'text primary key' });
+  await createTable(db, 'unfinishedErasures', {
+    id: 'uuid primary key',
+    storageKeys: 'text not null',
+  });
+  await createIndex(db, 'phoneEdits', 'events', ['details', 'listingId'], {
+    where: `kind = 'seller_edited' and details like '%"field":"phone"%'`,
+  });
 }

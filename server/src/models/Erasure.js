@@ -1,0 +1,127 @@
+// Removes what is stored about a seller, and notes what is left to do outside the database.
+import { sql } from 'kysely';
+import { v7 as newId } from 'uuid';
+
+// The same words as in the index `phoneEdits`, so that the index is used.
+const IS_PHONE_EDIT = sql`kind = 'seller_edited' and details like '%"field":"phone"%'`;
+
+const pictureIdsOf = (db, phone) =>
+  db.selectFrom('smsPictures').select('id').where('phone', '=', phone);
+
+/** The ids of the listings that are this phone's, or that show a picture from it, in order. */
+export async function listListingIds(db, phone) {
+  const rows = await db
+    .selectFrom('sellerContacts')
+    .select('listingId')
+    .where('phone', '=', phone)
+    .union(
+      db.selectFrom('photos').select('listingId').where('pictureId', 'in', pictureIdsOf(db, phone)),
+    )
+    .execute();
+  return rows.map(({ listingId }) => listingId).sort();
+}
+
+/** The ids of the listings whose history says that they once had this phone. */
+export async function listFormerListingIds(db, phone) {
+  const rows = await db
+    .selectFrom('events')
+    .select('listingId')
+    .where(IS_PHONE_EDIT)
+    .where('details', 'like', `%${JSON.stringify(phone)}%`)
+    .execute();
+  return rows.map(({ listingId }) => listingId);
+}
+
+/** Resolves to the rows of pictures, and of the photos made from them, that went. */
+export async function removePictures(db, phone) {
+  const photos = await db
+    .deleteFrom('photos')
+    .where('pictureId', 'in', pictureIdsOf(db, phone))
+    .returning('storageKey')
+    .execute();
+  const pictures = await db
+    .deleteFrom('smsPictures')
+    .where('phone', '=', phone)
+    .returning('storageKey')
+    .execute();
+  return [...photos, ...pictures];
+}
+
+/** Resolves to how many texts went. An opt-out stays, on an otherwise empty thread. */
+export async function removeThread(db, { phone, canText, optedOut, consentAt, lastAt }) {
+  const texts = await db.deleteFrom('smsMessages').where('phone', '=', phone).executeTakeFirst();
+  await db.deleteFrom('threads').where('phone', '=', phone).execute();
+  if (optedOut)
+    await db
+      .insertInto('threads')
+      .values({ phone, canText, optedOut, consentAt, lastAt })
+      .execute();
+  return Number(texts.numDeletedRows);
+}
+
+/** Resolves to the ids of the listings that lost their seller. */
+export async function removeContacts(db, phone) {
+  const rows = await db
+    .deleteFrom('sellerContacts')
+    .where('phone', '=', phone)
+    .returning('listingId')
+    .execute();
+  return rows.map(({ listingId }) => listingId);
+}
+
+/** Passes the details of a listing's events of these kinds through `rewrite`. */
+export async function rewriteEvents(db, listingId, kinds, rewrite) {
+  const events = await db
+    .selectFrom('events')
+    .select(['id', 'details'])
+    .where('listingId', '=', listingId)
+    .where('kind', 'in', kinds)
+    .execute();
+  for (const event of events) {
+    const details = JSON.stringify(rewrite(JSON.parse(event.details)));
+    await db.updateTable('events').set({ details }).where('id', '=', event.id).execute();
+  }
+}
+
+export const replaceFallThroughReason = (db, listingId, fellThroughReason) =>
+  db
+    .updateTable('deals')
+    .set({ fellThroughReason })
+    .where('listingId', '=', listingId)
+    .where('fellThroughReason', 'is not', null)
+    .execute();
+
+/** Phones with something to erase, and with no text or listing activity since `time`. */
+export function listDormant(db, time, limit) {
+  const listings = db
+    .selectFrom('sellerContacts as seller')
+    .innerJoin('listings as l', 'l.id', 'seller.listingId')
+    .select('l.id')
+    .whereRef('seller.phone', '=', 't.phone');
+  const inUse = listings.where(
+    sql`(l.status in ('verified', 'open') or coalesce(l."endedAt", l."createdAt") >= ${time})`,
+  );
+  return db
+    .selectFrom('threads as t')
+    .select('t.phone')
+    .where('t.lastAt', '<', time)
+    .where(sql`(t."optedOut" = 0 or t."messageCount" > 0 or exists ${listings})`)
+    .where(sql`not exists ${inUse}`)
+    .orderBy('t.lastAt')
+    .limit(limit)
+    .execute();
+}
+
+export const addUnfinished = (db, storageKeys) =>
+  db
+    .insertInto('unfinishedErasures')
+    .values({ id: newId(), storageKeys: JSON.stringify(storageKeys) })
+    .execute();
+
+export async function listUnfinished(db) {
+  const rows = await db.selectFrom('unfinishedErasures').selectAll().execute();
+  return rows.map(({ id, storageKeys }) => ({ id, storageKeys: JSON.parse(storageKeys) }));
+}
+
+export const finish = (db, id) =>
+  db.deleteFrom('unfinishedErasures').where('id', '=', id).execute();

@@ -1,0 +1,121 @@
+// Erases a seller's contact, texts and pictures. Their listings, the quotes and an opt-out stay.
+import { DAY } from '@dealer-car-buying/rules/durations';
+import * as Erasure from '../../models/Erasure.js';
+import * as Listing from '../../models/Listing.js';
+import * as Photo from '../../models/Photo.js';
+import * as SmsMessage from '../../models/SmsMessage.js';
+import * as Storage from '../../models/Storage.js';
+import * as Thread from '../../models/Thread.js';
+import { Refusal } from '../../utils/errors.js';
+import { lockListing } from '../listings/lockListing.js';
+import { removePhotoFiles } from '../photos/photoFiles.js';
+import { recordEvent } from '../recordEvent.js';
+
+const ERASED = '(erased)';
+const LIVE_STATUSES = ['verified', 'open'];
+const SELLERS_PER_RUN = 20;
+
+async function lockSeller(tx, phone) {
+  const listingIds = await Erasure.listListingIds(tx.db, phone);
+  for (const id of listingIds) {
+    const { status, registration } = await lockListing(tx, id);
+    if (LIVE_STATUSES.includes(status)) {
+      throw new Refusal(
+        'wrong_status',
+        `This seller's listing of ${registration} is ${status}. Withdraw it, or wait for it to end`,
+      );
+    }
+  }
+  const thread = await Thread.lock(tx.db, { phone, canText: 0, now: tx.clock.now() });
+  const hasChanged = String(await Erasure.listListingIds(tx.db, phone)) !== String(listingIds);
+  // An unread text may be a STOP, which has to outlive the erasure.
+  if (hasChanged || (await SmsMessage.findNextUnread(tx.db, phone))) {
+    throw new Refusal('edit_conflict', "This seller's records are changing. Try again shortly");
+  }
+  return { listingIds, thread };
+}
+
+const withoutValues = ({ changes }) => ({
+  changes: changes.map(({ field, from, to }) => ({
+    field,
+    from: from && ERASED,
+    to: to && ERASED,
+  })),
+});
+const withoutReason = (details) => ({ ...details, reason: details.reason && ERASED });
+
+async function eraseHistory({ db }, phone, ownIds) {
+  for (const id of new Set([...ownIds, ...(await Erasure.listFormerListingIds(db, phone))])) {
+    await Erasure.rewriteEvents(db, id, ['seller_edited'], withoutValues);
+  }
+  // Staff's reasons for these are about the seller, and often name them.
+  for (const id of ownIds) {
+    await Erasure.rewriteEvents(db, id, ['withdrawn', 'fell_through'], withoutReason);
+    await Erasure.replaceFallThroughReason(db, id, ERASED);
+  }
+}
+
+async function closeUpPhotos({ db }, listingId) {
+  const ids = (await Photo.listOfListing(db, listingId)).map(({ id }) => id);
+  await Photo.putInOrder(db, ids);
+  await Listing.update(db, listingId, { photoCount: ids.length });
+}
+
+async function erase(tx, admin, { listingIds, thread }) {
+  const { phone } = thread;
+  const storageKeys = (await Erasure.removePictures(tx.db, phone)).map((row) => row.storageKey);
+  await Erasure.addUnfinished(tx.db, [...new Set(storageKeys.filter(Boolean))]);
+  const messageCount = await Erasure.removeThread(tx.db, thread);
+  const ownIds = await Erasure.removeContacts(tx.db, phone);
+  await eraseHistory(tx, phone, ownIds);
+  for (const listingId of listingIds) {
+    await closeUpPhotos(tx, listingId);
+    tx.signal({ topic: 'listing', listingId, hasEnded: true });
+  }
+  tx.signal({ topic: 'thread', phone });
+  const counts = { listingCount: ownIds.length, messageCount };
+  await recordEvent(tx, admin, 'seller_erased', counts);
+  return counts;
+}
+
+/** Removes what erasures have left outside their transactions: files, and the database's journal. */
+export async function finishErasures(context) {
+  const unfinished = await Erasure.listUnfinished(context.db);
+  if (!unfinished.length) return;
+  const isJournalEmpty = await Storage.dropDeletedContent(context.db);
+  for (const { id, storageKeys } of unfinished) {
+    for (const key of storageKeys) await removePhotoFiles(context, key);
+    if (isJournalEmpty) await Erasure.finish(context.db, id);
+  }
+}
+
+export async function eraseSeller(context, admin, phone) {
+  const counts = await context.transact(async (tx) =>
+    erase(tx, admin, await lockSeller(tx, phone)),
+  );
+  await finishErasures(context).catch((error) =>
+    context.log.error({ err: error }, 'an erasure was left for the job to finish'),
+  );
+  return counts;
+}
+
+/** Erases sellers who have been out of touch for SELLER_RETENTION_DAYS, if that is set. */
+export async function eraseDormantSellers(context) {
+  const days = context.settings.SELLER_RETENTION_DAYS;
+  if (!days) return false;
+  const since = context.clock.now() - days * DAY;
+  let hasErased = false;
+  for (const { phone } of await Erasure.listDormant(context.db, since, SELLERS_PER_RUN)) {
+    try {
+      await context.transact(async (tx) => {
+        const seller = await lockSeller(tx, phone);
+        if (seller.thread.lastAt >= since) throw new Refusal('edit_conflict');
+        await erase(tx, null, seller);
+      });
+      hasErased = true;
+    } catch (error) {
+      if (!(error instanceof Refusal)) throw error;
+    }
+  }
+  return hasErased;
+}
