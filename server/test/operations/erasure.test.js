@@ -1,0 +1,161 @@
+// Erasing a seller, on request and after the retention period.
+import assert from 'node:assert/strict';
+import { readdir, readFile } from 'node:fs/promises';
+import path from 'node:path';
+import { it } from 'node:test';
+import { DAY } from '@dealer-car-buying/rules/durations';
+import { listTables } from '../../src/db/copyDatabase.js';
+import { describeOnBothDatabases } from '../support/databases.js';
+import { photoForm, sampleJpeg } from '../support/market.js';
+import { sendPicture } from './support/sellers.js';
+
+const PHONE = '+61491579999';
+const ERASE = '/staff/sellers/erase';
+const TRACES = /491579999|Zebedee|Quillfeather|Wangaratta|behind the shed/i;
+
+async function filesIn(folder) {
+  const entries = await readdir(folder, { recursive: true, withFileTypes: true });
+  return entries
+    .filter((entry) => entry.isFile())
+    .map((entry) => path.join(entry.parentPath, entry.name));
+}
+const photoFilesOf = async ({ dataDir }) =>
+  (await filesIn(dataDir)).filter((file) => file.endsWith('.jpg'));
+
+async function assertNoTrace({ context: { db }, dataDir }, traces = TRACES) {
+  for (const table of (await listTables(db)).keys()) {
+    assert.doesNotMatch(JSON.stringify(await db.selectFrom(table).selectAll().execute()), traces);
+  }
+  for (const file of await filesIn(dataDir)) {
+    assert.ok(!traces.test(await readFile(file, 'latin1')), `${file} holds a trace`);
+  }
+}
+
+/** An open listing with a quote. Its first photo is the seller's picture, and two are staff's. */
+async function listSellersCar(market) {
+  const { staff } = market;
+  const dealer = await market.addDealer();
+  await sendPicture(market, PHONE, 'Rego ZEB123. My name is Zebedee, it is behind the shed');
+  const seller = { name: 'Zebedee', phone: PHONE, suburb: 'Wangaratta' };
+  const { id } = await market.addDraft({ seller, photoCount: 0 });
+  await staff.post(`/staff/listings/${id}/pictures`);
+  for (const bytes of [await sampleJpeg(), await sampleJpeg()])
+    await staff.post(`/listings/${id}/photos`, photoForm(bytes));
+  await staff.patch(`/staff/listings/${id}`, { seller: { name: 'Zebedee Quillfeather' } });
+  await staff.post(`/staff/listings/${id}/verify`);
+  const listing = await staff.post(`/staff/listings/${id}/publish`);
+  await market.quote(dealer, listing, 18_000);
+  await market.runJobs();
+  return { dealer, listing };
+}
+
+describeOnBothDatabases('erasing a seller', ({ start }) => {
+  it('leaves no trace of them, and keeps their listings and the quotes', async () => {
+    const market = await start();
+    const { staff } = market;
+    const other = await market.publish();
+    const { dealer, listing } = await listSellersCar(market);
+    await market.accept(listing, 1);
+    await staff.post(`/staff/listings/${listing.id}/fall-through`, { reason: 'Zebedee kept it' });
+    const relisted = await staff.post(`/staff/listings/${listing.id}/relist`);
+    const messageCount = (await market.thread(PHONE)).messages.length;
+    const fileCount = (await photoFilesOf(market)).length;
+
+    assert.deepEqual(await staff.post(ERASE, { phone: ' 0491 579-999' }), {
+      listingCount: 2,
+      messageCount,
+    });
+    await assertNoTrace(market);
+    // The picture and the listings' copy of it, in two sizes each.
+    assert.equal((await photoFilesOf(market)).length, fileCount - 4);
+    for (const { id } of [listing, relisted]) {
+      const { seller, photos } = await staff.get(`/staff/listings/${id}`);
+      assert.deepEqual([seller, photos.length], [null, 2]);
+    }
+    const kept = await dealer.get(`/listings/${listing.id}`);
+    assert.deepEqual([kept.myQuote.amount, kept.photoCount], [18_000, 2]);
+    await dealer.get(kept.photos[0].url);
+    assert.deepEqual((await staff.get(`/staff/listings/${other.id}`)).seller, other.seller);
+    assert.ok((await market.thread(other.seller.phone)).messages.length);
+  });
+
+  it('takes the contact from the winner, and keeps an opt-out', async () => {
+    const market = await start();
+    const { dealer, listing } = await listSellersCar(market);
+    await market.accept(listing, 1);
+    await market.text(PHONE, 'STOP');
+    await market.staff.post(ERASE, { phone: PHONE });
+    await assertNoTrace(market, /Zebedee|Wangaratta/i);
+    assert.equal((await dealer.get('/listings?tab=done')).items[0].seller, null);
+
+    await market.addDraft({ seller: { phone: PHONE } });
+    const { optedOut, messages } = await market.thread(PHONE);
+    assert.deepEqual([optedOut, messages], [true, []]);
+  });
+
+  it("clears a mistaken number from another seller's history", async () => {
+    const market = await start();
+    const { id } = await market.addDraft({ seller: { phone: PHONE } });
+    const { seller } = await market.staff.patch(`/staff/listings/${id}`, {
+      seller: { phone: '0491 570 156' },
+    });
+    assert.equal((await market.staff.post(ERASE, { phone: PHONE })).listingCount, 0);
+    await assertNoTrace(market);
+    assert.deepEqual((await market.staff.get(`/staff/listings/${id}`)).seller, seller);
+  });
+
+  it('is for admins, needs a phone number, and waits for a live listing', async () => {
+    const market = await start();
+    const { dealer } = await listSellersCar(market);
+    const { inviteCode } = await market.staff.post('/staff/members', {
+      email: 'staff@example.com',
+    });
+    const before = await market.thread(PHONE);
+    for (const caller of [dealer, await market.activate(inviteCode)])
+      await caller.refused('forbidden', 'post', ERASE, { phone: PHONE });
+    await market.staff.refused('invalid', 'post', ERASE, { phone: 'Zebedee' });
+    await market.staff.refused('wrong_status', 'post', ERASE, { phone: PHONE });
+    assert.deepEqual(await market.thread(PHONE), before);
+  });
+
+  it('removes the files later if the photo store fails', async (t) => {
+    const market = await start({ env: { LOG_LEVEL: 'silent' } });
+    await sendPicture(market, PHONE);
+    const remove = t.mock.method(market.context.photoStore, 'remove', () =>
+      Promise.reject(new Error('down')),
+    );
+    await market.staff.post(ERASE, { phone: PHONE });
+    assert.equal((await photoFilesOf(market)).length, 2);
+    remove.mock.restore();
+    await market.runJobs();
+    assert.deepEqual(await photoFilesOf(market), []);
+  });
+
+  it('happens by itself after SELLER_RETENTION_DAYS without contact', async () => {
+    const market = await start({ env: { SELLER_RETENTION_DAYS: '90' } });
+    const { listing } = await listSellersCar(market);
+    await market.accept(listing, 1);
+    const waiting = await market.addDraft();
+    await market.staff.post(`/staff/listings/${waiting.id}/verify`);
+    await market.text('0491 570 156', 'STOP');
+    const passDays = (days) => (market.clock.advance(days * DAY), market.runJobs());
+
+    await passDays(89);
+    assert.ok((await market.thread(PHONE)).messages.length);
+    await market.text('0491 570 157', 'Hello');
+    await passDays(2);
+    await assertNoTrace(market);
+    const { optedOut, messages } = await market.thread('+61491570156');
+    assert.deepEqual([optedOut, messages], [true, []]);
+    for (const phone of ['+61491570157', waiting.seller.phone])
+      assert.ok((await market.thread(phone)).messages.length);
+  });
+
+  it('does not happen by itself by default', async () => {
+    const market = await start();
+    await market.text(PHONE, 'Hello');
+    market.clock.advance(3650 * DAY);
+    await market.runJobs();
+    assert.ok((await (await market.signIn(market.staff.email)).get('/staff/threads')).items.length);
+  });
+});

@@ -1,0 +1,63 @@
+// The stored database of each release still opens, in place and through a restore into PostgreSQL.
+import assert from 'node:assert/strict';
+import { readdirSync } from 'node:fs';
+import { readFile, writeFile } from 'node:fs/promises';
+import path from 'node:path';
+import { describe, it } from 'node:test';
+import { gunzipSync } from 'node:zlib';
+import { sqliteFileIn } from '../../src/db/connect.js';
+import { copyDatabase, listTables } from '../../src/db/copyDatabase.js';
+import { reachDatabase } from '../../src/db/openDatabase.js';
+import { startTestServer } from '../support/testServer.js';
+import { atEnd, scratchInstall, scratchPostgres, withPostgres } from './support/scratch.js';
+
+const FOLDER = path.join(import.meta.dirname, 'releases');
+
+async function unpack(t, name) {
+  const env = await scratchInstall(t);
+  await writeFile(sqliteFileIn(env.DATA_DIR), gunzipSync(await readFile(path.join(FOLDER, name))));
+  return env;
+}
+
+async function start(t, env) {
+  const server = await startTestServer({ env });
+  atEnd(t, server.stop);
+  return server;
+}
+
+async function assertCarriesOn(market) {
+  const dealer = await market.signIn('stored@example.com');
+  const [won] = (await dealer.get('/listings?tab=done')).items;
+  assert.deepEqual([won.deal.amount, won.seller.name], [19_000, 'Sam Sample']);
+  const { messages } = await market.thread(won.seller.phone);
+  assert.ok(messages.some(({ body }) => body === 'Is it listed yet?'));
+
+  const [open] = (await dealer.get('/listings?tab=quoted')).items;
+  await market.quote(dealer, open, 16_000);
+  assert.equal((await market.accept(open, 1)).deal.amount, 16_000);
+  await market.runJobs();
+}
+
+async function columnsOf({ context }) {
+  const tables = [...(await listTables(context.db))];
+  return tables.flatMap(([table, columns]) => columns.map((name) => `${table}.${name}`)).sort();
+}
+
+for (const name of readdirSync(FOLDER)) {
+  describe(`the stored database ${name}`, () => {
+    it('migrates to the schema of a new database, and carries on', async (t) => {
+      const market = await start(t, await unpack(t, name));
+      assert.deepEqual(await columnsOf(market), await columnsOf(await start(t)));
+      await assertCarriesOn(market);
+    });
+
+    it('carries on in PostgreSQL', withPostgres, async (t) => {
+      const env = await scratchInstall(t, await scratchPostgres(t));
+      const databases = [await reachDatabase(await unpack(t, name)), await reachDatabase(env)];
+      await copyDatabase(...databases).finally(() =>
+        Promise.all(databases.map((db) => db.destroy())),
+      );
+      await assertCarriesOn(await start(t, env));
+    });
+  });
+}

@@ -1,0 +1,62 @@
+// Folders, databases and server processes that last as long as one test.
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+import { setTimeout as sleep } from 'node:timers/promises';
+import { startPostgres } from '../../support/postgres.js';
+import { skipWithout } from '../../support/programs.js';
+import { spawnServer } from '../../support/serverProcess.js';
+import { TEST_ENVIRONMENT } from '../../support/testServer.js';
+
+const endings = new WeakMap();
+
+export const withPostgres = { skip: skipWithout('initdb', 'PostgreSQL') };
+
+/** Like `t.after`, but what was started last is ended first. */
+export function atEnd(t, end) {
+  if (!endings.has(t)) {
+    endings.set(t, []);
+    t.after(async () => {
+      for (const ending of endings.get(t)) await ending();
+    });
+  }
+  endings.get(t).unshift(end);
+}
+
+export async function scratchFolder(t) {
+  const folder = await mkdtemp(path.join(tmpdir(), 'dealer-car-buying-'));
+  atEnd(t, () => rm(folder, { recursive: true, force: true }));
+  return folder;
+}
+
+export async function scratchPostgres(t) {
+  const postgres = await startPostgres({ fsync: 'off' });
+  atEnd(t, postgres.stop);
+  return postgres;
+}
+
+/** Settings for an empty install, on PostgreSQL if one is given. */
+export const scratchInstall = async (t, postgres) => ({
+  ...TEST_ENVIRONMENT,
+  DATA_DIR: await scratchFolder(t),
+  DATABASE_URL: await postgres?.createDatabase(),
+});
+
+export async function scratchProcess(t, env) {
+  const server = await spawnServer(env);
+  atEnd(t, server.kill);
+  return server;
+}
+
+/** Repeats `check` until it stops throwing, for up to 30 s. */
+export async function eventually(check) {
+  const deadline = Date.now() + 30_000;
+  for (;;) {
+    try {
+      return await check();
+    } catch (error) {
+      if (Date.now() > deadline) throw error;
+      await sleep(50);
+    }
+  }
+}
