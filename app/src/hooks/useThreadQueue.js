@@ -16,14 +16,25 @@ export function useThreadQueue() {
   const q = (search && settled) || undefined;
   const name = q ? 'all' : chosen;
   const query = useIntakeThreadsInfiniteQuery({ queue: name, q }, SAFETY_POLL);
+  const list = usePagedList(query);
+  const counts = query.data?.pages[0].counts;
+
+  // Waiting choices stay at the top of All, however many texts have come since.
+  const pinsChoices = name === 'all' && !q && counts?.choice > 0;
+  const choices = useIntakeThreadsInfiniteQuery(
+    { queue: 'choice' },
+    { ...SAFETY_POLL, skip: !pinsChoices },
+  );
+  const pinned = (pinsChoices && choices.currentData?.pages[0].items) || [];
+  const others = list.items.filter(({ phone }) => !pinned.some((top) => top.phone === phone));
 
   return {
     name,
     search,
     setSearch,
     searching: Boolean(q),
-    counts: query.data?.pages[0].counts,
-    list: usePagedList(query),
+    counts,
+    list: { ...list, items: [...pinned, ...others] },
     unsentReplies: useSelector(selectUnsentReplies),
     choose(next) {
       setChosen(next);

@@ -21,7 +21,12 @@ export const factRows = (facts) =>
 
 export const joinParts = (parts) => parts.filter(Boolean).join(' · ');
 
-export const sellerTitle = ({ facts, phone }) => facts.name ?? formatPhone(phone);
+const nameOf = ({ sellerName, facts }) => sellerName ?? facts?.name;
+
+export const sellerTitle = (thread) => nameOf(thread) ?? formatPhone(thread.phone);
+
+/** The phone, unless the title is the phone already. */
+export const sellerSubtitle = (thread) => nameOf(thread) && formatPhone(thread.phone);
 
 export const canBeTexted = ({ canText, optedOut }) => canText && !optedOut;
 

@@ -29,7 +29,13 @@ export default function CarBar({ thread, busy, onMakeDraft, onOpenListing }) {
       title={joinParts([read.registration ?? 'No rego yet', read.state])}
       detail={joinParts([read.odometerKm, read.askingPrice, read.suburb])}
     >
-      <Button compact title="Make draft" busy={busy} onPress={onMakeDraft} />
+      <Button
+        compact
+        variant={read.registration ? 'primary' : 'secondary'}
+        title="Make draft"
+        busy={busy}
+        onPress={onMakeDraft}
+      />
     </PaneBar>
   );
 }

@@ -10,7 +10,10 @@ import TextBubble from './TextBubble';
 
 const NEAR_END = 48;
 
-export default function Conversation({ messages }) {
+// An automatic text, such as a menu, may be out of date by now.
+const isFailedReply = ({ status, authorName }) => status === 'failed' && Boolean(authorName);
+
+export default function Conversation({ messages, onReuse }) {
   const scroller = useRef(null);
   const lastOffset = useRef(0);
   const [following, setFollowing] = useState(true);
@@ -44,7 +47,11 @@ export default function Conversation({ messages }) {
           <EmptyState icon={MessageSquare} title="No texts yet" hint="Write the first one below." />
         )}
         {messages.map((message) => (
-          <TextBubble key={message.id} message={message} />
+          <TextBubble
+            key={message.id}
+            message={message}
+            onReuse={isFailedReply(message) ? onReuse : undefined}
+          />
         ))}
       </ScrollView>
       {!following && (

@@ -9,6 +9,7 @@ import { memo } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import { COLORS, RADIUS, SPACING, TEXT } from '../../constants/theme';
 import { joinParts } from '../../utils/threads';
+import Button from '../controls/Button';
 import PictureGrid from './PictureGrid';
 
 const PROGRESS = {
@@ -24,7 +25,7 @@ function writerOf({ direction, authorName, practice }) {
   return practice && `Practice text by ${authorName}`;
 }
 
-function TextBubble({ message }) {
+function TextBubble({ message, onReuse }) {
   const { direction, body, pictures, authorName, status, at } = message;
   const outgoing = direction === 'out';
   const byStaff = outgoing && Boolean(authorName);
@@ -57,6 +58,14 @@ function TextBubble({ message }) {
           </View>
         )}
       </View>
+      {onReuse && (
+        <Button
+          compact
+          variant="link"
+          title="Put back in the reply box"
+          onPress={() => onReuse(message)}
+        />
+      )}
     </View>
   );
 }

@@ -7,28 +7,34 @@ import { picturesToAdd } from '../../utils/threads';
 import Banner from '../feedback/Banner';
 import ChoiceNotice from './ChoiceNotice';
 
-export default function ThreadNotices({ thread, actions, onRecordChoice, onDismissChoice }) {
+export default function ThreadNotices({
+  thread,
+  actions,
+  showsChoice,
+  onRecordChoice,
+  onDismissChoice,
+}) {
   const { choice, wantsToWithdraw, staffReason } = thread;
   const { run, pending } = actions;
   const pictureCount = picturesToAdd(thread);
   const button = (title, name) => ({ title, onPress: () => pending || run(name) });
 
   const notices = [
-    choice && (
-      <ChoiceNotice
-        key="choice"
-        choice={choice}
-        car={thread.listings.find(({ id }) => id === choice.listingId)?.title}
-        onRecord={onRecordChoice}
-        onDismiss={onDismissChoice}
-      />
-    ),
     (wantsToWithdraw || staffReason) && (
       <Banner
         key="reason"
         message={wantsToWithdraw ? 'The seller wants to withdraw' : staffReason}
         detail={wantsToWithdraw && 'Confirm with them, then withdraw the listing.'}
         action={button('Dealt with', 'resolve')}
+      />
+    ),
+    choice && showsChoice && (
+      <ChoiceNotice
+        key="choice"
+        choice={choice}
+        car={thread.listings.find(({ id }) => id === choice.listingId)?.title}
+        onRecord={onRecordChoice}
+        onDismiss={onDismissChoice}
       />
     ),
     thread.closed && (

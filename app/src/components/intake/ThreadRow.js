@@ -1,11 +1,11 @@
 // One thread in a queue: who, which car, the latest text, how long it has waited and who has it.
 import { MINUTE } from '@dealer-car-buying/rules/durations';
-import { formatDuration, formatPhone } from '@dealer-car-buying/rules/formats';
+import { formatDuration } from '@dealer-car-buying/rules/formats';
 import Hand from 'lucide-react-native/icons/hand';
 import { StyleSheet, Text, View } from 'react-native';
 import { QUEUES } from '../../constants/intake';
 import { COLORS, SPACING, TEXT } from '../../constants/theme';
-import { joinParts, sellerTitle } from '../../utils/threads';
+import { joinParts, sellerSubtitle, sellerTitle } from '../../utils/threads';
 import Pill from '../display/Pill';
 import Card from '../layout/Card';
 
@@ -17,16 +17,23 @@ function ageOf({ waitingSince, lastMessage }, now) {
   return waitingSince ? `Waiting ${formatDuration(age)}` : `${formatDuration(age)} ago`;
 }
 
-function previewOf({ lastMessage }, unsent) {
+/** Our automatic answer is usually the latest text, and says less than why staff are needed. */
+function previewOf({ lastMessage, choice, staffReason }, unsent) {
   if (unsent) return `Unsent: ${unsent}`;
+  if (choice) return `Chose offer ${choice.offerNumber}: “${choice.text}”`;
+  if (staffReason && lastMessage?.direction === 'out') return staffReason;
   if (!lastMessage) return 'No texts yet';
   return `${lastMessage.direction === 'out' ? 'Us: ' : ''}${lastMessage.body || 'A picture'}`;
 }
 
 export default function ThreadRow({ thread, unsent, now, myId, selected = false, onPress }) {
-  const { facts, phone, queue, claimedBy } = thread;
+  const { queue, claimedBy } = thread;
   const needsUs = queue === 'choice' || queue === 'reply';
-  const about = joinParts([facts.name && formatPhone(phone), facts.registration, facts.state]);
+  const about = joinParts([
+    sellerSubtitle(thread),
+    thread.registration ?? thread.facts.registration,
+  ]);
+  const preview = previewOf(thread, unsent);
   const pills = [
     queue && { label: QUEUES[queue].label, tone: QUEUES[queue].tone },
     thread.wantsToWithdraw && { label: 'Wants to withdraw', tone: 'red' },
@@ -38,7 +45,7 @@ export default function ThreadRow({ thread, unsent, now, myId, selected = false,
       tone: 'blue',
       icon: Hand,
     },
-  ].filter(Boolean);
+  ].filter((pill) => pill && pill.label !== preview);
 
   return (
     <Card
@@ -58,7 +65,7 @@ export default function ThreadRow({ thread, unsent, now, myId, selected = false,
         </Text>
       ) : null}
       <Text numberOfLines={1} style={[styles.preview, Boolean(unsent) && styles.unsent]}>
-        {previewOf(thread, unsent)}
+        {preview}
       </Text>
       {pills.length > 0 && (
         <View style={styles.pills}>

@@ -1,5 +1,4 @@
 // The open thread on a desk and, where there is room, its listing beside it.
-import { formatPhone } from '@dealer-car-buying/rules/formats';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
@@ -8,7 +7,7 @@ import FactsPanel from '../../components/intake/FactsPanel';
 import PaneBar from '../../components/intake/PaneBar';
 import Panel from '../../components/intake/Panel';
 import { useThread } from '../../hooks/useThread';
-import { sellerTitle } from '../../utils/threads';
+import { sellerSubtitle, sellerTitle } from '../../utils/threads';
 import ListingPane from '../listings/ListingPane';
 import ThreadPane from './ThreadPane';
 
@@ -22,7 +21,7 @@ export default function DeskThread({ phone, withListing }) {
     <>
       <Panel label="Thread">
         {thread && (
-          <PaneBar title={sellerTitle(thread)} detail={thread.facts.name && formatPhone(phone)}>
+          <PaneBar title={sellerTitle(thread)} detail={sellerSubtitle(thread)}>
             <IconButton icon={Ellipsis} label="More" onPress={() => setDetailsOpen(true)} />
           </PaneBar>
         )}

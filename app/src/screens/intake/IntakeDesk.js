@@ -70,6 +70,7 @@ export default function IntakeDesk({ phone, onOpen }) {
                   icon={MessagesSquare}
                   title="No thread open"
                   hint="Pick a seller from the queue to read their texts and reply."
+                  action={practice && { ...practice, title: practice.label }}
                 />
               </Panel>
             )}

@@ -1,12 +1,10 @@
 // The search box and the threads of the chosen queue.
 import { SECOND } from '@dealer-car-buying/rules/durations';
-import { formatCount } from '@dealer-car-buying/rules/formats';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Inbox from 'lucide-react-native/icons/inbox';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { StyleSheet, View } from 'react-native';
 import SearchBox from '../../components/controls/SearchBox';
-import Banner from '../../components/feedback/Banner';
 import EmptyState from '../../components/feedback/EmptyState';
 import ThreadRow from '../../components/intake/ThreadRow';
 import List from '../../components/lists/List';
@@ -38,12 +36,7 @@ export default function QueuePane({ queue, tiles, practice, openPhone, onOpen })
   const { me } = useSession();
   const now = useServerNow(15 * SECOND);
   const offline = useOffline();
-  const { list, counts, unsentReplies } = queue;
-  const choicesOutOfSight =
-    counts?.choice > 0 &&
-    !queue.searching &&
-    queue.name !== 'choice' &&
-    list.items[0]?.queue !== 'choice';
+  const { list, unsentReplies } = queue;
 
   const header = (
     <View style={styles.header}>
@@ -54,14 +47,6 @@ export default function QueuePane({ queue, tiles, practice, openPhone, onOpen })
         value={queue.search}
         onChange={queue.setSearch}
       />
-      {choicesOutOfSight && (
-        <Banner
-          rounded
-          tone="success"
-          message={`${formatCount(counts.choice, 'choice')} to record`}
-          action={{ title: 'Show', onPress: () => queue.choose('choice') }}
-        />
-      )}
     </View>
   );
 

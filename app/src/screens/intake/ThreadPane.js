@@ -7,11 +7,11 @@ import ConfirmDialog from '../../components/feedback/ConfirmDialog';
 import ErrorState from '../../components/feedback/ErrorState';
 import { SkeletonCards } from '../../components/feedback/Skeleton';
 import CarBar from '../../components/intake/CarBar';
-import Conversation from '../../components/intake/Conversation';
 import ThreadDetailsSheet from '../../components/intake/ThreadDetailsSheet';
 import ThreadNotices from '../../components/intake/ThreadNotices';
 import { SPACING } from '../../constants/theme';
-import ReplyPane from './ReplyPane';
+import { useKeyboardOpen } from '../../hooks/useKeyboardOpen';
+import ChatPane from './ChatPane';
 
 const QUESTIONS = {
   dismissChoice: {
@@ -42,6 +42,8 @@ export default function ThreadPane({
   onDetails,
 }) {
   const navigation = useNavigation();
+  // The keyboard leaves a small phone room for the texts and the reply box only.
+  const typing = useKeyboardOpen();
   const [question, setQuestion] = useState(null);
 
   if (error?.code === 'not_found') {
@@ -70,7 +72,7 @@ export default function ThreadPane({
 
   return (
     <>
-      {!besideListing && (
+      {!besideListing && !typing && (
         <CarBar
           thread={thread}
           busy={actions.pending === 'makeDraft'}
@@ -85,14 +87,16 @@ export default function ThreadPane({
           action={{ title: 'OK', onPress: actions.clearFailure }}
         />
       )}
-      <ThreadNotices
-        thread={thread}
-        actions={actions}
-        onRecordChoice={recordChoice}
-        onDismissChoice={() => setQuestion('dismissChoice')}
-      />
-      <Conversation messages={thread.messages} />
-      <ReplyPane thread={thread} actions={actions} />
+      {!typing && (
+        <ThreadNotices
+          thread={thread}
+          actions={actions}
+          showsChoice={!besideListing}
+          onRecordChoice={recordChoice}
+          onDismissChoice={() => setQuestion('dismissChoice')}
+        />
+      )}
+      <ChatPane thread={thread} actions={actions} />
       <ThreadDetailsSheet
         thread={thread}
         visible={detailsOpen}

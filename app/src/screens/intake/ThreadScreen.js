@@ -1,5 +1,4 @@
 // One seller's thread: alone on a phone, and on the desk with its queue on a wide screen.
-import { formatPhone } from '@dealer-car-buying/rules/formats';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import { useState } from 'react';
 import OfflineBanner from '../../components/feedback/OfflineBanner';
@@ -7,6 +6,7 @@ import Screen from '../../components/layout/Screen';
 import { useLayout } from '../../hooks/useLayout';
 import { useOffline } from '../../hooks/useOffline';
 import { useThread } from '../../hooks/useThread';
+import { sellerSubtitle, sellerTitle } from '../../utils/threads';
 import IntakeDesk from './IntakeDesk';
 import ThreadPane from './ThreadPane';
 
@@ -14,14 +14,14 @@ function ThreadAlone({ phone }) {
   const loaded = useThread(phone);
   const offline = useOffline();
   const [detailsOpen, setDetailsOpen] = useState(false);
-  const name = loaded.thread?.facts.name;
+  const seller = loaded.thread ?? { phone };
 
   return (
     <Screen
       scroll={false}
       width="full"
-      title={name ?? formatPhone(phone)}
-      subtitle={name && formatPhone(phone)}
+      title={sellerTitle(seller)}
+      subtitle={sellerSubtitle(seller)}
       banner={offline && <OfflineBanner />}
       actions={[
         loaded.thread && { icon: Ellipsis, label: 'More', onPress: () => setDetailsOpen(true) },

@@ -1,4 +1,4 @@
-// The foot of a thread: who has claimed it, the reply box and its tools.
+// A thread's texts over its foot: who has claimed it, the reply box and its tools.
 import { SAVED_REPLIES } from '@dealer-car-buying/rules/sellerWording';
 import FlaskConical from 'lucide-react-native/icons/flask-conical';
 import Hand from 'lucide-react-native/icons/hand';
@@ -9,6 +9,7 @@ import { StyleSheet, View } from 'react-native';
 import Button from '../../components/controls/Button';
 import Banner from '../../components/feedback/Banner';
 import Sheet from '../../components/feedback/Sheet';
+import Conversation from '../../components/intake/Conversation';
 import OptionRow from '../../components/intake/OptionRow';
 import ReplyBox from '../../components/intake/ReplyBox';
 import { COLORS, SPACING } from '../../constants/theme';
@@ -29,7 +30,7 @@ const newsOf = ({ direction, authorName }) =>
 
 const Tool = (button) => <Button compact variant="link" style={styles.tool} {...button} />;
 
-export default function ReplyPane({ thread, actions }) {
+export default function ChatPane({ thread, actions }) {
   const { me } = useSession();
   const { canPractise } = useStaffStatus();
   const reply = useReply(thread);
@@ -38,6 +39,7 @@ export default function ReplyPane({ thread, actions }) {
   const { claimedBy, optedOut } = thread;
   const mine = claimedBy?.id === me?.id;
   const canReply = canBeTexted(thread);
+  const isHeld = canReply && Boolean(reply.overtakenBy);
   const closeSheet = () => setSheet(null);
 
   function insert({ body }) {
@@ -46,55 +48,62 @@ export default function ReplyPane({ thread, actions }) {
   }
 
   return (
-    <View style={styles.foot}>
-      {claimedBy && !mine && (
-        <Banner
-          tone="info"
-          icon={Hand}
-          message={`${claimedBy.displayName} has claimed this thread`}
-          action={{ title: 'Take over', onPress: () => actions.run('claim') }}
-        />
-      )}
-      {canReply && reply.overtakenBy && (
-        <Banner
-          message="This thread changed while you were typing"
-          detail={newsOf(reply.overtakenBy)}
-          action={{ title: 'Send anyway', onPress: reply.sendAnyway }}
-        />
-      )}
-      {reply.failure && <Banner tone="error" message={reply.failure.message} />}
-      {canReply ? (
-        <ReplyBox
-          body={reply.body}
-          sending={reply.sending}
-          held={Boolean(reply.overtakenBy)}
-          onType={reply.type}
-          onSend={reply.send}
-        />
-      ) : (
-        <Banner icon={MessageSquareOff} {...(optedOut ? OPTED_OUT : NOT_A_MOBILE)} />
-      )}
-
-      <View style={styles.tools}>
-        {canReply && (
-          <Tool icon={MessageSquareText} title="Saved replies" onPress={() => setSheet('saved')} />
-        )}
-        {(mine || !claimedBy) && (
-          <Tool
+    <>
+      <Conversation messages={thread.messages} onReuse={canReply ? insert : undefined} />
+      <View style={styles.foot}>
+        {claimedBy && !mine && !isHeld && (
+          <Banner
+            tone="info"
             icon={Hand}
-            title={mine ? 'Release' : 'Claim'}
-            busy={['claim', 'release'].includes(actions.pending)}
-            onPress={() => actions.run(mine ? 'release' : 'claim')}
+            message={`${claimedBy.displayName} has claimed this thread`}
+            action={{ title: 'Take over', onPress: () => actions.run('claim') }}
           />
         )}
-        {canPractise && thread.canText && (
-          <Tool
-            icon={FlaskConical}
-            title="Practice"
-            label="Practice text"
-            onPress={() => setSheet('practice')}
+        {isHeld && (
+          <Banner
+            message="This thread changed while you were typing"
+            detail={newsOf(reply.overtakenBy)}
+            action={{ title: 'Send anyway', onPress: reply.sendAnyway }}
           />
         )}
+        {reply.failure && <Banner tone="error" message={reply.failure.message} />}
+        {canReply ? (
+          <ReplyBox
+            body={reply.body}
+            sending={reply.sending}
+            held={isHeld}
+            onType={reply.type}
+            onSend={reply.send}
+          />
+        ) : (
+          <Banner icon={MessageSquareOff} {...(optedOut ? OPTED_OUT : NOT_A_MOBILE)} />
+        )}
+
+        <View style={styles.tools}>
+          {canReply && (
+            <Tool
+              icon={MessageSquareText}
+              title="Saved replies"
+              onPress={() => setSheet('saved')}
+            />
+          )}
+          {(mine || !claimedBy) && (
+            <Tool
+              icon={Hand}
+              title={mine ? 'Release' : 'Claim'}
+              busy={['claim', 'release'].includes(actions.pending)}
+              onPress={() => actions.run(mine ? 'release' : 'claim')}
+            />
+          )}
+          {canPractise && thread.canText && (
+            <Tool
+              icon={FlaskConical}
+              title="Practice"
+              label="Practice text"
+              onPress={() => setSheet('practice')}
+            />
+          )}
+        </View>
       </View>
 
       <Sheet visible={sheet === 'saved'} title="Saved replies" onClose={closeSheet}>
@@ -110,7 +119,7 @@ export default function ReplyPane({ thread, actions }) {
         </View>
       </Sheet>
       {sheet === 'practice' && <PracticeSheet thread={thread} onClose={closeSheet} />}
-    </View>
+    </>
   );
 }
 
