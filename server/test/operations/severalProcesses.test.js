@@ -34,7 +34,7 @@ async function runMainFlow(market, processes) {
   await eventually(async () => assert.equal((await market.thread(phone)).choice.offerNumber, 1));
   assertWhole(await market.accept(listing, 1));
 
-  for (const _process of processes) {
+  for (let turn = 0; turn < processes.length; turn++) {
     const [won] = (await winner.get('/listings?tab=done')).items;
     assert.deepEqual([won.deal.amount, won.seller.phone], [19_000, phone]);
     assert.ok((await winner.get(won.photos[0].url)).length);

@@ -1,5 +1,5 @@
 // Values that a careless or broken client might send.
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { encodeCursor } from '../../../src/utils/schemas.js';
 import { sampleJpeg } from '../../support/market.js';
 
