@@ -6,11 +6,11 @@ import { Pressable, StyleSheet, Text, View } from 'react-native';
 import { COLORS, RADIUS, SHADOWS, SPACING, TEXT } from '../../constants/theme';
 import IconRow from '../display/IconRow';
 import Photo from '../display/Photo';
-import { describeBuild, describePlace } from './wording';
+import { describeBuild, describePlace, joinFacts } from './wording';
 
 /** A `tile` has its photo on top. Buttons go in `actions`, as they cannot be inside the card's own. */
 export default function CarCard({ listing, tile, quiet = false, onOpen, actions, children }) {
-  const { unread, photos, odometerKm } = listing;
+  const { unread, photos, odometerKm, variant, bodyType, transmission } = listing;
 
   return (
     <View style={styles.card}>
@@ -26,7 +26,7 @@ export default function CarCard({ listing, tile, quiet = false, onOpen, actions,
               {carTitle(listing)}
             </Text>
             <Text numberOfLines={1} style={TEXT.secondary}>
-              {describeBuild(listing)}
+              {tile ? describeBuild(listing) : joinFacts(variant ?? bodyType, transmission)}
             </Text>
             <View style={styles.icons}>
               <IconRow icon={Gauge} style={styles.icon}>
@@ -55,7 +55,7 @@ const styles = StyleSheet.create({
   grow: { flexGrow: 1 },
   beside: { flexDirection: 'row', gap: INSET, padding: INSET },
   thumbnail: { width: '38%', maxWidth: 160, minHeight: 92, borderRadius: RADIUS.control },
-  cover: { aspectRatio: 16 / 10 },
+  cover: { aspectRatio: 16 / 9 },
   facts: { gap: 2 },
   factsBeside: { flex: 1 },
   factsBelow: { padding: INSET },

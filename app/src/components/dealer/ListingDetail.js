@@ -38,14 +38,15 @@ export default function ListingDetail({ listing, offline, error, onRetry, ...han
       )}
     </OwnQuote>
   );
+  const standingLeads = !twoColumns || Boolean(listing.deal);
   const pricing = (
     <>
       {!offline && <FailureBanner error={error} onRetry={onRetry} />}
-      {!twoColumns && standing}
+      {standingLeads && standing}
       <ListingSummary listing={listing} isOpen={isOpen}>
         {twoColumns && actions}
       </ListingSummary>
-      {twoColumns && standing}
+      {!standingLeads && standing}
     </>
   );
   const condition = isDrawn && <ConditionFacts listing={listing} />;

@@ -2,14 +2,14 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { StyleSheet, Text, View } from 'react-native';
-import { COLORS, LAYOUT, RADIUS, SPACING, TEXT } from '../../constants/theme';
+import { COLORS, RADIUS, SPACING, TEXT } from '../../constants/theme';
 import IconButton from '../controls/IconButton';
 import PhotoPager from './PhotoPager';
 
 const KEY_STEPS = { ArrowLeft: -1, ArrowRight: 1 };
 
-function OverlayButton({ style, ...button }) {
-  return <IconButton color={COLORS.textOnBrand} style={[styles.button, style]} {...button} />;
+function OverlayButton(button) {
+  return <IconButton color={COLORS.textOnBrand} style={styles.button} {...button} />;
 }
 
 /** `total` can be more than the photos that have loaded. `buttons` are IconButton props. */
@@ -27,22 +27,12 @@ export default function PhotoStage({ total, buttons, style, ...pager }) {
     <View style={[styles.stage, style]} onKeyDown={stepByKey}>
       <PhotoPager {...pager} />
       {photos.length > 1 && (
-        <>
-          <OverlayButton
-            icon={ChevronLeft}
-            label="Previous photo"
-            onPress={() => step(-1)}
-            style={[styles.arrow, { left: SPACING.sm }]}
-          />
-          <OverlayButton
-            icon={ChevronRight}
-            label="Next photo"
-            onPress={() => step(1)}
-            style={[styles.arrow, { right: SPACING.sm }]}
-          />
-        </>
+        <View style={[styles.group, { bottom: SPACING.sm }]}>
+          <OverlayButton icon={ChevronLeft} label="Previous photo" onPress={() => step(-1)} />
+          <OverlayButton icon={ChevronRight} label="Next photo" onPress={() => step(1)} />
+        </View>
       )}
-      <View style={styles.corner}>
+      <View style={[styles.group, { top: SPACING.sm }]}>
         {buttons.map((button, position) => (
           <OverlayButton key={position} size={20} {...button} />
         ))}
@@ -55,14 +45,7 @@ export default function PhotoStage({ total, buttons, style, ...pager }) {
 const styles = StyleSheet.create({
   stage: { overflow: 'hidden' },
   button: { backgroundColor: COLORS.scrim },
-  arrow: { position: 'absolute', top: '50%', marginTop: -LAYOUT.touchTarget / 2 },
-  corner: {
-    position: 'absolute',
-    top: SPACING.sm,
-    right: SPACING.sm,
-    flexDirection: 'row',
-    gap: SPACING.sm,
-  },
+  group: { position: 'absolute', right: SPACING.sm, flexDirection: 'row', gap: SPACING.sm },
   count: {
     ...TEXT.pill,
     position: 'absolute',

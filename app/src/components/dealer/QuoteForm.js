@@ -8,6 +8,7 @@ import { SPACING, TEXT } from '../../constants/theme';
 import { useQuotingOpen } from '../../hooks/dealer/useCountdown';
 import { useQuoteForm } from '../../hooks/dealer/useQuoteForm';
 import { useLayout } from '../../hooks/useLayout';
+import { FOOTER_CLEARS_KEYBOARD } from '../../services/keyboard';
 import Button from '../controls/Button';
 import Banner from '../feedback/Banner';
 import ConfirmDialog from '../feedback/ConfirmDialog';
@@ -37,6 +38,7 @@ export default function QuoteForm({ listing, offline, onSaved }) {
     onSaved,
   );
   const isRaise = standingAmount(listing.myQuote) !== null;
+  const inFooter = FOOTER_CLEARS_KEYBOARD && !wide;
   const canSubmit = isOpen && !offline;
 
   const actions = (
@@ -56,7 +58,7 @@ export default function QuoteForm({ listing, offline, onSaved }) {
       title={isRaise ? 'Raise quote' : 'Quote'}
       subtitle={joinFacts(formatKilometres(listing.odometerKm), describeRivals(listing))}
       banner={isOpen ? offline && OFFLINE : <OutcomeBanner listing={listing} />}
-      footer={!wide && actions}
+      footer={inFooter && actions}
       contentStyle={wide ? styles.desk : styles.phone}
     >
       <QuoteContext listing={listing} />
@@ -83,7 +85,7 @@ export default function QuoteForm({ listing, offline, onSaved }) {
           ))}
         </Row>
       )}
-      {wide && actions}
+      {!inFooter && actions}
       <Text style={TEXT.caption}>
         Other dealers never see your amount. You can raise it until the seller decides, but never
         lower it.

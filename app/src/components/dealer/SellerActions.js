@@ -27,7 +27,7 @@ export default function SellerActions({ listing, offline, onComplete, style }) {
         <Text style={TEXT.secondary}>The seller’s details are no longer available.</Text>
       )}
       {(seller || isToDo) && (
-        <Row minWidth={145} style={styles.buttons}>
+        <Row minWidth={140} style={styles.buttons}>
           {seller && (
             <Button
               compact

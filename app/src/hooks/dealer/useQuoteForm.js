@@ -1,7 +1,8 @@
 // Quote entry: checks the amount, asks twice for an outlying one, and sends it safely more than once.
-import { formatDollars } from '@dealer-car-buying/rules/formats';
+import { carTitle, formatDollars } from '@dealer-car-buying/rules/formats';
 import { findQuoteRefusal, isOutlying, standingAmount } from '@dealer-car-buying/rules/quotes';
 import { parseDollars } from '@dealer-car-buying/rules/typed';
+import { useNavigation } from '@react-navigation/native';
 import { nanoid } from '@reduxjs/toolkit';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
@@ -12,8 +13,14 @@ import { sendQuote } from '../../store/listings/listingThunks';
 import { isConnectionFailure } from '../../utils/failures';
 import { useForm } from '../useForm';
 
+function reportAfterLeaving(listing, { code, message }) {
+  if (code === 'cancelled') return;
+  showToast(`Check your quote on the ${carTitle(listing)}. ${message}`, { tone: 'error' });
+}
+
 export function useQuoteForm(listing, onSaved) {
   const dispatch = useDispatch();
+  const navigation = useNavigation();
   const clockOffset = useSelector(selectClockOffset);
   const form = useForm({ amount: '' });
   // The quote that was sent and got no answer: { amount, idempotencyKey }.
@@ -46,6 +53,7 @@ export function useQuoteForm(listing, onSaved) {
           const lost = isConnectionFailure(failure);
           setUnanswered(lost ? attempt : null);
           refuseByTouch();
+          if (!navigation.isFocused()) reportAfterLeaving(listing, failure);
           throw lost ? failure : { ...failure, fields: { amount: failure.message } };
         },
       ),

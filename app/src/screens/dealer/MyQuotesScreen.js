@@ -2,14 +2,12 @@
 import { STANDING_LABELS } from '@dealer-car-buying/rules/quotes';
 import Tag from 'lucide-react-native/icons/tag';
 import { useMemo, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
-import ChipRow from '../../components/controls/ChipRow';
 import CarListScreen from '../../components/dealer/CarListScreen';
+import ListTools from '../../components/dealer/ListTools';
 import QuoteCard from '../../components/dealer/QuoteCard';
 import QuoteTotals from '../../components/dealer/QuoteTotals';
 import EmptyState from '../../components/feedback/EmptyState';
 import { ALL_QUOTED } from '../../constants/dealerTabs';
-import { SPACING } from '../../constants/theme';
 import { useListingView } from '../../hooks/dealer/useListingView';
 
 const STATUSES = [
@@ -23,10 +21,9 @@ export default function MyQuotesScreen({ navigation }) {
   const view = useListingView(filter);
 
   const header = (view.list.items.length > 0 || status) && (
-    <View style={styles.header}>
+    <ListTools label="Status" options={STATUSES} value={status} onChange={setStatus}>
       {view.summary && <QuoteTotals {...view.summary} />}
-      <ChipRow label="Status" options={STATUSES} value={status} onChange={setStatus} />
-    </View>
+    </ListTools>
   );
 
   const empty = status ? (
@@ -46,5 +43,3 @@ export default function MyQuotesScreen({ navigation }) {
 
   return <CarListScreen view={view} card={QuoteCard} header={header} empty={empty} />;
 }
-
-const styles = StyleSheet.create({ header: { gap: SPACING.sm, marginBottom: -SPACING.sm } });

@@ -4,15 +4,23 @@ import EyeOff from 'lucide-react-native/icons/eye-off';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useMemo } from 'react';
 import PermissionBanner from '../../components/account/PermissionBanner';
+import SearchBox from '../../components/controls/SearchBox';
 import ArrivalsPill from '../../components/dealer/ArrivalsPill';
 import CarListScreen from '../../components/dealer/CarListScreen';
+import ListTools from '../../components/dealer/ListTools';
 import NewCard from '../../components/dealer/NewCard';
-import NewTools from '../../components/dealer/NewTools';
 import EmptyState from '../../components/feedback/EmptyState';
 import { useHeldArrivals } from '../../hooks/dealer/useHeldArrivals';
 import { useListingView } from '../../hooks/dealer/useListingView';
 import { useNewFilter } from '../../hooks/dealer/useNewFilter';
 import { usePassing } from '../../hooks/dealer/usePassing';
+
+const SORTS = [
+  { value: undefined, label: 'Newest' },
+  { value: 'ending', label: 'Ending soonest' },
+  { value: 'price', label: 'Lowest price' },
+  { value: 'km', label: 'Lowest km' },
+];
 
 export default function NewScreen({ navigation }) {
   const { filter, search, setSearch, setSort } = useNewFilter();
@@ -23,7 +31,9 @@ export default function NewScreen({ navigation }) {
 
   const hasTools = view.list.items.length > 0 || view.list.loading || Boolean(search || filter.q);
   const tools = hasTools && (
-    <NewTools search={search} onSearch={setSearch} sort={filter.sort} onSort={setSort} />
+    <ListTools label="Sort by" options={SORTS} value={filter.sort} onChange={setSort}>
+      <SearchBox value={search} onChange={setSearch} placeholder="Search make, model or rego" />
+    </ListTools>
   );
 
   const empty = filter.q ? (
