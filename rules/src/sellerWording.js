@@ -58,6 +58,8 @@ export const REPLIES = {
       : "Which car or listing is that for? Reply with the offer's number and its amount.",
   unavailable: (offerNumber) =>
     `Offer ${offerNumber} isn't available, so nothing has been accepted.`,
+  notYetSent: (offerNumber) =>
+    `We hadn't sent you offer ${offerNumber} when you wrote, so nothing has been accepted. Please check the offers and reply again.`,
   tooLate: () => "Sorry, offers have closed, so we can't take that choice.",
   unclearChoice: () =>
     "We haven't taken that as accepting an offer. Our team will read it. To accept one, reply with just its number.",

@@ -4,7 +4,7 @@ import { expiryOf } from '@dealer-car-buying/rules/lifecycle';
 import { isQuotingOpen } from '@dealer-car-buying/rules/quotes';
 import { REPLIES } from '@dealer-car-buying/rules/sellerWording';
 import { holdChoice } from '../listings/choice.js';
-import { sendMenu } from './menus.js';
+import { listStandingOffers, sendMenu } from './menus.js';
 import { reply, sendNews, takeReplyAllowance } from './outgoing.js';
 import { handToStaff } from './threads.js';
 
@@ -55,7 +55,10 @@ export async function answerMenuReply(tx, thread, message, { reading, listings }
   }
   if (reading.needsCar) return askWhichCar(tx, thread, reading.cars);
 
-  await reply(tx, thread, REPLIES.unavailable(reading.unavailableOffer));
+  const number = reading.unavailableOffer;
+  const standing = open.length === 1 ? await listStandingOffers(tx, open[0]) : [];
+  const isStanding = standing.some(({ offerNumber }) => offerNumber === number);
+  await reply(tx, thread, REPLIES[isStanding ? 'notYetSent' : 'unavailable'](number));
   for (const listing of open) {
     if (takeReplyAllowance(tx, thread)) await sendMenu(tx, thread, listing);
   }

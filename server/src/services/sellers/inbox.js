@@ -9,7 +9,7 @@ import { Refusal } from '../../utils/errors.js';
 import { lockListing } from '../listings/lockListing.js';
 import { converse } from './converse.js';
 import { convertPictures } from './pictures.js';
-import { appendText, changeThread, handToStaff } from './threads.js';
+import { appendText, changeThread, handToStaff, startEnquiry } from './threads.js';
 
 const BATCH_SIZE = 20;
 const MAX_ATTEMPTS = 8;
@@ -32,6 +32,7 @@ export function storeText(context, { phone, gatewayId, body, sentAt, pictures = 
       if (gatewayId && (await SmsMessage.findByGatewayId(tx.db, phone, gatewayId))) return;
       const { author, isFragment } = marks;
       // A phone that only staff have spoken for may be a stranger's, and is never really texted.
+      if (thread.practice && !tx.sms.isLocal) startEnquiry(tx, thread);
       thread.practice = Number(Boolean(author && (thread.practice || !thread.lastHeardAt)));
       const { id: messageId } = await appendText(tx, thread, {
         direction: 'in',

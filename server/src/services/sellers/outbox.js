@@ -66,9 +66,10 @@ export const recordOutcome = (context, id, status) =>
     });
   });
 
+/** Resolves to whether the gateway was down. */
 async function deliver(context, due) {
   const message = await context.transact((tx) => claim(tx, due));
-  if (!message) return;
+  if (!message) return false;
   const { id, attempts, storedAt } = message;
   const outcome = await context.sms.send(message, context.publicUrl).catch((error) => {
     context.log.warn(
@@ -81,6 +82,7 @@ async function deliver(context, due) {
   await (outcome
     ? recordOutcome(context, id, outcome)
     : SmsMessage.update(context.db, id, { dueAt }));
+  return !outcome;
 }
 
 export async function sendQueuedTexts(context) {
@@ -88,5 +90,6 @@ export async function sendQueuedTexts(context) {
   const results = await Promise.allSettled(due.map((message) => deliver(context, message)));
   const failure = results.find(({ status }) => status === 'rejected');
   if (failure) throw failure.reason;
-  return due.length > 0;
+  // While the gateway is down, one batch a tick is enough to notice it come back.
+  return results.some(({ value: wasDown }) => !wasDown);
 }

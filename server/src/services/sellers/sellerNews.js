@@ -35,10 +35,11 @@ function leaveQueueIfSettled(thread, reasons) {
 }
 
 async function tieEnquiryTo(tx, thread, listing) {
-  const isRelisting = Boolean(listing.relistedFromId);
+  const isSameCar =
+    thread.listingId && [listing.id, listing.relistedFromId].includes(thread.listingId);
   // A relisting must not take over the enquiry about another car.
-  if (isRelisting && thread.listingId !== listing.relistedFromId) return;
-  if (!isRelisting && thread.listingId) startEnquiry(tx, thread);
+  if (listing.relistedFromId && !isSameCar && thread.activeAt) return;
+  if (thread.listingId && !isSameCar) startEnquiry(tx, thread);
   Object.assign(thread, { listingId: listing.id, closed: 0, activeAt: tx.clock.now() });
   stopAsking(thread);
   leaveQueueIfSettled(thread, SETTLED_BY_DRAFT);
