@@ -5,13 +5,12 @@ import { readSettings } from '../config/settings.js';
 import { sqliteFileIn } from '../db/connect.js';
 import { listTables } from '../db/copyDatabase.js';
 import { OperatorError } from '../utils/errors.js';
-import { folderFrom, withStores } from './withStores.js';
+import { withStores } from './withStores.js';
 
 const NOTHING_THERE =
   "There is nothing to back up. Run this with the server's own DATA_DIR or DATABASE_URL.";
 
-export async function run(parameters) {
-  const folder = folderFrom('backup', parameters);
+export async function run([folder]) {
   const settings = readSettings(process.env);
   if (!settings.DATABASE_URL && !existsSync(sqliteFileIn(settings.DATA_DIR))) {
     throw new OperatorError(NOTHING_THERE);

@@ -1,10 +1,9 @@
 // `dealer-car-buying restore <folder>`: fills the database and photo store that the settings name.
 import { restoreBackup } from '../backup/restoreBackup.js';
 import { readSettings } from '../config/settings.js';
-import { folderFrom, withStores } from './withStores.js';
+import { withStores } from './withStores.js';
 
-export async function run(parameters) {
-  const folder = folderFrom('restore', parameters);
+export async function run([folder]) {
   const { rowCount, fileCount } = await withStores(readSettings(process.env), (stores) =>
     restoreBackup(folder, stores),
   );

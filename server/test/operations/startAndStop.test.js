@@ -26,6 +26,9 @@ describe('a start that cannot work', () => {
       CORS_ORIGINS: '*',
     }));
 
+  it('shows the usage for a flag, which it would otherwise ignore', () =>
+    assertStopsWith(/Usage: .*environment variables/s, {}, ['start', '--port=5000']));
+
   it('names a port that is in use', async (t) => {
     const { url } = await scratchProcess(t, await scratchInstall(t));
     const env = { ...(await scratchInstall(t)), PORT: new URL(url).port };
