@@ -187,7 +187,16 @@ describeOnBothDatabases('editing listings', ({ start }) => {
     });
     const found = async (query) =>
       idsOf((await staff.get(`/staff/listings?${new URLSearchParams(query)}`)).items);
-    for (const q of ['VW golf', '1xy 2zz', 'kw123456', "o'sample", '0491 570 313', '+61491570313'])
+    for (const q of [
+      'VW golf',
+      '1xy 2zz',
+      'kw123456',
+      'wvwzzzauzkw123456',
+      '570 313',
+      "o'sample",
+      '0491 570 313',
+      '+61491570313',
+    ])
       assert.deepEqual(await found({ q }), [golf.id], q);
     for (const q of ['%', '_', '\0x']) assert.ok(!(await found({ q })).includes(camry.id), q);
 

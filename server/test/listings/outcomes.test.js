@@ -3,6 +3,7 @@ import assert from 'node:assert/strict';
 import { it } from 'node:test';
 import { DAY } from '@dealer-car-buying/rules/durations';
 import { describeOnBothDatabases } from '../support/databases.js';
+import { openStream } from '../support/stream.js';
 import {
   chooseOffer,
   dealerPath,
@@ -121,6 +122,39 @@ describeOnBothDatabases('outcomes', ({ start }) => {
       offerNumber: 2,
     });
     assert.equal((await market.accept(listing, 1)).deal.amount, 18_000);
+  });
+
+  it('neither expires nor relists a listing while a text sent in time may be on its way', async () => {
+    const market = await start();
+    const { listing } = await twoOffers(market);
+    await market.runJobs();
+    // Only a real gateway can be holding a text.
+    market.context.sms = { ...market.context.sms, isLocal: false };
+    market.clock.set(listing.closesAt);
+    const { message } = await market.staff.refused(
+      'wrong_status',
+      'post',
+      staffPath(listing, 'relist'),
+    );
+    assert.match(message, /only just closed/);
+    const sentAt = new Date(Date.parse(listing.closesAt) - 1000).toISOString();
+    await market.text(listing.seller.phone, '2', { sentAt });
+    assert.equal((await market.accept(listing, 2)).timeline.at(-1).byText, true);
+  });
+
+  it("streams a win with the badge, and refreshes the winner when the seller's details change", async () => {
+    const market = await start();
+    const { first, listing } = await twoOffers(market);
+    const stream = await openStream(market, first);
+    await market.publish();
+    assert.equal((await stream.next('new_listing')).badge, 1);
+    await market.accept(listing, 1);
+    assert.equal((await stream.next('won')).badge, 1);
+    const refresh = { topic: 'listing', listingId: listing.id };
+    await stream.next(refresh);
+    await market.staff.patch(staffPath(listing), { seller: { name: 'Sam Example' } });
+    await stream.next(refresh);
+    assert.doesNotMatch(JSON.stringify(stream.events), /Sam /);
   });
 
   it('expires a chosen listing when staff dismiss the choice, or after a day', async () => {

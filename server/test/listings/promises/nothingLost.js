@@ -1,6 +1,7 @@
-// The promise that nothing acknowledged is lost, nor the notifications that it causes.
+// The promise that nothing acknowledged is lost, nor the texts and notifications that it causes.
 import assert from 'node:assert/strict';
 import { DAY } from '@dealer-car-buying/rules/durations';
+import { formatDollars } from '@dealer-car-buying/rules/formats';
 
 const keyOf = ({ dealershipId, amount }) => `${dealershipId} ${amount}`;
 
@@ -27,6 +28,17 @@ export function assertLedgerKept(ledger, listing, thread) {
     ledger.texts.toSorted(),
     'the texts kept are not those acknowledged',
   );
+}
+
+/** A deal is never on record without the text that gives its seller the licence and amount. */
+export function assertSellerTold({ deal }, { messages }) {
+  const texts = messages.filter(({ body }) => body.includes('LMCT'));
+  assert.equal(texts.length, deal ? 1 : 0, 'the seller was not told of the deal exactly once');
+  if (deal)
+    assert.ok(
+      texts[0].body.includes(formatDollars(deal.amount)),
+      'the seller was told another amount',
+    );
 }
 
 const NOTICE_FOR = { accepted: 'won', lost: 'lost', expired: 'expired' };

@@ -2,7 +2,7 @@
 import { openStream } from '../../support/stream.js';
 import { notificationsOf, setStatus, staffPath } from '../support.js';
 import { ACTIONS, lookAround } from './actions.js';
-import { assertLedgerKept, assertOutcomeTold } from './nothingLost.js';
+import { assertLedgerKept, assertOutcomeTold, assertSellerTold } from './nothingLost.js';
 import { assertOneOutcome } from './oneOutcome.js';
 import { assertSealed } from './sealed.js';
 
@@ -49,7 +49,9 @@ export async function createSimulation(market) {
   async function checkCar(car) {
     car.listing = await market.staff.get(staffPath(car.listing));
     assertOneOutcome(car.listing);
-    assertLedgerKept(car.ledger, car.listing, await market.thread(car.listing.seller.phone));
+    const thread = await market.thread(car.listing.seller.phone);
+    assertLedgerKept(car.ledger, car.listing, thread);
+    assertSellerTold(car.listing, thread);
   }
 
   async function checkDealer(dealer, { checked, hiddenBefore }) {
