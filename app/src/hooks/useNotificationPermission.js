@@ -3,7 +3,7 @@ import { useCallback, useEffect, useState } from 'react';
 import { watchForeground } from '../services/push/foreground';
 import { askPermission, readPermission, TRAY, watchPermission } from '../services/push/notifier';
 
-const message = 'Notifications are off on this device';
+const message = 'Notifications are off';
 
 const REMEDIES = {
   undetermined: { message, action: { title: 'Turn on', onPress: askPermission } },

@@ -8,7 +8,7 @@ import {
   selectServerAnswers,
 } from './connectionSlice';
 import { selectToken } from './sessionSlice';
-import { endSession } from './sessionThunks';
+import { loseSession } from './sessionThunks';
 
 // Smaller differences are the network's delay, not the clock's.
 const CLOCK_TOLERANCE_MS = 1000;
@@ -42,7 +42,7 @@ export function createClientListener({ dispatch, getState }) {
       if (code === 'timeout' && url !== ENDPOINTS.health) probeServer();
       else noteReachability(code !== 'timeout' && code !== 'unreachable');
 
-      if (signedIn && SESSION_ENDERS.includes(code)) dispatch(endSession({ code, message }));
+      if (signedIn && SESSION_ENDERS.includes(code)) dispatch(loseSession({ code, message }));
     },
   };
 }

@@ -1,5 +1,6 @@
 // Starts, restores and ends the session.
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { reloadAppAsync } from 'expo';
 import { request } from '../api/client';
 import { ENDPOINTS } from '../config/endpoints';
 import { forgetPhotos } from '../services/photoCache';
@@ -13,6 +14,14 @@ export const endSession = (refusal) => async (dispatch) => {
   dispatch(sessionEnded(refusal));
   dispatch(baseApi.util.resetApiState());
   await Promise.allSettled([eraseToken(), AsyncStorage.clear(), forgetPhotos()]);
+};
+
+/** The server refused the token. If another browser tab has signed in since, this one joins it. */
+export const loseSession = (refusal) => async (dispatch, getState) => {
+  const stored = await readToken().catch(() => null);
+  const own = selectToken(getState());
+  if (own && stored && stored !== own) await reloadAppAsync();
+  else await dispatch(endSession(refusal));
 };
 
 /** Takes the { token, me } of a sign-in, an activation or the first admin's setup. */

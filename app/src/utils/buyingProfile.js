@@ -1,4 +1,6 @@
 // A buying profile as a form holds it, and in words.
+import { STATE_CODES } from '@dealer-car-buying/rules/states';
+import { BODY_TYPES } from '@dealer-car-buying/rules/vehicles';
 
 /** Moves a make that was typed but not yet added into `makes`, so that saving does not lose it. */
 export const withTypedMake = ({ otherMake, ...values }) => ({
@@ -7,7 +9,7 @@ export const withTypedMake = ({ otherMake, ...values }) => ({
 });
 
 export const describeProfile = ({ states, bodyTypes, makes }) => ({
-  states: states.join(', '),
-  bodyTypes: bodyTypes.join(', '),
+  states: states.length === STATE_CODES.length ? 'All states' : states.join(', '),
+  bodyTypes: bodyTypes.length === BODY_TYPES.length ? 'All body types' : bodyTypes.join(', '),
   makes: makes.join(', ') || 'Any make',
 });

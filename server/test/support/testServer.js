@@ -41,9 +41,9 @@ function createClock(isLive) {
 /**
  * By default the clock stands still and jobs run only in `runJobs()`. With `live` the clock ticks
  * and the jobs run by themselves. Either way `clock.advance` and `clock.set` move it. The result
- * also has everything from `createMarket`.
+ * also has everything from `createMarket`, unless it starts `withoutStaff`.
  */
-export async function startTestServer({ env, live = false, ...parts } = {}) {
+export async function startTestServer({ env, live = false, withoutStaff = false, ...parts } = {}) {
   const dataDir = await mkdtemp(path.join(tmpdir(), 'dealer-car-buying-'));
   const clock = createClock(live);
   const server = { clock, dataDir };
@@ -53,6 +53,7 @@ export async function startTestServer({ env, live = false, ...parts } = {}) {
     const PORT = server.url ? new URL(server.url).port : '0';
     const settings = readSettings({
       ...TEST_ENVIRONMENT,
+      ...(withoutStaff && { ADMIN_EMAIL: undefined, ADMIN_PASSWORD: undefined }),
       DATA_DIR: dataDir,
       PORT,
       ...env,
@@ -80,5 +81,5 @@ export async function startTestServer({ env, live = false, ...parts } = {}) {
   server.runJobs = () => runUntilIdle(server.context, JOBS);
 
   await server.resume();
-  return Object.assign(server, await createMarket(server));
+  return withoutStaff ? server : Object.assign(server, await createMarket(server));
 }

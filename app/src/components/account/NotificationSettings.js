@@ -28,7 +28,15 @@ export default function NotificationSettings({ enabled, about, onChange, onTest 
         <Toggle label="Notify me" value={request.busy ? wanted : enabled} onChange={change} />
       </SettingsRow>
       <FailureBanner error={request.failure} onRetry={() => change(wanted)} />
-      {enabled && remedy && <Banner rounded tone="info" icon={BellOff} {...remedy} />}
+      {enabled && remedy && (
+        <Banner
+          rounded
+          tone="info"
+          icon={BellOff}
+          detail="This device has not allowed them."
+          {...remedy}
+        />
+      )}
       <SettingsRow icon={BellRing} title="Send a test notification" onPress={onTest} />
     </Card>
   );

@@ -40,6 +40,7 @@ const CHANGES = {
   },
   closed: {
     verb: 'Close',
+    confirmTitle: 'Close for good',
     done: 'closed',
     explain: (dealership) =>
       `${lossOfAccess(dealership)} Its name stays on its records. Closing cannot be undone.`,
@@ -75,7 +76,7 @@ export default function StatusCard({ dealership, onChange }) {
           danger={wanted !== 'active'}
           title={`${change.verb} ${dealership.name}?`}
           message={change.explain(dealership)}
-          confirmTitle={change.verb}
+          confirmTitle={change.confirmTitle ?? change.verb}
           action={apply}
           onClose={() => setWanted(null)}
         />

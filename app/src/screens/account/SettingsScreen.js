@@ -60,7 +60,7 @@ export default function SettingsScreen({ navigation }) {
 
       <NotificationSettings
         enabled={me.notificationsEnabled}
-        about={`${dealership ? 'New cars and the outcome of your quotes' : 'A seller’s choice'}, by push and email`}
+        about={`${dealership ? 'New cars and results' : 'Sellers’ choices'}, by push and email`}
         onChange={(notificationsEnabled) => editMe({ notificationsEnabled })}
         onTest={fireTestNotification}
       />
