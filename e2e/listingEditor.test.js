@@ -110,8 +110,15 @@ describeInBrowser('Listing editor', ({ start, open }) => {
     await shown(page, 'Seller phone: Enter an Australian mobile').waitFor();
     await press(page, 'Back');
     await press(page, 'Keep editing');
+    await page.reload();
+    assert.equal(await field(page, 'Make').inputValue(), 'Bolwell');
     assert.equal((await reread(server, draft)).editVersion, draft.editVersion);
 
+    await field(page, 'PPSR result').selectOption('Nothing recorded');
+    await press(page, 'Searched today');
+    await shown(page, '14 of 15').waitFor();
+    await field(page, 'PPSR search date').fill('');
+    await field(page, 'PPSR result').selectOption('');
     await field(page, 'Seller phone').fill(draft.seller.phone.replace('+61', '0'));
     const patch = nextPatch(page);
     await page.route(`**/staff/listings/${draft.id}`, (route) => route.abort(), { times: 1 });

@@ -81,6 +81,8 @@ describeInBrowser('A listing’s outcome', ({ start, open }) => {
     await shown(page, 'Accept $17,500 from Westgate Sample Cars?').waitFor();
     assert.equal(await page.getByText('No text from the seller').count(), 0);
 
+    await server.text(listing.seller.phone, 'can they pick it up on Friday?');
+    await inDialog(page).getByText('“can they pick it up on Friday?”').waitFor();
     await server.quote(westgate, listing, 17_900);
     await press(page, 'Confirm');
     await shown(page, 'Offer 2 now stands at $17,900').waitFor();

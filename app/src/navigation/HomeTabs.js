@@ -1,10 +1,22 @@
 // The role's main screens: bottom tabs on a phone; on a wide screen the sidebar switches them.
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { useIsFocused } from '@react-navigation/native';
+import { StyleSheet, View } from 'react-native';
 import { useLayout } from '../hooks/useLayout';
 import ScreenFrame from './ScreenFrame';
 import TabBar from './TabBar';
 
 const Tabs = createBottomTabNavigator();
+
+// On the web a covered tab stays in the page, where the keyboard could still reach it.
+function TabScene({ children }) {
+  const isFocused = useIsFocused();
+  return (
+    <View inert={!isFocused} style={styles.scene}>
+      {children}
+    </View>
+  );
+}
 
 export default function HomeTabs({ tabs }) {
   const { wide } = useLayout();
@@ -15,9 +27,11 @@ export default function HomeTabs({ tabs }) {
       screenOptions={{ headerShown: false }}
       tabBar={(bar) => !wide && <TabBar tabs={tabs} {...bar} />}
       screenLayout={({ options, navigation, children }) => (
-        <ScreenFrame isTab title={options.title} navigation={navigation}>
-          {children}
-        </ScreenFrame>
+        <TabScene>
+          <ScreenFrame isTab title={options.title} navigation={navigation}>
+            {children}
+          </ScreenFrame>
+        </TabScene>
       )}
     >
       {tabs.map(({ name, title, component }) => (
@@ -26,3 +40,5 @@ export default function HomeTabs({ tabs }) {
     </Tabs.Navigator>
   );
 }
+
+const styles = StyleSheet.create({ scene: { flex: 1 } });

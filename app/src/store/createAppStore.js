@@ -19,7 +19,7 @@ const createReducers = () => ({
   session: keptOnDevice('session', sessionSlice.reducer, { whitelist: ['me', 'badge'] }),
   connection: keptOnDevice('connection', connectionSlice.reducer, { whitelist: ['clockOffsetMs'] }),
   unsentReplies: keptOnDevice('unsentReplies', wipedAtSignOut(unsentRepliesSlice.reducer)),
-  listingEdits: wipedAtSignOut(listingEditsSlice.reducer),
+  listingEdits: keptOnDevice('listingEdits', wipedAtSignOut(listingEditsSlice.reducer)),
   listings: keptOnDevice('listings', wipedAtSignOut(listingsSlice.reducer), KEPT_CACHE),
   [baseApi.reducerPath]: baseApi.reducer,
 });

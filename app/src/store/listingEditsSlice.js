@@ -1,8 +1,10 @@
-// What staff have typed but not saved, by listing, so that turning to another thread loses nothing.
+// What staff have typed but not saved, by listing, so that another thread or a reload loses nothing.
 import { createSlice } from '@reduxjs/toolkit';
 
 const UNSAVED_LISTING = 'new';
 const NO_EDITS = {};
+
+const isEmpty = (edits) => Object.keys(edits).length === 0;
 
 /** Each edit is { typed, base }, where `base` is what was stored when the typing began. */
 export const listingEditsSlice = createSlice({
@@ -13,8 +15,9 @@ export const listingEditsSlice = createSlice({
       state[id] = { ...state[id], [key]: { typed, base } };
     },
     editsDropped(state, { payload: { id = UNSAVED_LISTING, keys } }) {
-      if (keys) keys.forEach((key) => delete state[id]?.[key]);
-      else delete state[id];
+      const edits = state[id] ?? {};
+      (keys ?? Object.keys(edits)).forEach((key) => delete edits[key]);
+      if (isEmpty(edits)) delete state[id];
     },
     /** A field that was typed in again while it was being saved stays an edit. */
     editsSaved(state, { payload: { id = UNSAVED_LISTING, savedId, sent } }) {
@@ -24,7 +27,7 @@ export const listingEditsSlice = createSlice({
         else if (edits[key]) edits[key].base = stored;
       }
       delete state[id];
-      state[savedId] = edits;
+      if (!isEmpty(edits)) state[savedId] = edits;
     },
   },
   selectors: { selectEdits: (state, id = UNSAVED_LISTING) => state[id] ?? NO_EDITS },

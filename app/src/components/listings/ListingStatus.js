@@ -19,7 +19,7 @@ export default function ListingStatus({ listing }) {
   return (
     <View style={styles.pills}>
       <Pill {...STATUS_PILLS[status]} />
-      {hasChoice && status === 'open' && <Pill label="Choice waiting" tone="amber" />}
+      {hasChoice && status === 'open' && <Pill label="Choice waiting" tone="green" />}
       {flagged && <Pill label="Flagged" tone="red" icon={Flag} />}
       {deal?.fellThroughAt ? <Pill label="Fell through" tone="red" /> : null}
     </View>

@@ -4,13 +4,12 @@ import Clock from 'lucide-react-native/icons/clock';
 import Send from 'lucide-react-native/icons/send';
 import { StyleSheet, Text, View } from 'react-native';
 import { RADIUS, SPACING, TEXT } from '../../constants/theme';
+import { joinFacts } from '../../utils/joinFacts';
 import IconRow from '../display/IconRow';
 import Photo from '../display/Photo';
 import Card from '../layout/Card';
 import ListingStatus from './ListingStatus';
 import TimeLeft from './TimeLeft';
-
-export const joinFacts = (...facts) => facts.filter(Boolean).join(' · ');
 
 export function ListingHeading({ listing }) {
   const { registration, state, bodyType, photos } = listing;

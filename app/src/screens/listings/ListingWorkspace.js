@@ -58,6 +58,8 @@ export default function ListingWorkspace({ id, narrow, onCreated }) {
 
   const compact = narrow || !wide;
   const hasTwoColumns = !narrow && contentWidth >= TWO_COLUMNS_FROM;
+  // Beside a thread, a draft opens on its form.
+  const summaryLeads = !hasTwoColumns && !(narrow && isDraft);
   const openListing = (otherId) => navigation.push('ListingEditor', { id: otherId });
   const openThread = () => navigation.navigate('Thread', { phone: listing.seller.phone });
   const record = (offerNumber) =>
@@ -89,7 +91,7 @@ export default function ListingWorkspace({ id, narrow, onCreated }) {
 
   const side = (
     <>
-      {hasTwoColumns && summary}
+      {!summaryLeads && summary}
       {isDraft && <PublishChecklist {...readiness} />}
       {listing && <OtherListings listing={listing} onOpenListing={openListing} />}
       {listing && <Timeline timeline={listing.timeline} />}
@@ -100,7 +102,10 @@ export default function ListingWorkspace({ id, narrow, onCreated }) {
     <View style={styles.pane}>
       <EditorColumns split={hasTwoColumns} side={side} scrollRef={scroller}>
         <FailureBanner error={error} detail="This may be out of date." onRetry={refetch} />
-        {!hasTwoColumns && summary}
+        {listing?.choice && listing.status === 'open' && (
+          <ChoiceCard listing={listing} act={act} onRecord={record} />
+        )}
+        {summaryLeads && summary}
         {listing && <ListingNotices listing={listing} />}
         {isDraft ? (
           <DraftSections listing={listing} form={form} isVerified={readiness.isVerified}>
@@ -108,9 +113,6 @@ export default function ListingWorkspace({ id, narrow, onCreated }) {
           </DraftSections>
         ) : (
           <>
-            {listing.choice && listing.status === 'open' && (
-              <ChoiceCard listing={listing} act={act} onRecord={record} />
-            )}
             {listing.deal && <DealCard deal={listing.deal} />}
             {listing.publishedAt && <OffersSection listing={listing} act={act} onRecord={record} />}
             <FrozenFacts listing={listing} />

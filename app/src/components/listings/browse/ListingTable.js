@@ -2,11 +2,11 @@
 import { carTitle, formatKilometres, formatMoment } from '@dealer-car-buying/rules/formats';
 import { Pressable, StyleSheet, Text, View } from 'react-native';
 import { COLORS, RADIUS, SHADOWS, SPACING, TEXT } from '../../../constants/theme';
+import { joinFacts } from '../../../utils/joinFacts';
 import DealershipName from '../../display/DealershipName';
 import Photo from '../../display/Photo';
 import List from '../../lists/List';
 import ListingStatus from '../ListingStatus';
-import { joinFacts } from '../ListingSummary';
 import TimeLeft from '../TimeLeft';
 import { askingPriceOf, offersOf, sellerPhoneOf } from './listingLines';
 

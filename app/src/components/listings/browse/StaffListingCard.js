@@ -3,10 +3,11 @@ import Clock from 'lucide-react-native/icons/clock';
 import Tag from 'lucide-react-native/icons/tag';
 import User from 'lucide-react-native/icons/user';
 import { TEXT } from '../../../constants/theme';
+import { joinFacts } from '../../../utils/joinFacts';
 import DealershipName from '../../display/DealershipName';
 import IconRow from '../../display/IconRow';
 import Card from '../../layout/Card';
-import { joinFacts, ListingHeading } from '../ListingSummary';
+import { ListingHeading } from '../ListingSummary';
 import TimeLeft from '../TimeLeft';
 import { askingPriceOf, offersOf, sellerPhoneOf } from './listingLines';
 

@@ -8,8 +8,11 @@ import ColleagueChanges from './ColleagueChanges';
 import DraftActions from './DraftActions';
 
 export default function EditorFooter({ editor, readiness, compact }) {
-  const { listing, form, failure, busyWith, run } = editor;
-  const { isDraft } = readiness;
+  const { listing, form, busyWith, run } = editor;
+  const { isDraft, checklist } = readiness;
+  const isMadeGood =
+    editor.failure?.code === 'not_publishable' && checklist.every(({ done }) => done);
+  const failure = isMadeGood ? null : editor.failure;
   const hasClash = form.contested.length > 0;
   // One's own save can come back as a live update before its reply does.
   const hasNotice = !busyWith && Boolean(failure || hasClash || form.stranded.length);

@@ -3,9 +3,9 @@ import { formatDollars } from '@dealer-car-buying/rules/formats';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { Pressable, StyleSheet, Text, View } from 'react-native';
 import { COLORS, LAYOUT, SPACING, STATES, TEXT } from '../../../constants/theme';
+import { joinFacts } from '../../../utils/joinFacts';
 import FormSection from '../../forms/FormSection';
 import ListingStatus from '../ListingStatus';
-import { joinFacts } from '../ListingSummary';
 
 export default function OtherListings({ listing, onOpenListing }) {
   const { earlierListings, relistedFromId, relistedAsId } = listing;

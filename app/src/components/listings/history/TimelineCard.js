@@ -2,10 +2,10 @@
 import { formatCount, formatDollars, formatMoment } from '@dealer-car-buying/rules/formats';
 import { StyleSheet, Text, View } from 'react-native';
 import { COLORS, RADIUS, SPACING, TEXT } from '../../../constants/theme';
+import { joinFacts } from '../../../utils/joinFacts';
 import { formKeyOf } from '../../../utils/listingForm';
 import DealershipName from '../../display/DealershipName';
 import Pill from '../../display/Pill';
-import { joinFacts } from '../ListingSummary';
 import ValueChange, { OldToNew } from './ValueChange';
 
 const KINDS = {
@@ -19,7 +19,7 @@ const KINDS = {
   quoted: { label: 'Quoted', tone: 'blue' },
   raised: { label: 'Raised', tone: 'blue' },
   quote_withdrawn: { label: 'Quote withdrawn', tone: 'red' },
-  choice_received: { label: 'Seller chose', tone: 'amber' },
+  choice_received: { label: 'Seller chose', tone: 'green' },
   choice_dismissed: { label: 'Choice dismissed', tone: 'grey' },
   accepted: { label: 'Accepted', tone: 'green' },
   completed: { label: 'Completed', tone: 'green' },

@@ -4,6 +4,7 @@ import { StyleSheet, Text, View } from 'react-native';
 import { COLORS, RADIUS, TEXT } from '../../../constants/theme';
 import Banner from '../../feedback/Banner';
 import ConfirmDialog from '../../feedback/ConfirmDialog';
+import LaterTextWarning from './LaterTextWarning';
 import OfferLine from './OfferLine';
 
 export default function AcceptanceDialog({ listing, quote, ...dialog }) {
@@ -24,6 +25,7 @@ export default function AcceptanceDialog({ listing, quote, ...dialog }) {
           detail={`${choice ? `They texted offer ${choice.offerNumber}. ` : ''}Go on only if they told you another way. The timeline will say so.`}
         />
       )}
+      <LaterTextWarning choice={choice} />
       <View style={styles.offer}>
         <OfferLine quote={quote} />
       </View>

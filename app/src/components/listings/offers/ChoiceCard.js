@@ -7,6 +7,7 @@ import Button from '../../controls/Button';
 import Card from '../../layout/Card';
 import ActionDialog from '../ActionDialog';
 import ButtonRow from '../ButtonRow';
+import LaterTextWarning from './LaterTextWarning';
 import OfferLine from './OfferLine';
 
 /** Without `onRecord` it shows only the text, for the screen that does the recording. */
@@ -21,6 +22,7 @@ export default function ChoiceCard({ listing: { choice, quotes }, act, onRecord 
       style={styles.card}
     >
       {choice.text ? <Text style={styles.words}>“{choice.text}”</Text> : null}
+      <LaterTextWarning choice={choice} />
       {onRecord && quote && <OfferLine quote={quote} />}
       <ButtonRow>
         {onRecord && (
@@ -49,12 +51,12 @@ export default function ChoiceCard({ listing: { choice, quotes }, act, onRecord 
 }
 
 const styles = StyleSheet.create({
-  card: { gap: 12, borderWidth: 1, borderColor: COLORS.warning },
+  card: { gap: 12, borderWidth: 1, borderColor: COLORS.success },
   words: {
     ...TEXT.body,
     padding: 12,
     overflow: 'hidden',
     borderRadius: RADIUS.control,
-    backgroundColor: BANNER_TONES.warning.backgroundColor,
+    backgroundColor: BANNER_TONES.success.backgroundColor,
   },
 });

@@ -20,7 +20,7 @@ export const rankOffers = (quotes) =>
 
 export default function OfferLine({ quote, isChosen }) {
   const { offerNumber, amount, status, dealershipName, dealershipStatus } = quote;
-  const pill = OUTCOME_PILLS[status] ?? (isChosen && { label: 'Seller’s choice', tone: 'amber' });
+  const pill = OUTCOME_PILLS[status] ?? (isChosen && { label: 'Seller’s choice', tone: 'green' });
 
   return (
     <View style={styles.line}>
