@@ -29,7 +29,7 @@ export const withSnapshot = (db, read) =>
   db.connection().execute(async (connection) => {
     const begin = isPostgres(db)
       ? sql`begin isolation level repeatable read read only`
-      : sql`begin`;
+      : sql`begin deferred`;
     await begin.execute(connection);
     const result = await read(connection);
     await sql`commit`.execute(connection);

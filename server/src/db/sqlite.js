@@ -2,19 +2,16 @@
 import { mkdirSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import Database from 'better-sqlite3';
-import { CompiledQuery, Kysely, SqliteDialect, SqliteDriver } from 'kysely';
+import { Kysely, SqliteDialect } from 'kysely';
 import { LRUCache } from 'lru-cache';
 
-// Taking the write lock first makes a transaction wait for a command in another process, not fail.
-class ImmediateDriver extends SqliteDriver {
-  async beginTransaction(connection) {
-    await connection.executeQuery(CompiledQuery.raw('begin immediate'));
-  }
-
+/** What to run in place of a statement from Kysely. */
+function amended(text, connection) {
+  // Taking the write lock first makes a transaction wait for a command in another process, not fail.
+  if (text === 'begin') return 'begin immediate';
   // A full disk rolls the transaction back itself, and a second rollback would hide that error.
-  async rollbackTransaction(connection) {
-    await super.rollbackTransaction(connection).catch(() => {});
-  }
+  if (text === 'rollback' && !connection.inTransaction) return 'select 1';
+  return text;
 }
 
 function openFile(file) {
@@ -34,12 +31,8 @@ export function sqliteDialect(file) {
   connection.pragma('secure_delete = ON');
 
   const statements = new LRUCache({ max: 500, memoMethod: (text) => connection.prepare(text) });
-  const config = {
-    database: { prepare: (text) => statements.memo(text), close: () => connection.close() },
-  };
-  return Object.assign(new SqliteDialect(config), {
-    createDriver: () => new ImmediateDriver(config),
-  });
+  const prepare = (text) => statements.memo(amended(text, connection));
+  return new SqliteDialect({ database: { prepare, close: () => connection.close() } });
 }
 
 /** Runs `work` on a backup's database, which is a single file with no journal left beside it. */

@@ -1,5 +1,5 @@
 // The server's own state and description.
-import * as system from '../controllers/systemController.js';
+import { showHealth } from '../controllers/healthController.js';
 
 let description;
 
@@ -15,7 +15,7 @@ export const systemRoutes = [
     path: '/health',
     summary: 'Whether the database and the photo store answer and can be written to',
     access: 'public',
-    handler: system.showHealth,
+    handler: showHealth,
   },
   {
     method: 'get',

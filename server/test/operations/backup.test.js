@@ -8,7 +8,6 @@ import { connectDatabase } from '../../src/db/connect.js';
 import { listTables } from '../../src/db/copyDatabase.js';
 import { samplePhone } from '../support/market.js';
 import { runCommand } from '../support/serverProcess.js';
-import { startTestServer } from '../support/testServer.js';
 import { readEverything } from './support/replies.js';
 import {
   atEnd,
@@ -17,15 +16,10 @@ import {
   scratchInstall,
   scratchPostgres,
   withPostgres,
+  scratchServer,
 } from './support/scratch.js';
 import { sendPicture } from './support/sellers.js';
 import { assertKept, startTrading, times } from './support/trading.js';
-
-async function start(t, env) {
-  const server = await startTestServer({ env });
-  atEnd(t, server.stop);
-  return server;
-}
 
 async function run(command, folder, env, expectedExitCode = 0) {
   const { exitCode, output } = await runCommand([command, folder], env);
@@ -42,7 +36,7 @@ async function backUp(t, env) {
 async function restore(t, folder, postgres) {
   const env = await scratchInstall(t, postgres);
   await run('restore', folder, env);
-  return { env, server: await start(t, env) };
+  return { env, server: await scratchServer(t, env) };
 }
 
 async function allRowsOf(env) {
@@ -59,7 +53,7 @@ async function allRowsOf(env) {
 describe('a backup', () => {
   it('taken under load from SQLite holds one instant, in PostgreSQL', withPostgres, async (t) => {
     const env = await scratchInstall(t);
-    const market = await start(t, env);
+    const market = await scratchServer(t, env);
     const dealers = await times(3, market.addDealer);
     const listings = await times(12, market.publish);
     const trading = startTrading(market, dealers, listings);
@@ -83,7 +77,7 @@ describe('a backup', () => {
     withPostgres,
     async (t) => {
       const env = await scratchInstall(t);
-      const market = await start(t, env);
+      const market = await scratchServer(t, env);
       const dealer = await market.addDealer({ name: 'Zoë’s "Sample" Cars 🚗' });
       const [won, withdrawn] = [await market.publish(), await market.publish()];
       await market.quote(dealer, won, 18_000);
@@ -98,7 +92,7 @@ describe('a backup', () => {
       const moved = await scratchInstall(t, await scratchPostgres(t));
       await run('restore', await backUp(t, env), moved);
       assert.deepEqual(await allRowsOf(moved), await allRowsOf(env));
-      const onPostgres = await start(t, moved);
+      const onPostgres = await scratchServer(t, moved);
       assert.deepEqual(await readEverything(onPostgres, people), replies);
       const { server: back } = await restore(t, await backUp(t, moved));
       assert.deepEqual(await readEverything(back, people), replies);
@@ -107,7 +101,7 @@ describe('a backup', () => {
   );
 
   it('is taken again if a photo is removed while it runs', async (t) => {
-    const market = await start(t);
+    const market = await scratchServer(t);
     const { id, photos } = await market.addDraft();
     const db = connectDatabase({ DATA_DIR: market.dataDir });
     atEnd(t, () => db.destroy());
@@ -124,7 +118,7 @@ describe('a backup', () => {
   });
 
   it('fails aloud on a table that it cannot carry, and is then not restorable', async (t) => {
-    const market = await start(t);
+    const market = await scratchServer(t);
     await market.context.db.schema.createTable('strangers').addColumn('name', 'text').execute();
     const folder = await scratchFolder(t);
     assert.match(await run('backup', folder, { DATA_DIR: market.dataDir }, 1), /strangers/);
@@ -134,7 +128,7 @@ describe('a backup', () => {
   it('is refused where there is no data, or over another backup', async (t) => {
     const folder = await scratchFolder(t);
     assert.match(await run('backup', folder, await scratchInstall(t), 1), /nothing to back up/);
-    const env = { DATA_DIR: (await start(t)).dataDir };
+    const env = { DATA_DIR: (await scratchServer(t)).dataDir };
     await run('backup', folder, env);
     assert.match(await run('backup', folder, env, 1), /is not empty/);
     for (const name of await readdir(folder))
@@ -143,7 +137,7 @@ describe('a backup', () => {
 });
 
 it('a restore refuses a database in use or a damaged backup, and can be run again', async (t) => {
-  const market = await start(t);
+  const market = await scratchServer(t);
   await market.publish();
   const inUse = { DATA_DIR: market.dataDir };
   const [whole, damaged] = [await backUp(t, inUse), await backUp(t, inUse)];

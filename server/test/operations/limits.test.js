@@ -6,17 +6,11 @@ import { describe, it } from 'node:test';
 import { MINUTE } from '@dealer-car-buying/rules/durations';
 import { WEBHOOK_SECRET, photoForm, sampleJpeg, samplePhone } from '../support/market.js';
 import { createClient } from '../support/client.js';
-import { startTestServer } from '../support/testServer.js';
-
-async function start(t, env) {
-  const market = await startTestServer({ env });
-  t.after(market.stop);
-  return market;
-}
+import { scratchServer } from './support/scratch.js';
 
 describe('rate limits', () => {
   it("refuse one account's excess until the next minute, and nobody else", async (t) => {
-    const market = await start(t, { REQUESTS_PER_MINUTE: '5' });
+    const market = await scratchServer(t, { REQUESTS_PER_MINUTE: '5' });
     const dealer = await market.addDealer();
     for (let count = 0; count < 5; count++) await dealer.get('/me');
     const { status, body, headers } = await dealer.request('get', '/listings');
@@ -30,7 +24,7 @@ describe('rate limits', () => {
   });
 
   it('count quotes and uploads apart from other requests', async (t) => {
-    const market = await start(t, { QUOTES_PER_MINUTE: '1', UPLOADS_PER_MINUTE: '3' });
+    const market = await scratchServer(t, { QUOTES_PER_MINUTE: '1', UPLOADS_PER_MINUTE: '3' });
     const dealer = await market.addDealer();
     const listing = await market.publish();
     const upload = photoForm(await sampleJpeg());
@@ -48,7 +42,7 @@ describe('rate limits', () => {
   });
 
   it("do not let a caller without the secret use up the gateway's texts", async (t) => {
-    const market = await start(t, { INBOUND_TEXTS_PER_MINUTE: '1' });
+    const market = await scratchServer(t, { INBOUND_TEXTS_PER_MINUTE: '1' });
     const inbound = ['post', '/sms/inbound', { id: 'one', from: samplePhone(0), body: 'Hello' }];
     assert.equal((await createClient(market, 'wrong').request(...inbound)).status, 401);
     await market.text(samplePhone(0), 'Hello');
@@ -61,7 +55,7 @@ describe('rate limits', () => {
     ['loopback', 200],
   ]) {
     it(`${TRUST_PROXY ? 'follow' : 'ignore'} X-Forwarded-For with TRUST_PROXY=${TRUST_PROXY}`, async (t) => {
-      const market = await start(t, { REQUESTS_PER_MINUTE: '1', TRUST_PROXY });
+      const market = await scratchServer(t, { REQUESTS_PER_MINUTE: '1', TRUST_PROXY });
       const headers = { 'x-forwarded-for': '192.0.2.1' };
       assert.equal(
         (await market.nobody.request('get', '/health', undefined, headers)).status,
@@ -73,7 +67,7 @@ describe('rate limits', () => {
 
 describe('a body', () => {
   it('is refused when too large or too deep', async (t) => {
-    const { staff } = await start(t);
+    const { staff } = await scratchServer(t);
     await staff.refused('too_large', 'post', '/staff/listings', { model: 'x'.repeat(70_000) });
     const unknown = JSON.parse('['.repeat(11) + ']'.repeat(11));
     const { message } = await staff.refused('invalid', 'post', '/staff/listings', { unknown });
@@ -87,7 +81,7 @@ describe('headers for browsers', () => {
     (await nobody.request('get', '/health', undefined, origin && { origin })).headers;
 
   it('allow only our own scripts, and ask for no https over plain http', async (t) => {
-    const headers = await headersOf(await start(t), 'https://app.example.com');
+    const headers = await headersOf(await scratchServer(t), 'https://app.example.com');
     assert.match(headers.get('content-security-policy'), /default-src 'none';script-src 'self';/);
     assert.doesNotMatch(headers.get('content-security-policy'), /upgrade-insecure-requests/);
     assert.equal(headers.get('x-content-type-options'), 'nosniff');
@@ -96,7 +90,7 @@ describe('headers for browsers', () => {
   });
 
   it('insist on https when PUBLIC_URL has it, and allow only the listed origins', async (t) => {
-    const market = await start(t, {
+    const market = await scratchServer(t, {
       PUBLIC_URL: 'https://cars.example.com',
       CORS_ORIGINS: 'https://App.example.com/, http://localhost:8081',
     });
@@ -109,7 +103,7 @@ describe('headers for browsers', () => {
 });
 
 it('data files are readable by their owner only', async (t) => {
-  const market = await start(t);
+  const market = await scratchServer(t);
   await market.publish();
   const names = await readdir(market.dataDir, { recursive: true });
   assert.ok(names.some((name) => name.endsWith('.jpg')));

@@ -6,12 +6,16 @@ import { it } from 'node:test';
 import { MINUTE } from '@dealer-car-buying/rules/durations';
 import { sql } from 'kysely';
 import { photoForm, sampleJpeg } from '../support/market.js';
-import { startTestServer } from '../support/testServer.js';
-import { atEnd, eventually, scratchPostgres, withPostgres } from './support/scratch.js';
+import {
+  atEnd,
+  eventually,
+  scratchPostgres,
+  withPostgres,
+  scratchServer,
+} from './support/scratch.js';
 
 async function startTrade(t, env) {
-  const market = await startTestServer({ env: { LOG_LEVEL: 'silent', ...env } });
-  atEnd(t, market.stop);
+  const market = await scratchServer(t, { LOG_LEVEL: 'silent', ...env });
   const dealer = await market.addDealer();
   const listing = await market.publish();
   await market.quote(dealer, listing, 18_000);

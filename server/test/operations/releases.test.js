@@ -8,8 +8,7 @@ import { gunzipSync } from 'node:zlib';
 import { sqliteFileIn } from '../../src/db/connect.js';
 import { copyDatabase, listTables } from '../../src/db/copyDatabase.js';
 import { reachDatabase } from '../../src/db/openDatabase.js';
-import { startTestServer } from '../support/testServer.js';
-import { atEnd, scratchInstall, scratchPostgres, withPostgres } from './support/scratch.js';
+import { scratchInstall, scratchPostgres, withPostgres, scratchServer } from './support/scratch.js';
 
 const FOLDER = path.join(import.meta.dirname, 'releases');
 
@@ -17,12 +16,6 @@ async function unpack(t, name) {
   const env = await scratchInstall(t);
   await writeFile(sqliteFileIn(env.DATA_DIR), gunzipSync(await readFile(path.join(FOLDER, name))));
   return env;
-}
-
-async function start(t, env) {
-  const server = await startTestServer({ env });
-  atEnd(t, server.stop);
-  return server;
 }
 
 async function assertCarriesOn(market) {
@@ -46,8 +39,8 @@ async function columnsOf({ context }) {
 for (const name of readdirSync(FOLDER)) {
   describe(`the stored database ${name}`, () => {
     it('migrates to the schema of a new database, and carries on', async (t) => {
-      const market = await start(t, await unpack(t, name));
-      assert.deepEqual(await columnsOf(market), await columnsOf(await start(t)));
+      const market = await scratchServer(t, await unpack(t, name));
+      assert.deepEqual(await columnsOf(market), await columnsOf(await scratchServer(t)));
       await assertCarriesOn(market);
     });
 
@@ -57,7 +50,7 @@ for (const name of readdirSync(FOLDER)) {
       await copyDatabase(...databases).finally(() =>
         Promise.all(databases.map((db) => db.destroy())),
       );
-      await assertCarriesOn(await start(t, env));
+      await assertCarriesOn(await scratchServer(t, env));
     });
   });
 }

@@ -5,17 +5,12 @@ import { it } from 'node:test';
 import { photoForm, sampleJpeg } from '../support/market.js';
 import { skipWithout } from '../support/programs.js';
 import { runCommand } from '../support/serverProcess.js';
-import { startTestServer } from '../support/testServer.js';
-import { atEnd, scratchFolder } from './support/scratch.js';
+import { scratchFolder, scratchServer } from './support/scratch.js';
 import { scratchBucket } from './support/seaweed.js';
 
 it('photos in SeaweedFS', { skip: skipWithout('weed', 'SeaweedFS') }, async (t) => {
   const { env, stop } = await scratchBucket(t);
-  async function start(settings) {
-    const server = await startTestServer({ env: { LOG_LEVEL: 'silent', ...settings } });
-    atEnd(t, server.stop);
-    return server;
-  }
+  const start = (settings) => scratchServer(t, { LOG_LEVEL: 'silent', ...settings });
   const market = await start(env);
   const draft = await market.addDraft();
   const upload = photoForm(await sampleJpeg());

@@ -4,14 +4,13 @@ import { it } from 'node:test';
 import { createClient } from '../support/client.js';
 import { createMarket } from '../support/market.js';
 import { openStream } from '../support/stream.js';
-import { startTestServer } from '../support/testServer.js';
 import {
-  atEnd,
   eventually,
   scratchInstall,
   scratchPostgres,
   scratchProcess,
   withPostgres,
+  scratchServer,
 } from './support/scratch.js';
 import { assertWhole, times } from './support/trading.js';
 
@@ -78,8 +77,7 @@ it(
 it('a rate limit counts the requests to every process', withPostgres, async (t) => {
   const DATABASE_URL = await (await scratchPostgres(t)).createDatabase();
   const env = { DATABASE_URL, REQUESTS_PER_MINUTE: '10' };
-  const servers = [await startTestServer({ env }), await startTestServer({ env })];
-  servers.forEach((server) => atEnd(t, server.stop));
+  const servers = [await scratchServer(t, env), await scratchServer(t, env)];
 
   for (const server of servers) {
     await times(5, () => server.staff.get('/me'));

@@ -6,7 +6,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { startPostgres } from '../../support/postgres.js';
 import { skipWithout } from '../../support/programs.js';
 import { spawnServer } from '../../support/serverProcess.js';
-import { TEST_ENVIRONMENT } from '../../support/testServer.js';
+import { TEST_ENVIRONMENT, startTestServer } from '../../support/testServer.js';
 
 const endings = new WeakMap();
 
@@ -41,6 +41,12 @@ export const scratchInstall = async (t, postgres) => ({
   DATA_DIR: await scratchFolder(t),
   DATABASE_URL: await postgres?.createDatabase(),
 });
+
+export async function scratchServer(t, env) {
+  const server = await startTestServer({ env });
+  atEnd(t, server.stop);
+  return server;
+}
 
 export async function scratchProcess(t, env) {
   const server = await spawnServer(env);

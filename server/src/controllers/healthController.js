@@ -1,4 +1,4 @@
-// The server's own state.
+// Says whether the server can do its job.
 import { requireHealthy } from '../services/operations/health.js';
 
 export async function showHealth(context) {
