@@ -41,6 +41,8 @@ export async function startServer(options = {}) {
   if (!child.connected) throw Error('The server did not start; see the messages above.');
   const url = await ask('url');
   pointAppAt(url);
+  // A live server answers when it likes, so updates outside act() are no mistake here.
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
 
   return {
     url,

@@ -13,7 +13,7 @@ export default function AmountField({ label, value, onChange, error, hint, ref, 
 
   // Pasting "18,50" over "18,500" leaves the same text as a backspace. These tell the two apart.
   function noteSelection({ nativeEvent: { selection } }) {
-    lastEdit.current.replacesAll = selection.start === 0 && selection.end >= shown.length;
+    lastEdit.current.replacesAll = shown !== '' && selection.end - selection.start === shown.length;
     setCaret(null);
   }
   function noteInput({ nativeEvent: { data, text }, target }) {

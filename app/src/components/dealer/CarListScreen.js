@@ -5,6 +5,7 @@ import { createElement, useCallback } from 'react';
 import { LAYOUT } from '../../constants/theme';
 import { useOpenListing } from '../../hooks/dealer/useOpenListing';
 import { useLayout } from '../../hooks/useLayout';
+import Banner from '../feedback/Banner';
 import OfflineBanner from '../feedback/OfflineBanner';
 import Screen from '../layout/Screen';
 import List from '../lists/List';
@@ -41,17 +42,27 @@ export default function CarListScreen({
   const offlineBanner = updatedAt && (
     <OfflineBanner detail={`Updated ${formatMoment(updatedAt)}`} />
   );
+  // With rows showing, a failure at the foot of the list would go unseen.
+  const hasRows = list.items.length > 0;
+  const failureBanner = hasRows && list.error && (
+    <Banner
+      tone="error"
+      message={list.error.message}
+      action={{ title: 'Retry', onPress: list.onRefresh }}
+    />
+  );
 
   return (
     <Screen
       width="page"
       scroll={false}
       actions={[action, refresh]}
-      banner={offline ? offlineBanner : banner}
+      banner={offline ? offlineBanner : failureBanner || banner}
     >
       <List
         {...list}
         {...listProps}
+        error={hasRows ? undefined : list.error}
         columns={columns}
         renderItem={renderItem}
         skeleton={<CarSkeletons columns={columns} />}

@@ -60,7 +60,7 @@ export function usePagerGestures({ count, index, onIndex, zoomable, zoomed, onZo
   const position = useSharedValue(index);
   const { scale, shiftBy, aimAt, style: zoomStyle } = useZoom(zoomed, size);
 
-  useEffect(() => position.set(withTiming(index)), [position, index]);
+  useEffect(() => void position.set(withTiming(index)), [position, index]);
 
   const drag = Gesture.Pan()
     .withTestId(zoomable ? 'viewer-drag' : 'carousel-drag')

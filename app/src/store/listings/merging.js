@@ -18,15 +18,20 @@ function withKeptDetail(card, held) {
   };
 }
 
-/** Takes a listing unless a later request has told of it. An unchanged one keeps its identity. */
+/** An overtaken reply can still supply the detail that the newer card lacks. */
+function merge(listing, held, isOvertaken) {
+  if (isOvertaken)
+    return listing.detailed && held && !held.detailed ? withKeptDetail(held, listing) : held;
+  const unread = listing.unread && held?.unread !== false;
+  return { ...(listing.detailed ? listing : withKeptDetail(listing, held)), unread };
+}
+
+/** The later request's word wins. An unchanged listing keeps its identity, so its card stays still. */
 export function takeListing({ cache, tickets }, listing, ticket) {
-  if (ticket < tickets[listing.id]) return;
-  tickets[listing.id] = ticket;
   const held = plain(cache.byId[listing.id]);
-  const merged = {
-    ...(listing.detailed ? listing : withKeptDetail(listing, held)),
-    unread: listing.unread && held?.unread !== false,
-  };
+  const isOvertaken = ticket < tickets[listing.id];
+  const merged = merge(listing, held, isOvertaken);
+  if (!isOvertaken) tickets[listing.id] = ticket;
   if (JSON.stringify(merged) !== JSON.stringify(held)) cache.byId[listing.id] = merged;
 }
 
