@@ -4,10 +4,11 @@ import { StyleSheet, Text, View } from 'react-native';
 import { COLORS, RADIUS, TEXT } from '../../../constants/theme';
 import Banner from '../../feedback/Banner';
 import ConfirmDialog from '../../feedback/ConfirmDialog';
+import FailureBanner from '../../feedback/FailureBanner';
 import LaterTextWarning from './LaterTextWarning';
 import OfferLine from './OfferLine';
 
-export default function AcceptanceDialog({ listing, quote, ...dialog }) {
+export default function AcceptanceDialog({ listing, quote, error, ...dialog }) {
   const { choice, seller } = listing;
   const isByText = choice?.offerNumber === quote.offerNumber;
 
@@ -18,6 +19,8 @@ export default function AcceptanceDialog({ listing, quote, ...dialog }) {
       confirmTitle="Confirm"
       {...dialog}
     >
+      {/* First, since on a small phone the dialog's foot scrolls out of sight. */}
+      <FailureBanner error={error} />
       {!isByText && (
         <Banner
           rounded
