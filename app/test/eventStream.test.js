@@ -28,10 +28,10 @@ test('missed heartbeats end a connection, and the next resumes from the last eve
   await pause();
   expect(resumedFrom).toEqual([undefined]);
 
-  while (events.length < 2) {
-    jest.advanceTimersByTime(200);
-    await pause();
-  }
+  jest.advanceTimersByTime(5000);
+  while (jest.getTimerCount() === 0) await pause();
+  jest.advanceTimersToNextTimer();
+  while (events.length < 2) await pause();
   stop();
   server.close();
   expect(resumedFrom).toEqual([undefined, '1']);

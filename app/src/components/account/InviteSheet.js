@@ -1,5 +1,6 @@
-// Invites someone by email.
+// Invites someone by email, then shows their link.
 import { DISPLAY_NAME_FIELD, EMAIL_FIELD } from '@dealer-car-buying/rules/accounts';
+import { useState } from 'react';
 import { Text } from 'react-native';
 import { TEXT } from '../../constants/theme';
 import { useForm } from '../../hooks/useForm';
@@ -7,6 +8,7 @@ import { checkWith } from '../../utils/fieldErrors';
 import ChipRow from '../controls/ChipRow';
 import FormSheet from '../forms/FormSheet';
 import TextField from '../forms/TextField';
+import LinkPanel from './LinkPanel';
 
 const check = checkWith({ email: EMAIL_FIELD, displayName: DISPLAY_NAME_FIELD });
 
@@ -17,7 +19,8 @@ const STAFF_ROLES = [
 
 export default function InviteSheet({ title, about, offersAdmin, onInvite, onClose }) {
   const form = useForm({ email: '', displayName: '', ...(offersAdmin && { isAdmin: false }) });
-  const invite = () => form.submit(onInvite, check);
+  const [invited, setInvited] = useState(null);
+  const invite = () => form.submit(async (values) => setInvited(await onInvite(values)), check);
 
   return (
     <FormSheet
@@ -25,6 +28,7 @@ export default function InviteSheet({ title, about, offersAdmin, onInvite, onClo
       form={form}
       submitTitle="Send invitation"
       onSubmit={invite}
+      outcome={invited && <LinkPanel {...invited} onClose={onClose} />}
       onClose={onClose}
     >
       <Text style={TEXT.secondary}>{about}</Text>

@@ -1,61 +1,13 @@
-// Shows an invitation or reset link, this once, to the person who asked for it.
-import Check from 'lucide-react-native/icons/check';
-import Copy from 'lucide-react-native/icons/copy';
-import { useState } from 'react';
-import { StyleSheet, Text } from 'react-native';
-import { COLORS, RADIUS, TEXT } from '../../constants/theme';
-import { copyText } from '../../services/clipboard';
-import Button from '../controls/Button';
-import Banner from '../feedback/Banner';
+// A LinkPanel in a sheet of its own.
 import Sheet from '../feedback/Sheet';
-import Row from '../layout/Row';
+import LinkPanel from './LinkPanel';
 
-const KINDS = {
-  invitation: { title: 'Invitation link', life: '7 days' },
-  reset: { title: 'Password reset link', life: '1 hour' },
-};
-
-export default function LinkSheet({ kind = 'invitation', email, inviteLink, mailed, onClose }) {
-  const [copied, setCopied] = useState(false);
-  const { title, life } = KINDS[kind];
-
-  const buttons = (
-    <Row>
-      <Button variant="secondary" title="Done" onPress={onClose} />
-      <Button
-        icon={copied ? Check : Copy}
-        title={copied ? 'Copied' : 'Copy link'}
-        onPress={async () => setCopied(await copyText(inviteLink, 'Link'))}
-      />
-    </Row>
-  );
+export default function LinkSheet(link) {
+  const title = link.kind === 'reset' ? 'Password reset link' : 'Invitation link';
 
   return (
-    <Sheet visible title={title} onClose={onClose} footer={buttons}>
-      <Banner
-        rounded
-        tone={mailed ? 'success' : 'warning'}
-        message={
-          mailed ? `Emailed to ${email}` : `Not emailed. Send this link to ${email} yourself.`
-        }
-      />
-      <Text selectable style={styles.link}>
-        {inviteLink}
-      </Text>
-      <Text style={TEXT.secondary}>
-        It works once, within {life}, and will not be shown again. Whoever opens it sets the
-        password.
-      </Text>
+    <Sheet visible title={title} onClose={link.onClose}>
+      <LinkPanel {...link} />
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({
-  link: {
-    ...TEXT.secondary,
-    padding: 12,
-    borderRadius: RADIUS.control,
-    color: COLORS.text,
-    backgroundColor: COLORS.muted,
-  },
-});

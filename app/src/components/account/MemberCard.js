@@ -42,12 +42,6 @@ export default function MemberCard({ title, members, myId, actions, invitation, 
     return [linkAction, { title: 'Remove', onPress: () => setLeaver(member) }].filter(Boolean);
   }
 
-  async function invite(invitee) {
-    const invited = await actions.invite(invitee);
-    setInviting(false);
-    setLink(invited);
-  }
-
   async function remove() {
     await actions.remove(leaver);
     showToast(`${leaver.displayName} was removed`);
@@ -72,7 +66,7 @@ export default function MemberCard({ title, members, myId, actions, invitation, 
       )}
 
       {inviting && (
-        <InviteSheet {...invitation} onInvite={invite} onClose={() => setInviting(false)} />
+        <InviteSheet {...invitation} onInvite={actions.invite} onClose={() => setInviting(false)} />
       )}
       {link && <LinkSheet {...link} onClose={() => setLink(null)} />}
       {leaver && (

@@ -2,6 +2,8 @@
 import { formatCount } from '@dealer-car-buying/rules/formats';
 import { SELLER_FIELDS } from '@dealer-car-buying/rules/listingFields';
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { SPACING } from '../../constants/theme';
 import { useForm } from '../../hooks/useForm';
 import { showToast } from '../../services/toast';
 import { checkWith } from '../../utils/fieldErrors';
@@ -33,6 +35,7 @@ export default function EraseSellerCard({ onErase }) {
     <Card
       title="Erase a seller"
       subtitle="For a seller who asks for their personal details to be deleted."
+      style={styles.card}
     >
       <TextField
         label="Seller’s phone"
@@ -45,7 +48,7 @@ export default function EraseSellerCard({ onErase }) {
         <ConfirmAction
           danger
           title={`Erase ${phone}?`}
-          message="Their name, phone number and texts are deleted for good. Their cars’ quotes and deals stay on record."
+          message="Their name, phone number, texts and the pictures that they sent are deleted for good. Their cars’ quotes and deals stay on record."
           confirmTitle="Erase"
           action={erase}
           onClose={() => setPhone(null)}
@@ -54,3 +57,5 @@ export default function EraseSellerCard({ onErase }) {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ card: { gap: SPACING.md } });

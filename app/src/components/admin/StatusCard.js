@@ -60,7 +60,7 @@ export default function StatusCard({ dealership, onChange }) {
   return (
     <Card title="Status" subtitle={STANDINGS[dealership.status]}>
       {nextStatuses.length > 0 && (
-        <Row minWidth={150}>
+        <Row minWidth={200}>
           {nextStatuses.map((status) => (
             <Button
               key={status}

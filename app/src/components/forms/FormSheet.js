@@ -3,12 +3,21 @@ import Button from '../controls/Button';
 import FailureBanner from '../feedback/FailureBanner';
 import Sheet from '../feedback/Sheet';
 
-export default function FormSheet({ title, form, submitTitle, onSubmit, onClose, children }) {
+/** An `outcome` takes the form's place, as iOS may not open a second sheet while one is closing. */
+export default function FormSheet({
+  title,
+  form,
+  submitTitle,
+  onSubmit,
+  onClose,
+  outcome,
+  children,
+}) {
   const button = <Button title={submitTitle} busy={form.busy} onPress={onSubmit} />;
 
   return (
-    <Sheet visible title={title} onClose={onClose} footer={button}>
-      {children}
+    <Sheet visible title={title} onClose={onClose} footer={!outcome && button}>
+      {outcome ?? children}
       <FailureBanner error={form.failure} onRetry={onSubmit} />
     </Sheet>
   );

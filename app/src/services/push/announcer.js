@@ -22,6 +22,11 @@ export function createAnnouncer({ acknowledge, onOpen }) {
   let owedId = null;
   let timer;
 
+  function stop() {
+    clearTimeout(timer);
+    timer = undefined;
+  }
+
   function toastUnshown() {
     const [notification] = condense(unshown, 1);
     const action = notification.listingId && { title: 'Open', onPress: () => onOpen(notification) };
@@ -31,6 +36,7 @@ export function createAnnouncer({ acknowledge, onOpen }) {
 
   /** Deals with all that waits. What nobody can see yet stays for the next call. */
   async function flush() {
+    stop();
     const notifications = arrived;
     arrived = [];
     if (notifications.length && !(await tryTray(notifications).catch(() => false))) {
@@ -50,11 +56,8 @@ export function createAnnouncer({ acknowledge, onOpen }) {
     /** Takes any event. A silent hint shows nothing, but is a chance to acknowledge again. */
     receive(event) {
       if (event.kind !== 'refresh') arrived.push(event);
-      timer ??= setTimeout(() => {
-        timer = undefined;
-        flush();
-      }, GATHER_MS);
+      timer ??= setTimeout(flush, GATHER_MS);
     },
-    stop: () => clearTimeout(timer),
+    stop,
   };
 }

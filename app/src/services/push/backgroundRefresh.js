@@ -24,7 +24,6 @@ async function catchUp() {
   const stopListening = channel.onReceive(announcer.receive);
   await new Promise((resolve) => setTimeout(resolve, LISTEN_MS));
   stopListening();
-  announcer.stop();
   await announcer.flush();
 }
 

@@ -1,0 +1,54 @@
+// Shows an invitation or reset link, this once, to the person who asked for it.
+import Check from 'lucide-react-native/icons/check';
+import Copy from 'lucide-react-native/icons/copy';
+import { useState } from 'react';
+import { StyleSheet, Text } from 'react-native';
+import { COLORS, RADIUS, TEXT } from '../../constants/theme';
+import { copyText } from '../../services/clipboard';
+import Button from '../controls/Button';
+import Banner from '../feedback/Banner';
+import Row from '../layout/Row';
+
+const LIFETIMES = { invitation: '7 days', reset: '1 hour' };
+
+export default function LinkPanel({ kind = 'invitation', email, inviteLink, mailed, onClose }) {
+  const [copied, setCopied] = useState(false);
+
+  return (
+    <>
+      <Banner
+        rounded
+        tone={mailed ? 'success' : 'warning'}
+        message={
+          mailed ? `Emailed to ${email}` : `Not emailed. Send this link to ${email} yourself.`
+        }
+      />
+      <Text selectable style={styles.link}>
+        {inviteLink}
+      </Text>
+      <Text style={TEXT.secondary}>
+        It works once, within {LIFETIMES[kind]}, and will not be shown again. Whoever opens it sets
+        the password.
+      </Text>
+
+      <Row>
+        <Button variant="secondary" title="Done" onPress={onClose} />
+        <Button
+          icon={copied ? Check : Copy}
+          title={copied ? 'Copied' : 'Copy link'}
+          onPress={async () => setCopied(await copyText(inviteLink, 'Link'))}
+        />
+      </Row>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  link: {
+    ...TEXT.secondary,
+    padding: 12,
+    borderRadius: RADIUS.control,
+    color: COLORS.text,
+    backgroundColor: COLORS.muted,
+  },
+});
