@@ -94,13 +94,13 @@ export const listSentMenus = (db, phone) =>
     .orderBy('m.position')
     .execute();
 
-export const findQueuedMenu = (db, phone, listingId) =>
+/** One of a phone's unsent texts that has the given column values. */
+export const findQueued = (db, phone, values) =>
   firstOf(
     textsOf(db, phone)
       .select('m.id')
       .where(hasStatus('queued'))
-      .where('m.kind', '=', 'menu')
-      .where('m.listingId', '=', listingId),
+      .where((eb) => eb.and(values)),
   );
 
 /** Cancels a phone's unsent texts that have the given column values. */

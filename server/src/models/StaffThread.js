@@ -54,20 +54,24 @@ function matchesSearch(eb, typed) {
   return eb.or(conditions.filter(Boolean));
 }
 
-const withClaimer = (db) =>
+const selectThreads = (db) =>
   db
     .selectFrom('threads as t')
     .leftJoin('members as claimer', (join) =>
       join.onRef('claimer.id', '=', 't.claimedById').on('claimer.status', '=', 'active'),
     )
+    .leftJoin('sellerContacts as own', (join) =>
+      join.onRef('own.listingId', '=', 't.listingId').onRef('own.phone', '=', 't.phone'),
+    )
+    .leftJoin('listings as car', 'car.id', 'own.listingId')
     .selectAll('t')
-    .select('claimer.displayName as claimedByName');
+    .select(['claimer.displayName as claimedByName', 'own.name as sellerName', 'car.registration']);
 
 export const find = async (db, phone) =>
-  toThread(await withClaimer(db).where('t.phone', '=', phone).executeTakeFirst());
+  toThread(await selectThreads(db).where('t.phone', '=', phone).executeTakeFirst());
 
 export async function listPage(db, { queue, q, cursor }, now) {
-  const query = withClaimer(db)
+  const query = selectThreads(db)
     .$if(queue !== 'all', (all) => all.where(inQueue(db, queue, now)))
     .$if(Boolean(q), (all) => all.where((eb) => matchesSearch(eb, q)));
   const { rows, next } = await fetchPage(query, orderOf(db, queue, now), cursor);

@@ -97,7 +97,7 @@ describeOnBothDatabases('the Android gateway', ({ start }) => {
     assert.equal((await market.staff.get('/staff/status')).textsWaitingSince, null);
   });
 
-  it('fails a text that is refused, or that has waited a day', async (t) => {
+  it('fails a text that is refused or has waited a day, and asks a lost question again', async (t) => {
     const { phone, text, wait, statuses } = await connect(t);
     phone.fault = 'refuses';
     await text(SELLER, 'ABC123').then(wait);
@@ -106,6 +106,10 @@ describeOnBothDatabases('the Android gateway', ({ start }) => {
     assert.deepEqual(await statuses(), ['failed', 'queued']);
     await wait(DAY);
     assert.deepEqual(await statuses(), ['failed', 'failed']);
+
+    phone.fault = null;
+    await text(SELLER, 'anyone there').then(wait);
+    assert.deepEqual(phone.bodiesTo(SELLER), [QUESTIONS.state]);
   });
 
   it('builds a menu when it is sent, and takes no choice from one that was not', async (t) => {

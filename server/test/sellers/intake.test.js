@@ -86,6 +86,18 @@ describeOnBothDatabases('Intake', ({ start }) => {
     for (const q of ['%25', '_', 'nobody']) assert.deepEqual(await phonesIn(market, `q=${q}`), []);
   });
 
+  it('names a thread by its listing, or else by its facts', async () => {
+    const seller = sellerOf(market);
+    const names = async () => {
+      const { sellerName, registration } = await seller.thread();
+      return [sellerName, registration];
+    };
+    await seller.say('ABC123');
+    assert.deepEqual(await names(), [null, 'ABC123']);
+    await market.addDraft({ registration: 'ABC124', seller: { phone: seller.phone } });
+    assert.deepEqual(await names(), ['Sam Sample', 'ABC124']);
+  });
+
   it('makes one draft from the facts, and adds the pictures once', async () => {
     const seller = sellerOf(market);
     await seller.say('ABC123 VIC 85000km $21,000', 'Sam', 'Geelong');

@@ -6,6 +6,9 @@ import { callGateway } from './callGateway.js';
 const EVERY_RECEIPT = 31;
 const CODINGS = { 'GSM-7': 0, 'UCS-2': 2 };
 
+// The calculator is slow over a whole menu, and each character need be tried only once.
+const codingOf = (body) => CODINGS[new SegmentedMessage([...new Set(body)].join('')).encodingName];
+
 export function createKannelGateway(settings) {
   function send({ id, phone, body }, publicUrl) {
     const signature = sign(settings.SMS_WEBHOOK_SECRET, id);
@@ -16,7 +19,7 @@ export function createKannelGateway(settings) {
       to: phone,
       text: body,
       charset: 'UTF-8',
-      coding: CODINGS[new SegmentedMessage(body).encodingName],
+      coding: codingOf(body),
       'dlr-mask': EVERY_RECEIPT,
       'dlr-url': `${publicUrl}/sms/kannel/receipt?id=${id}&signature=${signature}&status=%d`,
     });

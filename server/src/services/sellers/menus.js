@@ -60,7 +60,8 @@ async function sendMenuIfDue(tx, thread, listing, menu) {
   if (encodeOffers(await listStandingOffers(tx, listing)) === menu.lastOffers) return;
   const now = tx.clock.now();
   // A menu that is still in the outbox takes in the change when it is sent.
-  const dueAt = (await SmsMessage.findQueuedMenu(tx.db, thread.phone, listing.id))
+  const ownMenu = { kind: 'menu', listingId: listing.id };
+  const dueAt = (await SmsMessage.findQueued(tx.db, thread.phone, ownMenu))
     ? now + OUTBOX_WAIT
     : menuDueAt({
         listing,

@@ -38,6 +38,9 @@ export async function continueQuestions(tx, thread, message, isProgress) {
   waitOnSeller(tx, thread);
 
   const asked = await SmsMessage.findQuestion(tx.db, thread);
+  const wasLost =
+    !asked && !(await SmsMessage.findQueued(tx.db, thread.phone, { kind: 'question' }));
+  if (wasLost) return askNext(tx, thread);
   const crossedWithQuestion = !asked || asked.position > message.position;
   // Pictures come one text at a time, and need no reply each.
   if (crossedWithQuestion || (isProgress && !message.body.trim())) return undefined;
