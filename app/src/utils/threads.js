@@ -19,14 +19,10 @@ export const factRows = (facts) =>
     text: facts[key] === undefined ? null : format(facts[key]),
   }));
 
-export const joinParts = (parts) => parts.filter(Boolean).join(' · ');
-
-const nameOf = ({ sellerName, facts }) => sellerName ?? facts?.name;
-
-export const sellerTitle = (thread) => nameOf(thread) ?? formatPhone(thread.phone);
+export const sellerTitle = ({ sellerName, phone }) => sellerName ?? formatPhone(phone);
 
 /** The phone, unless the title is the phone already. */
-export const sellerSubtitle = (thread) => nameOf(thread) && formatPhone(thread.phone);
+export const sellerSubtitle = ({ sellerName, phone }) => sellerName && formatPhone(phone);
 
 export const canBeTexted = ({ canText, optedOut }) => canText && !optedOut;
 

@@ -1,5 +1,6 @@
 // The car that a thread is about, with the next step: make its draft, or open its listing.
-import { currentListing, factRows, joinParts } from '../../utils/threads';
+import { joinFacts } from '../../utils/joinFacts';
+import { currentListing, factRows } from '../../utils/threads';
 import Button from '../controls/Button';
 import { STATUS_PILLS } from '../listings/ListingStatus';
 import PaneBar from './PaneBar';
@@ -11,10 +12,7 @@ export default function CarBar({ thread, busy, onMakeDraft, onOpenListing }) {
   if (listing) {
     const plate = listing.registration !== listing.title && listing.registration;
     return (
-      <PaneBar
-        title={listing.title}
-        detail={joinParts([STATUS_PILLS[listing.status].label, plate])}
-      >
+      <PaneBar title={listing.title} detail={joinFacts(STATUS_PILLS[listing.status].label, plate)}>
         <Button
           compact
           variant="secondary"
@@ -26,8 +24,8 @@ export default function CarBar({ thread, busy, onMakeDraft, onOpenListing }) {
   }
   return (
     <PaneBar
-      title={joinParts([read.registration ?? 'No rego yet', read.state])}
-      detail={joinParts([read.odometerKm, read.askingPrice, read.suburb])}
+      title={joinFacts(read.registration ?? 'No rego yet', read.state)}
+      detail={joinFacts(read.odometerKm, read.askingPrice, read.suburb)}
     >
       <Button
         compact

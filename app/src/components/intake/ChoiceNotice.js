@@ -2,7 +2,7 @@
 import { formatMoment } from '@dealer-car-buying/rules/formats';
 import { StyleSheet, Text, View } from 'react-native';
 import { BANNER_TONES, COLORS, SPACING, TEXT } from '../../constants/theme';
-import { joinParts } from '../../utils/threads';
+import { joinFacts } from '../../utils/joinFacts';
 import Button from '../controls/Button';
 
 export default function ChoiceNotice({ choice, car, onRecord, onDismiss }) {
@@ -11,7 +11,7 @@ export default function ChoiceNotice({ choice, car, onRecord, onDismiss }) {
       <View>
         <Text style={styles.title}>{`The seller chose offer ${choice.offerNumber}`}</Text>
         <Text selectable numberOfLines={4} style={TEXT.body}>{`“${choice.text}”`}</Text>
-        <Text style={styles.when}>{joinParts([car, formatMoment(choice.at)])}</Text>
+        <Text style={styles.when}>{joinFacts(car, formatMoment(choice.at))}</Text>
       </View>
       <View style={styles.buttons}>
         <Button compact title="Record acceptance" onPress={onRecord} style={styles.record} />

@@ -1,9 +1,9 @@
 // The four queues as count tiles. The chosen one is red.
+import { formatNumber } from '@dealer-car-buying/rules/formats';
 import CircleCheckBig from 'lucide-react-native/icons/circle-check-big';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import Inbox from 'lucide-react-native/icons/inbox';
 import MessageSquareReply from 'lucide-react-native/icons/message-square-reply';
-import { formatNumber } from '@dealer-car-buying/rules/formats';
 import { Pressable, StyleSheet, Text, View } from 'react-native';
 import { QUEUES } from '../../constants/intake';
 import { COLORS, RADIUS, SHADOWS, SPACING, STATES, TEXT } from '../../constants/theme';
@@ -15,6 +15,8 @@ export default function QueueTiles({ counts, value, onChange, roomy = false }) {
     <View role="radiogroup" aria-label="Queue" style={[styles.row, roomy && styles.roomyRow]}>
       {Object.entries(QUEUES).map(([name, { label }]) => {
         const Icon = ICONS[name];
+        const count = counts ? formatNumber(counts[name]) : '–';
+        const isLong = count.length > 3;
         return (
           <Pressable
             key={name}
@@ -28,12 +30,14 @@ export default function QueueTiles({ counts, value, onChange, roomy = false }) {
               pressed && STATES.pressed,
             ]}
           >
-            <View style={!roomy && styles.stackedIcon}>
-              <Icon aria-hidden size={roomy ? 22 : 16} color={COLORS.textOnBrand} />
-            </View>
+            {(roomy || !isLong) && (
+              <View style={!roomy && styles.stackedIcon}>
+                <Icon aria-hidden size={roomy ? 22 : 16} color={COLORS.textOnBrand} />
+              </View>
+            )}
             <Text style={roomy ? styles.roomyLabel : styles.label}>{label}</Text>
-            <Text style={roomy ? styles.roomyCount : styles.count}>
-              {counts ? formatNumber(counts[name]) : '–'}
+            <Text style={[roomy ? styles.roomyCount : styles.count, isLong && styles.longCount]}>
+              {count}
             </Text>
           </Pressable>
         );
@@ -69,5 +73,6 @@ const styles = StyleSheet.create({
   label: { ...TEXT.caption, ...ink, fontWeight: '600', marginTop: 2 },
   roomyLabel: { ...TEXT.label, ...ink, flex: 1 },
   count: { ...TEXT.heading, ...ink, textAlign: 'right' },
+  longCount: { fontSize: TEXT.body.fontSize, lineHeight: 24 },
   roomyCount: { ...TEXT.headline, ...ink },
 });

@@ -5,18 +5,18 @@ import SendHorizontal from 'lucide-react-native/icons/send-horizontal';
 import { StyleSheet, Text, TextInput, View } from 'react-native';
 import { SegmentedMessage } from 'sms-segments-calculator';
 import { COLORS, LAYOUT, RADIUS, SPACING, TEXT } from '../../constants/theme';
-import { joinParts } from '../../utils/threads';
+import { joinFacts } from '../../utils/joinFacts';
 import IconButton from '../controls/IconButton';
 
 function sizeOf(body) {
   const text = new SegmentedMessage(body);
   const [costly] = text.getNonGsmCharacters();
-  return joinParts([
+  return joinFacts(
     formatCount(text.graphemes.length, 'character'),
     formatCount(text.segmentsCount, 'part'),
     text.segmentsCount > MAX_REPLY_PARTS && `at most ${MAX_REPLY_PARTS} can be sent`,
     costly && `${costly} makes parts shorter`,
-  ]);
+  );
 }
 
 export default function ReplyBox({ body, sending, held, onType, onSend }) {

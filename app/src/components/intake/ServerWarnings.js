@@ -23,7 +23,7 @@ const warningsOf = ({ textsWaitingSince, smsGateway, mailConfigured }) =>
     },
   ].filter(Boolean);
 
-export default function ServerWarnings({ status }) {
+export default function ServerWarnings({ status, oneLine }) {
   const [open, setOpen] = useState(false);
   const warnings = warningsOf(status);
   if (warnings.length === 0) return null;
@@ -32,7 +32,7 @@ export default function ServerWarnings({ status }) {
     <>
       <Banner
         tone={warnings[0].tone}
-        message={warnings.map(({ message }) => `${message}.`).join(' ')}
+        message={warnings.map(({ message }) => `${message}.`).join(oneLine ? ' ' : '\n')}
         action={{ title: 'Details', onPress: () => setOpen(true) }}
       />
       <Sheet visible={open} title="Server warnings" onClose={() => setOpen(false)}>

@@ -8,7 +8,7 @@ import Clock from 'lucide-react-native/icons/clock';
 import { memo } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import { COLORS, RADIUS, SPACING, TEXT } from '../../constants/theme';
-import { joinParts } from '../../utils/threads';
+import { joinFacts } from '../../utils/joinFacts';
 import Button from '../controls/Button';
 import PictureGrid from './PictureGrid';
 
@@ -50,7 +50,7 @@ function TextBubble({ message, onReuse }) {
         ) : null}
       </View>
       <View style={[styles.foot, outgoing && styles.ourFoot]}>
-        <Text style={styles.caption}>{joinParts([writerOf(message), formatMoment(at)])}</Text>
+        <Text style={styles.caption}>{joinFacts(writerOf(message), formatMoment(at))}</Text>
         {progress && (
           <View style={styles.progress}>
             <progress.icon aria-hidden size={13} color={progress.color} />

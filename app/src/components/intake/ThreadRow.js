@@ -5,7 +5,8 @@ import Hand from 'lucide-react-native/icons/hand';
 import { StyleSheet, Text, View } from 'react-native';
 import { QUEUES } from '../../constants/intake';
 import { COLORS, SPACING, TEXT } from '../../constants/theme';
-import { joinParts, sellerSubtitle, sellerTitle } from '../../utils/threads';
+import { joinFacts } from '../../utils/joinFacts';
+import { sellerSubtitle, sellerTitle } from '../../utils/threads';
 import Pill from '../display/Pill';
 import Card from '../layout/Card';
 
@@ -29,10 +30,7 @@ function previewOf({ lastMessage, choice, staffReason }, unsent) {
 export default function ThreadRow({ thread, unsent, now, myId, selected = false, onPress }) {
   const { queue, claimedBy } = thread;
   const needsUs = queue === 'choice' || queue === 'reply';
-  const about = joinParts([
-    sellerSubtitle(thread),
-    thread.registration ?? thread.facts.registration,
-  ]);
+  const about = joinFacts(sellerSubtitle(thread), thread.registration);
   const preview = previewOf(thread, unsent);
   const pills = [
     queue && { label: QUEUES[queue].label, tone: QUEUES[queue].tone },

@@ -51,7 +51,7 @@ export default function IntakeDesk({ phone, onOpen }) {
       scroll={false}
       width="full"
       actions={[practice]}
-      banner={offline ? <OfflineBanner /> : <ServerWarnings status={status} />}
+      banner={offline ? <OfflineBanner /> : <ServerWarnings status={status} oneLine={wide} />}
     >
       {wide ? (
         <>

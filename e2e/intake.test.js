@@ -1,0 +1,223 @@
+// Staff work through sellers' threads in Intake, alone and beside a colleague.
+import { MINUTE } from '@dealer-car-buying/rules/durations';
+import assert from 'node:assert/strict';
+import { once } from 'node:events';
+import { createServer } from 'node:http';
+import { test } from 'node:test';
+import {
+  DESK,
+  SMALL_PHONE,
+  assertAccessible,
+  describeInBrowser,
+  press,
+  shown,
+  signIn,
+} from './support/browser.js';
+import {
+  EVERY_FACT,
+  OTHER_SELLER,
+  SELLER,
+  addColleague,
+  chat,
+  inChat,
+  replyBox,
+  textPictures,
+  threadPath,
+} from './support/intake.js';
+import { deafen } from './support/listings.js';
+
+const staffTexts = async (server, phone) =>
+  (await server.thread(phone)).messages
+    .filter(({ direction, authorName }) => direction === 'out' && authorName)
+    .map(({ body }) => body);
+
+describeInBrowser('Intake', ({ start, open }) => {
+  test('two staff see each other live, and a reply that was overtaken waits', async () => {
+    const server = await start();
+    const colleague = await addColleague(server, 'Dana Sample');
+    const mine = await open(server, { as: server.staff, viewport: DESK });
+    await shown(mine, 'No texts yet').waitFor();
+
+    await server.text(SELLER, 'ABC123');
+    await press(mine, /0491 570 156/);
+    const hers = await open(server, { as: colleague, path: threadPath(SELLER) });
+    await replyBox(mine).fill('Which state is it in?');
+
+    await press(hers, 'Claim');
+    await shown(mine, 'Dana Sample has claimed this thread').waitFor({ timeout: 5000 });
+    await replyBox(hers).fill('Dana here, I can help');
+    await press(hers, 'Send');
+    await shown(mine, 'This thread changed while you were typing').waitFor({ timeout: 5000 });
+    await shown(mine, 'Dana Sample replied.').waitFor();
+    assert.ok(await mine.getByRole('button', { name: 'Send', exact: true }).isDisabled());
+    await assertAccessible(mine);
+    await assertAccessible(hers);
+
+    await press(mine, 'Send anyway');
+    await inChat(hers, 'Which state is it in?');
+    assert.deepEqual(await staffTexts(server, SELLER), [
+      'Dana here, I can help',
+      'Which state is it in?',
+    ]);
+
+    await press(mine, 'Take over');
+    await shown(hers, /has claimed this thread/).waitFor();
+    await press(mine, 'Release');
+    await hers.getByRole('button', { name: 'Claim', exact: true }).waitFor();
+  });
+
+  test('a text that the page has not heard of yet also holds the reply back', async () => {
+    const server = await start();
+    await server.text(SELLER, 'ABC123');
+    const page = await open(server, { path: threadPath(SELLER) });
+    await deafen(page);
+    await signIn(page, server.staff.email);
+    await replyBox(page).fill('Is it in Victoria?');
+
+    await server.text(SELLER, 'VIC');
+    await press(page, 'Send');
+    await shown(page, 'The seller texted again.').waitFor();
+    assert.equal(await replyBox(page).inputValue(), 'Is it in Victoria?');
+    assert.deepEqual(await staffTexts(server, SELLER), []);
+  });
+
+  test('a typed reply outlives another thread, a reload and a failed send', async () => {
+    const server = await start();
+    await server.text(SELLER, 'ABC123');
+    await server.text(OTHER_SELLER, 'XYZ789');
+    const page = await open(server, { as: server.staff, viewport: DESK });
+    const typed = 'a'.repeat(161);
+
+    await press(page, /0491 570 156/);
+    await replyBox(page).fill(typed);
+    await shown(page, '161 characters · 2 parts').waitFor();
+    await press(page, /0491 570 157/);
+    await inChat(page, 'XYZ789');
+    assert.equal(await replyBox(page).inputValue(), '');
+    await press(page, /Unsent: aaa/);
+    await inChat(page, 'ABC123');
+    await page.reload();
+    assert.equal(await replyBox(page).inputValue(), typed);
+
+    await page.route('**/messages', (route) => route.abort(), { times: 1 });
+    await press(page, 'Send');
+    await page.getByRole('alert').waitFor();
+    assert.equal(await replyBox(page).inputValue(), typed);
+    await replyBox(page).press('Control+Enter');
+    await inChat(page, typed);
+    await shown(page, '161 characters').waitFor({ state: 'hidden' });
+    assert.deepEqual(await staffTexts(server, SELLER), [typed]);
+  });
+
+  test('on a small phone: warnings, search, pictures, opting out and spam', async () => {
+    const server = await start();
+    await server.text(SELLER, EVERY_FACT);
+    await textPictures(server, SELLER, 2);
+    await server.text(OTHER_SELLER, 'WIN A PRIZE today');
+    const page = await open(server, { as: server.staff, viewport: SMALL_PHONE });
+    await shown(page, 'No text leaves this server. No mail server is set.').waitFor();
+    await shown(page, 'Priya Sample').waitFor();
+    await assertAccessible(page);
+
+    await page.getByRole('searchbox').fill('abc 123');
+    await shown(page, '0491 570 157').waitFor({ state: 'hidden' });
+    await press(page, /Priya Sample/);
+    await press(page, 'Enlarge picture 2 of 2');
+    await page.getByRole('dialog', { name: 'Picture 2 of 2' }).waitFor();
+    await assertAccessible(page);
+    await press(page, 'Dismiss');
+
+    await server.text(SELLER, 'STOP');
+    await shown(page, 'The seller has opted out').waitFor();
+    assert.equal(await replyBox(page).count(), 0);
+    const belowLatest = (log) => log.scrollHeight - log.scrollTop - log.clientHeight < 2;
+    await page.waitForFunction(belowLatest, await chat(page).elementHandle());
+
+    await press(page, 'Back');
+    await press(page, 'Clear search');
+    await press(page, /0491 570 157/);
+    await press(page, 'More');
+    await press(page, 'Close as spam');
+    await press(page, 'Close thread');
+    await shown(page, /^Closed as spam\./).waitFor();
+    assert.equal((await server.thread(OTHER_SELLER)).closed, true);
+  });
+
+  test('a choice can be dismissed, a wish to withdraw dealt with, and a second car started', async () => {
+    const server = await start();
+    const dealer = await server.addDealer();
+    const listing = await server.publish({ seller: { phone: SELLER } });
+    await server.quote(dealer, listing, 18_000);
+    const page = await open(server, { as: server.staff, path: threadPath(SELLER) });
+    await inChat(page, '$18,000');
+
+    await server.text(SELLER, '1 please');
+    await shown(page, '“1 please”').waitFor();
+    await assertAccessible(page);
+    await press(page, 'Dismiss');
+    await press(page, 'Dismiss choice');
+    await shown(page, 'The seller chose offer 1').waitFor({ state: 'hidden' });
+
+    await server.text(SELLER, 'WITHDRAW');
+    await shown(page, 'The seller wants to withdraw').waitFor();
+    await press(page, 'Dealt with');
+    await shown(page, 'The seller wants to withdraw').waitFor({ state: 'hidden' });
+
+    await press(page, 'More');
+    await press(page, 'Start a second car');
+    await press(page, 'Start');
+    await shown(page, 'No rego yet').waitFor();
+    const { choice, wantsToWithdraw, listings } = await server.thread(SELLER);
+    assert.deepEqual([choice, wantsToWithdraw, listings[0].status], [null, false, 'open']);
+  });
+
+  test('with a real gateway: no practice, and texts that wait or fail say so', async (t) => {
+    let gatewayStatus = 400;
+    const gateway = createServer((_request, response) => response.writeHead(gatewayStatus).end());
+    await once(gateway.listen(0, '127.0.0.1'), 'listening');
+    t.after(() => gateway.close());
+    const server = await start({
+      env: {
+        SMS_GATEWAY: 'kannel',
+        SMS_GATEWAY_URL: `http://127.0.0.1:${gateway.address().port}`,
+        SMS_GATEWAY_USER: 'sample',
+        SMS_GATEWAY_PASSWORD: 'sample',
+        LOG_LEVEL: 'silent',
+      },
+    });
+    await server.text(SELLER, 'ABC123');
+    const page = await open(server, { as: server.staff, path: threadPath(SELLER), viewport: DESK });
+    await shown(page, 'A text could not be delivered').waitFor();
+    await shown(page, 'No mail server is set.', { exact: true }).waitFor();
+    assert.equal(await page.getByRole('button', { name: /practice/i }).count(), 0);
+
+    await replyBox(page).fill('Are you there?');
+    await press(page, 'Send');
+    await press(page, 'Put back in the reply box');
+    await inChat(page, 'Failed');
+    await assertAccessible(page);
+    gatewayStatus = 503;
+    await press(page, 'Send');
+    await inChat(page, 'Queued');
+    assert.deepEqual(await staffTexts(server, SELLER), ['Are you there?', 'Are you there?']);
+
+    server.clock.advance(3 * MINUTE);
+    await page.reload();
+    await shown(page, 'Texts are waiting to go out').waitFor();
+  });
+
+  test('staff play a new seller with practice texts, marked with their name', async () => {
+    const server = await start();
+    const page = await open(server, { as: server.staff });
+    await press(page, 'Send a practice text');
+    await page.getByLabel("The seller's text").fill('Selling my car, rego ABC123');
+    await assertAccessible(page);
+    await press(page, 'Send practice text');
+    await inChat(page, `Practice text by ${server.staff.me.displayName}`);
+
+    await press(page, 'Practice text');
+    await page.getByLabel("The seller's text").fill('VIC');
+    await page.keyboard.press('Enter');
+    await shown(page, 'ABC123 · VIC').waitFor();
+  });
+});
