@@ -2,7 +2,7 @@
 import { execFile, execFileSync } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
-import { chown, mkdtemp, rm } from 'node:fs/promises';
+import { chown, mkdtemp, readdir, rm } from 'node:fs/promises';
 import { createServer } from 'node:net';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
@@ -25,10 +25,10 @@ function unprivilegedUser() {
   return { uid: idOfNobody('-u'), gid: idOfNobody('-g') };
 }
 
-/** `options` are PostgreSQL settings, such as `{ fsync: 'off' }`. */
-export async function startPostgres(options = {}) {
+/** `options` are PostgreSQL settings, such as `{ fsync: 'off' }`. `folder` may hold earlier data. */
+export async function startPostgres(options = {}, folder = undefined) {
   const user = unprivilegedUser();
-  const folder = await mkdtemp(path.join(tmpdir(), 'postgres-'));
+  folder ??= await mkdtemp(path.join(tmpdir(), 'postgres-'));
   if (user.uid) await chown(folder, user.uid, user.gid);
   const run = (program, parameters) =>
     promisify(execFile)(findProgram(program), ['-D', folder, ...parameters], {
@@ -49,11 +49,14 @@ export async function startPostgres(options = {}) {
     run('pg_ctl', ['start', '-l', path.join(folder, 'log'), '-o', flags.join(' ')]);
   const pause = () => run('pg_ctl', ['stop', '-m', 'fast']);
 
-  await run('initdb', ['-U', 'postgres', '-A', 'trust', '-E', 'UTF8', '--no-sync']);
+  if (!(await readdir(folder)).length) {
+    await run('initdb', ['-U', 'postgres', '-A', 'trust', '-E', 'UTF8', '--no-sync']);
+  }
   await resume();
   const urlOf = (database) => `postgres://postgres@127.0.0.1:${port}/${database}`;
 
   return {
+    urlOf,
     pause,
     resume,
     /** Resolves to the address of a new, empty database. */
