@@ -29,6 +29,7 @@ export async function openContext(settings, overrides = {}) {
     mailer: createMailer(settings),
     sms: createSmsGateway(settings),
     openCards: new LRUCache({ max: 20_000 }),
+    badges: new LRUCache({ max: 20_000 }),
     requestRates: createRequestRates(),
     transact: (work) => transact(context, work),
     ...overrides,

@@ -8,14 +8,14 @@ const BATCH_ROWS = 250;
 
 const rowsOf = async (db, query) => (await query.execute(db)).rows;
 
-/** Every table's name, with the names of its columns. */
+/** Every table's name, with the names of its columns. SQLite's text indexes fill themselves. */
 export async function listTables(db) {
   const query = isPostgres(db)
     ? sql`select table_name as "table", column_name as "column"
           from information_schema.columns join information_schema.tables using (table_schema, table_name)
           where table_schema = current_schema() and table_type = 'BASE TABLE'`
     : sql`select t.name as "table", c.name as "column"
-          from sqlite_schema t, pragma_table_info(t.name) c
+          from pragma_table_list t, pragma_table_info(t.name) c
           where t.type = 'table' and t.name not like 'sqlite_%'`;
   const tables = new Map();
   for (const { table, column } of await rowsOf(db, query)) {

@@ -7,6 +7,7 @@ import * as listings from './migrations/002-listings.js';
 import * as notifications from './migrations/003-notifications.js';
 import * as texts from './migrations/004-texts.js';
 import * as operations from './migrations/005-operations.js';
+import * as speed from './migrations/006-speed.js';
 
 const MIGRATIONS = {
   '001-accounts': accounts,
@@ -14,6 +15,7 @@ const MIGRATIONS = {
   '003-notifications': notifications,
   '004-texts': texts,
   '005-operations': operations,
+  '006-speed': speed,
 };
 
 const MIGRATION_LOCK = 4000;

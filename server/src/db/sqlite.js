@@ -5,6 +5,8 @@ import Database from 'better-sqlite3';
 import { Kysely, SqliteDialect } from 'kysely';
 import { LRUCache } from 'lru-cache';
 
+const CACHE_KILOBYTES = 48_000;
+
 /** What to run in place of a statement from Kysely. */
 function amended(text, connection) {
   // Taking the write lock first makes a transaction wait for a command in another process, not fail.
@@ -27,6 +29,7 @@ export function sqliteDialect(file) {
   connection.pragma('journal_mode = WAL');
   connection.pragma('synchronous = FULL');
   connection.pragma('foreign_keys = ON');
+  connection.pragma(`cache_size = -${CACHE_KILOBYTES}`);
   // Overwrites deleted rows, so that an erased seller cannot be read back from the file.
   connection.pragma('secure_delete = ON');
 

@@ -2,6 +2,7 @@
 import { HOUR, SECOND } from '@dealer-car-buying/rules/durations';
 import { forgetExpired } from '../services/accounts/forgetExpired.js';
 import { answerResetRequest } from '../services/accounts/passwords.js';
+import { clearEndedFromNew } from '../services/listings/clearEndedFromNew.js';
 import { expireDueListings } from '../services/listings/expireListings.js';
 import { forgetOldRoutings } from '../services/listings/forgetOldRoutings.js';
 import { forgetOldAnnouncements } from '../services/notifications/forgetOldAnnouncements.js';
@@ -19,6 +20,7 @@ export const JOBS = [
   { name: 'send reminders', everyMs: SECOND, run: sendDueReminders },
   { name: 'send texts', everyMs: SECOND, wakeOn: ['outbox'], run: sendQueuedTexts },
   { name: 'expire listings', everyMs: SECOND, run: expireDueListings },
+  { name: 'clear ended listings from New', everyMs: SECOND, run: clearEndedFromNew },
   { name: 'forget old routings', everyMs: HOUR, run: forgetOldRoutings },
   { name: 'answer reset requests', everyMs: SECOND, run: answerResetRequest },
   { name: 'mail missed notifications', everyMs: SECOND, run: mailMissedNotifications },

@@ -2,18 +2,20 @@
 import { sql } from 'kysely';
 import { compileOnce } from '../db/compileOnce.js';
 
-export async function advance(db, name) {
+export async function advance(db, name, step = 1) {
   const { value } = await db
     .updateTable('counters')
-    .set({ value: sql`value + 1` })
+    .set({ value: sql`value + ${step}` })
     .where('name', '=', name)
     .returning('value')
     .executeTakeFirst();
   return value;
 }
 
-const selectValue = compileOnce((db, { name }) =>
-  db.selectFrom('counters').select('value').where('name', '=', name),
-);
+/** A subquery of a counter's value. */
+export const valueOf = (db, name) =>
+  db.selectFrom('counters').select('value').where('name', '=', name);
+
+const selectValue = compileOnce((db, { name }) => valueOf(db, name));
 
 export const read = async (db, name) => (await selectValue(db, { name }))[0].value;

@@ -49,8 +49,14 @@ export const listUnfinished = (db, dealershipId) =>
 /** A subquery of the listings whose deal is unfinished and whose dealership is not active. */
 export const flaggedListingIds = (db) =>
   db
-    .selectFrom('dealerships as d')
-    .innerJoin('deals as deal', 'deal.dealershipId', 'd.id')
+    .selectFrom('deals as deal')
     .select('deal.listingId')
-    .where('d.status', '<>', 'active')
+    .where(
+      'deal.dealershipId',
+      'in',
+      db
+        .selectFrom('dealerships')
+        .select('id')
+        .where(sql`status <> 'active'`),
+    )
     .where(isUnfinished);

@@ -2,9 +2,10 @@
 import { sql } from 'kysely';
 import { compileOnce } from '../db/compileOnce.js';
 import { isUnfinished } from './Deal.js';
+import { leavingNewIds } from './Listing.js';
 import { withFirstPhoto } from './Photo.js';
 import { fetchPage, pageQuery, toPage } from './paging.js';
-import { matchesCar } from './searching.js';
+import { carSearches, fitsAny } from './searching.js';
 
 /** What can change after publish. The rest is frozen, and comes from `listCards`. */
 const STANDING = ['l.id', 'l.status', 'l.expiresAt', 'l.quoteCount', 'l.photoCount'];
@@ -43,7 +44,8 @@ const waitingFor = (db, { dealershipId, now }) =>
     .selectFrom('routings as r')
     .where('r.dealershipId', '=', dealershipId)
     .where('r.waiting', '=', sql.lit(1))
-    .where('r.closesAt', '>', now);
+    .where('r.closesAt', '>', now)
+    .where('r.listingId', 'not in', leavingNewIds(db));
 
 const NEW_ORDERS = {
   newest: { by: 'r.publishedAt', key: 'r.listingId' },
@@ -59,7 +61,7 @@ function newPageQuery(db, viewer, { q, sort = 'newest', passed, cursor }) {
   )
     .select(STANDING)
     .where('seen.passedAt', passed ? 'is not' : 'is', null)
-    .$if(Boolean(q), (all) => all.where((eb) => matchesCar(eb, q)));
+    .$if(Boolean(q), (all) => all.where(fitsAny(db, 'l', carSearches(q))));
   return pageQuery(query, NEW_ORDERS[sort], cursor);
 }
 
@@ -87,9 +89,12 @@ const unreadBy = (db, viewer) =>
 
 const badgeOf = (db, viewer) => unreadBy(db, viewer).select((eb) => eb.fn.countAll().as('badge'));
 
-const selectBadge = compileOnce(badgeOf);
+const selectBadge = compileOnce((db, viewer) =>
+  badgeOf(db, viewer).select((eb) => eb.fn.min('r.closesAt').as('dropsAt')),
+);
 
-export const countBadge = async (db, viewer) => (await selectBadge(db, viewer))[0].badge;
+/** Resolves to `{ badge, dropsAt }`: the count, and when the first of its listings closes. */
+export const countBadge = async (db, viewer) => (await selectBadge(db, viewer))[0];
 
 /** Many members' badges from one query, as a map by member id. */
 export async function countBadges(db, memberIds, now) {

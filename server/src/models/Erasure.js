@@ -1,6 +1,7 @@
 // Removes what is stored about a seller, and notes what is left to do outside the database.
 import { sql } from 'kysely';
 import { v7 as newId } from 'uuid';
+import * as Counter from './Counter.js';
 
 // The same words as in the index `phoneEdits`, so that the index is used.
 const IS_PHONE_EDIT = sql`kind = 'seller_edited' and details like '%"field":"phone"%'`;
@@ -56,6 +57,7 @@ export async function removeThread(db, { phone, canText, optedOut, consentAt, la
       .insertInto('threads')
       .values({ phone, canText, optedOut, consentAt, lastAt })
       .execute();
+  else await Counter.advance(db, 'threads', -1);
   return Number(texts.numDeletedRows);
 }
 

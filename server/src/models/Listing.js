@@ -67,6 +67,12 @@ export const listDueToExpire = (db, now, limit) =>
     .limit(limit)
     .execute();
 
+/** A subquery of the listings that have ended but still have routings marked as waiting. */
+export const leavingNewIds = (db) =>
+  db.selectFrom('listings').select('id').where('leavingNew', '=', sql.lit(1));
+
+export const findLeavingNew = (db) => leavingNewIds(db).limit(1).executeTakeFirst();
+
 export const findDueToForget = (db, now) =>
   db
     .selectFrom('listings')

@@ -31,23 +31,27 @@ const selectLink = compileOnce((db, { listingId, dealershipId }) => {
 export const reaches = async (db, listingId, dealershipId) =>
   (await selectLink(db, { listingId, dealershipId })).length > 0;
 
-export const listDealershipIds = async (db, listingId) =>
-  (
-    await db
-      .selectFrom('routings')
-      .select('dealershipId')
-      .where('listingId', '=', listingId)
-      .execute()
-  ).map(({ dealershipId }) => dealershipId);
+const routedTo = (db, listingId) =>
+  db.selectFrom('routings').select('dealershipId').where('listingId', '=', listingId);
 
-/** Takes a listing out of New, for one dealership or for all. */
+export const listDealershipIds = async (db, listingId) =>
+  (await routedTo(db, listingId).execute()).map(({ dealershipId }) => dealershipId);
+
+const stopWaitingOn = (db, listingId) =>
+  db.updateTable('routings').set({ waiting: 0 }).where('listingId', '=', listingId);
+
+/** Takes a listing out of one dealership's New. */
 export const stopWaiting = (db, listingId, dealershipId) =>
-  db
-    .updateTable('routings')
-    .set({ waiting: 0 })
-    .where('listingId', '=', listingId)
-    .$if(Boolean(dealershipId), (query) => query.where('dealershipId', '=', dealershipId))
-    .execute();
+  stopWaitingOn(db, listingId).where('dealershipId', '=', dealershipId).execute();
+
+/** Does that for up to `limit` of the dealerships that still have it, and resolves to how many. */
+export async function stopWaitingOfSome(db, listingId, limit) {
+  const some = routedTo(db, listingId).where('waiting', '=', 1).limit(limit);
+  const { numUpdatedRows } = await stopWaitingOn(db, listingId)
+    .where('dealershipId', 'in', some)
+    .executeTakeFirst();
+  return Number(numUpdatedRows);
+}
 
 export const removeOfListing = (db, listingId) =>
   db.deleteFrom('routings').where('listingId', '=', listingId).execute();

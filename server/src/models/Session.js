@@ -1,5 +1,6 @@
 // Signed-in devices, each known by the hash of its token, and each with at most one push token.
 import { compileOnce } from '../db/compileOnce.js';
+import { valueOf } from './Counter.js';
 
 export const insert = (db, values) => db.insertInto('sessions').values(values).execute();
 
@@ -12,7 +13,9 @@ const signedInMembers = (db) =>
     .select(['m.notificationsEnabled', 's.tokenHash', 'd.status as dealershipStatus']);
 
 const selectMember = compileOnce((db, { tokenHash }) =>
-  signedInMembers(db).where('s.tokenHash', '=', tokenHash),
+  signedInMembers(db)
+    .select(['d.version as dealershipVersion', valueOf(db, 'announcements').as('marketVersion')])
+    .where('s.tokenHash', '=', tokenHash),
 );
 
 export const findMember = async (db, tokenHash) => (await selectMember(db, { tokenHash }))[0];

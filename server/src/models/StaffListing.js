@@ -4,41 +4,83 @@ import { sql } from 'kysely';
 import { toMobile } from '../utils/phones.js';
 import { flaggedListingIds } from './Deal.js';
 import { withFirstPhoto } from './Photo.js';
-import { fetchPage } from './paging.js';
-import { holdsText, matchesCar, phoneDigitsOf } from './searching.js';
+import { fetchPage, pageQuery } from './paging.js';
+import {
+  anyOf,
+  carSearches,
+  conditionsOn,
+  containing,
+  fitsAny,
+  lookUp,
+  phoneDigitsOf,
+} from './searching.js';
 
 // Any shorter code would be found in most VINs.
 const MIN_VIN_SEARCH = 5;
 const WHOLE_VIN = /^[A-HJ-NPR-Z\d]{16}\d$/;
+const WILDCARD = /[%_\\]/;
+const NEWEST_FIRST = { by: 'l.createdAt', key: 'l.id' };
 
-function hasStatus(db, status, now) {
-  if (status === 'flagged') return sql`l.id in ${flaggedListingIds(db)}`;
-  if (status === 'open') return sql`l.status = 'open' and l."expiresAt" > ${now}`;
-  if (status === 'expired')
-    return sql`(l.status = 'expired' or (l.status = 'open' and l."expiresAt" <= ${now}))`;
-  return sql`l.status = ${status}`;
+/** The conditions of which a listing with this status meets one. Each has an index of its own. */
+function waysToHave(db, status, now) {
+  if (status === 'flagged') return [sql`l.id in ${flaggedListingIds(db)}`];
+  if (status === 'open') return [sql`l.status = 'open' and l."expiresAt" > ${now}`];
+  const isStored = sql`l.status = ${status}`;
+  if (status !== 'expired') return [isStored];
+  const due = db
+    .selectFrom('listings')
+    .select('id')
+    .where(sql`status = 'open' and "expiresAt" <= ${now}`);
+  return [isStored, sql`l.id in ${due}`];
 }
 
-/** Sellers are searched in one pass of their own table, far quicker than a look-up per listing. */
-const hasSeller = (eb, condition) =>
-  eb('l.id', 'in', eb.selectFrom('sellerContacts').select('listingId').where(condition));
+const sellersWhere = (db, condition) =>
+  db.selectFrom('sellerContacts as contact').select('contact.listingId').where(condition);
 
-function matchesSearch(eb, typed) {
-  const mobile = toMobile(typed);
-  if (mobile) return hasSeller(eb, eb('phone', '=', mobile));
-  const { code } = readSearch(typed);
-  if (WHOLE_VIN.test(typed.toUpperCase())) return eb('l.vin', '=', code);
-
+function sellerSearches(typed) {
   const digits = phoneDigitsOf(typed);
-  const conditions = [
-    matchesCar(eb, typed),
-    code.length >= MIN_VIN_SEARCH && eb('l.vin', 'like', `%${code}%`),
-    hasSeller(eb, digits ? eb('phone', 'like', `%${digits}%`) : holdsText('name', typed)),
-  ];
-  return eb.or(conditions.filter(Boolean));
+  if (digits) return [containing('phone', digits)];
+  return WILDCARD.test(typed) ? [] : [containing('name', typed)];
 }
 
-export function listPage(db, { status, q, cursor }, now) {
+/** Resolves to the conditions of which a matching listing meets one. */
+async function waysToMatch(db, typed) {
+  const mobile = toMobile(typed);
+  if (mobile) return [sql`l.id in ${sellersWhere(db, sql`phone = ${mobile}`)}`];
+  const { code } = readSearch(typed);
+  if (WHOLE_VIN.test(typed.toUpperCase())) return [sql`l.vin = ${code}`];
+
+  const vinSearches = code.length >= MIN_VIN_SEARCH ? [containing('vin', code)] : [];
+  const [cars, sellers] = await Promise.all([
+    lookUp(db, { table: 'listings', key: 'id' }, [...carSearches(typed), ...vinSearches]),
+    lookUp(db, { table: 'sellerContacts', key: 'listingId' }, sellerSearches(typed)),
+  ]);
+  const conditions = conditionsOn(db, 'l', 'id', {
+    ...cars,
+    keys: [...cars.keys, ...sellers.keys],
+  });
+  if (!sellers.common.length) return conditions;
+  const seller = sellersWhere(db, fitsAny(db, 'contact', sellers.common)).whereRef(
+    'contact.listingId',
+    '=',
+    'l.id',
+  );
+  return [...conditions, sql`${seller} is not null`];
+}
+
+/** A subquery of the ids that can be on the page, so that only those rows are joined. */
+async function pageIds(db, { status, q, cursor }, now) {
+  const all = db.selectFrom('listings as l');
+  const matching = q ? all.where(anyOf(await waysToMatch(db, q))) : all;
+  const parts = status ? waysToHave(db, status, now).map((way) => matching.where(way)) : [matching];
+  return parts
+    .map((part) =>
+      db.selectFrom(pageQuery(part, NEWEST_FIRST, cursor).as('page')).select('sortKey'),
+    )
+    .reduce((ids, more) => ids.unionAll(more));
+}
+
+export async function listPage(db, filter, now) {
   const topAmount = db
     .selectFrom('quotes as q')
     .select(sql`max(q.amount)`.as('amount'))
@@ -62,9 +104,8 @@ export function listPage(db, { status, q, cursor }, now) {
       'winner.name as dealershipName',
       'winner.status as dealershipStatus',
     ])
-    .$if(Boolean(status), (all) => all.where(hasStatus(db, status, now)))
-    .$if(Boolean(q), (all) => all.where((eb) => matchesSearch(eb, q)));
-  return fetchPage(query, { by: 'l.createdAt', key: 'l.id' }, cursor);
+    .where('l.id', 'in', await pageIds(db, filter, now));
+  return fetchPage(query, NEWEST_FIRST);
 }
 
 /** How many listings have each of `statuses`. */
@@ -73,7 +114,7 @@ export function countByStatus(db, statuses, now) {
     db
       .selectFrom('listings as l')
       .select(sql`count(*)`.as('count'))
-      .where(hasStatus(db, status, now))
+      .where(anyOf(waysToHave(db, status, now)))
       .as(status),
   );
   return db.selectNoFrom(counts).executeTakeFirst();

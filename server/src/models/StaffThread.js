@@ -1,9 +1,10 @@
 // Threads as Intake queues and searches them. A waiting choice puts a thread in that queue alone.
 import { ENQUIRY_LIFE } from '@dealer-car-buying/rules/conversation';
 import { sql } from 'kysely';
+import { valueOf } from './Counter.js';
 import { toThread } from './Thread.js';
 import { fetchPage } from './paging.js';
-import { phoneDigitsOf } from './searching.js';
+import { anyOf, conditionsOn, containing, lookUp, phoneDigitsOf } from './searching.js';
 
 const waitingChoices = (db, now) =>
   db
@@ -44,14 +45,15 @@ export const searchKeyOf = (text) =>
     .toLowerCase()
     .replace(/[^\p{L}\d]/gu, '');
 
-function matchesSearch(eb, typed) {
+async function matchesSearch(db, typed) {
   const words = typed.split(' ').map(searchKeyOf).filter(Boolean);
   const digits = phoneDigitsOf(typed);
-  const conditions = [
-    words.length && eb.and(words.map((word) => eb('t.searchText', 'like', `%${word}%`))),
-    digits && eb('t.phone', 'like', `%${digits}%`),
+  const searches = [
+    words.length && containing('searchText', ...words),
+    digits && containing('phone', digits),
   ];
-  return eb.or(conditions.filter(Boolean));
+  const found = await lookUp(db, { table: 'threads', key: 'phone' }, searches.filter(Boolean));
+  return anyOf(conditionsOn(db, 't', 'phone', found));
 }
 
 const selectThreads = (db) =>
@@ -71,9 +73,10 @@ export const find = async (db, phone) =>
   toThread(await selectThreads(db).where('t.phone', '=', phone).executeTakeFirst());
 
 export async function listPage(db, { queue, q, cursor }, now) {
+  const matches = q && (await matchesSearch(db, q));
   const query = selectThreads(db)
     .$if(queue !== 'all', (all) => all.where(inQueue(db, queue, now)))
-    .$if(Boolean(q), (all) => all.where((eb) => matchesSearch(eb, q)));
+    .$if(Boolean(q), (all) => all.where(matches));
   const { rows, next } = await fetchPage(query, orderOf(db, queue, now), cursor);
   return { rows: rows.map(toThread), next };
 }
@@ -83,5 +86,5 @@ export function countByQueue(db, now) {
   const counts = ['choice', 'reply', 'waiting'].map((queue) =>
     count.where(inQueue(db, queue, now)).as(queue),
   );
-  return db.selectNoFrom([...counts, count.as('all')]).executeTakeFirst();
+  return db.selectNoFrom([...counts, valueOf(db, 'threads').as('all')]).executeTakeFirst();
 }

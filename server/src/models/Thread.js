@@ -1,6 +1,7 @@
 // One row per sender: where their conversation stands.
 import { sql } from 'kysely';
 import { compileOnce } from '../db/compileOnce.js';
+import * as Counter from './Counter.js';
 
 export const toThread = (row) => row && { ...row, facts: JSON.parse(row.facts) };
 
@@ -20,7 +21,12 @@ const upsert = compileOnce((db, { phone, canText, now }) =>
 );
 
 /** Holds a phone's thread until the transaction ends, starting one if there is none. */
-export const lock = async (db, values) => toThread((await upsert(db, values))[0]);
+export async function lock(db, values) {
+  const [thread] = await upsert(db, values);
+  // Intake shows how many threads there are, which is too many to count each time.
+  if (thread.version === 0) await Counter.advance(db, 'threads');
+  return toThread(thread);
+}
 
 export const save = (db, { phone, facts, ...values }) =>
   db

@@ -1,7 +1,7 @@
 // A member's view of their own account, and what they may change in it.
 import * as Dealership from '../../models/Dealership.js';
 import * as Member from '../../models/Member.js';
-import { countBadge } from '../listings/dealerViews.js';
+import { countBadge } from '../listings/badge.js';
 import { changesBetween } from '../recordEvent.js';
 import { recordAccountEvent } from './accountEvents.js';
 

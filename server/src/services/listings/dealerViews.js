@@ -1,9 +1,10 @@
-// Gathers what a dealership's member sees: the three tabs, a listing's detail and the badge.
+// Gathers what a dealership's member sees: the three tabs and a listing's detail.
 import * as DealerListing from '../../models/DealerListing.js';
 import * as Photo from '../../models/Photo.js';
 import * as QuoteRevision from '../../models/QuoteRevision.js';
 import * as Routing from '../../models/Routing.js';
 import { found } from '../../utils/errors.js';
+import { countBadge, recallBadge, viewerOf } from './badge.js';
 
 const TABS = {
   new: DealerListing.listNew,
@@ -11,20 +12,10 @@ const TABS = {
   done: DealerListing.listDone,
 };
 
-const viewerOf = ({ clock }, member) => ({
-  memberId: member.id,
-  dealershipId: member.dealershipId,
-  now: clock.now(),
-});
-
 /** A listing that was not routed to a dealership does not exist for it. */
 export async function requireRouted({ db }, member, listingId) {
   found(await Routing.reaches(db, listingId, member.dealershipId), 'Listing');
 }
-
-/** The count of open, routed, unquoted listings that the member has not read. Staff have none. */
-export const countBadge = async (context, member) =>
-  member.dealershipId ? DealerListing.countBadge(context.db, viewerOf(context, member)) : 0;
 
 /**
  * Pairs each row with its card. Only open listings' cards are cached: they cannot change, whereas
@@ -45,7 +36,7 @@ export async function viewTab(context, member, { tab, ...filter }) {
   const viewer = viewerOf(context, member);
   const [{ rows, next }, badge, summary] = await Promise.all([
     TABS[tab](context.db, viewer, filter),
-    DealerListing.countBadge(context.db, viewer),
+    recallBadge(context, member, viewer),
     tab === 'quoted' ? DealerListing.sumOpenQuotes(context.db, viewer) : undefined,
   ]);
   return { rows: await withCards(context, rows), next, badge, summary, now: viewer.now };
@@ -57,7 +48,7 @@ export async function viewDealerListing(context, member, id) {
   const [listing, photos, badge] = await Promise.all([
     DealerListing.findDetail(context.db, viewer, id),
     Photo.listOfListing(context.db, id),
-    DealerListing.countBadge(context.db, viewer),
+    countBadge(context, member),
   ]);
   const revisions = listing.quoteId
     ? await QuoteRevision.listOfQuote(context.db, listing.quoteId)

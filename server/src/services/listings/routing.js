@@ -35,6 +35,6 @@ export async function routeOpenListings(tx, dealership) {
 /** Takes a listing that has ended out of every dealership's New tab. */
 export async function endRouting(tx, listing) {
   await lockRouting(tx);
-  await Routing.stopWaiting(tx.db, listing.id);
+  await Listing.update(tx.db, listing.id, { leavingNew: 1 });
   tx.signal({ topic: 'listing', listingId: listing.id, hasEnded: true });
 }
