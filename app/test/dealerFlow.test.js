@@ -76,7 +76,7 @@ test('acceptance check 8: the badge shows 3, and nothing once all three are open
     await openCar(model);
     await press('Back');
   }
-  expect(await screen.findByRole('tab', { name: 'New' })).toHaveTextContent('New');
+  await waitFor(() => expect(screen.queryAllByTestId('tab-badge').length).toBe(0));
   await waitFor(async () => expect((await dealer.get('/me')).badge).toBe(0));
   expect(screen.queryByText('Unread')).toBeNull();
 });
