@@ -6,11 +6,11 @@ import { MAKE_WORDS } from './words/carWords.js';
 export const NO_VALUE = '0,0';
 
 const DIGITS = '\\d{1,3} \\d{3}(?![\\d,]| ?k\\b)|\\d{1,3} 000|\\d+(?:[.,]\\d+)*';
-const KM = "km's|kms?|klms?|kls|kmz|k's|ks|kays|clicks|kilo ?m[a-z]+|kilos|klicks";
+const KM = "kl?m'?s|kl?m|kls|kmz|k's|ks|kays|clicks|kilo ?m[a-z]+|kilos|klicks";
 const FIGURE = new RegExp(
   `(?<![\\p{L}\\d.,$])(?<sign>(?:au?|aud ?)?\\$ ?|aud ?)?(?<digits>${DIGITS})` +
     `(?: ?(?<scale>k|thousand|thous?|grand|gs?)(?!'s))?` +
-    `(?: ?(?:(?<km>${KM})|(?<money>\\$(?!\\d)|dollars?|bucks|aud)))?` +
+    `(?: ?(?:(?<km>${KM})|(?<money>\\$(?!\\d)|dollars?|bucks|bux|aud)))?` +
     `(?=ono\\b|neg\\b|ish\\b|[^\\p{L}\\d]|$)(?![.,]\\d)`,
   'giu',
 );

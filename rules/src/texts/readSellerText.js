@@ -7,7 +7,7 @@ import { readRegistration } from './facts/registration.js';
 import { readSellerName } from './facts/sellerName.js';
 import { readState } from './facts/state.js';
 import { readSuburb } from './facts/suburb.js';
-import { readIntent } from './intent.js';
+import { readIntent } from './intent/readIntent.js';
 import { isReaction } from './reactions.js';
 import { splitSignature, withoutFooter } from './signature.js';
 import { tidyText } from './tidyText.js';

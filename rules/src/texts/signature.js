@@ -6,21 +6,22 @@ import { statesIn } from './words/stateWords.js';
 import { containing, wordSet } from './words/wordList.js';
 
 const DEVICE_FOOTER =
-  /\b(?:sent (?:from|via|with|using) (?:my )?(?:iphone|ipad|samsung|galaxy|android|pixel|phone|mobile|siri|outlook|apple watch)|get outlook for (?:ios|android))(?: galaxy| smartphone| phone| device)*\.?$/i;
+  /\b(?:sent (?:from|via|with|using) (?:my )?(?:iphone|ipad|samsung|galaxy|android|pixel|phone|mobile|siri|outlook|apple watch|yahoo mail[a-z ]{0,16})|get outlook for (?:ios|android))(?: galaxy| smartphone| phone| device)*\.?$/i;
 const LAST_SIGN_OFF =
-  /^(.*)\b(?<!kind |best |warm )((?:kind |best |warm )?regards|rgds|sincerely|cheers|thanks|thank you|thankyou|thx|ta)\b[ ,.!;\n-]+(.+)$/is;
+  /^(.*)\b(?<!kind |best |warm |many |yours )((?:kind |best |warm |many |yours )?(?:regards|rgds|sincerely|cheers|thanks|thank you|thankyou|thx|ta))(?: heaps| again| so much| very much)?\b[ ,.!;\n-]+(.+)$/is;
 const FORMAL_SIGN_OFF = /regards|rgds|sincerely/i;
 const NAME_SET_APART = /^(.+)(?:[\n.,;!]| -) ?([\p{L}' ]+)$/su;
 const CARD_SEPARATOR = /[\n|,]| - /;
 const CARD_WORDS = wordSet(`${CONTACT} and of the ph m mob p e`);
 const PART_OF_THE_MESSAGE = containing(
-  'no|not|dont|if|but|unless|maybe|wait|stop|cancel|withdraw|rego|plates?|offer|\\S*\\d\\S*',
+  'no|not|dont|if|but|unless|subject|pending|provided|only|maybe|wait|stop|cancel|withdraw|rego|plates?|offer|\\S*\\d\\S*',
 );
 
 const withoutEnding = (text) => text.replace(/(?: x{1,3})?[ .!;]{0,9}$/i, '');
 
-/** Whether text is only a job title, a business name and contact details. */
+/** Whether text is only contact details, with perhaps a job title and a business name. */
 const isBusinessCard = (text) =>
+  (text.includes(CONTACT) || !/\w/.test(text)) &&
   typedWordsOf(text).every((word) => isCapitalised(word) || CARD_WORDS.has(word.toLowerCase())) &&
   !PART_OF_THE_MESSAGE.test(wordsOf(text).join(' ')) &&
   statesIn(wordsOf(text)).length === 0;

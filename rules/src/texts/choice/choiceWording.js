@@ -18,14 +18,14 @@ const LEADING_UP = anyOf(`
 const TAKING = anyOf(`
   accept, accepting, accepted, acept, accpet, take, taking, choose, chose, chosen, pick, select,
   go with, going with, go for, going for, go ahead with, proceed with, sell (?:it )?to, sold to,
-  lock in,
+  lock in, grab, run with, settle (?:on|for),
   happy with, decided on, confirm, agree to, my choice is, yes to`);
 // These pick a number from a menu, but with a bare amount they name a price of the seller's own.
 const PREFERRING = anyOf(
-  'want, (?<=d )like, go, (?<=ll )(?:do|have), give me(?= offer| option| number)',
+  'want, (?<=d )like, go, (?<=ll |lets )(?:do|have), give me(?= offer| option| number)',
 );
 const APPROVAL = anyOf(`
-  it is, for me, (?:is|sounds|looks) (?:good|great|fine|ok|perfect)(?: to me| with me)?, is the one,
+  it is, for me, (?:is|sounds|looks) (?:good|great|fine|perfect)(?: (?:to|with|by|for) (?:me|us))?, is the one,
   is the winner, wins, works(?: for me)?, will do, suits(?: me)?`);
 const CLOSING = anyOf(`
   (?:is )?accepted, (?:i |we )?accept(?: it| that)?, (?:ill|i will|well|we will) take (?:it|that),
@@ -39,7 +39,7 @@ const DETAIL = `(?:(?:for|at|from|of|on|with|by) )?(?:the |my )?(?:(?:AMOUNT|DEA
 const TRAILING = `(?:${anyOf(`yes, yep, then, and, definitely, ${THANKED_FOR}`)} ){0,3}`;
 
 const CHOICE = new RegExp(
-  `^(?:${AGREEMENT} ){0,4}(?:(?:for )?(?:the |my )?(?:CAR ){1,4})?(?:${CLOSING} (?=${SUBJECT} |${TAKING} |offer |option |number ))?` +
+  `^(?:${AGREEMENT} ){0,4}(?:(?:for )?(?:the |my )?(?:CAR ){1,4})?(?:${CLOSING} (?=${SUBJECT} |${TAKING} |offer |option |number |NUMBER ))?` +
     `(?:(?:${SUBJECT} )?(?:${LEADING_UP} ){0,3}(?:${TAKING}|${PREFERRING}) )?` +
     `(?:${DETAIL}){0,3}(?:${NUMBERED})?(?:${DETAIL}){0,6}` +
     `${TRAILING}(?:${APPROVAL} )?(?:${CLOSING} ){0,2}${TRAILING}$`,

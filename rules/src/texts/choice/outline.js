@@ -10,7 +10,7 @@ import { isEveryday } from '../words/everydayWords.js';
 const LONGEST_NAME_WORDS = 8;
 const SPELLING = [
   // Only "no 4" and "no. 4" say number; "no, 4" and "no thanks 4" start with a refusal.
-  [/\bno\b(?!\.? ?#?(?:\d|one|two|three|four|five))/gi, 'refusal'],
+  [/\bno\b(?!\.? ?#?(?:\d|two|three|four|five))/gi, 'refusal'],
   [/\b(offer|option|opt|number|no|accept)(?=\d)/gi, '$1 '],
   // An apology may be a refusal or a correction.
   [/\bsorry\b/gi, 'refusal'],

@@ -14,6 +14,19 @@ const RETRACTION = startingWith(`
   typo|wrong|thats wrong|thats not|not really|i mean|i meant|or(?! near| best| offer| ono))`);
 const REFUSAL = exactly('(?:but |actually )?(?:no|nah|nope|not|no way|no chance)(?: sorry)?');
 
+/** What a remark is about, where it says so: "not sure on price" leaves the odometer alone. */
+const TOPICS = {
+  registration: containing('plates?, rego'),
+  state: containing('state'),
+  odometerKm: containing('kms?, ks, odo\\w*, kilomet\\w+, mileage'),
+  askingPrice: containing('price, worth, to ask'),
+};
+
+function isAboutAnotherFact(remark, fact) {
+  const topics = Object.keys(TOPICS).filter((topic) => TOPICS[topic].test(remark));
+  return topics.length > 0 && !topics.includes(fact);
+}
+
 const NEGATION = containing(`
   not, isnt, wasnt, arent, aint, never, dont, doesnt, didnt, wont, wouldnt, cant, hasnt, havent,
   no longer, no way`);
@@ -21,10 +34,11 @@ const NEGATION = containing(`
 /** Whether lower-case words hold a negation. */
 export const isNegated = (plain) => NEGATION.test(plain);
 
-/** Whether the clause at `index` is hedged, in itself or by a remark just before or after it. */
-export function isDoubted(clauses, index) {
+/** Whether `fact` is hedged in the clause at `index`, or by a remark just before or after it. */
+export function isDoubted(clauses, index, fact) {
   const [previous, own, next] = [-1, 0, 1].map((step) => clauses[index + step]?.plain ?? '');
-  const hedges = (remark) => HEDGE.test(remark) && !/\d/.test(remark);
+  const hedges = (remark) =>
+    HEDGE.test(remark) && !/\d/.test(remark) && !isAboutAnotherFact(remark, fact);
   return (
     HEDGE.test(own) ||
     hedges(previous) ||

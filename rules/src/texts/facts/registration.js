@@ -11,14 +11,15 @@ const MOST_PIECES = 3;
 const MOST_SPELT_OUT = 7;
 const LABEL = endingWith(`
   (?:rego|reg|regi?stration|regn|plates?|
-  numberplates?)(?: number| no| num)?(?: is| are| r| its| reads| says)?`);
+  numberplates?)(?: number| no| num)?(?: on it)?(?: is| are| r| its| reads| says)?`);
 const PERSONALISED = containing('personali[sz]ed, custom, vanity');
 const OTHER_PLATE_BEFORE = containing(`
   (?:not|isnt|wasnt|aint|dont|sold|was|were|used to be|instead of|ignore)(?: \\w+)?$,
   (?:old|previous|other) (?:rego|plates?),
   (?:ref|reference|code|licen[cs]e(?! plate)|policy|invoice|order|vin|chassis|engine|flight|unit|
   box|password|
-  member|ad)(?: is)?$, (?:starts?|starting|begins?|ends?|ending) (?:with|in), like$`);
+  member|ad)(?: is)?$, (?:starts?|starting|begins?|ends?|ending) (?:with|in), like$,
+  (?:ad|advert|you) on$`);
 const OTHER_NUMBER = /\b(?!(?:car|vehicle|my|the|its) )\w+ (?:number|no|num|id)(?: is)?$/;
 const OTHER_PLATE_AFTER = startingWith(`
   (?:is|was) (?:not|wrong|(?:my|the) (?:old|other|wrong|wifes|husbands|mates)), isnt, wasnt,
@@ -35,6 +36,7 @@ const isWordy = (word) => /^[a-z]{2,}$/.test(word) && (isEveryday(word) || isCar
 /** Whether pieces written apart ("1QZ 4KD") make one plate, unlike "for 500" or "qld 200". */
 function joinsUp({ pieces, typed, after, isLabelled, isAlone }, isAsked) {
   if (pieces.some((piece) => piece.length > 2 && stateAt([piece], 0))) return false;
+  if (typed[0] === 'a' && !isLabelled) return false;
   const isInCapitals = typed.every((piece) => piece === piece.toUpperCase());
   const isExpected = isLabelled || (isAsked && (isAlone || stateAt(after, 0)));
   if (isInCapitals && isExpected) return !/^(?:is|its|was|for)$/.test(pieces[0]);
@@ -46,8 +48,9 @@ function isStandard(candidate, { isAsked }) {
   if (!hasStandardShape(plate) || (pieces.length > 1 && !joinsUp(candidate, isAsked))) return false;
   if (isLabelled) return true;
   if (OTHER_NUMBER.test(before.join(' '))) return false;
-  // Right after a make comes a model, which we may not know.
-  const mayBeModel = MAKE_WORDS.has(before.at(-1)) && !/^\d[a-z]/.test(plate);
+  // Right after a make or "a" comes a model, which we may not know.
+  const mayBeModel =
+    (MAKE_WORDS.has(before.at(-1)) || before.at(-1) === 'a') && !/^\d[a-z]/.test(plate);
   return !isModelName(plate) && !mayBeModel;
 }
 
@@ -57,7 +60,7 @@ function isPersonalised({ plate, pieces, typed, before, after, isLabelled, isAlo
   if (!isComplete || pieces.some((piece) => isWordy(piece) || stateAt([piece], 0))) return false;
   if (/^\d+$/.test(plate)) {
     // All digits is the Northern Territory's older issue.
-    return plate.length === 6 && (isLabelled || (isAlone && context.namesNorthernTerritory));
+    return plate.length === 6 && (isLabelled || (isAlone && context.states.includes('NT')));
   }
   const isInCapitals = typed.every((piece) => piece === piece.toUpperCase());
   if (pieces.length > 1 && !(isLabelled && isInCapitals)) return false;
@@ -65,7 +68,8 @@ function isPersonalised({ plate, pieces, typed, before, after, isLabelled, isAlo
     // Without a digit it could be any word, as in "rego PENDING".
     const standsOut = isInCapitals && context.hasLowerCase;
     const isBackedUp = before.some((word) => word.startsWith('plate')) || stateAt(after, 0);
-    return isLabelled && (context.saysPersonalised || (standsOut && Boolean(isBackedUp)));
+    const isVouchedFor = context.saysPersonalised && (isInCapitals || context.states.length > 0);
+    return isLabelled && (isVouchedFor || (standsOut && Boolean(isBackedUp)));
   }
   if (isLabelled) return !isModelName(plate) || context.saysPersonalised;
   return isAlone && context.isAsked && /^[a-z]{2,}\d{2,}[a-z]*$/.test(plate) && !isModelName(plate);
@@ -122,9 +126,7 @@ export function readRegistration(clauses, question) {
     isAsked: question === 'registration',
     hasLowerCase: clauses.some(({ text }) => /[a-z]/.test(text)),
     saysPersonalised: clauses.some(({ plain }) => PERSONALISED.test(plain)),
-    namesNorthernTerritory: clauses.some(({ words }) =>
-      statesIn(words).some(({ code }) => code === 'NT'),
-    ),
+    states: clauses.flatMap(({ words }) => statesIn(words)).map(({ code }) => code),
   };
   const readings = clauses.flatMap((clause, index) =>
     platesIn(clause, clauses[index - 1], context)
@@ -132,7 +134,7 @@ export function readRegistration(clauses, question) {
       .filter(({ after }) => !OTHER_PLATE_AFTER.test(after.join(' ')))
       .map(({ plate, before, after }) => {
         const isUnsure =
-          isDoubted(clauses, index) ||
+          isDoubted(clauses, index, 'registration') ||
           after[0] === 'or' ||
           DISOWNED.test(`${after.join(' ')} ${clauses[index + 1]?.plain}`) ||
           (clause.isQuestion && !after.length && ASKS_IF_RIGHT.test(before.join(' ')));

@@ -32,7 +32,10 @@ const KNOWN_AFTER = startingWith(`
 function judge({ start, end }, { words, typed, isQuestion }, previous, plate) {
   const [before, after] = [words.slice(0, start), words.slice(end)];
   const [lead, tail] = [before.join(' '), withoutCourtesy(after.join(' '))];
-  const nearLead = before.slice(-4).join(' ');
+  const nearLead = before
+    .slice(-4)
+    .join(' ')
+    .replace(/.*\bnow\b/, '');
   if (isNegated(nearLead) || ELSEWHERE.test(nearLead)) return null;
 
   const isPlatePiece = (word) => Boolean(plate) && plate.toLowerCase().endsWith(word);
@@ -60,7 +63,8 @@ function judge({ start, end }, { words, typed, isQuestion }, previous, plate) {
     /\d/.test(word) ||
     plate?.toLowerCase().includes(word) ||
     ((isCapitalised(typed[at]) || at === start - 1) && isUnfamiliar(typed[at]));
-  return before.every(isKnown) && before.at(-1) !== 'to' ? 'plain' : 'unclear';
+  const isPresent = (word, at) => at < before.indexOf('now') || isKnown(word, at);
+  return before.every(isPresent) && before.at(-1) !== 'to' ? 'plain' : 'unclear';
 }
 
 /** The code of the one state that a text gives as the car's. `plate` is the plate it gave, if any. */
@@ -69,7 +73,7 @@ export function readState(clauses, question, plate) {
     statesIn(clause.words).map((mention) => ({
       code: mention.code,
       standing: judge(mention, clause, clauses[index - 1], plate),
-      isUnsure: isDoubted(clauses, index) || clause.words[mention.end] === 'or',
+      isUnsure: isDoubted(clauses, index, 'state') || clause.words[mention.end] === 'or',
     })),
   );
   const labelled = mentions.filter(({ standing }) => standing === 'labelled');

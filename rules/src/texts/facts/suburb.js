@@ -34,6 +34,7 @@ const AWAY = containing(
 const PLACE_WORDS = wordSet(`
   the st mt pt nth sth new old top long white black blue red grey silver town city centre junction
   why mile happy airport liberty of little high main green golden waters banks wells hope rest`);
+const EVERYDAY_TOWNS = exactly('sale, the (?:gap|entrance|rocks|oaks)');
 const TOO_WIDE = exactly(`
   (?:the )?(?:north|south|east|west|bush|coast|hills|sticks|outback)(?:ern| side|side)?,
   (?:north|south|east|west)ern (?:suburbs|sydney|melbourne), the \\w+s of \\w+`);
@@ -60,7 +61,7 @@ function placeIn(text) {
     place.every((word) => isUnfamiliar(word) || PLACE_WORDS.has(word.toLowerCase())) &&
     !TOO_WIDE.test(plain) &&
     !ENDS_IN_A_STREET.test(plain);
-  return isPlace ? place : null;
+  return isPlace || EVERYDAY_TOWNS.test(plain) ? place : null;
 }
 
 function statedIn({ text }, isAsked, isAway) {
@@ -91,7 +92,8 @@ export function readSuburb(clauses, question) {
   const isAsked = question === 'suburb';
   const isAway = clauses.some(({ plain }) => AWAY.test(plain));
   const sure = clauses.filter(
-    (clause, index) => !clause.isQuestion && !isNegated(clause.plain) && !isDoubted(clauses, index),
+    (clause, index) =>
+      !clause.isQuestion && !isNegated(clause.plain) && !isDoubted(clauses, index, 'suburb'),
   );
   const places = sure.map((clause) => statedIn(clause, isAsked, isAway)).filter(Boolean);
   const bare =

@@ -24,7 +24,7 @@ const MODEL_NAME = exactly(`
   (?:is|es|gs|ls|lx|nx|rx|ux|ct|rc|lc|np|ml|gl|sl)\\d\\d\\d[a-z]?,
   \\d\\d\\d?(?:tsi|tdi|tfsi|cdi|cgi|gti|gt|sel|sx|zx|z|[cs]?i|d|series),
   (?:cx|bt|mx|rx|xr|sv|sr|ix|xc|zs|mg|rs|ev|gt|gr|rav|cr|hr)\\d\\d?(?:gt|sp|t)?,
-  [a-z]\\d\\d?\\d?, i\\d\\d(?:n|sr|cw), [a-z]\\d\\damg, [fhvg]?[dz]j\\d\\d\\d?r?`);
+  [a-z]\\d\\d?\\d?, i\\d\\d(?:n|sr|cw), [a-z]\\d\\d\\d?(?:amg|cdi|cgi), [fhvg]?[dz]j\\d\\d\\d?r?`);
 
 /** Whether a lower-case word is a model name with digits in it, such as cx5, glc300 or mazda3. */
 export const isModelName = (word) =>

@@ -4,10 +4,10 @@ import { anyOf } from './wordList.js';
 const COURTESY = new RegExp(
   `\\b${anyOf(`
     (?:hi|hello|hey)(?: there| guys| team| again)?, hiya, gday,
-    (?:good )?(?:morning|afternoon|evening),
+    (?:good |^)(?:morning|afternoon|evening),
     pleas+e+, pls, plz, plse, kindly, (?:many )?(?:thanks|thank you|thankyou|thank u|thanx|thx|thnx|
     tks|ty|ta|cheers)(?: heaps| a lot| so much| very much| again| guys| team)?,
-    (?:kind |best |warm )?regards, mate, sorry, x+`)}\\b`,
+    (?:kind |best |warm )?regards, mate, legend, champ, buddy, sorry, x+`)}\\b`,
   'g',
 );
 

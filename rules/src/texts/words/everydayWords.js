@@ -19,8 +19,8 @@ const EVERYDAY = wordSet(`
   different dinner disclose do doctor does doesnt done dont down drive driver driveway dude due
   dunno each early easy eh either else email end engine enough er estate etc even evening ever
   every everyone everything everywhere ex exactly excellent excuse expire explain faded fair
-  family fantastic far fast father fee feel few ffs finance find fine finish firm first fix folks
-  for forget forgot free friday friend from fuck full fully fun fyi garage gday get girlfriend
+  family fantastic far fast father fee feel few ffs finance find fine finish firm first fit fix folks
+  for forget forgot free fri friday friend from fuck full fully fun fyi garage gday get girlfriend
   give go goes gone gonna good goodbye got gotcha gotta great guess guy gym ha had haha hahaha
   half hang happy hard has hasnt have havent he heaps hear hell hello help her here hers hes hey
   hi high him his hiya hm hmm hmmm hola hold holiday home honestly hope hospital hour house how
@@ -30,7 +30,7 @@ const EVERYDAY = wordSet(`
   kind kinda kk km kms know kool lapsed last late later leave left legend legit less let like list
   listen live lmao local locate location lol look lost lot love lovely low lunch luv made mail
   make man manual many mate matter maybe me mean mechanic meet meh mention message metro middle
-  might mile min mind mine minute missing missus mistake mobile moment monday money month more
+  might mile min mind mine minute missing missus mistake mobile moment mon monday money month more
   morning most mother move msg much mum must my myself na nah name near nearby nearly necessary
   need neg negative negotiable neighbour neither never nevermind new next nice night no nobody
   none nope normal nosy not note nothing now nowhere np number nunya nup nvm obviously odo
@@ -42,7 +42,7 @@ const EVERYDAY = wordSet(`
   provide put question quick quickly quite quote random rather read ready real really reason
   receive reckon refuse reg regardless regards regional register registration rego reject remember
   remote remove renew repair repeat reply reveal right righto ring robot rubbish rude run rural
-  rush rwc safe said sale same saturday saw say scam school sec second secret see seem sell seller
+  rush rwc safe said sale same sat saturday saw say scam school sec second secret see seem sell seller
   send sent seriously service shall share she shed shes shit shop shortly should show shower sick
   side since sir sister skip so sold some somebody someone something sometime somewhere son soon
   sorry sort sound spam speak spell standard start state stay still stolen stop storage stranger

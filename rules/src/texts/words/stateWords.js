@@ -4,11 +4,11 @@ import { anyOf } from './wordList.js';
 
 const INFORMAL = {
   NSW: 'n s w, new south w[a-z]+s, newsouthwales',
-  VIC: 'vict, vicco, victorian, vicotria, victora, victroia, vitoria',
+  VIC: 'v i c, vict, vicco, victorian, vicotria, victora, victroia, vitoria',
   QLD: 'q l d, q land, qland, queens land, qu?ee?n+s?lan?d, quensland',
   WA: 'w a, west(?:er?n)? (?:aus[a-z]*|oz)',
   SA: 's a, (?:south|sth) (?:aus[a-z]*|oz)',
-  TAS: 'tass?ie, tassy, tazz?ie, ta[sz]manian?',
+  TAS: 't a s, tass?ie, tassy, tazz?ie, ta[sz]manian?',
   ACT: 'a c t, aust[a-z]* capital territory',
   NT: 'n t, (?:northern|nthn|nth|north) terr?[a-z]*',
 };
