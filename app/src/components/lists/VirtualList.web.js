@@ -18,6 +18,9 @@ function MeasuredRow({ item, style, children }) {
   );
 }
 
+/** A list that was covered in mid-scroll believes that it is at the top, until it is told again. */
+const retellPosition = ({ nativeEvent }) => nativeEvent.target.dispatchEvent(new Event('scroll'));
+
 function RuledList(props) {
   const { numColumns, keyExtractor } = props;
   const [ruler] = useState(createRowRuler);
@@ -44,6 +47,8 @@ function RuledList(props) {
         scrollEventThrottle={50}
         {...props}
         onScroll={followScroll}
+        onLayout={retellPosition}
+        keyboardDismissMode="none"
       />
     </NoteHeight>
   );
