@@ -14,10 +14,10 @@ export function createApp(context) {
   app.set('trust proxy', context.settings.TRUST_PROXY);
   app.disable('x-powered-by');
   app.locals.routes = ROUTES;
-  app.use(logRequests(context.log), browserRules(context.settings), compression());
+  app.use(logRequests(context.log), browserRules(context.settings));
   mountRoutes(app, context, ROUTES);
   app.get('/', (_request, response) => response.redirect('/app/'));
-  app.use('/app', serveWebApp(context.settings.WEB_DIR));
+  app.use('/app', compression(), serveWebApp(context.settings.WEB_DIR));
   app.use(refuseUnknownRoute, sendRefusal(context.log));
   return app;
 }

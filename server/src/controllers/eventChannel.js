@@ -6,7 +6,7 @@ const MAX_UNREAD_BYTES = 256 * 1024;
 
 const HEADERS = {
   'Content-Type': 'text/event-stream; charset=utf-8',
-  // `no-transform` also keeps our own compression, which buffers, off the stream.
+  // `no-transform` keeps a proxy's compression, which buffers, off the stream.
   'Cache-Control': 'no-store, no-transform',
   'X-Accel-Buffering': 'no',
   // The socket goes with the stream, so that a stopping server need not wait for it.

@@ -33,6 +33,8 @@ export function postgresDialect(connectionString, log, timeoutSeconds) {
   const pool = new pg.Pool({
     ...(timeoutSeconds && timeLimits(timeoutSeconds)),
     connectionString,
+    // Starting parallel workers or the compiler takes longer than any of our queries does.
+    options: '-c max_parallel_workers_per_gather=0 -c jit=off',
     Client: PreparingClient,
     connectionTimeoutMillis: 5000,
     keepAlive: true,

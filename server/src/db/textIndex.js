@@ -36,20 +36,21 @@ export async function createTextIndex(db, table, columns) {
   }
 }
 
-/** Whether a column fits all the LIKE `patterns`, in any case. */
-export function isLike(db, column, patterns) {
-  const like = sql.raw(isPostgres(db) ? 'ilike' : 'like');
-  const conditions = patterns.map((pattern) => sql`${sql.ref(column)} ${like} ${pattern}`);
+/** Whether a column of the table aliased `alias` fits all the LIKE `patterns`. */
+export function isLike(db, alias, { column, patterns, inAnyCase }) {
+  // SQLite's LIKE always ignores case. PostgreSQL's ILIKE is several times slower than its LIKE.
+  const like = sql.raw(inAnyCase && isPostgres(db) ? 'ilike' : 'like');
+  const conditions = patterns.map((pattern) => sql`${sql.id(alias, column)} ${like} ${pattern}`);
   return sql`(${sql.join(conditions, sql` and `)})`;
 }
 
-/** A query for the rows of `table` whose `column` fits all the patterns, found through its index. */
-export function selectLike(db, table, column, patterns) {
-  if (isPostgres(db)) return db.selectFrom(table).where(isLike(db, column, patterns));
+/** A query for the rows of `table` that fit such a search, found through its index. */
+export function selectLike(db, table, search) {
+  if (isPostgres(db)) return db.selectFrom(table).where(isLike(db, table, search));
   const index = indexOf(table);
   return db
     .selectFrom(index)
     .crossJoin(table)
     .whereRef(`${table}.rowid`, '=', `${index}.rowid`)
-    .where(isLike(db, `${index}.${column}`, patterns));
+    .where(isLike(db, index, search));
 }

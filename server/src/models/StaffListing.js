@@ -21,17 +21,20 @@ const WHOLE_VIN = /^[A-HJ-NPR-Z\d]{16}\d$/;
 const WILDCARD = /[%_\\]/;
 const NEWEST_FIRST = { by: 'l.createdAt', key: 'l.id' };
 
-/** The conditions of which a listing with this status meets one. Each has an index of its own. */
+// No index has this order, so the few rows are found first instead of being met among all others.
+const FEW_NEWEST_FIRST = { by: sql`(l."createdAt" + 0)`, key: 'l.id' };
+
+const many = (condition) => ({ condition, order: NEWEST_FIRST });
+const few = (condition) => ({ condition, order: FEW_NEWEST_FIRST });
+
+/** A listing with this status meets one of these conditions, each of which has its own index. */
 function waysToHave(db, status, now) {
-  if (status === 'flagged') return [sql`l.id in ${flaggedListingIds(db)}`];
-  if (status === 'open') return [sql`l.status = 'open' and l."expiresAt" > ${now}`];
-  const isStored = sql`l.status = ${status}`;
+  if (!status) return [many(sql`true`)];
+  if (status === 'flagged') return [few(sql`l.id in ${flaggedListingIds(db)}`)];
+  if (status === 'open') return [many(sql`l.status = 'open' and l."expiresAt" > ${now}`)];
+  const isStored = many(sql`l.status = ${status}`);
   if (status !== 'expired') return [isStored];
-  const due = db
-    .selectFrom('listings')
-    .select('id')
-    .where(sql`status = 'open' and "expiresAt" <= ${now}`);
-  return [isStored, sql`l.id in ${due}`];
+  return [isStored, few(sql`l.status = 'open' and l."expiresAt" <= ${now}`)];
 }
 
 const sellersWhere = (db, condition) =>
@@ -40,7 +43,7 @@ const sellersWhere = (db, condition) =>
 function sellerSearches(typed) {
   const digits = phoneDigitsOf(typed);
   if (digits) return [containing('phone', digits)];
-  return WILDCARD.test(typed) ? [] : [containing('name', typed)];
+  return WILDCARD.test(typed) ? [] : [{ ...containing('name', typed), inAnyCase: true }];
 }
 
 /** Resolves to the conditions of which a matching listing meets one. */
@@ -72,11 +75,9 @@ async function waysToMatch(db, typed) {
 async function pageIds(db, { status, q, cursor }, now) {
   const all = db.selectFrom('listings as l');
   const matching = q ? all.where(anyOf(await waysToMatch(db, q))) : all;
-  const parts = status ? waysToHave(db, status, now).map((way) => matching.where(way)) : [matching];
-  return parts
-    .map((part) =>
-      db.selectFrom(pageQuery(part, NEWEST_FIRST, cursor).as('page')).select('sortKey'),
-    )
+  return waysToHave(db, status, now)
+    .map(({ condition, order }) => pageQuery(matching.where(condition), order, cursor))
+    .map((page) => db.selectFrom(page.as('page')).select('sortKey'))
     .reduce((ids, more) => ids.unionAll(more));
 }
 
@@ -114,7 +115,7 @@ export function countByStatus(db, statuses, now) {
     db
       .selectFrom('listings as l')
       .select(sql`count(*)`.as('count'))
-      .where(anyOf(waysToHave(db, status, now)))
+      .where(anyOf(waysToHave(db, status, now).map(({ condition }) => condition)))
       .as(status),
   );
   return db.selectNoFrom(counts).executeTakeFirst();

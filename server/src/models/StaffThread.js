@@ -29,13 +29,23 @@ function inQueue(db, queue, now) {
   return sql`t.queue = ${queue} and t."waitingSince" > ${since} and t.phone not in ${choosers}`;
 }
 
-function orderOf(db, queue, now) {
+/** Narrows a query of threads to a queue, and gives it with that queue's order. */
+function narrowTo(db, threads, queue, now) {
   const key = 't.phone';
-  if (queue === 'all') return { by: 't.lastAt', key };
-  const choiceAt = waitingChoices(db, now)
-    .select(sql`min(l."choiceAt")`.as('at'))
-    .whereRef('seller.phone', '=', 't.phone');
-  return { by: queue === 'choice' ? sql`${choiceAt}` : 't.waitingSince', key, direction: 'asc' };
+  if (queue === 'all') return [threads, { by: 't.lastAt', key }];
+  if (queue !== 'choice') {
+    return [
+      threads.where(inQueue(db, queue, now)),
+      { by: 't.waitingSince', key, direction: 'asc' },
+    ];
+  }
+  const choosers = waitingChoices(db, now)
+    .select(['seller.phone', sql`min(l."choiceAt")`.as('at')])
+    .groupBy('seller.phone');
+  return [
+    threads.innerJoin(choosers.as('chooser'), 'chooser.phone', key),
+    { by: 'chooser.at', key, direction: 'asc' },
+  ];
 }
 
 /** A name, plate or VIN as searches compare it: letters and digits only, so never a wildcard. */
@@ -73,11 +83,8 @@ export const find = async (db, phone) =>
   toThread(await selectThreads(db).where('t.phone', '=', phone).executeTakeFirst());
 
 export async function listPage(db, { queue, q, cursor }, now) {
-  const matches = q && (await matchesSearch(db, q));
-  const query = selectThreads(db)
-    .$if(queue !== 'all', (all) => all.where(inQueue(db, queue, now)))
-    .$if(Boolean(q), (all) => all.where(matches));
-  const { rows, next } = await fetchPage(query, orderOf(db, queue, now), cursor);
+  const threads = q ? selectThreads(db).where(await matchesSearch(db, q)) : selectThreads(db);
+  const { rows, next } = await fetchPage(...narrowTo(db, threads, queue, now), cursor);
   return { rows: rows.map(toThread), next };
 }
 

@@ -3,10 +3,10 @@ import { readSearch } from '@dealer-car-buying/rules/search';
 import { sql } from 'kysely';
 import { isLike, selectLike } from '../db/textIndex.js';
 
-// A search is `{ column, patterns }`: the column must be LIKE all of them.
+// A search is `{ column, patterns, inAnyCase? }`: the column must be LIKE all of them.
 
 // With more matches than this, reading newest first fills a page sooner than the index does.
-const MOST_FROM_INDEX = 600;
+const MOST_FROM_INDEX = 1500;
 const HAS_TRIGRAM = /[^%]{3}/;
 
 export const containing = (column, ...parts) => ({
@@ -21,21 +21,22 @@ export function carSearches(typed) {
   const beginning = (starts) => containing('searchText', ...starts.map((start) => ` ${start}`));
   return [
     beginning(words),
-    ...(words.length > 1 ? [beginning([code])] : []),
+    ...(words.length > 1 ? [beginning([code.toLowerCase()])] : []),
     containing('registration', code),
   ];
 }
 
-const fits = (db, alias, { column, patterns }) => isLike(db, `${alias}.${column}`, patterns);
+// The coalesce keeps PostgreSQL from guessing that few rows fit, and reading all of them to sort.
+const fits = (db, alias, search) => sql`coalesce(${isLike(db, alias, search)}, false)`;
 
 export const anyOf = (conditions) => (eb) => eb.or(conditions);
 
 export const fitsAny = (db, alias, searches) =>
   anyOf(searches.map((search) => fits(db, alias, search)));
 
-async function findKeys(db, { table, key }, { column, patterns }) {
-  if (!patterns.some((pattern) => HAS_TRIGRAM.test(pattern))) return null;
-  const rows = await selectLike(db, table, column, patterns)
+async function findKeys(db, { table, key }, search) {
+  if (!search.patterns.some((pattern) => HAS_TRIGRAM.test(pattern))) return null;
+  const rows = await selectLike(db, table, search)
     .select(`${table}.${key} as key`)
     .limit(MOST_FROM_INDEX + 1)
     .execute();

@@ -19,7 +19,22 @@ const presentOwnDeal = (standing) => ({
   fellThroughAt: toIso(standing.fellThroughAt),
 });
 
+// An open listing's card is one cached object, so these are worked out once for all its viewers.
+const formatsByCard = new WeakMap();
+
+function formatsOf(card) {
+  if (!formatsByCard.has(card)) {
+    formatsByCard.set(card, {
+      publishedAt: toIso(card.publishedAt),
+      closesAt: toIso(card.closesAt),
+      photos: presentFirstPhoto(card),
+    });
+  }
+  return formatsByCard.get(card);
+}
+
 function presentCard({ card, standing }, now) {
+  const { publishedAt, closesAt, photos } = formatsOf(card);
   const status = statusAt(standing, now);
   const ownQuoteCount = standing.quoteId && standing.quoteStatus !== 'withdrawn' ? 1 : 0;
   return {
@@ -38,14 +53,14 @@ function presentCard({ card, standing }, now) {
     odometerKm: card.odometerKm,
     askingPrice: card.askingPrice,
     suburb: card.suburb,
-    publishedAt: toIso(card.publishedAt),
-    closesAt: toIso(card.closesAt),
+    publishedAt,
+    closesAt,
     awaitingOutcome: status === 'open' && now >= card.closesAt,
     unread: !standing.readAt && !standing.quoteId,
     passed: Boolean(standing.passedAt),
     otherQuoteCount: standing.quoteCount - ownQuoteCount,
     photoCount: standing.photoCount,
-    photos: presentFirstPhoto(card),
+    photos,
     myQuote: standing.quoteId ? presentOwnQuote(standing, status) : null,
     deal: standing.dealId ? presentOwnDeal(standing) : null,
     seller: standing.sellerPhone

@@ -2,6 +2,7 @@
 import { authenticate } from '../middleware/authenticate.js';
 import { readJson } from '../middleware/bodies.js';
 import { limitRate } from '../middleware/limitRate.js';
+import { sendJson } from '../middleware/sendJson.js';
 import { validate } from '../middleware/validate.js';
 
 /**
@@ -17,7 +18,7 @@ export function mountRoutes(app, context, routes) {
     const answer = async (request, response) => {
       const input = { ...validate(route, request), member: request.member, request, response };
       const reply = await route.handler(context, input);
-      if (!response.headersSent) response.set('Cache-Control', 'no-store').json(reply ?? {});
+      if (!response.headersSent) sendJson(request, response, reply ?? {});
     };
     const steps = [
       route.access !== 'public' && authenticate(context, route.access),
