@@ -25,12 +25,16 @@ export function nextQuestion(facts, { receivesPictures, pictureCount }) {
 export const writtenBy = ({ at, storedAt }) =>
   Math.min(storedAt, at % SECOND === 0 ? at + SECOND - 1 : at);
 
+/** Whether a text of ours had gone out by the time the seller wrote `message`. */
+export const cameBefore = (sent, message) =>
+  sent.position < message.position && sent.sentAt <= writtenBy(message);
+
 /** Why a thread is before staff, most pressing first. */
 export const STAFF_REASONS = {
   choiceInDoubt: 'Texted again after choosing. Read it before you record acceptance',
   wantsToWithdraw: 'Wants to withdraw',
   optedOut: 'Opted out of texts while their car is listed',
-  lateChoice: 'Chose an offer after the listing closed',
+  lateChoice: 'Their choice came after the listing closed',
   sendFailed: 'A text could not be delivered',
   unclearChoice: 'Replied to the offers, but not with a clear choice',
   fragment: 'Part of a long text is missing',
@@ -38,7 +42,7 @@ export const STAFF_REASONS = {
   cannotText: 'Not an Australian mobile, so it cannot be texted',
   tooManyReplies: "Reached the day's limit of automatic replies",
   unclear: 'Their answers could not be read',
-  anotherCar: 'Sent the rego of another car',
+  anotherCar: 'Sent a different rego. Check which car is meant',
   message: 'Sent a message',
   pictures: 'Sent pictures',
   readyForDraft: 'Ready for a draft',
@@ -47,6 +51,12 @@ export const STAFF_REASONS = {
 /** The more pressing of two reasons, of which the first may be null. */
 export const morePressing = (standing, reason) =>
   Object.keys(STAFF_REASONS).find((each) => each === standing || each === reason);
+
+export const asksForCount = (text) => /\bhow many\b|\bnumber of\b/i.test(text);
+
+export const asksQuestion = (text) => text.includes('?') || asksForCount(text);
+
+export const asksWhichOffer = (text) => /\bwhich offer\b/i.test(text) && !asksForCount(text);
 
 const THANKS =
   /^(?:(?:ok|okay|great|cool|no worries)\W+)?(?:thanks?|thank ?you|thx|ta|cheers)(?:\W+(?:mate|heaps|guys|a lot|(?:so|very) much))?[\s.!,👍🙏😊🙂]*$/iu;

@@ -1,5 +1,5 @@
 // Everything that sellers are texted, in plain Australian English and GSM-7.
-import { carTitle, formatDollars, formatMoment, formatPhone } from './formats.js';
+import { carTitle, formatDollars, formatKilometres, formatMoment, formatPhone } from './formats.js';
 import { toGsm } from './gsm.js';
 import { MAX_NAME_LENGTH, PHOTO_COUNT } from './limits.js';
 import { STATES } from './states.js';
@@ -16,6 +16,15 @@ function carOf(listing) {
 
 const closingOf = ({ closesAt, state }) =>
   `${formatMoment(closesAt, STATES[state].timeZone)} ${state} time`;
+
+const FACT_WORDS = {
+  registration: (plate) => `rego ${plate}`,
+  state: (state) => `registered in ${state}`,
+  odometerKm: formatKilometres,
+  askingPrice: (amount) => `asking ${formatDollars(amount)}`,
+  name: (name) => nameOf(name, 'your name'),
+  suburb: (suburb) => nameOf(suburb, 'the suburb'),
+};
 
 export const QUESTIONS = {
   registration: "What's the rego (number plate) of the car you want to sell?",
@@ -41,6 +50,10 @@ export const QUESTIONS_AGAIN = {
 export const REPLIES = {
   notice: (operator) =>
     `Hi, this is ${operatorOf(operator)}. Your car's details go to licensed dealers. Your name and number go only to the dealer you choose. Reply STOP to opt out.`,
+  noted: (facts) =>
+    `Noted: ${Object.entries(facts)
+      .map(([name, value]) => FACT_WORDS[name](value))
+      .join(', ')}.`,
   detailsComplete: () => "Thanks, that's all we need for now. We'll check the rego and text you.",
   help: (operator) =>
     `${operatorOf(operator)} gets dealers' offers for your car. Reply OFFERS to see them, WITHDRAW to stop selling or STOP to end texts. Or text us a question.`,
@@ -61,13 +74,16 @@ export const REPLIES = {
   notYetSent: (offerNumber) =>
     `We hadn't sent you offer ${offerNumber} when you wrote, so nothing has been accepted. Please check the offers and reply again.`,
   tooLate: () => "Sorry, offers have closed, so we can't take that choice.",
-  unclearChoice: () =>
-    "We haven't taken that as accepting an offer. Our team will read it. To accept one, reply with just its number.",
+  // These are the words that make a choice even while a bare number would not.
+  unclearChoice: (hasOtherCars) =>
+    `Our team will read that. We haven't taken it as accepting an offer. To accept one, reply with the word OFFER${hasOtherCars ? ', its number and its amount' : ' and its number'}.`,
   choiceInDoubt: () => 'Thanks. Our team will read that before confirming your choice.',
 };
 
 /** What a seller is told as their listing moves on. */
 export const NEWS = {
+  draft: (listing) =>
+    `We're checking the details of your ${carOf(listing)}. We'll text you before it goes to dealers.`,
   verified: (listing) =>
     `We've confirmed the details of your ${carOf(listing)}. We'll text you when it goes to dealers.`,
   live: (listing) =>
@@ -87,6 +103,10 @@ export const NEWS = {
     `Your ${carOf(listing)} has been withdrawn and is no longer for sale with us.`,
   fellThrough: (listing) =>
     `The sale of your ${carOf(listing)} has been called off. Text us if you'd like to list it again.`,
+  choiceWaiting: (listing) =>
+    `You chose offer ${listing.choiceOfferNumber} for your ${carOf(listing)} before offers closed. Our team will confirm by text.`,
+  offerGone: (listing, offerNumber) =>
+    `Offer ${offerNumber} for your ${carOf(listing)} is no longer available.`,
   choiceWithdrawn: (listing, offerNumber) =>
     `Sorry, offer ${offerNumber} for your ${carOf(listing)} was withdrawn before we could confirm it. Nothing has been accepted.`,
   choiceDismissed: (listing) =>
@@ -98,8 +118,12 @@ export const MENU = {
   heading: (operator, listing) => `${operatorOf(operator)}: offers for your ${carOf(listing)}`,
   line: (offer) => `${offer.offerNumber}) ${formatDollars(offer.amount)} ${dealerOf(offer)}`,
   more: (count) => `Reply OFFERS to see ${count} more.`,
-  footer: (listing, hasOtherCars) =>
-    `To accept, reply with the offer's number${hasOtherCars ? ' and amount' : ''} by ${closingOf(listing)}. STOP to opt out.`,
+  footer: (listing, hasOtherCars) => {
+    const aim = listing.choiceOfferNumber
+      ? `We're confirming your choice of offer ${listing.choiceOfferNumber}. To take another`
+      : 'To accept';
+    return `${aim}, reply with the offer's number${hasOtherCars ? ' and amount' : ''} by ${closingOf(listing)}. STOP to opt out.`;
+  },
   empty: (listing) =>
     `There are no offers standing for your ${carOf(listing)} right now. Dealers have until ${closingOf(listing)}.`,
 };

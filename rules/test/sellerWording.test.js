@@ -23,6 +23,13 @@ const CAR = {
   quoteCount: 1,
   choiceOfferNumber: 2,
 };
+const FACTS = {
+  registration: 'ABC123',
+  state: 'VIC',
+  odometerKm: 85_000,
+  askingPrice: 21_000,
+  suburb: 'Geelong',
+};
 const DEAL = {
   offerNumber: 2,
   amount: 18_500,
@@ -51,17 +58,20 @@ function assertFits(body, mostParts) {
 }
 
 function everyText(operator, car, deal) {
-  const { chosen, whichCar, unavailable, notYetSent, ...plainReplies } = REPLIES;
-  const { choiceWithdrawn, ...news } = NEWS;
+  const { chosen, noted, whichCar, unavailable, notYetSent, ...plainReplies } = REPLIES;
+  const { choiceWithdrawn, offerGone, ...news } = NEWS;
   return [
     ...Object.values(plainReplies).map((wording) => wording(operator)),
     ...Object.values(news).map((wording) => wording(car, deal)),
     chosen(car, deal),
+    noted({ ...FACTS, name: deal.dealershipName }),
+    REPLIES.unclearChoice(false),
     whichCar([]),
     whichCar(['ABC123', 'XYZ789']),
     unavailable(3),
     notYetSent(3),
     choiceWithdrawn(car, 3),
+    offerGone(car, 3),
     news.reminder({ ...car, quoteCount: 0 }),
     menuTexts({ operator, listing: car, offers: [] })[0].body,
   ];

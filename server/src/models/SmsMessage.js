@@ -82,8 +82,12 @@ export const findQuestion = (db, { phone, questionPosition }) =>
       .orderBy('m.position'),
   );
 
-export const findLastFromStaff = (db, phone) =>
-  firstOf(latestOf(db, phone).where('m.kind', '=', 'staff').where(wentOut));
+/** Staff's latest texts that really went out, last first. */
+export const listFromStaff = (db, phone) =>
+  latestOf(db, phone).where('m.kind', '=', 'staff').where(wentOut).limit(SHOWN_COUNT).execute();
+
+export const findLastOutbound = (db, phone) =>
+  firstOf(latestOf(db, phone).where(sql`m.status in ('queued', 'sent', 'delivered')`));
 
 /** The menus with offers in them that went to a phone, oldest first. */
 export const listSentMenus = (db, phone) =>
@@ -103,13 +107,14 @@ export const findQueued = (db, phone, values) =>
       .where((eb) => eb.and(values)),
   );
 
-/** Cancels a phone's unsent texts that have the given column values. */
+/** Cancels a phone's unsent texts that have the given column values, and gives their bodies. */
 export const cancelQueued = (db, phone, values = {}) =>
   db
     .updateTable('smsMessages')
     .set({ status: 'cancelled' })
     .where(hasStatus('queued', 'smsMessages'))
     .where((eb) => eb.and({ phone, ...values }))
+    .returning('body')
     .execute();
 
 /** Due texts that are first in line for their phone, leaving out phones with a text still unread. */

@@ -2,7 +2,7 @@
 import assert from 'node:assert/strict';
 import { it } from 'node:test';
 import { DAY, MINUTE, SECOND } from '@dealer-car-buying/rules/durations';
-import { QUESTIONS } from '@dealer-car-buying/rules/sellerWording';
+import { QUESTIONS, REPLIES } from '@dealer-car-buying/rules/sellerWording';
 import { sendQueuedTexts } from '../../src/services/sellers/outbox.js';
 import { staffPath } from '../listings/support.js';
 import { describeOnBothDatabases } from '../support/databases.js';
@@ -109,7 +109,7 @@ describeOnBothDatabases('the Android gateway', ({ start }) => {
 
     phone.fault = null;
     await text(SELLER, 'anyone there').then(wait);
-    assert.deepEqual(phone.bodiesTo(SELLER), [QUESTIONS.state]);
+    assert.deepEqual(phone.bodiesTo(SELLER), [`${REPLIES.notice()}\n${QUESTIONS.state}`]);
   });
 
   it('builds a menu when it is sent, and takes no choice from one that was not', async (t) => {

@@ -34,7 +34,7 @@ describeOnBothDatabases('a choice', ({ start }) => {
     const { seller } = await menuSent(market);
     assert.equal(await seller.say('Liked “Offer 2 is now $19,250. Reply STOP to opt out”'), '');
     assert.equal((await seller.thread()).needsStaff, false);
-    assert.match(await seller.say('2 if they can do 20k'), /haven't taken that as accepting/);
+    assert.match(await seller.say('2 if they can do 20k'), /haven't taken it as accepting/);
     const { choice, optedOut, needsStaff } = await seller.thread();
     assert.deepEqual([choice, optedOut, needsStaff], [null, false, true]);
   });

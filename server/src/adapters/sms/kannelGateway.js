@@ -10,7 +10,7 @@ const CODINGS = { 'GSM-7': 0, 'UCS-2': 2 };
 const codingOf = (body) => CODINGS[new SegmentedMessage([...new Set(body)].join('')).encodingName];
 
 export function createKannelGateway(settings) {
-  function send({ id, phone, body }, publicUrl) {
+  async function send({ id, phone, body }, publicUrl) {
     const signature = sign(settings.SMS_WEBHOOK_SECRET, id);
     const url = new URL('/cgi-bin/sendsms', settings.SMS_GATEWAY_URL);
     url.search = new URLSearchParams({

@@ -18,7 +18,7 @@ export async function endListing(tx, listing, { status, acceptedQuoteId }) {
   });
   const quoteStatus = QUOTE_STATUS_ON_ENDING[status];
   const dealershipIds = await Quote.settleActive(tx.db, listing.id, quoteStatus);
-  await tellSeller(tx, ended, status);
+  await tellSeller(tx, ended);
   await endRouting(tx, ended);
   await announceToDealerships(tx, quoteStatus, ended, dealershipIds);
 }

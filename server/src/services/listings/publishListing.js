@@ -28,7 +28,7 @@ export const publishListing = (context, member, id, { editVersion }) =>
       expiresAt: closesAt,
       forgetRoutingAt: closesAt + ROUTING_KEPT,
     });
-    await tellSeller(tx, listing, 'live');
+    await tellSeller(tx, listing);
 
     const dealershipIds = await routeListing(tx, listing);
     const routedCount = dealershipIds.length;

@@ -38,5 +38,5 @@ export const verifyListing = (context, member, id, { editVersion }) =>
     });
     if (!listing) throw new Refusal('vin_in_use');
     await recordEvent(tx, member, 'verified', { listingId: id });
-    await tellSeller(tx, listing, 'verified');
+    await tellSeller(tx, listing);
   });

@@ -35,6 +35,6 @@ export const recordFallThrough = (context, member, listingId, { reason }) =>
     const { dealershipId } = deal;
     await Deal.update(tx.db, deal.id, { fellThroughAt: tx.clock.now(), fellThroughReason: reason });
     await recordEvent(tx, member, 'fell_through', { listingId, dealershipId, reason });
-    await tellSeller(tx, listing, 'fellThrough');
+    await tellSeller(tx, listing);
     await announceToDealerships(tx, 'deal_fell_through', listing, [dealershipId]);
   });

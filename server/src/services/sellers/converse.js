@@ -1,111 +1,90 @@
 // Decides what one inbound text means for its thread. The caller holds the thread's lock, and
 // those of its open listings.
-import { ENQUIRY_LIFE, isThanks } from '@dealer-car-buying/rules/conversation';
-import { hasEnded, statusAt } from '@dealer-car-buying/rules/lifecycle';
+import { isThanks } from '@dealer-car-buying/rules/conversation';
 import { REPLIES } from '@dealer-car-buying/rules/sellerWording';
 import * as Menu from '../../models/Menu.js';
-import * as SmsPicture from '../../models/SmsPicture.js';
+import * as SmsMessage from '../../models/SmsMessage.js';
 import * as Thread from '../../models/Thread.js';
 import { answerMenuReply } from './choices.js';
+import { addToEnquiry, reviewEnquiry } from './enquiry.js';
 import { INTENTS } from './intents.js';
 import { reply } from './outgoing.js';
 import { continueQuestions } from './questions.js';
-import { handToStaff, makeSearchable, startEnquiry, stopWaitingOnSeller } from './threads.js';
+import { answersStaff } from './staffQuestions.js';
+import { handToStaff, stopWaitingOnSeller } from './threads.js';
 import { understand } from './understand.js';
 
-/** The current enquiry's listing, and whether the enquiry is over, so that a rego starts another. */
-function reviewEnquiry(tx, thread, listings) {
-  const now = tx.clock.now();
-  const isStale = Boolean(thread.activeAt) && now - thread.activeAt >= ENQUIRY_LIFE;
-  if (!thread.listingId) {
-    if (isStale) startEnquiry(tx, thread);
-    return { isOver: false };
-  }
-  const listing = listings.find(({ id }) => id === thread.listingId);
-  const status = listing && statusAt(listing, now);
-  return { listing, isOver: !listing || hasEnded(status) || (isStale && status !== 'open') };
-}
+const hasChoice = ({ listings }) => listings.some(({ choiceAt }) => choiceAt);
+const hasWords = ({ message }) => Boolean(message.body.trim());
 
-/** Adds a text's facts to the enquiry, and gives whether any was new. */
-function joinFacts(thread, message, facts) {
-  const before = thread.facts;
-  // A text that a retry delayed must not undo a later correction.
-  const isDelayed = message.at < thread.lastHeardAt;
-  thread.facts = isDelayed ? { ...facts, ...before } : { ...before, ...facts };
-  makeSearchable(thread, facts.name, facts.registration);
-  return Object.keys(facts).some((name) => thread.facts[name] !== before[name]);
-}
+const needsNoAnswer = async (tx, thread, { message, hasPictures }) =>
+  thread.hasNotice && !hasPictures && isThanks(message.body) && !(await answersStaff(tx, message));
 
-async function takePictures(tx, thread, message) {
-  const pictures = await SmsPicture.fileUnder(tx.db, message.id, thread);
-  const hasBadOne = pictures.some(({ storageKey }) => !storageKey);
-  if (hasBadOne && !thread.closed) handToStaff(tx, thread, 'badPicture');
-  return pictures.some(({ storageKey }) => storageKey);
+/** Whether the text could be taking a waiting choice back. Only what plainly does not is let by. */
+function mayUndoChoice(thread, turn) {
+  const { reading, newFacts, hasPictures } = turn;
+  if (reading.intent) return ['stop', 'withdraw'].includes(reading.intent);
+  const answersQuestion = thread.isAsking && (newFacts || hasPictures);
+  return hasWords(turn) && !reading.choice && !answersQuestion;
 }
 
 /** A text that the server cannot act on goes to staff. Near an offer, the seller is told so. */
-async function passOn(tx, thread, message, { reading, listings, reason }) {
-  const hasWords = Boolean(message.body.trim());
-  const hasChoice = listings.some(({ choiceAt }) => choiceAt);
-  if (reason === 'anotherCar' || !hasWords || !(hasChoice || reading.offers.length)) {
-    return handToStaff(tx, thread, hasChoice && hasWords ? 'choiceInDoubt' : reason);
-  }
-  const doubt = hasChoice ? 'choiceInDoubt' : 'unclearChoice';
-  const isAlreadyTold = thread.staffReason === doubt;
-  handToStaff(tx, thread, doubt);
-  return isAlreadyTold ? undefined : reply(tx, thread, REPLIES[doubt]());
+async function passOn(tx, thread, turn) {
+  // Someone who is pulling out is not told how to accept.
+  if (thread.wantsToWithdraw && !hasChoice(turn)) return handToStaff(tx, thread, 'wantsToWithdraw');
+  const { reading, isAnotherCar, hasPictures } = turn;
+  const isNearOffer = hasWords(turn) && reading.offers.length > 0;
+  const reason = isNearOffer ? 'unclearChoice' : hasPictures ? 'pictures' : 'message';
+  handToStaff(tx, thread, isAnotherCar ? 'anotherCar' : reason);
+  if (!isNearOffer) return undefined;
+
+  const { cars, offers } = reading;
+  const isChosen = offers.every(({ car }) => car.choiceAt);
+  const body = isChosen ? REPLIES.choiceInDoubt() : REPLIES.unclearChoice(cars.length > 1);
+  const lastSent = await SmsMessage.findLastOutbound(tx.db, thread.phone);
+  return isChosen || lastSent?.body !== body ? reply(tx, thread, body) : undefined;
 }
 
-async function respond(tx, thread, message, { listings, listing, isOver, reading }) {
-  const plate = reading.answersMenu ? undefined : reading.facts.registration;
-  const isListedCar = plate === listing?.registration;
-  if (plate && isOver && !(isListedCar && listing.status === 'accepted')) startEnquiry(tx, thread);
-  if (plate && thread.canText) thread.closed = 0;
-
-  const isAnotherCar = Boolean(plate && thread.listingId && listing?.registration) && !isListedCar;
-  const hasNewFacts =
-    !isAnotherCar && !reading.answersMenu && joinFacts(thread, message, reading.facts);
-  const hasPictures = await takePictures(tx, thread, message);
-  if (thread.closed && reading.intent !== 'stop') return undefined;
+async function respond(tx, thread, turn) {
+  const { intent, answersMenu } = turn.reading;
+  const changesConsent = intent === (thread.optedOut ? 'start' : 'stop');
+  if (thread.closed && !changesConsent) return undefined;
   if (!thread.canText) return handToStaff(tx, thread, 'cannotText');
-  if (!hasPictures && thread.hasNotice && isThanks(message.body)) return undefined;
+  if (await needsNoAnswer(tx, thread, turn)) return undefined;
 
   stopWaitingOnSeller(thread);
-  if (reading.intent) return INTENTS[reading.intent](tx, thread, message, listings);
-  if (reading.answersMenu) return answerMenuReply(tx, thread, message, { reading, listings });
-  if (thread.isAsking && !thread.optedOut) {
-    const isProgress = hasNewFacts || hasPictures;
-    if (listings.some(({ choiceAt }) => choiceAt) && !isProgress) {
-      handToStaff(tx, thread, 'choiceInDoubt');
-    }
-    return continueQuestions(tx, thread, message, isProgress);
-  }
-  const reason = isAnotherCar ? 'anotherCar' : hasPictures ? 'pictures' : 'message';
-  return passOn(tx, thread, message, { reading, listings, reason });
+  if (hasChoice(turn) && mayUndoChoice(thread, turn)) handToStaff(tx, thread, 'choiceInDoubt');
+  if (intent) return INTENTS[intent](tx, thread, turn);
+  if (answersMenu) return answerMenuReply(tx, thread, turn);
+  if (thread.isAsking && !thread.optedOut) return continueQuestions(tx, thread, turn);
+  return passOn(tx, thread, turn);
 }
 
-/** Resolves to the id of the listing that the text is about, or null. */
+/**
+ * Resolves to the id of the listing that the text is about, or null. The `turn` that is handed on
+ * gathers what each step found: the phone's listings, the enquiry's state, the text's `reading`,
+ * and what it added to the enquiry.
+ */
 export async function converse(tx, thread, message) {
   const listings = await Thread.listListings(tx.db, thread.phone);
-  const enquiry = reviewEnquiry(tx, thread, listings);
-  const expectsPlate = enquiry.isOver || (thread.isAsking && !thread.question);
-  const reading =
-    message.kind === 'text' && (await understand(tx, thread, message, { listings, expectsPlate }));
+  const turn = { message, listings, ...reviewEnquiry(tx, thread, listings) };
 
-  if (!reading && !thread.closed) {
-    const hasChoice = listings.some(({ choiceAt }) => choiceAt);
-    handToStaff(tx, thread, hasChoice ? 'choiceInDoubt' : 'fragment');
-  } else if (reading && !reading.isReaction) {
-    await respond(tx, thread, message, { listings, ...enquiry, reading });
+  if (message.kind === 'text') {
+    turn.reading = await understand(tx, thread, turn);
+    if (!turn.reading.isReaction) {
+      await respond(tx, thread, { ...turn, ...(await addToEnquiry(tx, thread, turn)) });
+    }
+  } else if (!thread.closed) {
+    handToStaff(tx, thread, hasChoice(turn) ? 'choiceInDoubt' : 'fragment');
   }
 
   const now = tx.clock.now();
   thread.lastHeardAt = Math.max(thread.lastHeardAt, message.at);
-  if (!enquiry.isOver) thread.activeAt = now;
+  if (!turn.isOver) thread.activeAt = now;
   // The seller is awake, so a menu need not wait for morning.
   for (const { id } of listings.filter(({ status }) => status === 'open')) {
     await Menu.reconsider(tx.db, id, now);
     tx.signal({ topic: 'menu' });
   }
-  return reading.choice?.listingId ?? thread.listingId;
+  return turn.reading?.choice?.listingId ?? thread.listingId;
 }

@@ -14,6 +14,8 @@ import { appendText, changeThread, handToStaff, startEnquiry } from './threads.j
 const BATCH_SIZE = 20;
 const MAX_ATTEMPTS = 8;
 
+const isLastAttempt = (attempts) => attempts + 1 >= MAX_ATTEMPTS;
+
 function requireWithinLimits(body, pictures) {
   if (body.length > MAX_INBOUND_LENGTH) {
     const limit = formatNumber(MAX_INBOUND_LENGTH);
@@ -55,8 +57,11 @@ async function lockOpenListings(tx, phone) {
   for (const id of openIds.sort()) await lockListing(tx, id);
 }
 
-async function read(context, { id, phone }) {
-  await convertPictures(context, id);
+async function read(context, { id, phone, attempts }) {
+  await convertPictures(context, id).catch((error) => {
+    // In the end the words are read without the pictures, since they may say STOP.
+    if (!isLastAttempt(attempts)) throw error;
+  });
   await context.transact(async (tx) => {
     await lockOpenListings(tx, phone);
     await changeThread(tx, phone, async (thread) => {
@@ -74,7 +79,7 @@ async function read(context, { id, phone }) {
 const postpone = (context, { id, phone, attempts }) =>
   context.transact((tx) =>
     changeThread(tx, phone, (thread) => {
-      const isGivenUp = attempts + 1 >= MAX_ATTEMPTS;
+      const isGivenUp = isLastAttempt(attempts);
       if (isGivenUp) handToStaff(tx, thread, 'message');
       return SmsMessage.update(tx.db, id, {
         attempts: attempts + 1,

@@ -7,7 +7,7 @@ import * as Thread from '../../models/Thread.js';
 import { Refusal, found } from '../../utils/errors.js';
 import { insertDraft } from '../listings/editListing.js';
 import { receiveText } from './inbox.js';
-import { giveNotice, queueText } from './outgoing.js';
+import { cancelTexts, giveNotice, queueText } from './outgoing.js';
 import { askNext } from './questions.js';
 import { changeThread, leaveQueue, startEnquiry, stopAsking, waitOnSeller } from './threads.js';
 
@@ -72,7 +72,7 @@ export const closeThread = onThread(async (tx, thread) => {
   }
   stopAsking(settle(thread));
   thread.closed = 1;
-  await SmsMessage.cancelQueued(tx.db, thread.phone, { kind: 'question' });
+  await cancelTexts(tx, thread, { kind: 'question' });
 });
 
 export const startAnotherEnquiry = onThread(async (tx, thread) => {

@@ -7,26 +7,20 @@ import { isQuotingOpen } from '@dealer-car-buying/rules/quotes';
 import { NEWS } from '@dealer-car-buying/rules/sellerWording';
 import * as Menu from '../../models/Menu.js';
 import * as Quote from '../../models/Quote.js';
-import * as SellerContact from '../../models/SellerContact.js';
 import * as SmsMessage from '../../models/SmsMessage.js';
 import { lockListing } from '../listings/lockListing.js';
 import { queueText, sendNews } from './outgoing.js';
-import { changeThread, waitOnSeller } from './threads.js';
+import { changeSellerThread, waitOnSeller } from './threads.js';
 
 const BATCH_SIZE = 50;
 const OUTBOX_WAIT = 2 * SECOND;
+const RETRY_AFTER = 5 * SECOND;
 
 export const listStandingOffers = async ({ db }, listing) =>
   (await Quote.listOfListing(db, listing.id)).filter(({ status }) => status === 'active');
 
 const encodeOffers = (offers) =>
   JSON.stringify(offers.map(({ offerNumber, amount }) => [offerNumber, amount]));
-
-/** Runs `change(thread)` on the thread of the listing's seller, if it has one. */
-export async function changeSellerThread(tx, listing, change) {
-  const seller = await SellerContact.find(tx.db, listing.id);
-  return seller?.phone ? changeThread(tx, seller.phone, change) : undefined;
-}
 
 /** The menu's texts as they stand now, as `{ body, offers }`. The caller is about to send them. */
 export async function buildMenu(tx, thread, listing, isFullList) {
@@ -56,6 +50,25 @@ export async function sendMenu(tx, thread, listing, { isFullList = false } = {})
   }
 }
 
+/** How long the gap since `lastSentAt`, and the night, hold a menu back. */
+function waitForMenu({ clock, settings }, { lastHeardAt }, listing, lastSentAt) {
+  const now = clock.now();
+  const gap = settings.SMS_MENU_GAP_SECONDS * SECOND;
+  const quietHours = settings.SMS_QUIET_HOURS;
+  return menuDueAt({ listing, now, lastSentAt, lastHeardAt, gap, quietHours }) - now;
+}
+
+/** Says that an offer on the seller's last menu has gone, if only the gap holds the next one back. */
+export async function tellOfferGone(tx, thread, listing, offerNumber) {
+  if (!isQuotingOpen(listing, tx.clock.now())) return;
+  const { lastOffers, lastSentAt } = await Menu.find(tx.db, listing.id);
+  const wasOnMenu = JSON.parse(lastOffers).some(([number]) => number === offerNumber);
+  const isNight = waitForMenu(tx, thread, listing, null) > 0;
+  if (wasOnMenu && !isNight && waitForMenu(tx, thread, listing, lastSentAt) > 0) {
+    await sendNews(tx, thread, listing, NEWS.offerGone(listing, offerNumber));
+  }
+}
+
 async function sendMenuIfDue(tx, thread, listing, menu) {
   if (encodeOffers(await listStandingOffers(tx, listing)) === menu.lastOffers) return;
   const now = tx.clock.now();
@@ -63,14 +76,7 @@ async function sendMenuIfDue(tx, thread, listing, menu) {
   const ownMenu = { kind: 'menu', listingId: listing.id };
   const dueAt = (await SmsMessage.findQueued(tx.db, thread.phone, ownMenu))
     ? now + OUTBOX_WAIT
-    : menuDueAt({
-        listing,
-        now,
-        lastSentAt: menu.lastSentAt,
-        lastHeardAt: thread.lastHeardAt,
-        gap: tx.settings.SMS_MENU_GAP_SECONDS * SECOND,
-        quietHours: tx.settings.SMS_QUIET_HOURS,
-      });
+    : now + waitForMenu(tx, thread, listing, menu.lastSentAt);
   await (dueAt > now ? Menu.update(tx.db, listing.id, { dueAt }) : sendMenu(tx, thread, listing));
 }
 
@@ -78,18 +84,26 @@ async function remind(tx, thread, listing) {
   if (!listing.choiceAt) await sendNews(tx, thread, listing, NEWS.reminder(listing));
 }
 
-/** A job that clears each `time` that has come, and then runs `act` if the listing is still open. */
+/** Clears a `time` that has come, and then runs `act` if the listing is still open. */
+async function actIfDue(tx, listingId, time, act) {
+  const listing = await lockListing(tx, listingId);
+  const menu = await Menu.find(tx.db, listingId);
+  if (!menu?.[time] || menu[time] > tx.clock.now()) return;
+  await Menu.update(tx.db, listingId, { [time]: null });
+  if (!isQuotingOpen(listing, tx.clock.now())) return;
+  await changeSellerThread(tx, listing, (thread) => act(tx, thread, listing, menu));
+}
+
 const whenDue = (time, act) => async (context) => {
   const due = await Menu.listDue(context.db, time, context.clock.now(), BATCH_SIZE);
   for (const { listingId } of due) {
-    await context.transact(async (tx) => {
-      const listing = await lockListing(tx, listingId);
-      const menu = await Menu.find(tx.db, listingId);
-      if (!menu?.[time] || menu[time] > tx.clock.now()) return;
-      await Menu.update(tx.db, listingId, { [time]: null });
-      if (!isQuotingOpen(listing, tx.clock.now())) return;
-      await changeSellerThread(tx, listing, (thread) => act(tx, thread, listing, menu));
-    });
+    try {
+      await context.transact((tx) => actIfDue(tx, listingId, time, act));
+    } catch (error) {
+      // It goes to the back of the line, so that other sellers do not wait on it.
+      context.log.error({ listingId, err: error }, 'a menu or reminder will be tried again');
+      await Menu.update(context.db, listingId, { [time]: context.clock.now() + RETRY_AFTER });
+    }
   }
   return due.length === BATCH_SIZE;
 };

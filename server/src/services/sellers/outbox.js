@@ -5,7 +5,7 @@ import * as Menu from '../../models/Menu.js';
 import * as SmsMessage from '../../models/SmsMessage.js';
 import { lockListing } from '../listings/lockListing.js';
 import { buildMenu } from './menus.js';
-import { mayText } from './outgoing.js';
+import { mayText, noteLostText } from './outgoing.js';
 import { changeThread, handToStaff, previewOf } from './threads.js';
 
 const BATCH_SIZE = 8;
@@ -62,7 +62,9 @@ export const recordOutcome = (context, id, status) =>
       const message = await SmsMessage.find(tx.db, id);
       if (!REPLACES[status].includes(message?.status)) return;
       await SmsMessage.update(tx.db, id, { status });
-      if (status === 'failed') handToStaff(tx, thread, 'sendFailed');
+      if (status !== 'failed') return;
+      noteLostText(tx, thread, message);
+      handToStaff(tx, thread, 'sendFailed');
     });
   });
 

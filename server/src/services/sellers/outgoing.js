@@ -2,7 +2,10 @@
 import { MAX_REPLIES_A_DAY } from '@dealer-car-buying/rules/conversation';
 import { DAY } from '@dealer-car-buying/rules/durations';
 import { REPLIES } from '@dealer-car-buying/rules/sellerWording';
+import * as SmsMessage from '../../models/SmsMessage.js';
 import { appendText, handToStaff } from './threads.js';
+
+const noticeOf = ({ settings }) => REPLIES.notice(settings.OPERATOR_NAME);
 
 /** Whether a text of this kind may go to the thread. Only its own confirmation follows a STOP. */
 export const mayText = (thread, kind) =>
@@ -36,7 +39,7 @@ export function takeReplyAllowance(tx, thread) {
 /** Answers a seller's text. An enquiry's first reply opens with the notice. */
 export async function reply(tx, thread, body, kind = 'reply') {
   if (!mayText(thread, kind) || !takeReplyAllowance(tx, thread)) return;
-  const notice = thread.hasNotice ? '' : `${REPLIES.notice(tx.settings.OPERATOR_NAME)}\n`;
+  const notice = thread.hasNotice ? '' : `${noticeOf(tx)}\n`;
   thread.hasNotice = 1;
   await queueText(tx, thread, { kind, body: notice + body });
 }
@@ -44,8 +47,19 @@ export async function reply(tx, thread, body, kind = 'reply') {
 /** Sends the notice by itself, if this enquiry has not had it. */
 export async function giveNotice(tx, thread, listingId = thread.listingId) {
   if (thread.hasNotice) return;
-  const body = REPLIES.notice(tx.settings.OPERATOR_NAME);
+  const body = noticeOf(tx);
   if (await queueText(tx, thread, { kind: 'news', body, listingId })) thread.hasNotice = 1;
+}
+
+/** A text never reached the seller. If it carried the notice, the next one must. */
+export function noteLostText(tx, thread, { body }) {
+  if (body.startsWith(noticeOf(tx))) thread.hasNotice = 0;
+}
+
+/** Cancels the thread's unsent texts that have the given column values. */
+export async function cancelTexts(tx, thread, values) {
+  const cancelled = await SmsMessage.cancelQueued(tx.db, thread.phone, values);
+  cancelled.forEach((text) => noteLostText(tx, thread, text));
 }
 
 /** News of a listing, which the day's limit does not hold back. */

@@ -13,8 +13,7 @@ import {
   removePhotoFiles,
   storePhotoFiles,
 } from '../photos/photoFiles.js';
-import { changeSellerThread } from './menus.js';
-import { leaveQueue } from './threads.js';
+import { changeSellerThread, leaveQueue } from './threads.js';
 
 /** Converts a text's raw pictures. One that is no picture is left with no storage key. */
 export async function convertPictures(context, messageId) {

@@ -31,8 +31,8 @@ export async function askNext(tx, thread, lead) {
   return reply(tx, thread, after(QUESTIONS[question]), 'question');
 }
 
-/** Carries the questions on after a text, which either told us something (`isProgress`) or not. */
-export async function continueQuestions(tx, thread, message, isProgress) {
+/** Carries the questions on after a text, which may have brought `newFacts` or pictures. */
+export async function continueQuestions(tx, thread, { message, newFacts, hasPictures }) {
   const { question } = thread;
   if (!question || question !== (await findNext(tx, thread))) return askNext(tx, thread);
   waitOnSeller(tx, thread);
@@ -42,9 +42,10 @@ export async function continueQuestions(tx, thread, message, isProgress) {
     !asked && !(await SmsMessage.findQueued(tx.db, thread.phone, { kind: 'question' }));
   if (wasLost) return askNext(tx, thread);
   const crossedWithQuestion = !asked || asked.position > message.position;
+  if (crossedWithQuestion) return undefined;
+  if (newFacts) return askNext(tx, thread, REPLIES.noted(newFacts));
   // Pictures come one text at a time, and need no reply each.
-  if (crossedWithQuestion || (isProgress && !message.body.trim())) return undefined;
-  if (isProgress) return askNext(tx, thread);
+  if (hasPictures) return message.body.trim() ? askNext(tx, thread) : undefined;
 
   thread.unclearCount += 1;
   if (thread.unclearCount <= MAX_REASKS) {

@@ -4,16 +4,18 @@ import { MINUTE, SECOND } from '@dealer-car-buying/rules/durations';
 import { hasEnded } from '@dealer-car-buying/rules/lifecycle';
 import { reminderAt } from '@dealer-car-buying/rules/menuTiming';
 import { NEWS } from '@dealer-car-buying/rules/sellerWording';
-import * as Deal from '../../models/Deal.js';
 import * as Menu from '../../models/Menu.js';
 import * as SellerContact from '../../models/SellerContact.js';
 import * as SmsMessage from '../../models/SmsMessage.js';
 import * as SmsPicture from '../../models/SmsPicture.js';
 import * as Thread from '../../models/Thread.js';
-import { changeSellerThread, sendMenu } from './menus.js';
-import { giveNotice, sendNews } from './outgoing.js';
+import { sendMenu, tellOfferGone } from './menus.js';
+import { cancelTexts, giveNotice, sendNews } from './outgoing.js';
+import { sendStanding } from './standing.js';
 import {
+  changeSellerThread,
   changeThread,
+  handToStaff,
   leaveQueue,
   makeSearchable,
   startEnquiry,
@@ -26,30 +28,33 @@ import {
 const CARRIER_DELAY = 30 * SECOND;
 const RETRY_DELAY = 3 * MINUTE;
 
+const LATER_TEXTS_SHOWN = 5;
+
 const SETTLED_BY_DRAFT = ['readyForDraft', 'unclear', 'anotherCar', 'pictures'];
 const SETTLED_BY_ENDING = ['choiceInDoubt', 'unclearChoice', 'wantsToWithdraw', 'optedOut'];
 
-function leaveQueueIfSettled(thread, reasons) {
-  if (reasons.includes(thread.staffReason)) leaveQueue(thread);
-  stopWaitingOnSeller(thread);
+/** A thread shows only its most pressing reason, so settling that one can uncover another. */
+function leaveQueueIfSettled(tx, thread, reasons) {
+  if (!thread.question) stopWaitingOnSeller(thread);
+  if (!reasons.includes(thread.staffReason)) return;
+  leaveQueue(thread);
+  if (thread.wantsToWithdraw) handToStaff(tx, thread, 'wantsToWithdraw');
+  const isPastQuestions = !thread.isAsking || thread.question === 'photos';
+  if (isPastQuestions && !thread.listingId) handToStaff(tx, thread, 'readyForDraft');
 }
 
 async function tieEnquiryTo(tx, thread, listing) {
-  const isSameCar =
-    thread.listingId && [listing.id, listing.relistedFromId].includes(thread.listingId);
+  const isSameCar = thread.listingId
+    ? [listing.id, listing.relistedFromId].includes(thread.listingId)
+    : thread.facts.registration === listing.registration;
   // A relisting must not take over the enquiry about another car.
   if (listing.relistedFromId && !isSameCar && thread.activeAt) return;
   if (thread.listingId && !isSameCar) startEnquiry(tx, thread);
   Object.assign(thread, { listingId: listing.id, closed: 0, activeAt: tx.clock.now() });
   stopAsking(thread);
-  leaveQueueIfSettled(thread, SETTLED_BY_DRAFT);
-  await SmsMessage.cancelQueued(tx.db, thread.phone, { kind: 'question' });
+  leaveQueueIfSettled(tx, thread, SETTLED_BY_DRAFT);
+  await cancelTexts(tx, thread, { kind: 'question' });
   await SmsPicture.tieToListing(tx.db, thread);
-}
-
-async function sendStep(tx, thread, listing, step) {
-  const deal = step === 'accepted' ? await Deal.findOfListing(tx.db, listing.id) : null;
-  await sendNews(tx, thread, listing, NEWS[step](listing, deal));
 }
 
 /** The listing's plate, VIN or seller's name may have changed. */
@@ -65,8 +70,8 @@ export async function listingEdited(tx, listing) {
 export async function sellerPhoneChanged(tx, listing, { phone, previousPhone }) {
   if (previousPhone) {
     await changeThread(tx, previousPhone, async (thread) => {
-      await SmsMessage.cancelQueued(tx.db, previousPhone, { listingId: listing.id });
-      leaveQueueIfSettled(thread, SETTLED_BY_ENDING);
+      await cancelTexts(tx, thread, { listingId: listing.id });
+      leaveQueueIfSettled(tx, thread, SETTLED_BY_ENDING);
     });
   }
   if (!phone) return;
@@ -74,35 +79,34 @@ export async function sellerPhoneChanged(tx, listing, { phone, previousPhone }) 
     await tieEnquiryTo(tx, thread, listing);
     if (previousPhone) thread.hasNotice = 0;
     await giveNotice(tx, thread, listing.id);
-    if (listing.status === 'accepted') await sendStep(tx, thread, listing, 'accepted');
-    if (listing.status !== 'open') return;
-    await sendStep(tx, thread, listing, 'live');
+    if (listing.status !== 'draft') await sendStanding(tx, thread, listing);
     if (listing.quoteCount) await sendMenu(tx, thread, listing);
   });
   await listingEdited(tx, listing);
 }
 
 async function settleEnded(tx, thread, listing) {
-  await SmsMessage.cancelQueued(tx.db, thread.phone, { listingId: listing.id, kind: 'menu' });
+  await cancelTexts(tx, thread, { listingId: listing.id, kind: 'menu' });
   const listings = await Thread.listListings(tx.db, thread.phone);
   // With another car still listed, the seller may have meant that one.
   if (listings.some(({ status }) => !hasEnded(status))) return;
   thread.wantsToWithdraw = 0;
-  leaveQueueIfSettled(thread, SETTLED_BY_ENDING);
+  leaveQueueIfSettled(tx, thread, SETTLED_BY_ENDING);
 }
 
-/** `step` is verified, live, accepted, expired, withdrawn or fellThrough. */
-export async function tellSeller(tx, listing, step) {
-  const isEnding = step === listing.status && hasEnded(step);
+/** The listing has a new status, or its deal has fallen through. */
+export async function tellSeller(tx, listing) {
+  const isEnding = hasEnded(listing.status);
+  const isLive = listing.status === 'open';
   if (isEnding) await Menu.remove(tx.db, listing.id);
-  if (step === 'live') {
+  if (isLive) {
     const remindAt = reminderAt(listing, tx.settings.SMS_QUIET_HOURS);
     await Menu.insert(tx.db, { listingId: listing.id, remindAt });
   }
   await changeSellerThread(tx, listing, async (thread) => {
     if (isEnding) await settleEnded(tx, thread, listing);
-    if (step === 'live') leaveQueueIfSettled(thread, ['pictures']);
-    await sendStep(tx, thread, listing, step);
+    if (isLive) leaveQueueIfSettled(tx, thread, ['pictures']);
+    await sendStanding(tx, thread, listing);
   });
 }
 
@@ -112,19 +116,23 @@ export async function offersChanged(tx, listing) {
 }
 
 /** An offer left the menu. `wasChosen` says that the seller had already chosen it. */
-export async function offerWithdrawn(tx, listing, { offerNumber, wasChosen }) {
-  if (!wasChosen) return offersChanged(tx, listing);
-  return changeSellerThread(tx, listing, async (thread) => {
-    await sendNews(tx, thread, listing, NEWS.choiceWithdrawn(listing, offerNumber));
-    await sendMenu(tx, thread, listing);
+export const offerWithdrawn = (tx, listing, { offerNumber, wasChosen }) =>
+  changeSellerThread(tx, listing, async (thread) => {
+    if (wasChosen) {
+      await sendNews(tx, thread, listing, NEWS.choiceWithdrawn(listing, offerNumber));
+      await sendMenu(tx, thread, listing);
+    } else {
+      await tellOfferGone(tx, thread, listing, offerNumber);
+      await offersChanged(tx, listing);
+    }
   });
-}
 
 /** Staff dismissed the choice that `listing` still shows. The seller was told to expect word. */
 export const choiceDismissed = (tx, listing) =>
   changeSellerThread(tx, listing, (thread) => {
-    leaveQueueIfSettled(thread, ['choiceInDoubt']);
-    return sendStep(tx, thread, listing, 'choiceDismissed');
+    leaveQueueIfSettled(tx, thread, ['choiceInDoubt']);
+    if (thread.optedOut) handToStaff(tx, thread, 'optedOut');
+    return sendNews(tx, thread, listing, NEWS.choiceDismissed(listing));
   });
 
 /** Staff tried to record an offer that no longer stands, so the seller needs the menu afresh. */
@@ -147,11 +155,13 @@ export async function mayHoldChoice(tx, listing) {
 export async function describeSeller({ db }, { choiceMessageId }, phone) {
   const thread = phone && (await Thread.find(db, phone));
   const choice = choiceMessageId && (await SmsMessage.find(db, choiceMessageId));
-  const later = choice ? await SmsMessage.listReceivedSince(db, choice) : [];
+  const later = (choice ? await SmsMessage.listReceivedSince(db, choice) : [])
+    .map(({ body }) => body)
+    .filter((body) => body && !isThanks(body));
   return {
     optedOut: Boolean(thread?.optedOut),
     wantsToWithdraw: Boolean(thread?.wantsToWithdraw),
     choiceText: choice?.body ?? null,
-    laterText: later.find(({ body }) => body && !isThanks(body))?.body ?? null,
+    laterText: later.slice(0, LATER_TEXTS_SHOWN).reverse().join('\n') || null,
   };
 }

@@ -1,5 +1,6 @@
 // Changes a thread under its lock, and the small steps that every such change is made of.
 import { morePressing } from '@dealer-car-buying/rules/conversation';
+import * as SellerContact from '../../models/SellerContact.js';
 import * as SmsMessage from '../../models/SmsMessage.js';
 import { searchKeyOf } from '../../models/StaffThread.js';
 import * as Thread from '../../models/Thread.js';
@@ -17,6 +18,12 @@ export async function changeThread(tx, phone, change) {
   await Thread.save(tx.db, thread);
   tx.signal({ topic: 'thread', phone });
   return result;
+}
+
+/** Runs `change(thread)` on the thread of the listing's seller, if it has one. */
+export async function changeSellerThread(tx, listing, change) {
+  const seller = await SellerContact.find(tx.db, listing.id);
+  return seller?.phone ? changeThread(tx, seller.phone, change) : undefined;
 }
 
 export const previewOf = (body) => body.slice(0, PREVIEW_LENGTH).toWellFormed();

@@ -1,15 +1,13 @@
 // Reads a text in the light of what its sender had really been sent by the time they wrote it.
-import { MENU_LIFE, writtenBy } from '@dealer-car-buying/rules/conversation';
+import { MENU_LIFE, cameBefore } from '@dealer-car-buying/rules/conversation';
 import { SECOND } from '@dealer-car-buying/rules/durations';
 import { readSellerText } from '@dealer-car-buying/rules/texts/readSellerText';
 import * as SmsMessage from '../../models/SmsMessage.js';
 import { listStandingOffers } from './menus.js';
+import { numberMayAnswerStaff } from './staffQuestions.js';
 
 // A carrier that sends a text twice gives it two ids.
 const REPEAT_WITHIN = 30 * SECOND;
-
-const cameBefore = (sent, message) =>
-  sent.position < message.position && sent.sentAt <= writtenBy(message);
 
 /** The standing offers of an open listing that `menus` showed, with every amount shown. */
 async function offersShown(tx, listing, menus) {
@@ -50,20 +48,13 @@ async function followsQuestion(tx, thread, message) {
   return last?.body !== message.body || Math.abs(message.at - last.at) > REPEAT_WITHIN;
 }
 
-/** After staff ask "How many keys?", a bare 2 is not offer 2. */
-async function staffAskedSince(tx, { phone }, menu) {
-  const text = await SmsMessage.findLastFromStaff(tx.db, phone);
-  return text?.position > menu.position && text.body.includes('?');
-}
-
 const answersMenu = ({ choice, needsCar, unavailableOffer }) =>
   Boolean(choice || needsCar || unavailableOffer);
 
-/**
- * `readSellerText`'s reading, with the `offers` and `cars` that it was read against. `expectsPlate`
- * says that no question stands but a rego would be the natural thing to send.
- */
-export async function understand(tx, thread, message, { listings, expectsPlate }) {
+/** `readSellerText`'s reading, with the `offers` and `cars` that it was read against. */
+export async function understand(tx, thread, { message, listings, isOver }) {
+  // No question stands, but a rego would be the natural thing to send.
+  const expectsPlate = isOver || (thread.isAsking && !thread.question);
   const { lastMenu, cars, ...menu } = await recallMenus(tx, message, listings);
   const readAs = (question, context) => ({
     ...readSellerText(message.body, { question, ...context }),
@@ -73,7 +64,7 @@ export async function understand(tx, thread, message, { listings, expectsPlate }
 
   const isOnMenu = menu.offers.length > 0 || (cars.length > 0 && !thread.question);
   if (isOnMenu || (!thread.question && listings.some(({ status }) => status === 'open'))) {
-    const isAsked = !lastMenu || !(await staffAskedSince(tx, thread, lastMenu));
+    const isAsked = !lastMenu || !(await numberMayAnswerStaff(tx, message, lastMenu));
     // While we are asking about another car, a bare number could be for that one.
     const carCount = menu.carCount + (thread.question ? 1 : 0);
     const reading = readAs(isAsked ? 'offer' : null, { ...menu, carCount });
