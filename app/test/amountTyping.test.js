@@ -1,6 +1,6 @@
 // The amount field's separators never change what was typed.
 import { parseDollars } from '@dealer-car-buying/rules/typed';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { editAmount, showAmount } from '../src/utils/amountTyping';
 
 const SEEDED = { seed: 5, numRuns: 500 };

@@ -4,9 +4,10 @@ import Gauge from 'lucide-react-native/icons/gauge';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import { Pressable, StyleSheet, Text, View } from 'react-native';
 import { COLORS, RADIUS, SHADOWS, SPACING, TEXT } from '../../constants/theme';
+import { joinFacts } from '../../utils/joinFacts';
 import IconRow from '../display/IconRow';
 import Photo from '../display/Photo';
-import { describeBuild, describePlace, joinFacts } from './wording';
+import { describeBuild, describePlace } from './wording';
 
 /** A `tile` has its photo on top. Buttons go in `actions`, as they cannot be inside the card's own. */
 export default function CarCard({ listing, tile, quiet = false, onOpen, actions, children }) {

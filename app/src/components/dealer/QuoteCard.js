@@ -4,11 +4,12 @@ import { memo } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import { SPACING, TEXT } from '../../constants/theme';
 import { useQuotingOpen } from '../../hooks/dealer/useCountdown';
+import { joinFacts } from '../../utils/joinFacts';
 import CarCard from './CarCard';
 import Figure from './Figure';
 import StandingPill from './StandingPill';
 import TimeLeft from './TimeLeft';
-import { describeRivals, joinFacts } from './wording';
+import { describeRivals } from './wording';
 
 function QuoteCard({ listing, tile, onOpen }) {
   const { myQuote, askingPrice, closesAt } = listing;

@@ -9,6 +9,7 @@ import { useQuotingOpen } from '../../hooks/dealer/useCountdown';
 import { useQuoteForm } from '../../hooks/dealer/useQuoteForm';
 import { useLayout } from '../../hooks/useLayout';
 import { FOOTER_CLEARS_KEYBOARD } from '../../services/keyboard';
+import { joinFacts } from '../../utils/joinFacts';
 import Button from '../controls/Button';
 import Banner from '../feedback/Banner';
 import ConfirmDialog from '../feedback/ConfirmDialog';
@@ -18,7 +19,7 @@ import Screen from '../layout/Screen';
 import AmountField from './AmountField';
 import OutcomeBanner from './OutcomeBanner';
 import QuoteContext from './QuoteContext';
-import { compareWithAsking, describeRivals, joinFacts } from './wording';
+import { compareWithAsking, describeRivals } from './wording';
 
 const OFFLINE = (
   <Banner icon={WifiOff} message="Offline" detail="You can submit once you are back online." />

@@ -1,7 +1,6 @@
 // The lines that several of the dealer's screens write about a listing.
 import { formatCount, formatDollars } from '@dealer-car-buying/rules/formats';
-
-export const joinFacts = (...facts) => facts.filter(Boolean).join(' · ');
+import { joinFacts } from '../../utils/joinFacts';
 
 export const describeBuild = ({ variant, bodyType, transmission, fuel }) =>
   joinFacts(variant, bodyType, transmission, fuel);

@@ -7,7 +7,7 @@ import { selectListing, selectVersion } from '../../store/listings/selectors';
 import { FAILURES } from '../../utils/failures';
 import { useOffline } from '../useOffline';
 
-// Marking it read redraws the list underneath, which can wait until this screen has been drawn.
+// Asking the server, and redrawing the list underneath, can wait until this screen has been drawn.
 const AFTER_FIRST_DRAW_MS = 60;
 
 export function useListing(id) {
@@ -19,7 +19,10 @@ export function useListing(id) {
   const isHeld = Boolean(listing);
 
   useEffect(() => {
-    if (!offline) dispatch(loadListing(id)).then(setError);
+    if (offline) return undefined;
+    const load = () => dispatch(loadListing(id)).then(setError);
+    const timer = setTimeout(load, isHeld ? AFTER_FIRST_DRAW_MS : 0);
+    return () => clearTimeout(timer);
   }, [dispatch, id, offline, version, isHeld]);
 
   useEffect(() => {
