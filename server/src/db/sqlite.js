@@ -6,6 +6,8 @@ import { Kysely, SqliteDialect } from 'kysely';
 import { LRUCache } from 'lru-cache';
 
 const CACHE_KILOBYTES = 48_000;
+// The commit that passes this many journal pages also copies them home, so fewer is a shorter wait.
+const CHECKPOINT_PAGES = 200;
 
 /** What to run in place of a statement from Kysely. */
 function amended(text, connection) {
@@ -30,6 +32,7 @@ export function sqliteDialect(file) {
   connection.pragma('synchronous = FULL');
   connection.pragma('foreign_keys = ON');
   connection.pragma(`cache_size = -${CACHE_KILOBYTES}`);
+  connection.pragma(`wal_autocheckpoint = ${CHECKPOINT_PAGES}`);
   // Overwrites deleted rows, so that an erased seller cannot be read back from the file.
   connection.pragma('secure_delete = ON');
 

@@ -4,6 +4,7 @@ import { compileOnce } from '../db/compileOnce.js';
 import { isUnfinished } from './Deal.js';
 import { leavingNewIds } from './Listing.js';
 import { withFirstPhoto } from './Photo.js';
+import { linkBetween } from './Routing.js';
 import { fetchPage, pageQuery, toPage } from './paging.js';
 import { carSearches, fitsAny } from './searching.js';
 
@@ -173,9 +174,11 @@ const selectDetail = compileOnce((db, viewer) => {
     .$call(withOwnDeal)
     .selectAll('l')
     .select(['place.suburb', ...OWN_QUOTE])
-    .where('l.id', '=', viewer.listingId);
+    .where('l.id', '=', viewer.listingId)
+    .where((eb) => eb.exists(linkBetween(db, viewer)));
 });
 
+/** Undefined for a listing that was not routed to the viewer's dealership. */
 export const findDetail = async (db, viewer, listingId) =>
   (await selectDetail(db, { ...viewer, listingId }))[0];
 

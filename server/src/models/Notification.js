@@ -32,19 +32,21 @@ export const listBetween = (db, after, through) =>
     .orderBy('sequence')
     .execute();
 
-const announcedTo = (db, memberId) =>
-  db
-    .selectFrom('notifications as n')
-    .innerJoin('announcements as a', 'a.sequence', 'n.sequence')
-    .selectAll('a')
-    .where('n.memberId', '=', memberId);
-
 /** The latest `limit` announcements to a member within a range, oldest first. */
 export async function listLatest(db, memberId, { after, through, limit }) {
-  const latest = await announcedTo(db, memberId)
-    .where('n.sequence', '>', after)
-    .where('n.sequence', '<=', through)
-    .orderBy('n.sequence', 'desc')
+  // One look-up per announcement. As a join it could read every member's notifications.
+  const own = db
+    .selectFrom('notifications as n')
+    .select('n.sequence')
+    .whereRef('n.sequence', '=', 'a.sequence')
+    .where('n.memberId', '=', memberId);
+  const latest = await db
+    .selectFrom('announcements as a')
+    .selectAll()
+    .where('a.sequence', '>', after)
+    .where('a.sequence', '<=', through)
+    .where(own, 'is not', null)
+    .orderBy('a.sequence', 'desc')
     .limit(limit)
     .execute();
   return latest.reverse();
@@ -75,9 +77,13 @@ export async function listMembersDueMail(db, now, limit) {
 
 /** Oldest first, each with the seller's choice that waits on its listing, if one does. */
 export const listDueMail = (db, memberId, now) =>
-  announcedTo(db, memberId)
+  db
+    .selectFrom('notifications as n')
+    .innerJoin('announcements as a', 'a.sequence', 'n.sequence')
     .innerJoin('listings as l', 'l.id', 'a.listingId')
+    .selectAll('a')
     .select('l.choiceAt')
+    .where('n.memberId', '=', memberId)
     .where(AWAITS_MAIL)
     .where('n.mailDueAt', '<=', now)
     .orderBy('n.sequence')

@@ -11,16 +11,18 @@ const insertOne = compileOnce(
 
 export const insert = (db, values) => insertOne(db, { id: newId(), ...values });
 
-const selectByKey = compileOnce((db, { quoteId, idempotencyKey }) =>
+const selectByKey = compileOnce((db, { listingId, dealershipId, idempotencyKey }) =>
   db
-    .selectFrom('quoteRevisions')
-    .select('amount')
-    .where('quoteId', '=', quoteId)
-    .where('idempotencyKey', '=', idempotencyKey),
+    .selectFrom('quotes as q')
+    .innerJoin('quoteRevisions as r', 'r.quoteId', 'q.id')
+    .select('r.amount')
+    .where('q.listingId', '=', listingId)
+    .where('q.dealershipId', '=', dealershipId)
+    .where('r.idempotencyKey', '=', idempotencyKey),
 );
 
-export const findByKey = async (db, quoteId, idempotencyKey) =>
-  (await selectByKey(db, { quoteId, idempotencyKey }))[0];
+/** The revision that `{ listingId, dealershipId, idempotencyKey }` made, if there is one. */
+export const findByKey = async (db, request) => (await selectByKey(db, request))[0];
 
 // Offer numbers only grow, and under one number amounts only rise: this order needs no clock.
 const oldestFirst = (db) =>

@@ -17,8 +17,8 @@ export async function insert(db, listingIds, dealershipIds) {
     .execute();
 }
 
-// A quote keeps a listing known to its dealership after the routing is forgotten.
-const selectLink = compileOnce((db, { listingId, dealershipId }) => {
+/** A query with a row if the listing is known to the dealership. A quote outlasts its routing. */
+export function linkBetween(db, { listingId, dealershipId }) {
   const linksIn = (table) =>
     db
       .selectFrom(table)
@@ -26,7 +26,9 @@ const selectLink = compileOnce((db, { listingId, dealershipId }) => {
       .where('listingId', '=', listingId)
       .where('dealershipId', '=', dealershipId);
   return linksIn('routings').unionAll(linksIn('quotes')).limit(sql.lit(1));
-});
+}
+
+const selectLink = compileOnce(linkBetween);
 
 export const reaches = async (db, listingId, dealershipId) =>
   (await selectLink(db, { listingId, dealershipId })).length > 0;

@@ -16,7 +16,7 @@ import {
 } from './searching.js';
 
 // Any shorter code would be found in most VINs.
-const MIN_VIN_SEARCH = 5;
+const PART_OF_VIN = /^[A-HJ-NPR-Z\d]{5,}$/;
 const WHOLE_VIN = /^[A-HJ-NPR-Z\d]{16}\d$/;
 const WILDCARD = /[%_\\]/;
 const NEWEST_FIRST = { by: 'l.createdAt', key: 'l.id' };
@@ -53,7 +53,7 @@ async function waysToMatch(db, typed) {
   const { code } = readSearch(typed);
   if (WHOLE_VIN.test(typed.toUpperCase())) return [sql`l.vin = ${code}`];
 
-  const vinSearches = code.length >= MIN_VIN_SEARCH ? [containing('vin', code)] : [];
+  const vinSearches = PART_OF_VIN.test(code) ? [containing('vin', code)] : [];
   const [cars, sellers] = await Promise.all([
     lookUp(db, { table: 'listings', key: 'id' }, [...carSearches(typed), ...vinSearches]),
     lookUp(db, { table: 'sellerContacts', key: 'listingId' }, sellerSearches(typed)),

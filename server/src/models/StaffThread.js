@@ -10,7 +10,8 @@ const waitingChoices = (db, now) =>
   db
     .selectFrom('listings as l')
     .innerJoin('sellerContacts as seller', 'seller.listingId', 'l.id')
-    .where('l.choiceAt', 'is not', null)
+    // As a subquery, so that SQLite starts from these few and not from every seller.
+    .where('l.id', 'in', db.selectFrom('listings').select('id').where('choiceAt', 'is not', null))
     .where('l.expiresAt', '>', now);
 
 /** Every choice that waits for staff, oldest first, with the seller's own words. */

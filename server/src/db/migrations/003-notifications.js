@@ -23,9 +23,9 @@ export async function up(db) {
       sequence: 'bigint not null references announcements on delete cascade',
       mailDueAt: 'bigint',
     },
-    ['primary key ("memberId", sequence)'],
+    // In this order an announcement's rows lie together, however many members it has.
+    ['primary key (sequence, "memberId")'],
   );
-  await createIndex(db, 'notificationsBySequence', 'notifications', ['sequence', 'memberId']);
   const awaitingMail = { where: '"mailDueAt" is not null' };
   await createIndex(db, 'notificationsToMail', 'notifications', ['mailDueAt'], awaitingMail);
   await createIndex(db, 'membersToMail', 'notifications', ['memberId', 'sequence'], awaitingMail);

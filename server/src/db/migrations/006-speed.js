@@ -20,6 +20,14 @@ export async function up(db) {
     where: `status <> 'active'`,
   });
 
+  // The order of Deal Done, in the model's words.
+  await sql
+    .raw(
+      `create index "dealsToDoFirst" on deals
+       ("dealershipId", ("acceptedAt" + case when (${UNFINISHED}) then 100000000000000 else 0 end), "listingId")`,
+    )
+    .execute(db);
+
   // Set on a listing that has ended, until a job has cleared its routings' `waiting`.
   await db.schema
     .alterTable('listings')

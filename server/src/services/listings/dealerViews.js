@@ -43,14 +43,13 @@ export async function viewTab(context, member, { tab, ...filter }) {
 }
 
 export async function viewDealerListing(context, member, id) {
-  await requireRouted(context, member, id);
   const viewer = viewerOf(context, member);
   const [listing, photos, badge] = await Promise.all([
     DealerListing.findDetail(context.db, viewer, id),
     Photo.listOfListing(context.db, id),
     countBadge(context, member),
   ]);
-  const revisions = listing.quoteId
+  const revisions = found(listing, 'Listing').quoteId
     ? await QuoteRevision.listOfQuote(context.db, listing.quoteId)
     : [];
   return { listing, photos, revisions, badge, now: viewer.now };

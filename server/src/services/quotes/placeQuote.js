@@ -11,9 +11,8 @@ import { lockListing } from '../listings/lockListing.js';
 import { offersChanged } from '../sellers/sellerNews.js';
 
 /** Whether this very request was already saved, and only its reply was lost. */
-async function isRetry({ db }, quote, { amount, idempotencyKey }) {
-  const earlier =
-    quote && idempotencyKey && (await QuoteRevision.findByKey(db, quote.id, idempotencyKey));
+async function isRetry({ db }, request, amount) {
+  const earlier = request.idempotencyKey && (await QuoteRevision.findByKey(db, request));
   if (earlier && earlier.amount !== amount) {
     throw new Refusal('invalid', 'That Idempotency-Key was already used for another amount');
   }
@@ -37,10 +36,10 @@ export const placeQuote = (context, member, listingId, { amount, idempotencyKey 
     // Without this lock a quote could slip in behind the closure that withdraws the others.
     const dealership = await Dealership.lock(tx.db, dealershipId);
     if (dealership.status !== 'active') throw new Refusal('dealership_inactive');
+    if (await isRetry(tx, { listingId, dealershipId, idempotencyKey }, amount)) return;
 
     const listing = await lockListing(tx, listingId);
     const quote = await Quote.findOwn(tx.db, listingId, dealershipId);
-    if (await isRetry(tx, quote, { amount, idempotencyKey })) return;
 
     const now = tx.clock.now();
     const refusal = findQuoteRefusal({ listing, quote, amount, now });
