@@ -55,7 +55,12 @@ describeOnBothDatabases('erasing a seller', ({ start }) => {
     const { staff } = market;
     const other = await market.publish();
     const { dealer, listing } = await listSellersCar(market);
-    await market.accept(listing, 1);
+    const [quote] = (await staff.get(`/staff/listings/${listing.id}`)).quotes;
+    await staff.post(`/staff/listings/${listing.id}/quotes/${quote.id}/withdraw`, {
+      reason: 'Zebedee asked',
+    });
+    await market.quote(dealer, listing, 18_000);
+    await market.accept(listing, 2);
     await staff.post(`/staff/listings/${listing.id}/fall-through`, { reason: 'Zebedee kept it' });
     const relisted = await staff.post(`/staff/listings/${listing.id}/relist`);
     const messageCount = (await market.thread(PHONE)).messages.length;

@@ -13,6 +13,7 @@ import { recordEvent } from '../recordEvent.js';
 
 const ERASED = '(erased)';
 const LIVE_STATUSES = ['verified', 'open'];
+const WITH_REASONS = ['withdrawn', 'quote_withdrawn', 'fell_through'];
 const SELLERS_PER_RUN = 20;
 
 async function lockSeller(tx, phone) {
@@ -48,9 +49,9 @@ async function eraseHistory({ db }, phone, ownIds) {
   for (const id of new Set([...ownIds, ...(await Erasure.listFormerListingIds(db, phone))])) {
     await Erasure.rewriteEvents(db, id, ['seller_edited'], withoutValues);
   }
-  // Staff's reasons for these are about the seller, and often name them.
+  // Staff's reasons are free text, and often name the seller.
   for (const id of ownIds) {
-    await Erasure.rewriteEvents(db, id, ['withdrawn', 'fell_through'], withoutReason);
+    await Erasure.rewriteEvents(db, id, WITH_REASONS, withoutReason);
     await Erasure.replaceFallThroughReason(db, id, ERASED);
   }
 }
