@@ -27,6 +27,7 @@ export async function openContext(settings, overrides = {}) {
     images: createImages(workers),
     photoStore: createPhotoStore(settings),
     mailer: createMailer(settings),
+    unmailedCodes: new LRUCache({ max: 1000 }),
     sms: createSmsGateway(settings),
     openCards: new LRUCache({ max: 20_000 }),
     badges: new LRUCache({ max: 20_000 }),

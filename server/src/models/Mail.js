@@ -1,4 +1,4 @@
-// The outbox of mail. A row lasts only until it is sent, since its body can hold a code.
+// The outbox of mail. A row lasts only until it is sent.
 import { sql } from 'kysely';
 import { v7 as newId } from 'uuid';
 
@@ -29,6 +29,19 @@ export async function claimDue(db, { now, leaseEndsAt, limit }) {
     .returningAll()
     .execute();
 }
+
+/** Whether a mail is waiting again after it has been tried twice. */
+export const isFailing = async (db, now) =>
+  Boolean(
+    await db
+      .selectFrom('mails')
+      .select('id')
+      .where(sql`"isDigest" in (0, 1)`)
+      .where('dueAt', '>', now)
+      .where('attempts', '>', 1)
+      .limit(1)
+      .executeTakeFirst(),
+  );
 
 export const postpone = (db, id, dueAt) =>
   db.updateTable('mails').set({ dueAt }).where('id', '=', id).execute();

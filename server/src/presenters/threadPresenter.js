@@ -84,6 +84,6 @@ export const presentThread = ({ thread, messages, pictures, listings, choices, p
 });
 
 export const presentStatus = (status) => ({
-  ...pick(status, ['smsGateway', 'receivesPictures', 'mailConfigured']),
+  ...pick(status, ['smsGateway', 'receivesPictures', 'mailConfigured', 'mailFailing']),
   textsWaitingSince: toIso(status.textsWaitingSince),
 });

@@ -59,12 +59,12 @@ describeOnBothDatabases('mail about accounts', ({ start }) => {
   it('limits the invitations that an owner can have mailed', async (test) => {
     const market = await startWithMail(test, start);
     const owner = await market.addDealer();
-    await times(100, () => owner.post('/dealership/members', { email }));
+    for (let count = 0; count < 100; count++) await owner.post('/dealership/members', { email });
     await owner.refused('too_many_requests', 'post', '/dealership/members', { email });
     assert.equal((await market.mailAfter()).length, 1);
   });
 
-  it('retries with back-off, and sends only the latest code', async (test) => {
+  it('retries with back-off, warns staff meanwhile, and sends only the latest code', async (test) => {
     const market = await startWithMail(test, start);
     market.mailbox.refusal = 451;
     const { id } = await market.staff.post('/staff/members', { email });
@@ -74,6 +74,7 @@ describeOnBothDatabases('mail about accounts', ({ start }) => {
       tries.push(market.mailbox.tries);
     }
     assert.deepEqual(tries, [1, 1, 2, 2, 3]);
+    assert.equal((await market.staff.get('/staff/status')).mailFailing, true);
     const { inviteCode } = await market.staff.post(`/staff/members/${id}/resend`);
     await market.mailAfter();
     market.mailbox.refusal = null;
@@ -82,6 +83,23 @@ describeOnBothDatabases('mail about accounts', ({ start }) => {
       mails.map(({ text }) => codeIn(text)),
       [inviteCode],
     );
+    assert.equal((await market.staff.get('/staff/status')).mailFailing, false);
+  });
+
+  it('stores a waiting mail without its code, and after a restart mails a twin', async (test) => {
+    const market = await startWithMail(test, start);
+    const invite = (address) => market.staff.post('/staff/members', { email: address });
+    const [kim, lee] = [await invite(email), await invite('lee@example.com')];
+    assert.equal((await unsent(market)).length, 2);
+    assert.ok(!JSON.stringify(await unsent(market)).includes(kim.inviteCode));
+    await market.pause();
+    await market.resume();
+    const mails = await market.mailAfter();
+    const mailedTo = (member) => codeIn(mails.find(({ to }) => to === member.email).text);
+    const statusOf = async (code) => (await tryCode(market, code)).status;
+
+    assert.deepEqual([await statusOf(mailedTo(kim)), await statusOf(kim.inviteCode)], [200, 400]);
+    assert.deepEqual([await statusOf(lee.inviteCode), await statusOf(mailedTo(lee))], [200, 400]);
   });
 
   it('gives up on an address that is refused for good, and on a code that expired', async (test) => {

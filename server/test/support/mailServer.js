@@ -15,22 +15,25 @@ function parse(message) {
 }
 
 /** `take()` gives the mail that came since the last call. Set `refusal` to an SMTP code to refuse. */
-export async function startMailServer(test) {
+export async function startMailServer(test, options) {
   const received = [];
   const mailbox = { refusal: null, tries: 0, take: () => received.splice(0) };
   const server = new SMTPServer({
     disabledCommands: ['STARTTLS', 'AUTH'],
     disableReverseLookup: true,
+    ...options,
     onRcptTo(_address, _session, done) {
       mailbox.tries += 1;
       done(mailbox.refusal && Object.assign(new Error('No'), { responseCode: mailbox.refusal }));
     },
-    async onData(stream, { envelope }, done) {
+    async onData(stream, { envelope, secure, user }, done) {
       const to = envelope.rcptTo.map(({ address }) => address).join();
-      received.push({ to, ...parse(await readText(stream)) });
+      received.push({ to, secure, user, ...parse(await readText(stream)) });
       done();
     },
   });
+  // A client that distrusts the certificate hangs up.
+  server.on('error', () => {});
   const socket = server.listen(0, '127.0.0.1');
   await once(socket, 'listening');
   test.after(() => new Promise((resolve) => server.close(resolve)));

@@ -20,7 +20,7 @@ export default function LinkPanel({ kind = 'invitation', email, inviteLink, mail
         rounded
         tone={mailed ? 'success' : 'warning'}
         message={
-          mailed ? `Emailed to ${email}` : `Not emailed. Send this link to ${email} yourself.`
+          mailed ? `Being emailed to ${email}` : `Not emailed. Send this link to ${email} yourself.`
         }
       />
       <Text selectable style={styles.link}>

@@ -4,12 +4,18 @@ import { useState } from 'react';
 import Banner from '../feedback/Banner';
 import Sheet from '../feedback/Sheet';
 
-const warningsOf = ({ textsWaitingSince, smsGateway, mailConfigured }) =>
+const warningsOf = ({ textsWaitingSince, smsGateway, mailConfigured, mailFailing }) =>
   [
     textsWaitingSince && {
       tone: 'error',
       message: 'Texts are waiting to go out',
       detail: `The oldest has waited since ${formatMoment(textsWaitingSince)}. Check that the SMS gateway is running. They are kept, and go out in order once it answers.`,
+    },
+    mailFailing && {
+      tone: 'error',
+      message: 'Mail is waiting to go out',
+      detail:
+        'The mail server is not taking it, so invitations and news for closed apps are held up. It is tried again by itself. The server’s log gives the reason.',
     },
     smsGateway === 'local' && {
       message: 'No text leaves this server',

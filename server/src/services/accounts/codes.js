@@ -14,12 +14,14 @@ const PURPOSES = {
   firstAdmin: { life: HOUR, screen: 'setup' },
 };
 
+const linkTo = ({ publicUrl }, purpose, code = '') =>
+  `${publicUrl}/app/${PURPOSES[purpose].screen}?code=${code}`;
+
 export async function createCode(tx, purpose, people) {
-  const { life, screen } = PURPOSES[purpose];
   const code = newSecret();
-  const stored = { codeHash: hashSecret(code), expiresAt: tx.clock.now() + life };
+  const stored = { codeHash: hashSecret(code), expiresAt: tx.clock.now() + PURPOSES[purpose].life };
   await AccessCode.insert(tx.db, { ...stored, purpose, ...people });
-  return { code, link: `${tx.publicUrl}/app/${screen}?code=${code}`, stored };
+  return { code, link: linkTo(tx, purpose, code), stored };
 }
 
 /** Voids the member's earlier codes, and mails a new one. `issuer` is null unless one is shown it. */
@@ -28,7 +30,11 @@ export async function issueCode(tx, issuer, purpose, member) {
   const people = { memberId: member.id, issuedById: issuer?.id };
   const { code, link, stored } = await createCode(tx, purpose, people);
   const mailed = Boolean(tx.mailer) && isInActiveTeam(member);
-  if (mailed) await queueMail(tx, member, { ...codeMail(tx, purpose, member, link), ...stored });
+  if (mailed) {
+    tx.unmailedCodes.set(stored.codeHash, code);
+    const mail = codeMail(tx, purpose, member, linkTo(tx, purpose));
+    await queueMail(tx, member, { ...mail, ...stored });
+  }
   return { member, code, link, mailed };
 }
 

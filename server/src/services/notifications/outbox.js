@@ -3,6 +3,7 @@ import { HOUR, MINUTE, SECOND } from '@dealer-car-buying/rules/durations';
 import * as Mail from '../../models/Mail.js';
 import * as Member from '../../models/Member.js';
 import { hasAccess, isInActiveTeam } from '../accounts/access.js';
+import { textOf } from './mailedCodes.js';
 
 const SENT_AT_ONCE = 5;
 const LEASE = 3 * MINUTE;
@@ -21,19 +22,18 @@ export async function queueMail(tx, member, mail) {
 const isStillWanted = (mail, member, now) =>
   mail.expiresAt > now && (mail.codeHash ? isInActiveTeam(member) : wantsNotifications(member));
 
-async function send({ db, clock, log, mailer }, mail) {
+async function send(context, mail) {
+  const { db, clock, log, mailer } = context;
   const member = await Member.find(db, mail.memberId);
+  const text = isStillWanted(mail, member, clock.now()) && (await textOf(context, mail));
   try {
-    if (isStillWanted(mail, member, clock.now())) {
-      await mailer.send({ to: member.email, subject: mail.subject, text: mail.body });
-    }
-  } catch (error) {
-    // The server's own words would put the address in the log.
-    const { code, command, responseCode, isFinal } = error;
-    log.warn({ memberId: member.id, code, command, responseCode, isFinal }, 'a mail was not sent');
+    if (text) await mailer.send({ to: member.email, subject: mail.subject, text });
+  } catch ({ message: reason, isFinal }) {
+    log.warn({ memberId: member.id, reason, isFinal }, 'a mail was not sent');
     const wait = Math.min(FIRST_RETRY * 2 ** (mail.attempts - 1), LONGEST_RETRY);
     if (!isFinal) return Mail.postpone(db, mail.id, clock.now() + wait);
   }
+  context.unmailedCodes.delete(mail.codeHash);
   return Mail.remove(db, mail.id);
 }
 

@@ -1,5 +1,6 @@
 // Gathers what staff see in Intake.
 import { MINUTE } from '@dealer-car-buying/rules/durations';
+import * as Mail from '../../models/Mail.js';
 import * as Photo from '../../models/Photo.js';
 import * as SmsMessage from '../../models/SmsMessage.js';
 import * as SmsPicture from '../../models/SmsPicture.js';
@@ -38,6 +39,7 @@ export async function viewStatus({ db, clock, settings, sms }) {
     smsGateway: settings.SMS_GATEWAY,
     receivesPictures: sms.receivesPictures,
     mailConfigured: Boolean(settings.SMTP_URL),
+    mailFailing: await Mail.isFailing(db, clock.now()),
     textsWaitingSince: queuedAt && clock.now() - queuedAt > SLOW_OUTBOX ? queuedAt : null,
   };
 }
