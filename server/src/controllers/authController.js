@@ -5,8 +5,9 @@ import { activate } from '../services/accounts/invitations.js';
 import { editOwnAccount, viewOwnAccount } from '../services/accounts/ownAccount.js';
 import { changeOwnPassword, requestReset } from '../services/accounts/passwords.js';
 import { signIn, signOut } from '../services/accounts/sessions.js';
+import { addressOf } from '../utils/addresses.js';
 
-const withAddress = ({ body, request }) => ({ ...body, address: request.ip });
+const withAddress = ({ body, request }) => ({ ...body, address: addressOf(request) });
 
 const signingInBy = (useCase) => async (context, input) => {
   const { token, member } = await useCase(context, withAddress(input));

@@ -1,9 +1,10 @@
 // Refuses requests past a minute's limit.
 import { MINUTE, SECOND } from '@dealer-car-buying/rules/durations';
 import { countRequest } from '../services/operations/requestRates.js';
+import { addressOf } from '../utils/addresses.js';
 import { Refusal } from '../utils/errors.js';
 
-const byCaller = (request) => request.member?.id ?? request.ip;
+const byCaller = (request) => request.member?.id ?? addressOf(request);
 
 const LIMITS = {
   requests: { setting: 'REQUESTS_PER_MINUTE', keyOf: byCaller },

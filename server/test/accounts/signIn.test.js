@@ -64,6 +64,16 @@ describeOnBothDatabases('signing in', ({ start }) => {
     await market.signIn(ADMIN_EMAIL);
   });
 
+  it('counts an IPv6 network as one address, and IPv4 addresses apart', async () => {
+    const { nobody } = await start({ env: { TRUST_PROXY: '1' } });
+    const guess = { email: ADMIN_EMAIL, password: 'wrong password' };
+    const from = (address) =>
+      nobody.request('post', '/auth/login', guess, { 'x-forwarded-for': address });
+    assert.equal(countOf(await times(12, (_, index) => from(`2001:db8::${index}:1`)), 429), 2);
+    assert.equal((await from('2001:db8:0:1::1')).status, 401);
+    assert.equal(countOf(await times(12, (_, index) => from(`::ffff:192.0.2.${index}`)), 429), 0);
+  });
+
   it('does not count sign-ins that succeed', async () => {
     const market = await start();
     await times(9, () => tryLogin(market, ADMIN_EMAIL, 'wrong password'));
