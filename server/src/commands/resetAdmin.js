@@ -4,9 +4,11 @@ import { readSettings } from '../config/settings.js';
 import { closeContext, openContext } from '../context.js';
 import { publicUrlOf, urlOf } from '../httpServer.js';
 import { resetAdmin } from '../services/accounts/firstAdmin.js';
+import { requireInstall } from './withStores.js';
 
 export async function run([email = '']) {
   const settings = readSettings(process.env);
+  await requireInstall(settings, 'There is no database here, and so no admin.');
   const publicUrl = publicUrlOf(settings, urlOf({ address: settings.HOST, port: settings.PORT }));
   const context = await openContext(settings, { publicUrl, mailer: null });
   try {

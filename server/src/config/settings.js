@@ -1,4 +1,5 @@
 // Reads the environment into settings. A wrong value stops the start with a message that names it.
+import { existsSync } from 'node:fs';
 import path from 'node:path';
 import { EMAIL_FIELD, NEW_PASSWORD_FIELD } from '@dealer-car-buying/rules/accounts';
 import { z } from 'zod';
@@ -6,8 +7,9 @@ import { OperatorError } from '../utils/errors.js';
 import { fromField } from '../utils/schemas.js';
 
 const wholeNumber = (min, max) =>
-  z.coerce.number('must be a number').int('must be a whole number').min(min).max(max);
-const address = (protocol, example) => z.url({ protocol, error: `must look like ${example}` });
+  z.coerce.number(`must be a whole number from ${min} to ${max}`).int().min(min).max(max);
+const address = (protocol, example) =>
+  z.url({ protocol, hostname: /./, error: `must look like ${example}`, abort: true });
 const folder = z.string().transform((typed) => path.resolve(typed));
 const oneOf = (...names) => z.string().toLowerCase().pipe(z.enum(names));
 const perMinute = wholeNumber(1, 1e9);
@@ -20,14 +22,34 @@ const origin = address(/^https?$/, 'https://app.example.com').transform(
   (typed) => new URL(typed).origin,
 );
 
+const isBare = ({ pathname, search, hash }) => /^\/*$/.test(pathname) && !search && !hash;
+const publicUrl = address(/^https?$/, 'https://cars.example.com').refine(
+  (typed) => isBare(new URL(typed)),
+  'must end at the host or port, since the server cannot be served under a path',
+);
+// Otherwise the URL ends early, and the user and a part of the password pass for host and port.
+const smtpUrl = address(/^smtps?$/, 'smtp://user:password@mail.example.com:587').refine(
+  (typed) => !/^[^/]*\/\/.*[/?#].*@/.test(typed),
+  'write any /, ? or # in the password as %2F, %3F or %23',
+);
+const webBuild = folder.refine(
+  (given) => existsSync(path.join(given, 'index.html')),
+  'must be a folder with the index.html of a web build',
+);
+
 const PROXY_HINT = 'must be the number of proxies in front, or their addresses, such as loopback';
-const proxyAddress = z.union([
-  z.enum(['loopback', 'linklocal', 'uniquelocal']),
-  z.ipv4(),
-  z.ipv6(),
-  z.cidrv4(),
-  z.cidrv6(),
-]);
+const proxyAddress = z
+  .union([
+    z.enum(['loopback', 'linklocal', 'uniquelocal']),
+    z.ipv4(),
+    z.ipv6(),
+    z.cidrv4(),
+    z.cidrv6(),
+  ])
+  .refine(
+    (typed) => !typed.endsWith('/0'),
+    'must not be every address, or any caller could pass for any other',
+  );
 
 const quietHours = z
   .string()
@@ -38,9 +60,9 @@ const quietHours = z
 const SETTINGS = z.object({
   PORT: wholeNumber(0, 65535).default(4000),
   HOST: z.string().default('127.0.0.1'),
-  PUBLIC_URL: address(/^https?$/, 'https://cars.example.com').optional(),
+  PUBLIC_URL: publicUrl.optional(),
   DATA_DIR: folder.prefault('./data'),
-  WEB_DIR: folder.prefault(path.join(import.meta.dirname, '../../../app/dist')),
+  WEB_DIR: webBuild.default(path.join(import.meta.dirname, '../../../app/dist')),
   DATABASE_URL: z
     .string()
     .regex(/^postgres(ql)?:\/\//, 'must start with postgres://')
@@ -73,7 +95,7 @@ const SETTINGS = z.object({
   SMS_MENU_GAP_SECONDS: wholeNumber(0, 86_400).default(300),
   SMS_QUIET_HOURS: quietHours.prefault('21-8'),
 
-  SMTP_URL: address(/^smtps?$/, 'smtp://user:password@mail.example.com:587').optional(),
+  SMTP_URL: smtpUrl.optional(),
   MAIL_FROM: fromField(EMAIL_FIELD).optional(),
 });
 

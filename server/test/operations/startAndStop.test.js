@@ -1,6 +1,7 @@
 // What the operator sees when the server starts, cannot start, and is told to stop.
 import assert from 'node:assert/strict';
 import { once } from 'node:events';
+import { readdir } from 'node:fs/promises';
 import { request } from 'node:http';
 import { describe, it } from 'node:test';
 import { connectDatabase } from '../../src/db/connect.js';
@@ -25,6 +26,23 @@ describe('a start that cannot work', () => {
       TRUST_PROXY: 'true',
       CORS_ORIGINS: '*',
     }));
+
+  it('names a setting that would break links, mail, limits or the web app later', () =>
+    assertStopsWith(/PORT: .*65535.*PUBLIC_URL: .*WEB_DIR: .*TRUST_PROXY: .*SMTP_URL: .*%23/s, {
+      PORT: '70000',
+      PUBLIC_URL: 'https://cars.example.com/app',
+      WEB_DIR: import.meta.dirname,
+      TRUST_PROXY: '0.0.0.0/0',
+      SMTP_URL: 'smtp://localhost:12#34@127.0.0.1',
+    }));
+
+  it('leaves no database behind when a command is run in the wrong place', async (t) => {
+    const env = await scratchInstall(t);
+    for (const command of [['reset-admin'], ['backup', await scratchFolder(t)]]) {
+      await assertStopsWith(/the server's own DATA_DIR/, env, command);
+    }
+    assert.deepEqual(await readdir(env.DATA_DIR), []);
+  });
 
   it('shows the usage for a flag, which it would otherwise ignore', () =>
     assertStopsWith(/Usage: .*environment variables/s, {}, ['start', '--port=5000']));
