@@ -21,9 +21,13 @@ module.exports = {
   scheme: 'dealercarbuying',
   version,
   orientation: 'portrait',
-  userInterfaceStyle: 'light',
   icon: './assets/icon.png',
-  ios: { bundleIdentifier: APP_ID, supportsTablet: true, googleServicesFile: firebaseFiles?.ios },
+  ios: {
+    bundleIdentifier: APP_ID,
+    supportsTablet: true,
+    userInterfaceStyle: 'light',
+    googleServicesFile: firebaseFiles?.ios,
+  },
   android: {
     package: APP_ID,
     googleServicesFile: firebaseFiles?.android,
@@ -35,6 +39,7 @@ module.exports = {
   experiments: { baseUrl: '/app' },
   plugins: [
     ...(firebaseFiles ? FIREBASE_PLUGINS : []),
+    './lightTheme',
     'expo-background-task',
     'expo-image',
     'expo-secure-store',

@@ -35,6 +35,7 @@ function checkPrebuild(scratch, withFirebase) {
       cwd: app,
       env,
       encoding: 'utf8',
+      stdio: 'pipe',
     });
   const holds = (path, text) => readFileSync(join(app, path), 'utf8').includes(text);
   const isLinked = (platform) =>
@@ -60,6 +61,15 @@ function checkPrebuild(scratch, withFirebase) {
     iosLinked: isLinked('ios'),
   };
   for (const [trace, found] of Object.entries(traces)) assert.equal(found, withFirebase, trace);
+  assert.ok(
+    holds('android/app/src/main/res/values/styles.xml', 'AppCompat.Light'),
+    'light Android',
+  );
+  assert.ok(holds('ios/DealerCarBuying/Info.plist', '<string>Light</string>'), 'light iOS');
+  if (withFirebase) {
+    rmSync(join(app, 'google-services.json'));
+    assert.throws(() => run('expo', 'prebuild', '--no-install'), /Missing: .*google-services.json/);
+  }
   console.log(`Prebuild ${withFirebase ? 'with' : 'without'} Firebase's files: passed`);
 }
 
