@@ -1,7 +1,5 @@
-// Wraps each screen: tells its header what to show, and waits for a screen that loads on demand.
-import { Suspense, useMemo } from 'react';
-import { SkeletonCards } from '../components/feedback/Skeleton';
-import Screen from '../components/layout/Screen';
+// Wraps each screen: tells its header what to show.
+import { useMemo } from 'react';
 import { ChromeContext } from '../context/ChromeContext';
 import { useLayout } from '../hooks/useLayout';
 import { useSession } from '../hooks/useSession';
@@ -23,15 +21,5 @@ export default function ScreenFrame({ title, navigation, isTab = false, children
     [title, wide, userName, isTab, navigation],
   );
 
-  const whileLoading = me && (
-    <Screen>
-      <SkeletonCards count={3} />
-    </Screen>
-  );
-
-  return (
-    <ChromeContext value={chrome}>
-      <Suspense fallback={whileLoading}>{children}</Suspense>
-    </ChromeContext>
-  );
+  return <ChromeContext value={chrome}>{children}</ChromeContext>;
 }

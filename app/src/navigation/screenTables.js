@@ -6,7 +6,16 @@ import Handshake from 'lucide-react-native/icons/handshake';
 import Inbox from 'lucide-react-native/icons/inbox';
 import Tag from 'lucide-react-native/icons/tag';
 import Users from 'lucide-react-native/icons/users';
-import { lazy } from 'react';
+import BuyingProfileScreen from '../screens/account/BuyingProfileScreen';
+import NewPasswordScreen from '../screens/account/NewPasswordScreen';
+import SettingsScreen from '../screens/account/SettingsScreen';
+import TeamScreen from '../screens/account/TeamScreen';
+import DealershipScreen from '../screens/admin/DealershipScreen';
+import DealershipsScreen from '../screens/admin/DealershipsScreen';
+import StaffAccountsScreen from '../screens/admin/StaffAccountsScreen';
+import ActivateScreen from '../screens/auth/ActivateScreen';
+import FirstAdminScreen from '../screens/auth/FirstAdminScreen';
+import RecoverPasswordScreen from '../screens/auth/RecoverPasswordScreen';
 import SignInScreen from '../screens/auth/SignInScreen';
 import DealDoneScreen from '../screens/dealer/DealDoneScreen';
 import ListingDetailScreen from '../screens/dealer/ListingDetailScreen';
@@ -14,8 +23,13 @@ import MyQuotesScreen from '../screens/dealer/MyQuotesScreen';
 import NewScreen from '../screens/dealer/NewScreen';
 import PassedCarsScreen from '../screens/dealer/PassedCarsScreen';
 import QuoteEntryScreen from '../screens/dealer/QuoteEntryScreen';
+import IntakeScreen from '../screens/intake/IntakeScreen';
+import ThreadScreen from '../screens/intake/ThreadScreen';
+import ListingEditorScreen from '../screens/listings/ListingEditorScreen';
+import RecordAcceptanceScreen from '../screens/listings/RecordAcceptanceScreen';
+import StaffListingsScreen from '../screens/listings/StaffListingsScreen';
 
-// A dealer's daily screens are in the first download, so they open offline. The rest load on demand.
+// Every screen is in the first download, so each opens offline and after the server is upgraded.
 const TABS = [
   {
     name: 'New',
@@ -48,7 +62,7 @@ const TABS = [
     path: 'intake',
     needs: 'runIntake',
     icon: Inbox,
-    component: lazy(() => import('../screens/intake/IntakeScreen')),
+    component: IntakeScreen,
   },
   {
     name: 'StaffListings',
@@ -56,7 +70,7 @@ const TABS = [
     path: 'staff/listings',
     needs: 'runIntake',
     icon: Car,
-    component: lazy(() => import('../screens/listings/StaffListingsScreen')),
+    component: StaffListingsScreen,
   },
   {
     name: 'Dealerships',
@@ -64,7 +78,7 @@ const TABS = [
     path: 'staff/dealerships',
     needs: 'runIntake',
     icon: Building,
-    component: lazy(() => import('../screens/admin/DealershipsScreen')),
+    component: DealershipsScreen,
   },
   {
     name: 'StaffAccounts',
@@ -72,7 +86,7 @@ const TABS = [
     path: 'staff/accounts',
     needs: 'administer',
     icon: Users,
-    component: lazy(() => import('../screens/admin/StaffAccountsScreen')),
+    component: StaffAccountsScreen,
   },
 ];
 
@@ -104,28 +118,28 @@ const DETAILS = [
     title: 'Settings',
     path: 'settings',
     needs: 'useAccount',
-    component: lazy(() => import('../screens/account/SettingsScreen')),
+    component: SettingsScreen,
   },
   {
     name: 'NewPassword',
     title: 'Change password',
     path: 'settings/password',
     needs: 'useAccount',
-    component: lazy(() => import('../screens/account/NewPasswordScreen')),
+    component: NewPasswordScreen,
   },
   {
     name: 'BuyingProfile',
     title: 'Buying profile',
     path: 'settings/buying-profile',
     needs: 'editProfile',
-    component: lazy(() => import('../screens/account/BuyingProfileScreen')),
+    component: BuyingProfileScreen,
   },
   {
     name: 'Team',
     title: 'Team',
     path: 'settings/team',
     needs: 'manageTeam',
-    component: lazy(() => import('../screens/account/TeamScreen')),
+    component: TeamScreen,
   },
   {
     name: 'Thread',
@@ -133,7 +147,7 @@ const DETAILS = [
     path: 'intake/:phone',
     needs: 'runIntake',
     tab: 'Intake',
-    component: lazy(() => import('../screens/intake/ThreadScreen')),
+    component: ThreadScreen,
   },
   {
     name: 'ListingEditor',
@@ -141,7 +155,7 @@ const DETAILS = [
     path: 'staff/listing/:id?',
     needs: 'runIntake',
     tab: 'StaffListings',
-    component: lazy(() => import('../screens/listings/ListingEditorScreen')),
+    component: ListingEditorScreen,
   },
   {
     name: 'RecordAcceptance',
@@ -150,7 +164,7 @@ const DETAILS = [
     parse: { offerNumber: Number },
     needs: 'runIntake',
     tab: 'StaffListings',
-    component: lazy(() => import('../screens/listings/RecordAcceptanceScreen')),
+    component: RecordAcceptanceScreen,
   },
   {
     name: 'Dealership',
@@ -158,7 +172,7 @@ const DETAILS = [
     path: 'staff/dealership/:id?',
     needs: 'runIntake',
     tab: 'Dealerships',
-    component: lazy(() => import('../screens/admin/DealershipScreen')),
+    component: DealershipScreen,
   },
 ];
 
@@ -167,7 +181,7 @@ const ACTIVATE = {
   name: 'Activate',
   title: 'Set your password',
   path: 'activate',
-  component: lazy(() => import('../screens/auth/ActivateScreen')),
+  component: ActivateScreen,
 };
 
 const SIGNED_OUT = [
@@ -176,13 +190,13 @@ const SIGNED_OUT = [
     name: 'RecoverPassword',
     title: 'Forgot password',
     path: 'forgot',
-    component: lazy(() => import('../screens/auth/RecoverPasswordScreen')),
+    component: RecoverPasswordScreen,
   },
   {
     name: 'FirstAdmin',
     title: 'Create the first admin',
     path: 'setup',
-    component: lazy(() => import('../screens/auth/FirstAdminScreen')),
+    component: FirstAdminScreen,
   },
   ACTIVATE,
 ];
