@@ -5,6 +5,7 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { after, before, describe, it } from 'node:test';
 import { LISTING_STATUSES } from '@dealer-car-buying/rules/lifecycle';
+import sharp from 'sharp';
 import { startDemo } from '../src/commands/demo.js';
 import { createClient } from './support/client.js';
 
@@ -56,6 +57,14 @@ describe('the demo', () => {
       assert.notDeepEqual((await busy.get(`/listings?tab=${tab}`)).items, [], tab);
       assert.deepEqual((await fresh.get(`/listings?tab=${tab}`)).items, [], tab);
     }
+  });
+
+  it('draws a picture when it is asked for, at the size that it was listed with', async () => {
+    const dealer = await signIn('Dealer (owner)');
+    const { items } = await dealer.get('/listings?tab=new');
+    const photo = (await dealer.get(`/listings/${items[0].id}`)).photos.at(-1);
+    const { format, width, height } = await sharp(await dealer.get(photo.url)).metadata();
+    assert.deepEqual([format, width, height], ['jpeg', photo.width, photo.height]);
   });
 
   it('has a closed dealership', () =>
