@@ -219,5 +219,9 @@ describeInBrowser('Intake', ({ start, open }) => {
     await page.getByLabel("The seller's text").fill('VIC');
     await page.keyboard.press('Enter');
     await shown(page, 'ABC123 · VIC').waitFor();
+
+    await press(page, 'Practice text');
+    await press(page, 'Send sample pictures');
+    await chat(page).getByRole('button', { name: 'Enlarge picture 4 of 4' }).waitFor();
   });
 });

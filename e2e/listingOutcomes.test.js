@@ -147,6 +147,10 @@ describeInBrowser('A listing’s outcome', ({ start, open }) => {
     await shown(page, 'Relisted from').waitFor();
     assert.equal(await field(page, 'VIN').inputValue(), listing.vin);
     assert.ok(page.url().endsWith((await reread(server, listing)).relistedAsId));
+
+    await page.goto(`${server.url}/app/staff/listings`);
+    await shown(page, 'Fell through').waitFor();
+    await shown(page, /^Was won by/).waitFor();
   });
 
   test('the list filters, searches and follows the server live', async () => {

@@ -1,4 +1,5 @@
 // Saves, verifies and publishes the listing in the editor. Verify and Publish save first.
+import { nanoid } from '@reduxjs/toolkit';
 import { useRef, useState } from 'react';
 import { useDispatch } from 'react-redux';
 import { showToast } from '../services/toast';
@@ -34,11 +35,23 @@ export function useListingEditor(id, onCreated) {
   // State changes too late to stop a second press in the same frame.
   const running = useRef(false);
   const creation = useRef(null);
+  const retryKey = useRef(null);
+
+  const patch = ({ id, editVersion }, fields) =>
+    saveListing({ id, editVersion, ...toListingValues(fields) }).unwrap();
+
+  async function post(fields) {
+    const isRetry = Boolean(retryKey.current);
+    retryKey.current ??= nanoid();
+    const values = toListingValues(fields);
+    const draft = await saveListing({ retryKey: retryKey.current, ...values }).unwrap();
+    // An attempt whose reply was lost may have made the draft, from what was typed then.
+    return isRetry && fields.length ? patch(draft, form.fields) : draft;
+  }
 
   /** Saves `fields` to `target`, or with no target creates the listing. */
   async function send(fields, target) {
-    const values = { id: target?.id, editVersion: target?.editVersion, ...toListingValues(fields) };
-    const saved = await saveListing(values).unwrap();
+    const saved = await (target ? patch(target, fields) : post(fields));
     const sent = fields.map(({ key, text }) => ({
       key,
       typed: text,

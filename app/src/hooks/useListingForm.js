@@ -43,6 +43,7 @@ export function useListingForm(id, listing) {
   return {
     now,
     field,
+    fields,
     changed,
     values: toListingValues(fields),
     contested: changed.filter((each) => each.contested),

@@ -39,7 +39,8 @@ export function useListingPhotos(listing, requireId) {
     try {
       const file = await prepareUpload(upload);
       const onProgress = (progress) => signal.aborted || update(upload, { progress });
-      await dispatch(uploadListingPhoto(await requireId(), file, { signal, onProgress }));
+      const options = { retryKey: upload.key, signal, onProgress };
+      await dispatch(uploadListingPhoto(await requireId(), file, options));
       dismiss(upload);
     } catch (error) {
       if (signal.aborted) return;

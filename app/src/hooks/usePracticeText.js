@@ -2,18 +2,21 @@
 import { intakeApi } from '../store/intakeApi';
 import { useForm } from './useForm';
 
-const findProblems = ({ from, body }) => ({
-  from: !from.trim() && 'Enter a mobile number',
-  body: !body.trim() && 'Type what the seller says',
-});
+const findProblems = ({ body }) => ({ body: !body.trim() && 'Type what the seller says' });
 
-/** `onSent` gets the phone of the thread that the text went to. */
+/** With no `from`, the server picks an unused number. `onSent` gets the thread's phone. */
 export function usePracticeText(from, onSent) {
   const form = useForm({ from, body: '' });
   const [post] = intakeApi.useIntakePracticeTextMutation();
 
-  const send = () =>
-    form.submit(async (values) => onSent((await post(values).unwrap()).phone), findProblems);
+  const deliver = async (values) => onSent((await post(values).unwrap()).phone);
 
-  return { form, send };
+  return {
+    form,
+    send: () => form.submit(deliver, findProblems),
+    sendPictures: () =>
+      form.submit(({ body }) =>
+        deliver({ from, body: body.trim() || 'Here are the photos', withPictures: true }),
+      ),
+  };
 }

@@ -51,10 +51,15 @@ export const staffListingApi = baseApi
         query: (params) => ({ url: ENDPOINTS.routingPreview, params }),
         providesTags: ['Dealership'],
       }),
-      saveListing: listingChange(build, ({ id, ...data }) =>
+      saveListing: listingChange(build, ({ id, retryKey, ...data }) =>
         id
           ? { method: 'PATCH', url: ENDPOINTS.staffListing(id), data }
-          : { method: 'POST', url: ENDPOINTS.staffListings, data },
+          : {
+              method: 'POST',
+              url: ENDPOINTS.staffListings,
+              data,
+              headers: { 'Idempotency-Key': retryKey },
+            },
       ),
       actOnListing: listingChange(build, ({ id, action, quoteId, ...data }) => ({
         method: 'POST',
@@ -77,7 +82,7 @@ export const staffListingApi = baseApi
 
 /** Not a mutation, since the cache holds back every refetch while one of those is pending. */
 export const uploadListingPhoto =
-  (id, file, { signal, onProgress }) =>
+  (id, file, { retryKey, signal, onProgress }) =>
   async (dispatch) => {
     const data = new FormData();
     data.append('photo', file);
@@ -85,7 +90,7 @@ export const uploadListingPhoto =
       method: 'POST',
       url: ENDPOINTS.uploadPhoto(id),
       data,
-      headers: { 'Content-Type': 'multipart/form-data' },
+      headers: { 'Content-Type': 'multipart/form-data', 'Idempotency-Key': retryKey },
       signal,
       timeout: UPLOAD_TIMEOUT_MS,
       onUploadProgress: ({ progress = 0 }) => onProgress(progress),

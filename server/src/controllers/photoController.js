@@ -13,10 +13,11 @@ export function sendJpeg(response, bytes) {
     .send(bytes);
 }
 
-export async function upload(context, { member, params, request }) {
+export async function upload(context, { member, params, headers, request }) {
   const [file] = request.files ?? [];
   if (!file) refuseFields({ photo: 'Send the picture as the multipart field "photo"' });
-  return presentUpload(await addPhoto(context, member, params.id, file.buffer));
+  const sent = { bytes: file.buffer, idempotencyKey: headers['idempotency-key'] };
+  return presentUpload(await addPhoto(context, member, params.id, sent));
 }
 
 export const download = async (context, { member, params, response }) =>

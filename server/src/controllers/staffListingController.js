@@ -33,8 +33,10 @@ export const count = (context) => countStaffListings(context);
 
 export const show = (context, { params }) => replyWithListing(context, params.id);
 
-export const create = async (context, { member, body }) =>
-  replyWithListing(context, (await createDraft(context, member, body)).id);
+export const create = async (context, { member, body, headers }) => {
+  const draft = await createDraft(context, member, body, headers['idempotency-key']);
+  return replyWithListing(context, draft.id);
+};
 
 export const relist = async (context, { member, params }) =>
   replyWithListing(context, (await relistListing(context, member, params.id)).id);

@@ -3,6 +3,7 @@ import { presentStatus, presentThread, presentThreads } from '../presenters/thre
 import * as actions from '../services/sellers/intakeActions.js';
 import { listThreads, viewStatus, viewThread } from '../services/sellers/intakeViews.js';
 import { addPictures, readPicture } from '../services/sellers/pictures.js';
+import { findPracticePhone } from '../services/sellers/practice.js';
 import { sendJpeg } from './photoController.js';
 import { actingOnListing, replyWithListing } from './staffListingController.js';
 
@@ -11,7 +12,7 @@ const replyWithThread = async (context, phone) => presentThread(await viewThread
 const actingOnThread =
   (useCase) =>
   async (context, { member, params, body }) => {
-    const phone = params?.phone ?? body.from;
+    const phone = params?.phone ?? body.from ?? (await findPracticePhone(context));
     await useCase(context, member, phone, body);
     return replyWithThread(context, phone);
   };

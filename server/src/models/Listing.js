@@ -16,6 +16,14 @@ export const insert = (db, values) =>
 export const find = (db, id) =>
   db.selectFrom('listings').selectAll().where('id', '=', id).executeTakeFirst();
 
+export const findByKey = (db, { createdByStaffId, idempotencyKey }) =>
+  db
+    .selectFrom('listings')
+    .selectAll()
+    .where('createdByStaffId', '=', createdByStaffId)
+    .where('idempotencyKey', '=', idempotencyKey)
+    .executeTakeFirst();
+
 const bumpVersion = compileOnce((db, { id }) =>
   db
     .updateTable('listings')

@@ -29,6 +29,7 @@ export const presentStaffListings = ({ now, ...page }) => ({
     seller: row.sellerOf ? presentSeller(row) : null,
     photos: presentFirstPhoto(row),
     hasChoice: Boolean(row.choiceAt),
+    fellThroughAt: toIso(row.fellThroughAt),
     flagged: isFlagged(row),
   })),
   now: toIso(now),

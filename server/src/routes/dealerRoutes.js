@@ -3,7 +3,7 @@ import { AMOUNT } from '@dealer-car-buying/rules/limits';
 import { AMOUNT_MESSAGE, STANDING_LABELS } from '@dealer-car-buying/rules/quotes';
 import { z } from 'zod';
 import * as dealer from '../controllers/dealerController.js';
-import { cursorOf, idParams, searchText } from '../utils/schemas.js';
+import { cursorOf, idParams, retryHeaders, searchText } from '../utils/schemas.js';
 import { routesWith } from './mountRoutes.js';
 
 const tabQuery = z.object({
@@ -49,7 +49,7 @@ export const dealerRoutes = [
       path: '/listings/:id/quote',
       summary: 'Make a first quote or raise it',
       limit: 'quotes',
-      headers: z.object({ 'idempotency-key': z.string().max(200).optional() }),
+      headers: retryHeaders,
       body: z.object({ amount: z.int(AMOUNT_MESSAGE).min(AMOUNT.min).max(AMOUNT.max) }),
       handler: dealer.quote,
     },

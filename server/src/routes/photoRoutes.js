@@ -3,7 +3,7 @@ import { PHOTO_COUNT } from '@dealer-car-buying/rules/limits';
 import { z } from 'zod';
 import * as photos from '../controllers/photoController.js';
 import { readPhotos } from '../middleware/bodies.js';
-import { id, idParams } from '../utils/schemas.js';
+import { id, idParams, retryHeaders } from '../utils/schemas.js';
 import { routesWith } from './mountRoutes.js';
 
 const photoParams = z.object({ id, photoId: id });
@@ -22,6 +22,7 @@ export const photoRoutes = routesWith({ access: 'runIntake', params: idParams },
     path: '/listings/:id/photos',
     summary: 'Add a photo, sent as the multipart field "photo"',
     limit: 'uploads',
+    headers: retryHeaders,
     readBody: readPhotos(1),
     takesPhotos: true,
     handler: photos.upload,

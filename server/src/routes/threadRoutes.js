@@ -77,10 +77,11 @@ export const threadRoutes = routesWith({ access: 'runIntake' }, [
   {
     method: 'post',
     path: '/staff/practice-texts',
-    summary: 'Text in as a seller, with the local gateway only',
+    summary: 'Text in as a seller (a new one without "from"), with the local gateway only',
     body: z.object({
-      from: sender.refine(toMobile, 'Enter an Australian mobile, such as 0491 570 006'),
+      from: sender.refine(toMobile, 'Enter an Australian mobile, such as 0491 570 006').optional(),
       body: textBody,
+      withPictures: z.boolean().optional(),
     }),
     handler: threads.practise,
   },

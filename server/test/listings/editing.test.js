@@ -7,6 +7,28 @@ import { samplePhone } from '../support/market.js';
 import { chooseOffer, dealerPath, idsOf, staffPath, twoOffers } from './support.js';
 
 describeOnBothDatabases('editing listings', ({ start }) => {
+  it('makes one draft for each Idempotency-Key, and texts its seller once', async () => {
+    const market = await start();
+    const seller = { phone: '+61491570006' };
+    const create = (key) =>
+      market.staff.post('/staff/listings', { seller }, { 'idempotency-key': key });
+    const [first, again] = await Promise.all([create('one'), create('one')]);
+    assert.equal(again.id, first.id);
+    assert.equal((await market.thread(seller.phone)).messages.length, 1);
+    await Promise.all(['two', '', ''].map(create));
+    assert.equal((await market.staff.get('/staff/listings')).items.length, 4);
+  });
+
+  it('says so when a step has already been taken', async () => {
+    const market = await start();
+    const listing = await market.publish();
+    const repeat = async (action) =>
+      (await market.staff.refused('wrong_status', 'post', staffPath(listing, action))).message;
+    assert.equal(await repeat('publish'), 'This listing is already published');
+    await market.staff.post(staffPath(listing, 'withdraw'));
+    assert.equal(await repeat('withdraw'), 'This listing is already withdrawn');
+  });
+
   it('reads fields as people type them', async () => {
     const { staff } = await start();
     const fields = {

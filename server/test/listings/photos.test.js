@@ -68,6 +68,25 @@ describeOnBothDatabases('photos', ({ start }) => {
     }
   }
 
+  it('adds a photo once for each Idempotency-Key, and every time without one', async () => {
+    const draft = await market.addDraft({ photoCount: 0 });
+    const bytes = await sampleJpeg();
+    const plain = [await upload(draft, bytes), await upload(draft, bytes)];
+    const filesBefore = await countFiles();
+    const send = (key) =>
+      market.staff.post(dealerPath(draft, 'photos'), photoForm(bytes), { 'idempotency-key': key });
+    const [first, again] = await Promise.all([send('front'), send('front')]);
+    assert.deepEqual(again, first);
+    const other = await send('rear');
+
+    const { photos } = await market.staff.get(staffPath(draft));
+    assert.deepEqual(
+      photos.map(({ id }) => id),
+      [...plain, first, other].map(({ id }) => id),
+    );
+    assert.equal(await countFiles(), filesBefore + 4);
+  });
+
   it('turns a JPEG upright and strips its GPS tags', async () => {
     const listing = await market.publish();
     const upright = {

@@ -7,6 +7,9 @@ import Photo from '../display/Photo';
 import Dialog from '../feedback/Dialog';
 import Row from '../layout/Row';
 
+const THUMBNAIL_WIDTH = 80;
+const GAP = 6;
+
 export default function PictureGrid({ pictures }) {
   const [position, setPosition] = useState(null);
   const { width, height } = useWindowDimensions();
@@ -56,7 +59,13 @@ export default function PictureGrid({ pictures }) {
 }
 
 const styles = StyleSheet.create({
-  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: 6, paddingVertical: SPACING.xs },
-  thumbnail: { width: 80, height: 64, borderRadius: RADIUS.control },
+  grid: {
+    maxWidth: 3 * THUMBNAIL_WIDTH + 2 * GAP,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: GAP,
+    paddingVertical: SPACING.xs,
+  },
+  thumbnail: { width: THUMBNAIL_WIDTH, height: 64, borderRadius: RADIUS.control },
   large: { marginHorizontal: -SPACING.md, borderRadius: RADIUS.control },
 });

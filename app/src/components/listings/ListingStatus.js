@@ -15,13 +15,14 @@ export const STATUS_PILLS = {
 
 export default function ListingStatus({ listing }) {
   const { status, hasChoice, flagged, deal } = listing;
+  const { fellThroughAt } = deal ?? listing;
 
   return (
     <View style={styles.pills}>
       <Pill {...STATUS_PILLS[status]} />
       {hasChoice && status === 'open' && <Pill label="Choice waiting" tone="green" />}
       {flagged && <Pill label="Flagged" tone="red" icon={Flag} />}
-      {deal?.fellThroughAt ? <Pill label="Fell through" tone="red" /> : null}
+      {fellThroughAt ? <Pill label="Fell through" tone="red" /> : null}
     </View>
   );
 }

@@ -13,14 +13,15 @@ import TimeLeft from './TimeLeft';
 
 export function ListingHeading({ listing }) {
   const { registration, state, bodyType, photos } = listing;
+  const title = carTitle(listing);
 
   return (
     <View style={styles.heading}>
       <Photo url={photos[0]?.cardUrl} style={styles.photo} />
       <View style={styles.words}>
-        <Text style={TEXT.title}>{carTitle(listing)}</Text>
+        <Text style={TEXT.title}>{title}</Text>
         <Text style={TEXT.secondary}>
-          {joinFacts(registration, state, bodyType) || 'No details yet'}
+          {joinFacts(registration !== title && registration, state, bodyType) || 'No details yet'}
         </Text>
         <ListingStatus listing={listing} />
       </View>

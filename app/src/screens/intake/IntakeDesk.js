@@ -79,13 +79,7 @@ export default function IntakeDesk({ phone, onOpen }) {
       ) : (
         queuePane
       )}
-      {practising && (
-        <PracticeSheet
-          takenPhones={queue.list.items.map((thread) => thread.phone)}
-          onSent={onOpen}
-          onClose={() => setPractising(false)}
-        />
-      )}
+      {practising && <PracticeSheet onSent={onOpen} onClose={() => setPractising(false)} />}
     </Screen>
   );
 }

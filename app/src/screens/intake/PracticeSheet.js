@@ -1,5 +1,5 @@
 // Lets staff play a seller: a new one, or the seller of `thread`.
-import { formatPhone } from '@dealer-car-buying/rules/formats';
+import Images from 'lucide-react-native/icons/images';
 import { Text } from 'react-native';
 import Button from '../../components/controls/Button';
 import FailureBanner from '../../components/feedback/FailureBanner';
@@ -9,14 +9,8 @@ import { TEXT } from '../../constants/theme';
 import { usePracticeText } from '../../hooks/usePracticeText';
 import { sellerTitle } from '../../utils/threads';
 
-// Among the mobile numbers that Australia reserves for fiction.
-const FICTIONAL_PHONES = ['+61491579455', '+61491579760', '+61491579212', '+61491578888'];
-
-const unusedPhone = (taken) => FICTIONAL_PHONES.find((phone) => !taken.includes(phone)) ?? '';
-
-export default function PracticeSheet({ thread, takenPhones, onSent, onClose }) {
-  const from = thread?.phone ?? formatPhone(unusedPhone(takenPhones));
-  const { form, send } = usePracticeText(from, (phone) => {
+export default function PracticeSheet({ thread, onSent, onClose }) {
+  const { form, send, sendPictures } = usePracticeText(thread?.phone, (phone) => {
     onClose();
     onSent?.(phone);
   });
@@ -30,7 +24,6 @@ export default function PracticeSheet({ thread, takenPhones, onSent, onClose }) 
       footer={<Button title="Send practice text" busy={form.busy} onPress={send} />}
     >
       {lastAsked && <Text style={TEXT.secondary}>{`Our last text: “${lastAsked.body}”`}</Text>}
-      {!thread && <TextField label="Seller's mobile" kind="phone" {...form.field('from')} />}
       <TextField
         autoFocus
         label="The seller's text"
@@ -39,8 +32,18 @@ export default function PracticeSheet({ thread, takenPhones, onSent, onClose }) 
         enterKeyHint="send"
         onSubmitEditing={send}
         {...form.field('body')}
-        error={form.errors.body ?? (thread && form.errors.from)}
+        error={form.errors.body ?? form.errors.from}
       />
+      {thread && (
+        <Button
+          compact
+          variant="secondary"
+          icon={Images}
+          title="Send sample pictures"
+          disabled={form.busy}
+          onPress={sendPictures}
+        />
+      )}
       <FailureBanner error={form.failure} onRetry={send} />
     </Sheet>
   );

@@ -120,7 +120,12 @@ export default function ListingWorkspace({ id, narrow, onCreated }) {
           </>
         )}
       </EditorColumns>
-      <EditorFooter editor={editor} readiness={readiness} compact={compact} />
+      <EditorFooter
+        editor={editor}
+        readiness={readiness}
+        uploads={photos.uploads}
+        compact={compact}
+      />
     </View>
   );
 }

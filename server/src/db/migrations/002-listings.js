@@ -35,6 +35,7 @@ async function createListings(db) {
       searchText: `text not null default ''`,
       createdByStaffId: MEMBER,
       createdAt: 'bigint not null',
+      idempotencyKey: 'text',
       verifiedByStaffId: 'uuid references members',
       verifiedAt: 'bigint',
       publishedAt: 'bigint',
@@ -66,6 +67,10 @@ async function createListings(db) {
   await createIndex(db, 'oneRelisting', 'listings', ['relistedFromId'], {
     unique: true,
     where: '"relistedFromId" is not null',
+  });
+  await createIndex(db, 'oneDraftPerKey', 'listings', ['createdByStaffId', 'idempotencyKey'], {
+    unique: true,
+    where: '"idempotencyKey" is not null',
   });
   await createIndex(db, 'listingsByVin', 'listings', ['vin']);
   // It carries what staff search by, so that a search need not read the listings themselves.
@@ -99,6 +104,7 @@ async function createListings(db) {
     position: 'integer not null',
     width: 'integer not null',
     height: 'integer not null',
+    idempotencyKey: 'text',
   });
   await createIndex(db, 'photosByListing', 'photos', ['listingId', 'position']);
   await createIndex(db, 'photosByStorageKey', 'photos', ['storageKey']);

@@ -43,9 +43,22 @@ export async function insertDraft(tx, member, { facts, seller }) {
   return listing;
 }
 
-export function createDraft(context, member, typed) {
-  const values = readTyped(typed, context.clock.now());
-  return context.transact((tx) => insertDraft(tx, member, values));
+/** A repeat of the member's `idempotencyKey` resolves to the draft that it made the first time. */
+export async function createDraft(context, member, typed, idempotencyKey) {
+  const { facts, seller } = readTyped(typed, context.clock.now());
+  try {
+    return await context.transact((tx) =>
+      insertDraft(tx, member, {
+        facts: { ...facts, idempotencyKey: idempotencyKey || null },
+        seller,
+      }),
+    );
+  } catch (error) {
+    const key = { createdByStaffId: member.id, idempotencyKey };
+    const earlier = idempotencyKey && (await Listing.findByKey(context.db, key));
+    if (earlier) return earlier;
+    throw error;
+  }
 }
 
 async function editFacts(tx, member, listing, facts) {

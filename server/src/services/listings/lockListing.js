@@ -3,7 +3,7 @@ import { allows, statusAt } from '@dealer-car-buying/rules/lifecycle';
 import * as Listing from '../../models/Listing.js';
 import { Refusal, found } from '../../utils/errors.js';
 
-const STATUS_WORDS = { draft: 'a draft that is not yet verified', open: 'already published' };
+const STATUS_WORDS = { draft: 'a draft that is not yet verified', open: 'published' };
 
 const REFUSED_ACTIONS = {
   editFacts:
@@ -17,13 +17,17 @@ const REFUSED_ACTIONS = {
   withdraw: 'it cannot be withdrawn',
 };
 
+const STATUS_AFTER = { verify: 'verified', publish: 'open', withdraw: 'withdrawn' };
+
 export function requireAllowed(listing, action, now) {
   const status = statusAt(listing, now);
   if (allows(status, action)) return;
-  throw new Refusal(
-    'wrong_status',
-    `This listing is ${STATUS_WORDS[status] ?? status}, so ${REFUSED_ACTIONS[action]}`,
-  );
+  const words = STATUS_WORDS[status] ?? status;
+  const reason =
+    status === STATUS_AFTER[action]
+      ? `already ${words}`
+      : `${words}, so ${REFUSED_ACTIONS[action]}`;
+  throw new Refusal('wrong_status', `This listing is ${reason}`);
 }
 
 /** Locks the listing. Read the clock only after this, since the lock may be a long time coming. */

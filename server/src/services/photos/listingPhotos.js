@@ -4,7 +4,7 @@ import * as Listing from '../../models/Listing.js';
 import * as Photo from '../../models/Photo.js';
 import { Refusal, found } from '../../utils/errors.js';
 import { requireRouted } from '../listings/dealerViews.js';
-import { lockListingFor } from '../listings/lockListing.js';
+import { lockListing, lockListingFor } from '../listings/lockListing.js';
 import { recordEvent } from '../recordEvent.js';
 import { readPhotoFile, removePhotoFiles, storePhotoFiles } from './photoFiles.js';
 
@@ -19,10 +19,23 @@ export async function appendPhoto(tx, member, listingId, stored) {
   return Photo.insert(tx.db, { ...stored, listingId, position: photoCount });
 }
 
-export async function addPhoto(context, member, listingId, bytes) {
+async function findEarlierUpload(tx, listingId, idempotencyKey) {
+  await lockListing(tx, listingId);
+  const photos = await Photo.listOfListing(tx.db, listingId);
+  return photos.find((photo) => photo.idempotencyKey === idempotencyKey);
+}
+
+/** A repeat of an `idempotencyKey` resolves to the photo that it added the first time. */
+export async function addPhoto(context, member, listingId, { bytes, idempotencyKey }) {
   const stored = await storePhotoFiles(context, bytes);
   try {
-    return await context.transact((tx) => appendPhoto(tx, member, listingId, stored));
+    const photo = await context.transact(
+      async (tx) =>
+        (idempotencyKey && (await findEarlierUpload(tx, listingId, idempotencyKey))) ||
+        appendPhoto(tx, member, listingId, { ...stored, idempotencyKey }),
+    );
+    if (photo.storageKey !== stored.storageKey) await removePhotoFiles(context, stored.storageKey);
+    return photo;
   } catch (error) {
     // After any other error the commit may have gone through, and then the files are needed.
     if (error instanceof Refusal) await removePhotoFiles(context, stored.storageKey);

@@ -8,6 +8,7 @@ import { Refusal, found } from '../../utils/errors.js';
 import { insertDraft } from '../listings/editListing.js';
 import { receiveText } from './inbox.js';
 import { cancelTexts, giveNotice, queueText } from './outgoing.js';
+import { drawPracticePictures } from './practice.js';
 import { askNext } from './questions.js';
 import { changeThread, leaveQueue, startEnquiry, stopAsking, waitOnSeller } from './threads.js';
 
@@ -97,9 +98,10 @@ export const draftFromThread = (context, member, phone) =>
   });
 
 /** Staff speak as a seller, to try the whole flow. */
-export function sendPracticeText(context, member, phone, { body }) {
+export async function sendPracticeText(context, member, phone, { body, withPictures }) {
   if (!context.sms.isLocal) {
     throw new Refusal('wrong_status', 'Practice texts work only while no SMS gateway is set');
   }
-  return receiveText(context, { phone, body, author: member });
+  const pictures = withPictures ? await drawPracticePictures(context, phone) : [];
+  return receiveText(context, { phone, body, pictures, author: member });
 }

@@ -28,7 +28,7 @@ export default function StaffListingCard({ listing, onPress }) {
       )}
       {dealershipName ? (
         <DealershipName
-          name={`Won by ${dealershipName}`}
+          name={`${listing.fellThroughAt ? 'Was won' : 'Won'} by ${dealershipName}`}
           status={dealershipStatus}
           textStyle={TEXT.label}
         />

@@ -1,7 +1,9 @@
 // Save, Verify and Publish, beside a line on what the listing still needs.
+import { formatCount } from '@dealer-car-buying/rules/formats';
 import { useState } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import { COLORS, SPACING, TEXT } from '../../../constants/theme';
+import { joinFacts } from '../../../utils/joinFacts';
 import Button from '../../controls/Button';
 import ConfirmDialog from '../../feedback/ConfirmDialog';
 import { describeMatches } from './PublishChecklist';
@@ -17,12 +19,19 @@ function describeReadiness(missing, matchCount) {
   return `Still needs: ${named.join(', ')}${more ? ` and ${more} more` : ''}`;
 }
 
-export default function DraftActions({ editor, readiness, compact }) {
+function describeUploads(uploads) {
+  const failedCount = uploads.filter(({ error }) => error).length;
+  if (failedCount) return `${formatCount(failedCount, 'photo')} not added`;
+  return uploads.length > 0 && `Sending ${formatCount(uploads.length, 'photo')}`;
+}
+
+export default function DraftActions({ editor, readiness, uploads, compact }) {
   const { form, run, busyWith } = editor;
   const { checklist, matchCount, isVerified } = readiness;
   const [isWarning, setIsWarning] = useState(false);
   const missing = checklist.filter(({ done }) => !done);
   const reachesNobody = !missing.length && matchCount === 0;
+  const needsALook = reachesNobody || uploads.some(({ error }) => error);
 
   const button = (action, title, { isNext, disabled, onPress = () => run(action) }) => (
     <Button
@@ -37,8 +46,8 @@ export default function DraftActions({ editor, readiness, compact }) {
 
   return (
     <View style={compact ? styles.stacked : styles.inline}>
-      <Text style={[TEXT.secondary, !compact && styles.grow, reachesNobody && styles.warning]}>
-        {describeReadiness(missing, matchCount)}
+      <Text style={[TEXT.secondary, !compact && styles.grow, needsALook && styles.warning]}>
+        {joinFacts(describeReadiness(missing, matchCount), describeUploads(uploads))}
       </Text>
       <View style={styles.inline}>
         {button('save', 'Save', { disabled: !form.changed.length })}

@@ -7,7 +7,7 @@ import Row from '../../layout/Row';
 import ColleagueChanges from './ColleagueChanges';
 import DraftActions from './DraftActions';
 
-export default function EditorFooter({ editor, readiness, compact }) {
+export default function EditorFooter({ editor, readiness, uploads, compact }) {
   const { listing, form, busyWith, run } = editor;
   const { isDraft, checklist } = readiness;
   const isMadeGood =
@@ -33,7 +33,9 @@ export default function EditorFooter({ editor, readiness, compact }) {
             <ColleagueChanges listing={listing} form={form} missed={failure?.missed} />
           </ScrollView>
         )}
-        {isDraft && <DraftActions editor={editor} readiness={readiness} compact={compact} />}
+        {isDraft && (
+          <DraftActions editor={editor} readiness={readiness} uploads={uploads} compact={compact} />
+        )}
         {!isDraft && form.changed.length > 0 && (
           <Row style={!compact && styles.pair}>
             <Button variant="secondary" title="Undo changes" onPress={() => form.drop()} />

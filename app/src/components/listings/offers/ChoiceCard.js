@@ -10,7 +10,7 @@ import ButtonRow from '../ButtonRow';
 import LaterTextWarning from './LaterTextWarning';
 import OfferLine from './OfferLine';
 
-/** Without `onRecord` it shows only the text, for the screen that does the recording. */
+/** `onRecord` is left out on the screen that does the recording. */
 export default function ChoiceCard({ listing: { choice, quotes }, act, onRecord }) {
   const [isDismissing, setIsDismissing] = useState(false);
   const quote = quotes.find(({ offerNumber }) => offerNumber === choice.offerNumber);
@@ -23,7 +23,7 @@ export default function ChoiceCard({ listing: { choice, quotes }, act, onRecord 
     >
       {choice.text ? <Text style={styles.words}>“{choice.text}”</Text> : null}
       <LaterTextWarning choice={choice} />
-      {onRecord && quote && <OfferLine quote={quote} />}
+      {quote && <OfferLine quote={quote} />}
       <ButtonRow>
         {onRecord && (
           <Button title="Record acceptance" onPress={() => onRecord(choice.offerNumber)} />

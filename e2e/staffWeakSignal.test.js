@@ -1,0 +1,68 @@
+// Staff work on through lost replies and a lost connection, and nothing is made twice.
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { describeInBrowser, press, shown } from './support/browser.js';
+import { chooseFiles, editorPath, field, jpegFile, reread } from './support/listings.js';
+
+/** The next POST to this path reaches the server, but its reply does not reach the page. */
+async function loseNextReply(page, path) {
+  await page.evaluate((ending) => {
+    const { open } = window.XMLHttpRequest.prototype;
+    window.XMLHttpRequest.prototype.open = function openAndLose(method, url, ...rest) {
+      if (method === 'POST' && url.endsWith(ending)) {
+        window.XMLHttpRequest.prototype.open = open;
+        this.addEventListener('load', () => this.dispatchEvent(new Event('error')));
+      }
+      open.call(this, method, url, ...rest);
+    };
+  }, path);
+}
+
+describeInBrowser('Staff on a weak signal', ({ start, open }) => {
+  test('a draft saved again after a lost reply is one draft, with what was typed last', async () => {
+    const server = await start();
+    const page = await open(server, { as: server.staff, path: 'staff/listing' });
+    await field(page, 'Registration').fill('ABC123');
+    await field(page, 'Model').fill('Camry');
+    await loseNextReply(page, '/staff/listings');
+    await press(page, 'Save');
+    await shown(page, 'The server could not be reached').waitFor();
+
+    await field(page, 'Registration').fill('ABC124');
+    await field(page, 'Model').fill('');
+    await press(page, 'Save');
+    await shown(page, 'Saved', { exact: true }).waitFor();
+    const { items } = await server.staff.get('/staff/listings');
+    assert.deepEqual(
+      items.map(({ registration, model }) => [registration, model]),
+      [['ABC124', null]],
+    );
+  });
+
+  test('a photo whose reply was lost is named beside Publish, and retried into one', async () => {
+    const server = await start();
+    const draft = await server.addDraft({ photoCount: 0 });
+    const page = await open(server, { as: server.staff, path: editorPath(draft) });
+    await loseNextReply(page, '/photos');
+    await chooseFiles(page, [await jpegFile('front.jpg', 60)]);
+    await shown(page, /Still needs.* · 1 photo not added/).waitFor();
+
+    const retried = page.waitForResponse('**/photos');
+    await press(page, 'Retry front.jpg');
+    await retried;
+    await shown(page, /not added/).waitFor({ state: 'hidden' });
+    assert.equal((await reread(server, draft)).photos.length, 1);
+  });
+
+  test('a screen that is first opened offline shows, and fills once the signal is back', async () => {
+    const server = await start();
+    await server.publish();
+    const page = await open(server, { as: server.staff });
+    await page.getByRole('heading', { name: 'Intake' }).waitFor();
+    await page.context().setOffline(true);
+    await press(page, 'Listings', 'tab');
+    await shown(page, 'The server could not be reached').waitFor();
+    await page.context().setOffline(false);
+    await shown(page, /^Asking \$/).waitFor();
+  });
+});
