@@ -45,7 +45,8 @@ const waitingFor = (db, { dealershipId, now }) =>
     .selectFrom('routings as r')
     .where('r.dealershipId', '=', dealershipId)
     .where('r.waiting', '=', sql.lit(1))
-    .where('r.closesAt', '>', now)
+    // As a subquery, so that PostgreSQL keeps one plan instead of planning for each new time.
+    .where('r.closesAt', '>', sql`(select cast(${now} as bigint))`)
     .where('r.listingId', 'not in', leavingNewIds(db));
 
 const NEW_ORDERS = {
