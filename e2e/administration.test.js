@@ -2,7 +2,9 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { createFirstAdminLink } from '../server/src/services/accounts/firstAdmin.js';
+import { startMailServer } from '../server/test/support/mailServer.js';
 import { PASSWORD } from '../server/test/support/market.js';
+import { eventually } from '../server/test/operations/support/scratch.js';
 import { acceptLink, takeLink } from './support/accounts.js';
 import { DESK, assertAccessible, describeInBrowser, press, shown } from './support/browser.js';
 
@@ -132,6 +134,14 @@ describeInBrowser('administration', ({ start, open }) => {
     await clerk.goto(`${server.url}/app/${path}`);
     await clerk.getByRole('button', { name: 'Suspend dealership' }).waitFor();
     assert.equal(await clerk.getByRole('button', { name: /Edit|Invite|Remove|Reset/ }).count(), 0);
+  });
+
+  test('staff are warned while the mail server refuses mail', async (t) => {
+    const mailbox = Object.assign(await startMailServer(t), { refusal: 451 });
+    const server = await start({ env: { SMTP_URL: mailbox.url } });
+    await server.staff.post('/staff/members', { email: 'kim@example.com' });
+    await eventually(() => assert.ok(mailbox.tries > 1));
+    await shown(await open(server, { as: server.staff }), 'Mail is waiting to go out').waitFor();
   });
 
   test('an admin erases a seller, once their car is no longer live', async () => {
