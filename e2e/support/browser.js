@@ -70,7 +70,7 @@ export function describeInBrowser(title, defineTests) {
     after(() => browser.close());
 
     async function start({ env, ...options } = {}) {
-      const { WEB_DIR } = process.env;
+      const WEB_DIR = process.env.WEB_DIR;
       const server = await startTestServer({ live: true, ...options, env: { WEB_DIR, ...env } });
       servers.push(server);
       return server;
