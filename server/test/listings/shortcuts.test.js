@@ -1,0 +1,94 @@
+// What is remembered, put off or indexed for the sake of speed still gives the right answer.
+import assert from 'node:assert/strict';
+import { it } from 'node:test';
+import { v7 as newId } from 'uuid';
+import { createClient } from '../support/client.js';
+import { describeOnBothDatabases } from '../support/databases.js';
+import { samplePhone } from '../support/market.js';
+
+const MORE_THAN_AN_INDEX_GIVES = 1600;
+
+const idsOf = (listings) => listings.map(({ id }) => id);
+
+describeOnBothDatabases('shortcuts', ({ start }) => {
+  it("keeps a list's badge true on another server after every kind of change", async () => {
+    const market = await start();
+    const { DATABASE_URL, DATA_DIR } = market.context.settings;
+    const other = await start({ env: { DATABASE_URL, DATA_DIR } });
+    const owner = await market.addDealer();
+    const manager = await market.addManager(owner);
+    const badge = async () => (await createClient(other, owner.token).get('/listings')).badge;
+    assert.equal(await badge(), 0);
+
+    const cars = [];
+    while (cars.length < 5) {
+      cars.push(await market.publish());
+      assert.equal(await badge(), cars.length);
+      market.clock.advance(1000);
+    }
+    const changes = [
+      () => owner.post(`/listings/${cars[4].id}/read`),
+      () => owner.put(`/listings/${cars[3].id}/pass`),
+      () => market.quote(manager, cars[2], 18_000),
+      () => market.staff.post(`/staff/listings/${cars[1].id}/withdraw`),
+      () => other.clock.set(cars[0].closesAt),
+    ];
+    for (const [index, change] of changes.entries()) {
+      await change();
+      assert.equal(await badge(), 4 - index, `after change ${index}`);
+    }
+    await other.stop();
+  });
+
+  it('leaves an ended listing out of New before and after its routings are cleared', async () => {
+    const market = await start();
+    const [winner, watcher] = [await market.addDealer(), await market.addDealer()];
+    const [sold, unsold] = [await market.publish(), await market.publish()];
+    await market.quote(winner, sold, 18_000);
+    await market.accept(sold, 1);
+    const seen = async () => {
+      const { items, badge } = await watcher.get('/listings');
+      return [idsOf(items), badge, (await watcher.get('/me')).badge];
+    };
+    assert.deepEqual(await seen(), [[unsold.id], 1, 1]);
+    await market.runJobs();
+    assert.deepEqual(await seen(), [[unsold.id], 1, 1]);
+    const waiting = market.context.db.selectFrom('routings').select('listingId as id').distinct();
+    assert.deepEqual(idsOf(await waiting.where('waiting', '=', 1).execute()), [unsold.id]);
+  });
+
+  it('finds a common term newest first, along with its rare matches', async () => {
+    const { staff, addDraft, context } = await start();
+    const drafts = Array.from({ length: MORE_THAN_AN_INDEX_GIVES }, (_, index) => ({
+      id: newId(),
+      status: 'draft',
+      searchText: ' holden',
+      createdByStaffId: staff.me.id,
+      createdAt: 1000 + index,
+    }));
+    await context.db.insertInto('listings').values(drafts).execute();
+    const sellers = drafts.map(({ id }) => ({ listingId: id, name: 'Lee Camryn' }));
+    await context.db.insertInto('sellerContacts').values(sellers).execute();
+    const rare = await addDraft({ photoCount: 0, seller: { name: 'Kim Holden' } });
+    const newest = [rare.id, ...idsOf(drafts.slice(-29)).reverse()];
+    for (const q of ['holden', 'CAMRY']) {
+      assert.deepEqual(idsOf((await staff.get(`/staff/listings?q=${q}`)).items), newest, q);
+    }
+  });
+
+  it('searches by an edited value, and counts threads as they come and go', async () => {
+    const { staff, addDraft, text } = await start();
+    const { id, seller } = await addDraft({ photoCount: 0, registration: 'OLD123' });
+    await staff.patch(`/staff/listings/${id}`, { registration: 'NEW456' });
+    const found = async (q) => idsOf((await staff.get(`/staff/listings?q=${q}`)).items);
+    assert.deepEqual([await found('old123'), await found('new456')], [[], [id]]);
+
+    await text(samplePhone(100), 'STOP');
+    await text(samplePhone(101), 'Hello');
+    for (const phone of [seller.phone, samplePhone(100), samplePhone(102)]) {
+      await staff.post('/staff/sellers/erase', { phone });
+    }
+    const { items, counts } = await staff.get('/staff/threads');
+    assert.deepEqual([items.length, counts.all], [2, 2]);
+  });
+});
