@@ -171,6 +171,30 @@ describeInBrowser('Intake', ({ start, open }) => {
     assert.deepEqual([choice, wantsToWithdraw, listings[0].status], [null, false, 'open']);
   });
 
+  test('on a desk, a second car can be drafted while a choice waits on the first', async () => {
+    const server = await start();
+    const dealer = await server.addDealer();
+    const first = await server.publish({ seller: { name: 'Priya Sample', phone: SELLER } });
+    await server.quote(dealer, first, 18_000);
+    const page = await open(server, { as: server.staff, path: threadPath(SELLER), viewport: DESK });
+    await inChat(page, '$18,000');
+    await server.staff.post(`/staff/threads/${encodeURIComponent(SELLER)}/enquiries`);
+    await server.text(SELLER, 'XYZ789 VIC');
+    await server.text(SELLER, 'accept offer 1 for the Camry');
+
+    await shown(page, 'The seller chose offer 1').waitFor();
+    await page
+      .getByRole('button', { name: RegExp(`Priya Sample.*${first.registration}`) })
+      .waitFor();
+    await press(page, 'Make draft');
+    await page.waitForURL('**/staff/listing/*');
+    const { listings } = await server.thread(SELLER);
+    assert.deepEqual(
+      listings.map(({ registration }) => registration),
+      ['XYZ789', first.registration],
+    );
+  });
+
   test('with a real gateway: no practice, and texts that wait or fail say so', async (t) => {
     let gatewayStatus = 400;
     const gateway = createServer((_request, response) => response.writeHead(gatewayStatus).end());

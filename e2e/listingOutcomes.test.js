@@ -164,12 +164,12 @@ describeInBrowser('A listing’s outcome', ({ start, open }) => {
     await server.addDraft({ model: 'Aurion', photoCount: 0 });
     await shown(page, '1 offer, top $18,000').waitFor();
     await shown(page, '2019 Toyota Aurion').waitFor();
-    await page.getByRole('button', { name: '1 Drafts' }).waitFor();
+    await page.getByRole('radio', { name: 'Draft (1)' }).waitFor();
     await assertAccessible(page);
 
     await field(page, 'Search listings').fill('xyz 789');
     await shown(page, '2019 Toyota Aurion').waitFor({ state: 'hidden' });
-    await press(page, 'Draft', 'radio');
+    await press(page, 'Draft (1)', 'radio');
     await shown(page, 'No listings match').waitFor();
     await press(page, 'Show all listings');
     await shown(page, '2019 Toyota Aurion').waitFor();

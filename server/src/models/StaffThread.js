@@ -19,7 +19,7 @@ export const listChoices = (db, now) =>
   waitingChoices(db, now)
     .leftJoin('smsMessages as m', 'm.id', 'l.choiceMessageId')
     .select(['seller.phone', 'l.id as listingId', 'l.choiceOfferNumber as offerNumber'])
-    .select(['l.choiceAt as at', 'm.body as text'])
+    .select(['l.choiceAt as at', 'm.body as text', 'l.registration'])
     .orderBy('l.choiceAt')
     .execute();
 
@@ -67,6 +67,17 @@ async function matchesSearch(db, typed) {
   return anyOf(conditionsOn(db, 't', 'phone', found));
 }
 
+/** The name on the phone's latest listing, by which a seller is known while a second car begins. */
+const earlierName = (db) =>
+  db
+    .selectFrom('sellerContacts as earlier')
+    .select('earlier.name')
+    .whereRef('earlier.phone', '=', 't.phone')
+    .where('earlier.name', 'is not', null)
+    .orderBy('earlier.listingId', 'desc')
+    .limit(1)
+    .as('earlierName');
+
 const selectThreads = (db) =>
   db
     .selectFrom('threads as t')
@@ -78,6 +89,7 @@ const selectThreads = (db) =>
     )
     .leftJoin('listings as car', 'car.id', 'own.listingId')
     .selectAll('t')
+    .select(earlierName(db))
     .select(['claimer.displayName as claimedByName', 'own.name as sellerName', 'car.registration']);
 
 export const find = async (db, phone) =>

@@ -19,8 +19,8 @@ function presentSummary(thread, choices, now) {
   const choice = choices.find(({ phone }) => phone === thread.phone);
   return {
     ...pick(thread, ['phone', 'facts']),
-    sellerName: thread.sellerName ?? thread.facts.name ?? null,
-    registration: thread.registration ?? thread.facts.registration ?? null,
+    sellerName: thread.sellerName ?? thread.facts.name ?? thread.earlierName,
+    registration: choice?.registration ?? thread.registration ?? thread.facts.registration ?? null,
     ...Object.fromEntries(FLAGS.map((flag) => [flag, Boolean(thread[flag])])),
     ...queueOf(thread, choice, now),
     needsStaff: Boolean(thread.staffReason || choice),

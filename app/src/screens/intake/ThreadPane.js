@@ -52,6 +52,9 @@ export default function ThreadPane({
   if (!thread && error) return <ErrorState error={error} onRetry={refetch} />;
   if (!thread) return <SkeletonCards count={2} style={styles.loading} />;
 
+  // The pane beside shows the car of a waiting choice, which need not be the one being asked about.
+  const isCarBeside =
+    besideListing && (!thread.choice || thread.choice.listingId === thread.currentListingId);
   const openListing = (id) => navigation.navigate('ListingEditor', { id });
 
   async function makeDraft() {
@@ -72,7 +75,7 @@ export default function ThreadPane({
 
   return (
     <>
-      {!besideListing && !typing && (
+      {!isCarBeside && !typing && (
         <CarBar
           thread={thread}
           busy={actions.pending === 'makeDraft'}

@@ -1,9 +1,11 @@
 // Edits, verifies and publishes a listing, then follows its offers to the end.
 import { carTitle } from '@dealer-car-buying/rules/formats';
 import ConfirmDialog from '../../components/feedback/ConfirmDialog';
+import OfflineBanner from '../../components/feedback/OfflineBanner';
 import Screen from '../../components/layout/Screen';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { useListingForm } from '../../hooks/useListingForm';
+import { useOffline } from '../../hooks/useOffline';
 import { useStaffListing } from '../../hooks/useStaffListing';
 import ListingPane from './ListingPane';
 
@@ -11,6 +13,7 @@ export default function ListingEditorScreen({ route, navigation }) {
   const id = route.params?.id;
   const { listing } = useStaffListing(id);
   const { changed, drop } = useListingForm(id, listing);
+  const offline = useOffline();
   const guard = useLeaveGuard(changed.length > 0);
 
   function discard() {
@@ -22,6 +25,7 @@ export default function ListingEditorScreen({ route, navigation }) {
     <Screen
       scroll={false}
       width="full"
+      banner={offline && <OfflineBanner detail="What you type is kept. Save it later." />}
       subtitle={id ? listing && carTitle(listing) : 'New listing'}
     >
       <ListingPane id={id} onCreated={(newId) => navigation.setParams({ id: newId })} />

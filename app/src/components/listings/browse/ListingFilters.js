@@ -1,4 +1,5 @@
 // What stands above the list of listings: count tiles, the search box and the status chips.
+// A phone has no room for the tiles, so there the chips carry the counts.
 import FilePenLine from 'lucide-react-native/icons/file-pen-line';
 import Flag from 'lucide-react-native/icons/flag';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
@@ -21,28 +22,30 @@ const TILES = [
 
 const CHIPS = [
   { value: undefined, label: 'All' },
-  ...Object.entries(STATUS_PILLS).map(([value, { label }]) => ({ value, label })),
   { value: 'flagged', label: 'Flagged' },
+  ...Object.entries(STATUS_PILLS).map(([value, { label }]) => ({ value, label })),
 ];
 
 export default function ListingFilters({ filters, compact, newListing }) {
   const { counts, status, setStatus, search, setSearch } = filters;
+  const chips = compact ? CHIPS.map((chip) => ({ ...chip, count: counts?.[chip.value] })) : CHIPS;
 
   return (
     <View style={styles.filters}>
-      <Row minWidth={140}>
-        {TILES.map((tile) => (
-          <CountTile
-            key={tile.status}
-            icon={tile.icon}
-            label={tile.label}
-            count={counts?.[tile.status] ?? '–'}
-            tone={tile.status === status ? 'red' : 'slate'}
-            onPress={() => setStatus(tile.status === status ? undefined : tile.status)}
-            style={compact && styles.lowTile}
-          />
-        ))}
-      </Row>
+      {!compact && (
+        <Row minWidth={140} style={styles.tiles}>
+          {TILES.map((tile) => (
+            <CountTile
+              key={tile.status}
+              icon={tile.icon}
+              label={tile.label}
+              count={counts?.[tile.status] ?? '–'}
+              tone={tile.status === status ? 'red' : 'slate'}
+              onPress={() => setStatus(tile.status === status ? undefined : tile.status)}
+            />
+          ))}
+        </Row>
+      )}
       <View style={styles.searchRow}>
         <SearchBox
           value={search}
@@ -53,14 +56,14 @@ export default function ListingFilters({ filters, compact, newListing }) {
         />
         {!compact && <Button compact {...newListing} />}
       </View>
-      <ChipRow label="Status" options={CHIPS} value={status} onChange={setStatus} />
+      <ChipRow label="Status" options={chips} value={status} onChange={setStatus} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   filters: { gap: SPACING.sm },
-  lowTile: { paddingVertical: SPACING.sm, gap: 0 },
-  searchRow: { flexDirection: 'row', gap: 12, marginTop: SPACING.sm },
+  tiles: { marginBottom: SPACING.sm },
+  searchRow: { flexDirection: 'row', gap: 12 },
   search: { flex: 1 },
 });
