@@ -4,8 +4,10 @@ import { toGsm } from './gsm.js';
 import { MAX_NAME_LENGTH, PHOTO_COUNT } from './limits.js';
 import { STATES } from './states.js';
 
+export const DEFAULT_OPERATOR_NAME = 'Dealer Car Buying';
+
 const nameOf = (name, fallback) => toGsm(name ?? '').slice(0, MAX_NAME_LENGTH) || fallback;
-const operatorOf = (name) => nameOf(name, 'Dealer Car Buying');
+const operatorOf = (name) => nameOf(name, DEFAULT_OPERATOR_NAME);
 const dealerOf = ({ dealershipName }) => nameOf(dealershipName, 'a licensed dealer');
 
 function carOf(listing) {

@@ -8,8 +8,8 @@ import { createWorkers } from './adapters/workers.js';
 import { openDatabase } from './db/openDatabase.js';
 import { openSignals } from './db/signals.js';
 import { transact } from './db/transact.js';
-import { createRequestRates } from './services/operations/requestRates.js';
 import { createStreamHub } from './services/notifications/streamHub.js';
+import { createRequestRates } from './services/operations/requestRates.js';
 import { createLog } from './utils/log.js';
 
 /** `overrides` replaces any of the parts, as tests do with the clock. */
@@ -27,8 +27,9 @@ export async function openContext(settings, overrides = {}) {
     images: createImages(workers),
     photoStore: createPhotoStore(settings),
     mailer: createMailer(settings),
-    unmailedCodes: new LRUCache({ max: 1000 }),
     sms: createSmsGateway(settings),
+    // What this process remembers. Each is explained where it is used, and safe to lose.
+    unmailedCodes: new LRUCache({ max: 1000 }),
     openCards: new LRUCache({ max: 20_000 }),
     badges: new LRUCache({ max: 20_000 }),
     requestRates: createRequestRates(),

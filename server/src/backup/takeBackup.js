@@ -5,7 +5,7 @@ import { appendFile, mkdir, rename, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { Readable } from 'node:stream';
 import { createDiskStore } from '../adapters/photoStore/diskStore.js';
-import { batchesOf, copyDatabase, listTables } from '../db/copyDatabase.js';
+import { batchesOf, copyDatabase, selectFromEveryTable } from '../db/copyDatabase.js';
 import { withBackupFile } from '../db/sqlite.js';
 import { fileKeysOf } from '../services/photos/photoFiles.js';
 import { OperatorError } from '../utils/errors.js';
@@ -21,15 +21,7 @@ const MAX_ROUNDS = 3;
 
 /** The keys of the files that any table's `storageKey` names, in batches. */
 async function* photoKeysIn(db) {
-  const owners = [...(await listTables(db))].filter(([, columns]) =>
-    columns.includes('storageKey'),
-  );
-  const query = owners
-    .map(([table]) =>
-      db.selectFrom(table).select('storageKey').where('storageKey', 'is not', null).distinct(),
-    )
-    .reduce((all, next) => all.union(next));
-  for await (const rows of batchesOf(db, query)) {
+  for await (const rows of batchesOf(db, await selectFromEveryTable(db, 'storageKey'))) {
     yield rows.flatMap(({ storageKey }) => fileKeysOf(storageKey));
   }
 }

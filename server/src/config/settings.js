@@ -2,6 +2,7 @@
 import { existsSync } from 'node:fs';
 import path from 'node:path';
 import { EMAIL_FIELD, NEW_PASSWORD_FIELD } from '@dealer-car-buying/rules/accounts';
+import { DEFAULT_OPERATOR_NAME } from '@dealer-car-buying/rules/sellerWording';
 import { z } from 'zod';
 import { OperatorError } from '../utils/errors.js';
 import { fromField } from '../utils/schemas.js';
@@ -83,7 +84,7 @@ const SETTINGS = z.object({
 
   ADMIN_EMAIL: fromField(EMAIL_FIELD).optional(),
   ADMIN_PASSWORD: fromField(NEW_PASSWORD_FIELD).optional(),
-  OPERATOR_NAME: z.string().max(40).default('Dealer Car Buying'),
+  OPERATOR_NAME: z.string().max(40).default(DEFAULT_OPERATOR_NAME),
   OPERATOR_CONTACT: z.string().max(200).optional(),
   QUOTE_WINDOW_SECONDS: wholeNumber(1, 30 * 86_400).default(172_800),
 

@@ -24,8 +24,15 @@ export async function listTables(db) {
   return tables;
 }
 
+/** A query for the distinct values of `column`, in every table that has one of that name. */
+export const selectFromEveryTable = async (db, column) =>
+  [...(await listTables(db))]
+    .filter(([, columns]) => columns.includes(column))
+    .map(([table]) => db.selectFrom(table).select(column).where(column, 'is not', null).distinct())
+    .reduce((all, next) => all.union(next));
+
 /** Runs `read` on the database as it stands at one instant, without holding up its writers. */
-export const withSnapshot = (db, read) =>
+const withSnapshot = (db, read) =>
   db.connection().execute(async (connection) => {
     const begin = isPostgres(db)
       ? sql`begin isolation level repeatable read read only`

@@ -1,39 +1,24 @@
 // Runs each job on its interval, and at once when a signal says that it has work.
+import { createWakeLoop } from '../utils/wakeLoop.js';
 
 /** A job is `{ name, everyMs, wakeOn?, run }`. `run` resolves to true while it has more to do. */
 function startJob(context, { name, everyMs, wakeOn = [], run }) {
-  let running = null;
-  let isWanted = false;
-  let isStopped = false;
-
-  async function drain() {
-    while (isWanted && !isStopped) {
-      isWanted = false;
-      try {
-        if (await run(context)) isWanted = true;
-      } catch (error) {
-        context.log.error({ job: name, err: error }, 'a job failed and will run again');
-      }
-      // SQLite answers without yielding, so a long backlog would otherwise starve requests.
-      await new Promise(setImmediate);
+  const { wake, stop } = createWakeLoop(async () => {
+    try {
+      return await run(context);
+    } catch (error) {
+      context.log.error({ job: name, err: error }, 'a job failed and will run again');
+      return false;
     }
-    running = null;
-  }
-
-  function wake() {
-    isWanted = true;
-    running ??= new Promise(setImmediate).then(drain);
-  }
-
+  });
   const timer = setInterval(wake, everyMs);
   const unsubscribers = wakeOn.map((topic) => context.signals.on(topic, wake));
   wake();
 
-  return async () => {
-    isStopped = true;
+  return () => {
     clearInterval(timer);
     unsubscribers.forEach((unsubscribe) => unsubscribe());
-    await running;
+    return stop();
   };
 }
 

@@ -3,7 +3,7 @@ import { can } from '@dealer-car-buying/rules/roles';
 import { memberForToken } from '../services/accounts/sessions.js';
 import { Refusal } from '../utils/errors.js';
 
-export const bearerTokenOf = (request) =>
+const bearerTokenOf = (request) =>
   /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
 
 /** `access` is a capability, or a list of which the member needs one. */

@@ -1,7 +1,7 @@
 // What an admin calls for a seller who asks to be forgotten.
 import { z } from 'zod';
 import * as privacy from '../controllers/privacyController.js';
-import { sender } from './smsRoutes.js';
+import { sender } from '../utils/schemas.js';
 
 export const privacyRoutes = [
   {

@@ -1,5 +1,4 @@
 // What SMS gateways call. They sign in with the webhook secret, not as a member.
-import { tidyLine } from '@dealer-car-buying/rules/typed';
 import { z } from 'zod';
 import * as sms from '../controllers/smsController.js';
 import {
@@ -11,15 +10,8 @@ import {
   requireQuerySecret,
   requireSignedId,
 } from '../middleware/webhooks.js';
-import { toSender } from '../utils/phones.js';
-import { id, storableText } from '../utils/schemas.js';
+import { id, sender, storableText } from '../utils/schemas.js';
 import { routesWith } from './mountRoutes.js';
-
-export const sender = z
-  .string()
-  .max(64)
-  .transform((typed) => toSender(tidyLine(typed.toWellFormed())))
-  .refine(Boolean, 'The sender is required');
 
 const gatewayId = z.union([storableText.min(1).max(200), z.int()], 'Must be text or a number');
 const time = z.iso

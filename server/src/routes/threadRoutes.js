@@ -4,10 +4,9 @@ import { PART_LENGTH } from '@dealer-car-buying/rules/gsm';
 import { SegmentedMessage } from 'sms-segments-calculator';
 import { z } from 'zod';
 import * as threads from '../controllers/threadController.js';
-import { toMobile } from '../utils/phones.js';
-import { cursorOf, id, idParams, searchText, storableText } from '../utils/schemas.js';
+import { MOBILE_MESSAGE, toMobile } from '../utils/phones.js';
+import { cursorOf, id, idParams, searchText, sender, storableText } from '../utils/schemas.js';
 import { routesWith } from './mountRoutes.js';
-import { sender } from './smsRoutes.js';
 
 const phoneParams = z.object({ phone: sender });
 
@@ -79,7 +78,7 @@ export const threadRoutes = routesWith({ access: 'runIntake' }, [
     path: '/staff/practice-texts',
     summary: 'Text in as a seller (a new one without "from"), with the local gateway only',
     body: z.object({
-      from: sender.refine(toMobile, 'Enter an Australian mobile, such as 0491 570 006').optional(),
+      from: sender.refine(toMobile, MOBILE_MESSAGE).optional(),
       body: textBody,
       withPictures: z.boolean().optional(),
     }),

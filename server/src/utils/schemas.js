@@ -3,6 +3,7 @@ import { readField } from '@dealer-car-buying/rules/fields';
 import { MAX_SEARCH_LENGTH } from '@dealer-car-buying/rules/limits';
 import { tidyLine } from '@dealer-car-buying/rules/typed';
 import { z } from 'zod';
+import { toSender } from './phones.js';
 
 export const id = z.guid().toLowerCase();
 
@@ -31,6 +32,13 @@ export const searchText = z.string().max(MAX_SEARCH_LENGTH).transform(tidyLine).
 
 /** A string that is safe to bind: PostgreSQL refuses NUL. */
 export const storableText = z.string().regex(/^[^\0]*$/, 'Must not hold a NUL character');
+
+/** A phone number or a sender's name, as its thread is keyed. */
+export const sender = z
+  .string()
+  .max(64)
+  .transform((typed) => toSender(tidyLine(typed.toWellFormed())))
+  .refine(Boolean, 'The sender is required');
 
 export const encodeCursor = (position) =>
   Buffer.from(JSON.stringify(position)).toString('base64url');

@@ -2,7 +2,7 @@
 import assert from 'node:assert/strict';
 import { it } from 'node:test';
 import { HOUR, MINUTE, SECOND } from '@dealer-car-buying/rules/durations';
-import { sendDueMail } from '../../src/services/notifications/outbox.js';
+import { sendDueMail } from '../../src/services/mail/outbox.js';
 import { NEW_PASSWORD, statusesOf, times, tryCode } from '../accounts/support.js';
 import { describeOnBothDatabases } from '../support/databases.js';
 import { codeIn, startWithMail } from '../support/mailServer.js';

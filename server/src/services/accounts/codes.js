@@ -3,8 +3,8 @@ import { DAY, HOUR } from '@dealer-car-buying/rules/durations';
 import * as AccessCode from '../../models/AccessCode.js';
 import { Refusal } from '../../utils/errors.js';
 import { hashSecret, newSecret } from '../../utils/secrets.js';
-import { codeMail } from '../notifications/mailWording.js';
-import { queueMail } from '../notifications/outbox.js';
+import { codeMail } from '../mail/mailWording.js';
+import { queueMail } from '../mail/outbox.js';
 import { isInActiveTeam, lockAccounts } from './access.js';
 import { countAttempt, limitOn, refuseIfSpent } from './attempts.js';
 

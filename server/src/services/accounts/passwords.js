@@ -5,8 +5,9 @@ import * as ResetRequest from '../../models/ResetRequest.js';
 import { refuseFields } from '../../utils/errors.js';
 import { endSessions, hasAccess, lockAccounts } from './access.js';
 import { recordAccountEvent } from './accountEvents.js';
-import { countAttempt, isPasswordCurrent, limitOn, tryPassword } from './attempts.js';
+import { countAttempt, limitOn } from './attempts.js';
 import { issueCode } from './codes.js';
+import { isPasswordCurrent, tryPassword } from './tryPassword.js';
 
 const WRONG_PASSWORD = { currentPassword: 'That is not your current password' };
 

@@ -3,7 +3,7 @@ import * as Session from '../../models/Session.js';
 import { Refusal } from '../../utils/errors.js';
 import { hashSecret, newSecret } from '../../utils/secrets.js';
 import { lockAccounts, requireAccess } from './access.js';
-import { isPasswordCurrent, tryPassword } from './attempts.js';
+import { isPasswordCurrent, tryPassword } from './tryPassword.js';
 
 /** Read from the database on every request, so that losing access takes effect at once. */
 export const memberForToken = async ({ db }, token) =>

@@ -2,7 +2,6 @@
 import * as DealerListing from '../../models/DealerListing.js';
 import * as Photo from '../../models/Photo.js';
 import * as QuoteRevision from '../../models/QuoteRevision.js';
-import * as Routing from '../../models/Routing.js';
 import { found } from '../../utils/errors.js';
 import { countBadge, recallBadge, viewerOf } from './badge.js';
 
@@ -11,11 +10,6 @@ const TABS = {
   quoted: DealerListing.listQuoted,
   done: DealerListing.listDone,
 };
-
-/** A listing that was not routed to a dealership does not exist for it. */
-export async function requireRouted({ db }, member, listingId) {
-  found(await Routing.reaches(db, listingId, member.dealershipId), 'Listing');
-}
 
 /**
  * Pairs each row with its card. Only open listings' cards are cached: they cannot change, whereas

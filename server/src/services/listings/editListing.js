@@ -7,7 +7,7 @@ import * as Deal from '../../models/Deal.js';
 import * as Listing from '../../models/Listing.js';
 import * as SellerContact from '../../models/SellerContact.js';
 import { refuseFields } from '../../utils/errors.js';
-import { toMobile } from '../../utils/phones.js';
+import { MOBILE_MESSAGE, toMobile } from '../../utils/phones.js';
 import { changesBetween, recordEvent } from '../recordEvent.js';
 import { listingEdited, sellerPhoneChanged } from '../sellers/sellerNews.js';
 import { withoutChoice } from './choice.js';
@@ -21,8 +21,7 @@ function readTyped(typed, now) {
   const seller = readFields(SELLER_FIELDS, typed.seller ?? {}, now);
   if (seller.values.phone) {
     seller.values.phone = toMobile(seller.values.phone);
-    if (!seller.values.phone)
-      seller.errors.phone = 'Enter an Australian mobile, such as 0491 570 006';
+    if (!seller.values.phone) seller.errors.phone = MOBILE_MESSAGE;
   }
   refuseFields({ ...facts.errors, ...sellerErrors(seller.errors) });
   return { facts: facts.values, seller: seller.values };

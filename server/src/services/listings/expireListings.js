@@ -2,7 +2,7 @@
 import { statusAt } from '@dealer-car-buying/rules/lifecycle';
 import * as Listing from '../../models/Listing.js';
 import { recordEvent } from '../recordEvent.js';
-import { mayHoldChoice } from '../sellers/sellerNews.js';
+import { mayHoldChoice } from '../sellers/mayHoldChoice.js';
 import { endListing } from './endListing.js';
 import { lockListing } from './lockListing.js';
 

@@ -2,7 +2,7 @@
 import * as Dealership from '../../models/Dealership.js';
 import * as ListingRead from '../../models/ListingRead.js';
 import { countBadge } from './badge.js';
-import { requireRouted } from './dealerViews.js';
+import { requireRouted } from './routing.js';
 
 /** Marks the listing read. `isPassed`, when given, also passes on it or undoes that. */
 export async function markListing(context, member, listingId, isPassed) {

@@ -7,8 +7,8 @@ import { announceToDealerships } from '../notifications/announce.js';
 import { recordEvent } from '../recordEvent.js';
 import { tellSeller } from '../sellers/sellerNews.js';
 import { lockListingFor } from './lockListing.js';
+import { requireComplete } from './requireComplete.js';
 import { routeListing } from './routing.js';
-import { requireComplete } from './verifyListing.js';
 
 /** How long after closing a dealership can still open a listing that it did not quote on. */
 const ROUTING_KEPT = 14 * DAY;

@@ -1,11 +1,11 @@
-// Sends listings to the dealerships that buy them.
+// Sends listings to the dealerships that buy them, and keeps them from all others.
 import { isMatch } from '@dealer-car-buying/rules/routing';
 import * as Announcement from '../../models/Announcement.js';
 import * as Dealership from '../../models/Dealership.js';
 import * as Listing from '../../models/Listing.js';
 import * as Routing from '../../models/Routing.js';
-
-const idsOf = (rows) => rows.map(({ id }) => id);
+import { found } from '../../utils/errors.js';
+import { idsOf } from '../../utils/idsOf.js';
 
 // Routing shares the announcements' lock, so that a listing and a dealership that appear at the
 // same moment still find each other, and none is routed a listing that has just ended.
@@ -37,4 +37,9 @@ export async function endRouting(tx, listing) {
   await lockRouting(tx);
   await Listing.update(tx.db, listing.id, { leavingNew: 1 });
   tx.signal({ topic: 'listing', listingId: listing.id, hasEnded: true });
+}
+
+/** A listing that was not routed to a dealership does not exist for it. */
+export async function requireRouted({ db }, member, listingId) {
+  found(await Routing.reaches(db, listingId, member.dealershipId), 'Listing');
 }

@@ -7,17 +7,7 @@ import { recordEvent } from '../recordEvent.js';
 import { tellSeller } from '../sellers/sellerNews.js';
 import { expireIfDue } from './expireListings.js';
 import { lockListingFor } from './lockListing.js';
-
-/** Refuses with whatever a checklist still lacks. */
-export function requireComplete(checklist, action) {
-  const missing = checklist.filter(({ done }) => !done);
-  if (!missing.length) return;
-  throw new Refusal(
-    'not_publishable',
-    `${action} still needs: ${missing.map(({ label }) => label).join(', ')}`,
-    Object.fromEntries(missing.map(({ key, label }) => [key, `${label} needed`])),
-  );
-}
+import { requireComplete } from './requireComplete.js';
 
 // An earlier listing frees its VIN at closing, even if the expiry job has not reached it yet.
 async function expireEarlierListings(tx, vin) {

@@ -5,8 +5,9 @@ import * as Counter from '../../models/Counter.js';
 import * as DealerListing from '../../models/DealerListing.js';
 import * as Member from '../../models/Member.js';
 import * as Notification from '../../models/Notification.js';
-import { notificationMail } from './mailWording.js';
-import { queueMail, wantsNotifications } from './outbox.js';
+import { viewerOf } from '../listings/badge.js';
+import { notificationMail } from '../mail/mailWording.js';
+import { queueMail, wantsNotifications } from '../mail/outbox.js';
 
 const PICK_UP_WAIT = 30 * SECOND;
 const DIGEST_GAP = 15 * MINUTE;
@@ -30,14 +31,13 @@ export async function notePickedUp(context, memberIds, range) {
   await context.transact(({ db }) => Notification.markPickedUp(db, memberIds, range));
 }
 
-async function keepWorthMailing({ db, clock }, member, due) {
+async function keepWorthMailing(tx, member, due) {
   if (!wantsNotifications(member)) return [];
-  const now = clock.now();
-  const viewer = { memberId: member.id, dealershipId: member.dealershipId, now };
+  const viewer = viewerOf(tx, member);
   const listingIds = due.map(({ listingId }) => listingId);
-  const unreadIds = new Set(await DealerListing.filterUnread(db, viewer, listingIds));
+  const unreadIds = new Set(await DealerListing.filterUnread(tx.db, viewer, listingIds));
   return due.filter(({ kind, listingId, choiceAt, createdAt }) => {
-    if (createdAt + STALE_AFTER <= now) return false;
+    if (createdAt + STALE_AFTER <= viewer.now) return false;
     if (kind === 'new_listing') return unreadIds.has(listingId);
     return kind !== 'choice_waiting' || choiceAt !== null;
   });

@@ -3,6 +3,7 @@
 import { SECOND } from '@dealer-car-buying/rules/durations';
 import * as Announcement from '../../models/Announcement.js';
 import { Refusal } from '../../utils/errors.js';
+import { createWakeLoop } from '../../utils/wakeLoop.js';
 import { deliverAnnouncements, welcome } from './delivery.js';
 import { HINTED_TOPICS, deliverHints } from './hints.js';
 import { inSlices, keepAllowed, listDispossessed } from './listeners.js';
@@ -24,9 +25,7 @@ export function createStreamHub(context) {
   let cursor = 0;
   let areHintsDue = false;
   let hintTimer = null;
-  let isWanted = false;
   let isClosed = false;
-  let running = null;
 
   const liveStreams = () => [...streams].filter(({ isLive }) => isLive);
 
@@ -43,7 +42,6 @@ export function createStreamHub(context) {
   async function takeTurn() {
     // Taken before the cursor moves, so that it cannot be behind an id that a joiner has seen.
     const joining = joiners.splice(0, JOINERS_PER_TURN);
-    if (joiners.length) isWanted = true;
     try {
       const toRecheck = [...doubted];
       doubted.clear();
@@ -59,21 +57,13 @@ export function createStreamHub(context) {
       context.log.error({ err: error }, 'event streams could not be served');
       for (const { isLive, channel } of joining) if (!isLive) channel.end();
     }
+    return joiners.length > 0;
   }
 
-  async function drain() {
-    while (isWanted && !isClosed) {
-      isWanted = false;
-      await takeTurn();
-      await new Promise(setImmediate);
-    }
-    running = null;
-  }
+  const loop = createWakeLoop(takeTurn);
 
   function wake() {
-    if (!streams.size) return;
-    isWanted = true;
-    running ??= new Promise(setImmediate).then(drain);
+    if (streams.size) loop.wake();
   }
 
   function recheck({ pushToken } = {}) {
@@ -132,7 +122,7 @@ export function createStreamHub(context) {
       [...timers, hintTimer].forEach(clearTimeout);
       unsubscribers.forEach((unsubscribe) => unsubscribe());
       for (const { channel } of streams) channel.end();
-      await running;
+      await loop.stop();
     },
   };
 }

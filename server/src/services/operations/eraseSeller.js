@@ -1,18 +1,17 @@
 // Erases a seller's contact, texts and pictures. Their listings, the quotes and an opt-out stay.
 import { DAY } from '@dealer-car-buying/rules/durations';
 import * as Erasure from '../../models/Erasure.js';
-import * as Listing from '../../models/Listing.js';
-import * as Photo from '../../models/Photo.js';
 import * as SmsMessage from '../../models/SmsMessage.js';
 import * as Storage from '../../models/Storage.js';
 import * as Thread from '../../models/Thread.js';
 import { Refusal } from '../../utils/errors.js';
 import { lockListing } from '../listings/lockListing.js';
+import { closeUpPhotos } from '../photos/listingPhotos.js';
 import { removePhotoFiles } from '../photos/photoFiles.js';
 import { recordEvent } from '../recordEvent.js';
 
 const ERASED = '(erased)';
-const LIVE_STATUSES = ['verified', 'open'];
+const BLOCKING_STATUSES = ['verified', 'open'];
 const WITH_REASONS = ['withdrawn', 'quote_withdrawn', 'fell_through'];
 const SELLERS_PER_RUN = 20;
 
@@ -20,7 +19,7 @@ async function lockSeller(tx, phone) {
   const listingIds = await Erasure.listListingIds(tx.db, phone);
   for (const id of listingIds) {
     const { status, registration } = await lockListing(tx, id);
-    if (LIVE_STATUSES.includes(status)) {
+    if (BLOCKING_STATUSES.includes(status)) {
       throw new Refusal(
         'wrong_status',
         `This seller's listing of ${registration} is ${status}. Withdraw it, or wait for it to end`,
@@ -54,12 +53,6 @@ async function eraseHistory({ db }, phone, ownIds) {
     await Erasure.rewriteEvents(db, id, WITH_REASONS, withoutReason);
     await Erasure.replaceFallThroughReason(db, id, ERASED);
   }
-}
-
-async function closeUpPhotos({ db }, listingId) {
-  const ids = (await Photo.listOfListing(db, listingId)).map(({ id }) => id);
-  await Photo.putInOrder(db, ids);
-  await Listing.update(db, listingId, { photoCount: ids.length });
 }
 
 async function erase(tx, admin, { listingIds, thread }) {

@@ -3,8 +3,9 @@ import { PHOTO_COUNT } from '@dealer-car-buying/rules/limits';
 import * as Listing from '../../models/Listing.js';
 import * as Photo from '../../models/Photo.js';
 import { Refusal, found } from '../../utils/errors.js';
-import { requireRouted } from '../listings/dealerViews.js';
+import { idsOf } from '../../utils/idsOf.js';
 import { lockListing, lockListingFor } from '../listings/lockListing.js';
+import { requireRouted } from '../listings/routing.js';
 import { recordEvent } from '../recordEvent.js';
 import { readPhotoFile, removePhotoFiles, storePhotoFiles } from './photoFiles.js';
 
@@ -43,16 +44,19 @@ export async function addPhoto(context, member, listingId, { bytes, idempotencyK
   }
 }
 
-const idsOf = (photos) => photos.map(({ id }) => id);
+/** Renumbers and recounts a locked listing's photos after some have been removed. */
+export async function closeUpPhotos({ db }, listingId) {
+  const ids = idsOf(await Photo.listOfListing(db, listingId));
+  await Photo.putInOrder(db, ids);
+  await Listing.update(db, listingId, { photoCount: ids.length });
+}
 
 export async function removePhoto(context, member, listingId, { photoId }) {
   const unusedKey = await context.transact(async (tx) => {
     await lockListingFor(tx, listingId, 'editFacts');
     const { storageKey } = found(await Photo.find(tx.db, listingId, photoId), 'Photo');
     await Photo.remove(tx.db, photoId);
-    const remaining = await Photo.listOfListing(tx.db, listingId);
-    await Photo.putInOrder(tx.db, idsOf(remaining));
-    await Listing.update(tx.db, listingId, { photoCount: remaining.length });
+    await closeUpPhotos(tx, listingId);
     await recordEvent(tx, member, 'photo_removed', { listingId });
     return (await Photo.isStorageKeyUsed(tx.db, storageKey)) ? null : storageKey;
   });

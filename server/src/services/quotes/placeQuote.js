@@ -6,8 +6,8 @@ import * as Quote from '../../models/Quote.js';
 import * as QuoteRevision from '../../models/QuoteRevision.js';
 import * as Routing from '../../models/Routing.js';
 import { Refusal } from '../../utils/errors.js';
-import { requireRouted } from '../listings/dealerViews.js';
 import { lockListing } from '../listings/lockListing.js';
+import { requireRouted } from '../listings/routing.js';
 import { offersChanged } from '../sellers/sellerNews.js';
 
 /** Whether this very request was already saved, and only its reply was lost. */

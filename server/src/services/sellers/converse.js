@@ -5,11 +5,12 @@ import { REPLIES } from '@dealer-car-buying/rules/sellerWording';
 import * as Menu from '../../models/Menu.js';
 import * as SmsMessage from '../../models/SmsMessage.js';
 import * as Thread from '../../models/Thread.js';
-import { answerMenuReply } from './choices.js';
 import { addToEnquiry, reviewEnquiry } from './enquiry.js';
 import { INTENTS } from './intents.js';
-import { reply } from './outgoing.js';
+import { openIdsOf } from './listingsOfSeller.js';
+import { answerMenuReply } from './menuReplies.js';
 import { continueQuestions } from './questions.js';
+import { reply } from './queueTexts.js';
 import { answersStaff } from './staffQuestions.js';
 import { handToStaff, stopWaitingOnSeller } from './threads.js';
 import { understand } from './understand.js';
@@ -82,7 +83,7 @@ export async function converse(tx, thread, message) {
   thread.lastHeardAt = Math.max(thread.lastHeardAt, message.at);
   if (!turn.isOver) thread.activeAt = now;
   // The seller is awake, so a menu need not wait for morning.
-  for (const { id } of listings.filter(({ status }) => status === 'open')) {
+  for (const id of openIdsOf(listings)) {
     await Menu.reconsider(tx.db, id, now);
     tx.signal({ topic: 'menu' });
   }

@@ -1,14 +1,12 @@
 // Files what a text says under the right enquiry: the current one, a new one, or none.
 import { ENQUIRY_LIFE, writtenBy } from '@dealer-car-buying/rules/conversation';
-import { hasEnded, statusAt } from '@dealer-car-buying/rules/lifecycle';
 import * as SmsPicture from '../../models/SmsPicture.js';
+import { isUnderWay } from './listingsOfSeller.js';
 import { handToStaff, makeSearchable, startEnquiry } from './threads.js';
-
-const isLive = ({ clock }, listing) => !hasEnded(statusAt(listing, clock.now()));
 
 function startAfresh(tx, thread, listings) {
   startEnquiry(tx, thread);
-  if (!listings.some((listing) => isLive(tx, listing))) thread.wantsToWithdraw = 0;
+  if (!listings.some((listing) => isUnderWay(tx, listing))) thread.wantsToWithdraw = 0;
 }
 
 /** The current enquiry's `listing`, and whether the enquiry `isOver`, so that a rego starts another. */
@@ -19,7 +17,7 @@ export function reviewEnquiry(tx, thread, listings) {
     return { isOver: false };
   }
   const listing = listings.find(({ id }) => id === thread.listingId);
-  const isOver = !listing || !isLive(tx, listing) || (isStale && listing.status !== 'open');
+  const isOver = !listing || !isUnderWay(tx, listing) || (isStale && listing.status !== 'open');
   return { listing, isOver };
 }
 
@@ -50,7 +48,9 @@ function takeFacts(tx, thread, { message, listings, listing, isOver, reading: { 
   const known = listings.find(
     (each) =>
       each.registration === plate &&
-      (each.status === 'open' ? isLive(tx, each) : each === listing && each.status === 'accepted'),
+      (each.status === 'open'
+        ? isUnderWay(tx, each)
+        : each === listing && each.status === 'accepted'),
   );
   if (known && known !== listing) return {};
   if (isOver && !known) startAfresh(tx, thread, listings);

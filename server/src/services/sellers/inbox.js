@@ -5,14 +5,17 @@ import { formatNumber } from '@dealer-car-buying/rules/formats';
 import * as SmsMessage from '../../models/SmsMessage.js';
 import * as SmsPicture from '../../models/SmsPicture.js';
 import * as Thread from '../../models/Thread.js';
+import { backOff } from '../../utils/backOff.js';
 import { Refusal } from '../../utils/errors.js';
 import { lockListing } from '../listings/lockListing.js';
 import { converse } from './converse.js';
+import { openIdsOf } from './listingsOfSeller.js';
 import { convertPictures } from './pictures.js';
 import { appendText, changeThread, handToStaff, startEnquiry } from './threads.js';
 
 const BATCH_SIZE = 20;
 const MAX_ATTEMPTS = 8;
+const RETRY_WAITS = { first: SECOND };
 
 const isLastAttempt = (attempts) => attempts + 1 >= MAX_ATTEMPTS;
 
@@ -53,8 +56,7 @@ export function storeText(context, { phone, gatewayId, body, sentAt, pictures = 
 
 async function lockOpenListings(tx, phone) {
   const listings = await Thread.listListings(tx.db, phone);
-  const openIds = listings.filter(({ status }) => status === 'open').map(({ id }) => id);
-  for (const id of openIds.sort()) await lockListing(tx, id);
+  for (const id of openIdsOf(listings).sort()) await lockListing(tx, id);
 }
 
 async function read(context, { id, phone, attempts }) {
@@ -83,7 +85,7 @@ const postpone = (context, { id, phone, attempts }) =>
       if (isGivenUp) handToStaff(tx, thread, 'message');
       return SmsMessage.update(tx.db, id, {
         attempts: attempts + 1,
-        dueAt: tx.clock.now() + 2 ** attempts * SECOND,
+        dueAt: tx.clock.now() + backOff(attempts + 1, RETRY_WAITS),
         ...(isGivenUp && { status: 'received' }),
       });
     }),

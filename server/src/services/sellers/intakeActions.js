@@ -1,15 +1,15 @@
 // What staff do to a thread. Each use case takes `(context, member, phone, input)`.
 import { readFields } from '@dealer-car-buying/rules/fields';
-import { hasEnded, statusAt } from '@dealer-car-buying/rules/lifecycle';
 import { LISTING_FIELDS, SELLER_FIELDS } from '@dealer-car-buying/rules/listingFields';
 import * as SmsMessage from '../../models/SmsMessage.js';
 import * as Thread from '../../models/Thread.js';
 import { Refusal, found } from '../../utils/errors.js';
 import { insertDraft } from '../listings/editListing.js';
 import { receiveText } from './inbox.js';
-import { cancelTexts, giveNotice, queueText } from './outgoing.js';
+import { isUnderWay } from './listingsOfSeller.js';
 import { drawPracticePictures } from './practice.js';
 import { askNext } from './questions.js';
+import { cancelTexts, giveNotice, queueText } from './queueTexts.js';
 import { changeThread, leaveQueue, startEnquiry, stopAsking, waitOnSeller } from './threads.js';
 
 const onThread = (change) => (context, member, phone, input) =>
@@ -18,10 +18,8 @@ const onThread = (change) => (context, member, phone, input) =>
     return changeThread(tx, phone, (thread) => change(tx, thread, { ...input, member }));
   });
 
-const listLive = async (tx, { phone }) =>
-  (await Thread.listListings(tx.db, phone)).filter(
-    (listing) => !hasEnded(statusAt(listing, tx.clock.now())),
-  );
+const listUnderWay = async (tx, { phone }) =>
+  (await Thread.listListings(tx.db, phone)).filter((listing) => isUnderWay(tx, listing));
 
 function requireTextable({ canText, optedOut }) {
   if (!canText) {
@@ -68,7 +66,7 @@ const settle = (thread) =>
 export const resolveThread = onThread((_tx, thread) => settle(thread));
 
 export const closeThread = onThread(async (tx, thread) => {
-  if ((await listLive(tx, thread)).length) {
+  if ((await listUnderWay(tx, thread)).length) {
     throw new Refusal('wrong_status', 'This seller has a listing under way. Withdraw it first');
   }
   stopAsking(settle(thread));
@@ -87,9 +85,10 @@ export const startAnotherEnquiry = onThread(async (tx, thread) => {
 export const draftFromThread = (context, member, phone) =>
   context.transact(async (tx) => {
     found(await Thread.find(tx.db, phone), 'Thread');
+    // Only locked and read here: `insertDraft` changes the thread itself.
     const thread = await changeThread(tx, phone, (locked) => locked);
-    const live = (await listLive(tx, thread)).find(({ id }) => id === thread.listingId);
-    if (live) return live;
+    const current = (await listUnderWay(tx, thread)).find(({ id }) => id === thread.listingId);
+    if (current) return current;
     const seller = { ...thread.facts, phone: thread.canText ? phone : null };
     return insertDraft(tx, member, {
       facts: readFields(LISTING_FIELDS, thread.facts, tx.clock.now()).values,

@@ -33,12 +33,12 @@ export async function viewThread({ db, clock }, phone) {
   return { thread, messages, pictures, listings, choices, photos, now };
 }
 
-export async function viewStatus({ db, clock, settings, sms }) {
+export async function viewStatus({ db, clock, settings, sms, mailer }) {
   const queuedAt = await SmsMessage.oldestQueuedAt(db);
   return {
     smsGateway: settings.SMS_GATEWAY,
     receivesPictures: sms.receivesPictures,
-    mailConfigured: Boolean(settings.SMTP_URL),
+    mailConfigured: Boolean(mailer),
     mailFailing: await Mail.isFailing(db, clock.now()),
     textsWaitingSince: queuedAt && clock.now() - queuedAt > SLOW_OUTBOX ? queuedAt : null,
   };

@@ -4,15 +4,16 @@ import { hasEnded } from '@dealer-car-buying/rules/lifecycle';
 import { isQuotingOpen } from '@dealer-car-buying/rules/quotes';
 import { REPLIES } from '@dealer-car-buying/rules/sellerWording';
 import { sendMenu } from './menus.js';
-import { cancelTexts, queueText, reply, takeReplyAllowance } from './outgoing.js';
 import { askNext } from './questions.js';
+import { cancelTexts, queueText, reply, takeReplyAllowance } from './queueTexts.js';
 import { describeStanding, sendStanding } from './standing.js';
 import { handToStaff, stopAsking } from './threads.js';
 
-const isUnderWay = ({ status }) => !hasEnded(status);
+// By the stored status, so that a seller is still answered until the expiry is recorded and told.
+const awaitsEnding = ({ status }) => !hasEnded(status);
 
 /** The listings that a seller wants word of: those under way, and the current enquiry's. */
-const isOfInterest = (thread, listing) => isUnderWay(listing) || listing.id === thread.listingId;
+const isOfInterest = (thread, listing) => awaitsEnding(listing) || listing.id === thread.listingId;
 
 /** Answers, and carries on with the questions if they are still being asked. */
 const replyAndAsk = (tx, thread, body) =>
@@ -29,7 +30,7 @@ function setOptedOut(thread, message, optedOut) {
 async function stop(tx, thread, { message, listings }) {
   if (!setOptedOut(thread, message, 1)) return;
   await cancelTexts(tx, thread);
-  if (listings.some(isUnderWay)) handToStaff(tx, thread, 'optedOut');
+  if (listings.some(awaitsEnding)) handToStaff(tx, thread, 'optedOut');
   const body = REPLIES.stopped(tx.settings.OPERATOR_NAME);
   await queueText(tx, thread, { kind: 'stopped', body });
 }

@@ -9,7 +9,7 @@ import * as Menu from '../../models/Menu.js';
 import * as Quote from '../../models/Quote.js';
 import * as SmsMessage from '../../models/SmsMessage.js';
 import { lockListing } from '../listings/lockListing.js';
-import { queueText, sendNews } from './outgoing.js';
+import { queueText, sendNews } from './queueTexts.js';
 import { changeSellerThread, waitOnSeller } from './threads.js';
 
 const BATCH_SIZE = 50;

@@ -3,15 +3,16 @@ import { DAY, SECOND } from '@dealer-car-buying/rules/durations';
 import { isQuotingOpen } from '@dealer-car-buying/rules/quotes';
 import * as Menu from '../../models/Menu.js';
 import * as SmsMessage from '../../models/SmsMessage.js';
+import { backOff } from '../../utils/backOff.js';
 import { lockListing } from '../listings/lockListing.js';
 import { buildMenu } from './menus.js';
-import { mayText, noteLostText } from './outgoing.js';
+import { mayText, noteLostText } from './queueTexts.js';
 import { changeThread, handToStaff, previewOf } from './threads.js';
 
 const BATCH_SIZE = 8;
 // Longer than a gateway is given to answer, so that two processes never send one text at once.
 const LEASE = 20 * SECOND;
-const LONGEST_BACK_OFF = 30 * SECOND;
+const RETRY_WAITS = { first: SECOND, longest: 30 * SECOND };
 const GIVE_UP_AFTER = DAY;
 
 /** The statuses that each outcome may replace. Receipts come in any order, and a long text has several. */
@@ -80,7 +81,7 @@ async function deliver(context, due) {
     );
     return context.clock.now() - storedAt >= GIVE_UP_AFTER ? 'failed' : null;
   });
-  const dueAt = context.clock.now() + Math.min(2 ** (attempts - 1) * SECOND, LONGEST_BACK_OFF);
+  const dueAt = context.clock.now() + backOff(attempts, RETRY_WAITS);
   await (outcome
     ? recordOutcome(context, id, outcome)
     : SmsMessage.update(context.db, id, { dueAt }));

@@ -3,7 +3,7 @@ import { MAX_REASKS, nextQuestion } from '@dealer-car-buying/rules/conversation'
 import { QUESTIONS, QUESTIONS_AGAIN, REPLIES } from '@dealer-car-buying/rules/sellerWording';
 import * as SmsMessage from '../../models/SmsMessage.js';
 import * as SmsPicture from '../../models/SmsPicture.js';
-import { reply } from './outgoing.js';
+import { reply } from './queueTexts.js';
 import { handToStaff, stopAsking, waitOnSeller } from './threads.js';
 
 async function findNext(tx, thread) {

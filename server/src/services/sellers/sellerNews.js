@@ -1,16 +1,13 @@
 // What the listing use cases tell the seller's conversation. Each runs under the listing's lock.
-import { isThanks } from '@dealer-car-buying/rules/conversation';
-import { MINUTE, SECOND } from '@dealer-car-buying/rules/durations';
 import { hasEnded } from '@dealer-car-buying/rules/lifecycle';
 import { reminderAt } from '@dealer-car-buying/rules/menuTiming';
 import { NEWS } from '@dealer-car-buying/rules/sellerWording';
 import * as Menu from '../../models/Menu.js';
 import * as SellerContact from '../../models/SellerContact.js';
-import * as SmsMessage from '../../models/SmsMessage.js';
 import * as SmsPicture from '../../models/SmsPicture.js';
 import * as Thread from '../../models/Thread.js';
 import { sendMenu, tellOfferGone } from './menus.js';
-import { cancelTexts, giveNotice, sendNews } from './outgoing.js';
+import { cancelTexts, giveNotice, sendNews } from './queueTexts.js';
 import { sendStanding } from './standing.js';
 import {
   changeSellerThread,
@@ -22,13 +19,6 @@ import {
   stopAsking,
   stopWaitingOnSeller,
 } from './threads.js';
-
-// A real gateway may still hold a text that was sent in time: briefly as a rule, and until its
-// next retry if we were down.
-const CARRIER_DELAY = 30 * SECOND;
-const RETRY_DELAY = 3 * MINUTE;
-
-const LATER_TEXTS_SHOWN = 5;
 
 const SETTLED_BY_DRAFT = ['readyForDraft', 'unclear', 'anotherCar', 'pictures'];
 const SETTLED_BY_ENDING = ['choiceInDoubt', 'unclearChoice', 'wantsToWithdraw', 'optedOut'];
@@ -138,30 +128,3 @@ export const choiceDismissed = (tx, listing) =>
 /** Staff tried to record an offer that no longer stands, so the seller needs the menu afresh. */
 export const resendMenu = (tx, listing) =>
   changeSellerThread(tx, listing, (thread) => sendMenu(tx, thread, listing));
-
-/** Whether a text that may be a choice has yet to arrive or be read, so that expiry must wait. */
-export async function mayHoldChoice(tx, listing) {
-  if (!listing.quoteCount || listing.choiceAt) return false;
-  const arrivesBy = Math.max(listing.closesAt + CARRIER_DELAY, tx.startedAt + RETRY_DELAY);
-  if (!tx.sms.isLocal && tx.clock.now() < arrivesBy) return true;
-  // The thread's lock makes a text that is being stored right now either seen here, or late.
-  const unread = await changeSellerThread(tx, listing, ({ phone }) =>
-    SmsMessage.findNextUnread(tx.db, phone),
-  );
-  return Boolean(unread) && unread.at < listing.closesAt;
-}
-
-/** What staff's listing shows of the conversation. `laterText` may take the choice back. */
-export async function describeSeller({ db }, { choiceMessageId }, phone) {
-  const thread = phone && (await Thread.find(db, phone));
-  const choice = choiceMessageId && (await SmsMessage.find(db, choiceMessageId));
-  const later = (choice ? await SmsMessage.listReceivedSince(db, choice) : [])
-    .map(({ body }) => body)
-    .filter((body) => body && !isThanks(body));
-  return {
-    optedOut: Boolean(thread?.optedOut),
-    wantsToWithdraw: Boolean(thread?.wantsToWithdraw),
-    choiceText: choice?.body ?? null,
-    laterText: later.slice(0, LATER_TEXTS_SHOWN).reverse().join('\n') || null,
-  };
-}

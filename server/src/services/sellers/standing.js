@@ -3,7 +3,7 @@ import { statusAt } from '@dealer-car-buying/rules/lifecycle';
 import { isQuotingOpen } from '@dealer-car-buying/rules/quotes';
 import { NEWS } from '@dealer-car-buying/rules/sellerWording';
 import * as Deal from '../../models/Deal.js';
-import { sendNews } from './outgoing.js';
+import { sendNews } from './queueTexts.js';
 
 export async function describeStanding({ db, clock }, listing) {
   const status = statusAt(listing, clock.now());

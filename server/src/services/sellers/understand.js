@@ -3,6 +3,7 @@ import { MENU_LIFE, cameBefore } from '@dealer-car-buying/rules/conversation';
 import { SECOND } from '@dealer-car-buying/rules/durations';
 import { readSellerText } from '@dealer-car-buying/rules/texts/readSellerText';
 import * as SmsMessage from '../../models/SmsMessage.js';
+import { openIdsOf } from './listingsOfSeller.js';
 import { listStandingOffers } from './menus.js';
 import { numberMayAnswerStaff } from './staffQuestions.js';
 
@@ -24,7 +25,7 @@ async function offersShown(tx, listing, menus) {
 }
 
 async function recallMenus(tx, message, listings) {
-  const openIds = listings.filter(({ status }) => status === 'open').map(({ id }) => id);
+  const openIds = openIdsOf(listings);
   const menus = (await SmsMessage.listSentMenus(tx.db, message.phone)).filter(
     (menu) =>
       cameBefore(menu, message) &&

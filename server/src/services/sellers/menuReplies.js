@@ -6,7 +6,7 @@ import { NEWS, REPLIES } from '@dealer-car-buying/rules/sellerWording';
 import * as Listing from '../../models/Listing.js';
 import { holdChoice } from '../listings/choice.js';
 import { listStandingOffers, sendMenu } from './menus.js';
-import { reply, sendNews, takeReplyAllowance } from './outgoing.js';
+import { reply, sendNews, takeReplyAllowance } from './queueTexts.js';
 import { handToStaff } from './threads.js';
 
 /** `chosen` is a listing whose earlier choice still waits, if there is one. */

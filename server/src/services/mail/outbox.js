@@ -1,14 +1,15 @@
 // Mail is written in the transaction of its cause, then sent by a job that retries with back-off.
-import { HOUR, MINUTE, SECOND } from '@dealer-car-buying/rules/durations';
+import { MINUTE, SECOND } from '@dealer-car-buying/rules/durations';
 import * as Mail from '../../models/Mail.js';
 import * as Member from '../../models/Member.js';
+import { backOff } from '../../utils/backOff.js';
 import { hasAccess, isInActiveTeam } from '../accounts/access.js';
 import { textOf } from './mailedCodes.js';
 
-const SENT_AT_ONCE = 5;
+const BATCH_SIZE = 5;
+// Longer than the mail server is given to answer, so that two processes never send one mail at once.
 const LEASE = 3 * MINUTE;
-const FIRST_RETRY = 5 * SECOND;
-const LONGEST_RETRY = HOUR / 4;
+const RETRY_WAITS = { first: 5 * SECOND, longest: 15 * MINUTE };
 
 export const wantsNotifications = (member) => hasAccess(member) && member.notificationsEnabled;
 
@@ -30,8 +31,8 @@ async function send(context, mail) {
     if (text) await mailer.send({ to: member.email, subject: mail.subject, text });
   } catch ({ message: reason, isFinal }) {
     log.warn({ memberId: member.id, reason, isFinal }, 'a mail was not sent');
-    const wait = Math.min(FIRST_RETRY * 2 ** (mail.attempts - 1), LONGEST_RETRY);
-    if (!isFinal) return Mail.postpone(db, mail.id, clock.now() + wait);
+    const dueAt = clock.now() + backOff(mail.attempts, RETRY_WAITS);
+    if (!isFinal) return Mail.postpone(db, mail.id, dueAt);
   }
   context.unmailedCodes.delete(mail.codeHash);
   return Mail.remove(db, mail.id);
@@ -40,7 +41,7 @@ async function send(context, mail) {
 export async function sendDueMail(context) {
   if (!context.mailer) return false;
   const now = context.clock.now();
-  const lease = { now, leaseEndsAt: now + LEASE, limit: SENT_AT_ONCE };
+  const lease = { now, leaseEndsAt: now + LEASE, limit: BATCH_SIZE };
   const mails = await Mail.claimDue(context.db, lease);
   await Promise.all(mails.map((mail) => send(context, mail)));
   return mails.length > 0;
