@@ -1,5 +1,5 @@
 // SQLite in one file, or in memory, with every commit flushed to disk.
-import { mkdirSync, writeFileSync } from 'node:fs';
+import { existsSync, mkdirSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import Database from 'better-sqlite3';
 import { Kysely, SqliteDialect } from 'kysely';
@@ -21,7 +21,7 @@ function amended(text, connection) {
 function openFile(file) {
   mkdirSync(path.dirname(file), { recursive: true, mode: 0o700 });
   // SQLite gives its journal files the mode of the database file.
-  writeFileSync(file, '', { flag: 'a', mode: 0o600 });
+  if (!existsSync(file)) writeFileSync(file, '', { flag: 'a', mode: 0o600 });
   return new Database(file);
 }
 

@@ -3,7 +3,7 @@ import { setImmediate as yieldToRequests } from 'node:timers/promises';
 import * as Session from '../../models/Session.js';
 import { hasAccess } from '../accounts/access.js';
 
-const STREAMS_PER_SLICE = 50;
+const STREAMS_PER_SLICE = 25;
 
 /** SQLite answers without yielding, so work on many streams goes in slices with requests between. */
 export async function inSlices(streams, work) {
