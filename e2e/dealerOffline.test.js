@@ -1,6 +1,10 @@
 // What a dealer's browser keeps, shows and forgets when the server is out of reach.
 import assert from 'node:assert/strict';
+import { appendFile, cp, mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
 import { test } from 'node:test';
+import { readSettings } from '../server/src/config/settings.js';
 import { assertAccessible, describeInBrowser, press, shown } from './support/browser.js';
 import {
   amountField,
@@ -13,9 +17,16 @@ import {
   stored,
 } from './support/dealer.js';
 
+const cachedPaths = (page) =>
+  page.evaluate(async () => {
+    const stores = await Promise.all((await caches.keys()).map((name) => caches.open(name)));
+    const requests = await Promise.all(stores.map((store) => store.keys()));
+    return requests.flat().map(({ url }) => url.replace(window.location.origin, ''));
+  });
+
 describeInBrowser('A dealer offline', ({ start, open }) => {
-  async function scene() {
-    const server = await start();
+  async function scene(options) {
+    const server = await start(options);
     const dealer = await server.addDealer();
     const listing = await server.publish({ conditionNotes: 'Hail on the bonnet' });
     const page = await open(server, { as: dealer });
@@ -90,6 +101,51 @@ describeInBrowser('A dealer offline', ({ start, open }) => {
     await page.goto(`${server.url}/app/new`);
     await storageHolds(page, 'Olga Oldest', false);
     assert.ok(!(await stored(page)).includes(oldest.seller.phone));
+  });
+
+  test('signing out leaves no photo in the browser', async () => {
+    const { dealer, listing, page } = await scene();
+    await cards(page, 'Camry').click();
+    await page.getByAltText('Photo 2').first().waitFor({ state: 'attached' });
+    const [{ url, cardUrl }] = (await dealer.get(`/listings/${listing.id}`)).photos;
+    const token = await page.evaluate(() => localStorage.getItem('sessionToken'));
+    assert.ok((await cachedPaths(page)).includes(cardUrl));
+    await press(page, 'Back');
+    await press(page, 'Settings');
+    await press(page, 'Sign out');
+    await button(page, 'Sign in').waitFor();
+    while (await page.evaluate("caches.has('photos')"));
+
+    // The token is dead, so only the browser's own cache could still answer for it.
+    const statusOf = (path) =>
+      page.evaluate(
+        async ([target, headers]) => (await fetch(target, { headers })).status,
+        [path, { Authorization: `Bearer ${token}` }],
+      );
+    assert.deepEqual([await statusOf(url), await statusOf(cardUrl)], [401, 401]);
+  });
+
+  test('the kept page gives way to a new release, and no reply of the API is kept', async (t) => {
+    const WEB_DIR = await mkdtemp(join(tmpdir(), 'release-'));
+    t.after(() => rm(WEB_DIR, { recursive: true }));
+    const filter = (file) => !/\.(br|gz)$/.test(file);
+    await cp(readSettings({ WEB_DIR: process.env.WEB_DIR }).WEB_DIR, WEB_DIR, {
+      recursive: true,
+      filter,
+    });
+    const { server, page } = await scene({ env: { WEB_DIR } });
+    await page.evaluate('navigator.serviceWorker.ready.then(() => true)');
+
+    await appendFile(join(WEB_DIR, 'index.html'), '<meta name="next-release">');
+    await page.reload();
+    await cards(page).waitFor();
+    await server.pause();
+    await page.reload();
+    await offlineBanner(page).waitFor();
+    assert.equal(await page.locator('meta[name="next-release"]').count(), 1);
+    const notPhotos = (await cachedPaths(page)).filter((path) => !path.includes('/photos/'));
+    assert.deepEqual(notPhotos, ['/app/']);
+    await server.resume();
   });
 
   test('a suspended dealership’s cache is wiped', async () => {

@@ -3,6 +3,9 @@ import { Image } from 'expo-image';
 import { useMemo } from 'react';
 import { bearer, SERVER_URL } from '../config/server';
 
+/** Whether a photo that has a source is sure to show. */
+export const SOURCE_IS_LOADED = false;
+
 /** The image source for a photo's path on our server. */
 export const usePhotoSource = (path, token) =>
   useMemo(() => (path ? { uri: SERVER_URL + path, headers: bearer(token) } : null), [path, token]);

@@ -1,37 +1,49 @@
 // Loads photos with the session token on the web, where expo-image would fetch again on each mount.
+// They bypass the browser's own cache, which a page cannot wipe at sign-out.
 import { useEffect, useReducer } from 'react';
 import { bearer, SERVER_URL } from '../config/server';
 
-const MOST_PHOTOS_KEPT = 600;
+const MOST_IN_MEMORY = 600;
+const MOST_ON_DISK = 400;
+const DISK = 'photos';
 
-const sources = new Map();
+const held = new Map();
 const downloads = new Map();
+let session = new AbortController();
+
+// A browser gives a page this storage over HTTPS and on localhost only, and may refuse it even then.
+const readDisk = (path) => window.caches?.match(path, { cacheName: DISK }).catch(() => undefined);
 
 function forget(path) {
-  URL.revokeObjectURL(sources.get(path).uri);
-  sources.delete(path);
+  URL.revokeObjectURL(held.get(path).source.uri);
+  held.delete(path);
 }
 
-async function download(path, token) {
-  const reply = await fetch(SERVER_URL + path, { headers: bearer(token) });
-  if (!reply.ok) return;
-  sources.set(path, { uri: URL.createObjectURL(await reply.blob()) });
-  if (sources.size > MOST_PHOTOS_KEPT) forget(sources.keys().next().value);
+async function download(path, token, { signal }) {
+  const reply =
+    (await readDisk(path)) ??
+    (await fetch(SERVER_URL + path, { headers: bearer(token), cache: 'no-store', signal }));
+  const picture = await reply.blob();
+  if (!reply.ok || signal.aborted) return;
+  held.set(path, { picture, source: { uri: URL.createObjectURL(picture) } });
+  if (held.size > MOST_IN_MEMORY) forget(held.keys().next().value);
 }
 
 /** A failed download leaves the stand-in showing, and is tried again at the next mount. */
 function downloadOnce(path, token) {
   if (!downloads.has(path)) {
     const done = () => downloads.delete(path);
-    downloads.set(path, download(path, token).then(done, done));
+    downloads.set(path, download(path, token, session).then(done, done));
   }
   return downloads.get(path);
 }
 
+export const SOURCE_IS_LOADED = true;
+
 /** The image source for a photo's path on our server, or null until it has loaded. */
 export function usePhotoSource(path, token) {
   const [, redraw] = useReducer((count) => count + 1, 0);
-  const source = sources.get(path) ?? null;
+  const source = held.get(path)?.source ?? null;
 
   useEffect(() => {
     if (path && token && !source) downloadOnce(path, token).then(redraw);
@@ -40,7 +52,23 @@ export function usePhotoSource(path, token) {
   return source;
 }
 
-export const forgetPhotos = async () => [...sources.keys()].forEach(forget);
+export async function forgetPhotos() {
+  session.abort();
+  session = new AbortController();
+  [...held.keys()].forEach(forget);
+  await window.caches?.delete(DISK);
+}
 
-/** Downloads a photo before it is first shown. The browser's cache keeps it over a reload. */
-export const keepPhoto = (path, token) => sources.has(path) || downloadOnce(path, token);
+async function putOnDisk(path, { signal }) {
+  const disk = !signal.aborted && held.has(path) && (await window.caches?.open(DISK));
+  if (!disk) return;
+  await disk.put(path, new Response(held.get(path).picture));
+  for (const oldest of (await disk.keys()).slice(0, -MOST_ON_DISK)) await disk.delete(oldest);
+}
+
+/** Downloads a photo before it is first shown, and keeps it over a reload. */
+export async function keepPhoto(path, token) {
+  const askedIn = session;
+  if (!held.has(path)) await downloadOnce(path, token);
+  await putOnDisk(path, askedIn).catch(() => {});
+}

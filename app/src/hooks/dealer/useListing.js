@@ -2,7 +2,7 @@
 import { useEffect, useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import { listingActions } from '../../store/listings/listingsSlice';
-import { loadListing, markRead } from '../../store/listings/listingThunks';
+import { keepFirstPhoto, loadListing, markRead } from '../../store/listings/listingThunks';
 import { selectListing, selectVersion } from '../../store/listings/selectors';
 import { FAILURES } from '../../utils/failures';
 import { useOffline } from '../useOffline';
@@ -26,7 +26,11 @@ export function useListing(id) {
   }, [dispatch, id, offline, version, isHeld]);
 
   useEffect(() => {
-    if (isHeld) setTimeout(() => dispatch(markRead(id)), AFTER_FIRST_DRAW_MS);
+    if (!isHeld) return;
+    setTimeout(() => {
+      dispatch(markRead(id));
+      dispatch(keepFirstPhoto(id));
+    }, AFTER_FIRST_DRAW_MS);
   }, [dispatch, id, isHeld]);
 
   return {

@@ -33,10 +33,14 @@ export const loadListing = (id) => async (dispatch) => {
   return error;
 };
 
+export const keepFirstPhoto = (id) => (_dispatch, getState) => {
+  const [photo] = selectListing(getState(), id)?.photos ?? [];
+  return photo && keepPhoto(photo.cardUrl, selectToken(getState()));
+};
+
 /** Fetches a listing's first photo and its detail, so that both are there offline. */
 export const prefetchListing = (id) => async (dispatch, getState) => {
-  const [photo] = selectListing(getState(), id)?.photos ?? [];
-  if (photo) await keepPhoto(photo.cardUrl, selectToken(getState()));
+  await dispatch(keepFirstPhoto(id));
   if (selectListing(getState(), id)) await dispatch(loadListing(id));
 };
 
