@@ -2,7 +2,13 @@
 import { HOUR, SECOND } from '@dealer-car-buying/rules/durations';
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { assertAccessible, describeInBrowser, press, shown } from './support/browser.js';
+import {
+  assertAccessible,
+  describeInBrowser,
+  press,
+  shown,
+  SMALL_PHONE,
+} from './support/browser.js';
 import { badgeReads, button, cards, openTab } from './support/dealer.js';
 
 const NOTHING_NEW = 'No new cars in your buying area';
@@ -107,6 +113,31 @@ describeInBrowser('The dealer’s lists', ({ start, open }) => {
     assert.deepEqual(await reading.boundingBox(), place);
     await press(page, '1 new car');
     await cards(page).first().getByText('Arrival').waitFor();
+
+    const searchBox = await page.getByRole('searchbox').elementHandle();
+    const waitForTop = (atTop) =>
+      page.waitForFunction(
+        ([box, wanted]) => box.getBoundingClientRect().top > 0 === wanted,
+        [searchBox, atTop],
+      );
+    await page.mouse.move(200, 400);
+    await page.mouse.wheel(0, 2000);
+    await waitForTop(false);
+    await openTab(page, 'New');
+    await waitForTop(true);
+  });
+
+  test('large text never breaks the total on offer over two lines', async () => {
+    const server = await start();
+    const dealer = await server.addDealer();
+    await server.quote(dealer, await server.publish(), 1_250_000);
+    const page = await open(server, { as: dealer, path: 'quotes', viewport: SMALL_PHONE });
+    const total = shown(page, '$1,250,000');
+    await shown(page, 'Total on offer').waitFor();
+    await total.evaluate(({ style }) => style.setProperty('font-size', '40px'));
+
+    const { x, width, height } = await total.boundingBox();
+    assert.ok(height < 60 && x + width < SMALL_PHONE.width);
   });
 
   test('a pass marks a car read, can be undone, and is this member’s alone', async () => {

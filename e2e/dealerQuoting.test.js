@@ -5,6 +5,7 @@ import { test } from 'node:test';
 import { assertAccessible, describeInBrowser, DESK, press, shown } from './support/browser.js';
 import {
   amountField,
+  badgeReads,
   button,
   cards,
   offlineBanner,
@@ -84,6 +85,21 @@ describeInBrowser('Quoting', ({ start, open }) => {
     await assertAccessible(page);
   });
 
+  test('a car opened from My Quotes leads with Raise quote, also once it has expired', async () => {
+    const { server, dealer, listing, page } = await scene({ path: 'quotes' });
+    await server.publish({ model: 'Corolla' });
+    await server.quote(dealer, listing, 18_000);
+    await badgeReads(page, 1);
+    await cards(page, 'Camry').click();
+    await button(page, 'Raise quote').waitFor();
+    assert.equal(await button(page, 'Next car').count(), 0);
+
+    server.clock.advance(48 * HOUR);
+    await page.reload();
+    await shown(page, 'Time ran out with no offer accepted.').waitFor();
+    assert.ok(await button(page, 'Raise quote').isDisabled());
+  });
+
   test('acceptance check 6: the winner gets the seller, and the loser nothing', async () => {
     const { server, dealer, listing, page } = await scene({ path: 'deals', viewport: DESK });
     const rival = await server.addDealer();
@@ -122,9 +138,12 @@ describeInBrowser('Quoting', ({ start, open }) => {
       }
       await enter('18,50');
       await press(page, 'Submit quote');
-      await shown(page, AMOUNT_ERROR).waitFor();
+      await shown(page, 'This is not a clear amount in whole dollars').waitFor();
       assert.equal(await field.inputValue(), '18,50');
     }
+
+    await submitAmount(page, '499');
+    await shown(page, AMOUNT_ERROR).waitFor();
 
     await type('18500');
     await field.press('Backspace');
@@ -132,6 +151,25 @@ describeInBrowser('Quoting', ({ start, open }) => {
     for (const key of ['Home', 'ArrowRight', '7', '2']) await field.press(key);
     assert.equal(await field.inputValue(), '172,850');
     assert.equal(await savedAmounts(), undefined);
+  });
+
+  test('a typed amount waits for its own car, until it has been quoted', async () => {
+    const { server, page } = await scene();
+    await server.publish({ model: 'Corolla' });
+    const leave = () => press(page, 'Back').then(() => press(page, 'Back'));
+    await startQuote(page, 'Camry');
+    await page.keyboard.type('185');
+    await leave();
+    await startQuote(page, 'Corolla');
+    assert.equal(await amountField(page).inputValue(), '');
+    await leave();
+
+    await startQuote(page, 'Camry');
+    await page.keyboard.type('00');
+    assert.equal(await amountField(page).inputValue(), '18,500');
+    await press(page, 'Submit quote');
+    await press(page, 'Raise quote');
+    assert.equal(await amountField(page).inputValue(), '');
   });
 
   test('an outlying amount is asked about twice', async () => {

@@ -37,7 +37,7 @@ test('a dealer quotes, raises, wins, calls the seller and completes the deal', a
   await press('Quote');
   await typeAmount('18,50');
   await press('Submit quote');
-  expect(await screen.findByText(/^Enter a whole-dollar amount/)).toBeOnTheScreen();
+  expect(await screen.findByText(/^This is not a clear amount/)).toBeOnTheScreen();
   await typeAmount('18000.00');
   await press('Submit quote');
 
@@ -104,6 +104,9 @@ test('photos move on by a swipe, and zoom by a double tap or a pinch', async () 
   fireEvent(screen.getByLabelText('Photo 1'), 'layout', { nativeEvent: { layout } });
   await gesture('carousel-drag', [{ state: State.END, translationX: -250, velocityX: 0 }]);
   expect(await screen.findByText('2 of 3')).toBeOnTheScreen();
+
+  const stackScreens = screen.UNSAFE_getAllByType('RNSScreen');
+  expect(stackScreens.at(-1).props.fullScreenSwipeEnabled).toBe('false');
 
   await press('Enlarge photos');
   await gesture('viewer-double-tap', [{ x: 200, y: 130 }]);

@@ -72,6 +72,7 @@ export const LAYOUT = {
   railUpTo: 900,
   sidebarWidth: 240,
   railWidth: 70,
+  twoColumnsFrom: 820,
   formWidth: 720,
   pageWidth: 1200,
 };

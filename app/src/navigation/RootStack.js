@@ -3,6 +3,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { StyleSheet, View } from 'react-native';
 import { useLayout } from '../hooks/useLayout';
 import HomeTabs from './HomeTabs';
+import Scene, { STACK_OPTIONS } from './Scene';
 import ScreenFrame from './ScreenFrame';
 import Sidebar from './Sidebar';
 
@@ -16,7 +17,7 @@ export default function RootStack({ screens }) {
   return (
     <Stack.Navigator
       initialRouteName={home}
-      screenOptions={{ headerShown: false }}
+      screenOptions={STACK_OPTIONS}
       layout={({ state, navigation, children }) => (
         <View style={styles.row}>
           {wide && signedIn && <Sidebar screens={screens} state={state} navigation={navigation} />}
@@ -24,7 +25,15 @@ export default function RootStack({ screens }) {
         </View>
       )}
     >
-      {signedIn && <Stack.Screen name="Tabs">{() => <HomeTabs tabs={tabs} />}</Stack.Screen>}
+      {signedIn && (
+        <Stack.Screen name="Tabs">
+          {() => (
+            <Scene>
+              <HomeTabs tabs={tabs} />
+            </Scene>
+          )}
+        </Stack.Screen>
+      )}
       {stack.map(({ name, title, component }) => (
         <Stack.Screen
           key={name}
@@ -32,9 +41,11 @@ export default function RootStack({ screens }) {
           component={component}
           options={{ title }}
           layout={({ navigation, children }) => (
-            <ScreenFrame title={title} navigation={navigation}>
-              {children}
-            </ScreenFrame>
+            <Scene>
+              <ScreenFrame title={title} navigation={navigation}>
+                {children}
+              </ScreenFrame>
+            </Scene>
           )}
         />
       ))}

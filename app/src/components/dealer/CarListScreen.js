@@ -1,7 +1,8 @@
 // The frame of a dealer's list: refresh, the offline banner, and as many columns as fit.
 import { formatMoment } from '@dealer-car-buying/rules/formats';
+import { useScrollToTop } from '@react-navigation/native';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
-import { createElement, useCallback } from 'react';
+import { createElement, useCallback, useRef } from 'react';
 import { LAYOUT } from '../../constants/theme';
 import { useOpenListing } from '../../hooks/dealer/useOpenListing';
 import { useLayout } from '../../hooks/useLayout';
@@ -12,6 +13,8 @@ import List from '../lists/List';
 import CarSkeletons from './CarSkeletons';
 
 const NARROWEST_TILE = 330;
+// On a weak signal the next page needs a long head start.
+const SCREENS_LOADED_AHEAD = 3;
 
 /** `view` is from useListingView. Each row is a `card` with `cardProps`, which must be memoised. */
 export default function CarListScreen({
@@ -21,10 +24,14 @@ export default function CarListScreen({
   action,
   banner,
   children,
+  ref,
   ...listProps
 }) {
   const { contentWidth } = useLayout();
   const open = useOpenListing();
+  const ownRef = useRef(null);
+  const listRef = ref ?? ownRef;
+  useScrollToTop(listRef);
   const columns = Math.floor(Math.min(contentWidth, LAYOUT.pageWidth) / NARROWEST_TILE) || 1;
   const tile = columns > 1;
 
@@ -62,10 +69,12 @@ export default function CarListScreen({
       <List
         {...list}
         {...listProps}
+        ref={listRef}
         error={hasRows ? undefined : list.error}
         columns={columns}
         renderItem={renderItem}
         skeleton={<CarSkeletons columns={columns} />}
+        onEndReachedThreshold={SCREENS_LOADED_AHEAD}
         keyboardDismissMode="on-drag"
       />
       {children}

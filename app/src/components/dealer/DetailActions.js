@@ -1,12 +1,11 @@
 // The buttons of a listing that has not been won: Quote, and beside it Pass or Next car.
-import { standingAmount } from '@dealer-car-buying/rules/quotes';
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { StyleSheet, View } from 'react-native';
 import Button from '../controls/Button';
 
-/** `onNext` is left out when New holds no other car. */
+/** `onNext` is left out when there is no car to go on to. */
 export default function DetailActions({ listing, isOpen, offline, onQuote, onToggle, onNext }) {
   const { myQuote, passed } = listing;
   const canPass = isOpen && !myQuote;
@@ -25,7 +24,7 @@ export default function DetailActions({ listing, isOpen, offline, onQuote, onTog
       )}
       <Button
         variant={leadsOn ? 'secondary' : 'primary'}
-        title={standingAmount(myQuote) ? 'Raise quote' : 'Quote'}
+        title={myQuote && myQuote.status !== 'withdrawn' ? 'Raise quote' : 'Quote'}
         disabled={!isOpen || offline}
         onPress={onQuote}
         style={styles.share}

@@ -1,14 +1,14 @@
 // The whole of Listing detail, for a listing that has loaded: one column on a phone, two on a desk.
 import { carTitle } from '@dealer-car-buying/rules/formats';
-import { useDeferredValue } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { SPACING } from '../../constants/theme';
+import { LAYOUT, SPACING } from '../../constants/theme';
 import { useQuotingOpen } from '../../hooks/dealer/useCountdown';
 import { useDealCompletion } from '../../hooks/dealer/useDealCompletion';
 import { useLayout } from '../../hooks/useLayout';
 import ConfirmDialog from '../feedback/ConfirmDialog';
 import FailureBanner from '../feedback/FailureBanner';
 import OfflineBanner from '../feedback/OfflineBanner';
+import AfterFirstDraw from '../layout/AfterFirstDraw';
 import Screen from '../layout/Screen';
 import { ConditionFacts, VehicleFacts } from './CarFacts';
 import DetailActions from './DetailActions';
@@ -17,18 +17,19 @@ import OutcomeBanner from './OutcomeBanner';
 import OwnQuote from './OwnQuote';
 import PhotoCarousel from './PhotoCarousel';
 import SellerActions from './SellerActions';
-
-const TWO_COLUMNS_FROM = 820;
+import TwoColumns from './TwoColumns';
 
 export default function ListingDetail({ listing, offline, error, onRetry, ...handlers }) {
-  const twoColumns = useLayout().contentWidth >= TWO_COLUMNS_FROM;
+  const twoColumns = useLayout().contentWidth >= LAYOUT.twoColumnsFrom;
   const isOpen = useQuotingOpen(listing);
   const completion = useDealCompletion();
-  // What lies below the first screenful is drawn just after it.
-  const isDrawn = useDeferredValue(true, false);
 
   const actions = !listing.deal && (
-    <DetailActions listing={listing} isOpen={isOpen} offline={offline} {...handlers} />
+    <View style={styles.actions}>
+      <AfterFirstDraw>
+        <DetailActions listing={listing} isOpen={isOpen} offline={offline} {...handlers} />
+      </AfterFirstDraw>
+    </View>
   );
   const photos = <PhotoCarousel listing={listing} roomy={twoColumns} />;
   const standing = listing.myQuote && (
@@ -49,8 +50,16 @@ export default function ListingDetail({ listing, offline, error, onRetry, ...han
       {!standingLeads && standing}
     </>
   );
-  const condition = isDrawn && <ConditionFacts listing={listing} />;
-  const vehicle = isDrawn && <VehicleFacts listing={listing} />;
+  const condition = (
+    <AfterFirstDraw>
+      <ConditionFacts listing={listing} />
+    </AfterFirstDraw>
+  );
+  const vehicle = (
+    <AfterFirstDraw>
+      <VehicleFacts listing={listing} />
+    </AfterFirstDraw>
+  );
 
   const banner = (
     <>
@@ -65,19 +74,20 @@ export default function ListingDetail({ listing, offline, error, onRetry, ...han
       width={twoColumns ? 'page' : 'form'}
       banner={banner}
       footer={!twoColumns && actions}
-      contentStyle={twoColumns ? styles.columns : styles.edgeToEdge}
+      contentStyle={!twoColumns && styles.edgeToEdge}
     >
       {twoColumns ? (
-        <>
-          <View style={styles.left}>
-            {photos}
-            {condition}
-          </View>
-          <View style={styles.right}>
-            {pricing}
-            {vehicle}
-          </View>
-        </>
+        <TwoColumns
+          wider={
+            <>
+              {photos}
+              {condition}
+            </>
+          }
+        >
+          {pricing}
+          {vehicle}
+        </TwoColumns>
       ) : (
         <>
           {photos}
@@ -88,15 +98,13 @@ export default function ListingDetail({ listing, offline, error, onRetry, ...han
           </View>
         </>
       )}
-      <ConfirmDialog {...completion.dialog} />
+      {listing.deal && <ConfirmDialog {...completion.dialog} />}
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
   edgeToEdge: { padding: 0, gap: 0 },
+  actions: { minHeight: LAYOUT.fieldHeight },
   cards: { padding: SPACING.md, gap: SPACING.md },
-  columns: { flexDirection: 'row', alignItems: 'flex-start', padding: SPACING.lg, gap: SPACING.lg },
-  left: { flex: 1, gap: SPACING.md },
-  right: { width: 400, gap: SPACING.md },
 });

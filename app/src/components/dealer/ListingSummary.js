@@ -7,14 +7,39 @@ import Users from 'lucide-react-native/icons/users';
 import { StyleSheet, Text, View } from 'react-native';
 import { SPACING, TEXT } from '../../constants/theme';
 import IconRow from '../display/IconRow';
+import AfterFirstDraw from '../layout/AfterFirstDraw';
 import Card from '../layout/Card';
 import Figure from './Figure';
 import TimeLeft from './TimeLeft';
 import { describeBuild, describePlace, describeRivals } from './wording';
 
-export default function ListingSummary({ listing, isOpen, children }) {
-  const { askingPrice, closesAt, odometerKm, status } = listing;
+function KeyFacts({ listing, isOpen }) {
+  const { closesAt, odometerKm, status } = listing;
   const ranItsWindow = status === 'open' || status === 'expired';
+
+  return (
+    <>
+      {' '}
+      <IconRow icon={Gauge} style={styles.fact}>
+        {formatKilometres(odometerKm)}
+      </IconRow>
+      <IconRow icon={MapPin} style={styles.fact}>
+        {describePlace(listing)}
+      </IconRow>
+      <IconRow icon={Users} style={styles.fact}>
+        {describeRivals(listing)}
+      </IconRow>
+      {ranItsWindow && (
+        <IconRow icon={CalendarClock} style={styles.fact}>
+          {`${isOpen ? 'Closes' : 'Closed'} ${formatMoment(closesAt)}`}
+        </IconRow>
+      )}
+    </>
+  );
+}
+
+export default function ListingSummary({ listing, isOpen, children }) {
+  const { askingPrice, closesAt } = listing;
 
   return (
     <Card style={styles.card}>
@@ -26,23 +51,14 @@ export default function ListingSummary({ listing, isOpen, children }) {
       </View>
       <View style={styles.price}>
         <Figure label="Asking price" amount={askingPrice} textStyle={TEXT.display} />
-        {isOpen && <TimeLeft closesAt={closesAt} style={styles.time} />}
+        <AfterFirstDraw>
+          {isOpen && <TimeLeft closesAt={closesAt} style={styles.time} />}
+        </AfterFirstDraw>
       </View>
       <View style={styles.facts}>
-        <IconRow icon={Gauge} style={styles.fact}>
-          {formatKilometres(odometerKm)}
-        </IconRow>
-        <IconRow icon={MapPin} style={styles.fact}>
-          {describePlace(listing)}
-        </IconRow>
-        <IconRow icon={Users} style={styles.fact}>
-          {describeRivals(listing)}
-        </IconRow>
-        {ranItsWindow && (
-          <IconRow icon={CalendarClock} style={styles.fact}>
-            {`${isOpen ? 'Closes' : 'Closed'} ${formatMoment(closesAt)}`}
-          </IconRow>
-        )}
+        <AfterFirstDraw>
+          <KeyFacts listing={listing} isOpen={isOpen} />
+        </AfterFirstDraw>
       </View>
       {children}
     </Card>

@@ -30,7 +30,6 @@ export default function PhotoPager({ photos, index, onIndex, whole, zoomed, onZo
   }, [index]);
 
   function followSwipe({ currentTarget }) {
-    if (currentTarget.clientWidth === 0) return;
     inView.current = photoInView(currentTarget);
     onIndex(inView.current);
   }

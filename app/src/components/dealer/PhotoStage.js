@@ -1,10 +1,10 @@
 // The pager with its controls: arrows, arrow keys, a count, and buttons in the corner.
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import { useDeferredValue } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import { COLORS, RADIUS, SPACING, TEXT } from '../../constants/theme';
 import IconButton from '../controls/IconButton';
+import AfterFirstDraw from '../layout/AfterFirstDraw';
 import PhotoPager from './PhotoPager';
 
 const KEY_STEPS = { ArrowLeft: -1, ArrowRight: 1 };
@@ -16,8 +16,6 @@ function OverlayButton(button) {
 /** `total` can be more than the photos that have loaded. `buttons` are IconButton props. */
 export default function PhotoStage({ total, buttons, style, ...pager }) {
   const { photos, index, onIndex, zoomed } = pager;
-  // The photo is drawn first, and the buttons over it just after.
-  const isDrawn = useDeferredValue(true, Boolean(pager.whole));
   const step = (by) => onIndex((index + by + photos.length) % photos.length);
 
   function stepByKey(event) {
@@ -29,17 +27,20 @@ export default function PhotoStage({ total, buttons, style, ...pager }) {
   return (
     <View style={[styles.stage, style]} onKeyDown={stepByKey}>
       <PhotoPager {...pager} />
-      {isDrawn && photos.length > 1 && (
-        <View style={[styles.group, { bottom: SPACING.sm }]}>
-          <OverlayButton icon={ChevronLeft} label="Previous photo" onPress={() => step(-1)} />
-          <OverlayButton icon={ChevronRight} label="Next photo" onPress={() => step(1)} />
+      <AfterFirstDraw>
+        {photos.length > 1 && (
+          <View style={[styles.group, { bottom: SPACING.sm }]}>
+            <OverlayButton icon={ChevronLeft} label="Previous photo" onPress={() => step(-1)} />
+            <OverlayButton icon={ChevronRight} label="Next photo" onPress={() => step(1)} />
+          </View>
+        )}
+        <View style={[styles.group, { top: SPACING.sm }]}>
+          {buttons.map((button, position) => (
+            <OverlayButton key={position} size={20} {...button} />
+          ))}
         </View>
-      )}
-      <View style={[styles.group, { top: SPACING.sm }]}>
-        {isDrawn &&
-          buttons.map((button, position) => <OverlayButton key={position} size={20} {...button} />)}
-      </View>
-      <Text aria-live="polite" style={styles.count}>{`${index + 1} of ${total}`}</Text>
+        <Text aria-live="polite" style={styles.count}>{`${index + 1} of ${total}`}</Text>
+      </AfterFirstDraw>
     </View>
   );
 }

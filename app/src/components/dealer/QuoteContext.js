@@ -28,7 +28,7 @@ export default function QuoteContext({ listing }) {
 
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', gap: 12, padding: 12 },
-  photo: { width: 88, minHeight: 62, borderRadius: RADIUS.control },
+  photo: { width: 88, minHeight: 62, maxHeight: 72, borderRadius: RADIUS.control },
   words: { flex: 1, gap: SPACING.xs },
   figures: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.lg },
 });

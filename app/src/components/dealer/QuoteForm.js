@@ -4,7 +4,7 @@ import { AMOUNT, isWithin } from '@dealer-car-buying/rules/limits';
 import { QUICK_RAISES, standingAmount } from '@dealer-car-buying/rules/quotes';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { StyleSheet, Text } from 'react-native';
-import { SPACING, TEXT } from '../../constants/theme';
+import { LAYOUT, SPACING, TEXT } from '../../constants/theme';
 import { useQuotingOpen } from '../../hooks/dealer/useCountdown';
 import { useQuoteForm } from '../../hooks/dealer/useQuoteForm';
 import { useLayout } from '../../hooks/useLayout';
@@ -18,7 +18,9 @@ import Row from '../layout/Row';
 import Screen from '../layout/Screen';
 import AmountField from './AmountField';
 import OutcomeBanner from './OutcomeBanner';
+import PhotoCarousel from './PhotoCarousel';
 import QuoteContext from './QuoteContext';
+import TwoColumns from './TwoColumns';
 import { compareWithAsking, describeRivals } from './wording';
 
 const OFFLINE = (
@@ -32,7 +34,8 @@ function describeDoubt(amount, listing) {
 }
 
 export default function QuoteForm({ listing, offline, onSaved }) {
-  const { wide } = useLayout();
+  const { wide, contentWidth } = useLayout();
+  const twoColumns = contentWidth >= LAYOUT.twoColumnsFrom;
   const isOpen = useQuotingOpen(listing);
   const { amount, field, failure, busy, submit, raiseBy, secondAsk } = useQuoteForm(
     listing,
@@ -54,14 +57,9 @@ export default function QuoteForm({ listing, offline, onSaved }) {
     </>
   );
 
-  return (
-    <Screen
-      title={isRaise ? 'Raise quote' : 'Quote'}
-      subtitle={joinFacts(formatKilometres(listing.odometerKm), describeRivals(listing))}
-      banner={isOpen ? offline && OFFLINE : <OutcomeBanner listing={listing} />}
-      footer={inFooter && actions}
-      contentStyle={wide ? styles.desk : styles.phone}
-    >
+  const form = (
+    <>
+      {' '}
       <QuoteContext listing={listing} />
       <AmountField
         {...field}
@@ -91,6 +89,23 @@ export default function QuoteForm({ listing, offline, onSaved }) {
         Other dealers never see your amount. You can raise it until the seller decides, but never
         lower it.
       </Text>
+    </>
+  );
+
+  return (
+    <Screen
+      title={isRaise ? 'Raise quote' : 'Quote'}
+      subtitle={joinFacts(formatKilometres(listing.odometerKm), describeRivals(listing))}
+      banner={isOpen ? offline && OFFLINE : <OutcomeBanner listing={listing} />}
+      footer={inFooter && actions}
+      width={twoColumns ? 'page' : 'form'}
+      contentStyle={styles.content}
+    >
+      {twoColumns ? (
+        <TwoColumns wider={<PhotoCarousel listing={listing} roomy />}>{form}</TwoColumns>
+      ) : (
+        form
+      )}
       <ConfirmDialog
         {...secondAsk}
         title={`Quote ${formatDollars(amount)}?`}
@@ -103,7 +118,6 @@ export default function QuoteForm({ listing, offline, onSaved }) {
 }
 
 const styles = StyleSheet.create({
-  phone: { gap: 12 },
-  desk: { maxWidth: 520, paddingTop: SPACING.xl },
+  content: { gap: 12 },
   raises: { gap: SPACING.sm },
 });

@@ -25,12 +25,16 @@ const styles = StyleSheet.create({
   tile: {
     ...SHADOWS.card,
     flexDirection: 'row',
+    flexWrap: 'wrap',
+    rowGap: SPACING.sm,
+    overflow: 'hidden',
     paddingVertical: 12,
     borderRadius: RADIUS.tile,
     backgroundColor: COLORS.slate,
   },
-  total: { flexGrow: 1, flexShrink: 1, paddingHorizontal: SPACING.md },
-  divided: { borderLeftWidth: 1, borderLeftColor: COLORS.textSecondary },
+  total: { flexGrow: 1, paddingHorizontal: SPACING.md },
+  // When large text sends it to a line of its own, the divider falls outside the tile.
+  divided: { marginLeft: -1, borderLeftWidth: 1, borderLeftColor: COLORS.textSecondary },
   value: { ...TEXT.headline, color: COLORS.textOnBrand },
   label: { ...TEXT.label, color: COLORS.textOnBrand },
 });

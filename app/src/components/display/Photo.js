@@ -5,7 +5,7 @@ import { memo, useContext } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { COLORS } from '../../constants/theme';
 import { TokenContext } from '../../context/TokenContext';
-import { usePhotoSource } from '../../services/photoCache';
+import { SOURCE_IS_LOADED, usePhotoSource } from '../../services/photoCache';
 
 /** `previewUrl` is a smaller copy, which shows until the photo itself has loaded. */
 function Photo({ url, previewUrl, label = '', fit = 'cover', style, ...rest }) {
@@ -15,7 +15,9 @@ function Photo({ url, previewUrl, label = '', fit = 'cover', style, ...rest }) {
 
   return (
     <View style={[styles.frame, style]}>
-      {(!source || fit === 'cover') && <Car aria-hidden size={32} color={COLORS.pale} />}
+      {(!source || (fit === 'cover' && !SOURCE_IS_LOADED)) && (
+        <Car aria-hidden size={32} color={COLORS.pale} />
+      )}
       {source && (
         <Image
           source={source}
@@ -24,7 +26,8 @@ function Photo({ url, previewUrl, label = '', fit = 'cover', style, ...rest }) {
           accessibilityLabel={label}
           contentFit={fit}
           cachePolicy="memory-disk"
-          recyclingKey={url}
+          loading="eager"
+          recyclingKey={previewUrl ?? url}
           style={StyleSheet.absoluteFill}
           {...rest}
         />

@@ -1,12 +1,14 @@
 // Sets buttons, fields or tiles side by side in equal shares, wrapping when a share gets too narrow.
 import { Children } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { PixelRatio, StyleSheet, View } from 'react-native';
 
 export default function Row({ minWidth = 120, style, children }) {
+  const flexBasis = minWidth * PixelRatio.getFontScale();
+
   return (
     <View style={[styles.row, style]}>
       {Children.toArray(children).map((child) => (
-        <View key={child.key} style={[styles.share, { flexBasis: minWidth }]}>
+        <View key={child.key} style={[styles.share, { flexBasis }]}>
           {child}
         </View>
       ))}

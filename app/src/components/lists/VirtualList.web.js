@@ -5,6 +5,12 @@ import { createContext, useCallback, useContext, useState } from 'react';
 import { FlatList, View } from 'react-native';
 import { createRowRuler } from './rowRuler';
 
+const A_FEW_ROWS_A_FRAME = {
+  scrollEventThrottle: 16,
+  updateCellsBatchingPeriod: 16,
+  maxToRenderPerBatch: 2,
+};
+
 const NoteHeight = createContext(null);
 
 function MeasuredRow({ item, style, children }) {
@@ -18,9 +24,6 @@ function MeasuredRow({ item, style, children }) {
   );
 }
 
-/** A list that was covered in mid-scroll believes that it is at the top, until it is told again. */
-const retellPosition = ({ nativeEvent }) => nativeEvent.target.dispatchEvent(new Event('scroll'));
-
 function RuledList(props) {
   const { numColumns, keyExtractor } = props;
   const [ruler] = useState(createRowRuler);
@@ -33,21 +36,20 @@ function RuledList(props) {
   function followScroll(event) {
     const { contentOffset, contentSize, layoutMeasurement } = event.nativeEvent;
     const below = contentSize.height - contentOffset.y - layoutMeasurement.height;
-    if (below < layoutMeasurement.height) props.onEndReached?.();
+    if (below < layoutMeasurement.height * props.onEndReachedThreshold) props.onEndReached?.();
     props.onScroll?.(event);
   }
 
   return (
     <NoteHeight value={noteHeight}>
       <FlatList
-        windowSize={7}
+        windowSize={5}
         tabIndex={0}
         CellRendererComponent={MeasuredRow}
         getItemLayout={(data, row) => ruler.rowsOf(data, numColumns, keyExtractor)[row]}
-        scrollEventThrottle={50}
+        {...A_FEW_ROWS_A_FRAME}
         {...props}
         onScroll={followScroll}
-        onLayout={retellPosition}
         keyboardDismissMode="none"
       />
     </NoteHeight>

@@ -19,8 +19,7 @@ export function createRowRuler() {
 
   return {
     note(key, height) {
-      // A list that another screen covers measures every row as nothing.
-      if (height === 0 || heights.get(key) === height) return;
+      if (heights.get(key) === height) return;
       heights.set(key, height);
       guess ??= height;
       laidOut = null;

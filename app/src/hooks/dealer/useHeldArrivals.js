@@ -13,9 +13,7 @@ export function useHeldArrivals(items, updatedAt) {
     return earlier.length > 0 ? earlier : items;
   }, [items, heldSince]);
 
-  const onScroll = ({ nativeEvent: { contentOffset, layoutMeasurement } }) => {
-    // A list that another screen covers reports no size, and its position means nothing.
-    if (layoutMeasurement.height === 0) return;
+  const onScroll = ({ nativeEvent: { contentOffset } }) => {
     setHeldSince(contentOffset.y > NEAR_TOP ? (heldSince ?? updatedAt) : null);
   };
 
@@ -25,6 +23,6 @@ export function useHeldArrivals(items, updatedAt) {
       ref.current.scrollToOffset({ offset: 0, animated: false });
       setHeldSince(null);
     },
-    listProps: { ref, items: shown, onScroll, scrollEventThrottle: 50 },
+    listProps: { ref, items: shown, onScroll },
   };
 }

@@ -5,24 +5,42 @@ import { parseDollars } from '@dealer-car-buying/rules/typed';
 import { useNavigation } from '@react-navigation/native';
 import { nanoid } from '@reduxjs/toolkit';
 import { useEffect, useEffectEvent, useState } from 'react';
-import { useDispatch, useSelector } from 'react-redux';
+import { useDispatch, useSelector, useStore } from 'react-redux';
 import { confirmByTouch, refuseByTouch } from '../../services/haptics';
 import { showToast } from '../../services/toast';
 import { selectClockOffset } from '../../store/connectionSlice';
+import { listingActions } from '../../store/listings/listingsSlice';
 import { sendQuote } from '../../store/listings/listingThunks';
+import { selectTypedAmount } from '../../store/listings/selectors';
 import { isConnectionFailure } from '../../utils/failures';
 import { useForm } from '../useForm';
+
+const UNCLEAR_AMOUNT = 'This is not a clear amount in whole dollars. Type it like 18,500.';
 
 function reportAfterLeaving(listing, { code, message }) {
   if (code === 'cancelled') return;
   showToast(`Check your quote on the ${carTitle(listing)}. ${message}`, { tone: 'error' });
 }
 
+/** Going back for another look at the car loses nothing that was typed. */
+function useKeptForm(listing) {
+  const store = useStore();
+  const form = useForm({ amount: selectTypedAmount(store.getState(), listing) });
+  const { id } = listing;
+  const typed = form.values.amount;
+
+  useEffect(
+    () => void store.dispatch(listingActions.amountTyped({ id, typed })),
+    [store, id, typed],
+  );
+  return form;
+}
+
 export function useQuoteForm(listing, onSaved) {
   const dispatch = useDispatch();
   const navigation = useNavigation();
   const clockOffset = useSelector(selectClockOffset);
-  const form = useForm({ amount: '' });
+  const form = useKeptForm(listing);
   // The quote that was sent and got no answer: { amount, idempotencyKey }.
   const [unanswered, setUnanswered] = useState(null);
   const [accepted, setAccepted] = useState(false);
@@ -65,7 +83,8 @@ export function useQuoteForm(listing, onSaved) {
     const refusal = findQuoteRefusal({ listing, quote, amount, now: Date.now() + clockOffset });
     if (refusal) {
       refuseByTouch();
-      return form.setErrors({ amount: refusal.message });
+      const isUnclear = amount === null && form.values.amount.trim() !== '';
+      return form.setErrors({ amount: isUnclear ? UNCLEAR_AMOUNT : refusal.message });
     }
     return isOutlying({ listing, quote, amount }) ? setDoubted(true) : send();
   }

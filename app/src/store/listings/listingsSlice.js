@@ -14,6 +14,8 @@ const initialState = {
   // For each view: { version, busy, wantsMore, error }.
   requests: {},
   newFilter: { tab: 'new' },
+  // What was last in each car's quote field.
+  typedAmounts: {},
 };
 
 function outdate(state, names) {
@@ -85,6 +87,10 @@ export const listingsSlice = createSlice({
     /** Names the versions to raise, or raises them all. */
     outdated(state, { payload: names = Object.keys(state.versions) }) {
       outdate(state, names);
+    },
+    amountTyped({ typedAmounts }, { payload: { id, typed } }) {
+      if (typed) typedAmounts[id] = typed;
+      else delete typedAmounts[id];
     },
     newFilterChanged(state, { payload: change }) {
       Object.assign(state.newFilter, change);

@@ -1,5 +1,6 @@
 // What the dealer's hooks read from the listings slice.
-import { isQuotingOpen, tabOf } from '@dealer-car-buying/rules/quotes';
+import { isQuotingOpen, standingAmount, tabOf } from '@dealer-car-buying/rules/quotes';
+import { parseDollars } from '@dealer-car-buying/rules/typed';
 import { createSelector } from '@reduxjs/toolkit';
 import { selectOffline } from '../connectionSlice';
 import { keptIdsOf } from './keptCache';
@@ -13,6 +14,13 @@ export const selectRequest = (state, filter) => state.listings.requests[keyOf(fi
 export const selectVersion = (state, name) => state.listings.versions[name];
 export const selectUnsentRead = (state) => selectCache(state).unsentReads[0];
 export const selectNewFilter = (state) => state.listings.newFilter;
+
+/** What was left in a car's quote field, unless the dealership has since quoted as much. */
+export function selectTypedAmount(state, { id, myQuote }) {
+  const typed = state.listings.typedAmounts[id] ?? '';
+  const isOvertaken = (parseDollars(typed) ?? Infinity) <= (standingAmount(myQuote) ?? 0);
+  return isOvertaken ? '' : typed;
+}
 
 export const selectIsOutdated = (state, filter) => {
   const request = selectRequest(state, filter);
