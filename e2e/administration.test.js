@@ -4,7 +4,7 @@ import { test } from 'node:test';
 import { createFirstAdminLink } from '../server/src/services/accounts/firstAdmin.js';
 import { startMailServer } from '../server/test/support/mailServer.js';
 import { PASSWORD } from '../server/test/support/market.js';
-import { eventually } from '../server/test/operations/support/scratch.js';
+import { eventually } from '../server/test/support/waiting.js';
 import { acceptLink, takeLink } from './support/accounts.js';
 import { DESK, assertAccessible, describeInBrowser, press, shown } from './support/browser.js';
 

@@ -1,26 +1,23 @@
 // Builds the web app, with compressed copies of its files: node scripts/buildWeb.js [outDir]
-import { spawn } from 'node:child_process';
-import { once } from 'node:events';
 import { readdir, readFile, writeFile } from 'node:fs/promises';
 import { createRequire } from 'node:module';
 import path from 'node:path';
-import { fileURLToPath } from 'node:url';
 import { promisify } from 'node:util';
 import zlib from 'node:zlib';
+import { ROOT, runNode } from './programs.js';
 
-const APP_DIR = fileURLToPath(new URL('../app', import.meta.url));
+const APP_DIR = path.join(ROOT, 'app');
 const COMPRESSIBLE = /\.(js|css|html|json|svg|ico)$/;
 const COMPRESSORS = { br: promisify(zlib.brotliCompress), gz: promisify(zlib.gzip) };
 
 async function exportWebApp(outDir) {
   const expo = createRequire(import.meta.url).resolve('expo/bin/cli');
-  const child = spawn(process.execPath, [expo, 'export', '-p', 'web', '--output-dir', outDir], {
+  const succeeded = await runNode([expo, 'export', '-p', 'web', '--output-dir', outDir], {
     cwd: APP_DIR,
     stdio: ['ignore', 'inherit', 'inherit'],
-    env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', NODE_ENV: 'production' },
+    env: { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', NODE_ENV: 'production' },
   });
-  const [exitCode] = await once(child, 'close');
-  if (exitCode !== 0) throw new Error('The web app could not be built; see the messages above.');
+  if (!succeeded) throw new Error('The web app could not be built; see the messages above.');
 }
 
 async function writeCompressedCopies(file) {
@@ -31,7 +28,7 @@ async function writeCompressedCopies(file) {
 }
 
 /** Exports the web app into `outDir`, replacing what is there. */
-export async function buildWeb(outDir = path.join(APP_DIR, 'dist')) {
+async function buildWeb(outDir = path.join(APP_DIR, 'dist')) {
   const target = path.resolve(outDir);
   await exportWebApp(target);
   const names = await readdir(target, { recursive: true });
@@ -39,4 +36,4 @@ export async function buildWeb(outDir = path.join(APP_DIR, 'dist')) {
   await Promise.all(files.map((name) => writeCompressedCopies(path.join(target, name))));
 }
 
-if (process.argv[1] === fileURLToPath(import.meta.url)) await buildWeb(process.argv[2]);
+await buildWeb(process.argv[2]);

@@ -4,8 +4,8 @@ import { execFileSync } from 'node:child_process';
 import { cpSync, mkdtempSync, readFileSync, rmSync, symlinkSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { basename, join } from 'node:path';
+import { ROOT } from './programs.js';
 
-const ROOT = join(import.meta.dirname, '..');
 const NOT_COPIED = ['node_modules', 'dist', '.expo', 'android', 'ios'];
 const APP_ID = 'au.dealercarbuying.app';
 

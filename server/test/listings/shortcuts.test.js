@@ -5,10 +5,9 @@ import { v7 as newId } from 'uuid';
 import { createClient } from '../support/client.js';
 import { describeOnBothDatabases } from '../support/databases.js';
 import { samplePhone } from '../support/market.js';
+import { idsOf } from './support.js';
 
 const MORE_THAN_AN_INDEX_GIVES = 1600;
-
-const idsOf = (listings) => listings.map(({ id }) => id);
 
 describeOnBothDatabases('shortcuts', ({ start }) => {
   it("keeps a list's badge true on another server after every kind of change", async () => {

@@ -1,20 +1,14 @@
 // Scenes and look-ups that the listing suites share.
 import { holdChoice } from '../../src/services/listings/choice.js';
 import { lockListing } from '../../src/services/listings/lockListing.js';
-
-/** Settings for long runs, since a clock that stands still never starts a new minute. */
-export const UNLIMITED = {
-  REQUESTS_PER_MINUTE: '1000000',
-  QUOTES_PER_MINUTE: '1000000',
-  UPLOADS_PER_MINUTE: '1000000',
-};
+import { idsOf } from '../../src/utils/idsOf.js';
 
 export const staffPath = (listing, action = '') =>
   `/staff/listings/${listing.id}${action && `/${action}`}`;
 export const dealerPath = (listing, action = '') =>
   `/listings/${listing.id}${action && `/${action}`}`;
 
-export const idsOf = (rows) => rows.map(({ id }) => id);
+export { idsOf };
 export const amountsOf = (rows) => rows.map(({ amount }) => amount);
 
 /** The ids on the first page of a dealer's list, such as `tab=new&sort=km`. */

@@ -8,10 +8,10 @@ import { connectDatabase } from '../../src/db/connect.js';
 import { listTables } from '../../src/db/copyDatabase.js';
 import { samplePhone } from '../support/market.js';
 import { runCommand } from '../support/serverProcess.js';
+import { eventually } from '../support/waiting.js';
 import { readEverything } from './support/replies.js';
 import {
   atEnd,
-  eventually,
   scratchFolder,
   scratchInstall,
   scratchPostgres,

@@ -6,13 +6,8 @@ import { it } from 'node:test';
 import { MINUTE } from '@dealer-car-buying/rules/durations';
 import { sql } from 'kysely';
 import { photoForm, sampleJpeg } from '../support/market.js';
-import {
-  atEnd,
-  eventually,
-  scratchPostgres,
-  withPostgres,
-  scratchServer,
-} from './support/scratch.js';
+import { eventually } from '../support/waiting.js';
+import { atEnd, scratchPostgres, withPostgres, scratchServer } from './support/scratch.js';
 
 async function startTrade(t, env) {
   const market = await scratchServer(t, { LOG_LEVEL: 'silent', ...env });

@@ -4,8 +4,8 @@ import { it } from 'node:test';
 import { createClient } from '../support/client.js';
 import { createMarket } from '../support/market.js';
 import { openStream } from '../support/stream.js';
+import { eventually } from '../support/waiting.js';
 import {
-  eventually,
   scratchInstall,
   scratchPostgres,
   scratchProcess,

@@ -9,7 +9,8 @@ import { createMarket } from '../support/market.js';
 import { freePort } from '../support/postgres.js';
 import { runCommand } from '../support/serverProcess.js';
 import { openStream } from '../support/stream.js';
-import { eventually, scratchFolder, scratchInstall, scratchProcess } from './support/scratch.js';
+import { eventually } from '../support/waiting.js';
+import { scratchFolder, scratchInstall, scratchProcess } from './support/scratch.js';
 
 async function assertStopsWith(message, env, parameters = ['start']) {
   const { exitCode, output } = await runCommand(parameters, env);

@@ -5,7 +5,8 @@ import { QUESTIONS } from '@dealer-car-buying/rules/sellerWording';
 import { createClient } from '../support/client.js';
 import { skipWithout } from '../support/programs.js';
 import { startTestServer } from '../support/testServer.js';
-import { outboundOf, threadPath, until } from './support/conversation.js';
+import { until } from '../support/waiting.js';
+import { outboundOf, threadPath } from './support/conversation.js';
 import { prepareKannel } from './support/kannel.js';
 
 const PHONE = '+61491570156';

@@ -4,7 +4,7 @@ import { it } from 'node:test';
 import { isDeepStrictEqual } from 'node:util';
 import { expireDueListings } from '../../../src/services/listings/expireListings.js';
 import { describeOnBothDatabases } from '../../support/databases.js';
-import { UNLIMITED, dealerPath, setStatus, staffPath } from '../support.js';
+import { dealerPath, setStatus, staffPath } from '../support.js';
 import { assertOneOutcome } from './oneOutcome.js';
 import { createPublisher } from './publisher.js';
 
@@ -119,14 +119,14 @@ async function createStage(market) {
 
 describeOnBothDatabases('any three steps', ({ start }) => {
   it('end as the rules say, in each of their 210 orders', async () => {
-    const play = await createStage(await start({ env: UNLIMITED }));
+    const play = await createStage(await start());
     assert.equal(ORDERS.length, 210);
     for (const order of ORDERS)
       assert.deepEqual({ order, ...(await play(order)) }, { order, ...predict(order) });
   });
 
   it('end as one of their orders would when they are sent at once', async () => {
-    const play = await createStage(await start({ env: UNLIMITED }));
+    const play = await createStage(await start());
     for (const names of ORDERS.filter(([a, b, c]) => a < b && b < c)) {
       const result = await play(names, { together: true });
       const isPossible = ordersOf(names, 3).some((order) =>

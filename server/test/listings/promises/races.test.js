@@ -3,7 +3,7 @@ import assert from 'node:assert/strict';
 import { it } from 'node:test';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { describeOnBothDatabases } from '../../support/databases.js';
-import { UNLIMITED, dealerPath, staffPath } from '../support.js';
+import { dealerPath, staffPath } from '../support.js';
 import { assertOneOutcome } from './oneOutcome.js';
 import { createPublisher } from './publisher.js';
 
@@ -11,7 +11,7 @@ const RACE_COUNT = 300;
 
 describeOnBothDatabases('raise against accept', ({ start }) => {
   it(`makes the right deal in each of ${RACE_COUNT} races`, async (test) => {
-    const market = await start({ env: UNLIMITED });
+    const market = await start();
     const dealer = await market.addDealer();
     const publish = await createPublisher(market);
     let raisedCount = 0;

@@ -3,7 +3,6 @@ import assert from 'node:assert/strict';
 import { it } from 'node:test';
 import * as fc from 'fast-check';
 import { describeOnBothDatabases } from '../../support/databases.js';
-import { UNLIMITED } from '../support.js';
 import { ACTIONS } from './actions.js';
 import { createSimulation } from './simulation.js';
 
@@ -24,7 +23,7 @@ const STEPS = fc.sample(fc.record({ roll, actions }), {
 
 describeOnBothDatabases('a simulated market', ({ start }) => {
   it(`stays sealed, loses nothing and ends each listing once (seed ${SEED})`, async (test) => {
-    const simulation = await createSimulation(await start({ env: UNLIMITED }));
+    const simulation = await createSimulation(await start());
     for (const [index, step] of STEPS.entries()) {
       await simulation.step(step).catch((error) => {
         test.diagnostic(

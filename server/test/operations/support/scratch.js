@@ -2,7 +2,6 @@
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
-import { setTimeout as sleep } from 'node:timers/promises';
 import { startPostgres } from '../../support/postgres.js';
 import { skipWithout } from '../../support/programs.js';
 import { spawnServer } from '../../support/serverProcess.js';
@@ -52,17 +51,4 @@ export async function scratchProcess(t, env) {
   const server = await spawnServer(env);
   atEnd(t, server.kill);
   return server;
-}
-
-/** Repeats `check` until it stops throwing, for up to 30 s. */
-export async function eventually(check) {
-  const deadline = Date.now() + 30_000;
-  for (;;) {
-    try {
-      return await check();
-    } catch (error) {
-      if (Date.now() > deadline) throw error;
-      await sleep(50);
-    }
-  }
 }

@@ -7,7 +7,8 @@ import path from 'node:path';
 import { AwsClient } from 'aws4fetch';
 import { freePort } from '../../support/postgres.js';
 import { findProgram } from '../../support/programs.js';
-import { atEnd, eventually, scratchFolder } from './scratch.js';
+import { eventually } from '../../support/waiting.js';
+import { atEnd, scratchFolder } from './scratch.js';
 
 const KEYS = { accessKey: 'sample-key', secretKey: 'sample-secret' };
 const SERVICES = ['master', 'volume', 'filer', 's3'];

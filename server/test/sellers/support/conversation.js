@@ -1,5 +1,4 @@
 // Speaks as a seller, and reads what they were sent. All of it is sample data.
-import { setTimeout as sleep } from 'node:timers/promises';
 import { samplePhone } from '../../support/market.js';
 
 let serial = 5000;
@@ -48,14 +47,4 @@ export async function menuSent(market, values) {
   const menu = (await seller.heard()).at(-1);
   const view = () => market.staff.get(`/staff/listings/${listing.id}`);
   return { dealers, listing, seller, menu, view, closesAt: Date.parse(listing.closesAt) };
-}
-
-/** Resolves to the first truthy result of `look`, for what another program does in its own time. */
-export async function until(look, what) {
-  for (let tries = 0; tries < 600; tries++) {
-    const result = await look();
-    if (result) return result;
-    await sleep(100);
-  }
-  throw new Error(`Gave up waiting for ${what}`);
 }

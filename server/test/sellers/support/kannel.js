@@ -7,7 +7,7 @@ import path from 'node:path';
 import smpp from 'smpp';
 import { freePort } from '../../support/postgres.js';
 import { findProgram } from '../../support/programs.js';
-import { until } from './conversation.js';
+import { until } from '../../support/waiting.js';
 
 const SAMPLE = new URL('../../../../deploy/kannel.conf', import.meta.url);
 const OUR_NUMBER = '61491570313';
