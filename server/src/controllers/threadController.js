@@ -26,8 +26,8 @@ export const status = async (context) => presentStatus(await viewStatus(context)
 export const draft = async (context, { member, params }) =>
   replyWithListing(context, (await actions.draftFromThread(context, member, params.phone)).id);
 
-export const downloadPicture = async (context, { params, response }) =>
-  sendJpeg(response, await readPicture(context, params.id));
+export const downloadPicture = async (context, { params, query, response }) =>
+  sendJpeg(response, await readPicture(context, params.id, query.size));
 
 export const copyPictures = actingOnListing(addPictures);
 export const reply = actingOnThread(actions.sendReply);

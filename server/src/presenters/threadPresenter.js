@@ -51,6 +51,7 @@ const presentPicture = ({ id, width, height }) => ({
   width,
   height,
   url: `/staff/pictures/${id}`,
+  cardUrl: `/staff/pictures/${id}?size=card`,
 });
 
 const presentMessage = (message, pictures) => ({

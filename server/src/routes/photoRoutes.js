@@ -3,7 +3,7 @@ import { PHOTO_COUNT } from '@dealer-car-buying/rules/limits';
 import { z } from 'zod';
 import * as photos from '../controllers/photoController.js';
 import { readPhotos } from '../middleware/bodies.js';
-import { id, idParams, retryHeaders } from '../utils/schemas.js';
+import { id, idParams, retryHeaders, photoSize } from '../utils/schemas.js';
 import { routesWith } from './mountRoutes.js';
 
 const photoParams = z.object({ id, photoId: id });
@@ -14,7 +14,7 @@ export const photoRoutes = routesWith({ access: 'runIntake', params: idParams },
     path: '/listings/:id/photos/:photoId/:size',
     summary: 'A photo, as a JPEG',
     access: ['quote', 'runIntake'],
-    params: photoParams.extend({ size: z.enum(['card', 'large']) }),
+    params: photoParams.extend({ size: photoSize }),
     handler: photos.download,
   },
   {

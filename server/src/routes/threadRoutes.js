@@ -5,7 +5,15 @@ import { SegmentedMessage } from 'sms-segments-calculator';
 import { z } from 'zod';
 import * as threads from '../controllers/threadController.js';
 import { MOBILE_MESSAGE, toMobile } from '../utils/phones.js';
-import { cursorOf, id, idParams, searchText, sender, storableText } from '../utils/schemas.js';
+import {
+  cursorOf,
+  id,
+  idParams,
+  photoSize,
+  searchText,
+  sender,
+  storableText,
+} from '../utils/schemas.js';
 import { routesWith } from './mountRoutes.js';
 
 const phoneParams = z.object({ phone: sender });
@@ -71,6 +79,7 @@ export const threadRoutes = routesWith({ access: 'runIntake' }, [
     path: '/staff/pictures/:id',
     summary: "A seller's picture, as a JPEG",
     params: idParams,
+    query: z.object({ size: photoSize.default('large') }),
     handler: threads.downloadPicture,
   },
   {

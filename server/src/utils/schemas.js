@@ -62,3 +62,5 @@ export const cursorOf = (sortValue = z.int(), key = id) => {
     })
     .optional();
 };
+
+export const photoSize = z.enum(['card', 'large']);

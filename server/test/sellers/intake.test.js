@@ -128,6 +128,16 @@ describeOnBothDatabases('Intake', ({ start }) => {
     assert.ok((await market.staff.get(pictures[0].url)).length > 0);
   });
 
+  it('gives a picture in a small size for thumbnails', async () => {
+    const seller = sellerOf(market);
+    const files = [await sampleJpeg({ width: 1600, height: 1200 })];
+    await gateway.post('/sms/inbound', pictureMessage(seller.phone, files));
+    await seller.heard();
+    const [{ url, cardUrl }] = (await seller.thread()).pictures;
+
+    assert.ok((await market.staff.get(cardUrl)).length < (await market.staff.get(url)).length);
+  });
+
   it('keeps a text whose attachment is no picture, and tells staff', async () => {
     const seller = sellerOf(market);
     await gateway.post('/sms/inbound', pictureMessage(seller.phone, ['not a picture']));

@@ -27,7 +27,7 @@ export default function PictureGrid({ pictures }) {
 
   return (
     <View style={styles.grid}>
-      {pictures.map(({ id, url }, index) => (
+      {pictures.map(({ id, cardUrl }, index) => (
         <Pressable
           key={id}
           role="button"
@@ -35,7 +35,7 @@ export default function PictureGrid({ pictures }) {
           onPress={() => setPosition(index)}
           style={({ pressed }) => pressed && STATES.pressed}
         >
-          <Photo url={url} style={styles.thumbnail} />
+          <Photo url={cardUrl} style={styles.thumbnail} />
         </Pressable>
       ))}
       {enlarged && (

@@ -28,9 +28,9 @@ export async function convertPictures(context, messageId) {
   }
 }
 
-export async function readPicture(context, id) {
+export async function readPicture(context, id, size) {
   const { storageKey } = found(await SmsPicture.find(context.db, id), 'Picture');
-  return readPhotoFile(context, storageKey, 'large');
+  return readPhotoFile(context, storageKey, size);
 }
 
 async function listLacking({ db }, listingId) {
