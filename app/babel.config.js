@@ -1,5 +1,2 @@
-// Expo's Babel preset. Jest cannot run import(), so tests load lazy screens with require.
-module.exports = {
-  presets: ['babel-preset-expo'],
-  env: { test: { plugins: ['dynamic-import-node'] } },
-};
+// Expo's Babel preset, for the bundles and for Jest.
+module.exports = { presets: ['babel-preset-expo'] };

@@ -95,6 +95,7 @@ describeInBrowser('administration', ({ start, open }) => {
     await press(page, 'Close dealership');
     await press(page, 'Close for good');
     await shown(page, 'Closed for good').waitFor();
+    assert.equal(await page.getByRole('button', { name: /^(Reset link|Invite)/ }).count(), 0);
 
     await press(page, 'Back');
     await press(page, 'Closed', 'radio');

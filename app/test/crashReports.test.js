@@ -3,8 +3,9 @@ import { render, screen, waitFor } from '@testing-library/react-native';
 import { TurboModuleRegistry } from 'react-native';
 import App from '../App';
 import { reportCrash, startCrashReports } from '../src/services/crashReports';
-import { launchAs, press } from './support/dealer';
+import { launchAs } from './support/dealer';
 import { startServer } from './support/server';
+import { press } from './support/steps';
 
 const PERSONAL = 'No deal for Sam Sample\n    at 0491 570 006, sam@example.com';
 

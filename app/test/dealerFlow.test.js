@@ -5,8 +5,9 @@ import { notificationAsync } from 'expo-haptics';
 import { openURL } from 'expo-linking';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
-import { launchAs, openCar, press, typeAmount } from './support/dealer';
+import { launchAs, openCar, typeAmount } from './support/dealer';
 import { startServer } from './support/server';
+import { press } from './support/steps';
 
 jest.mock('expo-haptics', () => ({
   ...jest.requireActual('expo-haptics'),

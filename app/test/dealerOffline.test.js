@@ -10,13 +10,13 @@ import { selectToken } from '../src/store/sessionSlice';
 import {
   launchAs,
   openCar,
-  press,
   restartOffline,
   setAirplaneMode,
   stored,
   typeAmount,
 } from './support/dealer';
 import { startServer } from './support/server';
+import { press } from './support/steps';
 
 const OFFLINE = 'Offline, showing last update';
 

@@ -1,8 +1,8 @@
 // Staff answer a seller from a phone, against the real server.
 import { SAVED_REPLIES } from '@dealer-car-buying/rules/sellerWording';
-import { fireEvent, render, screen, waitFor } from '@testing-library/react-native';
-import App from '../App';
-import { ADMIN_EMAIL, PASSWORD, startServer } from './support/server';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { ADMIN_EMAIL, startServer } from './support/server';
+import { launchAndSignIn, press } from './support/steps';
 
 const SELLER = '+61491570156';
 
@@ -14,14 +14,9 @@ beforeAll(async () => {
 
 afterAll(() => server.stop());
 
-const press = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
-
 test('staff open a thread, claim it, send a saved reply and make its draft', async () => {
   await server.text(SELLER, 'Rego ABC123 VIC, 85,000 km');
-  render(<App />);
-  fireEvent.changeText(await screen.findByLabelText('Email'), ADMIN_EMAIL);
-  fireEvent.changeText(screen.getByLabelText('Password'), PASSWORD);
-  await press('Sign in');
+  await launchAndSignIn(ADMIN_EMAIL);
 
   expect(await screen.findByText(/No text leaves this server/)).toBeOnTheScreen();
   await press(/0491 570 156/);

@@ -1,12 +1,12 @@
 // Staff add photos from a phone, against the real server. The camera and the converter are stand-ins.
-import { fireEvent, render, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { ImageManipulator } from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
 import { Blob } from 'node:buffer';
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
-import App from '../App';
-import { ADMIN_EMAIL, PASSWORD, startServer } from './support/server';
+import { ADMIN_EMAIL, startServer } from './support/server';
+import { launchAndSignIn, press } from './support/steps';
 
 jest.mock('expo-image-picker', () => ({
   requestCameraPermissionsAsync: jest.fn(),
@@ -56,8 +56,6 @@ function manipulate(uri) {
   return context;
 }
 
-const press = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
-
 const libraryHolds = (...assets) =>
   ImagePicker.launchImageLibraryAsync.mockResolvedValueOnce({ canceled: false, assets });
 
@@ -75,11 +73,8 @@ afterAll(() => server.stop());
 beforeEach(async () => {
   conversions = [];
   ImageManipulator.manipulate.mockImplementation(manipulate);
-  render(<App />);
-  fireEvent.changeText(await screen.findByLabelText('Email'), ADMIN_EMAIL);
-  fireEvent.changeText(screen.getByLabelText('Password'), PASSWORD);
-  await press('Sign in');
-  fireEvent.press(await screen.findByRole('tab', { name: 'Listings' }));
+  await launchAndSignIn(ADMIN_EMAIL);
+  await press('Listings', 'tab');
   await press('New listing');
 });
 

@@ -5,8 +5,9 @@ import { openSettings } from 'expo-linking';
 import * as SecureStore from 'expo-secure-store';
 import { defineTask } from 'expo-task-manager';
 import App from '../App';
-import { launchAs, openCar, press, setAirplaneMode, stored } from './support/dealer';
+import { launchAs, openCar, setAirplaneMode, stored } from './support/dealer';
 import { startServer } from './support/server';
+import { press } from './support/steps';
 import { tapNotification, tray } from './support/tray';
 
 jest.mock('expo-linking', () => ({

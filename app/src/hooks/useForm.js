@@ -74,7 +74,6 @@ export function useForm(initialValues) {
     setValue,
     setErrors,
     reset,
-    refuse,
     submit,
   };
 }

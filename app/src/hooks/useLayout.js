@@ -3,10 +3,10 @@ import { useWindowDimensions } from 'react-native';
 import { LAYOUT } from '../constants/theme';
 
 export function useLayout() {
-  const { width, height } = useWindowDimensions();
+  const { width } = useWindowDimensions();
   const wide = width >= LAYOUT.wideFrom;
   const rail = wide && width <= LAYOUT.railUpTo;
   const sidebarWidth = rail ? LAYOUT.railWidth : LAYOUT.sidebarWidth;
 
-  return { wide, rail, height, contentWidth: wide ? width - sidebarWidth : width };
+  return { wide, rail, contentWidth: wide ? width - sidebarWidth : width };
 }

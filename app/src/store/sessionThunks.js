@@ -10,7 +10,7 @@ import { sessionEnded } from './events';
 import { meReceived, selectMe, selectToken, sessionStarted, tokenRestored } from './sessionSlice';
 
 /** Wipes the account from memory and storage. `refusal` is what the sign-in screen then says. */
-export const endSession = (refusal) => async (dispatch) => {
+const endSession = (refusal) => async (dispatch) => {
   dispatch(sessionEnded(refusal));
   dispatch(baseApi.util.resetApiState());
   await Promise.allSettled([eraseToken(), AsyncStorage.clear(), forgetPhotos()]);
@@ -25,7 +25,7 @@ export const loseSession = (refusal) => async (dispatch, getState) => {
 };
 
 /** Takes the { token, me } of a sign-in, an activation or the first admin's setup. */
-export const startSession =
+const startSession =
   ({ token, me }) =>
   async (dispatch, getState) => {
     if (selectToken(getState())) await dispatch(signOut());

@@ -12,3 +12,7 @@ export const FAILURES = {
 
 /** True when no answer came, so that sending the same request again makes sense. */
 export const isConnectionFailure = (error) => ['timeout', 'unreachable'].includes(error?.code);
+
+/** A list's error, unless its rows are there and the offline banner already says that they are old. */
+export const errorToShow = ({ items, error }, offline) =>
+  offline && items.length > 0 ? undefined : error;

@@ -3,10 +3,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import App from '../../App';
 import { setNetwork } from './network';
-import { PASSWORD } from './server';
-
-export const press = async (name, role = 'button') =>
-  fireEvent.press(await screen.findByRole(role, { name }));
+import { launchAndSignIn } from './steps';
 
 export const openCar = async (model) =>
   fireEvent.press(await screen.findByText(`2019 Toyota ${model}`));
@@ -15,10 +12,7 @@ export const typeAmount = async (text) =>
   fireEvent.changeText(await screen.findByLabelText('Your quote'), text);
 
 export async function launchAs({ email }) {
-  render(<App />);
-  fireEvent.changeText(await screen.findByLabelText('Email'), email);
-  fireEvent.changeText(screen.getByLabelText('Password'), PASSWORD);
-  await press('Sign in');
+  await launchAndSignIn(email);
   await screen.findByRole('tab', { name: 'My Quotes' });
 }
 

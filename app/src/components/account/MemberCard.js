@@ -3,7 +3,6 @@ import UserPlus from 'lucide-react-native/icons/user-plus';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { useForm } from '../../hooks/useForm';
-import { showToast } from '../../services/toast';
 import Button from '../controls/Button';
 import ConfirmAction from '../feedback/ConfirmAction';
 import FailureBanner from '../feedback/FailureBanner';
@@ -34,17 +33,15 @@ export default function MemberCard({ title, members, myId, actions, invitation, 
     if (!actions || member.id === myId || member.status === 'removed') return [];
     const linkAction =
       member.status === 'pending'
-        ? { title: 'Resend', onPress: () => showLink('invitation', member, actions.resend) }
+        ? actions.resend && {
+            title: 'Resend',
+            onPress: () => showLink('invitation', member, actions.resend),
+          }
         : actions.issueResetLink && {
             title: 'Reset link',
             onPress: () => showLink('reset', member, actions.issueResetLink),
           };
     return [linkAction, { title: 'Remove', onPress: () => setLeaver(member) }].filter(Boolean);
-  }
-
-  async function remove() {
-    await actions.remove(leaver);
-    showToast(`${leaver.displayName} was removed`);
   }
 
   return (
@@ -61,7 +58,7 @@ export default function MemberCard({ title, members, myId, actions, invitation, 
       </View>
       <FailureBanner error={linkRequest.failure} />
       {children}
-      {actions && invitation && (
+      {actions?.invite && (
         <Button icon={UserPlus} title={invitation.title} onPress={() => setInviting(true)} />
       )}
 
@@ -71,11 +68,11 @@ export default function MemberCard({ title, members, myId, actions, invitation, 
       {link && <LinkSheet {...link} onClose={() => setLink(null)} />}
       {leaver && (
         <ConfirmAction
-          danger
           title={`Remove ${leaver.displayName}?`}
           message={REMOVAL_EFFECTS[leaver.status]}
           confirmTitle="Remove"
-          action={remove}
+          doneMessage={`${leaver.displayName} was removed`}
+          action={() => actions.remove(leaver)}
           onClose={() => setLeaver(null)}
         />
       )}

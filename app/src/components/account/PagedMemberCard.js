@@ -1,16 +1,13 @@
 // A MemberCard over a paged list, with its loading and failed states.
 import Button from '../controls/Button';
-import ErrorState from '../feedback/ErrorState';
 import FailureBanner from '../feedback/FailureBanner';
-import { SkeletonCards } from '../feedback/Skeleton';
+import NotLoaded from '../feedback/NotLoaded';
 import MemberCard from './MemberCard';
 
 export default function PagedMemberCard({ list, ...card }) {
   const { items, error, hasMore, loadingMore, onRefresh, onEndReached } = list;
 
-  if (items.length === 0) {
-    return error ? <ErrorState error={error} onRetry={onRefresh} /> : <SkeletonCards count={2} />;
-  }
+  if (items.length === 0) return <NotLoaded error={error} onRetry={onRefresh} cardCount={2} />;
   return (
     <MemberCard {...card} members={items}>
       <FailureBanner error={error} onRetry={onRefresh} />

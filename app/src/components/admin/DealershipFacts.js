@@ -7,6 +7,7 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import Phone from 'lucide-react-native/icons/phone';
 import { TEXT } from '../../constants/theme';
 import { describeProfile } from '../../utils/buyingProfile';
+import { joinFacts } from '../../utils/joinFacts';
 import DealershipName from '../display/DealershipName';
 import IconRow from '../display/IconRow';
 
@@ -20,7 +21,7 @@ export default function DealershipFacts({ dealership }) {
       <IconRow icon={IdCard}>{licenceNumber}</IconRow>
       {phone ? <IconRow icon={Phone}>{phone}</IconRow> : null}
       <IconRow icon={MapPin}>{states}</IconRow>
-      <IconRow icon={Car}>{`${bodyTypes} · ${makes}`}</IconRow>
+      <IconRow icon={Car}>{joinFacts(bodyTypes, makes)}</IconRow>
       {closedAt ? <IconRow icon={Ban}>{`Closed on ${formatMoment(closedAt)}`}</IconRow> : null}
     </>
   );

@@ -46,7 +46,6 @@ export default function EraseSellerCard({ onErase }) {
       <Button variant="danger" title="Erase seller" onPress={ask} />
       {phone && (
         <ConfirmAction
-          danger
           title={`Erase ${phone}?`}
           message="Their name, phone number, texts and the pictures that they sent are deleted for good. Their cars’ quotes and deals stay on record."
           confirmTitle="Erase"

@@ -2,7 +2,6 @@
 import { formatCount } from '@dealer-car-buying/rules/formats';
 import { DEALERSHIP_CHANGES } from '@dealer-car-buying/rules/lifecycle';
 import { useState } from 'react';
-import { showToast } from '../../services/toast';
 import Button from '../controls/Button';
 import ConfirmAction from '../feedback/ConfirmAction';
 import Card from '../layout/Card';
@@ -52,11 +51,6 @@ export default function StatusCard({ dealership, onChange }) {
   const nextStatuses = DEALERSHIP_CHANGES[dealership.status];
   const change = CHANGES[wanted];
 
-  async function apply() {
-    await onChange(wanted);
-    showToast(`${dealership.name} was ${change.done}`);
-  }
-
   return (
     <Card title="Status" subtitle={STANDINGS[dealership.status]}>
       {nextStatuses.length > 0 && (
@@ -77,7 +71,8 @@ export default function StatusCard({ dealership, onChange }) {
           title={`${change.verb} ${dealership.name}?`}
           message={change.explain(dealership)}
           confirmTitle={change.confirmTitle ?? change.verb}
-          action={apply}
+          doneMessage={`${dealership.name} was ${change.done}`}
+          action={() => onChange(wanted)}
           onClose={() => setWanted(null)}
         />
       )}

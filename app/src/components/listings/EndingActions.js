@@ -5,7 +5,7 @@ import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useState } from 'react';
 import Button from '../controls/Button';
-import ActionDialog from './ActionDialog';
+import ConfirmAction from '../feedback/ConfirmAction';
 
 const ENDINGS = [
   {
@@ -61,7 +61,7 @@ export default function EndingActions({ listing, act, onOpenListing }) {
       {ending && (
         <Button compact variant="secondary" {...ending.button} onPress={() => setAsking(ending)} />
       )}
-      {asking && <ActionDialog {...asking.dialog} onAct={send} onClose={() => setAsking(null)} />}
+      {asking && <ConfirmAction {...asking.dialog} action={send} onClose={() => setAsking(null)} />}
     </>
   );
 }

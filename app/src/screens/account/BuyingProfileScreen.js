@@ -3,12 +3,11 @@ import { PROFILE_FIELDS } from '@dealer-car-buying/rules/routing';
 import ProfileFields from '../../components/account/ProfileFields';
 import Button from '../../components/controls/Button';
 import ConfirmDialog from '../../components/feedback/ConfirmDialog';
-import ErrorState from '../../components/feedback/ErrorState';
 import FailureBanner from '../../components/feedback/FailureBanner';
-import { SkeletonCards } from '../../components/feedback/Skeleton';
+import NotLoaded from '../../components/feedback/NotLoaded';
 import FormSection from '../../components/forms/FormSection';
 import Screen from '../../components/layout/Screen';
-import { useBuyingProfile } from '../../hooks/useBuyingProfile';
+import { useBuyingProfile } from '../../hooks/account/useBuyingProfile';
 import { useForm } from '../../hooks/useForm';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { showToast } from '../../services/toast';
@@ -53,7 +52,7 @@ export default function BuyingProfileScreen() {
   if (profile) return <ProfileForm profile={profile} onSave={save} />;
   return (
     <Screen>
-      {error ? <ErrorState error={error} onRetry={refetch} /> : <SkeletonCards count={2} />}
+      <NotLoaded error={error} onRetry={refetch} cardCount={2} />
     </Screen>
   );
 }

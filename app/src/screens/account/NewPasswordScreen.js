@@ -6,7 +6,7 @@ import FailureBanner from '../../components/feedback/FailureBanner';
 import FormSection from '../../components/forms/FormSection';
 import TextField from '../../components/forms/TextField';
 import Screen from '../../components/layout/Screen';
-import { useAccount } from '../../hooks/useAccount';
+import { useAccount } from '../../hooks/account/useAccount';
 import { useForm } from '../../hooks/useForm';
 import { showToast } from '../../services/toast';
 import { checkWith } from '../../utils/fieldErrors';

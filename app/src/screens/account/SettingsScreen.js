@@ -15,7 +15,7 @@ import SettingsRow from '../../components/account/SettingsRow';
 import Button from '../../components/controls/Button';
 import Card from '../../components/layout/Card';
 import Screen from '../../components/layout/Screen';
-import { useAccount } from '../../hooks/useAccount';
+import { useAccount } from '../../hooks/account/useAccount';
 import { useLayout } from '../../hooks/useLayout';
 import { useSession } from '../../hooks/useSession';
 

@@ -1,7 +1,7 @@
 // The owner's list of the dealership's members.
 import PagedMemberCard from '../../components/account/PagedMemberCard';
 import Screen from '../../components/layout/Screen';
-import { useOwnerActions, useTeam } from '../../hooks/useMembers';
+import { useOwnerActions, useTeam } from '../../hooks/account/useMembers';
 import { useSession } from '../../hooks/useSession';
 
 const INVITATION = {

@@ -7,13 +7,12 @@ import DetailsSheet from '../../components/admin/DetailsSheet';
 import StatusCard from '../../components/admin/StatusCard';
 import UnfinishedDeals from '../../components/admin/UnfinishedDeals';
 import Button from '../../components/controls/Button';
-import ErrorState from '../../components/feedback/ErrorState';
 import FailureBanner from '../../components/feedback/FailureBanner';
-import { SkeletonCards } from '../../components/feedback/Skeleton';
+import NotLoaded from '../../components/feedback/NotLoaded';
 import Card from '../../components/layout/Card';
 import Screen from '../../components/layout/Screen';
-import { useDealership } from '../../hooks/useDealerships';
-import { useAdminActions } from '../../hooks/useMembers';
+import { useAdminActions } from '../../hooks/account/useMembers';
+import { useDealership } from '../../hooks/admin/useDealerships';
 import { useSession } from '../../hooks/useSession';
 
 const INVITATION = {
@@ -30,10 +29,14 @@ export default function DealershipDetail({ id, onOpenListing }) {
   if (!dealership) {
     return (
       <Screen>
-        {error ? <ErrorState error={error} onRetry={refetch} /> : <SkeletonCards count={3} />}
+        <NotLoaded error={error} onRetry={refetch} cardCount={3} />
       </Screen>
     );
   }
+
+  // Nobody can sign in to a closed dealership, so no link is of any use there.
+  const allowedActions = dealership.status === 'closed' ? { remove: actions.remove } : actions;
+
   return (
     <Screen>
       <FailureBanner error={error} onRetry={refetch} />
@@ -53,8 +56,8 @@ export default function DealershipDetail({ id, onOpenListing }) {
       <MemberCard
         title="Members"
         members={dealership.members}
-        actions={isAdmin ? actions : null}
-        invitation={dealership.status === 'closed' ? null : INVITATION}
+        actions={isAdmin ? allowedActions : null}
+        invitation={INVITATION}
       />
       <StatusCard dealership={dealership} onChange={setStatus} />
       {editing && (

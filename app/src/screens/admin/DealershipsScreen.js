@@ -14,7 +14,7 @@ import Card from '../../components/layout/Card';
 import Screen from '../../components/layout/Screen';
 import List from '../../components/lists/List';
 import { SPACING } from '../../constants/theme';
-import { useDealerships } from '../../hooks/useDealerships';
+import { useDealerships } from '../../hooks/admin/useDealerships';
 import { useDebounced } from '../../hooks/useDebounced';
 import { useLayout } from '../../hooks/useLayout';
 import { useSession } from '../../hooks/useSession';

@@ -17,7 +17,7 @@ import FormSection from '../../components/forms/FormSection';
 import TextField from '../../components/forms/TextField';
 import Row from '../../components/layout/Row';
 import Screen from '../../components/layout/Screen';
-import { useCreateDealership } from '../../hooks/useDealerships';
+import { useCreateDealership } from '../../hooks/admin/useDealerships';
 import { useForm } from '../../hooks/useForm';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { withTypedMake } from '../../utils/buyingProfile';

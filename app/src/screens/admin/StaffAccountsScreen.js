@@ -2,8 +2,8 @@
 import PagedMemberCard from '../../components/account/PagedMemberCard';
 import EraseSellerCard from '../../components/admin/EraseSellerCard';
 import Screen from '../../components/layout/Screen';
-import { useEraseSeller } from '../../hooks/useEraseSeller';
-import { useAdminActions, useStaffAccounts } from '../../hooks/useMembers';
+import { useAdminActions, useStaffAccounts } from '../../hooks/account/useMembers';
+import { useEraseSeller } from '../../hooks/admin/useEraseSeller';
 import { useSession } from '../../hooks/useSession';
 
 const INVITATION = {

@@ -6,9 +6,9 @@ import Banner from '../../components/feedback/Banner';
 import FailureBanner from '../../components/feedback/FailureBanner';
 import TextField from '../../components/forms/TextField';
 import AuthScreen from '../../components/layout/AuthScreen';
-import { useAccount } from '../../hooks/useAccount';
+import { useAccount } from '../../hooks/account/useAccount';
+import { useOperator } from '../../hooks/account/useOperator';
 import { useForm } from '../../hooks/useForm';
-import { useOperator } from '../../hooks/useOperator';
 import { checkWith } from '../../utils/fieldErrors';
 
 const check = checkWith({ email: EMAIL_FIELD });

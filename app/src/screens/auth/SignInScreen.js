@@ -8,8 +8,8 @@ import FailureBanner from '../../components/feedback/FailureBanner';
 import TextField from '../../components/forms/TextField';
 import AuthScreen from '../../components/layout/AuthScreen';
 import { PRODUCT_NAME } from '../../constants/product';
+import { useOperator } from '../../hooks/account/useOperator';
 import { useForm } from '../../hooks/useForm';
-import { useOperator } from '../../hooks/useOperator';
 import { useSession } from '../../hooks/useSession';
 
 const findBlanks = ({ email, password }) => ({

@@ -13,9 +13,9 @@ import Conversation from '../../components/intake/Conversation';
 import OptionRow from '../../components/intake/OptionRow';
 import ReplyBox from '../../components/intake/ReplyBox';
 import { COLORS, SPACING } from '../../constants/theme';
-import { useReply } from '../../hooks/useReply';
+import { useReply } from '../../hooks/intake/useReply';
+import { useStaffStatus } from '../../hooks/intake/useStaffStatus';
 import { useSession } from '../../hooks/useSession';
-import { useStaffStatus } from '../../hooks/useStaffStatus';
 import { canBeTexted } from '../../utils/threads';
 import PracticeSheet from './PracticeSheet';
 

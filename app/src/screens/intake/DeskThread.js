@@ -6,7 +6,7 @@ import IconButton from '../../components/controls/IconButton';
 import FactsPanel from '../../components/intake/FactsPanel';
 import PaneBar from '../../components/intake/PaneBar';
 import Panel from '../../components/intake/Panel';
-import { useThread } from '../../hooks/useThread';
+import { useThread } from '../../hooks/intake/useThread';
 import { sellerSubtitle, sellerTitle } from '../../utils/threads';
 import ListingPane from '../listings/ListingPane';
 import ThreadPane from './ThreadPane';

@@ -13,6 +13,7 @@ import { SPACING } from '../../constants/theme';
 import { useOffline } from '../../hooks/useOffline';
 import { useServerNow } from '../../hooks/useServerNow';
 import { useSession } from '../../hooks/useSession';
+import { errorToShow } from '../../utils/failures';
 
 const phoneOf = (thread) => thread.phone;
 
@@ -53,7 +54,7 @@ export default function QueuePane({ queue, tiles, practice, openPhone, onOpen })
   return (
     <List
       {...list}
-      error={offline && list.items.length > 0 ? undefined : list.error}
+      error={errorToShow(list, offline)}
       gap={SPACING.sm}
       contentContainerStyle={tiles ? styles.phoneRows : styles.deskRows}
       keyOf={phoneOf}

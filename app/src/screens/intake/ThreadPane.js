@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 import Banner from '../../components/feedback/Banner';
 import ConfirmDialog from '../../components/feedback/ConfirmDialog';
 import ErrorState from '../../components/feedback/ErrorState';
-import { SkeletonCards } from '../../components/feedback/Skeleton';
+import NotLoaded from '../../components/feedback/NotLoaded';
 import CarBar from '../../components/intake/CarBar';
 import ThreadDetailsSheet from '../../components/intake/ThreadDetailsSheet';
 import ThreadNotices from '../../components/intake/ThreadNotices';
@@ -49,8 +49,8 @@ export default function ThreadPane({
   if (error?.code === 'not_found') {
     return <ErrorState title="There is no thread with this number" />;
   }
-  if (!thread && error) return <ErrorState error={error} onRetry={refetch} />;
-  if (!thread) return <SkeletonCards count={2} style={styles.loading} />;
+  if (!thread)
+    return <NotLoaded error={error} onRetry={refetch} cardCount={2} style={styles.loading} />;
 
   // The pane beside shows the car of a waiting choice, which need not be the one being asked about.
   const isCarBeside =

@@ -3,10 +3,10 @@ import { carTitle } from '@dealer-car-buying/rules/formats';
 import ConfirmDialog from '../../components/feedback/ConfirmDialog';
 import OfflineBanner from '../../components/feedback/OfflineBanner';
 import Screen from '../../components/layout/Screen';
+import { useListingForm } from '../../hooks/listings/useListingForm';
+import { useStaffListing } from '../../hooks/listings/useStaffListing';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
-import { useListingForm } from '../../hooks/useListingForm';
 import { useOffline } from '../../hooks/useOffline';
-import { useStaffListing } from '../../hooks/useStaffListing';
 import ListingPane from './ListingPane';
 
 export default function ListingEditorScreen({ route, navigation }) {

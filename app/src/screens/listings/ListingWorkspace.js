@@ -4,31 +4,30 @@ import MessageSquare from 'lucide-react-native/icons/message-square';
 import { useEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Button from '../../components/controls/Button';
-import ErrorState from '../../components/feedback/ErrorState';
 import FailureBanner from '../../components/feedback/FailureBanner';
-import { SkeletonCards } from '../../components/feedback/Skeleton';
+import NotLoaded from '../../components/feedback/NotLoaded';
 import ButtonRow from '../../components/listings/ButtonRow';
+import EndingActions from '../../components/listings/EndingActions';
+import ListingNotices from '../../components/listings/ListingNotices';
+import ListingSummary from '../../components/listings/ListingSummary';
 import DraftSections from '../../components/listings/editor/DraftSections';
 import EditorColumns from '../../components/listings/editor/EditorColumns';
 import EditorFooter from '../../components/listings/editor/EditorFooter';
 import FrozenFacts from '../../components/listings/editor/FrozenFacts';
 import PublishChecklist from '../../components/listings/editor/PublishChecklist';
 import SellerSection from '../../components/listings/editor/SellerSection';
-import EndingActions from '../../components/listings/EndingActions';
 import OtherListings from '../../components/listings/history/OtherListings';
 import Timeline from '../../components/listings/history/Timeline';
-import ListingNotices from '../../components/listings/ListingNotices';
-import ListingSummary from '../../components/listings/ListingSummary';
 import ChoiceCard from '../../components/listings/offers/ChoiceCard';
 import DealCard from '../../components/listings/offers/DealCard';
 import OffersSection from '../../components/listings/offers/OffersSection';
 import PhotosSection from '../../components/listings/photos/PhotosSection';
 import { COLORS, SPACING } from '../../constants/theme';
+import { useListingEditor } from '../../hooks/listings/useListingEditor';
+import { useListingPhotos } from '../../hooks/listings/useListingPhotos';
+import { useReadiness } from '../../hooks/listings/useReadiness';
+import { useListingAction } from '../../hooks/listings/useStaffListing';
 import { useLayout } from '../../hooks/useLayout';
-import { useListingEditor } from '../../hooks/useListingEditor';
-import { useListingPhotos } from '../../hooks/useListingPhotos';
-import { useReadiness } from '../../hooks/useReadiness';
-import { useListingAction } from '../../hooks/useStaffListing';
 
 const TWO_COLUMNS_FROM = 1020;
 
@@ -48,13 +47,7 @@ export default function ListingWorkspace({ id, narrow, onCreated }) {
     scroller.current?.scrollTo({ y: 0, animated: false });
   }, [isDraft]);
 
-  if (id && !listing) {
-    return error ? (
-      <ErrorState error={error} onRetry={refetch} />
-    ) : (
-      <SkeletonCards style={styles.loading} />
-    );
-  }
+  if (id && !listing) return <NotLoaded error={error} onRetry={refetch} style={styles.loading} />;
 
   const compact = narrow || !wide;
   const hasTwoColumns = !narrow && contentWidth >= TWO_COLUMNS_FROM;

@@ -2,8 +2,7 @@
 import { allows } from '@dealer-car-buying/rules/lifecycle';
 import Button from '../../components/controls/Button';
 import Banner from '../../components/feedback/Banner';
-import ErrorState from '../../components/feedback/ErrorState';
-import { SkeletonCards } from '../../components/feedback/Skeleton';
+import NotLoaded from '../../components/feedback/NotLoaded';
 import FormSection from '../../components/forms/FormSection';
 import TextField from '../../components/forms/TextField';
 import Screen from '../../components/layout/Screen';
@@ -13,7 +12,7 @@ import AcceptanceDialog from '../../components/listings/offers/AcceptanceDialog'
 import ChoiceCard from '../../components/listings/offers/ChoiceCard';
 import DealCard from '../../components/listings/offers/DealCard';
 import OfferPicker from '../../components/listings/offers/OfferPicker';
-import { useAcceptance } from '../../hooks/useAcceptance';
+import { useAcceptance } from '../../hooks/listings/useAcceptance';
 import { showToast } from '../../services/toast';
 
 function findObstacle({ status, quotes, deal }) {
@@ -31,7 +30,9 @@ function Acceptance({ id, givenNumber, navigation }) {
 
   if (!listing) {
     return (
-      <Screen>{error ? <ErrorState error={error} onRetry={refetch} /> : <SkeletonCards />}</Screen>
+      <Screen>
+        <NotLoaded error={error} onRetry={refetch} />
+      </Screen>
     );
   }
 

@@ -12,9 +12,10 @@ import ListingTable from '../../components/listings/browse/ListingTable';
 import StaffListingCard from '../../components/listings/browse/StaffListingCard';
 import List from '../../components/lists/List';
 import { SPACING } from '../../constants/theme';
+import { useStaffListings } from '../../hooks/listings/useStaffListings';
 import { useLayout } from '../../hooks/useLayout';
 import { useOffline } from '../../hooks/useOffline';
-import { useStaffListings } from '../../hooks/useStaffListings';
+import { errorToShow } from '../../utils/failures';
 
 const TABLE_FROM = 960;
 
@@ -39,7 +40,7 @@ export default function StaffListingsScreen({ navigation }) {
       icon={SearchX}
       title="No listings match"
       hint="Try another status or fewer words."
-      action={{ title: 'Show all listings', variant: 'secondary', onPress: showAll }}
+      action={{ title: 'Show all listings', onPress: showAll }}
     />
   ) : (
     <EmptyState
@@ -49,7 +50,7 @@ export default function StaffListingsScreen({ navigation }) {
       action={{ ...newListing, title: 'Start a listing' }}
     />
   );
-  const rows = { ...list, empty, error: offline && list.items.length ? undefined : list.error };
+  const rows = { ...list, empty, error: errorToShow(list, offline) };
 
   return (
     <Screen

@@ -7,7 +7,7 @@ import { joinFacts } from '../../../utils/joinFacts';
 import DealershipName from '../../display/DealershipName';
 import IconRow from '../../display/IconRow';
 import Card from '../../layout/Card';
-import { ListingHeading } from '../ListingSummary';
+import ListingHeading from '../ListingHeading';
 import TimeLeft from '../TimeLeft';
 import { askingPriceOf, offersOf, sellerPhoneOf } from './listingLines';
 

@@ -4,8 +4,8 @@ import { useState } from 'react';
 import { StyleSheet, Text } from 'react-native';
 import { BANNER_TONES, COLORS, RADIUS, TEXT } from '../../../constants/theme';
 import Button from '../../controls/Button';
+import ConfirmAction from '../../feedback/ConfirmAction';
 import Card from '../../layout/Card';
-import ActionDialog from '../ActionDialog';
 import ButtonRow from '../ButtonRow';
 import LaterTextWarning from './LaterTextWarning';
 import OfferLine from './OfferLine';
@@ -37,12 +37,12 @@ export default function ChoiceCard({ listing: { choice, quotes }, act, onRecord 
         />
       </ButtonRow>
       {isDismissing && (
-        <ActionDialog
+        <ConfirmAction
           title="Dismiss this choice?"
           message="No deal is made. If quoting has already closed, the listing expires."
           confirmTitle="Dismiss it"
           doneMessage="Choice dismissed"
-          onAct={() => act('dismiss-choice')}
+          action={() => act('dismiss-choice')}
           onClose={() => setIsDismissing(false)}
         />
       )}

@@ -5,8 +5,8 @@ import { useState } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import { COLORS, SPACING, TEXT } from '../../../constants/theme';
 import Button from '../../controls/Button';
+import ConfirmAction from '../../feedback/ConfirmAction';
 import FormSection from '../../forms/FormSection';
-import ActionDialog from '../ActionDialog';
 import OfferLine, { rankOffers } from './OfferLine';
 import Revisions from './Revisions';
 
@@ -46,17 +46,17 @@ export default function OffersSection({ listing, act, onRecord }) {
         <Button icon={Handshake} title="Record acceptance" onPress={() => onRecord()} />
       )}
       {withdrawing && (
-        <ActionDialog
+        <ConfirmAction
           title="Withdraw this quote?"
           message="It leaves the seller’s menu. The dealership is told and may quote afresh."
           reason="required"
           confirmTitle="Withdraw"
           doneMessage="Quote withdrawn"
-          onAct={(body) => act('withdraw', { quoteId: withdrawing.id, ...body })}
+          action={(body) => act('withdraw', { quoteId: withdrawing.id, ...body })}
           onClose={() => setWithdrawing(null)}
         >
           <OfferLine quote={withdrawing} />
-        </ActionDialog>
+        </ConfirmAction>
       )}
     </FormSection>
   );

@@ -10,11 +10,11 @@ import Button from '../../controls/Button';
 import Photo from '../../display/Photo';
 import Pill from '../../display/Pill';
 import Banner from '../../feedback/Banner';
+import ConfirmAction from '../../feedback/ConfirmAction';
 import Dialog from '../../feedback/Dialog';
 import FailureBanner from '../../feedback/FailureBanner';
 import FormSection from '../../forms/FormSection';
 import Row from '../../layout/Row';
-import ActionDialog from '../ActionDialog';
 import PhotoTile from './PhotoTile';
 import UploadRow from './UploadRow';
 
@@ -100,15 +100,15 @@ export default function PhotosSection({ status = 'draft', photos, columns }) {
         </Dialog>
       )}
       {removing && (
-        <ActionDialog
+        <ConfirmAction
           title="Delete this photo?"
           confirmTitle="Delete"
           doneMessage="Photo deleted"
-          onAct={() => photos.remove(removing)}
+          action={() => photos.remove(removing)}
           onClose={() => setRemoving(null)}
         >
           <Photo url={removing.cardUrl} style={styles.large} />
-        </ActionDialog>
+        </ConfirmAction>
       )}
     </FormSection>
   );

@@ -1,9 +1,9 @@
 // The Listing editor's form. Typing lies over the live listing, so a colleague's save never wipes it.
 import { useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
-import { editsDropped, fieldEdited, selectEdits } from '../store/listingEditsSlice';
-import { isEditable, readForm, toListingValues, writeValue } from '../utils/listingForm';
-import { useServerNow } from './useServerNow';
+import { editsDropped, fieldEdited, selectEdits } from '../../store/listingEditsSlice';
+import { isEditable, readForm, toListingValues, writeValue } from '../../utils/listingForm';
+import { useServerNow } from '../useServerNow';
 
 const CLOCK_TICK_MS = 60_000;
 

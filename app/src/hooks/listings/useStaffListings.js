@@ -1,8 +1,8 @@
 // The list of listings for staff, with its filters and the counts above it.
 import { useState } from 'react';
-import { staffListingApi } from '../store/staffListingApi';
-import { useDebounced } from './useDebounced';
-import { usePagedList } from './usePagedList';
+import { staffListingApi } from '../../store/staffListingApi';
+import { useDebounced } from '../useDebounced';
+import { usePagedList } from '../usePagedList';
 
 export function useStaffListings() {
   const [status, setStatus] = useState();

@@ -1,9 +1,9 @@
 // One seller's thread and what staff can do to it. Key its component by the phone.
 import { useState } from 'react';
 import { useDispatch } from 'react-redux';
-import { SAFETY_POLL } from '../constants/intake';
-import { showToast } from '../services/toast';
-import { intakeApi, useIntakeThreadQuery } from '../store/intakeApi';
+import { SAFETY_POLL } from '../../constants/intake';
+import { showToast } from '../../services/toast';
+import { intakeApi, useIntakeThreadQuery } from '../../store/intakeApi';
 
 const { intakeAction, intakeDraft, intakePictures, intakeDismissChoice } = intakeApi.endpoints;
 

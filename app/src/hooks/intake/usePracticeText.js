@@ -1,6 +1,6 @@
 // The form of a text that staff send as if from a seller, to try the flow with the local gateway.
-import { intakeApi } from '../store/intakeApi';
-import { useForm } from './useForm';
+import { intakeApi } from '../../store/intakeApi';
+import { useForm } from '../useForm';
 
 const findProblems = ({ body }) => ({ body: !body.trim() && 'Type what the seller says' });
 

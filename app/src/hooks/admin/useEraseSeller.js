@@ -1,5 +1,5 @@
 // Gives the call that erases what is held on a seller's phone number.
-import { useEraseSellerMutation } from '../store/dealershipsApi';
+import { useEraseSellerMutation } from '../../store/dealershipsApi';
 
 export function useEraseSeller() {
   const [erase] = useEraseSellerMutation();

@@ -1,7 +1,7 @@
 // Whether this device may show notifications, and the way to put that right when it may not.
 import { useCallback, useEffect, useState } from 'react';
-import { watchForeground } from '../services/push/foreground';
-import { askPermission, readPermission, TRAY, watchPermission } from '../services/push/notifier';
+import { watchForeground } from '../../services/push/foreground';
+import { askPermission, readPermission, TRAY, watchPermission } from '../../services/push/notifier';
 
 const message = 'Notifications are off';
 

@@ -1,7 +1,7 @@
 // How near the listing is to Publish, counting what is typed but not yet saved.
 import { allows } from '@dealer-car-buying/rules/lifecycle';
 import { publishChecklist, VERIFIED_FIELDS } from '@dealer-car-buying/rules/publishing';
-import { useDebounced } from './useDebounced';
+import { useDebounced } from '../useDebounced';
 import { useMatchCount } from './useStaffListing';
 
 export function useReadiness(listing, { values, changed }) {

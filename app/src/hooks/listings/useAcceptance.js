@@ -1,7 +1,7 @@
 // Recording an acceptance: the offer number as typed, then the offer as it was shown for confirming.
 import { parseWholeNumber } from '@dealer-car-buying/rules/typed';
 import { useState } from 'react';
-import { useForm } from './useForm';
+import { useForm } from '../useForm';
 import { useListingAction, useStaffListing } from './useStaffListing';
 
 const readOfferNumber = (typed) => parseWholeNumber(typed.replace(/^\s*(?:offer)?\s*#?/i, ''));

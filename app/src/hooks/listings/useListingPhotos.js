@@ -2,10 +2,10 @@
 import { nanoid } from '@reduxjs/toolkit';
 import { useEffect, useRef, useState } from 'react';
 import { useDispatch } from 'react-redux';
-import { REQUEST_TIMEOUT_MS } from '../config/server';
-import { pickPhotos, prepareUpload } from '../services/photoPicker';
-import { showToast } from '../services/toast';
-import { staffListingApi, uploadListingPhoto } from '../store/staffListingApi';
+import { REQUEST_TIMEOUT_MS } from '../../config/server';
+import { pickPhotos, prepareUpload } from '../../services/photoPicker';
+import { showToast } from '../../services/toast';
+import { staffListingApi, uploadListingPhoto } from '../../store/staffListingApi';
 
 export function useListingPhotos(listing, requireId) {
   const dispatch = useDispatch();

@@ -2,10 +2,10 @@
 import { nanoid } from '@reduxjs/toolkit';
 import { useRef, useState } from 'react';
 import { useDispatch } from 'react-redux';
-import { showToast } from '../services/toast';
-import { editsSaved } from '../store/listingEditsSlice';
-import { staffListingApi } from '../store/staffListingApi';
-import { changesFrom, FORM_FIELDS, storedValue, toListingValues } from '../utils/listingForm';
+import { showToast } from '../../services/toast';
+import { editsSaved } from '../../store/listingEditsSlice';
+import { staffListingApi } from '../../store/staffListingApi';
+import { changesFrom, FORM_FIELDS, storedValue, toListingValues } from '../../utils/listingForm';
 import { useListingForm } from './useListingForm';
 import { useStaffListing } from './useStaffListing';
 

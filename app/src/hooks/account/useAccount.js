@@ -1,12 +1,12 @@
 // What members do to their own account. Each call rejects with the refusal.
 import { useDispatch } from 'react-redux';
-import { localPushChannel } from '../services/push/localPushChannel';
+import { localPushChannel } from '../../services/push/localPushChannel';
 import {
   useEditMeMutation,
   useRecoverPasswordMutation,
   useReplacePasswordMutation,
-} from '../store/accountApi';
-import { meReceived } from '../store/sessionSlice';
+} from '../../store/accountApi';
+import { meReceived } from '../../store/sessionSlice';
 
 export function useAccount() {
   const dispatch = useDispatch();

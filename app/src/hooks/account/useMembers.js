@@ -1,11 +1,11 @@
 // Lists of members, and what an owner or an admin may do to them. Each call rejects with the refusal.
-import { ENDPOINTS } from '../config/endpoints';
+import { ENDPOINTS } from '../../config/endpoints';
 import {
   useChangeMemberMutation,
   useStaffAccountsInfiniteQuery,
   useTeamInfiniteQuery,
-} from '../store/accountApi';
-import { usePagedList } from './usePagedList';
+} from '../../store/accountApi';
+import { usePagedList } from '../usePagedList';
 
 const useList = (query) => ({ ...usePagedList(query), hasMore: query.hasNextPage });
 

@@ -1,5 +1,5 @@
 // One listing for staff, and the actions that they take on it.
-import { staffListingApi } from '../store/staffListingApi';
+import { staffListingApi } from '../../store/staffListingApi';
 
 export function useStaffListing(id) {
   const { currentData, error, refetch } = staffListingApi.useStaffListingQuery(id, { skip: !id });

@@ -5,8 +5,8 @@ import {
   useDealershipsInfiniteQuery,
   useEditDealershipMutation,
   useSetDealershipStatusMutation,
-} from '../store/dealershipsApi';
-import { usePagedList } from './usePagedList';
+} from '../../store/dealershipsApi';
+import { usePagedList } from '../usePagedList';
 
 export const useDealerships = (filters) => usePagedList(useDealershipsInfiniteQuery(filters));
 

@@ -1,8 +1,8 @@
 // The reply being typed to a thread, and whether anyone has texted since it was begun.
 import { useDispatch, useSelector } from 'react-redux';
-import { intakeApi } from '../store/intakeApi';
-import { replySent, replyTyped, selectUnsentReplies } from '../store/unsentRepliesSlice';
-import { readingOf, textSince } from '../utils/threads';
+import { intakeApi } from '../../store/intakeApi';
+import { replySent, replyTyped, selectUnsentReplies } from '../../store/unsentRepliesSlice';
+import { readingOf, textSince } from '../../utils/threads';
 
 export function useReply(thread) {
   const { phone, lastMessageId } = thread;

@@ -1,5 +1,5 @@
 // The dealership's buying profile, and the call that replaces it.
-import { useBuyingProfileQuery, useReplaceBuyingProfileMutation } from '../store/accountApi';
+import { useBuyingProfileQuery, useReplaceBuyingProfileMutation } from '../../store/accountApi';
 
 export function useBuyingProfile() {
   const { data, error, refetch } = useBuyingProfileQuery();
