@@ -10,7 +10,11 @@ import { openSignals } from './db/signals.js';
 import { transact } from './db/transact.js';
 import { createStreamHub } from './services/notifications/streamHub.js';
 import { createRequestRates } from './services/operations/requestRates.js';
+import { createBatches } from './utils/batches.js';
 import { createLog } from './utils/log.js';
+
+// Few enough that an acceptance never waits long for the listing's lock.
+const QUOTES_A_BATCH = 40;
 
 /** `overrides` replaces any of the parts, as tests do with the clock. */
 export async function openContext(settings, overrides = {}) {
@@ -32,6 +36,7 @@ export async function openContext(settings, overrides = {}) {
     unmailedCodes: new LRUCache({ max: 1000 }),
     openCards: new LRUCache({ max: 20_000 }),
     badges: new LRUCache({ max: 20_000 }),
+    batchQuotes: createBatches(QUOTES_A_BATCH),
     requestRates: createRequestRates(),
     transact: (work) => transact(context, work),
     ...overrides,

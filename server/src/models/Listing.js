@@ -88,3 +88,14 @@ export const findDueToForget = (db, now) =>
     .where('forgetRoutingAt', '<=', now)
     .limit(1)
     .executeTakeFirst();
+
+const addOffer = compileOnce((db, { id }) =>
+  db
+    .updateTable('listings')
+    .set({ lastOfferNumber: sql`"lastOfferNumber" + 1`, quoteCount: sql`"quoteCount" + 1` })
+    .where('id', '=', id)
+    .returning('lastOfferNumber'),
+);
+
+/** Counts one more standing quote, and resolves to its offer number. */
+export const countNewOffer = async (db, id) => (await addOffer(db, { id }))[0].lastOfferNumber;

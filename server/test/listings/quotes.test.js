@@ -178,4 +178,26 @@ describeOnBothDatabases('quotes', ({ start }) => {
       Array(3).fill('Morgan Sample'),
     );
   });
+
+  it('gives each of many quotes that arrive together its own outcome', async () => {
+    const market = await start();
+    const { first, second, listing } = await twoOffers(market);
+    const [third, fourth] = [await market.addDealer(), await market.addDealer()];
+    const send = (dealer, amount, key = crypto.randomUUID()) =>
+      dealer.request('put', dealerPath(listing, 'quote'), { amount }, { 'idempotency-key': key });
+    const replies = await Promise.all([
+      send(first, 17_000),
+      send(second, 20_000, 'sent twice'),
+      send(second, 20_000, 'sent twice'),
+      send(third, 15_000),
+      send(fourth, 16_000),
+    ]);
+    assert.deepEqual(
+      replies.map(({ body }) => body.code ?? body.myQuote.amount),
+      ['quote_not_higher', 20_000, 20_000, 15_000, 16_000],
+    );
+    const { quotes, quoteCount } = await market.staff.get(staffPath(listing));
+    assert.deepEqual(quotes.map(({ offerNumber }) => offerNumber).sort(), [1, 2, 3, 4]);
+    assert.deepEqual([quoteCount, quotes[0].revisions.length], [4, 2]);
+  });
 });

@@ -10,61 +10,66 @@ import { lockListing } from '../listings/lockListing.js';
 import { requireRouted } from '../listings/routing.js';
 import { offersChanged } from '../sellers/sellerNews.js';
 
-/** Whether this very request was already saved, and only its reply was lost. */
-async function isRetry({ db }, request, amount) {
-  const earlier = request.idempotencyKey && (await QuoteRevision.findByKey(db, request));
-  if (earlier && earlier.amount !== amount) {
-    throw new Refusal('invalid', 'That Idempotency-Key was already used for another amount');
+const INACTIVE = { code: 'dealership_inactive' };
+const KEY_REUSED = {
+  code: 'invalid',
+  message: 'That Idempotency-Key was already used for another amount',
+};
+
+/** Without these locks a quote could slip in behind the closure that withdraws the others. */
+async function lockActiveDealerships({ db }, requests) {
+  const activeIds = new Set();
+  for (const id of requests.map(({ dealershipId }) => dealershipId).sort()) {
+    if ((await Dealership.lock(db, id)).status === 'active') activeIds.add(id);
   }
-  return Boolean(earlier);
+  return activeIds;
 }
 
-async function takeOfferNumber({ db }, listing, dealershipId) {
-  const offerNumber = listing.lastOfferNumber + 1;
-  await Listing.update(db, listing.id, {
-    lastOfferNumber: offerNumber,
-    quoteCount: listing.quoteCount + 1,
-  });
-  await Routing.stopWaiting(db, listing.id, dealershipId);
-  return offerNumber;
+async function takeOfferNumber({ db }, { listingId, dealershipId }) {
+  await Routing.stopWaiting(db, listingId, dealershipId);
+  return Listing.countNewOffer(db, listingId);
 }
 
-export const placeQuote = (context, member, listingId, { amount, idempotencyKey = null }) =>
-  context.transact(async (tx) => {
-    const { id: memberId, dealershipId } = member;
-    await requireRouted(tx, member, listingId);
-    // Without this lock a quote could slip in behind the closure that withdraws the others.
-    const dealership = await Dealership.lock(tx.db, dealershipId);
-    if (dealership.status !== 'active') throw new Refusal('dealership_inactive');
-    if (await isRetry(tx, { listingId, dealershipId, idempotencyKey }, amount)) return;
+/** Resolves to `{ isSaved }`, or to `{ refusal }` having written nothing. */
+async function placeOne(tx, listing, request) {
+  const { listingId, dealershipId, amount, idempotencyKey } = request;
+  // A request that was already saved, and only lost its reply, succeeds again.
+  const earlier = idempotencyKey && (await QuoteRevision.findByKey(tx.db, request));
+  if (earlier) return earlier.amount === amount ? { isSaved: false } : { refusal: KEY_REUSED };
 
-    const listing = await lockListing(tx, listingId);
-    const quote = await Quote.findOwn(tx.db, listingId, dealershipId);
+  const quote = await Quote.findOwn(tx.db, listingId, dealershipId);
+  const now = tx.clock.now();
+  const refusal = findQuoteRefusal({ listing, quote, amount, now });
+  if (refusal) return { refusal };
 
-    const now = tx.clock.now();
-    const refusal = findQuoteRefusal({ listing, quote, amount, now });
-    if (refusal) throw new Refusal(refusal.code, refusal.message);
+  const isRaise = standingAmount(quote) !== null;
+  const offerNumber = isRaise ? quote.offerNumber : await takeOfferNumber(tx, request);
+  const quoteId = await Quote.stand(tx.db, { ...request, offerNumber, now });
+  await QuoteRevision.insert(tx.db, { ...request, quoteId, offerNumber, at: now });
+  tx.signal({ topic: 'listing', listingId, dealershipId });
+  return { isSaved: true };
+}
 
-    const isRaise = standingAmount(quote) !== null;
-    const offerNumber = isRaise
-      ? quote.offerNumber
-      : await takeOfferNumber(tx, listing, dealershipId);
-    const quoteId = await Quote.stand(tx.db, {
-      listingId,
-      dealershipId,
-      memberId,
-      amount,
-      offerNumber,
-      now,
-    });
-    await QuoteRevision.insert(tx.db, {
-      quoteId,
-      offerNumber,
-      amount,
-      memberId,
-      at: now,
-      idempotencyKey,
-    });
-    await offersChanged(tx, listing);
-    tx.signal({ topic: 'listing', listingId, dealershipId });
-  });
+async function placeAll(tx, listingId, requests) {
+  const activeIds = await lockActiveDealerships(tx, requests);
+  const listing = await lockListing(tx, listingId);
+  const outcomes = [];
+  for (const request of requests) {
+    const isActive = activeIds.has(request.dealershipId);
+    outcomes.push(isActive ? await placeOne(tx, listing, request) : { refusal: INACTIVE });
+  }
+  if (outcomes.some(({ isSaved }) => isSaved)) await offersChanged(tx, listing);
+  return outcomes;
+}
+
+/** Quotes that reach one listing together share a transaction, and so one flush to disk. */
+export async function placeQuote(context, member, listingId, { amount, idempotencyKey = null }) {
+  await requireRouted(context, member, listingId);
+  const { id: memberId, dealershipId } = member;
+  const { refusal } = await context.batchQuotes(
+    listingId,
+    { listingId, dealershipId, memberId, amount, idempotencyKey },
+    (requests) => context.transact((tx) => placeAll(tx, listingId, requests)),
+  );
+  if (refusal) throw new Refusal(refusal.code, refusal.message);
+}
