@@ -2,16 +2,21 @@
 import { v7 as newId } from 'uuid';
 import { compileOnce } from '../db/compileOnce.js';
 
-const selectOwn = compileOnce((db, { listingId, dealershipId }) =>
+const selectOwn = compileOnce((db, { listingId, dealershipId, idempotencyKey }) =>
   db
-    .selectFrom('quotes')
-    .selectAll()
-    .where('listingId', '=', listingId)
-    .where('dealershipId', '=', dealershipId),
+    .selectFrom('quotes as q')
+    .leftJoin('quoteRevisions as r', (join) =>
+      join.onRef('r.quoteId', '=', 'q.id').on('r.idempotencyKey', '=', idempotencyKey),
+    )
+    .selectAll('q')
+    .select('r.amount as amountUnderKey')
+    .where('q.listingId', '=', listingId)
+    .where('q.dealershipId', '=', dealershipId),
 );
 
-export const findOwn = async (db, listingId, dealershipId) =>
-  (await selectOwn(db, { listingId, dealershipId }))[0];
+/** The dealership's quote, with the `amountUnderKey` that any `idempotencyKey` has already saved. */
+export const findOwn = async (db, { listingId, dealershipId, idempotencyKey = null }) =>
+  (await selectOwn(db, { listingId, dealershipId, idempotencyKey }))[0];
 
 const upsert = compileOnce(
   (db, { id, listingId, dealershipId, memberId, amount, offerNumber, now }) => {

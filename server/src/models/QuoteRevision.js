@@ -11,19 +11,6 @@ const insertOne = compileOnce(
 
 export const insert = (db, values) => insertOne(db, { id: newId(), ...values });
 
-const selectByKey = compileOnce((db, { listingId, dealershipId, idempotencyKey }) =>
-  db
-    .selectFrom('quotes as q')
-    .innerJoin('quoteRevisions as r', 'r.quoteId', 'q.id')
-    .select('r.amount')
-    .where('q.listingId', '=', listingId)
-    .where('q.dealershipId', '=', dealershipId)
-    .where('r.idempotencyKey', '=', idempotencyKey),
-);
-
-/** The revision that `{ listingId, dealershipId, idempotencyKey }` made, if there is one. */
-export const findByKey = async (db, request) => (await selectByKey(db, request))[0];
-
 // Offer numbers only grow, and under one number amounts only rise: this order needs no clock.
 const oldestFirst = (db) =>
   db

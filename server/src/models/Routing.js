@@ -43,8 +43,9 @@ const stopWaitingOn = (db, listingId) =>
   db.updateTable('routings').set({ waiting: 0 }).where('listingId', '=', listingId);
 
 /** Takes a listing out of one dealership's New. */
-export const stopWaiting = (db, listingId, dealershipId) =>
-  stopWaitingOn(db, listingId).where('dealershipId', '=', dealershipId).execute();
+export const stopWaiting = compileOnce((db, { listingId, dealershipId }) =>
+  stopWaitingOn(db, listingId).where('dealershipId', '=', dealershipId),
+);
 
 /** Does that for up to `limit` of the dealerships that still have it, and resolves to how many. */
 export async function stopWaitingOfSome(db, listingId, limit) {

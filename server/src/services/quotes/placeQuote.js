@@ -25,19 +25,19 @@ async function lockActiveDealerships({ db }, requests) {
   return activeIds;
 }
 
-async function takeOfferNumber({ db }, { listingId, dealershipId }) {
-  await Routing.stopWaiting(db, listingId, dealershipId);
-  return Listing.countNewOffer(db, listingId);
+async function takeOfferNumber({ db }, request) {
+  await Routing.stopWaiting(db, request);
+  return Listing.countNewOffer(db, request.listingId);
 }
 
 /** Resolves to `{ isSaved }`, or to `{ refusal }` having written nothing. */
 async function placeOne(tx, listing, request) {
-  const { listingId, dealershipId, amount, idempotencyKey } = request;
+  const { listingId, dealershipId, amount } = request;
+  const quote = await Quote.findOwn(tx.db, request);
   // A request that was already saved, and only lost its reply, succeeds again.
-  const earlier = idempotencyKey && (await QuoteRevision.findByKey(tx.db, request));
-  if (earlier) return earlier.amount === amount ? { isSaved: false } : { refusal: KEY_REUSED };
+  if (quote?.amountUnderKey === amount) return { isSaved: false };
+  if (quote?.amountUnderKey) return { refusal: KEY_REUSED };
 
-  const quote = await Quote.findOwn(tx.db, listingId, dealershipId);
   const now = tx.clock.now();
   const refusal = findQuoteRefusal({ listing, quote, amount, now });
   if (refusal) return { refusal };

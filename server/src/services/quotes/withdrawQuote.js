@@ -51,7 +51,10 @@ export async function withdrawQuotesOf(tx, member, dealership) {
   }
   for (const listing of listings) {
     // The quote may have been accepted or withdrawn while its listing's lock was awaited.
-    const quote = await Quote.findOwn(tx.db, listing.id, dealership.id);
+    const quote = await Quote.findOwn(tx.db, {
+      listingId: listing.id,
+      dealershipId: dealership.id,
+    });
     if (quote.status === 'active') {
       await withdrawStanding(tx, member, {
         listing,
