@@ -73,7 +73,13 @@ export async function listPage(db, { q, status, cursor }) {
     .selectAll()
     .$if(Boolean(status), (all) => all.where('status', '=', status))
     .$if(Boolean(q), (all) =>
-      all.where((eb) => eb.or([holdsText('name', q), holdsText('licenceNumber', q)])),
+      all.where((eb) =>
+        eb.or([
+          holdsText('name', q),
+          holdsText('sortName', spellingKey(q) || q),
+          holdsText('licenceNumber', q),
+        ]),
+      ),
     );
   const { rows, next } = await fetchPage(
     query,

@@ -3,7 +3,7 @@ import { setImmediate as nextTurn } from 'node:timers/promises';
 
 /**
  * Gives `add(key, item, run)`. Items of one key wait while an earlier batch of it runs, and then go
- * to `run(items)` together, which resolves to a result for each. A lone item waits for nothing.
+ * to `run(items)` together, which resolves to a result for each. If it fails, so do those waiting.
  */
 export function createBatches(maxSize) {
   const waitingByKey = new Map();
@@ -15,7 +15,8 @@ export function createBatches(maxSize) {
       const batch = waiting.splice(0, maxSize);
       const results = run(batch.map(({ item }) => item));
       batch.forEach(({ resolve }, index) => resolve(results.then((all) => all[index])));
-      await Promise.allSettled([results]);
+      // In an outage, each batch would otherwise wait out a time limit of its own, one after another.
+      await results.catch(() => waiting.splice(0).forEach(({ resolve }) => resolve(results)));
     }
     waitingByKey.delete(key);
   }

@@ -10,7 +10,14 @@ export const id = z.guid().toLowerCase();
 export const idParams = z.object({ id });
 
 /** The header by which a request that is sent again is known, so that it takes effect once. */
-export const retryHeaders = z.object({ 'idempotency-key': z.string().max(200).optional() });
+/** An empty key counts as none. */
+export const retryHeaders = z.object({
+  'idempotency-key': z
+    .string()
+    .max(200)
+    .transform((key) => key || undefined)
+    .optional(),
+});
 
 /** Text, a number or null: what a form sends before a rule has read it. */
 export const typedValue = z.union([z.string(), z.number(), z.null()], 'Must be text or a number');

@@ -158,4 +158,16 @@ describeOnBothDatabases('inactive dealerships', ({ start }) => {
       names,
     );
   });
+
+  it('finds a dealership by its name in any case, with or without accents', async () => {
+    const { addDealer, staff } = await start();
+    await addDealer({ name: 'Škoda Sample Centre' });
+    for (const q of ['škoda', 'SKODA sample']) {
+      const { items } = await staff.get(`/staff/dealerships?q=${encodeURIComponent(q)}`);
+      assert.deepEqual(
+        items.map(({ name }) => name),
+        ['Škoda Sample Centre'],
+      );
+    }
+  });
 });

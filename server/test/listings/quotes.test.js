@@ -200,4 +200,17 @@ describeOnBothDatabases('quotes', ({ start }) => {
     assert.deepEqual(quotes.map(({ offerNumber }) => offerNumber).sort(), [1, 2, 3, 4]);
     assert.deepEqual([quoteCount, quotes[0].revisions.length], [4, 2]);
   });
+
+  it('takes an empty idempotency key for none', async () => {
+    const market = await start();
+    const { first, listing } = await twoOffers(market);
+    for (const amount of [18_500, 19_000]) {
+      const { myQuote } = await first.put(
+        dealerPath(listing, 'quote'),
+        { amount },
+        { 'idempotency-key': '' },
+      );
+      assert.equal(myQuote.amount, amount);
+    }
+  });
 });

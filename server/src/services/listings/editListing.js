@@ -48,7 +48,7 @@ export async function createDraft(context, member, typed, idempotencyKey) {
   try {
     return await context.transact((tx) =>
       insertDraft(tx, member, {
-        facts: { ...facts, idempotencyKey: idempotencyKey || null },
+        facts: { ...facts, idempotencyKey },
         seller,
       }),
     );
