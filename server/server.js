@@ -10,7 +10,10 @@ import { createAdminFromSettings } from './src/services/accounts/firstAdmin.js';
  * Resolves once requests are answered. `prepare` runs on the context before the first of them, and
  * `parts` replaces parts of the context.
  */
-export async function startServer(settings, { jobs = JOBS, prepare = createAdminFromSettings, ...parts } = {}) {
+export async function startServer(
+  settings,
+  { jobs = JOBS, prepare = createAdminFromSettings, ...parts } = {},
+) {
   const context = await openContext(settings, parts);
   let http;
   try {
