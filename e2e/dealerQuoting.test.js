@@ -156,7 +156,12 @@ describeInBrowser('Quoting', ({ start, open }) => {
   test('a typed amount waits for its own car, until it has been quoted', async () => {
     const { server, page } = await scene();
     await server.publish({ model: 'Corolla' });
-    const leave = () => press(page, 'Back').then(() => press(page, 'Back'));
+    async function leave() {
+      await press(page, 'Back');
+      await page.waitForURL(/listings\/[^/]+$/);
+      await press(page, 'Back');
+      await page.waitForURL(/new$/);
+    }
     await startQuote(page, 'Camry');
     await page.keyboard.type('185');
     await leave();

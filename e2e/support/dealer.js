@@ -20,6 +20,7 @@ export async function submitAmount(page, typed) {
 export async function startQuote(page, model) {
   await cards(page, model).click();
   await press(page, /^(Quote|Raise quote)$/);
+  await amountField(page).waitFor();
 }
 
 export const badgeReads = (page, count) =>
