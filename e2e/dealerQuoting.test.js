@@ -154,8 +154,12 @@ describeInBrowser('Quoting', ({ start, open }) => {
   });
 
   test('a typed amount waits for its own car, until it has been quoted', async () => {
-    const { server, page } = await scene();
+    const server = await start();
+    const dealer = await server.addDealer();
+    // Both before signing in, or a new car's toast could slide under the tap on Quote.
+    await server.publish();
     await server.publish({ model: 'Corolla' });
+    const page = await open(server, { as: dealer });
     async function leave() {
       await press(page, 'Back');
       await page.waitForURL(/listings\/[^/]+$/);
