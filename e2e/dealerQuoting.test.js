@@ -17,10 +17,12 @@ import {
 const AMOUNT_ERROR = 'Enter a whole-dollar amount from $500 to $2,000,000';
 
 describeInBrowser('Quoting', ({ start, open }) => {
-  async function scene(options) {
+  // Cars are published before signing in, or a new car's toast could slide under a tap on Quote.
+  async function scene({ alsoListed, ...options } = {}) {
     const server = await start();
     const dealer = await server.addDealer({ ownerName: 'Olive Sample' });
     const listing = await server.publish();
+    if (alsoListed) await server.publish({ model: alsoListed });
     const page = await open(server, { as: dealer, ...options });
     const savedAmounts = async () =>
       (await dealer.get(`/listings/${listing.id}`)).myQuote?.revisions.map(({ amount }) => amount);
@@ -28,10 +30,7 @@ describeInBrowser('Quoting', ({ start, open }) => {
   }
 
   test('acceptance check 3: three taps and the digits move a car to My Quotes as Open', async () => {
-    const { server, page, savedAmounts } = await scene();
-    await server.publish({ model: 'Corolla' });
-    await cards(page, 'Corolla').waitFor();
-
+    const { page, savedAmounts } = await scene({ alsoListed: 'Corolla' });
     await cards(page, 'Camry').click();
     await shown(page, '0 other quotes').waitFor();
     await assertAccessible(page);
@@ -154,12 +153,7 @@ describeInBrowser('Quoting', ({ start, open }) => {
   });
 
   test('a typed amount waits for its own car, until it has been quoted', async () => {
-    const server = await start();
-    const dealer = await server.addDealer();
-    // Both before signing in, or a new car's toast could slide under the tap on Quote.
-    await server.publish();
-    await server.publish({ model: 'Corolla' });
-    const page = await open(server, { as: dealer });
+    const { page } = await scene({ alsoListed: 'Corolla' });
     async function leave() {
       await press(page, 'Back');
       await page.waitForURL(/listings\/[^/]+$/);
