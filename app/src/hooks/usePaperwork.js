@@ -1,0 +1,24 @@
+// Prints a record, or fetches one of the server's spreadsheets and saves it. A failure is a toast.
+import { useState } from 'react';
+import { request } from '../api/client';
+import { printRecord, saveCsv } from '../services/paperwork';
+import { showToast } from '../services/toast';
+
+// Reading a reply as text drops this mark, without which Excel misreads accented names.
+const UTF8_MARK = '\uFEFF';
+
+const report = ({ code, message }) => code !== 'cancelled' && showToast(message, { tone: 'error' });
+
+export function usePaperwork() {
+  const [saving, setSaving] = useState(false);
+
+  async function downloadCsv({ url, params, name }) {
+    setSaving(true);
+    await request({ url, params })
+      .then((text) => saveCsv(name, UTF8_MARK + text))
+      .catch(report);
+    setSaving(false);
+  }
+
+  return { saving, downloadCsv, print: (record) => printRecord(record).catch(report) };
+}
