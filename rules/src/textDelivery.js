@@ -1,0 +1,37 @@
+// How soon an outbound text should go, and what staff are told became of it.
+
+/** The outbox sends lower numbers first. */
+export const URGENCY = { deal: 0, answer: 1, news: 2, menu: 3, nudge: 4 };
+
+const URGENCY_BY_KIND = {
+  stopped: URGENCY.deal,
+  question: URGENCY.answer,
+  reply: URGENCY.answer,
+  staff: URGENCY.answer,
+  menu: URGENCY.menu,
+  nudge: URGENCY.nudge,
+  reminder: URGENCY.nudge,
+};
+
+export const urgencyOfKind = (kind) => URGENCY_BY_KIND[kind] ?? URGENCY.news;
+
+export const TEXT_STATUS_LABELS = {
+  received: 'Received',
+  queued: 'Waiting to send',
+  on_phone: 'Waiting on the gateway phone',
+  sent: 'Sent',
+  delivered: 'Delivered',
+  unknown: 'May not have been sent',
+  failed: 'Not delivered',
+  cancelled: 'Cancelled',
+  not_sent: 'Not sent: shown here only',
+};
+
+/** A stored text's status as staff see it. `sent` is stored for any text that has left the outbox. */
+export function shownStatus({ direction, status, attempts, unconfirmed }) {
+  if (direction === 'in') return 'received';
+  if (status !== 'sent') return status;
+  return attempts ? (unconfirmed ?? 'sent') : 'not_sent';
+}
+
+export const canSendAgain = (status) => status === 'failed' || status === 'unknown';
