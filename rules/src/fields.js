@@ -25,6 +25,18 @@ export const choiceField = (label, options, find = spellingLookup(options)) => (
   },
 });
 
+const FLAG_WORDS = { yes: true, true: true, 1: true, no: false, false: false, 0: false };
+
+/** Yes or no, read as true or false. */
+export const flagField = (label) => ({
+  label,
+  options: ['Yes', 'No'],
+  read(typed) {
+    const value = FLAG_WORDS[tidyLine(String(typed)).toLowerCase()];
+    return typeof value === 'boolean' ? { value } : { error: `${label} must be Yes or No` };
+  },
+});
+
 export const numberField = (label, range, { parse, format = formatNumber }) => ({
   label,
   read(typed) {

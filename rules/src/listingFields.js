@@ -1,6 +1,13 @@
 // A listing's fields, read the same way by the editor and by the server.
 import { HOUR } from './durations.js';
-import { checkedField, choiceField, dayField, numberField, textField } from './fields.js';
+import {
+  checkedField,
+  choiceField,
+  dayField,
+  flagField,
+  numberField,
+  textField,
+} from './fields.js';
 import { formatDollars } from './formats.js';
 import { AMOUNT, EARLIEST_YEAR, KEY_COUNT, MAX_NOTE_LENGTH, ODOMETER_KM } from './limits.js';
 import { STATE_CODES, findState } from './states.js';
@@ -90,7 +97,17 @@ export const PRICING_FIELDS = {
   ),
 };
 
-export const LISTING_FIELDS = { ...VEHICLE_FIELDS, ...PRICING_FIELDS };
+/** What the seller said of the car. Nobody has checked it, so it is always labelled as theirs. */
+export const CONDITION_FIELDS = {
+  financeOwing: flagField('Seller says: finance owing'),
+  writtenOff: flagField('Seller says: ever written off'),
+  sellerConditionWords: sealedText("In the seller's words", {
+    maxLength: MAX_NOTE_LENGTH,
+    tidy: tidyParagraphs,
+  }),
+};
+
+export const LISTING_FIELDS = { ...VEHICLE_FIELDS, ...PRICING_FIELDS, ...CONDITION_FIELDS };
 
 /** The server goes on to check that the phone is an Australian mobile. */
 export const SELLER_FIELDS = {

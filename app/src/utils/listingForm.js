@@ -20,7 +20,11 @@ export const FORM_FIELDS = {
   ),
 };
 
+const formatFlag = (flag) => (flag ? 'Yes' : 'No');
+
 const FORMATS = {
+  financeOwing: formatFlag,
+  writtenOff: formatFlag,
   odometerKm: formatKilometres,
   askingPrice: formatDollars,
   regoExpiry: formatDay,

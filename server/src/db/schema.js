@@ -12,6 +12,13 @@ export function createTable(db, table, columns, constraints = []) {
   return run(db, `create table "${table}" (${[...definitions, ...constraints].join(', ')})`);
 }
 
+/** Adds columns from `{ column: definition }`. */
+export async function addColumns(db, table, columns) {
+  for (const [name, definition] of Object.entries(columns)) {
+    await run(db, `alter table "${table}" add column "${name}" ${definition}`);
+  }
+}
+
 /** Creates an index. A query uses a partial one only if it states `where` with literals. */
 export function createIndex(db, name, table, columns, { unique = false, where } = {}) {
   const index = db.schema.createIndex(name).on(table).columns(columns);

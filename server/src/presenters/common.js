@@ -3,6 +3,15 @@ import { encodeCursor } from '../utils/schemas.js';
 
 export const toIso = (time) => (time ? new Date(time).toISOString() : null);
 
+const toFlag = (stored) => (stored === null ? null : Boolean(stored));
+
+/** What the seller said of a listing's condition. Null means that they have not said. */
+export const presentCondition = ({ financeOwing, writtenOff, sellerConditionWords }) => ({
+  financeOwing: toFlag(financeOwing),
+  writtenOff: toFlag(writtenOff),
+  sellerConditionWords,
+});
+
 export const presentPage = ({ rows, next }, presentRow) => ({
   items: rows.map((row) => presentRow(row)),
   nextCursor: next && encodeCursor(next),

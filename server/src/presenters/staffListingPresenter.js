@@ -7,7 +7,14 @@ import {
 } from '@dealer-car-buying/rules/listingFields';
 import { quoteStatusUnder } from '@dealer-car-buying/rules/quotes';
 import { pick } from '../utils/pick.js';
-import { presentFirstPhoto, presentPage, presentPhoto, presentRevision, toIso } from './common.js';
+import {
+  presentCondition,
+  presentFirstPhoto,
+  presentPage,
+  presentPhoto,
+  presentRevision,
+  toIso,
+} from './common.js';
 import { presentTimeline } from './timelinePresenter.js';
 
 const DEALERSHIP = ['dealershipId', 'dealershipName', 'dealershipStatus'];
@@ -72,6 +79,7 @@ export function presentStaffListing(view) {
       'routedCount',
       'relistedFromId',
     ]),
+    ...presentCondition(listing),
     relistedAsId: view.relisting?.id ?? null,
     verifiedAt: toIso(listing.verifiedAt),
     verifiedByName: view.verifier?.displayName ?? null,

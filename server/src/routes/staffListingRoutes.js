@@ -15,6 +15,7 @@ import {
   retryHeaders,
   searchText,
   shapeOf,
+  typedFlag,
   typedValue,
 } from '../utils/schemas.js';
 import { routesWith } from './mountRoutes.js';
@@ -22,6 +23,8 @@ import { routesWith } from './mountRoutes.js';
 // The service reads these with the rules, some of which depend on today's date.
 const typedFields = (fields) => z.object(shapeOf(fields, () => typedValue.optional()));
 const listingBody = typedFields(LISTING_FIELDS).extend({
+  financeOwing: typedFlag.optional(),
+  writtenOff: typedFlag.optional(),
   seller: typedFields(SELLER_FIELDS).nullish(),
 });
 const versionBody = z.object({ editVersion: z.int().optional() });

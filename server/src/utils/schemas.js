@@ -19,8 +19,9 @@ export const retryHeaders = z.object({
     .optional(),
 });
 
-/** Text, a number or null: what a form sends before a rule has read it. */
+/** What a form sends before a rule has read it. Only a yes or no may come as a boolean. */
 export const typedValue = z.union([z.string(), z.number(), z.null()], 'Must be text or a number');
+export const typedFlag = z.union([z.boolean(), typedValue], 'Must be true or false');
 
 /** A schema that reads its value with a field from the rules. */
 export function fromField(field, shape = z.string(`${field.label} must be given as text`)) {

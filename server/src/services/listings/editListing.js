@@ -8,6 +8,7 @@ import * as Listing from '../../models/Listing.js';
 import * as SellerContact from '../../models/SellerContact.js';
 import { refuseFields } from '../../utils/errors.js';
 import { MOBILE_MESSAGE, toMobile } from '../../utils/phones.js';
+import { withStoredFlags } from '../../utils/storedFlags.js';
 import { changesBetween, recordEvent } from '../recordEvent.js';
 import { listingEdited, sellerPhoneChanged } from '../sellers/sellerNews.js';
 import { withoutChoice } from './choice.js';
@@ -24,7 +25,7 @@ function readTyped(typed, now) {
     if (!seller.values.phone) seller.errors.phone = MOBILE_MESSAGE;
   }
   refuseFields({ ...facts.errors, ...sellerErrors(seller.errors) });
-  return { facts: facts.values, seller: seller.values };
+  return { facts: withStoredFlags(facts.values), seller: seller.values };
 }
 
 /** Adds a draft of clean values, inside the caller's transaction. */
