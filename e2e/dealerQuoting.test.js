@@ -2,7 +2,14 @@
 import { HOUR } from '@dealer-car-buying/rules/durations';
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { assertAccessible, describeInBrowser, DESK, press, shown } from './support/browser.js';
+import {
+  assertAccessible,
+  describeInBrowser,
+  DESK,
+  press,
+  shown,
+  SMALL_PHONE,
+} from './support/browser.js';
 import {
   amountField,
   badgeReads,
@@ -17,12 +24,10 @@ import {
 const AMOUNT_ERROR = 'Enter a whole-dollar amount from $500 to $2,000,000';
 
 describeInBrowser('Quoting', ({ start, open }) => {
-  // Cars are published before signing in, or a new car's toast could slide under a tap on Quote.
-  async function scene({ alsoListed, ...options } = {}) {
+  async function scene(options) {
     const server = await start();
     const dealer = await server.addDealer({ ownerName: 'Olive Sample' });
     const listing = await server.publish();
-    if (alsoListed) await server.publish({ model: alsoListed });
     const page = await open(server, { as: dealer, ...options });
     const savedAmounts = async () =>
       (await dealer.get(`/listings/${listing.id}`)).myQuote?.revisions.map(({ amount }) => amount);
@@ -30,7 +35,10 @@ describeInBrowser('Quoting', ({ start, open }) => {
   }
 
   test('acceptance check 3: three taps and the digits move a car to My Quotes as Open', async () => {
-    const { page, savedAmounts } = await scene({ alsoListed: 'Corolla' });
+    const { server, page, savedAmounts } = await scene();
+    await server.publish({ model: 'Corolla' });
+    await cards(page, 'Corolla').waitFor();
+
     await cards(page, 'Camry').click();
     await shown(page, '0 other quotes').waitFor();
     await assertAccessible(page);
@@ -152,8 +160,22 @@ describeInBrowser('Quoting', ({ start, open }) => {
     assert.equal(await savedAmounts(), undefined);
   });
 
+  test('a toast lies clear of Quote', async () => {
+    const { server, page } = await scene({ viewport: SMALL_PHONE });
+    await cards(page, 'Camry').click();
+    const quote = await page.getByRole('button', { name: 'Quote', exact: true }).boundingBox();
+    await server.publish({ model: 'Corolla' });
+    const open = page.getByRole('button', { name: 'Open', exact: true });
+    await open.waitFor();
+    const toast = await page.getByRole('status').filter({ has: open }).boundingBox();
+    assert.ok(toast.y + toast.height < quote.y);
+    await press(page, 'Quote');
+    await page.waitForURL(/quote$/);
+  });
+
   test('a typed amount waits for its own car, until it has been quoted', async () => {
-    const { page } = await scene({ alsoListed: 'Corolla' });
+    const { server, page } = await scene();
+    await server.publish({ model: 'Corolla' });
     async function leave() {
       await press(page, 'Back');
       await page.waitForURL(/listings\/[^/]+$/);

@@ -11,7 +11,6 @@ export const SMALL_PHONE = { width: 360, height: 640 };
 export const PHONE = { width: 390, height: 844 };
 export const DESK = { width: 1440, height: 900 };
 
-const FADE_MS = 1000;
 const AXE_SCRIPT = createRequire(import.meta.url)('axe-core').source;
 
 // Chromium itself logs each refused or failed request, which no page can prevent.
@@ -39,20 +38,14 @@ export async function signIn(page, email, password = PASSWORD) {
   await press(page, 'Sign in');
 }
 
-async function seriousViolations(page) {
-  const { violations } = await page.evaluate('axe.run()');
-  return violations
-    .filter(({ impact }) => ['serious', 'critical'].includes(impact))
-    .map(({ id, nodes }) => `${id}: ${nodes[0].html}`);
-}
-
-/** Asserts that axe-core finds nothing serious or critical on the page once it is at rest. */
+/** Asserts that axe-core finds nothing serious or critical on the page as it stands. */
 export async function assertAccessible(page) {
   await page.evaluate(AXE_SCRIPT);
-  if (!(await seriousViolations(page)).length) return;
-  // A toast has too little contrast for as long as it is fading in.
-  await page.waitForTimeout(FADE_MS);
-  assert.deepEqual(await seriousViolations(page), []);
+  const { violations } = await page.evaluate('axe.run()');
+  const serious = violations
+    .filter(({ impact }) => ['serious', 'critical'].includes(impact))
+    .map(({ id, nodes }) => `${id}: ${nodes[0].html}`);
+  assert.deepEqual(serious, []);
 }
 
 /**

@@ -1,4 +1,5 @@
 // The bounds that forms, the server and the database's constraints all hold to.
+import { DAY } from './durations.js';
 
 export const AMOUNT = { min: 500, max: 2_000_000 };
 export const ODOMETER_KM = { min: 0, max: 999_999 };
@@ -16,3 +17,6 @@ export const PAGE_SIZE = 30;
 
 export const isWithin = (value, { min, max }) =>
   Number.isInteger(value) && value >= min && value <= max;
+
+/** How long the server can say what became of an action whose reply was lost. */
+export const ACTION_MEMORY = 14 * DAY;

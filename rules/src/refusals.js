@@ -18,6 +18,7 @@ export const REFUSALS = {
   offer_unavailable: { status: 409, message: 'That offer is not standing' },
   vin_in_use: { status: 409, message: 'Another verified or open listing has this VIN' },
   edit_conflict: { status: 409, message: 'Someone else changed this. Check it and try again' },
+  action_settled: { status: 409, message: 'That action already has an outcome' },
   email_in_use: { status: 409, message: 'That email already has an account' },
   too_large: { status: 413, message: 'That is too large' },
   too_many_requests: { status: 429, message: 'Too many tries. Wait a little and try again' },

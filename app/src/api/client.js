@@ -27,11 +27,8 @@ function failureOf(error) {
   return GATEWAY_STATUSES.includes(status) ? FAILURES.unreachable : FAILURES.unexpected;
 }
 
-/**
- * Sends an axios request and resolves with the reply's body, or rejects with { code, message, fields }.
- * An answer that arrives after its session ended is dropped, so it cannot refill the cache.
- */
-export async function request({ headers, ...config }) {
+/** An answer that arrives after its session ended is dropped, so it cannot refill the cache. */
+async function send({ headers, ...config }) {
   const { getToken, onReply, onFailure } = session;
   const token = getToken();
   const { data, failure } = await http
@@ -49,4 +46,17 @@ export async function request({ headers, ...config }) {
   }
   onReply(data);
   return data;
+}
+
+/**
+ * Sends an axios request and resolves with the reply's body, or rejects with { code, message, fields }.
+ * @param {{ subject: string, what: string }} [config.action] Describes a change, so that a lost reply
+ *   is reported as `unknown_outcome` and followed up. `subject` names the record, such as
+ *   `listing:<id>`, and `what` fits "whether … was saved". Both are kept on the device.
+ */
+export function request({ action, ...config }) {
+  if (!action) return send(config);
+  return session.track(action, (id) =>
+    send({ ...config, headers: { ...config.headers, 'Action-Id': id } }),
+  );
 }

@@ -15,6 +15,7 @@ export const ENDPOINTS = {
   firstAdmin: '/auth/setup',
   me: '/me',
   myPassword: '/me/password',
+  settleAction: (id) => `/me/actions/${id}/settle`,
   pushToken: '/me/push-token',
   notifications: '/me/notifications',
   notificationsSeen: '/me/notifications/seen',

@@ -78,7 +78,12 @@ export const LAYOUT = {
 };
 
 /** Marks a pressed or disabled control that has no colour of its own for that state. */
-export const STATES = { pressed: { opacity: 0.7 }, disabled: { opacity: 0.5 } };
+export const STATES = {
+  pressed: { opacity: 0.7 },
+  disabled: { opacity: 0.5 },
+  // A guarded control still takes the tap that it ignores, or it would fall on what lies beneath.
+  guarded: { pointerEvents: 'auto' },
+};
 
 /** How much a double tap enlarges a photo. */
 export const PHOTO_ZOOM = 2.5;

@@ -1,5 +1,6 @@
 // A form's state: one object of values, one of errors, and the request that submits them.
-import { useCallback, useRef, useState } from 'react';
+import { useCallback, useEffect, useRef, useState } from 'react';
+import { OUTCOME_WORDING } from '../utils/failures';
 
 const withoutBlanks = (errors) =>
   Object.fromEntries(Object.entries(errors ?? {}).filter(([, message]) => message));
@@ -12,10 +13,14 @@ export function useForm(initialValues) {
   const [busy, setBusy] = useState(false);
   // State changes too late to stop a second press in the same frame.
   const submitting = useRef(false);
+  // The failure of the last submit, while its outcome is unknown and the form still shows it.
+  const unanswered = useRef(null);
+  useEffect(() => () => void (unanswered.current = null), []);
 
   const setValue = useCallback((name, value) => {
     setValues((current) => ({ ...current, [name]: value }));
     setErrors(({ [name]: _cleared, ...others }) => others);
+    unanswered.current = null;
     setFailure(null);
   }, []);
 
@@ -23,6 +28,7 @@ export function useForm(initialValues) {
     setSaved(nextValues);
     setValues(nextValues);
     setErrors({});
+    unanswered.current = null;
     setFailure(null);
   }, []);
 
@@ -34,25 +40,47 @@ export function useForm(initialValues) {
     setFailure(shownInFull ? null : refusal);
   }
 
-  /** Checks the values with `validate`, then sends them. Resolves to whether they were taken. */
+  async function whileBusy(work) {
+    submitting.current = true;
+    setBusy(true);
+    try {
+      return await work();
+    } finally {
+      submitting.current = false;
+      setBusy(false);
+    }
+  }
+
+  /** Resolves to whether a lost action was saved, or to false if the form has moved on since. */
+  async function awaitOutcome(lost) {
+    unanswered.current = lost;
+    const isSaved = await lost.settled;
+    if (unanswered.current !== lost) return false;
+    unanswered.current = null;
+    const message = OUTCOME_WORDING.notSaved(lost.what);
+    setFailure(isSaved ? null : { code: 'not_saved', message, actionId: lost.actionId });
+    return isSaved;
+  }
+
+  /**
+   * Checks the values with `validate`, then sends them. Resolves to whether they were taken, which
+   * after a lost reply is only known later. So what follows success goes after this, not in `send`.
+   */
   async function submit(send, validate) {
     if (submitting.current) return false;
+    // A second press sends again only once the first is known not to have been saved.
+    if (unanswered.current && (await whileBusy(unanswered.current.askNow)) !== false) return false;
     const found = withoutBlanks(validate?.(values));
     setErrors(found);
     setFailure(null);
     if (Object.keys(found).length > 0) return false;
 
-    submitting.current = true;
-    setBusy(true);
     try {
-      await send(values);
+      await whileBusy(() => send(values));
       return true;
     } catch (refusal) {
       refuse(refusal);
-      return false;
-    } finally {
-      submitting.current = false;
-      setBusy(false);
+      return refusal.settled ? awaitOutcome(refusal) : false;
     }
   }
 

@@ -1,12 +1,14 @@
 // Brief messages that confirm an action. Refusals belong inline, beside what was refused.
 import Toast from 'react-native-toast-message';
 
+let shownCount = 0;
+
 /** Shows a toast. One with an `action` ({ title, onPress }) stays longer, to leave time for it. */
 export function showToast(message, { action, tone = 'success' } = {}) {
   Toast.show({
     type: tone,
     text1: message,
-    props: { action },
+    props: { action, number: ++shownCount },
     visibilityTime: action ? 6000 : 3000,
   });
 }

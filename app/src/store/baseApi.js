@@ -1,6 +1,8 @@
 // The cache of server data that is never kept on the device. Each area injects its own endpoints.
 import { createApi } from '@reduxjs/toolkit/query/react';
 import { request } from '../api/client';
+import { screensOutdated } from './events';
+import { startListening } from './listeners';
 
 /** An endpoint's `query` gives a path, or an axios request such as { method, url, data, params }. */
 const sendWithClient = (query, { signal }) =>
@@ -14,6 +16,12 @@ export const baseApi = createApi({
   refetchOnMountOrArgChange: true,
   refetchOnReconnect: true,
   endpoints: () => ({}),
+});
+
+// Reconnecting is how RTK Query is told to reload every query that a screen is showing.
+startListening({
+  actionCreator: screensOutdated,
+  effect: (_, { dispatch }) => void dispatch(baseApi.internalActions.onOnline()),
 });
 
 /** Defines an endpoint over one of the server's paged lists. Its argument holds the filters. */

@@ -7,6 +7,7 @@ import {
   selectClockOffset,
   selectServerAnswers,
 } from './connectionSlice';
+import { screensOutdated } from './events';
 import { selectToken } from './sessionSlice';
 import { loseSession } from './sessionThunks';
 
@@ -42,6 +43,7 @@ export function createClientListener({ dispatch, getState }) {
       if (code === 'timeout' && url !== ENDPOINTS.health) probeServer();
       else noteReachability(code !== 'timeout' && code !== 'unreachable');
 
+      if (code === 'edit_conflict') dispatch(screensOutdated());
       if (signedIn && SESSION_ENDERS.includes(code)) dispatch(loseSession({ code, message }));
     },
   };

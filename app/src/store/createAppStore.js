@@ -10,6 +10,8 @@ import { listingEditsSlice } from './listingEditsSlice';
 import './listings/followServerEvents';
 import { KEPT_CACHE } from './listings/keptCache';
 import { listingsSlice } from './listings/listingsSlice';
+import { outcomesSlice } from './outcomesSlice';
+import { createOutcomeTracker } from './outcomeTracker';
 import { sessionSlice } from './sessionSlice';
 import { restoreSession } from './sessionThunks';
 import { keptOnDevice, wipedAtSignOut } from './sliceWrappers';
@@ -18,6 +20,7 @@ import { unsentRepliesSlice } from './unsentRepliesSlice';
 const createReducers = () => ({
   session: keptOnDevice('session', sessionSlice.reducer, { whitelist: ['me', 'badge'] }),
   connection: keptOnDevice('connection', connectionSlice.reducer, { whitelist: ['clockOffsetMs'] }),
+  outcomes: keptOnDevice('outcomes', wipedAtSignOut(outcomesSlice.reducer)),
   unsentReplies: keptOnDevice('unsentReplies', wipedAtSignOut(unsentRepliesSlice.reducer)),
   listingEdits: keptOnDevice('listingEdits', wipedAtSignOut(listingEditsSlice.reducer)),
   listings: keptOnDevice('listings', wipedAtSignOut(listingsSlice.reducer), KEPT_CACHE),
@@ -27,7 +30,11 @@ const createReducers = () => ({
 // The development checks walk the whole state, which a long list makes slow without it being wrong.
 const CHECKS = {
   immutableCheck: false,
-  serializableCheck: { ignoredActions: [PERSIST, REHYDRATE], ignoreState: true },
+  serializableCheck: {
+    ignoredActions: [PERSIST, REHYDRATE],
+    ignoredActionPaths: ['meta', 'payload.settled', 'payload.askNow'],
+    ignoreState: true,
+  },
 };
 
 export function createAppStore() {
@@ -36,7 +43,8 @@ export function createAppStore() {
     middleware: (defaults) =>
       defaults(CHECKS).prepend(listenerMiddleware).concat(baseApi.middleware),
   });
-  connectClient(createClientListener(store));
-  const persistor = persistStore(store, null, () => store.dispatch(restoreSession()));
+  const { track, resume } = createOutcomeTracker(store);
+  connectClient({ ...createClientListener(store), track });
+  const persistor = persistStore(store, null, () => store.dispatch(restoreSession()).then(resume));
   return { store, persistor };
 }

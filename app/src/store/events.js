@@ -6,3 +6,6 @@ export const sessionEnded = createAction('session/ended');
 
 /** An event from the server's stream: { kind, topic?, listingId?, phone?, badge }. */
 export const serverEventReceived = createAction('server/eventReceived');
+
+/** What is on screen may be behind the server, after a clash or a lost reply. */
+export const screensOutdated = createAction('screens/outdated');

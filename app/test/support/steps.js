@@ -4,7 +4,7 @@ import App from '../../App';
 import { PASSWORD } from './server';
 
 export const press = async (name, role = 'button') =>
-  fireEvent.press(await screen.findByRole(role, { name }));
+  fireEvent.press(await screen.findByRole(role, { name, disabled: false }));
 
 export async function launchAndSignIn(email) {
   render(<App />);

@@ -23,10 +23,11 @@ export const markRead = marking();
 export const pass = marking(true);
 export const undoPass = marking(false);
 
-export async function quote(context, { member, params, headers, body }) {
+export async function quote(context, { member, params, headers, body, action }) {
   await placeQuote(context, member, params.id, {
     amount: body.amount,
     idempotencyKey: headers['idempotency-key'],
+    action,
   });
   return replyWithListing(context, member, params.id);
 }

@@ -2,6 +2,7 @@
 import { HOUR, SECOND } from '@dealer-car-buying/rules/durations';
 import { forgetExpired } from '../services/accounts/forgetExpired.js';
 import { answerResetRequest } from '../services/accounts/passwords.js';
+import { forgetOldActions } from '../services/actions.js';
 import { clearEndedFromNew } from '../services/listings/clearEndedFromNew.js';
 import { expireDueListings } from '../services/listings/expireListings.js';
 import { forgetOldRoutings } from '../services/listings/forgetOldRoutings.js';
@@ -27,6 +28,7 @@ export const JOBS = [
   { name: 'send mail', everyMs: SECOND, wakeOn: ['mail'], run: sendDueMail },
   { name: 'forget old announcements', everyMs: HOUR, run: forgetOldAnnouncements },
   { name: 'forget expired codes and limits', everyMs: HOUR, run: forgetExpired },
+  { name: 'forget old actions', everyMs: HOUR, run: forgetOldActions },
   { name: 'share request counts', everyMs: SECOND, run: shareRequestCounts },
   { name: 'forget request counts', everyMs: HOUR, run: forgetRequestCounts },
   { name: 'erase dormant sellers', everyMs: HOUR, run: eraseDormantSellers },

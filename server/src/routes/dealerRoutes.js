@@ -49,6 +49,7 @@ export const dealerRoutes = [
       path: '/listings/:id/quote',
       summary: 'Make a first quote or raise it',
       limit: 'quotes',
+      recordsItsAction: true,
       headers: retryHeaders,
       body: z.object({ amount: z.int(AMOUNT_MESSAGE).min(AMOUNT.min).max(AMOUNT.max) }),
       handler: dealer.quote,

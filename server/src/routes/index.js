@@ -1,4 +1,5 @@
 // The whole HTTP API as one table. Express, the OpenAPI description and the tests all read it.
+import { actionRoutes } from './actionRoutes.js';
 import { authRoutes } from './authRoutes.js';
 import { dealerRoutes } from './dealerRoutes.js';
 import { dealershipRoutes } from './dealershipRoutes.js';
@@ -15,6 +16,7 @@ export const ROUTES = [
   ...dealerRoutes,
   ...photoRoutes,
   ...authRoutes,
+  ...actionRoutes,
   ...notificationRoutes,
   ...teamRoutes,
   ...dealershipRoutes,

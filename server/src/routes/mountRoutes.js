@@ -1,4 +1,5 @@
 // Wires the route table into Express, so that every route passes the same checks in one order.
+import { handleWithAction } from '../controllers/actionController.js';
 import { authenticate } from '../middleware/authenticate.js';
 import { readJson } from '../middleware/bodies.js';
 import { limitRate } from '../middleware/limitRate.js';
@@ -9,6 +10,7 @@ import { validate } from '../middleware/validate.js';
  * A route is `{ method, path, summary, access, handler }`, with optional zod schemas (`params`,
  * `query`, `headers`, `body`), `guards` (functions from the context to middleware), `limit` (a kind
  * of rate limit, counted after the guards) and `readBody` (middleware in place of the JSON reader).
+ * `recordsItsAction` marks a use case that shares its transaction, and so records an Action-Id itself.
  * `takesPhotos` tells the OpenAPI description of a multipart body.
  * `access` is `public` or a capability. The handler gets
  * `(context, { member, request, response, ...validated })` and returns the reply, or sends its own.
@@ -17,7 +19,7 @@ export function mountRoutes(app, context, routes) {
   for (const route of routes) {
     const answer = async (request, response) => {
       const input = { ...validate(route, request), member: request.member, request, response };
-      const reply = await route.handler(context, input);
+      const reply = await handleWithAction(context, route, input);
       if (!response.headersSent) sendJson(request, response, reply ?? {});
     };
     const steps = [

@@ -22,5 +22,10 @@ export function found(value, noun) {
   return value;
 }
 
+/** Refuses an action whose sender saw a value that has since moved. A caller may leave `seen` out. */
+export function requireSeen(seen, current, message = undefined) {
+  if (seen !== undefined && seen !== current) throw new Refusal('edit_conflict', message);
+}
+
 /** Stops a command with a message, and no stack, that tells the operator what to put right. */
 export class OperatorError extends Error {}

@@ -35,6 +35,7 @@ export const ACCOUNT_ROWS = {
   'PATCH /me': [SIGNED_IN, sending({ displayName: 'Kim Sample' })],
   'POST /me/password': [SIGNED_IN, sending({ currentPassword: PASSWORD, password: PASSWORD })],
   'PUT /me/push-token': [SIGNED_IN, sending({ token: 'sample-device' })],
+  'POST /me/actions/:id/settle': [SIGNED_IN, () => ({ id: 'sample-action' })],
   'GET /me/notifications': [SIGNED_IN],
   'POST /me/notifications/seen': [SIGNED_IN, sending({ lastEventId: '1' })],
 

@@ -1,6 +1,7 @@
 // A labelled button. While busy it shows a spinner and takes no presses.
 import { ActivityIndicator, Pressable, StyleSheet, Text } from 'react-native';
 import { COLORS, LAYOUT, RADIUS, SPACING, STATES, TEXT } from '../../constants/theme';
+import { useTapGuard } from '../../hooks/useTapGuard';
 
 const VARIANTS = {
   primary: { ink: COLORS.textOnBrand, fill: COLORS.brand, pressedFill: COLORS.brandPressed },
@@ -20,6 +21,7 @@ const VARIANTS = {
   link: { ink: COLORS.brandPressed, fill: COLORS.clear, pressedFill: COLORS.brandTint },
 };
 
+/** With a `meaning`, it ignores taps for a moment after it appears and whenever that changes. */
 export default function Button({
   title,
   label = title,
@@ -28,9 +30,11 @@ export default function Button({
   compact = false,
   busy = false,
   disabled = false,
+  meaning,
   style,
   ...rest
 }) {
+  const isGuarded = useTapGuard(meaning);
   const { ink, fill, pressedFill, edge = COLORS.clear } = VARIANTS[variant];
 
   return (
@@ -38,12 +42,13 @@ export default function Button({
       role="button"
       aria-label={label}
       aria-busy={busy}
-      disabled={disabled || busy}
+      disabled={disabled || busy || isGuarded}
       style={({ pressed }) => [
         styles.button,
         compact && styles.compact,
         { backgroundColor: pressed ? pressedFill : fill, borderColor: edge },
         disabled && STATES.disabled,
+        isGuarded && STATES.guarded,
         style,
       ]}
       {...rest}

@@ -1,7 +1,9 @@
 // A thumb-sized button that shows only an icon; its label is for screen readers.
 import { ActivityIndicator, Pressable, StyleSheet } from 'react-native';
 import { COLORS, LAYOUT, RADIUS, STATES } from '../../constants/theme';
+import { useTapGuard } from '../../hooks/useTapGuard';
 
+/** With a `meaning`, it ignores taps for a moment after it appears and whenever that changes. */
 export default function IconButton({
   icon: Icon,
   label,
@@ -9,19 +11,22 @@ export default function IconButton({
   size = 22,
   busy = false,
   disabled = false,
+  meaning,
   style,
   ...rest
 }) {
+  const isGuarded = useTapGuard(meaning);
   return (
     <Pressable
       role="button"
       aria-label={label}
       aria-busy={busy}
-      disabled={disabled || busy}
+      disabled={disabled || busy || isGuarded}
       style={({ pressed }) => [
         styles.button,
         pressed && STATES.pressed,
         disabled && STATES.disabled,
+        isGuarded && STATES.guarded,
         style,
       ]}
       {...rest}

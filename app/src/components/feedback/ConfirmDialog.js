@@ -6,6 +6,7 @@ import Row from '../layout/Row';
 import Dialog from './Dialog';
 import FailureBanner from './FailureBanner';
 
+/** `meaning` is whatever else the answer depends on: when it changes, it must be read afresh. */
 export default function ConfirmDialog({
   visible,
   title,
@@ -15,16 +16,18 @@ export default function ConfirmDialog({
   danger = false,
   busy = false,
   error,
+  meaning = '',
   onConfirm,
   onCancel,
   children,
 }) {
   const buttons = (
     <Row>
-      <Button variant="secondary" title={cancelTitle} onPress={() => onCancel()} />
+      <Button variant="secondary" title={cancelTitle} meaning="" onPress={() => onCancel()} />
       <Button
         variant={danger ? 'danger' : 'primary'}
         title={confirmTitle}
+        meaning={`${title} ${confirmTitle} ${meaning}`}
         busy={busy}
         onPress={() => onConfirm()}
       />

@@ -10,6 +10,7 @@ import {
   View,
 } from 'react-native';
 import { COLORS, SHADOWS, SPACING, TEXT } from '../../constants/theme';
+import { useTapGuard } from '../../hooks/useTapGuard';
 import IconButton from '../controls/IconButton';
 
 export default function Overlay({
@@ -21,6 +22,8 @@ export default function Overlay({
   panelStyle,
   children,
 }) {
+  // The second half of the double tap that opened it lands on the scrim.
+  const isJustOpened = useTapGuard(visible);
   if (!visible) return null;
 
   return (
@@ -39,7 +42,12 @@ export default function Overlay({
             </ScrollView>
             {footer ? <View style={styles.footer}>{footer}</View> : null}
           </View>
-          <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
+          <Pressable
+            aria-hidden
+            tabIndex={-1}
+            onPress={isJustOpened ? undefined : onClose}
+            style={StyleSheet.absoluteFill}
+          />
         </View>
       </KeyboardAvoidingView>
     </Modal>

@@ -1,4 +1,5 @@
-// Draws the toasts that services/toast.js asks for, above the tab bar or a screen's footer.
+// Draws the toasts that services/toast.js asks for. They lie over the header's title, the one
+// place with no control under it, and every tap but one on their own button passes through.
 import Bell from 'lucide-react-native/icons/bell';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
@@ -6,8 +7,13 @@ import { Pressable, StyleSheet, Text, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 import { COLORS, LAYOUT, RADIUS, SHADOWS, SPACING, STATES, TEXT } from '../../constants/theme';
+import { useTapGuard } from '../../hooks/useTapGuard';
 
-function ToastCard({ icon: Icon, message, action, onDone }) {
+// A toast that slid in would cross controls on its way.
+const AT_ONCE = { type: 'timing', duration: 0 };
+
+function ToastCard({ icon: Icon, message, action, number, onDone }) {
+  const isGuarded = useTapGuard(number);
   const act = () => {
     onDone();
     action.onPress();
@@ -15,13 +21,20 @@ function ToastCard({ icon: Icon, message, action, onDone }) {
 
   return (
     <View role="status" style={styles.toast}>
-      <Icon aria-hidden size={20} color={COLORS.textOnBrand} />
-      <Text style={styles.message}>{message}</Text>
+      <View style={styles.words}>
+        <Icon aria-hidden size={20} color={COLORS.textOnBrand} />
+        <Text style={styles.message}>{message}</Text>
+      </View>
       {action && (
         <Pressable
           role="button"
+          disabled={isGuarded}
           onPress={act}
-          style={({ pressed }) => [styles.action, pressed && STATES.pressed]}
+          style={({ pressed }) => [
+            styles.action,
+            isGuarded && styles.passive,
+            pressed && STATES.pressed,
+          ]}
         >
           <Text style={styles.actionTitle}>{action.title}</Text>
         </Pressable>
@@ -33,9 +46,7 @@ function ToastCard({ icon: Icon, message, action, onDone }) {
 // The library only fades a hidden toast, which would leave its button in reach of a screen reader.
 const drawWith = (icon) =>
   function drawToast({ isVisible, text1, props, hide }) {
-    return (
-      isVisible && <ToastCard icon={icon} message={text1} action={props.action} onDone={hide} />
-    );
+    return isVisible && <ToastCard icon={icon} message={text1} {...props} onDone={hide} />;
   };
 
 const TOAST_KINDS = {
@@ -45,23 +56,41 @@ const TOAST_KINDS = {
 };
 
 export default function ToastHost() {
-  const { bottom } = useSafeAreaInsets();
-  return <Toast config={TOAST_KINDS} position="bottom" bottomOffset={bottom + 88} />;
+  const { top } = useSafeAreaInsets();
+  return (
+    <Toast
+      config={TOAST_KINDS}
+      topOffset={top + SPACING.xs}
+      animationConfig={AT_ONCE}
+      swipeable={false}
+    />
+  );
 }
 
 const styles = StyleSheet.create({
   toast: {
     ...SHADOWS.raised,
-    width: '92%',
-    maxWidth: 420,
+    pointerEvents: 'box-none',
+    maxWidth: 480,
+    minHeight: 48,
+    // Leaves Back and the avatar in sight.
+    marginHorizontal: LAYOUT.touchTarget + SPACING.sm,
     flexDirection: 'row',
     alignItems: 'center',
     gap: 10,
-    paddingHorizontal: SPACING.md,
+    paddingHorizontal: 12,
     borderRadius: RADIUS.card,
     backgroundColor: COLORS.night,
   },
-  message: { ...TEXT.label, flex: 1, paddingVertical: SPACING.md, color: COLORS.textOnBrand },
+  words: {
+    pointerEvents: 'none',
+    flexShrink: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+  },
+  message: { ...TEXT.label, flexShrink: 1, paddingVertical: SPACING.xs, color: COLORS.textOnBrand },
+  passive: { pointerEvents: 'none' },
   action: {
     minWidth: LAYOUT.touchTarget,
     minHeight: LAYOUT.touchTarget,

@@ -13,7 +13,9 @@ export default function FormSheet({
   outcome,
   children,
 }) {
-  const button = <Button title={submitTitle} busy={form.busy} onPress={onSubmit} />;
+  const button = (
+    <Button title={submitTitle} meaning={submitTitle} busy={form.busy} onPress={onSubmit} />
+  );
 
   return (
     <Sheet visible title={title} onClose={onClose} footer={!outcome && button}>

@@ -6,11 +6,13 @@ import * as Quote from '../../models/Quote.js';
 import * as QuoteRevision from '../../models/QuoteRevision.js';
 import * as Routing from '../../models/Routing.js';
 import { Refusal } from '../../utils/errors.js';
+import { recordAction } from '../actions.js';
 import { lockListing } from '../listings/lockListing.js';
 import { requireRouted } from '../listings/routing.js';
 import { offersChanged } from '../sellers/sellerNews.js';
 
 const INACTIVE = { code: 'dealership_inactive' };
+const SETTLED = { code: 'action_settled' };
 const KEY_REUSED = {
   code: 'invalid',
   message: 'That Idempotency-Key was already used for another amount',
@@ -32,15 +34,17 @@ async function takeOfferNumber({ db }, request) {
 
 /** Resolves to `{ isSaved }`, or to `{ refusal }` having written nothing. */
 async function placeOne(tx, listing, request) {
-  const { listingId, dealershipId, amount } = request;
+  const { listingId, dealershipId, amount, action } = request;
   const quote = await Quote.findOwn(tx.db, request);
   // A request that was already saved, and only lost its reply, succeeds again.
-  if (quote?.amountUnderKey === amount) return { isSaved: false };
-  if (quote?.amountUnderKey) return { refusal: KEY_REUSED };
+  const isRepeat = quote?.amountUnderKey === amount;
+  if (quote?.amountUnderKey && !isRepeat) return { refusal: KEY_REUSED };
 
   const now = tx.clock.now();
-  const refusal = findQuoteRefusal({ listing, quote, amount, now });
+  const refusal = !isRepeat && findQuoteRefusal({ listing, quote, amount, now });
   if (refusal) return { refusal };
+  if (action && !(await recordAction(tx, action))) return { refusal: SETTLED };
+  if (isRepeat) return { isSaved: false };
 
   const isRaise = standingAmount(quote) !== null;
   const offerNumber = isRaise ? quote.offerNumber : await takeOfferNumber(tx, request);
@@ -63,12 +67,17 @@ async function placeAll(tx, listingId, requests) {
 }
 
 /** Quotes that reach one listing together share a transaction, and so one flush to disk. */
-export async function placeQuote(context, member, listingId, { amount, idempotencyKey = null }) {
+export async function placeQuote(
+  context,
+  member,
+  listingId,
+  { amount, idempotencyKey = null, action },
+) {
   await requireRouted(context, member, listingId);
   const { id: memberId, dealershipId } = member;
   const { refusal } = await context.batchQuotes(
     listingId,
-    { listingId, dealershipId, memberId, amount, idempotencyKey },
+    { listingId, dealershipId, memberId, amount, idempotencyKey, action },
     (requests) => context.transact((tx) => placeAll(tx, listingId, requests)),
   );
   if (refusal) throw new Refusal(refusal.code, refusal.message);
