@@ -17,6 +17,17 @@ export const spellingKey = (typed) =>
     .toLowerCase()
     .replace(/[^a-z0-9]/g, '');
 
+/** Whether two words differ by one letter that was missed, added, changed or swapped with the next. */
+export function isOneSlipFrom(typed, word) {
+  if (typed === word || Math.abs(typed.length - word.length) > 1) return false;
+  let at = 0;
+  while (typed[at] === word[at]) at += 1;
+  const restAgrees = (skipTyped, skipWord) =>
+    typed.slice(at + skipTyped) === word.slice(at + skipWord);
+  const isSwap = typed[at] === word[at + 1] && typed[at + 1] === word[at] && restAgrees(2, 2);
+  return isSwap || restAgrees(1, 1) || restAgrees(1, 0) || restAgrees(0, 1);
+}
+
 /** Makes a function that finds the listed name for any spelling of it or of its aliases. */
 export function spellingLookup(names, aliases = {}) {
   const byKey = new Map(
