@@ -3,6 +3,7 @@ import js from '@eslint/js';
 import expo from 'eslint-config-expo/flat.js';
 import { defineConfig, globalIgnores } from 'eslint/config';
 import globals from 'globals';
+import { noBareText } from './scripts/noBareText.js';
 
 /** Zones from a table of each layer and the layers that it must not import. */
 const zones = (root, forbidden) =>
@@ -45,6 +46,29 @@ const forbidPackages = (files, packages) => ({
   rules: { 'no-restricted-imports': ['error', ...packages] },
 });
 
+const NO_INTL = 'Intl differs between phones, and crashes on iOS. Use rules/formats or localTime.';
+const INTL_METHODS = [
+  'localeCompare',
+  'toLocaleString',
+  'toLocaleDateString',
+  'toLocaleTimeString',
+  'toLocaleLowerCase',
+  'toLocaleUpperCase',
+];
+
+const RUNS_ON_PHONES = {
+  files: ['app/App.js', 'app/src/**', 'rules/src/**'],
+  plugins: { phones: { rules: { 'no-bare-text': noBareText } } },
+  rules: {
+    'phones/no-bare-text': 'error',
+    'no-restricted-globals': ['error', { name: 'Intl', message: NO_INTL }],
+    'no-restricted-properties': [
+      'error',
+      ...['Intl', ...INTL_METHODS].map((property) => ({ property, message: NO_INTL })),
+    ],
+  },
+};
+
 export default defineConfig([
   globalIgnores(['app/dist', 'app/.expo', 'app/android', 'app/ios', 'data']),
   js.configs.recommended,
@@ -66,6 +90,7 @@ export default defineConfig([
   },
   { ignores: ['app/src/**', 'rules/src/**'], languageOptions: { globals: globals.node } },
   { files: ['app/test/**', 'app/jest*'], languageOptions: { globals: globals.jest } },
+  RUNS_ON_PHONES,
   forbidPackages(['server/src/{services,controllers,presenters,jobs}/**'], ['express', 'kysely']),
   forbidPackages(
     ['app/src/{screens,components}/**'],

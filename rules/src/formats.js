@@ -1,5 +1,6 @@
 // How money, distances, times and cars are written. Times may be ISO text or numbers.
 import { DAY, HOUR, MINUTE, SECOND } from './durations.js';
+import { localTime } from './localTime.js';
 
 export const formatNumber = (number) => String(number).replace(/\B(?=(\d{3})+$)/g, ',');
 
@@ -32,26 +33,22 @@ export function formatTimeLeft(closesAt, now) {
   return `${formatDuration(Math.ceil(left / unit) * unit)} left`;
 }
 
-const MOMENT_PARTS = {
-  weekday: 'short',
-  day: 'numeric',
-  month: 'short',
-  hour: 'numeric',
-  minute: '2-digit',
-};
-const momentFormats = new Map();
+const WEEKDAYS = 'Sun Mon Tue Wed Thu Fri Sat'.split(' ');
+const MONTHS = 'Jan Feb Mar Apr May Jun Jul Aug Sep Oct Nov Dec'.split(' ');
+
+const twoDigits = (number) => String(number).padStart(2, '0');
 
 /** `Mon 5 Apr, 10:00 am` in plain ASCII, in `timeZone` or else the device's own. */
 export function formatMoment(time, timeZone) {
-  if (!momentFormats.has(timeZone)) {
-    // The parts come from en-US, whose short month names are the same on every runtime.
-    momentFormats.set(timeZone, new Intl.DateTimeFormat('en-US', { ...MOMENT_PARTS, timeZone }));
-  }
-  const parts = momentFormats.get(timeZone).formatToParts(new Date(time));
-  const { weekday, day, month, hour, minute, dayPeriod } = Object.fromEntries(
-    parts.map(({ type, value }) => [type, value]),
-  );
-  return `${weekday} ${day} ${month}, ${hour}:${minute} ${dayPeriod.toLowerCase()}`;
+  const { weekday, day, month, hour, minute } = localTime(time, timeZone);
+  const clock = `${hour % 12 || 12}:${twoDigits(minute)} ${hour < 12 ? 'am' : 'pm'}`;
+  return `${WEEKDAYS[weekday]} ${day} ${MONTHS[month - 1]}, ${clock}`;
+}
+
+/** The day of a moment as `14/03/2027`, in `timeZone` or else the device's own. */
+export function formatDate(time, timeZone) {
+  const { year, month, day } = localTime(time, timeZone);
+  return `${twoDigits(day)}/${twoDigits(month)}/${year}`;
 }
 
 /** A stored `2027-03-14` as `14/03/2027`. */

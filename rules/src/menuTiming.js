@@ -1,5 +1,6 @@
 // When a changed menu, and the reminder before closing, are texted.
 import { HOUR, MINUTE, SECOND } from './durations.js';
+import { localTime } from './localTime.js';
 import { STATES } from './states.js';
 
 const FINAL_STRETCH = 15 * MINUTE;
@@ -9,17 +10,11 @@ const REMINDER_LEAD = 3 * HOUR;
 // Every Australian time zone starts its hours on a UTC half hour.
 const HALF_HOUR = 30 * MINUTE;
 
-const hourFormats = new Map();
-
 /** Whether `time` is within `quietHours` (`[from, until]`, or null for none) in a state. */
 export function isQuietTime(time, state, quietHours) {
   if (!quietHours) return false;
-  if (!hourFormats.has(state)) {
-    const options = { hour: 'numeric', hourCycle: 'h23', timeZone: STATES[state].timeZone };
-    hourFormats.set(state, new Intl.DateTimeFormat('en-US', options));
-  }
   const [from, until] = quietHours;
-  const hour = Number(hourFormats.get(state).format(time));
+  const { hour } = localTime(time, STATES[state].timeZone);
   return (hour - from + 24) % 24 < (until - from + 24) % 24;
 }
 

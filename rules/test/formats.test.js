@@ -6,6 +6,7 @@ import { DAY, HOUR, MINUTE, SECOND } from '../src/durations.js';
 import {
   carTitle,
   formatCount,
+  formatDate,
   formatDay,
   formatDollars,
   formatKilometres,
@@ -54,6 +55,9 @@ describe('formats', () => {
     assert.equal(formatMoment(NOW, STATES.NSW.timeZone), 'Sat 3 Apr, 11:00 am');
     assert.equal(formatMoment(NOW + 48 * HOUR, STATES.NSW.timeZone), 'Mon 5 Apr, 10:00 am');
     assert.equal(formatMoment(NOW + 48 * HOUR, STATES.WA.timeZone), 'Mon 5 Apr, 8:00 am');
+    assert.equal(formatMoment(NOW + HOUR, STATES.NSW.timeZone), 'Sat 3 Apr, 12:00 pm');
+    assert.equal(formatMoment(NOW + 13 * HOUR, STATES.NSW.timeZone), 'Sun 4 Apr, 12:00 am');
+    assert.equal(formatDate(NOW + 13 * HOUR, STATES.NSW.timeZone), '04/04/2027');
     forAll(times, fc.constantFrom(...Object.values(STATES)), (time, { timeZone }) => {
       assert.match(formatMoment(time, timeZone), /^\w{3} \d\d? \w{3}, \d\d?:\d\d [ap]m$/);
     });

@@ -48,6 +48,9 @@ jest.mock('expo-background-task', () => ({
 
 jest.mock('../../src/config/serverUrl', () => require('./serverAddress').address);
 
+// Hermes's Intl differs between phones, so the app must run without any.
+delete global.Intl;
+
 axios.defaults.adapter = 'http';
 axios.defaults.proxy = false;
 

@@ -19,7 +19,6 @@ function KeyFacts({ listing, isOpen }) {
 
   return (
     <>
-      {' '}
       <IconRow icon={Gauge} style={styles.fact}>
         {formatKilometres(odometerKm)}
       </IconRow>

@@ -59,7 +59,6 @@ export default function QuoteForm({ listing, offline, onSaved }) {
 
   const form = (
     <>
-      {' '}
       <QuoteContext listing={listing} />
       <AmountField
         {...field}

@@ -1,4 +1,5 @@
 // Values that one tap puts in a field: the listed makes that fit what is typed, or today's date.
+import { formatDate } from '@dealer-car-buying/rules/formats';
 import { spellingKey } from '@dealer-car-buying/rules/typed';
 import { findMake, MAKES } from '@dealer-car-buying/rules/vehicles';
 import { ScrollView, StyleSheet, Text, View } from 'react-native';
@@ -33,7 +34,7 @@ function MakeSuggestions({ field: { value, onChange } }) {
 
 function TodaySuggestion({ field: { value, onChange }, form: { values, now } }) {
   if (value || !values.ppsrResult) return null;
-  const today = new Date(now).toLocaleDateString('en-AU');
+  const today = formatDate(now);
 
   return (
     <View style={styles.chips}>

@@ -1,5 +1,5 @@
 // The other listings of the same car: those with its VIN, and the ones linked by relisting.
-import { formatDollars } from '@dealer-car-buying/rules/formats';
+import { formatDate, formatDollars } from '@dealer-car-buying/rules/formats';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { Pressable, StyleSheet, Text, View } from 'react-native';
 import { COLORS, LAYOUT, SPACING, STATES, TEXT } from '../../../constants/theme';
@@ -29,7 +29,7 @@ export default function OtherListings({ listing, onOpenListing }) {
             <Text style={TEXT.label}>{links[id] ?? 'Same VIN'}</Text>
             <Text style={TEXT.secondary}>
               {joinFacts(
-                createdAt && new Date(createdAt).toLocaleDateString('en-AU'),
+                createdAt && formatDate(createdAt),
                 askingPrice && formatDollars(askingPrice),
               ) || 'A linked listing'}
             </Text>
