@@ -18,10 +18,15 @@ export const standingAmount = (quote) => (quote?.status === 'active' ? quote.amo
 const refusal = (code) => ({ code, message: REFUSALS[code].message });
 
 /** Why `amount` cannot be quoted, as `{ code, message }`, or null if it can. */
-export function findQuoteRefusal({ listing, quote, amount, now }) {
+export function findQuoteRefusal({ listing, quote, amount, now, quoteLimit }) {
   if (!isWithin(amount, AMOUNT)) return { code: 'invalid', message: AMOUNT_MESSAGE };
   if (!isQuotingOpen(listing, now)) return refusal('quoting_closed');
-  return amount > (standingAmount(quote) ?? 0) ? null : refusal('quote_not_higher');
+  if (amount <= (standingAmount(quote) ?? 0)) return refusal('quote_not_higher');
+  if (amount > (quoteLimit ?? Infinity)) {
+    const message = `Your limit is ${formatDollars(quoteLimit)} a car. Ask an owner to quote more`;
+    return { code: 'over_limit', message };
+  }
+  return null;
 }
 
 /** Whether an amount looks mistyped. A quote can never be lowered, so the app asks twice. */

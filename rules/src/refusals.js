@@ -10,6 +10,7 @@ export const REFUSALS = {
   signed_out: { status: 401, message: 'You have been signed out. Sign in again' },
   dealership_inactive: { status: 403, message: 'Dealership account inactive' },
   forbidden: { status: 403, message: 'Your role does not allow this' },
+  over_limit: { status: 403, message: 'That is over your quote limit' },
   not_found: { status: 404, message: 'Not found' },
   quote_not_higher: { status: 409, message: 'You can only raise your quote' },
   quoting_closed: { status: 409, message: 'Quoting has closed' },

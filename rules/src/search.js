@@ -1,6 +1,6 @@
 // How a search finds a car: each word typed must begin a word of its make, model, variant or year.
 import { spellingKey } from './typed.js';
-import { MAKE_ALIASES, findMake } from './vehicles.js';
+import { MAKE_ALIASES, findBodyType, findFuel, findMake, findTransmission } from './vehicles.js';
 
 const JOINS = /-|(?<=\d)(?=\D)|(?<=\D)(?=\d)|(?<=[a-z])(?=[A-Z])/g;
 
@@ -28,3 +28,50 @@ export const readSearch = (typed) => ({
   words: wordsOf(typed),
   code: spellingKey(typed).toUpperCase(),
 });
+
+/** What a dealer's search reads besides the car's name, and what becomes of the marks in it. */
+export const SEARCHED_DETAILS = ['suburb', 'bodyType', 'transmission', 'fuel'];
+export const DETAIL_MARKS = [
+  ["'", ''],
+  ['’', ''],
+  ['.', ''],
+  ['-', ' '],
+];
+
+/** "hatchback" and "cvt" are looked for under their listed names too. */
+const listedNamesOf = (word) =>
+  [findBodyType, findTransmission, findFuel]
+    .map((find) => find(word)?.toLowerCase().replace('-', ' '))
+    .filter(Boolean);
+
+/**
+ * A dealer's search. Each of its `terms` is a list of beginnings, one of which must begin a word of
+ * the car. Failing that, the whole `code` may begin a word or be part of the rego.
+ */
+export function readCarSearch(typed) {
+  const words = wordsOf(typed.replaceAll('-', ' '));
+  const terms = words.map((word, index) => {
+    // Joined to the word before it, so that "toyota land cruiser" finds a Landcruiser.
+    const spellings = index ? [word, words[index - 1] + word] : [word];
+    return [...new Set([...spellings, ...spellings.flatMap(listedNamesOf)])];
+  });
+  return { terms, code: words.join('') };
+}
+
+/** The device's search. The server's query is built from the same reading. */
+export function matchesSearch(card, typed) {
+  if (!typed?.trim()) return true;
+  const { terms, code } = readCarSearch(typed);
+  if (!code) return false;
+  const details = DETAIL_MARKS.reduce(
+    (text, [mark, replacement]) => text.replaceAll(mark, replacement),
+    SEARCHED_DETAILS.map((name) => card[name] ?? '').join(' '),
+  );
+  const text = `${searchTextOf(card)} ${details.toLowerCase()}`;
+  const beginsAWord = (start) => text.includes(` ${start}`);
+  return (
+    terms.every((starts) => starts.some(beginsAWord)) ||
+    beginsAWord(code) ||
+    card.registration.includes(code.toUpperCase())
+  );
+}

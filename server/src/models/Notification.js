@@ -3,19 +3,20 @@ import { sql } from 'kysely';
 
 const AWAITS_MAIL = sql`"mailDueAt" is not null`;
 
-/** The audience is the active members of those `dealershipIds` that are active, or staff for null. */
-export function insertForAudience(db, { sequence, mailDueAt }, dealershipIds) {
+/** The audience is the active members of active `dealershipIds`, or `memberIds`, or else staff. */
+export function insertForAudience(db, { sequence, mailDueAt }, { dealershipIds, memberIds }) {
   const dueIfWanted = sql`case when m."notificationsEnabled" = 1 then cast(${mailDueAt} as bigint) end`;
   const members = db
     .selectFrom('members as m')
     .select(['m.id', sql.lit(sequence).as('sequence'), dueIfWanted.as('mailDueAt')])
     .where('m.status', '=', 'active');
-  const audience = dealershipIds
-    ? members
-        .innerJoin('dealerships as d', 'd.id', 'm.dealershipId')
-        .where('d.id', 'in', dealershipIds)
-        .where('d.status', '=', 'active')
-    : members.where('m.dealershipId', 'is', null);
+  const dealers = members
+    .innerJoin('dealerships as d', 'd.id', 'm.dealershipId')
+    .where('d.status', '=', 'active');
+  const audience =
+    (dealershipIds && dealers.where('d.id', 'in', dealershipIds)) ??
+    (memberIds && dealers.where('m.id', 'in', memberIds)) ??
+    members.where('m.dealershipId', 'is', null);
   return db
     .insertInto('notifications')
     .columns(['memberId', 'sequence', 'mailDueAt'])
@@ -23,10 +24,19 @@ export function insertForAudience(db, { sequence, mailDueAt }, dealershipIds) {
     .execute();
 }
 
+/** These members' screens still hear of the announcement, but nothing alerts them. */
+export const silence = (db, sequence, memberIds) =>
+  db
+    .updateTable('notifications')
+    .set({ isSilent: 1, mailDueAt: null })
+    .where('sequence', '=', sequence)
+    .where('memberId', 'in', memberIds)
+    .execute();
+
 export const listBetween = (db, after, through) =>
   db
     .selectFrom('notifications')
-    .select(['memberId', 'sequence'])
+    .select(['memberId', 'sequence', 'isSilent'])
     .where('sequence', '>', after)
     .where('sequence', '<=', through)
     .orderBy('sequence')
@@ -37,12 +47,13 @@ export async function listLatest(db, memberId, { after, through, limit }) {
   // One look-up per announcement. As a join it could read every member's notifications.
   const own = db
     .selectFrom('notifications as n')
-    .select('n.sequence')
+    .select('n.isSilent')
     .whereRef('n.sequence', '=', 'a.sequence')
     .where('n.memberId', '=', memberId);
   const latest = await db
     .selectFrom('announcements as a')
     .selectAll()
+    .select(own.as('isSilent'))
     .where('a.sequence', '>', after)
     .where('a.sequence', '<=', through)
     .where(own, 'is not', null)

@@ -1,4 +1,5 @@
 // Pieces that every audience's replies share.
+import { pick } from '../utils/pick.js';
 import { encodeCursor } from '../utils/schemas.js';
 
 export const toIso = (time) => (time ? new Date(time).toISOString() : null);
@@ -34,4 +35,11 @@ export const presentRevision = ({ amount, memberName, at }) => ({
   amount,
   memberName,
   at: toIso(at),
+});
+
+/** A problem that a dealership reported, or its request to withdraw a quote. */
+export const presentRequest = (request) => ({
+  ...pick(request, ['id', 'kind', 'reason', 'note', 'amount', 'memberName', 'outcome', 'answer']),
+  at: toIso(request.createdAt),
+  resolvedAt: toIso(request.resolvedAt),
 });

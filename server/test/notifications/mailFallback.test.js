@@ -48,7 +48,7 @@ describeOnBothDatabases('the mail fallback', ({ start }) => {
     }
     rounds.push(await market.mailAfter(15 * MINUTE));
     const won = `${winner.email}: You won the 2019 Toyota Camry`;
-    const lost = `${loser.email}: Accepted elsewhere`;
+    const lost = `${loser.email}: Accepted elsewhere: 2019 Toyota Camry`;
     assert.deepEqual(rounds.map(summaryOf), [[won, lost], [won], [lost]]);
     for (const { text } of rounds.flat()) assert.doesNotMatch(text, /Sam Sample|491 ?570|19,000/);
   });

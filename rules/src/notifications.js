@@ -1,0 +1,110 @@
+// Every kind of notification. `word` is given the listing, which holds no seller's details and no
+// quote, and any details that belong to the dealership being told. `digest` is the noun under which
+// a kind is gathered when it has to be mailed or texted; a kind without one goes at once.
+import {
+  carTitle,
+  formatCount,
+  formatDollars,
+  formatKilometres,
+  formatTimeLeft,
+} from './formats.js';
+
+const wording = (word) => (listing, details) => word(carTitle(listing), { ...listing, ...details });
+
+export const NOTIFICATION_KINDS = {
+  new_listing: {
+    digest: 'new car',
+    word: wording((car, { state, odometerKm, askingPrice }) => ({
+      title: `New: ${car}`,
+      body: `${state} · ${formatKilometres(odometerKm)} · asking ${formatDollars(askingPrice)}`,
+    })),
+  },
+  won: {
+    isWin: true,
+    word: wording((car) => ({
+      title: `You won the ${car}`,
+      body: 'Open Deal Done to call the seller.',
+    })),
+  },
+  lost: {
+    digest: 'closed quote',
+    word: wording((car) => ({
+      title: `Accepted elsewhere: ${car}`,
+      body: `The seller of the ${car} chose another offer.`,
+    })),
+  },
+  expired: {
+    digest: 'closed quote',
+    word: wording((car) => ({
+      title: `Quote expired: ${car}`,
+      body: `The ${car} closed with no offer accepted.`,
+    })),
+  },
+  withdrawn: {
+    digest: 'closed quote',
+    word: wording((car) => ({
+      title: `Listing withdrawn: ${car}`,
+      body: `The ${car} is no longer for sale.`,
+    })),
+  },
+  quote_withdrawn: {
+    word: wording((car) => ({
+      title: `Quote withdrawn: ${car}`,
+      body: `Your quote on the ${car} was withdrawn. You can quote again while it is open.`,
+    })),
+  },
+  withdrawal_declined: {
+    word: wording((car) => ({
+      title: `Your quote stands: ${car}`,
+      body: `Your quote on the ${car} was not withdrawn.`,
+    })),
+  },
+  colleague_raised: {
+    digest: 'raised quote',
+    word: wording((car, { memberName, amount }) => ({
+      title: `Raised: ${car}`,
+      body: `${memberName} raised your dealership's quote to ${formatDollars(amount)}.`,
+    })),
+  },
+  closing_soon: {
+    digest: 'closing car',
+    word: wording((car, { closesAt, now, hasQuoted, otherQuoteCount }) => ({
+      title: `Closing soon: ${car}`,
+      body: [
+        formatTimeLeft(closesAt, now),
+        formatCount(otherQuoteCount, 'other quote'),
+        hasQuoted ? 'you can still raise' : 'you have not quoted',
+      ].join(' · '),
+    })),
+  },
+  deal_fell_through: {
+    word: wording((car) => ({
+      title: `Deal fell through: ${car}`,
+      body: `Your deal on the ${car} has been called off.`,
+    })),
+  },
+  problem_resolved: {
+    word: wording((car) => ({
+      title: `Problem answered: ${car}`,
+      body: 'Open the deal to see how it ended.',
+    })),
+  },
+  choice_waiting: {
+    word: wording((car) => ({
+      title: 'A seller has chosen',
+      body: `Record the acceptance for the ${car}.`,
+    })),
+  },
+  problem_reported: {
+    word: wording((car) => ({
+      title: 'A dealer has a problem',
+      body: `See what was reported on the deal for the ${car}.`,
+    })),
+  },
+  withdrawal_asked: {
+    word: wording((car) => ({
+      title: 'A dealer asks to withdraw a quote',
+      body: `Withdraw it or let it stand, before the seller of the ${car} chooses.`,
+    })),
+  },
+};

@@ -1,0 +1,80 @@
+// A dealership's stars, notes and requests; a member's filter and limit; what a finished deal cost.
+import { addColumns, createIndex, createTable } from '../schema.js';
+
+const LISTING = 'uuid not null references listings';
+const DEALERSHIP = 'uuid not null references dealerships';
+
+const NEW_COLUMNS = {
+  members: {
+    filter: 'text',
+    filterLimitsAlerts: 'smallint not null default 0',
+    quoteLimit: 'bigint',
+  },
+  listings: { closingRemindedAt: 'bigint' },
+  listingReads: { passId: 'uuid' },
+  notifications: { isSilent: 'smallint not null default 0' },
+  quoteRevisions: { memberName: `text not null default ''` },
+  deals: { pricePaid: 'bigint', stockNumber: 'text' },
+};
+
+async function extendTables(db) {
+  for (const [table, columns] of Object.entries(NEW_COLUMNS)) {
+    await addColumns(db, table, columns);
+  }
+  const name = db
+    .selectFrom('members')
+    .select('displayName')
+    .whereRef('members.id', '=', 'quoteRevisions.memberId');
+  await db.updateTable('quoteRevisions').set({ memberName: name }).execute();
+
+  await createIndex(db, 'listingsToRemindOf', 'listings', ['closesAt'], {
+    where: `status = 'open' and "closingRemindedAt" is null`,
+  });
+  await createIndex(db, 'membersLimitingAlerts', 'members', ['dealershipId'], {
+    where: '"filterLimitsAlerts" = 1',
+  });
+  await createIndex(db, 'dealsByAge', 'deals', ['acceptedAt']);
+}
+
+export async function up(db) {
+  await extendTables(db);
+
+  await createTable(db, 'stars', { dealershipId: DEALERSHIP, listingId: LISTING }, [
+    'primary key ("dealershipId", "listingId")',
+  ]);
+  await createIndex(db, 'starsByListing', 'stars', ['listingId']);
+
+  await createTable(db, 'listingNotes', {
+    id: 'uuid primary key',
+    listingId: LISTING,
+    dealershipId: DEALERSHIP,
+    memberName: 'text not null',
+    body: 'text not null',
+    createdAt: 'bigint not null',
+  });
+  await createIndex(db, 'notesByListing', 'listingNotes', ['listingId', 'dealershipId', 'id']);
+
+  await createTable(
+    db,
+    'dealerRequests',
+    {
+      id: 'uuid primary key',
+      kind: `text not null check (kind in ('problem', 'withdrawal'))`,
+      listingId: LISTING,
+      dealershipId: DEALERSHIP,
+      memberName: 'text not null',
+      reason: 'text',
+      note: 'text',
+      amount: 'bigint not null',
+      createdAt: 'bigint not null',
+      resolvedAt: 'bigint',
+      outcome: 'text',
+      answer: 'text',
+    },
+    ['check (("resolvedAt" is null) = (outcome is null))'],
+  );
+  await createIndex(db, 'requestsByListing', 'dealerRequests', ['listingId', 'dealershipId']);
+  await createIndex(db, 'openDealerRequests', 'dealerRequests', ['listingId'], {
+    where: '"resolvedAt" is null',
+  });
+}

@@ -1,0 +1,89 @@
+// A dealership reports a problem with its deal or asks to withdraw a quote, and staff answer.
+import { formatDollars } from '@dealer-car-buying/rules/formats';
+import * as Deal from '../../models/Deal.js';
+import * as DealerRequest from '../../models/DealerRequest.js';
+import * as Quote from '../../models/Quote.js';
+import { Refusal, found, requireSeen } from '../../utils/errors.js';
+import { lockListing, lockListingFor } from '../listings/lockListing.js';
+import { announceToDealerships, announceToStaff } from '../notifications/announce.js';
+import { recordEvent } from '../recordEvent.js';
+
+const MAX_REQUESTS_A_CAR = 10;
+
+/** For each kind: the news of asking, and the outcome and news when staff simply answer. */
+const KINDS = {
+  problem: { asked: 'problem_reported', outcome: 'resolved', answered: 'problem_resolved' },
+  withdrawal: { asked: 'withdrawal_asked', outcome: 'declined', answered: 'withdrawal_declined' },
+};
+
+async function fileRequest(tx, member, listing, { isRepeatOf, ...request }) {
+  const { dealershipId, displayName: memberName } = member;
+  const where = { listingId: listing.id, dealershipId };
+  const earlier = await DealerRequest.listOwn(tx.db, dealershipId, [listing.id]);
+  if (earlier.some((each) => !each.resolvedAt && isRepeatOf(each))) {
+    throw new Refusal('wrong_status', 'That has already been sent, and is waiting for an answer');
+  }
+  if (earlier.length >= MAX_REQUESTS_A_CAR) {
+    const message = `A car takes at most ${MAX_REQUESTS_A_CAR} requests. Contact the operator`;
+    throw new Refusal('wrong_status', message);
+  }
+  await DealerRequest.insert(tx.db, {
+    ...where,
+    ...request,
+    memberName,
+    createdAt: tx.clock.now(),
+  });
+  const { asked } = KINDS[request.kind];
+  await recordEvent(tx, member, asked, {
+    ...where,
+    reason: request.reason,
+    amount: request.amount,
+  });
+  await announceToStaff(tx, asked, listing);
+  tx.signal({ topic: 'listing', ...where });
+}
+
+/** Resolves to the listing's id. A fault can come to light after a deal is completed. */
+export const reportProblem = (context, member, dealId, { reason, note = null }) =>
+  context.transact(async (tx) => {
+    const { listingId } = found(await Deal.findOwn(tx.db, dealId, member.dealershipId), 'Deal');
+    const listing = await lockListing(tx, listingId);
+    const { amount, fellThroughAt } = await Deal.findOfListing(tx.db, listingId);
+    if (fellThroughAt) throw new Refusal('wrong_status', 'This deal has fallen through');
+    const isRepeatOf = (earlier) => earlier.reason === reason && earlier.note === note;
+    await fileRequest(tx, member, listing, { kind: 'problem', reason, note, amount, isRepeatOf });
+    return listingId;
+  });
+
+/** The quote binds the dealership until staff withdraw it. `amount` is the one that was on screen. */
+export const askToWithdraw = (context, member, listingId, { note = null, amount: seenAmount }) =>
+  context.transact(async (tx) => {
+    const own = { listingId, dealershipId: member.dealershipId };
+    found(await Quote.findOwn(tx.db, own), 'Quote');
+    const listing = await lockListingFor(tx, listingId, 'withdrawQuote');
+    const { amount, status } = await Quote.findOwn(tx.db, own);
+    if (status !== 'active') throw new Refusal('wrong_status', 'That quote is already withdrawn');
+    requireSeen(seenAmount, amount, `Your quote is now ${formatDollars(amount)}`);
+    const isRepeatOf = ({ kind }) => kind === 'withdrawal';
+    await fileRequest(tx, member, listing, { kind: 'withdrawal', note, amount, isRepeatOf });
+  });
+
+/** Ends the open requests that fit `{ listingId, kind, dealershipId? }`, since events settled them. */
+export const settleRequests = (tx, match, outcome) =>
+  DealerRequest.resolve(tx.db, match, { outcome, resolvedAt: tx.clock.now() });
+
+/** Staff close a problem, or let a quote stand. The dealership is shown their `answer`. */
+export const resolveRequest = (context, member, listingId, { requestId, answer = null }) =>
+  context.transact(async (tx) => {
+    const listing = await lockListing(tx, listingId);
+    const requests = await DealerRequest.listOfListing(tx.db, listingId);
+    const { id, kind, dealershipId, resolvedAt } = found(
+      requests.find((request) => request.id === requestId),
+      'Request',
+    );
+    if (resolvedAt) throw new Refusal('wrong_status', 'That has already been answered');
+    const { outcome, answered } = KINDS[kind];
+    await DealerRequest.resolve(tx.db, { id }, { outcome, answer, resolvedAt: tx.clock.now() });
+    await recordEvent(tx, member, 'request_resolved', { listingId, dealershipId, reason: answer });
+    await announceToDealerships(tx, answered, listing, [dealershipId]);
+  });
