@@ -107,7 +107,18 @@ export const CONDITION_FIELDS = {
   }),
 };
 
-export const LISTING_FIELDS = { ...VEHICLE_FIELDS, ...PRICING_FIELDS, ...CONDITION_FIELDS };
+/** Where the car is kept. The server fills it in when the seller's suburb names one place. */
+const postcode = codeField(
+  'Postcode',
+  (typed) => !/^\d{4}$/.test(typed) && 'A postcode has four digits',
+);
+
+export const LISTING_FIELDS = {
+  ...VEHICLE_FIELDS,
+  ...PRICING_FIELDS,
+  ...CONDITION_FIELDS,
+  postcode,
+};
 
 /** The server goes on to check that the phone is an Australian mobile. */
 export const SELLER_FIELDS = {

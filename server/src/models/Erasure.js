@@ -64,6 +64,15 @@ export async function removeThread(db, { phone, canText, optedOut, consentAt, la
 
 /** Resolves to the ids of the listings that lost their seller. */
 export async function removeContacts(db, phone) {
+  await db
+    .updateTable('listings')
+    .set({ postcode: null, latitude: null, longitude: null })
+    .where(
+      'id',
+      'in',
+      db.selectFrom('sellerContacts').select('listingId').where('phone', '=', phone),
+    )
+    .execute();
   const rows = await db
     .deleteFrom('sellerContacts')
     .where('phone', '=', phone)

@@ -75,6 +75,7 @@ export function presentStaffListing(view) {
     ...basics,
     ...pick(listing, [
       ...Object.keys(PRICING_FIELDS),
+      'postcode',
       'editVersion',
       'routedCount',
       'relistedFromId',

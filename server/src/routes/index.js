@@ -5,6 +5,7 @@ import { dealerRoutes } from './dealerRoutes.js';
 import { dealershipRoutes } from './dealershipRoutes.js';
 import { notificationRoutes } from './notificationRoutes.js';
 import { photoRoutes } from './photoRoutes.js';
+import { placeRoutes } from './placeRoutes.js';
 import { privacyRoutes } from './privacyRoutes.js';
 import { smsRoutes } from './smsRoutes.js';
 import { staffListingRoutes } from './staffListingRoutes.js';
@@ -21,6 +22,7 @@ export const ROUTES = [
   ...teamRoutes,
   ...dealershipRoutes,
   ...staffListingRoutes,
+  ...placeRoutes,
   ...threadRoutes,
   ...smsRoutes,
   ...privacyRoutes,

@@ -50,6 +50,7 @@ export const LISTING_ROWS = {
 
   'GET /staff/listings': [STAFF],
   'GET /staff/listings/counts': [STAFF],
+  'GET /staff/places': [STAFF, () => ({ query: { q: 'rich' } })],
   'GET /staff/routing-preview': [
     STAFF,
     () => ({ query: { state: 'VIC', bodyType: 'Sedan', make: 'Toyota' } }),

@@ -1,6 +1,7 @@
 // Creates drafts and edits listings, from values as staff type them.
 import { readFields } from '@dealer-car-buying/rules/fields';
 import { LISTING_FIELDS, SELLER_FIELDS } from '@dealer-car-buying/rules/listingFields';
+import { locate } from '@dealer-car-buying/rules/places';
 import { SELLER_FIELDS_AFTER_PUBLISH, VERIFIED_FIELDS } from '@dealer-car-buying/rules/publishing';
 import { searchTextOf } from '@dealer-car-buying/rules/search';
 import * as Deal from '../../models/Deal.js';
@@ -32,6 +33,7 @@ function readTyped(typed, now) {
 export async function insertDraft(tx, member, { facts, seller }) {
   const listing = await Listing.insert(tx.db, {
     ...facts,
+    ...locate({ ...facts, suburb: seller.suburb }),
     searchText: searchTextOf(facts),
     createdByStaffId: member.id,
     createdAt: tx.clock.now(),
@@ -110,12 +112,23 @@ async function editSeller(tx, member, listing, seller) {
     });
 }
 
+/** The place as an edit leaves it. A stored postcode is kept until the suburb changes or it is cleared. */
+async function placeAfter(tx, listing, facts, seller) {
+  const stored = await SellerContact.find(tx.db, listing.id);
+  const { suburb = stored?.suburb } = seller;
+  const hasMoved = Boolean(stored?.suburb) && suburb !== stored.suburb;
+  const { state = listing.state, postcode = hasMoved ? null : listing.postcode } = facts;
+  return locate({ suburb, state, postcode });
+}
+
 export function editListing(context, member, id, typed) {
   const { facts, seller } = readTyped(typed, context.clock.now());
   return context.transact(async (tx) => {
     const listing = await lockListingFor(tx, id, 'editSeller', typed.editVersion);
+    const place = await placeAfter(tx, listing, facts, seller);
     const edited = await editFacts(tx, member, listing, facts);
     await editSeller(tx, member, edited, seller);
+    await Listing.update(tx.db, id, place);
     await listingEdited(tx, edited);
   });
 }
