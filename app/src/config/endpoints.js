@@ -52,6 +52,7 @@ export const ENDPOINTS = {
   uploadPhoto: (id) => `${listing(id)}/photos`,
   listingPhoto: (id, photoId) => `${staffListing(id)}/photos/${photoId}`,
   photoOrder: (id) => `${staffListing(id)}/photos/order`,
+  places: '/staff/places',
   routingPreview: '/staff/routing-preview',
 
   dealerships: '/staff/dealerships',

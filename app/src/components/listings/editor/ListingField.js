@@ -22,6 +22,7 @@ const INPUTS = {
   'seller.name': NAME,
   'seller.phone': { kind: 'phone' },
   'seller.suburb': NAME,
+  postcode: { kind: 'number' },
 };
 
 export default function ListingField({ form, name }) {

@@ -4,7 +4,7 @@ import FormSection from '../../forms/FormSection';
 import FactList from './FactList';
 import FieldRows from './FieldRows';
 
-const NAMES = ['seller.name', 'seller.phone', 'seller.suburb'];
+const NAMES = ['seller.name', 'seller.phone', 'seller.suburb', 'postcode'];
 
 function hintFor(listing, form) {
   if (listing?.publishedAt && !listing.seller) return 'This seller’s details were erased.';

@@ -5,6 +5,7 @@ import { findMake, MAKES } from '@dealer-car-buying/rules/vehicles';
 import { ScrollView, StyleSheet, Text, View } from 'react-native';
 import { SPACING, TEXT } from '../../../constants/theme';
 import Chip from '../../controls/Chip';
+import PlaceSuggestions from './PlaceSuggestions';
 
 function MakeSuggestions({ field: { value, onChange } }) {
   const start = spellingKey(value);
@@ -43,7 +44,11 @@ function TodaySuggestion({ field: { value, onChange }, form: { values, now } }) 
   );
 }
 
-const SUGGESTERS = { make: MakeSuggestions, ppsrDate: TodaySuggestion };
+const SUGGESTERS = {
+  make: MakeSuggestions,
+  ppsrDate: TodaySuggestion,
+  'seller.suburb': PlaceSuggestions,
+};
 
 export default function Suggestions({ form, name }) {
   const Suggester = SUGGESTERS[name];
