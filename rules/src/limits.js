@@ -9,6 +9,8 @@ export const EARLIEST_YEAR = 1950;
 
 export const MAX_PHOTO_BYTES = 25 * 1024 * 1024;
 export const MAX_PHOTO_PIXELS = 120_000_000;
+/** For a format that is decoded whole, such as HEIC or progressive JPEG. */
+export const MAX_WHOLE_PHOTO_PIXELS = 65_000_000;
 export const MAX_NAME_LENGTH = 80;
 export const MAX_NOTE_LENGTH = 1000;
 export const MAX_SEARCH_LENGTH = 100;
