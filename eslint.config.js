@@ -2,6 +2,7 @@
 import js from '@eslint/js';
 import expo from 'eslint-config-expo/flat.js';
 import { defineConfig, globalIgnores } from 'eslint/config';
+import regexp from 'eslint-plugin-regexp';
 import globals from 'globals';
 import { noBareText } from './scripts/noBareText.js';
 
@@ -69,6 +70,16 @@ const RUNS_ON_PHONES = {
   },
 };
 
+// One text that makes a pattern backtrack would hold up every other call to the server.
+const LINEAR_PATTERNS = {
+  ignores: ['rules/src/texts/{signature,facts/state}.js'],
+  plugins: { regexp },
+  rules: {
+    'regexp/no-super-linear-backtracking': 'error',
+    'regexp/no-super-linear-move': 'error',
+  },
+};
+
 export default defineConfig([
   globalIgnores(['app/dist', 'app/.expo', 'app/android', 'app/ios', 'data']),
   js.configs.recommended,
@@ -91,6 +102,7 @@ export default defineConfig([
   { ignores: ['app/src/**', 'rules/src/**'], languageOptions: { globals: globals.node } },
   { files: ['app/test/**', 'app/jest*'], languageOptions: { globals: globals.jest } },
   RUNS_ON_PHONES,
+  LINEAR_PATTERNS,
   forbidPackages(['server/src/{services,controllers,presenters,jobs}/**'], ['express', 'kysely']),
   forbidPackages(
     ['app/src/{screens,components}/**'],

@@ -30,7 +30,7 @@ async function runNodeTests(folder, concurrency = CORES) {
     ...testFilesIn(folder),
   ]);
   const lines = existsSync(report) ? readFileSync(report, 'utf8') : '';
-  for (const [, name, reason] of lines.matchAll(/^\s*ok \d+ - (.*) # SKIP ?(.*)$/gm)) {
+  for (const [, name, reason] of lines.matchAll(/^ *ok \d+ - (.*) # SKIP ?(.*)$/gm)) {
     skipped.add(`${name}: ${reason}`);
   }
   rmSync(scratch, { recursive: true });

@@ -2,7 +2,7 @@
 import { DAY, HOUR, MINUTE, SECOND } from './durations.js';
 import { localTime } from './localTime.js';
 
-export const formatNumber = (number) => String(number).replace(/\B(?=(\d{3})+$)/g, ',');
+export const formatNumber = (number) => String(number).replace(/\B(?=(\d{3}){1,6}$)/g, ',');
 
 export const formatDollars = (amount) => `$${formatNumber(amount)}`;
 

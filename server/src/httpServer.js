@@ -19,7 +19,7 @@ export function urlOf({ address, port }) {
 }
 
 /** The address in links, for a server that listens at `url`. */
-export const publicUrlOf = ({ PUBLIC_URL }, url) => (PUBLIC_URL ?? url).replace(/\/+$/, '');
+export const publicUrlOf = ({ PUBLIC_URL }, url) => (PUBLIC_URL ?? url).replace(/\/{1,9}$/, '');
 
 /**
  * Express changes the prototype of each request and response, which slows all code that then

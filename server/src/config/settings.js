@@ -30,7 +30,7 @@ const publicUrl = address(/^https?$/, 'https://cars.example.com').refine(
 );
 // Otherwise the URL ends early, and the user and a part of the password pass for host and port.
 const smtpUrl = address(/^smtps?$/, 'smtp://user:password@mail.example.com:587').refine(
-  (typed) => !/^[^/]*\/\/.*[/?#].*@/.test(typed),
+  (typed) => !/^[^/]*\/\/[^/?#]*[/?#].*@/.test(typed),
   'write any /, ? or # in the password as %2F, %3F or %23',
 );
 const webBuild = folder.refine(

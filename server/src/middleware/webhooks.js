@@ -20,7 +20,7 @@ const guard =
 
 // The secret is whatever the operator chose, so unlike a session token it may hold spaces.
 export const requireBearerSecret = guard((request, secret) =>
-  isSameSecret(/^Bearer +(.+)$/i.exec(request.headers.authorization ?? '')?.[1], secret),
+  isSameSecret(/^Bearer +(\S.*)$/i.exec(request.headers.authorization ?? '')?.[1], secret),
 );
 
 export const requireQuerySecret = guard(({ query }, secret) => isSameSecret(query.secret, secret));

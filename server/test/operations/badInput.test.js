@@ -39,7 +39,7 @@ async function setScene(market, call) {
   const values = (textId = crypto.randomUUID()) => ({
     ...SOUND_FIELDS,
     status: call.includes('/sms/') ? 1 : 'active',
-    id: call.includes('/sms/') ? textId : (ids[/(\w+)\/{id}/.exec(call)?.[1]] ?? listing.id),
+    id: call.includes('/sms/') ? textId : (ids[/\/(\w+)\/{id}/.exec(call)?.[1]] ?? listing.id),
     photoId: listing.photos[0].id,
     photoIds: listing.photos.map(({ id }) => id),
     quoteId: listing.quotes[0]?.id,

@@ -15,7 +15,7 @@ import { scratchFolder, scratchInstall, scratchProcess } from './support/scratch
 async function assertStopsWith(message, env, parameters = ['start']) {
   const { exitCode, output } = await runCommand(parameters, env);
   assert.match(output, message);
-  assert.doesNotMatch(output, /\n\s+at /);
+  assert.doesNotMatch(output, /\n +at /);
   assert.equal(exitCode, 1);
   return output;
 }

@@ -12,7 +12,7 @@ export function createS3Store({ S3_URL, S3_REGION, S3_ACCESS_KEY_ID, S3_SECRET_A
     secretAccessKey: S3_SECRET_ACCESS_KEY,
     retries: 2,
   });
-  const bucketUrl = S3_URL.replace(/\/+$/, '');
+  const bucketUrl = S3_URL.replace(/\/{1,9}$/, '');
 
   /** Resolves to the reply's bytes, or to undefined if the bucket has no such key. */
   async function call(method, key, init) {
