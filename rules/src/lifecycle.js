@@ -13,6 +13,7 @@ const LISTING_ACTIONS = {
   accept: ['open'],
   withdrawQuote: ['open'],
   withdraw: ['draft', 'verified', 'open'],
+  correct: ['open'],
 };
 
 export const allows = (status, action) => LISTING_ACTIONS[action].includes(status);

@@ -1,4 +1,5 @@
 // A listing's fields, read the same way by the editor and by the server.
+import { findContactDetail, findSellerName } from './contactDetails.js';
 import { HOUR } from './durations.js';
 import {
   checkedField,
@@ -11,14 +12,7 @@ import {
 import { formatDollars } from './formats.js';
 import { AMOUNT, EARLIEST_YEAR, KEY_COUNT, MAX_NOTE_LENGTH, ODOMETER_KM } from './limits.js';
 import { STATE_CODES, findState } from './states.js';
-import {
-  holdsPhoneNumber,
-  parseDollars,
-  parseKilometres,
-  parseWholeNumber,
-  tidyCode,
-  tidyLine,
-} from './typed.js';
+import { parseDollars, parseKilometres, parseWholeNumber, tidyCode, tidyLine } from './typed.js';
 import {
   BODY_TYPES,
   FUELS,
@@ -36,12 +30,24 @@ const australianDate = (now) => new Date(now + 11 * HOUR);
 
 const tidyParagraphs = (typed) => String(typed).split('\n').map(tidyLine).join('\n').trim();
 
+const sealMessage = (label, { kind, words }) =>
+  `${label} cannot hold ${kind}, since dealers see it: “${words}”`;
+
+function findContactProblem(label, text) {
+  const detail = findContactDetail(text);
+  return detail && sealMessage(label, detail);
+}
+
 /** Free text that every routed dealer sees, so it must not lead them to the seller. */
-const sealedText = (label, options) =>
-  checkedField(
-    textField(label, options),
-    (value) => holdsPhoneNumber(value) && `${label} cannot hold a phone number: dealers see it`,
-  );
+const sealedText = (label, options) => ({
+  ...checkedField(textField(label, options), (text) => findContactProblem(label, text)),
+  isSealed: true,
+});
+
+const sealedNotes = (label) => ({
+  ...sealedText(label, { maxLength: MAX_NOTE_LENGTH, tidy: tidyParagraphs }),
+  isProse: true,
+});
 
 const codeField = (label, findProblem) =>
   checkedField(textField(label, { tidy: tidyCode }), findProblem);
@@ -85,10 +91,7 @@ export const PRICING_FIELDS = {
   keyCount: numberField('Keys', KEY_COUNT, { parse: parseWholeNumber }),
   serviceHistory: choiceField('Service history', SERVICE_HISTORIES),
   regoExpiry: dayField('Rego expiry'),
-  conditionNotes: sealedText('Condition notes', {
-    maxLength: MAX_NOTE_LENGTH,
-    tidy: tidyParagraphs,
-  }),
+  conditionNotes: sealedNotes('Condition notes'),
   ppsrResult: choiceField('PPSR result', PPSR_RESULTS),
   ppsrDate: checkedField(
     dayField('PPSR search date'),
@@ -101,10 +104,7 @@ export const PRICING_FIELDS = {
 export const CONDITION_FIELDS = {
   financeOwing: flagField('Seller says: finance owing'),
   writtenOff: flagField('Seller says: ever written off'),
-  sellerConditionWords: sealedText("In the seller's words", {
-    maxLength: MAX_NOTE_LENGTH,
-    tidy: tidyParagraphs,
-  }),
+  sellerConditionWords: sealedNotes("In the seller's words"),
 };
 
 /** Where the car is kept. The server fills it in when the seller's suburb names one place. */
@@ -129,3 +129,25 @@ export const SELLER_FIELDS = {
 
 /** Why staff withdrew a quote or a listing, or why a deal fell through. */
 export const REASON_FIELD = { ...textField('Reason', { maxLength: 300 }), required: true };
+
+/** A note on a listing that only staff see. */
+export const STAFF_NOTE_FIELD = {
+  ...textField('Note', { maxLength: MAX_NOTE_LENGTH, tidy: tidyParagraphs }),
+  required: true,
+};
+
+/** A message, by field, for each of a listing's clean values that would lead dealers to its seller. */
+export function findSellerLeaks(values, sellerName) {
+  const leaks = {};
+  for (const [name, { label, isSealed, isProse = false }] of Object.entries(LISTING_FIELDS)) {
+    const text = values[name];
+    if (!isSealed || !text) continue;
+    // A colour or a make may well share one word with the seller's name.
+    const words = findSellerName(text, sellerName, { alone: isProse });
+    const message = words
+      ? sealMessage(label, { kind: 'the seller’s name', words })
+      : findContactProblem(label, text);
+    if (message) leaks[name] = message;
+  }
+  return leaks;
+}

@@ -42,9 +42,11 @@ export const NOTIFICATION_KINDS = {
   },
   withdrawn: {
     digest: 'closed quote',
-    word: wording((car) => ({
+    word: wording((car, { withdrawnToCorrect }) => ({
       title: `Listing withdrawn: ${car}`,
-      body: `The ${car} is no longer for sale.`,
+      body: withdrawnToCorrect
+        ? `The ${car} is being corrected and listed again. Your quote does not carry over.`
+        : `The ${car} is no longer for sale.`,
     })),
   },
   quote_withdrawn: {
@@ -75,6 +77,12 @@ export const NOTIFICATION_KINDS = {
         formatCount(otherQuoteCount, 'other quote'),
         hasQuoted ? 'you can still raise' : 'you have not quoted',
       ].join(' · '),
+    })),
+  },
+  deal_reminder: {
+    word: wording((car) => ({
+      title: `Deal not finished: ${car}`,
+      body: 'Call the seller if you have not. Then mark it Completed, or report a problem.',
     })),
   },
   deal_fell_through: {

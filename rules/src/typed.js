@@ -85,30 +85,3 @@ export function parseDay(typed) {
   const exists = date.getUTCMonth() === month && date.getUTCFullYear() >= 2000;
   return exists ? date.toISOString().slice(0, 10) : null;
 }
-
-const YEAR = String.raw`(?:19|20)\d\d`;
-const DATES_AND_FIGURES = [
-  String.raw`[0-3]?\d[/.-][01]?\d[/.-](?:19|20)?\d\d`,
-  String.raw`${YEAR}-[01]\d-[0-3]\d`,
-  String.raw`[01]?\d/${YEAR}`,
-  String.raw`\d{1,3}(?:,\d{3})+`,
-  String.raw`[A-HJ-NPR-Z\d]{17}`,
-].join('|');
-// One that runs on into more digits, as in 04.00.12.10.11, is part of something longer.
-const HARMLESS = new RegExp(String.raw`(?<!\d[/.,-])\b(?:${DATES_AND_FIGURES})\b(?![/.-]\d)`, 'g');
-const WHOLE_PHONE =
-  /(?<!\d)(?:(?:61[\W_]{0,3}0?|0)[\W_]{0,3}[2-578](?:[\W_]{0,3}\d){8}|4\d\d(?:[ .-]?\d{3}){2}|1[38]00(?:[ .-]?\d{3}){2})(?!\d)/;
-
-// Eight digits with no area code also spell two years, or a range of prices or distances.
-const QUANTITY = new RegExp(String.raw`\b${YEAR}\b|\$ ?\d+|\b\d{1,6} ?(?:kms?|cc|kg|rpm)\b`, 'gi');
-const LOCAL_PHONE = /(?<!\d)[2-9]\d{3}[ .-]?\d{4}(?!\d)/;
-
-/** Whether text holds an Australian phone number, however it is spaced. */
-export function holdsPhoneNumber(typed) {
-  const text = tidyLine(typed)
-    .normalize('NFKC')
-    .replace(/\p{Pd}/gu, '-')
-    .replace(/o(?=\d)|(?<=\d ?)o(?= ?\d)/gi, '0')
-    .replace(HARMLESS, 'n');
-  return WHOLE_PHONE.test(text) || LOCAL_PHONE.test(text.replace(QUANTITY, 'n'));
-}

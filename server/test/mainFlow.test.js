@@ -52,6 +52,7 @@ describeOnBothDatabases('the main flow', ({ start }) => {
       verified: 0,
       open: 0,
       flagged: 0,
+      attention: 0,
     });
   });
 });

@@ -1,18 +1,25 @@
 // Staff take a listing from draft to deal. Every action answers with the listing as it now is.
-import { presentStaffListing, presentStaffListings } from '../presenters/staffListingPresenter.js';
+import {
+  presentListingTexts,
+  presentStaffListing,
+  presentStaffListings,
+} from '../presenters/staffListingPresenter.js';
 import { createDraft, editListing } from '../services/listings/editListing.js';
+import { addNote, setAside } from '../services/listings/followUp.js';
 import { publishListing } from '../services/listings/publishListing.js';
-import { relistListing } from '../services/listings/relistListing.js';
-import { matchingDealershipIds } from '../services/listings/routing.js';
+import { correctListing, relistListing } from '../services/listings/relistListing.js';
 import {
   countStaffListings,
+  listListingTexts,
   listStaffListings,
+  previewReach,
   viewStaffListing,
 } from '../services/listings/staffViews.js';
 import { verifyListing } from '../services/listings/verifyListing.js';
 import { withdrawListing } from '../services/listings/withdrawListing.js';
 import { acceptOffer, dismissChoice } from '../services/quotes/acceptOffer.js';
-import { recordFallThrough } from '../services/quotes/finishDeal.js';
+import { resolveRequest } from '../services/quotes/dealerRequests.js';
+import { recordFallThrough, recordHandover } from '../services/quotes/finishDeal.js';
 import { withdrawQuote } from '../services/quotes/withdrawQuote.js';
 
 export const replyWithListing = async (context, id) =>
@@ -38,13 +45,19 @@ export const create = async (context, { member, body, headers }) => {
   return replyWithListing(context, draft.id);
 };
 
-export const relist = async (context, { member, params }) =>
-  replyWithListing(context, (await relistListing(context, member, params.id)).id);
+/** A handler that runs a use case which makes a new listing from this one, and shows the new one. */
+const relisting =
+  (useCase) =>
+  async (context, { member, params, body }) =>
+    replyWithListing(context, (await useCase(context, member, params.id, body)).id);
 
-export const previewRouting = async (context, { query }) => ({
-  count: (await matchingDealershipIds(context, query)).length,
-});
+export const previewRouting = (context, { query }) => previewReach(context, query);
 
+export const texts = async (context, { params }) =>
+  presentListingTexts(await listListingTexts(context, params.id));
+
+export const relist = relisting(relistListing);
+export const correct = relisting(correctListing);
 export const edit = actingOnListing(editListing);
 export const verify = actingOnListing(verifyListing);
 export const publish = actingOnListing(publishListing);
@@ -53,3 +66,7 @@ export const accept = actingOnListing(acceptOffer);
 export const dismiss = actingOnListing(dismissChoice);
 export const withdrawOneQuote = actingOnListing(withdrawQuote);
 export const fallThrough = actingOnListing(recordFallThrough);
+export const complete = actingOnListing(recordHandover);
+export const note = actingOnListing(addNote);
+export const putAside = actingOnListing(setAside);
+export const answer = actingOnListing(resolveRequest);

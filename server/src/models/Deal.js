@@ -33,6 +33,25 @@ export const findOfListing = (db, listingId) =>
     .where('deal.listingId', '=', listingId)
     .executeTakeFirst();
 
+export const findUnfinishedOfVin = (db, vin) =>
+  db
+    .selectFrom('listings as l')
+    .innerJoin('deals as deal', 'deal.listingId', 'l.id')
+    .innerJoin('dealerships as d', 'd.id', 'deal.dealershipId')
+    .select('d.name as dealershipName')
+    .where('l.vin', '=', vin)
+    .where(isUnfinished)
+    .executeTakeFirst();
+
+export const listDueForReminder = (db, now, limit) =>
+  db
+    .selectFrom('deals')
+    .select('listingId')
+    .where('remindAt', '<=', now)
+    .orderBy('remindAt')
+    .limit(limit)
+    .execute();
+
 export const update = (db, id, values) =>
   db.updateTable('deals').set(values).where('id', '=', id).execute();
 

@@ -2,6 +2,7 @@
 import { readSearch } from '@dealer-car-buying/rules/search';
 import { sql } from 'kysely';
 import { toMobile } from '../utils/phones.js';
+import * as Attention from './Attention.js';
 import { flaggedListingIds } from './Deal.js';
 import { withFirstPhoto } from './Photo.js';
 import { fetchPage, pageQuery } from './paging.js';
@@ -81,13 +82,11 @@ async function pageIds(db, { status, q, cursor }, now) {
     .reduce((ids, more) => ids.unionAll(more));
 }
 
-export async function listPage(db, filter, now) {
-  const topAmount = db
-    .selectFrom('quotes as q')
-    .select(sql`max(q.amount)`.as('amount'))
-    .whereRef('q.listingId', '=', 'l.id')
-    .where('q.status', '<>', 'withdrawn');
-  const query = withFirstPhoto(db.selectFrom('listings as l'))
+/** Adds to a query of listings all that a row of staff's list shows. */
+function withRowDetails(db, listings) {
+  const ofQuotes = (value) =>
+    db.selectFrom('quotes as q').select(value.as('value')).whereRef('q.listingId', '=', 'l.id');
+  return withFirstPhoto(listings)
     .leftJoin('sellerContacts as seller', 'seller.listingId', 'l.id')
     .leftJoin('deals as won', 'won.listingId', 'l.id')
     .leftJoin('dealerships as winner', 'winner.id', 'won.dealershipId')
@@ -97,16 +96,40 @@ export async function listPage(db, filter, now) {
       'seller.name',
       'seller.phone',
       'seller.suburb',
-      topAmount.as('topAmount'),
+      ofQuotes(sql`max(q.amount)`)
+        .where('q.status', '<>', 'withdrawn')
+        .as('topAmount'),
+      ofQuotes(sql`count(*)`).as('offerCount'),
     ])
     .select([
+      'won.amount as dealAmount',
+      'won.acceptedAt',
       'won.completedAt',
       'won.fellThroughAt',
       'winner.name as dealershipName',
       'winner.status as dealershipStatus',
-    ])
-    .where('l.id', 'in', await pageIds(db, filter, now));
-  return fetchPage(query, NEWEST_FIRST);
+      'winner.phone as dealershipPhone',
+    ]);
+}
+
+async function listNeedingAttention(db, { q, cursor }, now) {
+  const queue = db.selectFrom(Attention.queue(db, now).as('queue'));
+  const matching = q
+    ? queue
+        .innerJoin('listings as l', 'l.id', 'queue.listingId')
+        .where(anyOf(await waysToMatch(db, q)))
+    : queue;
+  const order = { by: 'queue.position', key: 'queue.listingId', direction: 'asc' };
+  const page = db
+    .selectFrom(pageQuery(matching, order, cursor).as('page'))
+    .innerJoin('listings as l', 'l.id', 'page.sortKey');
+  return fetchPage(withRowDetails(db, page), { ...order, by: 'page.sortValue', key: 'l.id' });
+}
+
+export async function listPage(db, filter, now) {
+  if (filter.status === 'attention') return listNeedingAttention(db, filter, now);
+  const page = db.selectFrom('listings as l').where('l.id', 'in', await pageIds(db, filter, now));
+  return fetchPage(withRowDetails(db, page), NEWEST_FIRST);
 }
 
 /** How many listings have each of `statuses`. */

@@ -12,6 +12,7 @@ import {
   presentFirstPhoto,
   presentPage,
   presentPhoto,
+  presentRequest,
   presentRevision,
   toIso,
 } from './common.js';
@@ -29,10 +30,32 @@ const presentBasics = (listing, now) => ({
   closesAt: toIso(listing.closesAt),
 });
 
+/** `attention` is the most pressing reason, and `attentionReasons` all that hold. */
+const presentAttention = (reasons) => ({
+  attention: reasons[0]?.reason ?? null,
+  attentionReasons: reasons.map(({ reason, since }) => ({ reason, since: toIso(since) })),
+});
+
+const presentStaffRequest = (request) => ({
+  ...presentRequest(request),
+  ...pick(request, DEALERSHIP),
+});
+
+const presentDealInRow = (row) => ({
+  amount: row.dealAmount,
+  ...pick(row, ['dealershipName', 'dealershipStatus', 'dealershipPhone']),
+  acceptedAt: toIso(row.acceptedAt),
+  completedAt: toIso(row.completedAt),
+  fellThroughAt: toIso(row.fellThroughAt),
+});
+
 export const presentStaffListings = ({ now, ...page }) => ({
   ...presentPage(page, (row) => ({
     ...presentBasics(row, now),
-    ...pick(row, ['topAmount', 'dealershipName', 'dealershipStatus']),
+    ...pick(row, ['topAmount', 'offerCount', 'dealershipName', 'dealershipStatus']),
+    ...presentAttention(row.attention),
+    requests: row.requests.map(presentStaffRequest),
+    deal: row.acceptedAt ? presentDealInRow(row) : null,
     seller: row.sellerOf ? presentSeller(row) : null,
     photos: presentFirstPhoto(row),
     hasChoice: Boolean(row.choiceAt),
@@ -49,7 +72,14 @@ const presentQuote = (quote, listingStatus, revisions) => ({
 });
 
 const presentDeal = (deal) => ({
-  ...pick(deal, ['id', 'amount', ...DEALERSHIP, 'fellThroughReason']),
+  ...pick(deal, [
+    'id',
+    'amount',
+    ...DEALERSHIP,
+    'dealershipPhone',
+    'fellThroughReason',
+    'pricePaid',
+  ]),
   acceptedAt: toIso(deal.acceptedAt),
   completedAt: toIso(deal.completedAt),
   fellThroughAt: toIso(deal.fellThroughAt),
@@ -81,6 +111,10 @@ export function presentStaffListing(view) {
       'relistedFromId',
     ]),
     ...presentCondition(listing),
+    ...presentAttention(view.attention),
+    decisionVersion: view.decisionVersion,
+    reach: view.reach,
+    requests: view.requests.map(presentStaffRequest),
     relistedAsId: view.relisting?.id ?? null,
     verifiedAt: toIso(listing.verifiedAt),
     verifiedByName: view.verifier?.displayName ?? null,
@@ -99,5 +133,13 @@ export function presentStaffListing(view) {
     now: toIso(now),
   };
 }
+
+export const presentListingTexts = (texts) => ({
+  items: texts.map((text) => ({
+    ...pick(text, ['id', 'phone', 'direction', 'status', 'body', 'authorName']),
+    at: toIso(text.at),
+  })),
+  nextCursor: null,
+});
 
 export const presentUpload = (photo) => ({ ...presentPhoto(photo), storageKey: photo.storageKey });

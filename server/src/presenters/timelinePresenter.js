@@ -14,6 +14,10 @@ const ENTRY_FIELDS = [
   'reason',
   'byText',
   'routedCount',
+  'canSeeCount',
+  'toCorrect',
+  'attention',
+  'note',
   'changes',
 ];
 

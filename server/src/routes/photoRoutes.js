@@ -6,6 +6,7 @@ import { readPhotos } from '../middleware/bodies.js';
 import { id, idParams, retryHeaders, photoSize } from '../utils/schemas.js';
 import { routesWith } from './mountRoutes.js';
 
+export const photoIds = z.array(id).max(PHOTO_COUNT.max);
 const photoParams = z.object({ id, photoId: id });
 
 export const photoRoutes = routesWith({ access: 'runIntake', params: idParams }, [
@@ -31,7 +32,7 @@ export const photoRoutes = routesWith({ access: 'runIntake', params: idParams },
     method: 'put',
     path: '/staff/listings/:id/photos/order',
     summary: 'Put the photos in order',
-    body: z.object({ photoIds: z.array(id).max(PHOTO_COUNT.max) }),
+    body: z.object({ photoIds, seenPhotoIds: photoIds.optional() }),
     handler: photos.order,
   },
   {

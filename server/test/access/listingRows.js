@@ -1,5 +1,5 @@
 // Who may call the routes about listings, photos, quotes and deals.
-import { chooseOffer } from '../listings/support.js';
+import { chooseOffer, fileRequest } from '../listings/support.js';
 import { photoForm, sampleJpeg } from '../support/market.js';
 import { DEALERS, ITS_DEALERS, ITS_DEALERS_AND_STAFF, STAFF, sending } from './scene.js';
 
@@ -17,6 +17,15 @@ const STAGES = {
     return listing;
   },
   won: (scene) => scene.won(),
+  async unsold(scene) {
+    const { id } = await scene.won();
+    return scene.staff.post(`/staff/listings/${id}/fall-through`, REASON);
+  },
+  async troubled(scene) {
+    const listing = await scene.won();
+    await fileRequest(scene, listing, listing.deal.dealershipId, 'problem');
+    return scene.staff.get(`/staff/listings/${listing.id}`);
+  },
   withdrawn: async (scene) =>
     scene.staff.post(`/staff/listings/${(await scene.publish()).id}/withdraw`),
 };
@@ -65,6 +74,15 @@ export const LISTING_ROWS = {
   'POST /staff/listings/:id/dismiss-choice': [STAFF, on('chosen')],
   'POST /staff/listings/:id/fall-through': [STAFF, on('won', sending(REASON))],
   'POST /staff/listings/:id/relist': [STAFF, on('withdrawn')],
+  'POST /staff/listings/:id/correct': [STAFF, on('open')],
+  'POST /staff/listings/:id/complete': [STAFF, on('won')],
+  'POST /staff/listings/:id/notes': [STAFF, on('open', sending({ note: 'A sample note' }))],
+  'POST /staff/listings/:id/set-aside': [STAFF, on('unsold')],
+  'GET /staff/listings/:id/texts': [STAFF, on('open')],
+  'POST /staff/listings/:id/requests/:requestId/answer': [
+    STAFF,
+    on('troubled', ({ requests }) => ({ requestId: requests[0].id })),
+  ],
   'POST /staff/listings/:id/quotes/:quoteId/withdraw': [
     STAFF,
     on('quoted', ({ quotes }) => ({ quoteId: quotes[0].id, body: REASON })),

@@ -1,4 +1,5 @@
 // Scenes and look-ups that the listing suites share.
+import * as DealerRequest from '../../src/models/DealerRequest.js';
 import { holdChoice } from '../../src/services/listings/choice.js';
 import { lockListing } from '../../src/services/listings/lockListing.js';
 import { idsOf } from '../../src/utils/idsOf.js';
@@ -36,6 +37,14 @@ export const chooseOffer = ({ context, clock }, listing, offerNumber) =>
       messageId: null,
     }),
   );
+
+/** Stores a dealership's problem or request to withdraw, without its call. Resolves to its id. */
+export async function fileRequest({ context }, listing, dealershipId, kind) {
+  const id = crypto.randomUUID();
+  const request = { id, kind, listingId: listing.id, dealershipId, memberName: 'Bo Sample' };
+  await DealerRequest.insert(context.db, { ...request, amount: 18_000, createdAt: 1 });
+  return id;
+}
 
 /** The notifications written for a signed-in member, oldest first. */
 export const notificationsOf = ({ context }, { me }) =>

@@ -1,6 +1,10 @@
 // Creates drafts and edits listings, from values as staff type them.
 import { readFields } from '@dealer-car-buying/rules/fields';
-import { LISTING_FIELDS, SELLER_FIELDS } from '@dealer-car-buying/rules/listingFields';
+import {
+  findSellerLeaks,
+  LISTING_FIELDS,
+  SELLER_FIELDS,
+} from '@dealer-car-buying/rules/listingFields';
 import { locate } from '@dealer-car-buying/rules/places';
 import { SELLER_FIELDS_AFTER_PUBLISH, VERIFIED_FIELDS } from '@dealer-car-buying/rules/publishing';
 import { searchTextOf } from '@dealer-car-buying/rules/search';
@@ -9,6 +13,7 @@ import * as Listing from '../../models/Listing.js';
 import * as SellerContact from '../../models/SellerContact.js';
 import { refuseFields } from '../../utils/errors.js';
 import { MOBILE_MESSAGE, toMobile } from '../../utils/phones.js';
+import { pick } from '../../utils/pick.js';
 import { withStoredFlags } from '../../utils/storedFlags.js';
 import { changesBetween, recordEvent } from '../recordEvent.js';
 import { listingEdited, sellerPhoneChanged } from '../sellers/sellerNews.js';
@@ -48,6 +53,7 @@ export async function insertDraft(tx, member, { facts, seller }) {
 /** A repeat of the member's `idempotencyKey` resolves to the draft that it made the first time. */
 export async function createDraft(context, member, typed, idempotencyKey) {
   const { facts, seller } = readTyped(typed, context.clock.now());
+  refuseFields(findSellerLeaks(facts, seller.name));
   try {
     return await context.transact((tx) =>
       insertDraft(tx, member, {
@@ -121,6 +127,13 @@ async function placeAfter(tx, listing, facts, seller) {
   return locate({ suburb, state, postcode });
 }
 
+/** Checks only what this edit changes, so that an old fault does not block it. Publish checks all. */
+async function requireSealed({ db }, before, facts) {
+  const changed = changesBetween(before, facts).map(({ field }) => field);
+  const seller = await SellerContact.find(db, before.id);
+  refuseFields(findSellerLeaks(pick(facts, changed), seller?.name));
+}
+
 export function editListing(context, member, id, typed) {
   const { facts, seller } = readTyped(typed, context.clock.now());
   return context.transact(async (tx) => {
@@ -129,6 +142,7 @@ export function editListing(context, member, id, typed) {
     const edited = await editFacts(tx, member, listing, facts);
     await editSeller(tx, member, edited, seller);
     await Listing.update(tx.db, id, place);
+    await requireSealed(tx, listing, facts);
     await listingEdited(tx, edited);
   });
 }

@@ -3,6 +3,7 @@ import { QUOTE_STATUS_ON_ENDING } from '@dealer-car-buying/rules/quotes';
 import * as Listing from '../../models/Listing.js';
 import * as Quote from '../../models/Quote.js';
 import { announceToDealerships } from '../notifications/announce.js';
+import { settleRequests } from '../quotes/dealerRequests.js';
 import { tellSeller } from '../sellers/sellerNews.js';
 import { withoutChoice } from './choice.js';
 import { endRouting } from './routing.js';
@@ -15,9 +16,11 @@ export async function endListing(tx, listing, { status, acceptedQuoteId }) {
     status,
     acceptedQuoteId,
     endedAt: tx.clock.now(),
+    unsoldAt: status === 'expired' ? listing.expiresAt : null,
   });
   const quoteStatus = QUOTE_STATUS_ON_ENDING[status];
   const dealershipIds = await Quote.settleActive(tx.db, listing.id, quoteStatus);
+  await settleRequests(tx, { listingId: listing.id, kind: 'withdrawal' }, 'too_late');
   await tellSeller(tx, ended);
   await endRouting(tx, ended);
   await announceToDealerships(tx, quoteStatus, ended, dealershipIds);

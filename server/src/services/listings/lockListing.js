@@ -1,7 +1,7 @@
 // The first step of every change to a listing.
 import { allows, statusAt } from '@dealer-car-buying/rules/lifecycle';
 import * as Listing from '../../models/Listing.js';
-import { Refusal, found } from '../../utils/errors.js';
+import { Refusal, found, requireSeen } from '../../utils/errors.js';
 
 const STATUS_WORDS = { draft: 'a draft that is not yet verified', open: 'published' };
 
@@ -15,6 +15,7 @@ const REFUSED_ACTIONS = {
   accept: 'no offer can be accepted',
   withdrawQuote: 'its quotes cannot be withdrawn',
   withdraw: 'it cannot be withdrawn',
+  correct: 'it cannot be withdrawn to be corrected',
 };
 
 const STATUS_AFTER = { verify: 'verified', publish: 'open', withdraw: 'withdrawn' };
@@ -37,8 +38,7 @@ export const lockListing = async (tx, id) => found(await Listing.lock(tx.db, id)
 export async function lockListingFor(tx, id, action, editVersion) {
   const listing = await lockListing(tx, id);
   requireAllowed(listing, action, tx.clock.now());
-  if (editVersion !== undefined && editVersion !== listing.editVersion) {
-    throw new Refusal('edit_conflict', 'Someone else has edited this listing since you opened it');
-  }
+  const clash = 'Someone else has edited this listing since you opened it';
+  requireSeen(editVersion, listing.editVersion, clash);
   return listing;
 }

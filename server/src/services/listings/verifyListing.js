@@ -1,6 +1,7 @@
 // Staff vouch for a listing's registration and VIN.
 import { statusAt } from '@dealer-car-buying/rules/lifecycle';
 import { verifyChecklist } from '@dealer-car-buying/rules/publishing';
+import * as Deal from '../../models/Deal.js';
 import * as Listing from '../../models/Listing.js';
 import { Refusal } from '../../utils/errors.js';
 import { recordEvent } from '../recordEvent.js';
@@ -16,17 +17,33 @@ async function expireEarlierListings(tx, vin) {
   }
 }
 
+/** A car that a dealership has won is not for sale until that deal is finished. */
+export async function requireNoDealWaiting({ db }, { vin }) {
+  const deal = vin && (await Deal.findUnfinishedOfVin(db, vin));
+  if (!deal) return;
+  throw new Refusal(
+    'vin_in_use',
+    `This VIN was sold to ${deal.dealershipName} and awaits handover. Finish that deal first`,
+  );
+}
+
+/** Makes a locked draft verified, as of a check that `verifiedByStaffId` made at `verifiedAt`. */
+export async function markVerified(tx, draft, { verifiedAt, verifiedByStaffId }) {
+  requireComplete(verifyChecklist(draft), 'Verify');
+  await expireEarlierListings(tx, draft.vin);
+  const values = { status: 'verified', verifiedAt, verifiedByStaffId };
+  const listing = await Listing.claimVin(tx.db, draft.id, values);
+  if (!listing) throw new Refusal('vin_in_use');
+  // Claiming waits for an acceptance that is freeing the VIN, so its deal is seen by now.
+  await requireNoDealWaiting(tx, listing);
+  return listing;
+}
+
 export const verifyListing = (context, member, id, { editVersion }) =>
   context.transact(async (tx) => {
     const draft = await lockListingFor(tx, id, 'verify', editVersion);
-    requireComplete(verifyChecklist(draft), 'Verify');
-    await expireEarlierListings(tx, draft.vin);
-    const listing = await Listing.claimVin(tx.db, id, {
-      status: 'verified',
-      verifiedAt: tx.clock.now(),
-      verifiedByStaffId: member.id,
-    });
-    if (!listing) throw new Refusal('vin_in_use');
+    const check = { verifiedAt: tx.clock.now(), verifiedByStaffId: member.id };
+    const listing = await markVerified(tx, draft, check);
     await recordEvent(tx, member, 'verified', { listingId: id });
     await tellSeller(tx, listing);
   });

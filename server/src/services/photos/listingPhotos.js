@@ -2,7 +2,7 @@
 import { PHOTO_COUNT } from '@dealer-car-buying/rules/limits';
 import * as Listing from '../../models/Listing.js';
 import * as Photo from '../../models/Photo.js';
-import { Refusal, found } from '../../utils/errors.js';
+import { Refusal, found, requireSeen } from '../../utils/errors.js';
 import { idsOf } from '../../utils/idsOf.js';
 import { lockListing, lockListingFor } from '../listings/lockListing.js';
 import { requireRouted } from '../listings/routing.js';
@@ -63,9 +63,18 @@ export async function removePhoto(context, member, listingId, { photoId }) {
   if (unusedKey) await removePhotoFiles(context, unusedKey);
 }
 
-export const orderPhotos = (context, _member, listingId, { photoIds }) =>
+/** `seenPhotoIds`, when given, are the photos that staff saw, in the order that they saw them. */
+export async function requirePhotosSeen({ db }, listingId, seenPhotoIds) {
+  if (!seenPhotoIds) return;
+  const currentIds = idsOf(await Photo.listOfListing(db, listingId));
+  const clash = 'Someone else has changed the photos. Check them and try again';
+  requireSeen(String(seenPhotoIds), String(currentIds), clash);
+}
+
+export const orderPhotos = (context, _member, listingId, { photoIds, seenPhotoIds }) =>
   context.transact(async (tx) => {
     await lockListingFor(tx, listingId, 'editFacts');
+    await requirePhotosSeen(tx, listingId, seenPhotoIds);
     const currentIds = idsOf(await Photo.listOfListing(tx.db, listingId));
     if (String(currentIds.toSorted()) !== String(photoIds.toSorted())) {
       throw new Refusal('edit_conflict', "The order must name each of the listing's photos once");

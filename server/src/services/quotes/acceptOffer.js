@@ -1,10 +1,13 @@
 // Staff record the offer that the seller chose, or dismiss a choice that should not stand.
+import { DEAL_REMINDER_AFTER } from '@dealer-car-buying/rules/attention';
 import { formatDollars } from '@dealer-car-buying/rules/formats';
 import * as Deal from '../../models/Deal.js';
+import * as Event from '../../models/Event.js';
 import * as Listing from '../../models/Listing.js';
 import * as Quote from '../../models/Quote.js';
-import { Refusal } from '../../utils/errors.js';
+import { Refusal, requireSeen } from '../../utils/errors.js';
 import { withoutChoice } from '../listings/choice.js';
+import { requireDecisionSeen } from '../listings/decision.js';
 import { endListing } from '../listings/endListing.js';
 import { lockListing, lockListingFor } from '../listings/lockListing.js';
 import { announceToDealerships } from '../notifications/announce.js';
@@ -22,7 +25,14 @@ async function makeDeal(tx, member, listing, quote) {
     );
   }
   await Quote.setStatus(tx.db, quoteId, 'accepted');
-  await Deal.insert(tx.db, { listingId: listing.id, dealershipId, quoteId, amount, acceptedAt });
+  await Deal.insert(tx.db, {
+    listingId: listing.id,
+    dealershipId,
+    quoteId,
+    amount,
+    acceptedAt,
+    remindAt: acceptedAt + DEAL_REMINDER_AFTER,
+  });
   await recordEvent(tx, member, 'accepted', {
     listingId: listing.id,
     dealershipId,
@@ -34,24 +44,31 @@ async function makeDeal(tx, member, listing, quote) {
   await announceToDealerships(tx, 'won', listing, [dealershipId]);
 }
 
-/** `amount`, when given, is what staff confirmed; the deal is only made if it still stands. */
-export async function acceptOffer(context, member, listingId, { offerNumber, amount }) {
+/** The seller may still believe in a withdrawn offer, so its first refusal sends them the menu. */
+async function refreshMenuOnce(tx, member, listing, offerNumber) {
+  if (offerNumber > listing.lastOfferNumber) return;
+  const events = await Event.listOfListing(tx.db, listing.id);
+  const kind = 'acceptance_refused';
+  if (events.some((event) => event.kind === kind && event.offerNumber === offerNumber)) return;
+  await recordEvent(tx, member, kind, { listingId: listing.id, offerNumber });
+  await resendMenu(tx, listing);
+}
+
+/** `amount` and `decisionVersion`, when given, are what staff saw. The deal is made only on those. */
+export async function acceptOffer(context, member, listingId, { offerNumber, ...seen }) {
   const isAccepted = await context.transact(async (tx) => {
     const listing = await lockListingFor(tx, listingId, 'accept');
+    await requireDecisionSeen(tx, listing, seen.decisionVersion);
     const quotes = await Quote.listOfListing(tx.db, listingId);
     const quote = quotes.find(
       (each) => each.offerNumber === offerNumber && each.status === 'active',
     );
     if (!quote) {
-      if (offerNumber <= listing.lastOfferNumber) await resendMenu(tx, listing);
+      await refreshMenuOnce(tx, member, listing, offerNumber);
       return false;
     }
-    if (amount !== undefined && amount !== quote.amount) {
-      throw new Refusal(
-        'edit_conflict',
-        `Offer ${offerNumber} now stands at ${formatDollars(quote.amount)}. Confirm that amount`,
-      );
-    }
+    const raised = `Offer ${offerNumber} now stands at ${formatDollars(quote.amount)}`;
+    requireSeen(seen.amount, quote.amount, `${raised}. Confirm that amount`);
     await makeDeal(tx, member, listing, quote);
     return true;
   });
@@ -59,15 +76,14 @@ export async function acceptOffer(context, member, listingId, { offerNumber, amo
   if (!isAccepted) throw new Refusal('offer_unavailable', `Offer ${offerNumber} is not standing`);
 }
 
-export const dismissChoice = (context, member, listingId) =>
+export const dismissChoice = (context, member, listingId, seen = {}) =>
   context.transact(async (tx) => {
     const listing = await lockListing(tx, listingId);
-    if (!listing.choiceAt)
-      throw new Refusal('wrong_status', 'No choice is waiting on this listing');
+    const offerNumber = listing.choiceOfferNumber;
+    if (!offerNumber) throw new Refusal('wrong_status', 'No choice is waiting on this listing');
+    requireSeen(seen.offerNumber, offerNumber, `The seller has since chosen offer ${offerNumber}`);
+    await requireDecisionSeen(tx, listing, seen.decisionVersion);
     await Listing.update(tx.db, listingId, withoutChoice(listing));
-    await recordEvent(tx, member, 'choice_dismissed', {
-      listingId,
-      offerNumber: listing.choiceOfferNumber,
-    });
+    await recordEvent(tx, member, 'choice_dismissed', { listingId, offerNumber });
     await choiceDismissed(tx, listing);
   });

@@ -1,10 +1,12 @@
 // A deal ends: the dealership completes it, or staff record that it fell through.
 import * as Deal from '../../models/Deal.js';
-import { Refusal, found } from '../../utils/errors.js';
+import * as Listing from '../../models/Listing.js';
+import { Refusal, found, requireSeen } from '../../utils/errors.js';
 import { lockListing } from '../listings/lockListing.js';
 import { announceToDealerships } from '../notifications/announce.js';
 import { recordEvent } from '../recordEvent.js';
 import { tellSeller } from '../sellers/sellerNews.js';
+import { settleRequests } from './dealerRequests.js';
 
 async function lockStandingDeal(tx, listingId) {
   const listing = await lockListing(tx, listingId);
@@ -29,12 +31,30 @@ export const completeDeal = (context, member, dealId) =>
     return listingId;
   });
 
-export const recordFallThrough = (context, member, listingId, { reason }) =>
+export const recordFallThrough = (context, member, listingId, { reason, isCompleted }) =>
   context.transact(async (tx) => {
     const { listing, deal } = await lockStandingDeal(tx, listingId);
     const { dealershipId } = deal;
+    requireSeen(
+      isCompleted,
+      Boolean(deal.completedAt),
+      'This deal has since been marked Completed',
+    );
     await Deal.update(tx.db, deal.id, { fellThroughAt: tx.clock.now(), fellThroughReason: reason });
+    await Listing.update(tx.db, listingId, { unsoldAt: tx.clock.now() });
     await recordEvent(tx, member, 'fell_through', { listingId, dealershipId, reason });
+    await settleRequests(tx, { listingId, kind: 'problem' }, 'fell_through');
     await tellSeller(tx, listing);
     await announceToDealerships(tx, 'deal_fell_through', listing, [dealershipId]);
+  });
+
+/** Staff learn that the car changed hands, and the dealership has not said so or no longer can. */
+export const recordHandover = (context, member, listingId) =>
+  context.transact(async (tx) => {
+    const { deal } = await lockStandingDeal(tx, listingId);
+    if (deal.completedAt) return;
+    const { dealershipId } = deal;
+    await Deal.update(tx.db, deal.id, { completedAt: tx.clock.now() });
+    await recordEvent(tx, member, 'completed', { listingId, dealershipId });
+    tx.signal({ topic: 'listing', listingId, dealershipId });
   });

@@ -1,14 +1,17 @@
 // Takes a quote off the seller's menu: one that was mistyped, or all those of an inactive dealership.
+import { formatDollars } from '@dealer-car-buying/rules/formats';
 import * as Listing from '../../models/Listing.js';
 import * as Quote from '../../models/Quote.js';
-import { Refusal, found } from '../../utils/errors.js';
+import { Refusal, found, requireSeen } from '../../utils/errors.js';
 import { withoutChoice } from '../listings/choice.js';
+import { requireDecisionSeen } from '../listings/decision.js';
 import { lockListing, lockListingFor } from '../listings/lockListing.js';
 import { announceToDealerships } from '../notifications/announce.js';
 import { recordEvent } from '../recordEvent.js';
 import { offerWithdrawn } from '../sellers/sellerNews.js';
+import { settleRequests } from './dealerRequests.js';
 
-async function withdrawStanding(tx, member, { listing, quote, reason }) {
+async function takeOffMenu(tx, member, { listing, quote, reason }) {
   const { dealershipId, offerNumber, amount } = quote;
   const wasChosen = listing.choiceOfferNumber === offerNumber;
   await Quote.setStatus(tx.db, quote.id, 'withdrawn');
@@ -23,10 +26,15 @@ async function withdrawStanding(tx, member, { listing, quote, reason }) {
     amount,
     reason,
   });
+  await settleRequests(
+    tx,
+    { listingId: listing.id, dealershipId, kind: 'withdrawal' },
+    'withdrawn',
+  );
   await offerWithdrawn(tx, updated, { offerNumber, wasChosen });
 }
 
-export const withdrawQuote = (context, member, listingId, { quoteId, reason }) =>
+export const withdrawQuote = (context, member, listingId, { quoteId, reason, ...seen }) =>
   context.transact(async (tx) => {
     const listing = await lockListingFor(tx, listingId, 'withdrawQuote');
     const quotes = await Quote.listOfListing(tx.db, listingId);
@@ -36,7 +44,11 @@ export const withdrawQuote = (context, member, listingId, { quoteId, reason }) =
     );
     if (quote.status !== 'active')
       throw new Refusal('wrong_status', 'That quote is already withdrawn');
-    await withdrawStanding(tx, member, { listing, quote, reason });
+    const moved = `That quote is now offer ${quote.offerNumber}, at ${formatDollars(quote.amount)}`;
+    requireSeen(seen.amount, quote.amount, moved);
+    requireSeen(seen.offerNumber, quote.offerNumber, moved);
+    await requireDecisionSeen(tx, listing, seen.decisionVersion);
+    await takeOffMenu(tx, member, { listing, quote, reason });
     await announceToDealerships(tx, 'quote_withdrawn', listing, [quote.dealershipId]);
   });
 
@@ -56,7 +68,7 @@ export async function withdrawQuotesOf(tx, member, dealership) {
       dealershipId: dealership.id,
     });
     if (quote.status === 'active') {
-      await withdrawStanding(tx, member, {
+      await takeOffMenu(tx, member, {
         listing,
         quote,
         reason: `Dealership ${dealership.status}`,

@@ -1,8 +1,8 @@
-// Text that dealers see must hold no phone number, yet notes are full of other digits.
+// Text that dealers see must not lead to the seller, yet notes are full of other digits.
 import assert from 'node:assert/strict';
 import { describe, it } from 'node:test';
 import * as fc from 'fast-check';
-import { holdsPhoneNumber } from '../src/typed.js';
+import { findContactDetail, findSellerName } from '../src/contactDetails.js';
 import { forAll } from './property.js';
 
 const between = (min, max) => fc.integer({ min, max });
@@ -50,7 +50,9 @@ const ordinaryPhrase = fc.oneof(
 const note = (phrases) =>
   phrase((parts, mark) => parts.join(mark), phrases, fc.constantFrom(', ', '. ', '\n', '; '));
 
-describe('holdsPhoneNumber', () => {
+const holdsPhoneNumber = (text) => findContactDetail(text)?.kind === 'a phone number';
+
+describe('findContactDetail', () => {
   it('catches a mobile or a landline in any spelling, among any other words', () => {
     const number = phrase((area, rest) => area + rest, fc.constantFrom(...'442378'), digits(8));
     const lead = fc.constantFrom('', 'Call ', 'ph:', 'Sam (', '85,000 km, mob');
@@ -72,9 +74,63 @@ describe('holdsPhoneNumber', () => {
       assert.ok(holdsPhoneNumber(text), text);
   });
 
+  it('names the words, however they are disguised', () => {
+    const hidden = [
+      '0491 570 OO6',
+      'O49l 57O OO6',
+      '+61 491 570 006',
+      '(03) 5550 1234',
+      '5550-1234',
+      'zero four nine one five seven zero double oh six',
+      'zelda@example.com',
+      'zelda @ example.com.au',
+      'zelda at example dot com',
+      'zelda@gmail',
+      'www.example.com/ad',
+      'example.com.au',
+    ];
+    for (const words of hidden)
+      assert.equal(findContactDetail(`Two keys. Try ${words} after 5`)?.words, words);
+    assert.equal(findContactDetail('call 9500 9600').words, '9500 9600');
+  });
+
+  it('takes a range of prices, and the shorthand of a service book', () => {
+    const notes = [
+      'Quoted 2500-3000 for repair',
+      '2500 – 3000 to fix',
+      'tyres 4500 5000',
+      'Oil 5W30, 3.0L V6',
+      'serviced @ 90000',
+      'timing belt@100k',
+      'New tyres.Comes with mats',
+      'one owner, two keys',
+    ];
+    for (const text of notes) assert.equal(findContactDetail(text), undefined, text);
+  });
+
   it('lets dates, distances, prices, tyre sizes and years through', () => {
     forAll(note(fc.array(ordinaryPhrase, { minLength: 1, maxLength: 6 })), (text) => {
-      assert.equal(holdsPhoneNumber(text), false);
+      assert.equal(findContactDetail(text), undefined);
     });
+  });
+});
+
+describe('findSellerName', () => {
+  it('finds the name, or a part that means the person', () => {
+    const cases = [
+      ['Call Zelda Sample after 5', 'Zelda Sample', 'Zelda Sample'],
+      ['SAMPLE, zelda has the keys', 'Zelda Sample', 'SAMPLE, zelda'],
+      ['Zelda says that it runs well', 'Zelda Sample', 'Zelda'],
+      ['ask for mark', 'Mark Brown', 'mark'],
+      ['Zoe’s first car', 'Zoë O’Neil', 'Zoe'],
+    ];
+    for (const [text, name, words] of cases) assert.equal(findSellerName(text, name), words);
+  });
+
+  it('lets through a name that is being said of the car', () => {
+    for (const text of ['Small mark on the door', 'Mark on bonnet. Brown leather', 'Marked seats'])
+      assert.equal(findSellerName(text, 'Mark Brown'), undefined, text);
+    assert.equal(findSellerName('Zelda', 'Zelda Sample', { alone: false }), undefined);
+    assert.equal(findSellerName('Call Zelda', null), undefined);
   });
 });

@@ -1,0 +1,46 @@
+// What staff weigh before they end a listing or dismiss a choice, and whether it has moved since.
+import { isThanks } from '@dealer-car-buying/rules/conversation';
+import * as SellerContact from '../../models/SellerContact.js';
+import * as SmsMessage from '../../models/SmsMessage.js';
+import * as Thread from '../../models/Thread.js';
+import { requireSeen } from '../../utils/errors.js';
+import { hashSecret } from '../../utils/secrets.js';
+
+const LATER_TEXTS_SHOWN = 5;
+
+/** What staff's listing shows of the conversation. `laterText` may take the choice back. */
+export async function viewConversation({ db }, { choiceMessageId }, phone) {
+  const thread = phone && (await Thread.find(db, phone));
+  const choice = choiceMessageId && (await SmsMessage.find(db, choiceMessageId));
+  const later = (choice ? await SmsMessage.listReceivedSince(db, choice) : [])
+    .map(({ body }) => body)
+    .filter((body) => body && !isThanks(body));
+  return {
+    optedOut: Boolean(thread?.optedOut),
+    wantsToWithdraw: Boolean(thread?.wantsToWithdraw),
+    choiceText: choice?.body ?? null,
+    laterText: later.slice(0, LATER_TEXTS_SHOWN).reverse().join('\n') || null,
+  };
+}
+
+/** Changes with the status, an edit, the seller's choice, a text after it or a wish to withdraw. */
+export const decisionVersionOf = (listing, { laterText, wantsToWithdraw }) =>
+  hashSecret(
+    JSON.stringify([
+      listing.status,
+      listing.editVersion,
+      listing.choiceOfferNumber,
+      laterText,
+      wantsToWithdraw,
+    ]),
+  ).slice(0, 16);
+
+export async function requireDecisionSeen(tx, listing, seenVersion) {
+  if (seenVersion === undefined) return;
+  const seller = await SellerContact.find(tx.db, listing.id);
+  requireSeen(
+    seenVersion,
+    decisionVersionOf(listing, await viewConversation(tx, listing, seller?.phone)),
+    'The seller has texted, or this listing has changed. Read it again first',
+  );
+}

@@ -1,0 +1,23 @@
+// Reminds a dealership, once, of a deal that it has not finished.
+import * as Deal from '../../models/Deal.js';
+import { lockListing } from '../listings/lockListing.js';
+import { announceToDealerships } from '../notifications/announce.js';
+import { recordEvent } from '../recordEvent.js';
+
+const BATCH_SIZE = 50;
+
+async function remind(tx, listingId) {
+  const listing = await lockListing(tx, listingId);
+  const { id, dealershipId, ...deal } = await Deal.findOfListing(tx.db, listingId);
+  if (!deal.remindAt) return;
+  await Deal.update(tx.db, id, { remindAt: null });
+  if (deal.completedAt || deal.fellThroughAt || deal.dealershipStatus !== 'active') return;
+  await recordEvent(tx, null, 'dealer_reminded', { listingId, dealershipId });
+  await announceToDealerships(tx, 'deal_reminder', listing, [dealershipId]);
+}
+
+export async function remindOfDeals(context) {
+  const due = await Deal.listDueForReminder(context.db, context.clock.now(), BATCH_SIZE);
+  for (const { listingId } of due) await context.transact((tx) => remind(tx, listingId));
+  return due.length === BATCH_SIZE;
+}
