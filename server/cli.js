@@ -1,5 +1,6 @@
 #!/usr/bin/env node
 // The `dealer-car-buying` command.
+import { parseArgs } from 'node:util';
 import { OperatorError } from './src/utils/errors.js';
 
 const COMMANDS = {
@@ -19,6 +20,7 @@ const COMMANDS = {
   restore: {
     takes: '<folder>',
     help: "Fill an empty database and photo store from a backup's folder",
+    flags: { 'nothing-since': 'A planned move: keep sign-ins, and hold nothing back' },
     load: () => import('./src/commands/restore.js'),
   },
   'reset-admin': {
@@ -30,27 +32,30 @@ const COMMANDS = {
 
 const USAGE = [
   'Usage: dealer-car-buying <command>\n',
-  ...Object.entries(COMMANDS).map(
-    ([name, { takes = '', help }]) => `  ${`${name} ${takes}`.padEnd(21)}${help}`,
-  ),
+  ...Object.entries(COMMANDS).flatMap(([name, { takes = '', help, flags = {} }]) => [
+    `  ${`${name} ${takes}`.padEnd(21)}${help}`,
+    ...Object.entries(flags).map(([flag, meaning]) => `    --${flag.padEnd(17)}${meaning}`),
+  ]),
   '\nSettings are environment variables, such as PORT and DATA_DIR: see docs/settings.md.',
 ].join('\n');
 
-function isWellFormed(name, parameters) {
-  if (!Object.hasOwn(COMMANDS, name) || parameters.some((word) => /^(-|$)/.test(word)))
-    return false;
-  const { takes = '' } = COMMANDS[name];
+function isWellFormed(name, parameters, options) {
+  if (!Object.hasOwn(COMMANDS, name) || parameters.includes('')) return false;
+  const { takes = '', flags = {} } = COMMANDS[name];
+  const isKnown = ([flag, value]) => Object.hasOwn(flags, flag) && value === true;
+  if (!Object.entries(options).every(isKnown)) return false;
   return parameters.length ? parameters.length === 1 && takes !== '' : !takes.startsWith('<');
 }
 
-const [name, ...parameters] = process.argv.slice(2);
+const { positionals, values: options } = parseArgs({ strict: false });
+const [name, ...parameters] = positionals;
 
 try {
-  if ([name, ...parameters].some((word) => ['--help', '-h'].includes(word))) {
+  if (options.help || options.h) {
     console.log(USAGE);
-  } else if (isWellFormed(name, parameters)) {
+  } else if (isWellFormed(name, parameters, options)) {
     const { run } = await COMMANDS[name].load();
-    await run(parameters);
+    await run(parameters, options);
   } else {
     throw new OperatorError(USAGE);
   }

@@ -1,5 +1,6 @@
 // Builds what every service is handed: the database, the clock, the settings and the adapters.
 import { LRUCache } from 'lru-cache';
+import { createClock } from './adapters/clock.js';
 import { createImages } from './adapters/images.js';
 import { createMailer } from './adapters/mail.js';
 import { createPhotoStore } from './adapters/photoStore/index.js';
@@ -10,6 +11,7 @@ import { openSignals } from './db/signals.js';
 import { transact } from './db/transact.js';
 import { createStreamHub } from './services/notifications/streamHub.js';
 import { createRequestRates } from './services/operations/requestRates.js';
+import { createServerState } from './services/operations/serverState.js';
 import { createBatches } from './utils/batches.js';
 import { createLog } from './utils/log.js';
 
@@ -25,7 +27,7 @@ export async function openContext(settings, overrides = {}) {
     settings,
     log,
     db,
-    clock: { now: Date.now },
+    clock: createClock(log),
     signals: await openSignals(settings.DATABASE_URL, log),
     workers,
     images: createImages(workers),
@@ -38,6 +40,7 @@ export async function openContext(settings, overrides = {}) {
     badges: new LRUCache({ max: 20_000 }),
     batchQuotes: createBatches(QUOTES_A_BATCH),
     requestRates: createRequestRates(),
+    serverState: createServerState(),
     transact: (work) => transact(context, work),
     ...overrides,
   };
@@ -46,8 +49,9 @@ export async function openContext(settings, overrides = {}) {
   return context;
 }
 
-export async function closeContext({ db, signals, streams, workers }) {
+export async function closeContext({ db, mailer, signals, streams, workers }) {
   await streams.close();
+  mailer?.close();
   await Promise.all([signals.close(), workers.close()]);
   await db.destroy();
 }

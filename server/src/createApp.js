@@ -3,6 +3,7 @@ import compression from 'compression';
 import express from 'express';
 import { browserRules } from './middleware/browserRules.js';
 import { logRequests } from './middleware/logRequests.js';
+import { noticeProxy } from './middleware/noticeProxy.js';
 import { refuseUnknownRoute, sendRefusal } from './middleware/refusals.js';
 import { serveWebApp } from './middleware/webApp.js';
 import { ROUTES } from './routes/index.js';
@@ -14,7 +15,7 @@ export function createApp(context) {
   app.set('trust proxy', context.settings.TRUST_PROXY);
   app.disable('x-powered-by');
   app.locals.routes = ROUTES;
-  app.use(logRequests(context.log), browserRules(context.settings));
+  app.use(logRequests(context.log), noticeProxy(context), browserRules(context.settings));
   mountRoutes(app, context, ROUTES);
   app.get('/', (_request, response) => response.redirect('/app/'));
   app.use('/app', compression(), serveWebApp(context.settings.WEB_DIR));

@@ -4,6 +4,9 @@ import nodemailer from 'nodemailer';
 // nodemailer's own timeouts run to minutes, which would outlast a mail's lease.
 const TIMEOUTS = { connectionTimeout: 10_000, greetingTimeout: 10_000, socketTimeout: 20_000 };
 
+// A mail whose connection closes is tried once more, and after that by the outbox.
+const POOL = { pool: true, maxConnections: 5, maxMessages: 1000, maxRequeues: 1 };
+
 const THIS_MACHINE = /^(localhost|127\.[\d.]+|\[::1\])$/i;
 
 /** Most servers only relay for the address that signs in, so that is the first choice. */
@@ -22,7 +25,7 @@ export function withDefaultOptions(smtpUrl) {
   const tls = THIS_MACHINE.test(server.hostname)
     ? { 'tls.rejectUnauthorized': false }
     : { requireTLS: Boolean(server.password) };
-  for (const [name, value] of Object.entries({ ...TIMEOUTS, ...tls })) {
+  for (const [name, value] of Object.entries({ ...TIMEOUTS, ...POOL, ...tls })) {
     if (!server.searchParams.has(name)) server.searchParams.set(name, value);
   }
   return server;
@@ -49,5 +52,6 @@ export function createMailer({ SMTP_URL, MAIL_FROM, PUBLIC_URL, OPERATOR_NAME })
       transport.sendMail({ to: { address: to }, subject, text }).catch((error) => {
         throw failureOf(error);
       }),
+    close: () => transport.close(),
   };
 }

@@ -7,8 +7,9 @@ import path from 'node:path';
 import { createInterface } from 'node:readline';
 import { Readable } from 'node:stream';
 import { copyDatabase, listTables } from '../db/copyDatabase.js';
-import { appliedMigrations } from '../db/migrate.js';
+import { appliedMigrations, applyMigrations } from '../db/migrate.js';
 import { withBackupFile } from '../db/sqlite.js';
+import * as RestoreHold from '../models/RestoreHold.js';
 import { OperatorError } from '../utils/errors.js';
 import {
   CHECKSUMS_FILE,
@@ -45,8 +46,14 @@ async function restorePhotos(entries, folder, photoStore) {
   return fileCount;
 }
 
-/** Resolves to `{ rowCount, fileCount }`. */
-export async function restoreBackup(folder, { db, photoStore }) {
+// A backup from an older release has nowhere to keep a hold until it is migrated.
+async function placeHold(tx) {
+  await applyMigrations(tx);
+  await RestoreHold.place(tx, Date.now());
+}
+
+/** `isStale` says that things may have happened since. Resolves to `{ rowCount, fileCount }`. */
+export async function restoreBackup(folder, { db, photoStore }, { isStale }) {
   if (!existsSync(path.join(folder, CHECKSUMS_FILE))) {
     throw new OperatorError(`${folder} is not a finished backup: it has no ${CHECKSUMS_FILE}.`);
   }
@@ -65,6 +72,6 @@ export async function restoreBackup(folder, { db, photoStore }) {
     // A backup from a newer release is refused before any photo is written.
     await appliedMigrations(backup);
     const fileCount = await restorePhotos(entries, folder, photoStore);
-    return { fileCount, rowCount: await copyDatabase(backup, db) };
+    return { fileCount, rowCount: await copyDatabase(backup, db, isStale ? placeHold : undefined) };
   });
 }

@@ -95,8 +95,11 @@ async function copyTable(snapshot, tx, table) {
   return rowCount;
 }
 
-/** Gives `target` the schema and rows of `source` in one transaction. Resolves to the row count. */
-export async function copyDatabase(source, target) {
+/**
+ * Gives `target` the schema and rows of `source` in one transaction, at the end of which `finish`
+ * runs. Resolves to the row count.
+ */
+export async function copyDatabase(source, target, finish = undefined) {
   // SQLite takes this only outside a transaction.
   if (!isPostgres(target)) await sql`pragma foreign_keys = off`.execute(target);
   return withSnapshot(source, (snapshot) =>
@@ -108,6 +111,7 @@ export async function copyDatabase(source, target) {
         rowCount += await copyTable(snapshot, tx, table);
       }
       await checkReferences();
+      await finish?.(tx);
       if (isPostgres(tx)) await sql`analyze`.execute(tx);
       return rowCount;
     }),

@@ -1,18 +1,39 @@
 // Runs each job on its interval, and at once when a signal says that it has work.
+import { SECOND } from '@dealer-car-buying/rules/durations';
+import { isHeld } from '../services/operations/restoreHold.js';
 import { createWakeLoop } from '../utils/wakeLoop.js';
 
-/** A job is `{ name, everyMs, wakeOn?, run }`. `run` resolves to true while it has more to do. */
-function startJob(context, { name, everyMs, wakeOn = [], run }) {
-  const { wake, stop } = createWakeLoop(async () => {
-    try {
-      return await run(context);
-    } catch (error) {
-      context.log.error({ job: name, err: error }, 'a job failed and will run again');
+const RETRY_AFTER = 10 * SECOND;
+
+/**
+ * A job is `{ name, everyMs, wakeOn?, runsWhileHeld?, run }`. `run` resolves to true while it has
+ * more to do. After a restore a job waits for the release, unless it neither sends nor ends anything.
+ */
+async function runJob(context, { name, run, runsWhileHeld }) {
+  const { failuresByJob } = context.serverState;
+  try {
+    if (!runsWhileHeld && (await isHeld(context))) return false;
+    const hasMore = await run(context);
+    failuresByJob.delete(name);
+    return hasMore;
+  } catch (error) {
+    failuresByJob.set(name, (failuresByJob.get(name) ?? 0) + 1);
+    throw error;
+  }
+}
+
+function startJob(context, job) {
+  let retry;
+  const { wake, stop } = createWakeLoop(() =>
+    runJob(context, job).catch((error) => {
+      context.log.error({ job: job.name, err: error }, 'a job failed and will run again');
+      clearTimeout(retry);
+      retry = setTimeout(wake, RETRY_AFTER).unref();
       return false;
-    }
-  });
-  const timer = setInterval(wake, everyMs);
-  const unsubscribers = wakeOn.map((topic) => context.signals.on(topic, wake));
+    }),
+  );
+  const timer = setInterval(wake, job.everyMs);
+  const unsubscribers = (job.wakeOn ?? []).map((topic) => context.signals.on(topic, wake));
   wake();
 
   return () => {
@@ -30,5 +51,5 @@ export function startJobs(context, jobs) {
 
 /** Runs the jobs in turn until none has more to do. A second pass takes up what the first caused. */
 export async function runUntilIdle(context, jobs) {
-  for (const { run } of [...jobs, ...jobs]) while (await run(context));
+  for (const job of [...jobs, ...jobs]) while (await runJob(context, job));
 }

@@ -23,3 +23,9 @@ export function limitRate(context, kind) {
     throw new Refusal('too_many_requests', `The limit is ${limit} ${kind} a minute. Wait a little`);
   };
 }
+
+/** Counts only the requests that an earlier step has refused. */
+export function limitRefused(context, kind) {
+  const limit = limitRate(context, kind);
+  return (refusal, request, response, next) => limit(request, response, () => next(refusal));
+}

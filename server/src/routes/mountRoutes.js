@@ -2,7 +2,7 @@
 import { handleWithAction } from '../controllers/actionController.js';
 import { authenticate } from '../middleware/authenticate.js';
 import { readJson } from '../middleware/bodies.js';
-import { limitRate } from '../middleware/limitRate.js';
+import { limitRate, limitRefused } from '../middleware/limitRate.js';
 import { sendJson } from '../middleware/sendJson.js';
 import { validate } from '../middleware/validate.js';
 
@@ -22,10 +22,13 @@ export function mountRoutes(app, context, routes) {
       const reply = await handleWithAction(context, route, input);
       if (!response.headersSent) sendJson(request, response, reply ?? {});
     };
+    const isWebhook = route.access === 'public' && Boolean(route.guards);
     const steps = [
       route.access !== 'public' && authenticate(context, route.access),
-      limitRate(context, 'requests'),
+      // Behind a proxy, a gateway that knows the secret may share its address with anyone.
+      !isWebhook && limitRate(context, 'requests'),
       ...(route.guards ?? []).map((guard) => guard(context)),
+      isWebhook && limitRefused(context, 'requests'),
       route.limit && limitRate(context, route.limit),
       route.readBody ?? (route.body && readJson),
       answer,

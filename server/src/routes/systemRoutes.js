@@ -1,5 +1,5 @@
 // The server's own state and description.
-import { showHealth } from '../controllers/healthController.js';
+import { release, showHealth, showServer } from '../controllers/serverController.js';
 
 let description;
 
@@ -16,6 +16,20 @@ export const systemRoutes = [
     summary: 'Whether the database and the photo store answer and can be written to',
     access: 'public',
     handler: showHealth,
+  },
+  {
+    method: 'get',
+    path: '/staff/server',
+    summary: "Warnings about the server itself, and a restore's hold",
+    access: 'runIntake',
+    handler: showServer,
+  },
+  {
+    method: 'post',
+    path: '/staff/server/release',
+    summary: 'Let texts, mail and expiry go on after a restore',
+    access: 'administer',
+    handler: release,
   },
   {
     method: 'get',

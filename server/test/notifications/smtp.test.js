@@ -1,9 +1,11 @@
 // The mailer against real SMTP servers that want TLS and a login.
 import assert from 'node:assert/strict';
 import { it } from 'node:test';
+import { MINUTE } from '@dealer-car-buying/rules/durations';
 import { createMailer, withDefaultOptions } from '../../src/adapters/mail.js';
 import { readSettings } from '../../src/config/settings.js';
 import { startMailServer } from '../support/mailServer.js';
+import { startTestServer } from '../support/testServer.js';
 
 const USER = 'desk@example.com';
 const PASSWORD = 'p@ss/w#rd%';
@@ -59,4 +61,20 @@ it("says why a login failed without the server's words, and will try again", asy
     message: 'The mail server answered 535 to AUTH PLAIN',
     isFinal: false,
   });
+});
+
+it('mails one car to many members through TLS, signing in once for each pooled connection', async (test) => {
+  const { mailbox, logins } = await startGuarded(test);
+  const SMTP_URL = mailbox.url.replace('smtp://', `smtp://${LOGIN}@`);
+  const market = await startTestServer({ env: { SMTP_URL } });
+  test.after(market.stop);
+  for (let count = 0; count < 30; count++) await market.addDealer();
+  await market.publish();
+  market.clock.advance(MINUTE);
+  await market.runJobs();
+
+  const mails = mailbox.take().filter(({ subject }) => subject.includes('Camry'));
+  assert.equal(new Set(mails.map(({ to }) => to)).size, 30);
+  assert.ok(mails.every(({ secure, user }) => secure && user === USER));
+  assert.ok(mailbox.connections <= 5 && logins.length <= 5);
 });

@@ -21,8 +21,10 @@ import {
 import { sendPicture } from './support/sellers.js';
 import { assertKept, startTrading, times } from './support/trading.js';
 
+const MOVE = 'restore --nothing-since';
+
 async function run(command, folder, env, expectedExitCode = 0) {
-  const { exitCode, output } = await runCommand([command, folder], env);
+  const { exitCode, output } = await runCommand([...command.split(' '), folder], env);
   assert.equal(exitCode, expectedExitCode, output);
   return output;
 }
@@ -35,7 +37,7 @@ async function backUp(t, env) {
 
 async function restore(t, folder, postgres) {
   const env = await scratchInstall(t, postgres);
-  await run('restore', folder, env);
+  await run(MOVE, folder, env);
   return { env, server: await scratchServer(t, env) };
 }
 
@@ -90,7 +92,7 @@ describe('a backup', () => {
       const replies = await readEverything(market, people);
 
       const moved = await scratchInstall(t, await scratchPostgres(t));
-      await run('restore', await backUp(t, env), moved);
+      await run(MOVE, await backUp(t, env), moved);
       assert.deepEqual(await allRowsOf(moved), await allRowsOf(env));
       const onPostgres = await scratchServer(t, moved);
       assert.deepEqual(await readEverything(onPostgres, people), replies);

@@ -17,11 +17,17 @@ function parse(message) {
 /** `take()` gives the mail that came since the last call. Set `refusal` to an SMTP code to refuse. */
 export async function startMailServer(test, options) {
   const received = [];
-  const mailbox = { refusal: null, tries: 0, take: () => received.splice(0) };
+  const mailbox = { refusal: null, tries: 0, connections: 0, take: () => received.splice(0) };
   const server = new SMTPServer({
     disabledCommands: ['STARTTLS', 'AUTH'],
     disableReverseLookup: true,
+    // The mailer keeps its connections open.
+    closeTimeout: 1,
     ...options,
+    onConnect(_session, done) {
+      mailbox.connections += 1;
+      done();
+    },
     onRcptTo(_address, _session, done) {
       mailbox.tries += 1;
       done(mailbox.refusal && Object.assign(new Error('No'), { responseCode: mailbox.refusal }));

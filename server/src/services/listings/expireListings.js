@@ -1,12 +1,14 @@
 // Records expiry and tells people. Reads and writes treat a listing as expired without waiting.
 import { statusAt } from '@dealer-car-buying/rules/lifecycle';
 import * as Listing from '../../models/Listing.js';
+import { workThrough } from '../../utils/workThrough.js';
 import { recordEvent } from '../recordEvent.js';
 import { mayHoldChoice } from '../sellers/mayHoldChoice.js';
 import { endListing } from './endListing.js';
 import { lockListing } from './lockListing.js';
 
-const BATCH_SIZE = 50;
+// Enough that listings which cannot expire yet never fill a batch and starve the rest.
+const BATCH_SIZE = 1000;
 
 /** Resolves to whether it expired the listing. */
 export async function expireIfDue(tx, id) {
@@ -19,9 +21,7 @@ export async function expireIfDue(tx, id) {
 }
 
 export async function expireDueListings(context) {
-  let hasExpiredAny = false;
-  for (const { id } of await Listing.listDueToExpire(context.db, context.clock.now(), BATCH_SIZE)) {
-    if (await context.transact((tx) => expireIfDue(tx, id))) hasExpiredAny = true;
-  }
-  return hasExpiredAny;
+  const due = await Listing.listDueToExpire(context.db, context.clock.now(), BATCH_SIZE);
+  const expired = await workThrough(due, ({ id }) => context.transact((tx) => expireIfDue(tx, id)));
+  return expired.includes(true);
 }

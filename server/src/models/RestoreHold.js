@@ -1,0 +1,61 @@
+// The hold on a restored database, and what it keeps from happening.
+import { expiryOf } from '@dealer-car-buying/rules/lifecycle';
+import { sql } from 'kysely';
+
+const NEVER = Date.UTC(9999, 0);
+const TIMES_OF_ACTIVITY = { events: 'at', quoteRevisions: 'at', smsMessages: 'storedAt' };
+
+const isOpen = sql`status = 'open'`;
+
+async function lastActivityIn(db) {
+  let latest = null;
+  for (const [table, column] of Object.entries(TIMES_OF_ACTIVITY)) {
+    const { at } = await db.selectFrom(table).select(db.fn.max(column).as('at')).executeTakeFirst();
+    if (at > latest) latest = at;
+  }
+  return latest;
+}
+
+/** Also ends every sign-in and link, since any of them may have been ended after the backup. */
+export async function place(db, restoredAt) {
+  await db.deleteFrom('sessions').execute();
+  await db.deleteFrom('mails').where('codeHash', 'is not', null).execute();
+  await db.deleteFrom('accessCodes').execute();
+  // Staff can then still record a deal on a car whose window has closed since.
+  await db.updateTable('listings').set({ expiresAt: NEVER }).where(isOpen).execute();
+  await db.deleteFrom('restoreHolds').execute();
+  const lastActivityAt = await lastActivityIn(db);
+  await db.insertInto('restoreHolds').values({ restoredAt, lastActivityAt }).execute();
+}
+
+export const find = (db) => db.selectFrom('restoreHolds').selectAll().executeTakeFirst();
+
+const countOf = (db, table, condition) =>
+  db.selectFrom(table).select(db.fn.countAll().as('count')).where(condition);
+
+/** What a release would set going. */
+export const countWaiting = (db, now) =>
+  db
+    .selectNoFrom([
+      countOf(db, 'smsMessages', sql`status = 'queued'`).as('waitingTexts'),
+      countOf(db, 'mails', sql`"expiresAt" > ${now}`).as('waitingMails'),
+      countOf(db, 'listings', isOpen).as('openListings'),
+      countOf(db, 'listings', sql`${isOpen} and "closesAt" <= ${now}`).as('closedListings'),
+    ])
+    .executeTakeFirst();
+
+/** Resolves to whether there was a hold to lift. */
+export async function lift(db) {
+  const { numDeletedRows } = await db.deleteFrom('restoreHolds').executeTakeFirst();
+  const held = await db
+    .selectFrom('listings')
+    .select(['id', 'closesAt', 'choiceAt'])
+    .where(isOpen)
+    .where('expiresAt', '=', NEVER)
+    .execute();
+  for (const listing of held) {
+    const expiresAt = expiryOf(listing);
+    await db.updateTable('listings').set({ expiresAt }).where('id', '=', listing.id).execute();
+  }
+  return numDeletedRows > 0;
+}
