@@ -1,4 +1,4 @@
-// The fields of accounts and dealerships, read the same way by the forms and by the server.
+// The fields of accounts, read the same way by the forms and by the server.
 import { checkedField, textField } from './fields.js';
 import { tidyLine } from './typed.js';
 
@@ -36,9 +36,3 @@ export const NEW_PASSWORD_FIELD = {
 };
 
 export const DISPLAY_NAME_FIELD = textField('Name');
-
-export const DEALERSHIP_FIELDS = {
-  name: { ...textField('Dealership name'), required: true },
-  licenceNumber: { ...textField('Licence number', { maxLength: 40 }), required: true },
-  phone: textField('Phone'),
-};

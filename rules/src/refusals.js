@@ -21,6 +21,7 @@ export const REFUSALS = {
   edit_conflict: { status: 409, message: 'Someone else changed this. Check it and try again' },
   action_settled: { status: 409, message: 'That action already has an outcome' },
   email_in_use: { status: 409, message: 'That email already has an account' },
+  licence_in_use: { status: 409, message: 'Another dealership has that licence number' },
   too_large: { status: 413, message: 'That is too large' },
   too_many_requests: { status: 429, message: 'Too many tries. Wait a little and try again' },
   unavailable: { status: 503, message: 'The server cannot do that right now. Try again shortly' },

@@ -16,3 +16,9 @@ export const can = (role, capability) => CAPABILITIES[role].includes(capability)
 
 /** The API calls an admin `staff` and sets `isAdmin`; this gives the role that `can` takes. */
 export const roleOf = ({ role, isAdmin }) => (isAdmin ? 'admin' : role);
+
+/** Staff belong to no dealership, so their team is always active. */
+export const isInActiveTeam = (member) =>
+  !member.dealershipId || member.dealershipStatus === 'active';
+
+export const hasAccess = (member) => member?.status === 'active' && isInActiveTeam(member);

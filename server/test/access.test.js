@@ -27,7 +27,7 @@ async function outcomeOf({ url }, name, { token, body, query, ...params }) {
   const response = await fetch(`${url}${path}?${new URLSearchParams(query)}`, {
     method,
     headers: token && { authorization: `Bearer ${token}` },
-    body: body instanceof FormData ? body : JSON.stringify(body),
+    body: body instanceof FormData || body instanceof Blob ? body : JSON.stringify(body),
   });
   if (!response.ok) return (await response.json()).code;
   await response.body?.cancel();

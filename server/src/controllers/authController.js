@@ -1,17 +1,28 @@
 // Signing in and out, and the member's own account.
-import { presentMe, presentOperator, presentSignIn } from '../presenters/accountPresenter.js';
+import {
+  presentLink,
+  presentMe,
+  presentOperator,
+  presentSignIn,
+} from '../presenters/accountPresenter.js';
 import { needsFirstAdmin, setUpFirstAdmin } from '../services/accounts/firstAdmin.js';
-import { activate } from '../services/accounts/invitations.js';
+import { activate, checkLink } from '../services/accounts/invitations.js';
 import { editOwnAccount, viewOwnAccount } from '../services/accounts/ownAccount.js';
 import { changeOwnPassword, requestReset } from '../services/accounts/passwords.js';
 import { signIn, signOut } from '../services/accounts/sessions.js';
+import { countBadge } from '../services/listings/badge.js';
 import { addressOf } from '../utils/addresses.js';
 
 const withAddress = ({ body, request }) => ({ ...body, address: addressOf(request) });
 
+const viewWithBadge = async (context, member) => ({
+  ...(await viewOwnAccount(context, member)),
+  badge: await countBadge(context, member),
+});
+
 const signingInBy = (useCase) => async (context, input) => {
   const { token, member } = await useCase(context, withAddress(input));
-  return presentSignIn(token, await viewOwnAccount(context, member));
+  return presentSignIn(token, await viewWithBadge(context, member));
 };
 
 export const showOperator = async (context) =>
@@ -21,6 +32,9 @@ export const withPassword = signingInBy(signIn);
 
 export const withCode = signingInBy(activate);
 
+export const showLink = async (context, input) =>
+  presentLink(await checkLink(context, withAddress(input)));
+
 export const asFirstAdmin = signingInBy(setUpFirstAdmin);
 
 export const askForReset = (context, input) => requestReset(context, withAddress(input));
@@ -28,7 +42,7 @@ export const askForReset = (context, input) => requestReset(context, withAddress
 export const endSession = (context, { member }) => signOut(context, member);
 
 export const showMe = async (context, { member }) =>
-  presentMe(await viewOwnAccount(context, member));
+  presentMe(await viewWithBadge(context, member));
 
 export async function editMe(context, { member, body }) {
   await editOwnAccount(context, member, body);

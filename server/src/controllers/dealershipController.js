@@ -1,9 +1,11 @@
 // Staff manage dealerships, and owners their buying profile.
-import { presentInvitation } from '../presenters/accountPresenter.js';
+import { presentInvitation, presentUnmailedLinks } from '../presenters/accountPresenter.js';
 import { presentPage } from '../presenters/common.js';
 import {
   presentDealership,
   presentDealershipDetail,
+  presentImport,
+  presentListedDealership,
   presentProfile,
 } from '../presenters/dealershipPresenter.js';
 import { changeDealershipStatus } from '../services/dealerships/changeStatus.js';
@@ -14,9 +16,14 @@ import {
   listDealerships,
   viewDealership,
 } from '../services/dealerships/dealerships.js';
+import { importDealerships } from '../services/dealerships/importDealerships.js';
+import {
+  countAwaitedOwners,
+  resendInvitations,
+} from '../services/dealerships/resendInvitations.js';
 
 export const list = async (context, { query }) =>
-  presentPage(await listDealerships(context, query), presentDealership);
+  presentPage(await listDealerships(context, query), presentListedDealership);
 
 export const show = async (context, { params }) =>
   presentDealershipDetail(await viewDealership(context, params.id));
@@ -26,13 +33,23 @@ export async function create(context, { member, body }) {
   return { ...presentDealership(dealership), ...presentInvitation(invitation) };
 }
 
+export const importFile = async (context, { member, query, request }) =>
+  presentImport(await importDealerships(context, member, request.body ?? '', query));
+
+export const countInvitations = async (context) => ({ count: await countAwaitedOwners(context) });
+
+export async function resendAll(context, { member, body }) {
+  const invitations = await resendInvitations(context, member, body.count);
+  return { count: invitations.length, links: presentUnmailedLinks(invitations) };
+}
+
 export async function edit(context, { member, params, body }) {
   await editDealership(context, member, params.id, body);
   return show(context, { params });
 }
 
 export async function changeStatus(context, { member, params, body }) {
-  await changeDealershipStatus(context, member, params.id, body.status);
+  await changeDealershipStatus(context, member, params.id, body.status, body.seenStatus);
   return show(context, { params });
 }
 

@@ -1,10 +1,18 @@
 // Owners manage their dealership's members, and admins manage staff and owners.
-import { presentInvitation, presentMember } from '../presenters/accountPresenter.js';
+import {
+  presentInvitation,
+  presentListedMember,
+  presentMember,
+  presentRemoval,
+} from '../presenters/accountPresenter.js';
+import { presentAuditEntry } from '../presenters/auditPresenter.js';
 import { presentPage } from '../presenters/common.js';
+import { listAuditTrail } from '../services/accounts/auditTrail.js';
 import {
   inviteMember,
   issueResetLink,
   listTeam,
+  previewRemoval,
   removeMember,
   resendInvitation,
 } from '../services/accounts/team.js';
@@ -19,7 +27,7 @@ const inviting = (placeOf) => async (context, input) =>
   presentWithLink(await inviteMember(context, input.member, { ...input.body, ...placeOf(input) }));
 
 export const list = async (context, { member, query }) =>
-  presentPage(await listTeam(context, member, query.cursor), presentMember);
+  presentPage(await listTeam(context, member, query.cursor), presentListedMember);
 
 export const addManager = inviting(({ member }) => ({
   dealershipId: member.dealershipId,
@@ -36,5 +44,13 @@ export const resend = async (context, { member, params }) =>
 export const resetLink = async (context, { member, params }) =>
   presentWithLink(await issueResetLink(context, member, params.id));
 
-export const remove = async (context, { member, params }) =>
-  presentMember(await removeMember(context, member, params.id));
+export const showRemoval = async (context, { member, params }) =>
+  presentRemoval(await previewRemoval(context, member, params.id));
+
+export async function remove(context, { member: actor, params, query }) {
+  const { member, effects } = await removeMember(context, actor, params.id, query.version);
+  return { ...presentMember(member), removal: effects && presentRemoval(effects) };
+}
+
+export const listAudit = async (context, { query }) =>
+  presentPage(await listAuditTrail(context, query), presentAuditEntry);

@@ -11,6 +11,20 @@ export const findLive = (db, codeHash, now) =>
     .where('expiresAt', '>', now)
     .executeTakeFirst();
 
+/** Whom the live links that a member issued are for, but for the member's own. */
+export const listIssuedBy = (db, issuerId, now) =>
+  db
+    .selectFrom('accessCodes as c')
+    .innerJoin('members as m', 'm.id', 'c.memberId')
+    .leftJoin('dealerships as d', 'd.id', 'm.dealershipId')
+    .select(['c.purpose', 'm.id', 'm.email', 'd.name as dealershipName'])
+    .distinct()
+    .where('c.issuedById', '=', issuerId)
+    .where('c.memberId', '<>', issuerId)
+    .where('c.expiresAt', '>', now)
+    .orderBy('m.id')
+    .execute();
+
 const removeWhere = (column, operator) => (db, value) =>
   db.deleteFrom('accessCodes').where(column, operator, value).execute();
 

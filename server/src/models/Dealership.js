@@ -1,8 +1,10 @@
 // Dealerships and their buying profiles.
+import { licenceKeyOf } from '@dealer-car-buying/rules/dealerships';
 import { spellingKey } from '@dealer-car-buying/rules/typed';
 import { sql } from 'kysely';
 import { v7 as newId } from 'uuid';
 import { compileOnce } from '../db/compileOnce.js';
+import { NOBODY_HAS_JOINED } from './Member.js';
 import { fetchPage } from './paging.js';
 import { holdsText } from './searching.js';
 
@@ -18,6 +20,7 @@ const fromRow = (row) =>
 const toRow = (values) => ({
   ...values,
   sortName: values.name && spellingKey(values.name),
+  licenceKey: values.licenceNumber && licenceKeyOf(values.licenceNumber),
   states: JSON.stringify(values.states),
   bodyTypes: JSON.stringify(values.bodyTypes),
   makes: JSON.stringify(values.makes),
@@ -34,6 +37,15 @@ export const insert = async (db, values) =>
 
 export const find = async (db, id) =>
   fromRow(await db.selectFrom('dealerships').selectAll().where('id', '=', id).executeTakeFirst());
+
+/** Those that have this licence, however it is spaced, with closed ones last. */
+export const listByLicence = (db, licenceNumber) =>
+  db
+    .selectFrom('dealerships')
+    .select(['id', 'name', 'status'])
+    .where('licenceKey', '=', licenceKeyOf(licenceNumber))
+    .orderBy(sql`status = 'closed'`)
+    .execute();
 
 const bumpVersion = compileOnce((db, { id }) =>
   db
@@ -67,17 +79,21 @@ export async function listCandidates(db, { state, bodyType }) {
   return rows.map(fromRow);
 }
 
-export async function listPage(db, { q, status, cursor }) {
+const NEVER_SIGNED_IN = sql`(d.status <> 'closed' and ${NOBODY_HAS_JOINED})`;
+
+export async function listPage(db, { q, status, neverSignedIn, cursor }) {
   const query = db
-    .selectFrom('dealerships')
+    .selectFrom('dealerships as d')
     .selectAll()
+    .select(NEVER_SIGNED_IN.as('neverSignedIn'))
+    .$if(Boolean(neverSignedIn), (all) => all.where(NEVER_SIGNED_IN))
     .$if(Boolean(status), (all) => all.where('status', '=', status))
     .$if(Boolean(q), (all) =>
       all.where((eb) =>
         eb.or([
           holdsText('name', q),
           holdsText('sortName', spellingKey(q) || q),
-          holdsText('licenceNumber', q),
+          holdsText('licenceKey', licenceKeyOf(q) || q),
         ]),
       ),
     );

@@ -1,5 +1,7 @@
-// The record of who did what, and when. Rows are only ever added.
+// The record of who did what, and when. Rows are only ever added, each with its actor's name then.
+import { sql } from 'kysely';
 import { v7 as newId } from 'uuid';
+import { fetchPage } from './paging.js';
 
 export const insert = (db, { details = {}, ...values }) =>
   db
@@ -7,14 +9,24 @@ export const insert = (db, { details = {}, ...values }) =>
     .values({ id: newId(), details: JSON.stringify(details), ...values })
     .execute();
 
-export async function listOfListing(db, listingId) {
-  const events = await db
+const withDealership = (db) =>
+  db
     .selectFrom('events as e')
-    .leftJoin('members as m', 'm.id', 'e.actorId')
     .leftJoin('dealerships as d', 'd.id', 'e.dealershipId')
-    .select(['e.id', 'e.kind', 'e.at', 'e.details', 'm.displayName as actorName'])
-    .select(['d.name as dealershipName', 'd.status as dealershipStatus'])
-    .where('e.listingId', '=', listingId)
-    .execute();
-  return events.map(({ details, ...event }) => ({ ...JSON.parse(details), ...event }));
+    .select(['e.id', 'e.kind', 'e.at', 'e.details', 'e.actorName', 'e.dealershipId'])
+    .select(['d.name as dealershipName', 'd.status as dealershipStatus']);
+
+const fromRow = ({ details, ...event }) => ({ ...JSON.parse(details), ...event });
+
+export const listOfListing = async (db, listingId) =>
+  (await withDealership(db).where('e.listingId', '=', listingId).execute()).map(fromRow);
+
+/** A page of the events that belong to no listing, newest first. */
+export async function listAuditPage(db, { kinds, dealershipId, cursor }) {
+  const query = withDealership(db)
+    .where(sql`e."listingId" is null`)
+    .$if(Boolean(kinds), (all) => all.where('e.kind', 'in', kinds))
+    .$if(Boolean(dealershipId), (all) => all.where('e.dealershipId', '=', dealershipId));
+  const { rows, next } = await fetchPage(query, { by: 'e.at', key: 'e.id' }, cursor);
+  return { rows: rows.map(fromRow), next };
 }

@@ -1,7 +1,11 @@
 // The people who sign in: a dealership's owners and managers, and the operator's staff.
 import { sql } from 'kysely';
 import { v7 as newId } from 'uuid';
+import * as Counter from './Counter.js';
 import { fetchPage } from './paging.js';
+
+/** Holds the lock on all accounts and their codes until the transaction ends. */
+export const lockAll = (db) => Counter.advance(db, 'accounts');
 
 export const insert = (db, values) =>
   db
@@ -40,6 +44,53 @@ export const findPending = (db, dealershipId, email) =>
     .where('m.email', '=', email)
     .executeTakeFirst();
 
+export const listByIds = async (db, ids) =>
+  ids.length ? db.selectFrom('members').selectAll().where('id', 'in', ids).execute() : [];
+
+// Conditions on the member `m` and the dealership `d`, in the words of their partial indexes.
+const IS_PENDING_OWNER = sql`m.status = 'pending' and m.role = 'owner'`;
+const HAS_JOINED_ELSEWHERE = sql`exists (
+  select 1 from members other left join dealerships theirs on theirs.id = other."dealershipId"
+  where other.email = m.email and other.status = 'active' and coalesce(theirs.status, '') <> 'closed')`;
+export const NOBODY_HAS_JOINED = sql`not exists (
+  select 1 from members joined where joined."dealershipId" = d.id and joined."hasJoined" = 1)`;
+
+/** These members, each with what decides whether their invitation can still be accepted. */
+export const listInvited = async (db, ids) =>
+  ids.length
+    ? withDealership(db)
+        .select(HAS_JOINED_ELSEWHERE.as('hasJoinedElsewhere'))
+        .select(sql`exists (select 1 from "accessCodes" where "memberId" = m.id)`.as('hasCode'))
+        .where('m.id', 'in', ids)
+        .execute()
+    : [];
+
+export const findInvitedOwner = (db, email) =>
+  withDealership(db)
+    .where('m.email', '=', email)
+    .where(IS_PENDING_OWNER)
+    .where('d.status', '<>', 'closed')
+    .executeTakeFirst();
+
+/** The invited owners of active dealerships where nobody has ever signed in. */
+const awaitedOwners = (db) =>
+  withDealership(db)
+    .where(IS_PENDING_OWNER)
+    .where('d.status', '=', 'active')
+    .where(NOBODY_HAS_JOINED)
+    .where(sql`not ${HAS_JOINED_ELSEWHERE}`);
+
+export const listAwaitedOwners = (db, ids) =>
+  awaitedOwners(db)
+    .$if(Boolean(ids), (all) => all.where('m.id', 'in', ids))
+    .orderBy('d.sortName')
+    .execute();
+
+export async function countAwaitedOwners(db) {
+  const counted = awaitedOwners(db).clearSelect().select(db.fn.countAll().as('count'));
+  return (await counted.executeTakeFirst()).count;
+}
+
 export const hasStaff = async (db) => Boolean(await teamOf(db, null).limit(1).executeTakeFirst());
 
 export const listActiveAdmins = (db) =>
@@ -57,7 +108,7 @@ export const listPage = (db, dealershipId, cursor) =>
 export async function activate(db, id, passwordHash) {
   const authUserId = newId();
   await db.insertInto('authUsers').values({ id: authUserId, passwordHash }).execute();
-  await update(db, id, { status: 'active', authUserId });
+  await update(db, id, { status: 'active', authUserId, hasJoined: 1 });
 }
 
 export const setPasswordHash = (db, { authUserId }, passwordHash) =>

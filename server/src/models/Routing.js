@@ -2,7 +2,7 @@
 import { sql } from 'kysely';
 import { compileOnce } from '../db/compileOnce.js';
 
-/** Routes each of the listings to each of the dealerships. */
+/** Routes each of the listings to each of the dealerships that does not have it yet. */
 export async function insert(db, listingIds, dealershipIds) {
   if (!listingIds.length || !dealershipIds.length) return;
   const pairs = db
@@ -14,6 +14,7 @@ export async function insert(db, listingIds, dealershipIds) {
     .insertInto('routings')
     .columns(['listingId', 'dealershipId', 'publishedAt', 'closesAt'])
     .expression(pairs)
+    .onConflict((conflict) => conflict.doNothing())
     .execute();
 }
 

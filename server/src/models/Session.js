@@ -14,11 +14,15 @@ const signedInMembers = (db) =>
 
 const selectMember = compileOnce((db, { tokenHash }) =>
   signedInMembers(db)
+    .select('s.usedAt')
     .select(['d.version as dealershipVersion', valueOf(db, 'announcements').as('marketVersion')])
     .where('s.tokenHash', '=', tokenHash),
 );
 
 export const findMember = async (db, tokenHash) => (await selectMember(db, { tokenHash }))[0];
+
+export const noteUse = (db, tokenHash, usedAt) =>
+  db.updateTable('sessions').set({ usedAt }).where('tokenHash', '=', tokenHash).execute();
 
 export const listMembers = (db, tokenHashes) =>
   signedInMembers(db).where('s.tokenHash', 'in', tokenHashes).execute();
@@ -53,3 +57,13 @@ export const removeOfDealership = (db, dealershipId) =>
       db.selectFrom('members').select('id').where('dealershipId', '=', dealershipId),
     )
     .execute();
+
+/** Removes dealers' and staff's sessions, each by their own time. */
+export function removeUnusedSince(db, { dealer, staff }) {
+  const staffIds = db.selectFrom('members').select('id').where('dealershipId', 'is', null);
+  return db
+    .deleteFrom('sessions')
+    .where('usedAt', '<=', staff)
+    .where((eb) => eb.or([eb('usedAt', '<=', dealer), eb('memberId', 'in', staffIds)]))
+    .execute();
+}

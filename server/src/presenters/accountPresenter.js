@@ -8,6 +8,23 @@ export const presentMember = (member) => ({
   isAdmin: member.role === 'admin',
 });
 
+/** In a list, a pending member also has what has become of their invitation. */
+export const presentListedMember = (member) => ({
+  ...presentMember(member),
+  invitation: member.invitation,
+});
+
+export const presentRemoval = ({ voidedLinks, ...effects }) => ({
+  ...pick(effects, ['leavesNoOwner', 'remainingMemberCount', 'version']),
+  voidedLinks: voidedLinks.map((link) => pick(link, ['purpose', 'email', 'dealershipName'])),
+});
+
+export const presentLink = ({ purpose, member }) => ({
+  purpose,
+  email: member?.email ?? null,
+  dealershipName: member?.dealershipName ?? null,
+});
+
 const presentContact = (settings) => ({
   name: settings.OPERATOR_NAME,
   contact: settings.OPERATOR_CONTACT ?? null,
@@ -39,3 +56,12 @@ export const presentInvitation = ({ code, link, mailed }) => ({
   inviteLink: link,
   mailed,
 });
+
+/** Of many invitations, the links that no mail carries, which the admin has to pass on. */
+export const presentUnmailedLinks = (invitations) =>
+  invitations
+    .filter(({ mailed }) => !mailed)
+    .map(({ member, link }) => ({
+      ...pick(member, ['dealershipName', 'email']),
+      inviteLink: link,
+    }));

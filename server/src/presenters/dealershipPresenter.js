@@ -2,7 +2,7 @@
 import { carTitle } from '@dealer-car-buying/rules/formats';
 import { PROFILE_FIELDS } from '@dealer-car-buying/rules/routing';
 import { pick } from '../utils/pick.js';
-import { presentMember } from './accountPresenter.js';
+import { presentListedMember, presentUnmailedLinks } from './accountPresenter.js';
 import { toIso } from './common.js';
 
 export const presentProfile = (dealership) => pick(dealership, Object.keys(PROFILE_FIELDS));
@@ -13,6 +13,21 @@ export const presentDealership = (dealership) => ({
   ...presentProfile(dealership),
 });
 
+export const presentListedDealership = (dealership) => ({
+  ...presentDealership(dealership),
+  neverSignedIn: Boolean(dealership.neverSignedIn),
+});
+
+export function presentImport(rows) {
+  const invitations = rows.map(({ invitation }) => invitation).filter(Boolean);
+  return {
+    rows: rows.map(({ line, name, problem }) => ({ line, name, problem: problem || null })),
+    created: invitations.length,
+    duplicates: rows.filter(({ isDuplicate }) => isDuplicate).length,
+    links: presentUnmailedLinks(invitations),
+  };
+}
+
 export const presentDealershipDetail = ({
   dealership,
   members,
@@ -20,7 +35,7 @@ export const presentDealershipDetail = ({
   unfinishedDeals,
 }) => ({
   ...presentDealership(dealership),
-  members: members.map(presentMember),
+  members: members.map(presentListedMember),
   openQuoteCount,
   unfinishedDeals: unfinishedDeals.map((deal) => ({
     listingId: deal.listingId,

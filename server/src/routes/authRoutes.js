@@ -38,6 +38,13 @@ export const authRoutes = [
     },
     {
       method: 'post',
+      path: '/auth/link',
+      summary: "Whom a link's code is for, or why it will not work, without using it",
+      body: z.object({ code }),
+      handler: auth.showLink,
+    },
+    {
+      method: 'post',
       path: '/auth/setup',
       summary: 'Create the first admin with the code that the server printed, and sign in',
       body: z.object({

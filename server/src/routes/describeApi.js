@@ -27,7 +27,8 @@ const parametersOf = (route) =>
     }));
   });
 
-function requestBodyOf({ body, takesPhotos }) {
+function requestBodyOf({ body, takesPhotos, takesCsv }) {
+  if (takesCsv) return { content: { 'text/csv': { schema: { type: 'string' } } } };
   const schema = body ? toJsonSchema(body) : { type: 'object' };
   const photo = { type: 'string', contentMediaType: 'application/octet-stream' };
   const content = {

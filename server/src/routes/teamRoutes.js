@@ -1,8 +1,9 @@
 // A dealership's team, for its owners, and every account, for admins.
 import { DISPLAY_NAME_FIELD, EMAIL_FIELD } from '@dealer-car-buying/rules/accounts';
+import { AUDIT_AREAS } from '@dealer-car-buying/rules/auditTrail';
 import { z } from 'zod';
 import * as team from '../controllers/teamController.js';
-import { cursorOf, fromField, idParams } from '../utils/schemas.js';
+import { cursorOf, fromField, id, idParams } from '../utils/schemas.js';
 import { routesWith } from './mountRoutes.js';
 
 const page = z.object({ cursor: cursorOf() });
@@ -20,10 +21,18 @@ const memberRoutes = (path) => [
     handler: team.resend,
   },
   {
+    method: 'get',
+    path: `${path}/:id/removal`,
+    summary: 'What removing a member would void or leave',
+    params: idParams,
+    handler: team.showRemoval,
+  },
+  {
     method: 'delete',
     path: `${path}/:id`,
     summary: 'Remove a member, which ends their access at once',
     params: idParams,
+    query: z.object({ version: z.string().optional() }),
     handler: team.remove,
   },
 ];
@@ -77,5 +86,15 @@ export const teamRoutes = [
       handler: team.resetLink,
     },
     ...memberRoutes('/staff/members'),
+    {
+      method: 'get',
+      path: '/staff/audit',
+      summary: 'A page of what was done to accounts and dealerships, and of erasures, newest first',
+      query: page.extend({
+        area: z.enum(Object.keys(AUDIT_AREAS)).optional(),
+        dealershipId: id.optional(),
+      }),
+      handler: team.listAudit,
+    },
   ]),
 ];

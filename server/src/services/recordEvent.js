@@ -1,17 +1,18 @@
-// Adds to the history of a listing or a dealership.
+// Adds to a listing's history or, for an event that belongs to no listing, to the audit trail.
 import * as Event from '../models/Event.js';
 
-/** `actor` is null for the server itself. A listing's event also refreshes staff's screens. */
+/** `actor` is null for the server itself. The screens that show its subject are refreshed. */
 export async function recordEvent(tx, actor, kind, { listingId, dealershipId, ...details }) {
   await Event.insert(tx.db, {
     kind,
     listingId,
     dealershipId,
     actorId: actor?.id,
+    actorName: actor?.displayName,
     details,
     at: tx.clock.now(),
   });
-  if (listingId) tx.signal({ topic: 'listing', listingId });
+  tx.signal(listingId ? { topic: 'listing', listingId } : { topic: 'members', dealershipId });
 }
 
 /** The fields of `values` that differ from `before`, as `{ field, from, to }`. */

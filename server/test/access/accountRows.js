@@ -18,6 +18,10 @@ export const ACCOUNT_ROWS = {
     ANYONE,
     async (scene) => ({ body: { code: (await scene.invited()).inviteCode, password: PASSWORD } }),
   ],
+  'POST /auth/link': [
+    ANYONE,
+    async (scene) => ({ body: { code: (await scene.invited()).inviteCode } }),
+  ],
   'POST /auth/setup': [
     always('bad_code'),
     sending({ code: 'dead', email: 'second@example.com', password: PASSWORD }),
@@ -47,12 +51,15 @@ export const ACCOUNT_ROWS = {
   'GET /dealership/members': [OWNERS],
   'POST /dealership/members': [OWNERS, invitee],
   'POST /dealership/members/:id/resend': [ITS_OWNER, pendingMember],
+  'GET /dealership/members/:id/removal': [ITS_OWNER, pendingMember],
   'DELETE /dealership/members/:id': [ITS_OWNER, pendingMember],
 
   'GET /staff/members': [ADMINS],
   'POST /staff/members': [ADMINS, invitee],
   'POST /staff/members/:id/resend': [ADMINS, pendingMember],
   'POST /staff/members/:id/reset-link': [ADMINS, ({ callers }) => ({ id: callers.owner.me.id })],
+  'GET /staff/audit': [ADMINS],
+  'GET /staff/members/:id/removal': [ADMINS, pendingMember],
   'DELETE /staff/members/:id': [ADMINS, pendingMember],
 
   'GET /staff/dealerships': [STAFF],
@@ -60,6 +67,12 @@ export const ACCOUNT_ROWS = {
     ADMINS,
     sending({ name: 'Sample Utes', licenceNumber: '1', ownerEmail: 'ute@example.com', ...PROFILE }),
   ],
+  'POST /staff/dealerships/import': [
+    ADMINS,
+    sending(new Blob(['name,licence,email,states,body types'])),
+  ],
+  'GET /staff/dealerships/invitations': [ADMINS],
+  'POST /staff/dealerships/invitations': [ADMINS],
   'GET /staff/dealerships/:id': [STAFF, dealership()],
   'PATCH /staff/dealerships/:id': [ADMINS, dealership({ phone: samplePhone(0) })],
   'PUT /staff/dealerships/:id/status': [

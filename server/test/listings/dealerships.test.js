@@ -91,12 +91,12 @@ describeOnBothDatabases('inactive dealerships', ({ start }) => {
     const market = await start();
     const { first, listing } = await twoOffers(market);
     await setStatus(market, first, 'suspended');
-    await market.publish();
+    const missed = await market.publish();
     await setStatus(market, first, 'active');
     await first.refused('signed_out', 'get', dealerPath(listing));
 
     const again = await market.signIn(first.email);
-    assert.deepEqual(await listed(again, 'tab=new'), []);
+    assert.deepEqual(await listed(again, 'tab=new'), [missed.id]);
     assert.equal((await again.get(dealerPath(listing))).myQuote.status, 'withdrawn');
     await market.quote(again, listing, 17_000);
     assert.equal((await market.accept(listing, 3)).deal.amount, 17_000);

@@ -8,7 +8,7 @@ import assert from 'node:assert/strict';
  */
 export function createClient(target, token) {
   async function request(method, path, body, headers = {}) {
-    const isJson = body !== undefined && !(body instanceof FormData);
+    const isJson = body !== undefined && !(body instanceof FormData || body instanceof Blob);
     const response = await fetch(target.url + path, {
       method: method.toUpperCase(),
       headers: {

@@ -1,5 +1,5 @@
 // Corrects a dealership's details.
-import { DEALERSHIP_FIELDS } from '@dealer-car-buying/rules/accounts';
+import { DEALERSHIP_FIELDS } from '@dealer-car-buying/rules/dealerships';
 import { useForm } from '../../hooks/useForm';
 import { showToast } from '../../services/toast';
 import { checkWith } from '../../utils/fieldErrors';

@@ -1,10 +1,5 @@
 // Creates a dealership with its owner and first buying profile, and shows the owner's link.
-import {
-  DEALERSHIP_FIELDS,
-  DISPLAY_NAME_FIELD,
-  EMAIL_FIELD,
-} from '@dealer-car-buying/rules/accounts';
-import { PROFILE_FIELDS } from '@dealer-car-buying/rules/routing';
+import { NEW_DEALERSHIP_FIELDS } from '@dealer-car-buying/rules/dealerships';
 import { useState } from 'react';
 import LinkSheet from '../../components/account/LinkSheet';
 import ProfileFields from '../../components/account/ProfileFields';
@@ -35,12 +30,7 @@ const BLANK = {
   otherMake: '',
 };
 
-const check = checkWith({
-  ...DEALERSHIP_FIELDS,
-  ...PROFILE_FIELDS,
-  ownerEmail: EMAIL_FIELD,
-  ownerName: DISPLAY_NAME_FIELD,
-});
+const check = checkWith(NEW_DEALERSHIP_FIELDS);
 
 export default function NewDealership({ onCreated }) {
   const create = useCreateDealership();

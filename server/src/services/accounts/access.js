@@ -1,13 +1,8 @@
 // Who has access, and the lock under which that changes.
-import * as Counter from '../../models/Counter.js';
+import { isInActiveTeam } from '@dealer-car-buying/rules/roles';
 import * as Member from '../../models/Member.js';
 import * as Session from '../../models/Session.js';
 import { Refusal } from '../../utils/errors.js';
-
-export const isInActiveTeam = (member) =>
-  !member.dealershipId || member.dealershipStatus === 'active';
-
-export const hasAccess = (member) => member?.status === 'active' && isInActiveTeam(member);
 
 export function requireAccess(member) {
   if (member?.status !== 'active') throw new Refusal('signed_out');
@@ -20,7 +15,7 @@ export function requireAccess(member) {
  * `actor`, when given, may have lost access while waiting, and is then refused.
  */
 export async function lockAccounts(tx, actor) {
-  await Counter.advance(tx.db, 'accounts');
+  await Member.lockAll(tx.db);
   if (actor) requireAccess(await Member.find(tx.db, actor.id));
 }
 

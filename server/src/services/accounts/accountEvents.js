@@ -1,5 +1,7 @@
 // Records what was done to an account, and by whom.
 import { recordEvent } from '../recordEvent.js';
 
-export const recordAccountEvent = (tx, actor, kind, { id, dealershipId, role }, details) =>
-  recordEvent(tx, actor, kind, { dealershipId, memberId: id, role, ...details });
+export function recordAccountEvent(tx, actor, kind, member, details) {
+  const { id: memberId, displayName: memberName, dealershipId, role } = member;
+  return recordEvent(tx, actor, kind, { dealershipId, memberId, memberName, role, ...details });
+}

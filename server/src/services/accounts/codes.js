@@ -1,11 +1,12 @@
 // Issues and redeems the single-use codes in invitation, reset and first-admin links.
 import { DAY, HOUR } from '@dealer-car-buying/rules/durations';
+import { isInActiveTeam } from '@dealer-car-buying/rules/roles';
 import * as AccessCode from '../../models/AccessCode.js';
 import { Refusal } from '../../utils/errors.js';
 import { hashSecret, newSecret } from '../../utils/secrets.js';
 import { codeMail } from '../mail/mailWording.js';
 import { queueMail } from '../mail/outbox.js';
-import { isInActiveTeam, lockAccounts } from './access.js';
+import { lockAccounts } from './access.js';
 import { countAttempt, limitOn, refuseIfSpent } from './attempts.js';
 
 const PURPOSES = {
@@ -35,31 +36,36 @@ export async function issueCode(tx, issuer, purpose, member) {
     const mail = codeMail(tx, purpose, member, linkTo(tx, purpose));
     await queueMail(tx, member, { ...mail, ...stored });
   }
-  return { member, code, link, mailed };
+  return { member, code, link, mailed, expiresAt: stored.expiresAt };
 }
 
-/**
- * Runs `redeem(tx, { accessCode, passwordHash })` under the accounts lock, if the code is live and
- * for one of `purposes`. `redeem` must void it. A dead code is counted, and costs no hashing.
- */
-export async function redeemCode(context, purposes, { code, password, address }, redeem) {
-  const limit = limitOn('codesFromAddress', address);
-  const findCode = async ({ db, clock }) => {
-    const accessCode = await AccessCode.findLive(db, hashSecret(code), clock.now());
-    if (!purposes.includes(accessCode?.purpose)) throw new Refusal('bad_code');
-    return accessCode;
-  };
+async function findCode({ db, clock }, purposes, code) {
+  const accessCode = await AccessCode.findLive(db, hashSecret(code), clock.now());
+  if (!purposes.includes(accessCode?.purpose)) throw new Refusal('bad_code');
+  return accessCode;
+}
 
+/** Runs `work(accessCode)` if the code is live and for one of `purposes`. A refusal is counted. */
+export async function withLiveCode(context, purposes, { code, address }, work) {
+  const limit = limitOn('codesFromAddress', address);
   await refuseIfSpent(context, limit);
   try {
-    await findCode(context);
-    const passwordHash = await context.workers.hashPassword(password);
-    return await context.transact(async (tx) => {
-      await lockAccounts(tx);
-      return redeem(tx, { accessCode: await findCode(tx), passwordHash });
-    });
+    return await work(await findCode(context, purposes, code));
   } catch (error) {
     if (error instanceof Refusal) await countAttempt(context, limit);
     throw error;
   }
 }
+
+/**
+ * Runs `redeem(tx, { accessCode, passwordHash })` under the accounts lock, and `redeem` must void
+ * the code. A dead code costs no hashing.
+ */
+export const redeemCode = (context, purposes, input, redeem) =>
+  withLiveCode(context, purposes, input, async () => {
+    const passwordHash = await context.workers.hashPassword(input.password);
+    return context.transact(async (tx) => {
+      await lockAccounts(tx);
+      return redeem(tx, { accessCode: await findCode(tx, purposes, input.code), passwordHash });
+    });
+  });

@@ -1,17 +1,15 @@
 // A member's view of their own account, and what they may change in it.
 import * as Dealership from '../../models/Dealership.js';
 import * as Member from '../../models/Member.js';
-import { countBadge } from '../listings/badge.js';
 import { changesBetween } from '../recordEvent.js';
 import { recordAccountEvent } from './accountEvents.js';
 
 export async function viewOwnAccount(context, { id, dealershipId }) {
-  const [member, dealership, badge] = await Promise.all([
+  const [member, dealership] = await Promise.all([
     Member.find(context.db, id),
     dealershipId && Dealership.find(context.db, dealershipId),
-    countBadge(context, { id, dealershipId }),
   ]);
-  return { member, dealership, badge, settings: context.settings, now: context.clock.now() };
+  return { member, dealership, settings: context.settings, now: context.clock.now() };
 }
 
 export async function editOwnAccount(context, member, values) {

@@ -1,9 +1,10 @@
 // Changing a password, and asking for a reset when it is forgotten.
+import { hasAccess } from '@dealer-car-buying/rules/roles';
 import * as AccessCode from '../../models/AccessCode.js';
 import * as Member from '../../models/Member.js';
 import * as ResetRequest from '../../models/ResetRequest.js';
 import { refuseFields } from '../../utils/errors.js';
-import { endSessions, hasAccess, lockAccounts } from './access.js';
+import { endSessions, lockAccounts } from './access.js';
 import { recordAccountEvent } from './accountEvents.js';
 import { countAttempt, limitOn } from './attempts.js';
 import { issueCode } from './codes.js';

@@ -1,13 +1,34 @@
 // Signing in and out, and knowing who is behind a token.
+import { DAY, HOUR } from '@dealer-car-buying/rules/durations';
 import * as Session from '../../models/Session.js';
 import { Refusal } from '../../utils/errors.js';
 import { hashSecret, newSecret } from '../../utils/secrets.js';
 import { lockAccounts, requireAccess } from './access.js';
 import { isPasswordCurrent, tryPassword } from './tryPassword.js';
 
+/** How long a sign-in lasts unused. Staff's open every seller's details, so they end sooner. */
+export const IDLE_LIFE = { dealer: 90 * DAY, staff: 14 * DAY };
+
+const NOTE_USE_EVERY = HOUR;
+
 /** Read from the database on every request, so that losing access takes effect at once. */
-export const memberForToken = async ({ db }, token) =>
-  requireAccess(token && (await Session.findMember(db, hashSecret(token))));
+export async function memberForToken({ db, clock, log }, token) {
+  const member = token && (await Session.findMember(db, hashSecret(token)));
+  if (!member) throw new Refusal('signed_out');
+  const idleFor = clock.now() - member.usedAt;
+  if (idleFor >= IDLE_LIFE[member.dealershipId ? 'dealer' : 'staff']) {
+    throw new Refusal('signed_out', 'You were signed out after a long time away. Sign in again');
+  }
+  requireAccess(member);
+  // A time from the future, left by a clock that was wrong, would lengthen the sign-in's life.
+  if (Math.abs(idleFor) >= NOTE_USE_EVERY) {
+    // A full disk must not stop members from reading.
+    await Session.noteUse(db, member.tokenHash, clock.now()).catch((error) =>
+      log.warn({ err: error }, 'the use of a sign-in was not noted'),
+    );
+  }
+  return member;
+}
 
 /** Signs a member in inside the caller's transaction, which an inactive dealership rolls back. */
 export async function startSession(tx, memberId) {
@@ -16,6 +37,7 @@ export async function startSession(tx, memberId) {
     tokenHash: hashSecret(token),
     memberId,
     createdAt: tx.clock.now(),
+    usedAt: tx.clock.now(),
   });
   return { token, member: await memberForToken(tx, token) };
 }

@@ -1,16 +1,20 @@
 // Owners manage their dealership's members, and admins manage anyone.
 import { can } from '@dealer-car-buying/rules/roles';
-import * as AccessCode from '../../models/AccessCode.js';
 import * as Dealership from '../../models/Dealership.js';
 import * as Member from '../../models/Member.js';
-import { Refusal, found } from '../../utils/errors.js';
-import { endSessions, lockAccounts } from './access.js';
+import { Refusal, found, requireSeen } from '../../utils/errors.js';
+import { lockAccounts } from './access.js';
 import { recordAccountEvent } from './accountEvents.js';
 import { issueCode } from './codes.js';
+import { withInvitations } from './invitationStatus.js';
 import { invite, sendInvitation } from './invitations.js';
+import { effectsOfRemoving, endMembership, requireRemovable } from './removal.js';
 
 /** The actor's own team: their dealership's members, or the staff. */
-export const listTeam = ({ db }, actor, cursor) => Member.listPage(db, actor.dealershipId, cursor);
+export async function listTeam(context, actor, cursor) {
+  const { rows, next } = await Member.listPage(context.db, actor.dealershipId, cursor);
+  return { rows: await withInvitations(context, rows), next };
+}
 
 export const inviteMember = (context, actor, invitee) =>
   context.transact(async (tx) => {
@@ -24,23 +28,28 @@ export const inviteMember = (context, actor, invitee) =>
     return invite(tx, actor, invitee);
   });
 
-/** A use case on one member. For an owner, another dealership's member does not exist. */
-const managing = (work) => (context, actor, memberId) =>
+/** For an owner, another dealership's member does not exist. */
+async function findInReach({ db }, actor, memberId) {
+  const member = await Member.find(db, memberId);
+  const isInReach = can(actor.role, 'administer') || member?.dealershipId === actor.dealershipId;
+  return found(isInReach && member, 'Member');
+}
+
+/** A use case on one member. */
+const managing = (work) => (context, actor, memberId, input) =>
   context.transact(async (tx) => {
     await lockAccounts(tx, actor);
-    const member = await Member.find(tx.db, memberId);
-    const isInReach = can(actor.role, 'administer') || member?.dealershipId === actor.dealershipId;
-    return work(tx, actor, found(isInReach && member, 'Member'));
+    return work(tx, actor, await findInReach(tx, actor, memberId), input);
   });
 
 function requireStatus(member, status) {
   if (member.status === status) return;
-  const standing = {
+  const explanations = {
     pending: 'has not accepted their invitation yet. Resend it instead',
     active: 'has already joined',
     removed: 'was removed. Invite them again',
   };
-  throw new Refusal('wrong_status', `${member.displayName} ${standing[member.status]}`);
+  throw new Refusal('wrong_status', `${member.displayName} ${explanations[member.status]}`);
 }
 
 export const resendInvitation = managing((tx, actor, member) => {
@@ -54,25 +63,18 @@ export const issueResetLink = managing(async (tx, actor, member) => {
   return issueCode(tx, actor, 'reset', member);
 });
 
-async function requireRemovable({ db }, actor, member) {
-  if (member.id === actor.id && member.role === 'owner') {
-    throw new Refusal('forbidden', 'An owner cannot remove themselves');
-  }
-  if (member.role !== 'admin') return;
-  if ((await Member.listActiveAdmins(db)).every(({ id }) => id === member.id)) {
-    throw new Refusal('wrong_status', 'The last admin cannot be removed');
-  }
+/** What removing a member would void or leave, or why they cannot be removed. */
+export async function previewRemoval(context, actor, memberId) {
+  const member = await findInReach(context, actor, memberId);
+  await requireRemovable(context, actor, member);
+  return effectsOfRemoving(context, member);
 }
 
-export const removeMember = managing(async (tx, actor, member) => {
-  if (member.status === 'removed') return member;
+export const removeMember = managing(async (tx, actor, member, seenVersion) => {
+  if (member.status === 'removed') return { member };
   await requireRemovable(tx, actor, member);
-  await AccessCode.removeOfMember(tx.db, member.id);
-  // They were shown each link that they issued, and could come back in through one.
-  await AccessCode.removeIssuedBy(tx.db, member.id);
-  await endSessions(tx, member.id);
-  await recordAccountEvent(tx, actor, 'member_removed', member, {
-    changes: [{ field: 'status', from: member.status, to: 'removed' }],
-  });
-  return Member.deactivate(tx.db, member);
+  const effects = await effectsOfRemoving(tx, member);
+  requireSeen(seenVersion, effects.version, 'What this removal does has changed. Read it again');
+  const details = { voidedLinkCount: effects.voidedLinks.length };
+  return { member: await endMembership(tx, actor, member, details), effects };
 });

@@ -17,14 +17,13 @@ async function inTurn(key, work) {
   }
 }
 
-async function findByPassword({ db, workers }, email, password) {
-  const member = await Member.findActiveByEmail(db, email);
+async function isPasswordOf({ workers }, member, password) {
   if (member && !isPasswordTooLong(password)) {
-    return (await workers.checkPassword(password, member.passwordHash)) ? member : null;
+    return workers.checkPassword(password, member.passwordHash);
   }
   // Takes as long as a check would, so that the time does not show which emails have accounts.
   await workers.hashPassword(password);
-  return null;
+  return false;
 }
 
 /**
@@ -33,14 +32,16 @@ async function findByPassword({ db, workers }, email, password) {
  * so that many right ones at once do not fill the limit meanwhile.
  */
 export function tryPassword(context, { email, password, address }) {
-  const forEmail = limitOn('passwordsForEmail', address, email);
   const fromAddress = limitOn('passwordsFromAddress', address);
-  return inTurn(forEmail.key, async () => {
+  return inTurn(`${address} ${email}`, async () => {
     await refuseIfSpent(context, fromAddress);
+    const member = await Member.findActiveByEmail(context.db, email);
+    // Guesses count against the password of their time, so a reset ends a lockout everywhere.
+    const forEmail = limitOn('passwordsForEmail', address, email, member?.passwordHash);
     await countAttempt(context, forEmail);
-    const member = await findByPassword(context, email, password);
-    await (member ? Allowance.giveBack(context.db, forEmail) : countAttempt(context, fromAddress));
-    return member;
+    const isRight = await isPasswordOf(context, member, password);
+    await (isRight ? Allowance.giveBack(context.db, forEmail) : countAttempt(context, fromAddress));
+    return isRight ? member : null;
   });
 }
 

@@ -2,12 +2,13 @@
 import { DEALERSHIP_CHANGES } from '@dealer-car-buying/rules/lifecycle';
 import * as Dealership from '../../models/Dealership.js';
 import * as Session from '../../models/Session.js';
-import { Refusal, found } from '../../utils/errors.js';
+import { Refusal, found, requireSeen } from '../../utils/errors.js';
 import { expireDueListings } from '../listings/expireListings.js';
+import { routeOpenListings } from '../listings/routing.js';
 import { withdrawQuotesOf } from '../quotes/withdrawQuote.js';
 import { changesBetween, recordEvent } from '../recordEvent.js';
 
-export async function changeDealershipStatus(context, member, id, status) {
+export async function changeDealershipStatus(context, member, id, status, seenStatus) {
   // A quote that has already expired must stay so, even if the expiry job is behind.
   while (await expireDueListings(context));
   await context.transact(async (tx) => {
@@ -16,15 +17,20 @@ export async function changeDealershipStatus(context, member, id, status) {
     if (!DEALERSHIP_CHANGES[before.status].includes(status)) {
       throw new Refusal('wrong_status', `${before.name} is closed, and closure cannot be undone`);
     }
+    requireSeen(seenStatus, before.status, `${before.name} is now ${before.status}`);
     const closedAt = status === 'closed' ? tx.clock.now() : null;
     const dealership = await Dealership.update(tx.db, id, { status, closedAt });
     await recordEvent(tx, member, 'dealership_edited', {
       dealershipId: id,
       changes: changesBetween(before, { status }),
     });
-    // While it is inactive its tokens are refused with the reason. They must not work again after.
-    if (status === 'active') await Session.removeOfDealership(tx.db, id);
-    else await withdrawQuotesOf(tx, member, dealership);
+    if (status === 'active') {
+      // While it is inactive its tokens are refused with the reason. They must not work again after.
+      await Session.removeOfDealership(tx.db, id);
+      await routeOpenListings(tx, dealership);
+    } else {
+      await withdrawQuotesOf(tx, member, dealership);
+    }
     tx.signal({ topic: 'access' });
   });
 }

@@ -24,12 +24,14 @@ export async function routeListing(tx, listing) {
   return dealershipIds;
 }
 
-/** Gives a new dealership the matching listings that are already open. */
-export async function routeOpenListings(tx, dealership) {
+/** Gives new or reinstated dealerships the matching listings that are already open. */
+export async function routeOpenListings(tx, ...dealerships) {
   await lockRouting(tx);
   const listings = await Listing.listTakingQuotes(tx.db, tx.clock.now());
-  const matches = listings.filter((listing) => isMatch(listing, dealership));
-  await Routing.insert(tx.db, idsOf(matches), [dealership.id]);
+  for (const dealership of dealerships) {
+    const matches = listings.filter((listing) => isMatch(listing, dealership));
+    await Routing.insert(tx.db, idsOf(matches), [dealership.id]);
+  }
 }
 
 /** Takes a listing that has ended out of every dealership's New tab. */

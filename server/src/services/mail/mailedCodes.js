@@ -1,12 +1,12 @@
 // A waiting mail is stored without its code, so that the database and its backups open no account.
 import * as AccessCode from '../../models/AccessCode.js';
+import * as Member from '../../models/Member.js';
 import { hashSecret, newSecret } from '../../utils/secrets.js';
-import { lockAccounts } from '../accounts/access.js';
 
 /** A second code on the same terms as a live one. Whatever voids a member's codes voids both. */
 const createTwin = (context, codeHash) =>
   context.transact(async (tx) => {
-    await lockAccounts(tx);
+    await Member.lockAll(tx.db);
     const original = await AccessCode.findLive(tx.db, codeHash, tx.clock.now());
     if (!original) return undefined;
     const code = newSecret();

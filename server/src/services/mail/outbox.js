@@ -1,9 +1,10 @@
 // Mail is written in the transaction of its cause, then sent by a job that retries with back-off.
 import { MINUTE, SECOND } from '@dealer-car-buying/rules/durations';
+import { hasAccess, isInActiveTeam } from '@dealer-car-buying/rules/roles';
+import * as AccessCode from '../../models/AccessCode.js';
 import * as Mail from '../../models/Mail.js';
 import * as Member from '../../models/Member.js';
 import { backOff } from '../../utils/backOff.js';
-import { hasAccess, isInActiveTeam } from '../accounts/access.js';
 import { textOf } from './mailedCodes.js';
 
 const BATCH_SIZE = 5;
@@ -23,6 +24,15 @@ export async function queueMail(tx, member, mail) {
 const isStillWanted = (mail, member, now) =>
   mail.expiresAt > now && (mail.codeHash ? isInActiveTeam(member) : wantsNotifications(member));
 
+/** Whoever invited is shown that the address is wrong, unless they have since invited again. */
+const noteBounce = (context, { codeHash }, { id, dealershipId }) =>
+  context.transact(async (tx) => {
+    await Member.lockAll(tx.db);
+    if (!(await AccessCode.findLive(tx.db, codeHash, tx.clock.now()))) return;
+    await Member.update(tx.db, id, { invitationBounced: 1 });
+    tx.signal({ topic: 'members', dealershipId });
+  });
+
 async function send(context, mail) {
   const { db, clock, log, mailer } = context;
   const member = await Member.find(db, mail.memberId);
@@ -33,6 +43,7 @@ async function send(context, mail) {
     log.warn({ memberId: member.id, reason, isFinal }, 'a mail was not sent');
     const dueAt = clock.now() + backOff(mail.attempts, RETRY_WAITS);
     if (!isFinal) return Mail.postpone(db, mail.id, dueAt);
+    if (member.status === 'pending') await noteBounce(context, mail, member);
   }
   context.unmailedCodes.delete(mail.codeHash);
   return Mail.remove(db, mail.id);

@@ -2,7 +2,7 @@
 import * as Routing from '../../models/Routing.js';
 import { writeToStreams } from './delivery.js';
 
-export const HINTED_TOPICS = ['listing', 'read', 'thread'];
+export const HINTED_TOPICS = ['listing', 'read', 'thread', 'members'];
 
 const MAX_HINTS_PER_TOPIC = 5;
 const STAFF = 'staff';
@@ -21,7 +21,8 @@ function coalesce(signals) {
     if (subjects.length > MAX_HINTS_PER_TOPIC) return [{ topic }];
     return subjects.map((subject) => ({ topic, [key]: subject }));
   };
-  return [...hintsOn('listing', 'listingId'), ...hintsOn('thread', 'phone')];
+  const members = signals.some(({ topic }) => topic === 'members') ? [{ topic: 'members' }] : [];
+  return [...hintsOn('listing', 'listingId'), ...hintsOn('thread', 'phone'), ...members];
 }
 
 export async function deliverHints(context, streams, signals) {

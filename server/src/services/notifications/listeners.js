@@ -1,7 +1,7 @@
 // The open event streams of one process, and whether each may still be written to.
 import { setImmediate as yieldToRequests } from 'node:timers/promises';
+import { hasAccess } from '@dealer-car-buying/rules/roles';
 import * as Session from '../../models/Session.js';
-import { hasAccess } from '../accounts/access.js';
 
 const STREAMS_PER_SLICE = 25;
 

@@ -1,0 +1,14 @@
+// The kinds of event in each area of the audit trail.
+
+export const AUDIT_AREAS = {
+  accounts: [
+    'member_invited',
+    'member_joined',
+    'member_edited',
+    'member_removed',
+    'password_changed',
+    'reset_issued',
+  ],
+  dealerships: ['dealership_created', 'dealership_edited'],
+  erasures: ['seller_erased'],
+};

@@ -1,0 +1,93 @@
+// Sign-ins that end when unused, licences that are compared however they are spaced, what became of
+// an invitation, and a history that keeps the names of its time.
+import { PROFILE_FIELDS } from '@dealer-car-buying/rules/routing';
+import { spellingKey } from '@dealer-car-buying/rules/typed';
+import { sql } from 'kysely';
+import { createIndex } from '../schema.js';
+
+const FLAG = 'smallint not null default 0';
+
+const addColumn = (db, table, name, definition) =>
+  sql.raw(`alter table "${table}" add column "${name}" ${definition}`).execute(db);
+
+async function upgradeSessions(db) {
+  await addColumn(db, 'sessions', 'usedAt', 'bigint not null default 0');
+  // Their last use is not known, so the upgrade signs nobody out.
+  await db.updateTable('sessions').set({ usedAt: Date.now() }).execute();
+}
+
+async function upgradeDealerships(db) {
+  await addColumn(db, 'dealerships', 'licenceKey', `text not null default ''`);
+  const rows = await db
+    .selectFrom('dealerships')
+    .select(['id', 'licenceNumber', 'makes'])
+    .execute();
+  for (const { id, licenceNumber, makes } of rows) {
+    // Several makes that were stored as one matched no car.
+    const { value } = PROFILE_FIELDS.makes.read(JSON.parse(makes));
+    await db
+      .updateTable('dealerships')
+      .set({ licenceKey: spellingKey(licenceNumber), makes: JSON.stringify(value) ?? makes })
+      .where('id', '=', id)
+      .execute();
+  }
+  // Not unique, since a database may already hold a licence twice.
+  await createIndex(db, 'dealershipsByLicence', 'dealerships', ['licenceKey']);
+}
+
+async function upgradeMembers(db) {
+  await addColumn(db, 'members', 'hasJoined', FLAG);
+  await addColumn(db, 'members', 'invitedUntil', 'bigint');
+  await addColumn(db, 'members', 'invitationBounced', FLAG);
+  await sql`update members set "hasJoined" = 1 where status = 'active' or id in
+    (select "actorId" from events where "listingId" is null and kind = 'member_joined')`.execute(
+    db,
+  );
+  await sql`update members set "invitedUntil" =
+    (select max("expiresAt") from "accessCodes" where "memberId" = members.id)
+    where status = 'pending'`.execute(db);
+  await createIndex(db, 'joinedMembers', 'members', ['dealershipId'], { where: '"hasJoined" = 1' });
+  await createIndex(db, 'pendingMembers', 'members', ['email'], { where: `status = 'pending'` });
+  await createIndex(db, 'accessCodesByIssuer', 'accessCodes', ['issuedById']);
+}
+
+async function upgradeEvents(db) {
+  await addColumn(db, 'events', 'actorName', 'text');
+  await sql`update events set "actorName" =
+    (select "displayName" from members where id = events."actorId")
+    where "actorId" is not null`.execute(db);
+
+  // Each change of name was recorded, so undoing them, the latest first, gives the earlier names.
+  await createIndex(db, 'eventsByActor', 'events', ['actorId']);
+  const edits = await db
+    .selectFrom('events')
+    .select(['id', 'actorId', 'at', 'details'])
+    .where('listingId', 'is', null)
+    .where('kind', '=', 'member_edited')
+    .orderBy('at', 'desc')
+    .orderBy('id', 'desc')
+    .execute();
+  for (const { id, actorId, at, details } of edits) {
+    const renaming = JSON.parse(details).changes.find(({ field }) => field === 'displayName');
+    if (!renaming) continue;
+    await db
+      .updateTable('events')
+      .set({ actorName: renaming.from })
+      .where('actorId', '=', actorId)
+      .where(sql`(at, id) <= (${at}, ${id})`)
+      .execute();
+  }
+  await db.schema.dropIndex('eventsByActor').execute();
+
+  // It carries what the trail is filtered by, so that a filter need not read the events themselves.
+  await createIndex(db, 'auditTrail', 'events', ['at', 'id', 'kind', 'dealershipId'], {
+    where: '"listingId" is null',
+  });
+}
+
+export async function up(db) {
+  await upgradeSessions(db);
+  await upgradeDealerships(db);
+  await upgradeMembers(db);
+  await upgradeEvents(db);
+}
