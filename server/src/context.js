@@ -9,6 +9,7 @@ import { createWorkers } from './adapters/workers.js';
 import { openDatabase } from './db/openDatabase.js';
 import { openSignals } from './db/signals.js';
 import { transact } from './db/transact.js';
+import { createCaches } from './services/caches/index.js';
 import { createStreamHub } from './services/notifications/streamHub.js';
 import { createRequestRates } from './services/operations/requestRates.js';
 import { createServerState } from './services/operations/serverState.js';
@@ -36,6 +37,7 @@ export async function openContext(settings, overrides = {}) {
     sms: createSmsGateway(settings),
     // What this process remembers. Each is explained where it is used, and safe to lose.
     unmailedCodes: new LRUCache({ max: 1000 }),
+    caches: createCaches(),
     openCards: new LRUCache({ max: 20_000 }),
     badges: new LRUCache({ max: 20_000 }),
     batchQuotes: createBatches(QUOTES_A_BATCH),

@@ -12,6 +12,7 @@ import { mailMissedNotifications } from '../services/notifications/mailFallback.
 import { eraseDormantSellers, finishErasures } from '../services/operations/eraseSeller.js';
 import { forgetRequestCounts, shareRequestCounts } from '../services/operations/requestRates.js';
 import { remindOfDeals } from '../services/quotes/remindOfDeals.js';
+import { remindOfClosing } from '../services/quotes/remindOfClosing.js';
 import { readStoredTexts } from '../services/sellers/inbox.js';
 import { sendDueMenus, sendDueReminders } from '../services/sellers/menus.js';
 import { sendQueuedTexts } from '../services/sellers/outbox.js';
@@ -23,6 +24,7 @@ export const JOBS = [
   { name: 'send texts', everyMs: SECOND, wakeOn: ['outbox'], run: sendQueuedTexts },
   { name: 'expire listings', everyMs: SECOND, run: expireDueListings },
   { name: 'clear ended listings from New', everyMs: SECOND, run: clearEndedFromNew },
+  { name: 'remind of closing cars', everyMs: SECOND, run: remindOfClosing },
   { name: 'remind of deals', everyMs: SECOND, run: remindOfDeals },
   { name: 'forget old routings', everyMs: HOUR, run: forgetOldRoutings },
   { name: 'answer reset requests', everyMs: SECOND, run: answerResetRequest },

@@ -103,6 +103,19 @@ export const replaceFallThroughReason = (db, listingId, fellThroughReason) =>
     .where('fellThroughReason', 'is not', null)
     .execute();
 
+/** Dealers' notes and requests, and staff's answers, are free text that may name the seller. */
+export async function removeDealersWords(db, listingId, erased) {
+  await db.deleteFrom('listingNotes').where('listingId', '=', listingId).execute();
+  for (const column of ['note', 'answer']) {
+    await db
+      .updateTable('dealerRequests')
+      .set({ [column]: erased })
+      .where('listingId', '=', listingId)
+      .where(column, 'is not', null)
+      .execute();
+  }
+}
+
 /** Phones with something to erase, and with no text or listing activity since `time`. */
 export function listDormant(db, time, limit) {
   const listings = db

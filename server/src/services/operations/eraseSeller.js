@@ -12,7 +12,7 @@ import { recordEvent } from '../recordEvent.js';
 
 const ERASED = '(erased)';
 const BLOCKING_STATUSES = ['verified', 'open'];
-const WITH_REASONS = ['withdrawn', 'quote_withdrawn', 'fell_through', 'set_aside'];
+const WITH_REASONS = ['withdrawn', 'quote_withdrawn', 'fell_through', 'set_aside', 'request_resolved'];
 const SELLERS_PER_RUN = 20;
 
 async function lockSeller(tx, phone) {
@@ -53,6 +53,7 @@ async function eraseHistory({ db }, phone, ownIds) {
     await Erasure.rewriteEvents(db, id, WITH_REASONS, withoutReason);
     await Erasure.rewriteEvents(db, id, ['note_added'], () => ({ note: ERASED }));
     await Erasure.replaceFallThroughReason(db, id, ERASED);
+    await Erasure.removeDealersWords(db, id, ERASED);
   }
 }
 

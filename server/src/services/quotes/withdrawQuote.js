@@ -31,6 +31,7 @@ async function takeOffMenu(tx, member, { listing, quote, reason }) {
     { listingId: listing.id, dealershipId, kind: 'withdrawal' },
     'withdrawn',
   );
+  tx.signal({ topic: 'quoteCount', listingId: listing.id });
   await offerWithdrawn(tx, updated, { offerNumber, wasChosen });
 }
 
