@@ -6,7 +6,12 @@ export const COLORS = {
   brandTint: '#FEE2E2',
   brandWash: '#FEF2F2',
   accent: '#1E40AF',
+  // What is chosen or switched on. Never the brand's red, which would read as an error.
+  chosen: '#1E40AF',
+  chosenWash: '#EFF6FF',
+  star: '#F59E0B',
   success: '#047857',
+  successPressed: '#065F46',
   warning: '#B45309',
   danger: '#B91C1C',
   page: '#F8FAFC',

@@ -1,4 +1,4 @@
-// The platform's switch, in the brand's colour.
+// The platform's switch.
 import { Switch } from 'react-native';
 import { COLORS } from '../../constants/theme';
 
@@ -8,7 +8,7 @@ export default function Toggle({ label, value, onChange }) {
       aria-label={label}
       value={value}
       onValueChange={onChange}
-      trackColor={{ false: COLORS.fieldBorder, true: COLORS.brand }}
+      trackColor={{ false: COLORS.fieldBorder, true: COLORS.chosen }}
       thumbColor={COLORS.card}
     />
   );

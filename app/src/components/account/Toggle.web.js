@@ -30,6 +30,6 @@ export default function Toggle({ label, value, onChange }) {
 const styles = StyleSheet.create({
   target: { minHeight: LAYOUT.touchTarget, justifyContent: 'center' },
   track: { width: 50, padding: 3, borderRadius: RADIUS.round, backgroundColor: COLORS.fieldBorder },
-  on: { alignItems: 'flex-end', backgroundColor: COLORS.brand },
+  on: { alignItems: 'flex-end', backgroundColor: COLORS.chosen },
   thumb: { width: 24, height: 24, borderRadius: RADIUS.round, backgroundColor: COLORS.card },
 });

@@ -5,6 +5,7 @@ import { useTapGuard } from '../../hooks/useTapGuard';
 
 const VARIANTS = {
   primary: { ink: COLORS.textOnBrand, fill: COLORS.brand, pressedFill: COLORS.brandPressed },
+  success: { ink: COLORS.textOnBrand, fill: COLORS.success, pressedFill: COLORS.successPressed },
   secondary: {
     ink: COLORS.slate,
     fill: COLORS.muted,

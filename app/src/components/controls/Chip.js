@@ -43,5 +43,5 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.round,
     backgroundColor: COLORS.card,
   },
-  filled: { borderColor: COLORS.brand, backgroundColor: COLORS.brand },
+  filled: { borderColor: COLORS.chosen, backgroundColor: COLORS.chosen },
 });

@@ -1,7 +1,12 @@
-// A short form in a sheet, with its refusal and its button. A failed save keeps what was typed.
+// A short form in a sheet, with its refusal and its button. A failed save keeps what was typed,
+// and closing asks first.
+import { useState } from 'react';
+import { Text } from 'react-native';
+import { TEXT } from '../../constants/theme';
 import Button from '../controls/Button';
 import FailureBanner from '../feedback/FailureBanner';
 import Sheet from '../feedback/Sheet';
+import Row from '../layout/Row';
 
 /** An `outcome` takes the form's place, as iOS may not open a second sheet while one is closing. */
 export default function FormSheet({
@@ -13,12 +18,31 @@ export default function FormSheet({
   outcome,
   children,
 }) {
+  const [isAsking, setIsAsking] = useState(false);
+  const close = () => (form.dirty && !outcome ? setIsAsking(!isAsking) : onClose());
+
+  const question = (
+    <>
+      <Text role="alert" style={TEXT.button}>
+        Discard what you entered?
+      </Text>
+      <Row>
+        <Button variant="secondary" title="Keep editing" onPress={() => setIsAsking(false)} />
+        <Button variant="danger" title="Discard" meaning="" onPress={() => onClose()} />
+      </Row>
+    </>
+  );
   const button = (
     <Button title={submitTitle} meaning={submitTitle} busy={form.busy} onPress={onSubmit} />
   );
 
   return (
-    <Sheet visible title={title} onClose={onClose} footer={!outcome && button}>
+    <Sheet
+      visible
+      title={title}
+      onClose={close}
+      footer={!outcome && (isAsking ? question : button)}
+    >
       {outcome ?? children}
       <FailureBanner error={form.failure} onRetry={onSubmit} />
     </Sheet>

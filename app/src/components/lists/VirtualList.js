@@ -10,3 +10,6 @@ export default function VirtualList(props) {
 
 /** FlashList sizes its own columns. */
 export const cellWidth = () => ({ width: '100%' });
+
+/** What `scrollToIndex` takes for an item. FlashList counts items. */
+export const scrollIndexOf = (index) => index;

@@ -63,3 +63,6 @@ export default function VirtualList({ onRefresh: _pull, refreshing: _pulling, ..
 
 /** FlatList leaves the width of a column to its cells. */
 export const cellWidth = (columns) => ({ width: `${100 / columns}%` });
+
+/** FlatList counts rows. */
+export const scrollIndexOf = (index, columns) => Math.floor(index / columns);
