@@ -26,6 +26,13 @@ export const canRelist = (status, deal) =>
 /** When a listing expires. A choice texted in time gives staff a day to record or dismiss it. */
 export const expiryOf = ({ closesAt, choiceAt }) => (choiceAt ? closesAt + DAY : closesAt);
 
+/** The expiry of an open listing on a restored server, until an admin releases it. */
+export const HELD_EXPIRY = Date.UTC(9999, 0);
+
+/** Whether staff may record an offer that no text chose. A restore may have lost that text. */
+export const takesAnyOffer = ({ closesAt, expiresAt }, now) =>
+  now < closesAt || expiresAt === HELD_EXPIRY;
+
 /** A stored listing's true status, whether or not the expiry job has recorded it yet. */
 export const statusAt = ({ status, expiresAt }, now) =>
   status === 'open' && now >= expiresAt ? 'expired' : status;

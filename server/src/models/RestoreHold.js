@@ -1,8 +1,7 @@
 // The hold on a restored database, and what it keeps from happening.
-import { expiryOf } from '@dealer-car-buying/rules/lifecycle';
+import { expiryOf, HELD_EXPIRY } from '@dealer-car-buying/rules/lifecycle';
 import { sql } from 'kysely';
 
-const NEVER = Date.UTC(9999, 0);
 const TIMES_OF_ACTIVITY = { events: 'at', quoteRevisions: 'at', smsMessages: 'storedAt' };
 
 const isOpen = sql`status = 'open'`;
@@ -22,7 +21,7 @@ export async function place(db, restoredAt) {
   await db.deleteFrom('mails').where('codeHash', 'is not', null).execute();
   await db.deleteFrom('accessCodes').execute();
   // Staff can then still record a deal on a car whose window has closed since.
-  await db.updateTable('listings').set({ expiresAt: NEVER }).where(isOpen).execute();
+  await db.updateTable('listings').set({ expiresAt: HELD_EXPIRY }).where(isOpen).execute();
   await db.deleteFrom('restoreHolds').execute();
   const lastActivityAt = await lastActivityIn(db);
   await db.insertInto('restoreHolds').values({ restoredAt, lastActivityAt }).execute();
@@ -51,7 +50,7 @@ export async function lift(db) {
     .selectFrom('listings')
     .select(['id', 'closesAt', 'choiceAt'])
     .where(isOpen)
-    .where('expiresAt', '=', NEVER)
+    .where('expiresAt', '=', HELD_EXPIRY)
     .execute();
   for (const listing of held) {
     const expiresAt = expiryOf(listing);

@@ -1,4 +1,5 @@
 // Staff record the offer that the seller chose, or dismiss a choice that should not stand.
+import { takesAnyOffer } from '@dealer-car-buying/rules/lifecycle';
 import { DEAL_REMINDER_AFTER } from '@dealer-car-buying/rules/attention';
 import { formatDollars } from '@dealer-car-buying/rules/formats';
 import * as Deal from '../../models/Deal.js';
@@ -18,7 +19,7 @@ async function makeDeal(tx, member, listing, quote) {
   const { id: quoteId, dealershipId, amount, offerNumber } = quote;
   const byText = listing.choiceOfferNumber === offerNumber;
   const acceptedAt = tx.clock.now();
-  if (acceptedAt >= listing.closesAt && !byText) {
+  if (!byText && !takesAnyOffer(listing, acceptedAt)) {
     throw new Refusal(
       'quoting_closed',
       'Quoting has closed, so only the offer that the seller chose in time can be recorded',
