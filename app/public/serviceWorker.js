@@ -20,3 +20,16 @@ self.addEventListener('install', (event) => event.waitUntil(fetchAndKeep()));
 self.addEventListener('fetch', (event) => {
   if (event.request.mode === 'navigate') event.respondWith(openPage(event.request));
 });
+
+// A phone's browser shows notifications only through a service worker, so their taps arrive here.
+async function passTapOn({ data }) {
+  const [page] = await self.clients.matchAll({ type: 'window', includeUncontrolled: true });
+  if (!page) return self.clients.openWindow(PAGE);
+  page.postMessage({ tapped: data });
+  return page.focus();
+}
+
+self.addEventListener('notificationclick', (event) => {
+  event.notification.close();
+  event.waitUntil(passTapOn(event.notification));
+});

@@ -3,9 +3,9 @@ import { act, render, screen, waitFor } from '@testing-library/react-native';
 import { registerTaskAsync } from 'expo-background-task';
 import { openSettings } from 'expo-linking';
 import * as SecureStore from 'expo-secure-store';
-import { defineTask } from 'expo-task-manager';
 import App from '../App';
 import { launchAs, openCar, setAirplaneMode, stored } from './support/dealer';
+import { runBackgroundTask } from './support/lifecycle';
 import { startServer } from './support/server';
 import { press } from './support/steps';
 import { tapNotification, tray } from './support/tray';
@@ -89,13 +89,14 @@ test('a tap on a closed app opens its listing once, however slowly the session i
       await new Promise((resolve) => setTimeout(resolve, 2000));
       return readSecret(key);
     });
-  tapNotification(tray.shown[0]);
+  const [tapped] = tray.shown;
+  tapNotification(tapped);
   render(<App />);
   expect(await screen.findByText(listing.vin)).toBeOnTheScreen();
   screen.unmount();
 
   // Android hands the same tap over again when the app is reopened from its recent apps.
-  tapNotification(tray.shown[0]);
+  tapNotification(tapped);
   render(<App />);
   expect(await screen.findByText('2019 Toyota Camry')).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'Back' })).toBeNull();
@@ -117,12 +118,12 @@ test('what was missed offline comes as one notification, and a win as its own', 
 
 test('the background task catches up while the app is closed', async () => {
   await launchAndListen();
-  const [[name, task]] = defineTask.mock.calls;
-  expect(registerTaskAsync).toHaveBeenCalledWith(name, { minimumInterval: 15 });
+  const [name, options] = registerTaskAsync.mock.lastCall;
+  expect(options).toEqual({ minimumInterval: 15 });
   screen.unmount();
 
   await server.publish();
-  await task();
+  await runBackgroundTask(name);
   expect(titles()).toEqual(['New: 2019 Toyota Camry']);
   expect(tray.badge).toBe(1);
 });

@@ -116,3 +116,6 @@ export const NOTIFICATION_KINDS = {
     })),
   },
 };
+
+/** How many shown events a device may name in one call. */
+export const MAX_SEEN_EVENTS = 200;

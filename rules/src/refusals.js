@@ -23,6 +23,10 @@ export const REFUSALS = {
   email_in_use: { status: 409, message: 'That email already has an account' },
   licence_in_use: { status: 409, message: 'Another dealership has that licence number' },
   too_large: { status: 413, message: 'That is too large' },
+  update_required: {
+    status: 426,
+    message: 'This version of the app is too old. Update it to carry on',
+  },
   too_many_requests: { status: 429, message: 'Too many tries. Wait a little and try again' },
   unavailable: { status: 503, message: 'The server cannot do that right now. Try again shortly' },
 };

@@ -1,12 +1,13 @@
 // The one way to the server: adds the token, gives up after 10 s, and gives every failure one shape.
 import { create, isCancel } from 'axios';
-import { bearer, REQUEST_TIMEOUT_MS, SERVER_URL } from '../config/server';
+import { bearer, REQUEST_TIMEOUT_MS, SERVER_URL, VERSION_HEADER } from '../config/server';
 import { FAILURES } from '../utils/failures';
 
 const GATEWAY_STATUSES = [502, 503, 504];
 
 const http = create({
   timeout: REQUEST_TIMEOUT_MS,
+  headers: VERSION_HEADER,
   transitional: { clarifyTimeoutError: true },
 });
 

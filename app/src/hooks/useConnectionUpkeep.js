@@ -1,11 +1,11 @@
 // Watches the network, probes a lost server until it answers, and catches up when it does.
 import { useEffect } from 'react';
-import { AppState } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import { watchNetwork } from '../services/network';
+import { watchForeground } from '../services/push/foreground';
 import { baseApi } from '../store/baseApi';
 import { probeServer } from '../store/clientListener';
-import { networkChanged, selectHasNetwork, selectServerAnswers } from '../store/connectionSlice';
+import { reachabilityChanged, selectOffline } from '../store/connectionSlice';
 import { selectToken } from '../store/sessionSlice';
 import { refreshMe } from '../store/sessionThunks';
 
@@ -14,17 +14,24 @@ const PROBE_EVERY_MS = 2000;
 export function useConnectionUpkeep() {
   const dispatch = useDispatch();
   const token = useSelector(selectToken);
-  const hasNetwork = useSelector(selectHasNetwork);
-  const serverAnswers = useSelector(selectServerAnswers);
-  const online = hasNetwork && serverAnswers;
+  const online = !useSelector(selectOffline);
 
-  useEffect(() => watchNetwork((connected) => dispatch(networkChanged(connected))), [dispatch]);
+  useEffect(
+    () => watchNetwork((connected) => connected || dispatch(reachabilityChanged(false))),
+    [dispatch],
+  );
 
+  // Only a reply ends being offline. The phone's own word goes stale while the app is suspended.
   useEffect(() => {
-    if (!hasNetwork || serverAnswers) return undefined;
+    if (online) return undefined;
     const timer = setInterval(probeServer, PROBE_EVERY_MS);
-    return () => clearInterval(timer);
-  }, [hasNetwork, serverAnswers]);
+    const stops = [
+      () => clearInterval(timer),
+      watchNetwork((connected) => connected && probeServer()),
+      watchForeground(probeServer),
+    ];
+    return () => stops.forEach((stop) => stop());
+  }, [online]);
 
   useEffect(() => {
     if (online) dispatch(baseApi.internalActions.onOnline());
@@ -33,9 +40,6 @@ export function useConnectionUpkeep() {
   useEffect(() => {
     if (!token || !online) return undefined;
     dispatch(refreshMe());
-    const subscription = AppState.addEventListener('change', (state) => {
-      if (state === 'active') dispatch(refreshMe());
-    });
-    return () => subscription.remove();
+    return watchForeground(() => dispatch(refreshMe()));
   }, [dispatch, token, online]);
 }

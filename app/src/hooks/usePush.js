@@ -1,12 +1,16 @@
 // Keeps the signed-in member's push channel open: live updates, notifications, taps and the badge.
-import { useCallback, useEffect, useMemo } from 'react';
+import { useCallback, useEffect, useRef } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
-import { createAnnouncer } from '../services/push/announcer';
 import { setBackgroundRefresh } from '../services/push/backgroundRefresh';
 import { watchForeground } from '../services/push/foreground';
-import { localPushChannel } from '../services/push/localPushChannel';
-import { askPermissionUnprompted, clearTray, watchTaps } from '../services/push/notifier';
-import { createServerPushChannel } from '../services/push/serverPushChannel';
+import { listen } from '../services/push/listening';
+import {
+  askPermissionUnprompted,
+  clearTray,
+  setIconBadge,
+  watchTaps,
+} from '../services/push/notifier';
+import { stayConnected } from '../services/push/stayConnected';
 import { serverEventReceived } from '../store/events';
 import { selectBadge } from '../store/sessionSlice';
 import { useOffline } from './useOffline';
@@ -15,59 +19,52 @@ import { useSession } from './useSession';
 // The app works by refresh alone, so a device that refuses one of these is not worth an error.
 const ignore = () => {};
 
+/** Runs `work` now and each time the app comes to the front, and returns a function that stops it. */
+function nowAndInFront(work) {
+  const run = () => work()?.catch(ignore);
+  run();
+  return watchForeground(run);
+}
+
 /** `openScreen(name, params)` must wait by itself for a session that is still being restored. */
 export function usePush(openScreen) {
   const dispatch = useDispatch();
-  const { restored, token, me } = useSession();
+  const { restored, token, me, can } = useSession();
   const offline = useOffline();
   const badge = useSelector(selectBadge);
   const memberId = me?.id;
+  const listingScreen = can('runIntake') ? 'ListingEditor' : 'ListingDetail';
+  const listening = useRef(null);
 
   const openListing = useCallback(
-    ({ kind, listingId: id }) => {
-      if (id) openScreen(kind === 'choice_waiting' ? 'ListingEditor' : 'ListingDetail', { id });
-    },
-    [openScreen],
-  );
-  const channel = useMemo(
-    () => (token ? createServerPushChannel({ token, memberId }) : localPushChannel),
-    [token, memberId],
-  );
-  const announcer = useMemo(
-    () => token && createAnnouncer({ acknowledge: channel.acknowledge, onOpen: openListing }),
-    [token, channel, openListing],
+    ({ listingId: id }) => id && openScreen(listingScreen, { id }),
+    [openScreen, listingScreen],
   );
 
   useEffect(() => watchTaps(openListing), [openListing]);
 
   useEffect(() => {
-    if (!announcer) return undefined;
-    const stops = [
-      localPushChannel.onReceive(announcer.receive),
-      watchForeground(announcer.flush),
-      announcer.stop,
-    ];
-    return () => stops.forEach((stop) => stop());
-  }, [announcer]);
+    if (!token) return undefined;
+    const onEvent = (event) => dispatch(serverEventReceived(event));
+    const own = listen({ token, memberId }, { onEvent, onOpen: openListing });
+    listening.current = own;
+    return () => void own.stop();
+  }, [dispatch, token, memberId, openListing]);
 
-  useEffect(() => {
-    if (!announcer || offline) return undefined;
-    return channel.onReceive((event) => {
-      dispatch(serverEventReceived(event));
-      announcer.receive(event);
-    });
-  }, [dispatch, channel, announcer, offline]);
+  // Coming back online ends the wait for the next attempt.
+  useEffect(() => (offline ? () => listening.current?.reconnect() : undefined), [offline]);
+
+  useEffect(
+    () => (restored ? nowAndInFront(() => setIconBadge(badge)) : undefined),
+    [restored, badge],
+  );
 
   useEffect(() => {
     if (!restored) return undefined;
-    const showBadge = () => channel.setBadge(badge).catch(ignore);
-    showBadge();
-    return watchForeground(showBadge);
-  }, [restored, channel, badge]);
-
-  useEffect(() => {
-    if (!restored) return;
     setBackgroundRefresh(Boolean(token)).catch(ignore);
     (token ? askPermissionUnprompted() : clearTray()).catch(ignore);
+    if (token) return nowAndInFront(() => stayConnected?.resume());
+    stayConnected?.turnOff().catch(ignore);
+    return undefined;
   }, [restored, token]);
 }

@@ -6,10 +6,12 @@ import { PRODUCT_NAME } from '../constants/product';
 import { COLORS } from '../constants/theme';
 import { TokenContext } from '../context/TokenContext';
 import { useBadge } from '../hooks/useBadge';
+import { useBlock } from '../hooks/useBlock';
 import { useConnectionUpkeep } from '../hooks/useConnectionUpkeep';
 import { useCrashMember } from '../hooks/useCrashMember';
 import { usePush } from '../hooks/usePush';
 import { useSession } from '../hooks/useSession';
+import BlockedScreen from '../screens/auth/BlockedScreen';
 import DealerUpkeep from './DealerUpkeep';
 import { createLinking, releaseHeldLink, startingState } from './linking';
 import { navigationRef, openScreen, openWaitingScreen } from './navigationRef';
@@ -58,10 +60,12 @@ function AccountTree({ role, followsLaunchLink, onReady }) {
 export default function RootNavigator() {
   const { restored, role, token } = useSession();
   const [launched, setLaunched] = useState(false);
+  const block = useBlock();
   useConnectionUpkeep();
   useCrashMember();
   usePush(openScreen);
 
+  if (block) return <BlockedScreen {...block} />;
   if (!restored) return null;
   return (
     <TokenContext value={token}>

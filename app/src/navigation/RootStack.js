@@ -1,5 +1,6 @@
 // The stack of screens, with the sidebar beside it on a wide screen.
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { StatusBar } from 'expo-status-bar';
 import { StyleSheet, View } from 'react-native';
 import { useLayout } from '../hooks/useLayout';
 import HomeTabs from './HomeTabs';
@@ -20,6 +21,8 @@ export default function RootStack({ screens }) {
       screenOptions={STACK_OPTIONS}
       layout={({ state, navigation, children }) => (
         <View style={styles.row}>
+          {/* Beside the sidebar the header is white. */}
+          {wide && signedIn && <StatusBar style="dark" />}
           {wide && signedIn && <Sidebar screens={screens} state={state} navigation={navigation} />}
           <View style={styles.content}>{children}</View>
         </View>

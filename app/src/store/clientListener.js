@@ -5,7 +5,8 @@ import {
   clockCompared,
   reachabilityChanged,
   selectClockOffset,
-  selectServerAnswers,
+  selectOffline,
+  updateNeedChanged,
 } from './connectionSlice';
 import { screensOutdated } from './events';
 import { selectToken } from './sessionSlice';
@@ -20,7 +21,7 @@ export const probeServer = () => request({ url: ENDPOINTS.health }).catch(() => 
 
 export function createClientListener({ dispatch, getState }) {
   function noteReachability(answers) {
-    if (selectServerAnswers(getState()) !== answers) dispatch(reachabilityChanged(answers));
+    if (selectOffline(getState()) === answers) dispatch(reachabilityChanged(answers));
   }
 
   function noteClock(now) {
@@ -43,6 +44,7 @@ export function createClientListener({ dispatch, getState }) {
       if (code === 'timeout' && url !== ENDPOINTS.health) probeServer();
       else noteReachability(code !== 'timeout' && code !== 'unreachable');
 
+      if (code === 'update_required') dispatch(updateNeedChanged(true));
       if (code === 'edit_conflict') dispatch(screensOutdated());
       if (signedIn && SESSION_ENDERS.includes(code)) dispatch(loseSession({ code, message }));
     },

@@ -1,28 +1,26 @@
-// Whether the server can be reached, and how far its clock is from this device's.
+// Whether the server can be reached and will serve this app, and how far its clock is from this device's.
 import { createSlice } from '@reduxjs/toolkit';
 
 export const connectionSlice = createSlice({
   name: 'connection',
-  initialState: { hasNetwork: true, serverAnswers: true, clockOffsetMs: 0 },
+  initialState: { serverAnswers: true, needsUpdate: false, clockOffsetMs: 0 },
   reducers: {
-    networkChanged(state, { payload: hasNetwork }) {
-      state.hasNetwork = hasNetwork;
-    },
     reachabilityChanged(state, { payload: serverAnswers }) {
       state.serverAnswers = serverAnswers;
+    },
+    updateNeedChanged(state, { payload: needsUpdate }) {
+      state.needsUpdate = needsUpdate;
     },
     clockCompared(state, { payload: clockOffsetMs }) {
       state.clockOffsetMs = clockOffsetMs;
     },
   },
   selectors: {
-    selectHasNetwork: (connection) => connection.hasNetwork,
-    selectServerAnswers: (connection) => connection.serverAnswers,
-    selectOffline: (connection) => !connection.hasNetwork || !connection.serverAnswers,
+    selectOffline: (connection) => !connection.serverAnswers,
+    selectNeedsUpdate: (connection) => connection.needsUpdate,
     selectClockOffset: (connection) => connection.clockOffsetMs,
   },
 });
 
-export const { networkChanged, reachabilityChanged, clockCompared } = connectionSlice.actions;
-export const { selectHasNetwork, selectServerAnswers, selectOffline, selectClockOffset } =
-  connectionSlice.selectors;
+export const { reachabilityChanged, updateNeedChanged, clockCompared } = connectionSlice.actions;
+export const { selectOffline, selectNeedsUpdate, selectClockOffset } = connectionSlice.selectors;

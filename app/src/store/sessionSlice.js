@@ -2,7 +2,14 @@
 import { createSlice } from '@reduxjs/toolkit';
 import { serverEventReceived, sessionEnded } from './events';
 
-const initialState = { restored: false, token: null, me: null, badge: 0, endedBecause: null };
+const initialState = {
+  restored: false,
+  token: null,
+  me: null,
+  badge: 0,
+  endedBecause: null,
+  tokenUnreadable: false,
+};
 
 function takeMe(state, { badge, now: _now, ...me }) {
   state.me = me;
@@ -16,6 +23,10 @@ export const sessionSlice = createSlice({
     tokenRestored(state, { payload: token }) {
       state.token = token;
       state.restored = true;
+      state.tokenUnreadable = false;
+    },
+    tokenReadFailed(state) {
+      state.tokenUnreadable = true;
     },
     sessionStarted(state, { payload: { token, me } }) {
       state.token = token;
@@ -41,6 +52,7 @@ export const sessionSlice = createSlice({
       }),
   selectors: {
     selectRestored: (session) => session.restored,
+    selectTokenUnreadable: (session) => session.tokenUnreadable,
     selectToken: (session) => session.token,
     selectMe: (session) => session.me,
     selectBadge: (session) => session.badge,
@@ -48,6 +60,13 @@ export const sessionSlice = createSlice({
   },
 });
 
-export const { tokenRestored, sessionStarted, meReceived, badgeChanged } = sessionSlice.actions;
-export const { selectRestored, selectToken, selectMe, selectBadge, selectEndedBecause } =
-  sessionSlice.selectors;
+export const { tokenRestored, tokenReadFailed, sessionStarted, meReceived, badgeChanged } =
+  sessionSlice.actions;
+export const {
+  selectRestored,
+  selectTokenUnreadable,
+  selectToken,
+  selectMe,
+  selectBadge,
+  selectEndedBecause,
+} = sessionSlice.selectors;

@@ -3,17 +3,30 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { reloadAppAsync } from 'expo';
 import { request } from '../api/client';
 import { ENDPOINTS } from '../config/endpoints';
+import { forgetSavedFiles } from '../services/paperwork';
 import { forgetPhotos } from '../services/photoCache';
 import { eraseToken, readToken, writeToken } from '../services/tokenStore';
 import { baseApi } from './baseApi';
 import { sessionEnded } from './events';
-import { meReceived, selectMe, selectToken, sessionStarted, tokenRestored } from './sessionSlice';
+import {
+  meReceived,
+  selectMe,
+  selectToken,
+  sessionStarted,
+  tokenReadFailed,
+  tokenRestored,
+} from './sessionSlice';
 
 /** Wipes the account from memory and storage. `refusal` is what the sign-in screen then says. */
 const endSession = (refusal) => async (dispatch) => {
   dispatch(sessionEnded(refusal));
   dispatch(baseApi.util.resetApiState());
-  await Promise.allSettled([eraseToken(), AsyncStorage.clear(), forgetPhotos()]);
+  await Promise.allSettled([
+    eraseToken(),
+    AsyncStorage.clear(),
+    forgetPhotos(),
+    forgetSavedFiles(),
+  ]);
 };
 
 /** The server refused the token. If another browser tab has signed in since, this one joins it. */
@@ -29,7 +42,8 @@ const startSession =
   ({ token, me }) =>
   async (dispatch, getState) => {
     if (selectToken(getState())) await dispatch(signOut());
-    await writeToken(token);
+    // If the secure store fails, the sign-in still lasts until the app is closed.
+    await writeToken(token).catch(() => {});
     dispatch(sessionStarted({ token, me }));
   };
 
@@ -52,9 +66,16 @@ export const refreshMe = () => async (dispatch, getState) => {
   else await dispatch(endSession());
 };
 
-/** A token without its account, or the reverse, is what a reinstall or a cut-off sign-out leaves. */
+/**
+ * A token without its account, or the reverse, is what a reinstall or a cut-off sign-out leaves.
+ * A secure store that fails has not said that there is no token, so nothing is wiped for that.
+ */
 export const restoreSession = () => async (dispatch, getState) => {
-  const token = await readToken().catch(() => null);
-  if (token && selectMe(getState())) dispatch(tokenRestored(token));
-  else await dispatch(endSession());
+  let token;
+  try {
+    token = selectMe(getState()) && (await readToken());
+  } catch {
+    return dispatch(tokenReadFailed());
+  }
+  return dispatch(token ? tokenRestored(token) : endSession());
 };

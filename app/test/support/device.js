@@ -2,6 +2,10 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { configure } from '@testing-library/react-native';
 import axios from 'axios';
+import { installLifecycle, setAppState } from './lifecycle';
+import { sendOverNetwork, setNetwork } from './network';
+import { resetSecureStore } from './secureStore';
+import { resetTray } from './tray';
 
 jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
@@ -17,15 +21,7 @@ jest.mock(
   () => require('react-native-safe-area-context/jest/mock').default,
 );
 
-jest.mock('expo-secure-store', () => {
-  const secrets = new Map();
-  return {
-    secrets,
-    getItemAsync: async (key) => secrets.get(key) ?? null,
-    setItemAsync: async (key, value) => void secrets.set(key, value),
-    deleteItemAsync: async (key) => void secrets.delete(key),
-  };
-});
+jest.mock('expo-secure-store', () => require('./secureStore').expoSecureStore);
 
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
   const box = (height) => () => ({ x: 0, y: 0, width: 400, height });
@@ -39,7 +35,7 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
 
 jest.mock('expo/fetch', () => require('./streamingFetch'));
 jest.mock('expo-notifications', () => require('./tray').expoNotifications);
-jest.mock('expo-task-manager', () => ({ defineTask: jest.fn() }));
+jest.mock('expo-task-manager', () => ({ defineTask: require('./lifecycle').defineTask }));
 jest.mock('expo-background-task', () => ({
   BackgroundTaskResult: { Success: 1, Failed: 2 },
   registerTaskAsync: jest.fn(async () => {}),
@@ -51,14 +47,17 @@ jest.mock('../../src/config/serverUrl', () => require('./serverAddress').address
 // Hermes's Intl differs between phones, so the app must run without any.
 delete global.Intl;
 
-axios.defaults.adapter = 'http';
+installLifecycle();
+
+axios.defaults.adapter = sendOverNetwork;
 axios.defaults.proxy = false;
 
 configure({ asyncUtilTimeout: 20_000 });
 
 beforeEach(async () => {
-  require('./tray').resetTray();
-  require('./network').setNetwork({ isConnected: true, isInternetReachable: null });
-  jest.requireMock('expo-secure-store').secrets.clear();
+  setAppState('active');
+  resetTray();
+  setNetwork({ isConnected: true, isInternetReachable: null });
+  resetSecureStore();
   await AsyncStorage.clear();
 });

@@ -8,7 +8,7 @@ export const ADMIN_EMAIL = 'admin@example.com';
 
 const SIGN_INS = ['addDealer', 'addManager', 'signIn', 'activate'];
 const SCENES = ['addDraft', 'publish', 'quote', 'accept', 'text', 'thread'];
-const CONTROLS = ['advanceClock', 'runJobs', 'pause', 'resume'];
+const CONTROLS = ['advanceClock', 'runJobs', 'pause', 'resume', 'awaitingMail'];
 const HTTP_METHODS = ['get', 'post', 'put', 'patch', 'delete'];
 
 const methods = (names, build) => Object.fromEntries(names.map((name) => [name, build(name)]));

@@ -1,10 +1,22 @@
 // The child process behind server.js: runs the real test server, and does what its parent asks.
+import * as Notification from '../../../server/src/models/Notification.js';
 import { createClient } from '../../../server/test/support/client.js';
+import { startMailServer } from '../../../server/test/support/mailServer.js';
 import { startTestServer } from '../../../server/test/support/testServer.js';
 
-const server = await startTestServer({ live: true, ...JSON.parse(process.argv[2]) });
+const { withMail, ...options } = JSON.parse(process.argv[2]);
+// The mail server ends with this process.
+const env = withMail && { SMTP_URL: (await startMailServer({ after() {} })).url };
+const server = await startTestServer({ live: true, env, ...options });
+
+/** The kinds of a member's notifications that no device has picked up and no mail has yet carried. */
+async function awaitingMail(memberId) {
+  const due = await Notification.listDueMail(server.context.db, memberId, Number.MAX_SAFE_INTEGER);
+  return due.map(({ kind }) => kind);
+}
 
 const extras = {
+  awaitingMail,
   url: () => server.url,
   staffToken: () => server.staff.token,
   advanceClock: server.clock.advance,

@@ -1,10 +1,22 @@
 // The phone's notification tray and icon badge as expo-notifications shows them, for a test to read.
+import { Platform } from 'react-native';
+
+const IMPORTANCE = { NONE: 2, HIGH: 6 };
 const tapListeners = new Set();
 
 export const tray = {};
 
 export const resetTray = () =>
-  Object.assign(tray, { permission: 'granted', answer: 'granted', shown: [], badge: 0, tap: null });
+  Object.assign(tray, {
+    permission: 'granted',
+    answer: 'granted',
+    shown: [],
+    alertCount: 0,
+    badge: 0,
+    tap: null,
+    mutedChannels: [],
+    hasPlaceOnIos: true,
+  });
 
 /** Taps a shown notification. With the app closed, that is the tap which launches it. */
 export function tapNotification(request) {
@@ -12,18 +24,35 @@ export function tapNotification(request) {
   tapListeners.forEach((listener) => listener(tray.tap));
 }
 
+/** Android drops what is posted to a muted channel, with no error. The same identifier replaces. */
+function post(request) {
+  if (tray.mutedChannels.includes(request.trigger?.channelId)) return;
+  const isReplaced = ({ identifier }) => identifier && identifier === request.identifier;
+  tray.shown = [...tray.shown.filter((each) => !isReplaced(each)), request];
+  tray.alertCount += 1;
+}
+
 export const expoNotifications = {
-  AndroidImportance: { HIGH: 6 },
+  AndroidImportance: IMPORTANCE,
   setNotificationHandler() {},
-  setNotificationChannelAsync: async () => {},
+  // What the member chose for a channel outlasts what the app asks for.
+  setNotificationChannelAsync: async (id, { name, importance }) => ({
+    id,
+    name,
+    importance: tray.mutedChannels.includes(id) ? IMPORTANCE.NONE : importance,
+  }),
   getPermissionsAsync: async () => ({
     status: tray.permission,
     canAskAgain: tray.permission !== 'denied',
+    ...(Platform.OS === 'ios' && { ios: { allowsAlert: tray.hasPlaceOnIos } }),
   }),
   requestPermissionsAsync: async () => void (tray.permission = tray.answer),
-  scheduleNotificationAsync: async (request) => void tray.shown.push(request),
+  scheduleNotificationAsync: async (request) => post(request),
   dismissAllNotificationsAsync: async () => void (tray.shown = []),
-  setBadgeCountAsync: async (count) => void (tray.badge = count),
+  async setBadgeCountAsync(count) {
+    tray.badge = count;
+    if (count === 0 && Platform.OS === 'android') tray.shown = [];
+  },
   getLastNotificationResponse: () => tray.tap,
   clearLastNotificationResponse: () => void (tray.tap = null),
   addNotificationResponseReceivedListener(listener) {

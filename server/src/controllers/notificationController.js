@@ -16,4 +16,8 @@ export const listen = (context, { member, query, headers, response }) =>
   });
 
 export const acknowledge = (context, { member, body }) =>
-  notePickedUp(context, [member.id], { after: 0, through: body.lastEventId });
+  notePickedUp(
+    context,
+    [member.id],
+    body.eventIds ? { sequences: body.eventIds } : { after: 0, through: body.lastEventId },
+  );

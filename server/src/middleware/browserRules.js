@@ -6,6 +6,7 @@ const CONTENT_POLICY = {
   defaultSrc: ["'none'"],
   scriptSrc: ["'self'"],
   workerSrc: ["'self'"],
+  manifestSrc: ["'self'"],
   // react-native-web writes its styles into the page.
   styleSrc: ["'self'", "'unsafe-inline'"],
   // Photos need the bearer token, so the app fetches them and shows them from memory.

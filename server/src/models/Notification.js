@@ -63,13 +63,15 @@ export async function listLatest(db, memberId, { after, through, limit }) {
   return latest.reverse();
 }
 
-export const markPickedUp = (db, memberIds, { after, through }) =>
+/** Settles those with the given `sequences`, or else those in the range. */
+export const markPickedUp = (db, memberIds, { sequences, after, through }) =>
   db
     .updateTable('notifications')
     .set({ mailDueAt: null })
     .where('memberId', 'in', memberIds)
-    .where('sequence', '>', after)
-    .where('sequence', '<=', through)
+    .where((is) =>
+      sequences ? is('sequence', 'in', sequences) : is.between('sequence', after + 1, through),
+    )
     .where(AWAITS_MAIL)
     .execute();
 

@@ -1,4 +1,5 @@
 // The event stream, and the push token that names a device.
+import { MAX_SEEN_EVENTS } from '@dealer-car-buying/rules/notifications';
 import { z } from 'zod';
 import * as notifications from '../controllers/notificationController.js';
 import { storableText } from '../utils/schemas.js';
@@ -11,6 +12,8 @@ const eventIdText = z
   .string()
   .regex(/^\d{0,15}$/, 'Not an event id from this stream')
   .transform((digits) => (digits ? Number(digits) : undefined));
+
+const eventId = z.union([z.int(), eventIdText]).pipe(z.int().min(0));
 
 export const notificationRoutes = routesWith({ access: 'useAccount' }, [
   {
@@ -34,8 +37,16 @@ export const notificationRoutes = routesWith({ access: 'useAccount' }, [
   {
     method: 'post',
     path: '/me/notifications/seen',
-    summary: 'Say that notifications up to an event were shown, so that they are not mailed',
-    body: z.object({ lastEventId: z.union([z.int(), eventIdText]).pipe(z.int().min(0)) }),
+    summary: 'Say that notifications were shown, so that they are not mailed or texted',
+    body: z
+      .object({
+        lastEventId: eventId.optional(),
+        eventIds: z.array(eventId).min(1).max(MAX_SEEN_EVENTS).optional(),
+      })
+      .refine(({ lastEventId, eventIds }) => (lastEventId === undefined) !== !eventIds, {
+        path: ['lastEventId'],
+        error: 'Give either lastEventId or eventIds',
+      }),
     handler: notifications.acknowledge,
   },
 ]);

@@ -1,5 +1,6 @@
 // What a dialog and a sheet share: a titled, scrolling panel over a scrim, clear of the keyboard.
 import X from 'lucide-react-native/icons/x';
+import { useLayoutEffect } from 'react';
 import {
   KeyboardAvoidingView,
   Modal,
@@ -9,8 +10,10 @@ import {
   Text,
   View,
 } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { COLORS, SHADOWS, SPACING, TEXT } from '../../constants/theme';
 import { useTapGuard } from '../../hooks/useTapGuard';
+import { putKeyboardAway } from '../../services/keyboard';
 import IconButton from '../controls/IconButton';
 
 export default function Overlay({
@@ -24,11 +27,16 @@ export default function Overlay({
 }) {
   // The second half of the double tap that opened it lands on the scrim.
   const isJustOpened = useTapGuard(visible);
+  const { top } = useSafeAreaInsets();
+  // KeyboardAvoidingView makes no room for a keyboard that was open before it appeared.
+  useLayoutEffect(() => {
+    if (visible) putKeyboardAway();
+  }, [visible]);
   if (!visible) return null;
 
   return (
     <Modal transparent statusBarTranslucent aria-label={title} onRequestClose={onClose}>
-      <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
+      <KeyboardAvoidingView behavior="padding" style={[styles.scrim, { paddingTop: top }]}>
         <View style={[styles.fill, scrimStyle]}>
           <View style={[styles.panel, panelStyle]}>
             <View style={styles.head}>

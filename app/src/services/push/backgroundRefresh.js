@@ -5,26 +5,23 @@ import { request } from '../../api/client';
 import { ENDPOINTS } from '../../config/endpoints';
 import { bearer } from '../../config/server';
 import { readToken } from '../tokenStore';
-import { createAnnouncer } from './announcer';
-import { createServerPushChannel } from './serverPushChannel';
+import { listen } from './listening';
+import { setIconBadge } from './notifier';
 
 const TASK_NAME = 'refresh-notifications';
 const SHORTEST_INTERVAL_MINUTES = 15;
 const LISTEN_MS = 5000;
 
-// Android may run this with no screen mounted, so it cannot lean on the store.
+// Android may run this with no screen mounted, so it cannot lean on the store. Timers run meanwhile.
 async function catchUp() {
   const token = await readToken();
   if (!token) return;
   const me = await request({ url: ENDPOINTS.me, headers: bearer(token) });
-  const channel = createServerPushChannel({ token, memberId: me.id });
-  const announcer = createAnnouncer({ acknowledge: channel.acknowledge, onOpen() {} });
-  await channel.setBadge(me.badge);
+  await setIconBadge(me.badge);
 
-  const stopListening = channel.onReceive(announcer.receive);
+  const { stop } = listen({ token, memberId: me.id }, {});
   await new Promise((resolve) => setTimeout(resolve, LISTEN_MS));
-  stopListening();
-  await announcer.flush();
+  await stop();
 }
 
 defineTask(TASK_NAME, () =>

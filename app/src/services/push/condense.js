@@ -1,11 +1,17 @@
 // Folds a burst of notifications, as after a gap, into a few that are worth an alert.
+import { NOTIFICATION_KINDS } from '@dealer-car-buying/rules/notifications';
+
+/** A newer server may send a kind that this app does not know. */
+export const isWin = ({ kind }) => Boolean(NOTIFICATION_KINDS[kind]?.isWin);
+
+export const isNewCar = ({ kind }) => kind === 'new_listing';
 
 function summarise(notifications) {
   const count = notifications.length;
-  const onlyNewCars = notifications.every(({ kind }) => kind === 'new_listing');
+  const onlyNewCars = notifications.every(isNewCar);
   return {
     id: notifications.at(-1).id,
-    kind: 'summary',
+    kind: onlyNewCars ? 'new_listing' : 'summary',
     title: onlyNewCars ? `${count} new cars` : `${count} updates`,
     body: `${notifications.at(-1).title}, and ${count - 1} more`,
   };
@@ -14,6 +20,6 @@ function summarise(notifications) {
 /** At most `limit` notifications. Wins are the last to be folded away, and come last, so on top. */
 export function condense(notifications, limit) {
   if (notifications.length <= limit) return notifications;
-  const wins = notifications.filter(({ kind }) => kind === 'won').slice(0, limit - 1);
+  const wins = notifications.filter(isWin).slice(0, limit - 1);
   return [summarise(notifications.filter((each) => !wins.includes(each))), ...wins];
 }

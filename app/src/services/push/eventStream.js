@@ -2,7 +2,7 @@
 import { createParser } from 'eventsource-parser';
 import { fetch } from 'expo/fetch';
 import { ENDPOINTS } from '../../config/endpoints';
-import { bearer, REQUEST_TIMEOUT_MS, SERVER_URL } from '../../config/server';
+import { bearer, REQUEST_TIMEOUT_MS, SERVER_URL, VERSION_HEADER } from '../../config/server';
 
 // The server sends a heartbeat every 20 s, so this is two missed in a row.
 const SILENCE_MS = 45_000;
@@ -21,7 +21,11 @@ export async function readEventStream({ token, pushToken, lastEventId, signal, o
   try {
     const reply = await fetch(`${SERVER_URL}${ENDPOINTS.notifications}?${query}`, {
       signal: connection.signal,
-      headers: { ...bearer(token), ...(lastEventId && { 'Last-Event-ID': lastEventId }) },
+      headers: {
+        ...bearer(token),
+        ...VERSION_HEADER,
+        ...(lastEventId && { 'Last-Event-ID': lastEventId }),
+      },
     });
     if (!reply.ok) return;
 

@@ -3,10 +3,15 @@ import { AppState } from 'react-native';
 
 export const isInFront = () => AppState.currentState !== 'background';
 
-/** Calls `onReturn` each time the app comes to the front, and returns a function that stops it. */
-export function watchForeground(onReturn) {
+const watchFor = (wanted) => (onChange) => {
   const subscription = AppState.addEventListener('change', (state) => {
-    if (state === 'active') onReturn();
+    if (state === wanted) onChange();
   });
   return () => subscription.remove();
-}
+};
+
+/** Calls its handler each time the app comes to the front, and returns a function that stops it. */
+export const watchForeground = watchFor('active');
+
+/** The same for each time it leaves. No timer can be counted on to fire after that. */
+export const watchBackground = watchFor('background');

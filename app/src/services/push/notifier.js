@@ -3,10 +3,10 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { openSettings } from 'expo-linking';
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
+import { channelOf, prepareChannels } from './channels';
 import { isInFront } from './foreground';
 import { createSubscribers } from './subscribers';
 
-const CHANNEL_ID = 'listings';
 const ASKED_KEY = 'askedForNotifications';
 const LAST_TAP_KEY = 'lastNotificationTap';
 
@@ -24,19 +24,30 @@ Notifications.setNotificationHandler({
 /** What a phone's tray shows is in the member's hand, even with the app in the background. */
 export const TRAY = { countsAsSeen: true, openSettings };
 
-const createAndroidChannel = async () =>
-  Platform.OS === 'android' &&
-  Notifications.setNotificationChannelAsync(CHANNEL_ID, {
-    name: 'Cars and deals',
-    importance: Notifications.AndroidImportance.HIGH,
-  });
+/** iOS still says granted when the member has turned off every place where one could appear. */
+const hasNowhereToShow = (ios) =>
+  ios &&
+  !(ios.allowsAlert || ios.allowsDisplayInNotificationCenter || ios.allowsDisplayOnLockScreen);
 
 /** Resolves to granted, denied or undetermined. */
-export const readPermission = async () => (await Notifications.getPermissionsAsync()).status;
+export async function readPermission() {
+  const { status, ios } = await Notifications.getPermissionsAsync();
+  return status === 'granted' && hasNowhereToShow(ios) ? 'denied' : status;
+}
+
+/** The names of the kinds of notification that the member has muted. */
+export const listMuted = async () => (await prepareChannels()).map(({ name }) => name);
+
+/** Resolves to a test of whether the tray would show a notification. */
+export async function findWhatTrayShows() {
+  const [permission, muted] = await Promise.all([readPermission(), prepareChannels()]);
+  return (notification) =>
+    permission === 'granted' && !muted.some(({ id }) => id === channelOf(notification));
+}
 
 /** Android shows its prompt only once a channel exists. */
 export async function askPermission() {
-  await createAndroidChannel();
+  await prepareChannels();
   await Notifications.requestPermissionsAsync();
   permissionWatchers.tell();
 }
@@ -53,11 +64,10 @@ export async function askPermissionUnprompted() {
 
 /** Showing the same event again replaces it. */
 export async function showInTray({ id, title, body, kind, listingId }) {
-  await createAndroidChannel();
   await Notifications.scheduleNotificationAsync({
     identifier: id && `event-${id}`,
     content: { title, body, sound: true, data: { kind, listingId } },
-    trigger: Platform.OS === 'android' ? { channelId: CHANNEL_ID } : null,
+    trigger: Platform.OS === 'android' ? { channelId: channelOf({ kind }) } : null,
   });
 }
 

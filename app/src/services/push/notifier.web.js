@@ -1,4 +1,4 @@
-// The browser's notifications. The page's title carries the badge, since there is no icon.
+// The browser's notifications. The page's title carries the badge, and so does an installed app's icon.
 import { createSubscribers } from './subscribers';
 
 const shown = new Set();
@@ -15,6 +15,14 @@ export async function readPermission() {
   return permission === 'default' ? 'undetermined' : permission;
 }
 
+export const listMuted = async () => [];
+
+/** Resolves to a test of whether the tray would show a notification. */
+export async function findWhatTrayShows() {
+  const permission = await readPermission();
+  return () => permission === 'granted';
+}
+
 export const askPermission = () =>
   window.Notification.requestPermission().then(permissionWatchers.tell);
 
@@ -23,20 +31,39 @@ export const watchPermission = permissionWatchers.add;
 /** A browser may ask only on a tap. */
 export async function askPermissionUnprompted() {}
 
-/** Showing the same event again replaces it. */
-export async function showInTray({ id, title, body, kind, listingId }) {
-  const notification = new window.Notification(title, { body, tag: id });
+function showFromPage(title, options) {
+  const notification = new window.Notification(title, options);
   shown.add(notification);
   notification.onclose = () => shown.delete(notification);
   notification.onclick = () => {
     window.focus();
     notification.close();
-    tapWatchers.tell({ kind, listingId });
+    tapWatchers.tell(options.data);
   };
 }
 
-export const clearTray = async () => shown.forEach((notification) => notification.close());
+const findWorker = () => window.navigator.serviceWorker?.getRegistration('/app/');
 
-export async function setIconBadge() {}
+/** Showing the same event again replaces it. */
+export async function showInTray({ id, title, body, kind, listingId }) {
+  const options = { body, tag: id, icon: '/app/icons/192.png', data: { kind, listingId } };
+  try {
+    showFromPage(title, options);
+  } catch {
+    // A phone's browser allows them only from a service worker. Nothing is sent through any relay.
+    await (await findWorker()).showNotification(title, options);
+  }
+}
+
+export async function clearTray() {
+  const fromWorker = (await (await findWorker())?.getNotifications?.()) ?? [];
+  [...shown, ...fromWorker].forEach((notification) => notification.close());
+}
+
+export const setIconBadge = async (count) => window.navigator.setAppBadge?.(count);
+
+window.navigator.serviceWorker?.addEventListener('message', ({ data }) =>
+  tapWatchers.tell(data.tapped),
+);
 
 export const watchTaps = tapWatchers.add;

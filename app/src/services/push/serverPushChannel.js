@@ -10,15 +10,18 @@ import { shareStream } from './shareStream';
 
 const FIRST_RETRY_MS = 400;
 const LONGEST_RETRY_MS = 30_000;
+const FINAL_REFUSALS = ['signed_out', 'dealership_inactive', 'update_required'];
 
 /** The jitter spreads out the devices that a server's restart dropped together. */
 const retryDelay = (failures) =>
   Math.min(FIRST_RETRY_MS * 2 ** failures, LONGEST_RETRY_MS) * (0.5 + Math.random() / 2);
 
-export function createServerPushChannel({ token, memberId }) {
+/** `onRefused` is called when the server will not serve this sign-in, or this app, any more. */
+export function createServerPushChannel({ token, memberId, onRefused }) {
   const pushTokenKey = `pushToken:${memberId}`;
   const lastEventKey = `lastEventId:${memberId}`;
   const send = (method, url, data) => request({ method, url, data, headers: bearer(token) });
+  let handling = Promise.resolve();
 
   async function register() {
     const pushToken = (await AsyncStorage.getItem(pushTokenKey)) ?? nanoid(32);
@@ -30,11 +33,14 @@ export function createServerPushChannel({ token, memberId }) {
   // Registering before each connection is also how the client learns that access has ended.
   async function connect(handler, signal) {
     const pushToken = await register();
+    await handling;
     const lastEventId = await AsyncStorage.getItem(lastEventKey);
     if (signal.aborted) return;
+    // The id is saved only once its event is shown, so that a process killed between loses nothing.
     const onEvent = (event) => {
-      if (event.id) AsyncStorage.setItem(lastEventKey, event.id).catch(() => {});
-      handler(event);
+      handling = Promise.all([handling, handler(event)])
+        .then(() => event.id && AsyncStorage.setItem(lastEventKey, event.id))
+        .catch(() => {});
     };
     await readEventStream({ token, pushToken, lastEventId, signal, onEvent });
   }
@@ -47,9 +53,11 @@ export function createServerPushChannel({ token, memberId }) {
     async function attempt() {
       const onEvent = (event) => {
         failures = 0;
-        handler(event);
+        return handler(event);
       };
-      await connect(onEvent, listening.signal).catch(() => {});
+      await connect(onEvent, listening.signal).catch(({ code }) => {
+        if (FINAL_REFUSALS.includes(code)) onRefused?.();
+      });
       if (!listening.signal.aborted) timer = setTimeout(attempt, retryDelay(failures++));
     }
 
@@ -64,7 +72,7 @@ export function createServerPushChannel({ token, memberId }) {
     register,
     onReceive: (handler) => shareStream(`events:${memberId}`, keepConnected, handler),
     setBadge: setIconBadge,
-    /** Tells the server that the member has seen everything up to this event, so it mails none. */
-    acknowledge: (lastEventId) => send('POST', ENDPOINTS.notificationsSeen, { lastEventId }),
+    /** Tells the server that these events were shown, so that it mails and texts none of them. */
+    acknowledge: (eventIds) => send('POST', ENDPOINTS.notificationsSeen, { eventIds }),
   };
 }

@@ -20,7 +20,7 @@ export function shareStream(name, connect, handler) {
     otherTabs.postMessage({ claimedAt });
     disconnect = connect((event) => {
       otherTabs.postMessage({ event });
-      handler(event);
+      return handler(event);
     });
   }
 

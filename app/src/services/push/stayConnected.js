@@ -1,0 +1,2 @@
+// Only Android lets a closed app hold a connection.
+export const stayConnected = null;
