@@ -23,15 +23,15 @@ const utcStartOf = (month, by = 0) => Date.UTC(month.slice(0, 4), month.slice(5)
 export const shiftMonth = (month, by) => new Date(utcStartOf(month, by)).toISOString().slice(0, 7);
 
 /** Sydney is 11 hours ahead of UTC in summer, and 10 in winter. */
-function startOf(month) {
-  const inSummer = utcStartOf(month) - 11 * HOUR;
-  return monthOf(inSummer) === month ? inSummer : inSummer + HOUR;
+export function startOfDay(day) {
+  const inSummer = Date.parse(day) - 11 * HOUR;
+  return dayOf(inSummer) === day ? inSummer : inSummer + HOUR;
 }
 
 /** The month's first millisecond, and the next month's. */
 export const boundsOfMonth = (month) => ({
-  from: startOf(month),
-  until: startOf(shiftMonth(month, 1)),
+  from: startOfDay(`${month}-01`),
+  until: startOfDay(`${shiftMonth(month, 1)}-01`),
 });
 
 export const formatMonth = (month) => `${MONTH_NAMES[month.slice(5) - 1]} ${month.slice(0, 4)}`;

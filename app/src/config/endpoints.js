@@ -10,7 +10,9 @@ export const ENDPOINTS = {
 
   signIn: '/auth/login',
   signOut: '/auth/logout',
+  revokeSignIn: '/auth/revoke',
   activate: '/auth/activate',
+  checkLink: '/auth/link',
   recoverPassword: '/auth/forgot',
   firstAdmin: '/auth/setup',
   me: '/me',
@@ -37,6 +39,7 @@ export const ENDPOINTS = {
   buyingProfile: '/dealership/profile',
   team: '/dealership/members',
   teamMember: (id) => `/dealership/members/${id}`,
+  teamMemberRemoval: (id) => `/dealership/members/${id}/removal`,
   teamMemberResend: (id) => `/dealership/members/${id}/resend`,
 
   staffStatus: '/staff/status',
@@ -64,11 +67,19 @@ export const ENDPOINTS = {
 
   dealerships: '/staff/dealerships',
   dealership,
+  dealershipImport: '/staff/dealerships/import',
+  awaitedOwners: '/staff/dealerships/invitations',
   dealershipStatus: (id) => `${dealership(id)}/status`,
   dealershipOwners: (id) => `${dealership(id)}/owners`,
   accounts: '/staff/members',
   account: (id) => `/staff/members/${id}`,
+  accountRemoval: (id) => `/staff/members/${id}/removal`,
   accountResend: (id) => `/staff/members/${id}/resend`,
   accountResetLink: (id) => `/staff/members/${id}/reset-link`,
+  auditTrail: '/staff/audit',
+  report: '/staff/report',
+  allDealsCsv: '/staff/deals.csv',
+  previewErasure: '/staff/sellers/erasure-preview',
+  findErased: '/staff/sellers/erased',
   eraseSeller: '/staff/sellers/erase',
 };

@@ -1,5 +1,6 @@
 // Chooses photos in a browser. The server reads and converts them, HEIC included.
 import { MAX_PHOTO_BYTES } from '@dealer-car-buying/rules/limits';
+import { chooseFiles } from './fileInput';
 
 const TOO_LARGE = {
   code: 'too_large',
@@ -7,20 +8,11 @@ const TOO_LARGE = {
 };
 
 // expo-image-picker drops the whole selection when one file has no image type, as a HEIC may not.
-export const pickPhotos = (source) =>
-  new Promise((resolve) => {
-    const input = document.createElement('input');
-    Object.assign(input, { type: 'file', accept: 'image/*,.heic,.heif', hidden: true });
-    if (source === 'camera') input.setAttribute('capture', 'environment');
-    else input.multiple = true;
-
-    input.onchange = input.oncancel = () => {
-      resolve([...input.files].map((file) => ({ file, name: file.name })));
-      input.remove();
-    };
-    document.body.append(input);
-    input.click();
-  });
+export async function pickPhotos(source) {
+  const how = source === 'camera' ? { capture: 'environment' } : { multiple: '' };
+  const files = await chooseFiles({ accept: 'image/*,.heic,.heif', ...how });
+  return files.map((file) => ({ file, name: file.name }));
+}
 
 export async function prepareUpload({ file }) {
   if (file.size > MAX_PHOTO_BYTES) throw TOO_LARGE;

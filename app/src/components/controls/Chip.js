@@ -3,13 +3,21 @@ import X from 'lucide-react-native/icons/x';
 import { Pressable, StyleSheet, Text, View } from 'react-native';
 import { COLORS, LAYOUT, RADIUS, STATES, TEXT } from '../../constants/theme';
 
-export default function Chip({ label, count, selected, disabled, onPress, onRemove }) {
+export default function Chip({
+  label,
+  count,
+  selected,
+  role = 'radio',
+  disabled,
+  onPress,
+  onRemove,
+}) {
   const filled = selected || Boolean(onRemove);
   const color = filled ? COLORS.textOnBrand : COLORS.slate;
 
   return (
     <Pressable
-      role={selected === undefined ? 'button' : 'radio'}
+      role={selected === undefined ? 'button' : role}
       aria-checked={selected}
       aria-label={onRemove && `Remove ${label}`}
       disabled={disabled}
