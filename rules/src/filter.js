@@ -77,7 +77,7 @@ const LIMITS = {
     describe: (types) => types.join(', '),
   },
   withinKm: {
-    allows: (card, km) => (card.distanceKm ?? 0) <= km,
+    allows: (_card, km, distanceKm) => (distanceKm ?? 0) <= km,
     describe: (km, { near }) => `Within ${formatKilometres(km)} of ${near}`,
   },
 };
@@ -91,8 +91,14 @@ const limitsOf = (filter) => LIMIT_NAMES.filter((name) => isSet(filter?.[name]))
 /** Whether the filter can hide a car. A postcode alone only shows distances. */
 export const isFilterOn = (filter) => limitsOf(filter).length > 0;
 
-export const fitsFilter = (card, filter) =>
-  limitsOf(filter).every((name) => LIMITS[name].allows(card, filter[name]));
+/** Makes the test of a car, which is given its `distanceKm` if the card does not hold it. */
+export function filterFor(filter) {
+  const limits = limitsOf(filter).map((name) => [LIMITS[name].allows, filter[name]]);
+  return (card, distanceKm = card.distanceKm) =>
+    limits.every(([allows, limit]) => allows(card, limit, distanceKm));
+}
+
+export const fitsFilter = (card, filter) => filterFor(filter)(card);
 
 export const describeFilter = (filter) =>
   limitsOf(filter).map((name) => LIMITS[name].describe(filter[name], filter));
@@ -124,5 +130,5 @@ export const NEW_SORT_VALUES = {
   ending: (card) => timeOf(card.closesAt),
   price: (card) => card.askingPrice,
   km: (card) => card.odometerKm,
-  distance: (card) => card.distanceKm ?? DISTANCE_KM.max,
+  distance: (card, distanceKm = card.distanceKm) => distanceKm ?? DISTANCE_KM.max,
 };

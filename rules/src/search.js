@@ -58,20 +58,29 @@ export function readCarSearch(typed) {
   return { terms, code: words.join('') };
 }
 
-/** The device's search. The server's query is built from the same reading. */
-export function matchesSearch(card, typed) {
-  if (!typed?.trim()) return true;
-  const { terms, code } = readCarSearch(typed);
-  if (!code) return false;
+/** All the words of a car that a dealer's search reads, each after a space. */
+export function carWordsOf(card) {
   const details = DETAIL_MARKS.reduce(
     (text, [mark, replacement]) => text.replaceAll(mark, replacement),
     SEARCHED_DETAILS.map((name) => card[name] ?? '').join(' '),
   );
-  const text = `${searchTextOf(card)} ${details.toLowerCase()}`;
-  const beginsAWord = (start) => text.includes(` ${start}`);
-  return (
-    terms.every((starts) => starts.some(beginsAWord)) ||
-    beginsAWord(code) ||
-    card.registration.includes(code.toUpperCase())
-  );
+  return `${card.searchText ?? searchTextOf(card)} ${details.toLowerCase()}`;
 }
+
+/** Makes the test of a car for a typed search. The server's SQL is built from the same reading. */
+export function searchFor(typed) {
+  if (!typed?.trim()) return () => true;
+  const { terms, code } = readCarSearch(typed);
+  if (!code) return () => false;
+  return (card) => {
+    const words = card.words ?? carWordsOf(card);
+    const beginsAWord = (start) => words.includes(` ${start}`);
+    return (
+      terms.every((starts) => starts.some(beginsAWord)) ||
+      beginsAWord(code) ||
+      card.registration.includes(code.toUpperCase())
+    );
+  };
+}
+
+export const matchesSearch = (card, typed) => searchFor(typed)(card);

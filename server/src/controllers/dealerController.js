@@ -1,36 +1,79 @@
 // The three tabs, a listing's detail, and what a dealer does with a listing.
+import { sendCsv } from '../middleware/sendCsv.js';
 import { presentDealerListing, presentTab } from '../presenters/dealerPresenter.js';
-import { viewDealerListing, viewTab } from '../services/listings/dealerViews.js';
-import { markListing } from '../services/listings/markListing.js';
-import { completeDeal } from '../services/quotes/finishDeal.js';
+import { presentAllDeals, presentOwnDeals } from '../presenters/dealsPresenter.js';
+import * as views from '../services/listings/dealerViews.js';
+import * as marks from '../services/listings/markListing.js';
+import { saveFilter } from '../services/listings/newTab.js';
+import { completeDeal } from '../services/quotes/completeDeal.js';
+import { askToWithdraw, reportProblem } from '../services/quotes/dealerRequests.js';
 import { placeQuote } from '../services/quotes/placeQuote.js';
 
-const replyWithListing = async (context, member, id) =>
-  presentDealerListing(await viewDealerListing(context, member, id));
+const replyWithListing = async (...view) =>
+  presentDealerListing(await views.viewDealerListing(...view));
 
 export const listTab = async (context, { member, query }) =>
-  presentTab(await viewTab(context, member, query));
+  presentTab(await views.viewTab(context, member, query));
+
+export const listOpenQuotes = async (context, { member, params, query }) =>
+  presentTab(await views.viewOpenQuotesOf(context, member, params.id, query.cursor));
 
 export const show = (context, { member, params }) => replyWithListing(context, member, params.id);
 
+export const keepFilter = async (context, { member, body }) => ({
+  filter: await saveFilter(context, member, body),
+});
+
 const marking =
-  (isPassed) =>
+  (passed) =>
   async (context, { member, params }) => ({
-    badge: await markListing(context, member, params.id, isPassed),
+    badge: await marks.markListing(context, member, params.id, passed),
   });
 
 export const markRead = marking();
 export const pass = marking(true);
 export const undoPass = marking(false);
 
+export const passTheRest = (context, { member, body }) => marks.passTheRest(context, member, body);
+
+export const undoPassTheRest = (context, { member, params }) =>
+  marks.undoPassTheRest(context, member, params.id);
+
+/** Runs a use case on the listing in the path, with what `inputOf` takes from the request. */
+const onListing = (useCase, inputOf) => async (context, request) => {
+  await useCase(context, request.member, request.params.id, inputOf(request));
+  return show(context, request);
+};
+
+export const star = onListing(marks.setStar, () => true);
+export const unstar = onListing(marks.setStar, () => false);
+export const addNote = onListing(marks.addNote, ({ body }) => body.body);
+export const removeNote = onListing(marks.removeNote, ({ params }) => params.noteId);
+export const requestWithdrawal = onListing(askToWithdraw, ({ body }) => body);
+
 export async function quote(context, { member, params, headers, body, action }) {
-  await placeQuote(context, member, params.id, {
+  const { isRaise } = await placeQuote(context, member, params.id, {
     amount: body.amount,
     idempotencyKey: headers['idempotency-key'],
     action,
   });
-  return replyWithListing(context, member, params.id);
+  return replyWithListing(context, member, params.id, { hasMovedBadge: !isRaise });
 }
 
-export const complete = async (context, { member, params }) =>
-  replyWithListing(context, member, await completeDeal(context, member, params.id));
+const onDeal =
+  (useCase) =>
+  async (context, { member, params, body }) =>
+    replyWithListing(context, member, await useCase(context, member, params.id, body));
+
+export const complete = onDeal(completeDeal);
+export const report = onDeal(reportProblem);
+
+const exporting =
+  (present) =>
+  async (context, { member, query, response }) => {
+    const { month, deals } = await views.listDealsToExport(context, member, query);
+    sendCsv(response, month ? `deals-${month}.csv` : 'deals.csv', present(deals));
+  };
+
+export const exportOwnDeals = exporting(presentOwnDeals);
+export const exportAllDeals = exporting(presentAllDeals);

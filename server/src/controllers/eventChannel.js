@@ -31,9 +31,10 @@ export function openEventChannel(response) {
   return {
     isOpen,
     ended: new Promise((resolve) => finished(response, () => resolve())),
-    notify: (announcement, badge) =>
-      send(idField(announcement.sequence), presentNotification(announcement, badge)),
-    hint: (hint, badge) => send(`${idField(hint.id)}event: refresh\n`, presentHint(hint, badge)),
+    notify: (announcement, ...more) =>
+      send(idField(announcement.sequence), presentNotification(announcement, ...more)),
+    hint: (hint, ...more) =>
+      send(`${idField(hint.id)}event: refresh\n`, presentHint(hint, ...more)),
     beat: () => write(':\n\n'),
     end() {
       write(':\n\n');

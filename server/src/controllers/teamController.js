@@ -8,6 +8,7 @@ import {
 import { presentAuditEntry } from '../presenters/auditPresenter.js';
 import { presentPage } from '../presenters/common.js';
 import { listAuditTrail } from '../services/accounts/auditTrail.js';
+import { limitQuotes } from '../services/accounts/quoteLimits.js';
 import {
   inviteMember,
   issueResetLink,
@@ -37,6 +38,9 @@ export const addManager = inviting(({ member }) => ({
 export const addOwner = inviting(({ params }) => ({ dealershipId: params.id, role: 'owner' }));
 
 export const addStaff = inviting(({ body }) => ({ role: body.isAdmin ? 'admin' : 'staff' }));
+
+export const limit = async (context, { member, params, body }) =>
+  presentMember(await limitQuotes(context, member, params.id, body));
 
 export const resend = async (context, { member, params }) =>
   presentWithLink(await resendInvitation(context, member, params.id));

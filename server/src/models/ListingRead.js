@@ -1,16 +1,64 @@
 // Which listings each member has opened, and which of those they passed on.
+import { noteDealershipChange } from './Badge.js';
 
-/** Keeps the first `readAt`. `passedAt` changes only when it is given. Resolves to any row written. */
-export const save = (db, { memberId, listingId, readAt, passedAt }) =>
-  db
+const ROWS_AN_INSERT = 1000;
+
+// The `readAt` of a listing that was passed on with many others, without being opened.
+const UNOPENED = 0;
+
+const SAME_READ = ['memberId', 'listingId'];
+
+/** Keeps the first `readAt`. `passedAt` changes only when it is given. */
+export async function save(db, viewer, listingId, { passedAt }) {
+  const saved = await db
     .insertInto('listingReads')
-    .values({ memberId, listingId, readAt, passedAt })
-    .onConflict((conflict) => {
-      const sameRead = conflict.columns(['memberId', 'listingId']);
-      return passedAt === undefined ? sameRead.doNothing() : sameRead.doUpdateSet({ passedAt });
-    })
+    .values({ memberId: viewer.memberId, listingId, readAt: viewer.now, passedAt })
+    .onConflict((conflict) =>
+      passedAt === undefined
+        ? conflict
+            .columns(SAME_READ)
+            .doUpdateSet({ readAt: viewer.now })
+            .where('listingReads.readAt', '=', UNOPENED)
+        : conflict.columns(SAME_READ).doUpdateSet({ passedAt, passId: null }),
+    )
     .returning('listingId')
     .executeTakeFirst();
+  if (saved) await noteDealershipChange(db, viewer);
+}
 
+/** Passes on many listings as one, which `undoPass` can take back. */
+export async function passAll(db, viewer, listingIds, passId) {
+  await noteDealershipChange(db, viewer);
+  const { memberId, now } = viewer;
+  for (let start = 0; start < listingIds.length; start += ROWS_AN_INSERT) {
+    const rows = listingIds
+      .slice(start, start + ROWS_AN_INSERT)
+      .map((listingId) => ({ memberId, listingId, readAt: UNOPENED, passedAt: now, passId }));
+    await db
+      .insertInto('listingReads')
+      .values(rows)
+      .onConflict((conflict) => conflict.columns(SAME_READ).doUpdateSet({ passedAt: now, passId }))
+      .execute();
+  }
+}
+
+/** Those that had not been read are unread again. Resolves to how many passes were undone. */
+export async function undoPass(db, viewer, passId) {
+  await noteDealershipChange(db, viewer);
+  const ofPass = (eb) => eb.and({ memberId: viewer.memberId, passId });
+  const { numDeletedRows } = await db
+    .deleteFrom('listingReads')
+    .where(ofPass)
+    .where('readAt', '=', UNOPENED)
+    .executeTakeFirst();
+  const { numUpdatedRows } = await db
+    .updateTable('listingReads')
+    .set({ passedAt: null, passId: null })
+    .where(ofPass)
+    .executeTakeFirst();
+  return Number(numDeletedRows + numUpdatedRows);
+}
+
+/** Only for a listing that closed long ago, and so is in no badge. */
 export const removeOfListing = (db, listingId) =>
   db.deleteFrom('listingReads').where('listingId', '=', listingId).execute();

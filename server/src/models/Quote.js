@@ -2,7 +2,15 @@
 import { v7 as newId } from 'uuid';
 import { compileOnce } from '../db/compileOnce.js';
 
-const selectOwn = compileOnce((db, { listingId, dealershipId, idempotencyKey }) =>
+const colleaguesWhoQuoted = (db, memberId) =>
+  db
+    .selectFrom('quoteRevisions as earlier')
+    .select('earlier.memberId')
+    .whereRef('earlier.quoteId', '=', 'q.id')
+    .whereRef('earlier.offerNumber', '=', 'q.offerNumber')
+    .where('earlier.memberId', '<>', memberId);
+
+const selectOwn = compileOnce((db, { listingId, dealershipId, memberId, idempotencyKey }) =>
   db
     .selectFrom('quotes as q')
     .leftJoin('quoteRevisions as r', (join) =>
@@ -10,13 +18,26 @@ const selectOwn = compileOnce((db, { listingId, dealershipId, idempotencyKey }) 
     )
     .selectAll('q')
     .select('r.amount as amountUnderKey')
+    .select(colleaguesWhoQuoted(db, memberId).limit(1).as('colleagueId'))
     .where('q.listingId', '=', listingId)
     .where('q.dealershipId', '=', dealershipId),
 );
 
-/** The dealership's quote, with the `amountUnderKey` that any `idempotencyKey` has already saved. */
-export const findOwn = async (db, { listingId, dealershipId, idempotencyKey = null }) =>
-  (await selectOwn(db, { listingId, dealershipId, idempotencyKey }))[0];
+/**
+ * The dealership's quote, with the `amountUnderKey` that any `idempotencyKey` has already saved,
+ * and a `colleagueId` if someone other than `memberId` has entered an amount for it.
+ */
+export const findOwn = async (db, { memberId = null, idempotencyKey = null, ...quote }) =>
+  (await selectOwn(db, { ...quote, memberId, idempotencyKey }))[0];
+
+export async function listColleagueIds(db, quoteId, memberId) {
+  const rows = await colleaguesWhoQuoted(db, memberId)
+    .innerJoin('quotes as q', 'q.id', 'earlier.quoteId')
+    .where('q.id', '=', quoteId)
+    .distinct()
+    .execute();
+  return rows.map((row) => row.memberId);
+}
 
 const upsert = compileOnce(
   (db, { id, listingId, dealershipId, memberId, amount, offerNumber, now }) => {

@@ -1,12 +1,12 @@
-// Every amount that a quote has stood at, and who entered it. Rows are only ever added.
+// Every amount that a quote has stood at, and who entered it, by their name at the time.
 import { v7 as newId } from 'uuid';
 import { compileOnce } from '../db/compileOnce.js';
 
 const insertOne = compileOnce(
-  (db, { id, quoteId, offerNumber, amount, memberId, at, idempotencyKey }) =>
+  (db, { id, quoteId, offerNumber, amount, memberId, memberName, at, idempotencyKey }) =>
     db
       .insertInto('quoteRevisions')
-      .values({ id, quoteId, offerNumber, amount, memberId, at, idempotencyKey }),
+      .values({ id, quoteId, offerNumber, amount, memberId, memberName, at, idempotencyKey }),
 );
 
 export const insert = (db, values) => insertOne(db, { id: newId(), ...values });
@@ -15,15 +15,7 @@ export const insert = (db, values) => insertOne(db, { id: newId(), ...values });
 const oldestFirst = (db) =>
   db
     .selectFrom('quoteRevisions as r')
-    .innerJoin('members as m', 'm.id', 'r.memberId')
-    .select([
-      'r.id',
-      'r.quoteId',
-      'r.offerNumber',
-      'r.amount',
-      'r.at',
-      'm.displayName as memberName',
-    ])
+    .select(['r.id', 'r.quoteId', 'r.offerNumber', 'r.amount', 'r.at', 'r.memberName'])
     .orderBy('r.offerNumber')
     .orderBy('r.amount');
 
@@ -38,3 +30,12 @@ export const listOfListing = (db, listingId) =>
     .innerJoin('quotes as q', 'q.id', 'r.quoteId')
     .where('q.listingId', '=', listingId)
     .execute();
+
+/** Joins the latest revision, as `latest`, to the quote aliased `q`. */
+export const withLatestRevision = (query) =>
+  query.leftJoin('quoteRevisions as latest', (join) =>
+    join
+      .onRef('latest.quoteId', '=', 'q.id')
+      .onRef('latest.offerNumber', '=', 'q.offerNumber')
+      .onRef('latest.amount', '=', 'q.amount'),
+  );

@@ -1,6 +1,7 @@
 // Which dealerships each listing went to.
 import { sql } from 'kysely';
 import { compileOnce } from '../db/compileOnce.js';
+import { noteDealershipChange } from './Badge.js';
 
 /** Routes each of the listings to each of the dealerships that does not have it yet. */
 export async function insert(db, listingIds, dealershipIds) {
@@ -43,10 +44,15 @@ export const listDealershipIds = async (db, listingId) =>
 const stopWaitingOn = (db, listingId) =>
   db.updateTable('routings').set({ waiting: 0 }).where('listingId', '=', listingId);
 
-/** Takes a listing out of one dealership's New. */
-export const stopWaiting = compileOnce((db, { listingId, dealershipId }) =>
+const stopOneWaiting = compileOnce((db, { listingId, dealershipId }) =>
   stopWaitingOn(db, listingId).where('dealershipId', '=', dealershipId),
 );
+
+/** Takes a listing out of one dealership's New. */
+export async function stopWaiting(db, routing) {
+  await stopOneWaiting(db, routing);
+  await noteDealershipChange(db, routing);
+}
 
 /** Does that for up to `limit` of the dealerships that still have it, and resolves to how many. */
 export async function stopWaitingOfSome(db, listingId, limit) {

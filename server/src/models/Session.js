@@ -1,6 +1,6 @@
 // Signed-in devices, each known by the hash of its token, and each with at most one push token.
 import { compileOnce } from '../db/compileOnce.js';
-import { valueOf } from './Counter.js';
+import { MARKET_VERSION } from './Badge.js';
 
 export const insert = (db, values) => db.insertInto('sessions').values(values).execute();
 
@@ -10,13 +10,12 @@ const signedInMembers = (db) =>
     .innerJoin('members as m', 'm.id', 's.memberId')
     .leftJoin('dealerships as d', 'd.id', 'm.dealershipId')
     .select(['m.id', 'm.role', 'm.status', 'm.dealershipId', 'm.displayName'])
-    .select(['m.notificationsEnabled', 's.tokenHash', 'd.status as dealershipStatus']);
+    .select(['m.notificationsEnabled', 's.tokenHash', 'd.status as dealershipStatus'])
+    .select(['m.filter', 'm.quoteLimit', 's.pushToken', 's.usedAt'])
+    .select(['d.badgeVersion', MARKET_VERSION.as('marketVersion')]);
 
 const selectMember = compileOnce((db, { tokenHash }) =>
-  signedInMembers(db)
-    .select('s.usedAt')
-    .select(['d.version as dealershipVersion', valueOf(db, 'announcements').as('marketVersion')])
-    .where('s.tokenHash', '=', tokenHash),
+  signedInMembers(db).where('s.tokenHash', '=', tokenHash),
 );
 
 export const findMember = async (db, tokenHash) => (await selectMember(db, { tokenHash }))[0];

@@ -3,7 +3,7 @@ import { pick } from '../utils/pick.js';
 import { toIso } from './common.js';
 
 export const presentMember = (member) => ({
-  ...pick(member, ['id', 'email', 'displayName', 'status']),
+  ...pick(member, ['id', 'email', 'displayName', 'status', 'quoteLimit']),
   role: member.dealershipId ? member.role : 'staff',
   isAdmin: member.role === 'admin',
 });
@@ -41,6 +41,7 @@ export const presentMe = ({ member, dealership, badge, settings, now }) => ({
   ...presentMember(member),
   dealership: dealership && pick(dealership, ['id', 'name', 'licenceNumber', 'status']),
   notificationsEnabled: Boolean(member.notificationsEnabled),
+  filter: JSON.parse(member.filter),
   badge,
   operator: presentContact(settings),
   now: toIso(now),

@@ -1,88 +1,111 @@
 // Everything that a dealer is sent about a listing. A field that is not named here is not sent.
 import { statusAt } from '@dealer-car-buying/rules/lifecycle';
-import { PRICING_FIELDS } from '@dealer-car-buying/rules/listingFields';
+import { PRICING_FIELDS, VEHICLE_FIELDS } from '@dealer-car-buying/rules/listingFields';
 import { quoteStatusUnder } from '@dealer-car-buying/rules/quotes';
 import { pick } from '../utils/pick.js';
-import { presentFirstPhoto, presentPage, presentPhoto, presentRevision, toIso } from './common.js';
+import {
+  presentCondition,
+  presentFirstPhoto,
+  presentPage,
+  presentPhoto,
+  presentRequest,
+  presentRevision,
+  toIso,
+} from './common.js';
 
-const presentOwnQuote = (standing, status) => ({
-  amount: standing.quoteAmount,
-  status: quoteStatusUnder(status, standing.quoteStatus),
-  updatedAt: toIso(standing.quoteUpdatedAt),
+const FACTS = ['id', ...Object.keys({ ...VEHICLE_FIELDS, ...PRICING_FIELDS }), 'suburb'];
+
+/** What is the same for every viewer. */
+const presentFacts = (card) => ({
+  ...pick(card, FACTS),
+  ...presentCondition(card),
+  publishedAt: toIso(card.publishedAt),
+  closesAt: toIso(card.closesAt),
+  photoCount: card.photoCount,
+  photos: presentFirstPhoto(card),
 });
 
-const presentOwnDeal = (standing) => ({
-  id: standing.dealId,
-  amount: standing.dealAmount,
-  acceptedAt: toIso(standing.acceptedAt),
-  completedAt: toIso(standing.completedAt),
-  fellThroughAt: toIso(standing.fellThroughAt),
-});
-
-// An open listing's card is one cached object, so these are worked out once for all its viewers.
-const formatsByCard = new WeakMap();
-
-function formatsOf(card) {
-  if (!formatsByCard.has(card)) {
-    formatsByCard.set(card, {
-      publishedAt: toIso(card.publishedAt),
-      closesAt: toIso(card.closesAt),
-      photos: presentFirstPhoto(card),
-    });
-  }
-  return formatsByCard.get(card);
+function presentLatest(requests, kind) {
+  const request = requests.findLast((each) => each.kind === kind);
+  return request ? presentRequest(request) : null;
 }
 
-function presentCard({ card, standing }, now) {
-  const { publishedAt, closesAt, photos } = formatsOf(card);
-  const status = statusAt(standing, now);
-  const ownQuoteCount = standing.quoteId && standing.quoteStatus !== 'withdrawn' ? 1 : 0;
+const presentOwnQuote = ({ own, requests }, status) => ({
+  amount: own.quoteAmount,
+  status: quoteStatusUnder(status, own.quoteStatus),
+  updatedAt: toIso(own.quoteUpdatedAt),
+  memberName: own.quoteMemberName,
+  withdrawalRequest: presentLatest(requests, 'withdrawal'),
+});
+
+const presentOwnDeal = ({ own, requests }) => ({
+  id: own.dealId,
+  amount: own.dealAmount,
+  acceptedAt: toIso(own.acceptedAt),
+  completedAt: toIso(own.completedAt),
+  fellThroughAt: toIso(own.fellThroughAt),
+  pricePaid: own.pricePaid,
+  stockNumber: own.stockNumber,
+  problem: presentLatest(requests, 'problem'),
+});
+
+/** What depends on who is looking, or when. */
+function presentView(seen, now) {
+  const { card, own, distanceKm } = seen;
+  const status = statusAt(card, now);
+  const ownQuoteCount = own.quoteId && own.quoteStatus !== 'withdrawn' ? 1 : 0;
   return {
-    id: card.id,
     status,
-    registration: card.registration,
-    state: card.state,
-    vin: card.vin,
-    year: card.year,
-    make: card.make,
-    model: card.model,
-    variant: card.variant,
-    bodyType: card.bodyType,
-    transmission: card.transmission,
-    fuel: card.fuel,
-    odometerKm: card.odometerKm,
-    askingPrice: card.askingPrice,
-    suburb: card.suburb,
-    publishedAt,
-    closesAt,
     awaitingOutcome: status === 'open' && now >= card.closesAt,
-    unread: !standing.readAt && !standing.quoteId,
-    passed: Boolean(standing.passedAt),
-    otherQuoteCount: standing.quoteCount - ownQuoteCount,
-    photoCount: standing.photoCount,
-    photos,
-    myQuote: standing.quoteId ? presentOwnQuote(standing, status) : null,
-    deal: standing.dealId ? presentOwnDeal(standing) : null,
-    seller: standing.sellerPhone
-      ? { name: standing.sellerName, phone: standing.sellerPhone }
-      : null,
+    unread: own.readAt === null && !own.quoteId,
+    passed: own.passedAt !== null,
+    starred: own.starredId !== null,
+    note: own.note,
+    noteCount: own.noteCount,
+    distanceKm,
+    otherQuoteCount: card.quoteCount - ownQuoteCount,
+    myQuote: own.quoteId ? presentOwnQuote(seen, status) : null,
+    deal: own.dealId ? presentOwnDeal(seen) : null,
+    seller: own.sellerPhone ? { name: own.sellerName, phone: own.sellerPhone } : null,
   };
 }
 
-export const presentTab = ({ badge, summary, now, ...page }) => ({
-  ...presentPage(page, (row) => presentCard(row, now)),
-  summary: summary && pick(summary, ['openCount', 'openTotal']),
+export const presentCard = (seen, now) => ({
+  ...presentFacts(seen.card),
+  ...presentView(seen, now),
+});
+
+export const presentTab = ({ badge, summary, hiddenCount, now, ...page }) => ({
+  ...presentPage(page, (seen) => presentCard(seen, now)),
+  summary,
+  hiddenCount,
   badge,
   now: toIso(now),
 });
 
-export function presentDealerListing({ listing, photos, revisions, badge, now }) {
-  const card = presentCard({ card: listing, standing: listing }, now);
+/** A quote that was withdrawn and made afresh has a new offer number, which is never sent. */
+function presentHistory(revisions, { card, own }) {
+  const wasWithdrawn = own.quoteStatus === 'withdrawn' && card.status !== 'withdrawn';
+  return revisions.map((revision, index) => ({
+    ...presentRevision(revision),
+    kind: revisions[index - 1]?.offerNumber === revision.offerNumber ? 'raised' : 'quoted',
+    withdrawn: wasWithdrawn || revision.offerNumber !== revisions.at(-1).offerNumber,
+  }));
+}
+
+const presentNote = (note) => ({
+  ...pick(note, ['id', 'body', 'memberName']),
+  at: toIso(note.createdAt),
+});
+
+export function presentDealerListing({ photos, notes, revisions, badge, now, ...seen }) {
+  const card = presentCard(seen, now);
   return {
     ...card,
-    ...pick(listing, Object.keys(PRICING_FIELDS)),
     photos: photos.map((photo) => presentPhoto(photo)),
-    myQuote: card.myQuote && { ...card.myQuote, revisions: revisions.map(presentRevision) },
+    myQuote: card.myQuote && { ...card.myQuote, revisions: presentHistory(revisions, seen) },
+    notes: notes.map(presentNote),
+    requests: seen.requests.map(presentRequest),
     badge,
     now: toIso(now),
   };

@@ -1,9 +1,10 @@
 // A dealership's team, for its owners, and every account, for admins.
 import { DISPLAY_NAME_FIELD, EMAIL_FIELD } from '@dealer-car-buying/rules/accounts';
 import { AUDIT_AREAS } from '@dealer-car-buying/rules/auditTrail';
+import { QUOTE_LIMIT_FIELD } from '@dealer-car-buying/rules/dealerRequests';
 import { z } from 'zod';
 import * as team from '../controllers/teamController.js';
-import { cursorOf, fromField, id, idParams } from '../utils/schemas.js';
+import { cursorOf, fromField, id, idParams, typedValue } from '../utils/schemas.js';
 import { routesWith } from './mountRoutes.js';
 
 const page = z.object({ cursor: cursorOf() });
@@ -52,6 +53,14 @@ export const teamRoutes = [
       summary: 'Invite a manager',
       body: invitee,
       handler: team.addManager,
+    },
+    {
+      method: 'patch',
+      path: '/dealership/members/:id',
+      summary: 'Limit what a manager may quote on one car, or lift the limit with null',
+      params: idParams,
+      body: z.object({ quoteLimit: fromField(QUOTE_LIMIT_FIELD, typedValue) }),
+      handler: team.limit,
     },
     ...memberRoutes('/dealership/members'),
   ]),

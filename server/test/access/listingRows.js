@@ -1,7 +1,7 @@
 // Who may call the routes about listings, photos, quotes and deals.
 import { chooseOffer, fileRequest } from '../listings/support.js';
 import { photoForm, sampleJpeg } from '../support/market.js';
-import { DEALERS, ITS_DEALERS, ITS_DEALERS_AND_STAFF, STAFF, sending } from './scene.js';
+import { DEALERS, ITS_DEALERS, ITS_DEALERS_AND_STAFF, ITS_OWNER, STAFF, sending } from './scene.js';
 
 const REASON = { reason: 'A sample reason' };
 
@@ -44,6 +44,28 @@ export const LISTING_ROWS = {
   'PUT /listings/:id/pass': [ITS_DEALERS, on('open')],
   'DELETE /listings/:id/pass': [ITS_DEALERS, on('open')],
   'PUT /listings/:id/quote': [ITS_DEALERS, on('open', sending({ amount: 18_000 }))],
+  'PUT /listings/:id/star': [ITS_DEALERS, on('open')],
+  'DELETE /listings/:id/star': [ITS_DEALERS, on('open')],
+  'POST /listings/:id/notes': [ITS_DEALERS, on('open', sending({ body: 'A sample note' }))],
+  'DELETE /listings/:id/notes/:noteId': [ITS_DEALERS, on('open', ({ id }) => ({ noteId: id }))],
+  'POST /listings/:id/withdrawal-request': [ITS_DEALERS, on('quoted')],
+  'PUT /me/filter': [DEALERS, sending({ yearFrom: 2015 })],
+  'POST /listings/pass-rest': [DEALERS],
+  'DELETE /listings/pass-rest/:id': [DEALERS, () => ({ id: crypto.randomUUID() })],
+  'GET /deals.csv': [DEALERS],
+  'GET /staff/deals.csv': [STAFF],
+  'GET /dealership/members/:id/quotes': [
+    ITS_OWNER,
+    ({ callers }) => ({ id: callers.manager.me.id }),
+  ],
+  'PATCH /dealership/members/:id': [
+    ITS_OWNER,
+    ({ callers }) => ({ id: callers.manager.me.id, body: { quoteLimit: 50_000 } }),
+  ],
+  'POST /deals/:id/problems': [
+    ITS_DEALERS,
+    on('won', ({ deal }) => ({ id: deal.id, body: { reason: 'not_as_described' } })),
+  ],
   'POST /deals/:id/complete': [ITS_DEALERS, on('won', ({ deal }) => ({ id: deal.id }))],
 
   'GET /listings/:id/photos/:photoId/:size': [ITS_DEALERS_AND_STAFF, on('open', firstPhoto)],

@@ -10,6 +10,7 @@ const NEW_COLUMNS = {
     filterLimitsAlerts: 'smallint not null default 0',
     quoteLimit: 'bigint',
   },
+  dealerships: { badgeVersion: 'bigint not null default 0' },
   listings: { closingRemindedAt: 'bigint' },
   listingReads: { passId: 'uuid' },
   notifications: { isSilent: 'smallint not null default 0' },
@@ -38,6 +39,12 @@ async function extendTables(db) {
 
 export async function up(db) {
   await extendTables(db);
+
+  await createTable(db, 'marketChanges', {
+    version: 'bigint primary key',
+    listingId: LISTING,
+    change: 'smallint not null',
+  });
 
   await createTable(db, 'stars', { dealershipId: DEALERSHIP, listingId: LISTING }, [
     'primary key ("dealershipId", "listingId")',

@@ -1,50 +1,94 @@
-// Gathers what a dealership's member sees: the three tabs and a listing's detail.
+// Gathers what a dealership's member sees: the three tabs, a listing's detail and the deals' export.
+// A listing is seen as `{ card, own, distanceKm, requests? }`, where `own` is what is the viewer's.
+import { boundsOfMonth, monthOf } from '@dealer-car-buying/rules/months';
+import * as DealExport from '../../models/DealExport.js';
 import * as DealerListing from '../../models/DealerListing.js';
+import * as DealerRequest from '../../models/DealerRequest.js';
+import * as Marks from '../../models/Marks.js';
+import * as Member from '../../models/Member.js';
 import * as Photo from '../../models/Photo.js';
 import * as QuoteRevision from '../../models/QuoteRevision.js';
 import { found } from '../../utils/errors.js';
-import { countBadge, recallBadge, viewerOf } from './badge.js';
+import { idsOf } from '../../utils/idsOf.js';
+import { countBadge, recallBadge, viewerOf } from '../caches/badges.js';
+import { distanceFrom, savedFilterOf } from '../notifications/filters.js';
+import { pageOfNew, requireFilter } from './newTab.js';
 
-const TABS = {
-  new: DealerListing.listNew,
-  quoted: DealerListing.listQuoted,
-  done: DealerListing.listDone,
-};
-
-/**
- * Pairs each row with its card. Only open listings' cards are cached: they cannot change, whereas
- * erasing a seller alters a listing that has ended.
- */
-async function withCards({ db, openCards }, rows) {
-  const cached = rows.map(({ id, status }) => status === 'open' && openCards.get(id));
-  const missingIds = rows.filter((_, index) => !cached[index]).map(({ id }) => id);
-  const cards = missingIds.length ? await DealerListing.listCards(db, missingIds) : [];
-  return rows.map((standing, index) => {
-    const card = cached[index] || cards.find(({ id }) => id === standing.id);
-    if (!cached[index] && standing.status === 'open') openCards.set(card.id, card);
-    return { card, standing };
-  });
+/** Fills in a page of the ids of listings that the dealership has quoted on. */
+async function withListings({ db }, viewer, { rows, next }, filter) {
+  const ids = idsOf(rows);
+  const [listings, requests] = await Promise.all([
+    DealerListing.listSeenBy(db, viewer, ids),
+    DealerRequest.listOwn(db, viewer.dealershipId, ids),
+  ]);
+  const distanceOf = distanceFrom(filter);
+  const see = (id) => {
+    const card = listings.find((listing) => listing.id === id);
+    const own = requests.filter(({ listingId }) => listingId === id);
+    return { card, own: card, distanceKm: distanceOf(card), requests: own };
+  };
+  return { rows: ids.map(see), next };
 }
 
-export async function viewTab(context, member, { tab, ...filter }) {
-  const viewer = viewerOf(context, member);
-  const [{ rows, next }, badge, summary] = await Promise.all([
-    TABS[tab](context.db, viewer, filter),
-    recallBadge(context, member, viewer),
-    tab === 'quoted' ? DealerListing.sumOpenQuotes(context.db, viewer) : undefined,
+const originOf = ({ near }, savedFilter) => (near ? requireFilter({ near }) : savedFilter);
+
+async function pageOfQuoted(context, viewer, query, savedFilter) {
+  const [page, summary] = await Promise.all([
+    DealerListing.pageQuoted(context.db, viewer, query),
+    DealerListing.sumOpenQuotes(context.db, viewer),
   ]);
-  return { rows: await withCards(context, rows), next, badge, summary, now: viewer.now };
+  return { ...(await withListings(context, viewer, page, originOf(query, savedFilter))), summary };
 }
 
-export async function viewDealerListing(context, member, id) {
-  const viewer = viewerOf(context, member);
-  const [listing, photos, badge] = await Promise.all([
-    DealerListing.findDetail(context.db, viewer, id),
-    Photo.listOfListing(context.db, id),
-    countBadge(context, member),
+async function pageOfDone(context, viewer, query, savedFilter) {
+  const month = query.month ?? monthOf(viewer.now);
+  const period = boundsOfMonth(month);
+  const [page, sums] = await Promise.all([
+    DealerListing.pageDone(context.db, viewer, { ...query, period: query.month && period }),
+    DealerListing.sumDeals(context.db, viewer, period),
   ]);
-  const revisions = found(listing, 'Listing').quoteId
-    ? await QuoteRevision.listOfQuote(context.db, listing.quoteId)
-    : [];
-  return { listing, photos, revisions, badge, now: viewer.now };
+  const listed = await withListings(context, viewer, page, originOf(query, savedFilter));
+  return { ...listed, summary: { month, ...sums } };
+}
+
+const TABS = { new: pageOfNew, quoted: pageOfQuoted, done: pageOfDone };
+
+export async function viewTab(context, member, { tab, ...query }) {
+  const viewer = viewerOf(context, member);
+  const [page, badge] = await Promise.all([
+    TABS[tab](context, viewer, query, savedFilterOf(member)),
+    recallBadge(context, member),
+  ]);
+  return { ...page, badge, now: viewer.now };
+}
+
+/** The open quotes whose latest amount a colleague entered. They bind the dealership regardless. */
+export async function viewOpenQuotesOf(context, owner, memberId, cursor) {
+  const colleague = await Member.find(context.db, memberId);
+  found(colleague?.dealershipId === owner.dealershipId, 'Member');
+  return viewTab(context, owner, { tab: 'quoted', status: 'open', memberId, cursor });
+}
+
+/** `hasMovedBadge` says that this request has changed the badge since its session was read. */
+export async function viewDealerListing(context, member, listingId, { hasMovedBadge } = {}) {
+  const { db } = context;
+  const viewer = viewerOf(context, member);
+  const { dealershipId, now } = viewer;
+  const card = found(await DealerListing.findDetail(db, viewer, listingId), 'Listing');
+  const [photos, notes, revisions, requests, badge] = await Promise.all([
+    Photo.listOfListing(db, listingId),
+    card.noteCount ? Marks.listNotes(db, { listingId, dealershipId }) : [],
+    card.quoteId ? QuoteRevision.listOfQuote(db, card.quoteId) : [],
+    card.quoteId ? DealerRequest.listOwn(db, dealershipId, [listingId]) : [],
+    (hasMovedBadge ? countBadge : recallBadge)(context, member),
+  ]);
+  const distanceKm = distanceFrom(savedFilterOf(member))(card);
+  return { card, own: card, distanceKm, photos, notes, revisions, requests, badge, now };
+}
+
+/** A dealership's deals, of a month or of all time. Staff get everyone's, a month at a time. */
+export async function listDealsToExport({ db, clock }, { dealershipId }, query) {
+  const month = query.month ?? (dealershipId ? undefined : monthOf(clock.now()));
+  const period = month && boundsOfMonth(month);
+  return { month, deals: await DealExport.list(db, { dealershipId, period }) };
 }

@@ -1,6 +1,7 @@
 // Sends listings to the dealerships that buy them, and keeps them from all others.
 import { isMatch } from '@dealer-car-buying/rules/routing';
 import * as Announcement from '../../models/Announcement.js';
+import * as Badge from '../../models/Badge.js';
 import * as Dealership from '../../models/Dealership.js';
 import * as Listing from '../../models/Listing.js';
 import * as Routing from '../../models/Routing.js';
@@ -11,6 +12,9 @@ import { idsOf } from '../../utils/idsOf.js';
 // same moment still find each other, and none is routed a listing that has just ended.
 const lockRouting = (tx) => Announcement.takeSequence(tx.db);
 
+const noteMarketChange = async (tx, { id: listingId }, change) =>
+  Badge.noteMarketChange(tx.db, { version: await lockRouting(tx), listingId, change });
+
 export async function matchingDealershipIds({ db }, listing) {
   const candidates = await Dealership.listCandidates(db, listing);
   return idsOf(candidates.filter((dealership) => isMatch(listing, dealership)));
@@ -18,7 +22,7 @@ export async function matchingDealershipIds({ db }, listing) {
 
 /** Routes a listing at publish, and gives the ids of the dealerships that it reached. */
 export async function routeListing(tx, listing) {
-  await lockRouting(tx);
+  await noteMarketChange(tx, listing, 1);
   const dealershipIds = await matchingDealershipIds(tx, listing);
   await Routing.insert(tx.db, [listing.id], dealershipIds);
   return dealershipIds;
@@ -31,14 +35,15 @@ export async function routeOpenListings(tx, ...dealerships) {
   for (const dealership of dealerships) {
     const matches = listings.filter((listing) => isMatch(listing, dealership));
     await Routing.insert(tx.db, idsOf(matches), [dealership.id]);
+    await Badge.noteDealershipChange(tx.db, { dealershipId: dealership.id });
   }
 }
 
 /** Takes a listing that has ended out of every dealership's New tab. */
 export async function endRouting(tx, listing) {
-  await lockRouting(tx);
+  await noteMarketChange(tx, listing, -1);
   await Listing.update(tx.db, listing.id, { leavingNew: 1 });
-  tx.signal({ topic: 'listing', listingId: listing.id, hasEnded: true });
+  tx.signal({ topic: 'listing', listingId: listing.id, hasEnded: true, status: listing.status });
 }
 
 /** A listing that was not routed to a dealership does not exist for it. */

@@ -1,8 +1,18 @@
 // Writes members' notifications in the transaction of their cause.
 import { NOTIFICATION_KINDS } from '@dealer-car-buying/rules/notifications';
 import * as Announcement from '../../models/Announcement.js';
+import * as MemberFilter from '../../models/MemberFilter.js';
 import * as Notification from '../../models/Notification.js';
+import { idsOf } from '../../utils/idsOf.js';
+import { isHiddenBy, savedFilterOf } from './filters.js';
 import { mailDueAtFor } from './mailFallback.js';
+
+/** A filter that limits a member's alerts keeps quiet about the cars that it hides. */
+async function silenceFiltered({ db }, sequence, listing) {
+  const members = await MemberFilter.listLimitingAlerts(db, sequence);
+  const filtering = members.filter((member) => isHiddenBy(savedFilterOf(member), listing));
+  if (filtering.length) await Notification.silence(db, sequence, idsOf(filtering));
+}
 
 async function announce(tx, kind, listing, audience, details) {
   const sequence = await Announcement.insert(tx.db, {
@@ -12,13 +22,12 @@ async function announce(tx, kind, listing, audience, details) {
     ...NOTIFICATION_KINDS[kind].word(listing, details),
   });
   await Notification.insertForAudience(tx.db, { sequence, mailDueAt: mailDueAtFor(tx) }, audience);
+  if (kind === 'new_listing') await silenceFiltered(tx, sequence, listing);
   tx.signal({ topic: 'announcement' });
-  return sequence;
 }
 
-/** Resolves to the announcement's sequence number, if there was anyone to tell. */
 export async function announceToDealerships(tx, kind, listing, dealershipIds, details) {
-  if (dealershipIds.length) return announce(tx, kind, listing, { dealershipIds }, details);
+  if (dealershipIds.length) await announce(tx, kind, listing, { dealershipIds }, details);
 }
 
 export async function announceToMembers(tx, kind, listing, memberIds, details) {

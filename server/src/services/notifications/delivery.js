@@ -1,29 +1,52 @@
 // Writes notifications and hints to streams. Access and badges are read just before each write.
 import * as Announcement from '../../models/Announcement.js';
-import * as DealerListing from '../../models/DealerListing.js';
 import * as Notification from '../../models/Notification.js';
+import * as Waiting from '../../models/Waiting.js';
+import { recallBadges } from '../caches/badges.js';
+import { recallCards } from '../caches/cards.js';
+import { distanceFrom, savedFilterOf } from './filters.js';
 import { inSlices, keepAllowed } from './listeners.js';
 import { notePickedUp } from './mailFallback.js';
 
 const MAX_CATCH_UP = 100;
 
-/** Calls `write(stream, badge)` for each of the streams that still has access. */
+/** Calls `write(streams, badges)` for each slice of the streams that still have access. */
 export const writeToStreams = (context, streams, write) =>
   inSlices(streams, async (slice) => {
     const allowed = await keepAllowed(context, slice);
-    const memberIds = allowed.map(({ member }) => member.id);
-    const badges = await DealerListing.countBadges(context.db, memberIds, context.clock.now());
-    for (const stream of allowed) await write(stream, badges.get(stream.member.id));
+    const members = allowed.map(({ member }) => member);
+    if (allowed.length) await write(allowed, await recallBadges(context, members));
   });
 
+const isNewCar = ({ kind }) => kind === 'new_listing';
+
+/** Makes the function that gives a new car as a member's New would, or null if it is not there. */
+async function lookUpNewCars(context, streams, announcements) {
+  const listingIds = announcements.filter(isNewCar).map(({ listingId }) => listingId);
+  const memberIds = streams.map(({ member }) => member.id);
+  const now = context.clock.now();
+  const rows = listingIds.length
+    ? await Waiting.listAmongForMembers(context.db, memberIds, listingIds, now)
+    : [];
+  const cards = await recallCards(context, rows);
+  const indexes = new Map(rows.map(({ memberId, id }, index) => [memberId + id, index]));
+  return (member, listingId) => {
+    const index = indexes.get(member.id + listingId);
+    if (index === undefined) return null;
+    const card = cards[index];
+    return { card, own: rows[index], distanceKm: distanceFrom(savedFilterOf(member))(card), now };
+  };
+}
+
 /** Sends what the stream has not had yet, and tells whether that counts as picking it up. */
-function notify(stream, announcements, badge) {
+function notify(stream, notifications, badge, newCarOf) {
   const { channel, member } = stream;
-  for (const announcement of announcements) {
-    const { sequence: id, listingId } = announcement;
+  for (const notification of notifications) {
+    const { sequence: id, listingId, isSilent } = notification;
     if (id <= stream.lastId) continue;
-    if (member.notificationsEnabled) channel.notify(announcement, badge);
-    else channel.hint({ id, topic: 'listing', listingId }, badge);
+    const newCar = isNewCar(notification) ? newCarOf(member, listingId) : undefined;
+    if (member.notificationsEnabled && !isSilent) channel.notify(notification, badge, newCar);
+    else channel.hint({ id, topic: 'listing', listingId }, badge, newCar);
     stream.lastId = id;
   }
   return !stream.acknowledges && channel.isOpen();
@@ -37,30 +60,40 @@ export async function deliverAnnouncements(context, streams, range) {
   ]);
   const bySequence = new Map(announcements.map((each) => [each.sequence, each]));
   const byMember = new Map(streams.map(({ member }) => [member.id, []]));
-  for (const { memberId, sequence } of notifications) {
-    byMember.get(memberId)?.push(bySequence.get(sequence));
+  for (const { memberId, sequence, isSilent } of notifications) {
+    byMember.get(memberId)?.push({ ...bySequence.get(sequence), isSilent });
   }
 
   const pickedUpBy = [];
   const audience = streams.filter(({ member }) => byMember.get(member.id).length);
-  await writeToStreams(context, audience, (stream, badge) => {
-    if (notify(stream, byMember.get(stream.member.id), badge)) pickedUpBy.push(stream.member.id);
+  await writeToStreams(context, audience, async (slice, badges) => {
+    const newCarOf = await lookUpNewCars(context, slice, announcements);
+    for (const stream of slice) {
+      const { id } = stream.member;
+      if (notify(stream, byMember.get(id), badges.get(id), newCarOf)) pickedUpBy.push(id);
+    }
   });
   await notePickedUp(context, pickedUpBy, range);
 }
 
+async function welcomeOne(context, stream, badge, through) {
+  const memberId = stream.member.id;
+  // An id from the future was given out before the database was restored from a backup.
+  const after = Math.min(stream.lastId ?? through, through);
+  const range = { after, through, limit: MAX_CATCH_UP };
+  const missed = after < through ? await Notification.listLatest(context.db, memberId, range) : [];
+  const newCarOf = await lookUpNewCars(context, [stream], missed);
+  stream.lastId = after;
+  stream.channel.hint({ id: after, topic: 'connected' }, badge);
+  if (missed.length && notify(stream, missed, badge, newCarOf)) {
+    await notePickedUp(context, [memberId], { after: missed[0].sequence - 1, through });
+  }
+}
+
 /** Greets new streams, and sends each what it missed up to `through`, where live delivery goes on. */
 export const welcome = (context, streams, through) =>
-  writeToStreams(context, streams, async (stream, badge) => {
-    const memberId = stream.member.id;
-    // An id from the future was given out before the database was restored from a backup.
-    const after = Math.min(stream.lastId ?? through, through);
-    const range = { after, through, limit: MAX_CATCH_UP };
-    const missed =
-      after < through ? await Notification.listLatest(context.db, memberId, range) : [];
-    stream.lastId = after;
-    stream.channel.hint({ id: after, topic: 'connected' }, badge);
-    if (missed.length && notify(stream, missed, badge)) {
-      await notePickedUp(context, [memberId], { after: missed[0].sequence - 1, through });
+  writeToStreams(context, streams, async (slice, badges) => {
+    for (const stream of slice) {
+      await welcomeOne(context, stream, badges.get(stream.member.id), through);
     }
   });

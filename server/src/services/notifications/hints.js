@@ -1,41 +1,85 @@
-// Turns a burst of signals into the fewest silent hints that tell each screen to reload.
+// Turns a burst of signals into the fewest silent hints that keep each screen current. A hint that
+// says what changed costs the device no call.
+import * as DealerListing from '../../models/DealerListing.js';
 import * as Routing from '../../models/Routing.js';
 import { writeToStreams } from './delivery.js';
 
-export const HINTED_TOPICS = ['listing', 'read', 'thread', 'members'];
-
-const MAX_HINTS_PER_TOPIC = 5;
+const MAX_RELOADS_PER_TOPIC = 5;
 const STAFF = 'staff';
 
-/** Whom a signal concerns: members and dealerships by their ids, and the staff. */
-async function audiencesOf({ db }, { topic, listingId, memberId, dealershipId, hasEnded }) {
-  if (topic === 'read') return [memberId];
-  if (hasEnded) return [STAFF, ...(await Routing.listDealershipIds(db, listingId))];
-  return [STAFF, dealershipId];
+/**
+ * For each signal, the `[audience, hint]` pairs that it causes. An audience is a member's or a
+ * dealership's id, or the staff. No rival is in the audience of a raise.
+ */
+const HINTS = {
+  async listing({ db }, { listingId, dealershipId, isRaise, hasEnded, status }) {
+    const reload = { topic: 'listing', listingId };
+    if (!hasEnded)
+      return [
+        [STAFF, isRaise ? { ...reload, isRaise } : reload],
+        [dealershipId, reload],
+      ];
+    const hint = status ? { ...reload, hasEnded, status } : reload;
+    const routedIds = await Routing.listDealershipIds(db, listingId);
+    return [[STAFF, reload], ...routedIds.map((id) => [id, hint])];
+  },
+  async quoteCount({ db }, { listingId }) {
+    const counts = await DealerListing.listOtherQuoteCounts(db, listingId);
+    return counts.map(({ dealershipId, otherQuoteCount }) => [
+      dealershipId,
+      { topic: 'quoteCount', listingId, otherQuoteCount },
+    ]);
+  },
+  read: (_, { memberId, listingId, passed }) => [
+    [memberId, { topic: 'listing', ...(listingId && { listingId, isRead: true, passed }) }],
+  ],
+  marks: (_, { dealershipId, listingId }) => [[dealershipId, { topic: 'listing', listingId }]],
+  account: (_, { memberId }) => [[memberId, { topic: 'account' }]],
+  thread: (_, { phone }) => [[STAFF, { topic: 'thread', phone }]],
+  members: (_, { dealershipId }) => [STAFF, dealershipId].map((id) => [id, { topic: 'members' }]),
+};
+
+export const HINTED_TOPICS = Object.keys(HINTS);
+
+/** The last of each set of equal items, in order. */
+function withoutRepeats(items) {
+  const byValue = new Map();
+  for (const item of items) {
+    const value = JSON.stringify(item);
+    byValue.delete(value);
+    byValue.set(value, item);
+  }
+  return [...byValue.values()];
 }
 
-/** One hint for each listing or thread, or a single one that names none when there are many. */
-function coalesce(signals) {
-  const hintsOn = (topic, key) => {
-    const subjects = [...new Set(signals.map((signal) => signal[key]).filter(Boolean))];
-    if (subjects.length > MAX_HINTS_PER_TOPIC) return [{ topic }];
-    return subjects.map((subject) => ({ topic, [key]: subject }));
-  };
-  const members = signals.some(({ topic }) => topic === 'members') ? [{ topic: 'members' }] : [];
-  return [...hintsOn('listing', 'listingId'), ...hintsOn('thread', 'phone'), ...members];
+const needsReload = ({ topic, isRead, isRaise, hasEnded }) =>
+  topic !== 'quoteCount' && !isRead && !isRaise && !hasEnded;
+
+/** Many reloads on one topic become a single one that names no listing or phone. */
+function coalesce(hints) {
+  if (hints.length === 1) return hints;
+  const distinct = withoutRepeats(hints);
+  const reloads = distinct.filter(needsReload);
+  const isOneOfMany = (hint) =>
+    needsReload(hint) &&
+    reloads.filter(({ topic }) => topic === hint.topic).length > MAX_RELOADS_PER_TOPIC;
+  return withoutRepeats(distinct.map((hint) => (isOneOfMany(hint) ? { topic: hint.topic } : hint)));
 }
 
 export async function deliverHints(context, streams, signals) {
   const audiencesWith = ({ member }) => [member.id, member.dealershipId ?? STAFF];
   const byAudience = new Map(streams.flatMap(audiencesWith).map((audience) => [audience, []]));
-  for (const signal of signals) {
-    for (const audience of await audiencesOf(context, signal)) {
-      byAudience.get(audience)?.push(signal);
+  for (const signal of withoutRepeats(signals)) {
+    for (const [audience, hint] of await HINTS[signal.topic](context, signal)) {
+      byAudience.get(audience)?.push(hint);
     }
   }
-  const signalsFor = (stream) => audiencesWith(stream).flatMap((each) => byAudience.get(each));
-  const concerned = streams.filter((stream) => signalsFor(stream).length);
-  await writeToStreams(context, concerned, (stream, badge) => {
-    for (const hint of coalesce(signalsFor(stream))) stream.channel.hint(hint, badge);
+  const hintsFor = (stream) => audiencesWith(stream).flatMap((each) => byAudience.get(each));
+  const concerned = streams.filter((stream) => hintsFor(stream).length);
+  await writeToStreams(context, concerned, (slice, badges) => {
+    for (const stream of slice) {
+      const badge = badges.get(stream.member.id);
+      for (const hint of coalesce(hintsFor(stream))) stream.channel.hint(hint, badge);
+    }
   });
 }

@@ -3,7 +3,7 @@ import { setImmediate as yieldToRequests } from 'node:timers/promises';
 import { hasAccess } from '@dealer-car-buying/rules/roles';
 import * as Session from '../../models/Session.js';
 
-const STREAMS_PER_SLICE = 25;
+const STREAMS_PER_SLICE = 100;
 
 /** SQLite answers without yielding, so work on many streams goes in slices with requests between. */
 export async function inSlices(streams, work) {
@@ -14,10 +14,15 @@ export async function inSlices(streams, work) {
 }
 
 /** Those of the streams whose push token another member has since claimed. */
-export async function listDispossessed({ db }, streams) {
-  const pushTokens = streams.map(({ pushToken }) => pushToken).filter(Boolean);
-  const holders = await Session.listHolders(db, pushTokens);
-  return streams.filter(({ pushToken, member }) =>
+export async function listTakenOver({ db }, streams) {
+  const inDoubt = streams.filter(
+    ({ pushToken, member }) => pushToken && pushToken !== member.pushToken,
+  );
+  const holders = await Session.listHolders(
+    db,
+    inDoubt.map(({ pushToken }) => pushToken),
+  );
+  return inDoubt.filter(({ pushToken, member }) =>
     holders.some((holder) => holder.pushToken === pushToken && holder.memberId !== member.id),
   );
 }
@@ -25,14 +30,13 @@ export async function listDispossessed({ db }, streams) {
 /** Ends the streams that have lost access, and gives the rest, each with its member read afresh. */
 export async function keepAllowed(context, streams) {
   const tokenHashes = streams.map(({ member }) => member.tokenHash);
-  const [members, dispossessed] = await Promise.all([
-    Session.listMembers(context.db, tokenHashes),
-    listDispossessed(context, streams),
-  ]);
+  const members = await Session.listMembers(context.db, tokenHashes);
+  const byToken = new Map(members.map((member) => [member.tokenHash, member]));
   for (const stream of streams) {
-    const member = members.find(({ tokenHash }) => tokenHash === stream.member.tokenHash);
-    if (hasAccess(member) && !dispossessed.includes(stream)) stream.member = member;
+    const member = byToken.get(stream.member.tokenHash);
+    if (hasAccess(member)) stream.member = member;
     else stream.channel.end();
   }
+  for (const { channel } of await listTakenOver(context, streams)) channel.end();
   return streams.filter(({ channel }) => channel.isOpen());
 }

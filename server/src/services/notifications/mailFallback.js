@@ -1,11 +1,11 @@
 // Mails the notifications that no device of the member picked up in time.
 import { DAY, MINUTE, SECOND } from '@dealer-car-buying/rules/durations';
 import * as Allowance from '../../models/Allowance.js';
+import * as Badge from '../../models/Badge.js';
 import * as Counter from '../../models/Counter.js';
-import * as DealerListing from '../../models/DealerListing.js';
 import * as Member from '../../models/Member.js';
 import * as Notification from '../../models/Notification.js';
-import { viewerOf } from '../listings/badge.js';
+import { viewerOf } from '../caches/badges.js';
 import { notificationMail } from '../mail/mailWording.js';
 import { queueMail, wantsNotifications } from '../mail/outbox.js';
 
@@ -35,7 +35,7 @@ async function keepWorthMailing(tx, member, due) {
   if (!wantsNotifications(member)) return [];
   const viewer = viewerOf(tx, member);
   const listingIds = due.map(({ listingId }) => listingId);
-  const unreadIds = new Set(await DealerListing.filterUnread(tx.db, viewer, listingIds));
+  const unreadIds = new Set(await Badge.filterUnread(tx.db, viewer, listingIds));
   return due.filter(({ kind, listingId, choiceAt, createdAt }) => {
     if (createdAt + STALE_AFTER <= viewer.now) return false;
     if (kind === 'new_listing') return unreadIds.has(listingId);

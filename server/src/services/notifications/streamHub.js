@@ -6,7 +6,7 @@ import { Refusal } from '../../utils/errors.js';
 import { createWakeLoop } from '../../utils/wakeLoop.js';
 import { deliverAnnouncements, welcome } from './delivery.js';
 import { HINTED_TOPICS, deliverHints } from './hints.js';
-import { inSlices, keepAllowed, listDispossessed } from './listeners.js';
+import { inSlices, keepAllowed, listTakenOver } from './listeners.js';
 
 export const MAX_STREAMS_PER_MEMBER = 25;
 
@@ -100,7 +100,7 @@ export function createStreamHub(context) {
      * it has ended. The channel has `notify`, `hint`, `beat`, `end`, `isOpen` and `ended`.
      */
     async serve(stream) {
-      if ((await listDispossessed(context, [stream])).length) {
+      if ((await listTakenOver(context, [stream])).length) {
         throw new Refusal('forbidden', 'This push token now belongs to another account');
       }
       if (isClosed) throw new Refusal('unavailable');

@@ -1,7 +1,7 @@
-// A deal ends: the dealership completes it, or staff record that it fell through.
+// Staff record how a deal ended: the car changed hands, or it fell through.
 import * as Deal from '../../models/Deal.js';
 import * as Listing from '../../models/Listing.js';
-import { Refusal, found, requireSeen } from '../../utils/errors.js';
+import { Refusal, requireSeen } from '../../utils/errors.js';
 import { lockListing } from '../listings/lockListing.js';
 import { announceToDealerships } from '../notifications/announce.js';
 import { recordEvent } from '../recordEvent.js';
@@ -15,21 +15,6 @@ async function lockStandingDeal(tx, listingId) {
   if (deal.fellThroughAt) throw new Refusal('wrong_status', 'This deal has fallen through');
   return { listing, deal };
 }
-
-/** Resolves to the listing's id. Completing a deal twice changes nothing. */
-export const completeDeal = (context, member, dealId) =>
-  context.transact(async (tx) => {
-    const { listingId, dealershipId } = found(
-      await Deal.findOwn(tx.db, dealId, member.dealershipId),
-      'Deal',
-    );
-    const { deal } = await lockStandingDeal(tx, listingId);
-    if (deal.completedAt) return listingId;
-    await Deal.update(tx.db, dealId, { completedAt: tx.clock.now() });
-    await recordEvent(tx, member, 'completed', { listingId, dealershipId });
-    tx.signal({ topic: 'listing', listingId, dealershipId });
-    return listingId;
-  });
 
 export const recordFallThrough = (context, member, listingId, { reason, isCompleted }) =>
   context.transact(async (tx) => {

@@ -9,6 +9,7 @@ import { Refusal } from '../../utils/errors.js';
 import { recordAction } from '../actions.js';
 import { lockListing } from '../listings/lockListing.js';
 import { requireRouted } from '../listings/routing.js';
+import { announceToMembers } from '../notifications/announce.js';
 import { offersChanged } from '../sellers/sellerNews.js';
 
 const INACTIVE = { code: 'dealership_inactive' };
@@ -32,16 +33,16 @@ async function takeOfferNumber({ db }, request) {
   return Listing.countNewOffer(db, request.listingId);
 }
 
-/** Resolves to `{ isSaved }`, or to `{ refusal }` having written nothing. */
+/** Resolves to `{ isSaved, isRaise, colleagueIds }`, or to `{ refusal }` having written nothing. */
 async function placeOne(tx, listing, request) {
-  const { listingId, dealershipId, amount, action } = request;
+  const { listingId, dealershipId, memberId, amount, quoteLimit, action } = request;
   const quote = await Quote.findOwn(tx.db, request);
   // A request that was already saved, and only lost its reply, succeeds again.
   const isRepeat = quote?.amountUnderKey === amount;
   if (quote?.amountUnderKey && !isRepeat) return { refusal: KEY_REUSED };
 
   const now = tx.clock.now();
-  const refusal = !isRepeat && findQuoteRefusal({ listing, quote, amount, now });
+  const refusal = !isRepeat && findQuoteRefusal({ listing, quote, amount, now, quoteLimit });
   if (refusal) return { refusal };
   if (action && !(await recordAction(tx, action))) return { refusal: SETTLED };
   if (isRepeat) return { isSaved: false };
@@ -50,8 +51,11 @@ async function placeOne(tx, listing, request) {
   const offerNumber = isRaise ? quote.offerNumber : await takeOfferNumber(tx, request);
   const quoteId = await Quote.stand(tx.db, { ...request, offerNumber, now });
   await QuoteRevision.insert(tx.db, { ...request, quoteId, offerNumber, at: now });
-  tx.signal({ topic: 'listing', listingId, dealershipId });
-  return { isSaved: true };
+  tx.signal({ topic: 'listing', listingId, dealershipId, isRaise });
+  if (!isRaise) tx.signal({ topic: 'quoteCount', listingId });
+  const colleagueIds =
+    isRaise && quote.colleagueId ? await Quote.listColleagueIds(tx.db, quoteId, memberId) : [];
+  return { isSaved: true, isRaise, colleagueIds };
 }
 
 async function placeAll(tx, listingId, requests) {
@@ -63,6 +67,11 @@ async function placeAll(tx, listingId, requests) {
     outcomes.push(isActive ? await placeOne(tx, listing, request) : { refusal: INACTIVE });
   }
   if (outcomes.some(({ isSaved }) => isSaved)) await offersChanged(tx, listing);
+  // Announcements take the last lock, so they come after the seller's menu.
+  for (const [index, { colleagueIds = [] }] of outcomes.entries()) {
+    const { memberName, amount } = requests[index];
+    await announceToMembers(tx, 'colleague_raised', listing, colleagueIds, { memberName, amount });
+  }
   return outcomes;
 }
 
@@ -74,11 +83,12 @@ export async function placeQuote(
   { amount, idempotencyKey = null, action },
 ) {
   await requireRouted(context, member, listingId);
-  const { id: memberId, dealershipId } = member;
-  const { refusal } = await context.batchQuotes(
+  const { id: memberId, displayName: memberName, dealershipId, quoteLimit } = member;
+  const { refusal, isRaise } = await context.batchQuotes(
     listingId,
-    { listingId, dealershipId, memberId, amount, idempotencyKey, action },
+    { listingId, dealershipId, memberId, memberName, quoteLimit, amount, idempotencyKey, action },
     (requests) => context.transact((tx) => placeAll(tx, listingId, requests)),
   );
   if (refusal) throw new Refusal(refusal.code, refusal.message);
+  return { isRaise };
 }

@@ -1,12 +1,14 @@
 // What the simulation can do to a listing. Any action may be refused, but none may fail.
 import assert from 'node:assert/strict';
-import { HOUR } from '@dealer-car-buying/rules/durations';
+import { HOUR, MINUTE } from '@dealer-car-buying/rules/durations';
+import { parse } from 'csv-parse/sync';
 import { dealerPath, staffPath } from '../support.js';
+import { wordsOf } from './sealed.js';
 
 async function attempt(client, ...call) {
   const { status, body } = await client.request(...call);
   assert.ok(status < 500, `${call[0]} ${call[1]} got ${status}`);
-  client.replies?.push(body);
+  client.replies?.push(Buffer.isBuffer(body) ? parse(body, { bom: true }).flat() : body);
   return status === 200 ? body : null;
 }
 
@@ -49,6 +51,26 @@ async function deactivate({ market, dealer, roll }) {
   if (isChanged && dealer.inactive !== 'closed') dealer.inactive = status;
 }
 
+const byDealer = ({ dealer, listing }, action, body) =>
+  attempt(dealer, 'post', dealerPath(listing, action), body);
+
+function star({ dealer, listing }) {
+  dealer.starredIds.add(listing.id);
+  return attempt(dealer, 'put', dealerPath(listing, 'star'));
+}
+
+function reportProblem({ dealer, listing }) {
+  const problem = { reason: 'other', note: wordsOf(dealer) };
+  return listing.deal && attempt(dealer, 'post', `/deals/${listing.deal.id}/problems`, problem);
+}
+
+function nearClosing({ market, listing }) {
+  market.clock.advance(
+    Math.max(0, Date.parse(listing.closesAt) - 30 * MINUTE - market.clock.now()),
+  );
+  return market.runJobs();
+}
+
 /** Each is `[weight, run]`, where `run` takes `{ market, dealer, listing, ledger, roll }`. */
 export const ACTIONS = {
   quote: [20, (scene) => quote(scene)],
@@ -64,15 +86,25 @@ export const ACTIONS = {
       listing.deal && attempt(dealer, 'post', `/deals/${listing.deal.id}/complete`),
   ],
   pass: [1, ({ dealer, listing }) => attempt(dealer, 'put', dealerPath(listing, 'pass'))],
+  star: [3, star],
+  note: [2, (scene) => byDealer(scene, 'notes', { body: wordsOf(scene.dealer) })],
+  askToWithdraw: [
+    1,
+    (scene) => byDealer(scene, 'withdrawal-request', { note: wordsOf(scene.dealer) }),
+  ],
+  reportProblem: [2, reportProblem],
+  nearClosing: [2, nearClosing],
   deactivate: [1, deactivate],
   wait: [3, ({ market, roll }) => market.clock.advance((roll % 30) * HOUR)],
   runJobs: [5, ({ market }) => market.runJobs()],
 };
 
-/** What a dealer's app fetches to show its three tabs and one listing. */
+const TAB_PATHS = ['new', 'quoted', 'done'].map((tab) => `/listings?tab=${tab}`);
+
+/** What a dealer's app fetches to show its three tabs, its shortlist, its export and one listing. */
 export const lookAround = (dealer, listing) =>
   Promise.all(
-    [dealerPath(listing), ...['new', 'quoted', 'done'].map((tab) => `/listings?tab=${tab}`)].map(
-      (path) => attempt(dealer, 'get', path),
+    [dealerPath(listing), ...TAB_PATHS, '/listings?starred=true', '/deals.csv'].map((path) =>
+      attempt(dealer, 'get', path),
     ),
   );

@@ -9,8 +9,14 @@ const KNOWN_FIELDS = new Set(
    colour keyCount serviceHistory regoExpiry conditionNotes ppsrResult ppsrDate
    photos width height url cardUrl myQuote amount updatedAt revisions memberName at
    deal acceptedAt completedAt fellThroughAt seller name phone
-   kind topic listingId title body`.split(/\s+/),
+   financeOwing writtenOff sellerConditionWords distanceKm hiddenCount month count total
+   starred note noteCount notes withdrawn pricePaid stockNumber fields passId
+   requests withdrawalRequest problem reason resolvedAt outcome answer
+   kind topic listingId title body listing isRead hasEnded`.split(/\s+/),
 );
+
+/** What a dealership writes in a note or a request, so that it can be traced. */
+export const wordsOf = ({ dealership }) => `written by ${dealership.id}`;
 
 function textOf(message) {
   return JSON.stringify(message, function check(field, value) {
@@ -18,8 +24,8 @@ function textOf(message) {
       !field || Array.isArray(this) || KNOWN_FIELDS.has(field),
       `a dealer was sent "${field}"`,
     );
-    // The sum of a dealership's own quotes may equal a rival's amount by chance.
-    return field === 'openTotal' ? undefined : value;
+    // A sum of a dealership's own quotes may equal a rival's amount by chance.
+    return ['openTotal', 'total'].includes(field) ? undefined : value;
   });
 }
 
@@ -40,6 +46,8 @@ export function assertSealed(messages, { dealershipId, listings, isReleased }) {
   // Joined up, 19,250 and 0491 570 006 are found however they were written.
   const text = textOf(messages).replace(/(?<=\d)[, ](?=\d{3})/g, '');
   const figures = new Set(text.match(/\b\d{5}\b/g)?.map(Number));
+  for (const [, author] of text.matchAll(/written by ([\w-]+)/g))
+    assert.equal(author, dealershipId, "a dealer was sent a rival's note");
   assert.doesNotMatch(text, /offer \d/i, 'a dealer was sent an offer number');
   for (const listing of listings) {
     for (const secret of secretsOf(listing, dealershipId, isReleased(listing)))
@@ -49,4 +57,11 @@ export function assertSealed(messages, { dealershipId, listings, isReleased }) {
         assert.ok(!figures.has(amount), `a dealer was sent a rival's amount, ${amount}`);
     }
   }
+}
+
+/** Checks that every card among the messages is starred only if the dealership ever starred it. */
+export function assertOwnStars(messages, starredIds) {
+  const cards = messages.flatMap((message) => message.items ?? message.listing ?? message);
+  for (const { id } of cards.filter(({ starred }) => starred))
+    assert.ok(starredIds.has(id), "a dealer was sent a rival's star");
 }

@@ -40,5 +40,7 @@ describeOnBothDatabases('a simulated market', ({ start }) => {
     test.diagnostic(`${simulation.cars.length} listings, ${kinds.length} timeline entries`);
     for (const kind of ['raised', 'accepted', 'expired', 'withdrawn', 'quote_withdrawn'])
       assert.ok(kinds.includes(kind), `the run never reached "${kind}"`);
+    for (const kind of ['new_listing', 'closing_soon', 'lost'])
+      assert.ok(simulation.kindsChecked.has(kind), `no "${kind}" was checked for leaks`);
   });
 });

@@ -1,0 +1,40 @@
+// Deals as a spreadsheet, for a dealership's books and for the operator's.
+import { dayOf } from '@dealer-car-buying/rules/months';
+import { toCsv } from '../utils/csv.js';
+
+const field = (name) => (deal) => deal[name];
+const day = (name) => (deal) => deal[name] && dayOf(deal[name]);
+
+function statusOf({ fellThroughAt, completedAt }) {
+  if (fellThroughAt) return 'Fell through';
+  return completedAt ? 'Completed' : 'To complete';
+}
+
+const DEALER_COLUMNS = {
+  Won: day('acceptedAt'),
+  Status: statusOf,
+  Registration: field('registration'),
+  State: field('state'),
+  VIN: field('vin'),
+  Year: field('year'),
+  Make: field('make'),
+  Model: field('model'),
+  Variant: field('variant'),
+  'Odometer km': field('odometerKm'),
+  'Asking price': field('askingPrice'),
+  'Accepted quote': field('amount'),
+  'Price paid': field('pricePaid'),
+  'Stock number': field('stockNumber'),
+  'Quoted by': field('memberName'),
+  Completed: day('completedAt'),
+};
+
+const STAFF_COLUMNS = {
+  Dealership: field('dealershipName'),
+  Licence: field('licenceNumber'),
+  ...DEALER_COLUMNS,
+};
+
+export const presentOwnDeals = (deals) => toCsv(DEALER_COLUMNS, deals);
+
+export const presentAllDeals = (deals) => toCsv(STAFF_COLUMNS, deals);
