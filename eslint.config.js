@@ -13,7 +13,7 @@ const zones = (root, forbidden) =>
     from: others.map((other) => `${root}/${other}`),
   }));
 
-const HTTP_LAYERS = ['routes', 'controllers', 'middleware'];
+const HTTP_LAYERS = ['routes', 'gateways', 'controllers', 'middleware'];
 const VIEW_LAYERS = ['navigation', 'screens'];
 
 const IMPORT_ZONES = [
@@ -22,8 +22,9 @@ const IMPORT_ZONES = [
   { target: './app/src', from: './server' },
   ...zones('./server/src', {
     routes: ['services', 'models', 'db', 'jobs'],
+    gateways: ['routes', 'controllers', 'models', 'db', 'jobs'],
     controllers: ['routes', 'models', 'db', 'jobs'],
-    middleware: ['routes', 'controllers', 'models', 'db', 'jobs'],
+    middleware: ['routes', 'gateways', 'controllers', 'models', 'db', 'jobs'],
     presenters: [...HTTP_LAYERS, 'services', 'models', 'db', 'jobs'],
     jobs: [...HTTP_LAYERS, 'models', 'db'],
     services: [...HTTP_LAYERS, 'presenters', 'jobs', 'adapters', 'db'],

@@ -31,7 +31,8 @@ export const TEXT_STATUS_LABELS = {
 export function shownStatus({ direction, status, attempts, unconfirmed }) {
   if (direction === 'in') return 'received';
   if (status !== 'sent') return status;
-  return attempts ? (unconfirmed ?? 'sent') : 'not_sent';
+  if (!attempts) return 'not_sent';
+  return ['on_phone', 'unknown'].includes(unconfirmed) ? unconfirmed : 'sent';
 }
 
 export const canSendAgain = (status) => status === 'failed' || status === 'unknown';

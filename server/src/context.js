@@ -4,15 +4,17 @@ import { createClock } from './adapters/clock.js';
 import { createImages } from './adapters/images.js';
 import { createMailer } from './adapters/mail.js';
 import { createPhotoStore } from './adapters/photoStore/index.js';
-import { createSmsGateway } from './adapters/sms/index.js';
+import { createSpool } from './adapters/spool.js';
 import { createWorkers } from './adapters/workers.js';
 import { openDatabase } from './db/openDatabase.js';
 import { openSignals } from './db/signals.js';
 import { transact } from './db/transact.js';
+import { connectGateway } from './gateways/index.js';
 import { createCaches } from './services/caches/index.js';
 import { createStreamHub } from './services/notifications/streamHub.js';
 import { createRequestRates } from './services/operations/requestRates.js';
 import { createServerState } from './services/operations/serverState.js';
+import { createSending, finishSending } from './services/sms/handOver.js';
 import { createBatches } from './utils/batches.js';
 import { createLog } from './utils/log.js';
 
@@ -31,16 +33,19 @@ export async function openContext(settings, overrides = {}) {
     clock: createClock(log),
     signals: await openSignals(settings.DATABASE_URL, log),
     workers,
-    images: createImages(workers),
+    images: createImages(),
+    spool: createSpool(settings),
     photoStore: createPhotoStore(settings),
     mailer: createMailer(settings),
-    sms: createSmsGateway(settings),
+    sms: connectGateway(settings),
     // What this process remembers. Each is explained where it is used, and safe to lose.
     unmailedCodes: new LRUCache({ max: 1000 }),
     caches: createCaches(),
     openCards: new LRUCache({ max: 20_000 }),
     badges: new LRUCache({ max: 20_000 }),
     batchQuotes: createBatches(QUOTES_A_BATCH),
+    sending: createSending(),
+    phonesBeingRead: new Map(),
     requestRates: createRequestRates(),
     serverState: createServerState(),
     transact: (work) => transact(context, work),
@@ -51,9 +56,9 @@ export async function openContext(settings, overrides = {}) {
   return context;
 }
 
-export async function closeContext({ db, mailer, signals, streams, workers }) {
-  await streams.close();
+export async function closeContext({ db, images, mailer, sending, signals, streams, workers }) {
+  await Promise.all([streams.close(), finishSending(sending)]);
   mailer?.close();
-  await Promise.all([signals.close(), workers.close()]);
+  await Promise.all([signals.close(), workers.close(), images.close()]);
   await db.destroy();
 }

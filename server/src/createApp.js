@@ -16,6 +16,7 @@ export function createApp(context) {
   app.set('trust proxy', context.settings.TRUST_PROXY);
   app.disable('x-powered-by');
   app.locals.routes = ROUTES;
+  app.locals.spool = context.spool;
   app.use(logRequests(context.log), noticeProxy(context), browserRules(context.settings));
   app.use(refuseOldApps(context.settings));
   mountRoutes(app, context, ROUTES);

@@ -4,8 +4,3 @@ import bcrypt from 'bcryptjs';
 export const hashPassword = ({ password, cost }) => bcrypt.hashSync(password, cost);
 
 export const checkPassword = ({ password, hash }) => bcrypt.compareSync(password, hash);
-
-export async function decodeHeic(buffer) {
-  const { default: decode } = await import('heic-decode');
-  return decode({ buffer });
-}

@@ -1,4 +1,4 @@
-// Runs the slow JavaScript (bcrypt, HEIC decoding) off the thread that answers requests.
+// Runs bcrypt off the thread that answers requests.
 import { Tinypool } from 'tinypool';
 
 const PASSWORD_COST = 11;
@@ -14,7 +14,6 @@ export function createWorkers({ passwordCost = PASSWORD_COST } = {}) {
     hashPassword: (password) =>
       pool.run({ password, cost: passwordCost }, { name: 'hashPassword' }),
     checkPassword: (password, hash) => pool.run({ password, hash }, { name: 'checkPassword' }),
-    decodeHeic: (bytes) => pool.run(bytes, { name: 'decodeHeic' }),
     close: () => pool.destroy(),
   };
 }

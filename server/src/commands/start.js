@@ -2,6 +2,7 @@
 import { startServer } from '../../server.js';
 import { readSettings } from '../config/settings.js';
 import { createFirstAdminLink } from '../services/accounts/firstAdmin.js';
+import { listSetupWarnings } from '../services/sms/warnings.js';
 import { stopOnSignal } from './stopOnSignal.js';
 
 export async function run() {
@@ -9,5 +10,6 @@ export async function run() {
   stopOnSignal(stop);
   const link = await createFirstAdminLink(context);
   console.log(`Dealer Car Buying is at ${context.publicUrl}/app/`);
+  for (const { message } of listSetupWarnings(context)) console.log(message);
   if (link) console.log(`Create the first admin here (works once, for 1 hour):\n${link}`);
 }

@@ -16,7 +16,7 @@ export function sendJpeg(response, bytes) {
 export async function upload(context, { member, params, headers, request }) {
   const [file] = request.files ?? [];
   if (!file) refuseFields({ photo: 'Send the picture as the multipart field "photo"' });
-  const sent = { bytes: file.buffer, idempotencyKey: headers['idempotency-key'] };
+  const sent = { picture: file.path, idempotencyKey: headers['idempotency-key'] };
   return presentUpload(await addPhoto(context, member, params.id, sent));
 }
 

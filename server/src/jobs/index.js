@@ -13,11 +13,29 @@ import { eraseDormantSellers, finishErasures } from '../services/operations/eras
 import { forgetRequestCounts, shareRequestCounts } from '../services/operations/requestRates.js';
 import { remindOfDeals } from '../services/quotes/remindOfDeals.js';
 import { remindOfClosing } from '../services/quotes/remindOfClosing.js';
-import { readStoredTexts } from '../services/sellers/inbox.js';
+import {
+  forgetExpectedMessages,
+  reportLostPictureMessage,
+} from '../services/sellers/lostPictures.js';
 import { sendDueMenus, sendDueReminders } from '../services/sellers/menus.js';
 import { sendQueuedTexts } from '../services/sellers/outbox.js';
+import { readStoredPictureMessages, readStoredTexts } from '../services/sellers/readTexts.js';
+import { watchGateways } from '../services/sms/watchGateways.js';
 
 export const JOBS = [
+  { name: 'watch the gateway', everyMs: 5 * SECOND, runsWhileHeld: true, run: watchGateways },
+  {
+    name: 'report lost pictures',
+    everyMs: SECOND,
+    wakeOn: ['inbox'],
+    run: reportLostPictureMessage,
+  },
+  {
+    name: 'read picture messages',
+    everyMs: SECOND,
+    wakeOn: ['inbox'],
+    run: readStoredPictureMessages,
+  },
   { name: 'read texts', everyMs: SECOND, wakeOn: ['inbox'], run: readStoredTexts },
   { name: 'send menus', everyMs: SECOND / 2, wakeOn: ['menu'], run: sendDueMenus },
   { name: 'send reminders', everyMs: SECOND, run: sendDueReminders },
@@ -26,6 +44,8 @@ export const JOBS = [
   { name: 'clear ended listings from New', everyMs: SECOND, run: clearEndedFromNew },
   { name: 'remind of closing cars', everyMs: SECOND, run: remindOfClosing },
   { name: 'remind of deals', everyMs: SECOND, run: remindOfDeals },
+  { name: 'forget expected pictures', everyMs: HOUR, run: forgetExpectedMessages },
+  { name: 'remove abandoned uploads', everyMs: HOUR, run: ({ spool }) => spool.removeAbandoned() },
   { name: 'forget old routings', everyMs: HOUR, run: forgetOldRoutings },
   { name: 'answer reset requests', everyMs: SECOND, run: answerResetRequest },
   { name: 'mail missed notifications', everyMs: SECOND, run: mailMissedNotifications },

@@ -51,6 +51,7 @@ export async function removePictures(db, phone) {
 /** Resolves to how many texts went. An opt-out stays, on an otherwise empty thread. */
 export async function removeThread(db, { phone, canText, optedOut, consentAt, lastAt }) {
   await db.deleteFrom('tasks').where('phone', '=', phone).execute();
+  await db.deleteFrom('expectedMessages').where('phone', '=', phone).execute();
   const texts = await db.deleteFrom('smsMessages').where('phone', '=', phone).executeTakeFirst();
   await db.deleteFrom('threads').where('phone', '=', phone).execute();
   if (optedOut)

@@ -1,22 +1,28 @@
 // Texts in both directions. Unread ones are the inbox, and queued ones the outbox.
+import { urgencyOfKind } from '@dealer-car-buying/rules/textDelivery';
 import { sql } from 'kysely';
 import { v7 as newId } from 'uuid';
+import { raiseUrgency } from './Outbox.js';
 
 const SHOWN_COUNT = 100;
 
 const hasStatus = (status, table = 'm') => sql`${sql.ref(`${table}.status`)} = ${sql.lit(status)}`;
-const wentOut = sql`m.status in ('sent', 'delivered')`;
+// A text that the gateway has been given may reach its phone before the gateway answers us.
+const wentOut = sql`(m.status in ('sent', 'delivered') or (m.status = 'queued' and m.copies > 0))`;
 
 const textsOf = (db, phone) => db.selectFrom('smsMessages as m').where('m.phone', '=', phone);
 const latestOf = (db, phone) => textsOf(db, phone).selectAll('m').orderBy('m.position', 'desc');
 const firstOf = (query) => query.limit(1).executeTakeFirst();
 
-export const insert = (db, values) =>
-  db
+export async function insert(db, values) {
+  const urgency = values.urgency ?? urgencyOfKind(values.kind);
+  if (values.status === 'queued') await raiseUrgency(db, values.phone, urgency);
+  return db
     .insertInto('smsMessages')
-    .values({ id: newId(), ...values })
+    .values({ id: newId(), ...values, urgency })
     .returningAll()
     .executeTakeFirst();
+}
 
 export const find = (db, id) =>
   db.selectFrom('smsMessages').selectAll().where('id', '=', id).executeTakeFirst();
@@ -61,15 +67,28 @@ export const findNextUnread = (db, phone) =>
     textsOf(db, phone).selectAll().where(hasStatus('unread')).orderBy('m.at').orderBy('m.position'),
   );
 
-export const listPhonesWithUnread = (db, now, limit) =>
+/** Makes a text that is still unread due at once. */
+export const endWait = (db, id, dueAt) =>
   db
+    .updateTable('smsMessages')
+    .set({ dueAt })
+    .where('id', '=', id)
+    .where(hasStatus('unread', 'smsMessages'))
+    .execute();
+
+/** `hasPictures` picks the phones that have pictures yet to be opened, or the others. */
+export function listPhonesWithUnread(db, now, { hasPictures, limit }) {
+  const withPictures = db.selectFrom('smsPictures').select('phone').where('raw', 'is not', null);
+  return db
     .selectFrom('smsMessages as m')
     .select('m.phone')
     .where(hasStatus('unread'))
+    .where('m.phone', hasPictures ? 'in' : 'not in', withPictures)
     .groupBy('m.phone')
     .having(sql`max(m."dueAt")`, '<=', now)
     .limit(limit)
     .execute();
+}
 
 /** The first text that asked the standing question and really went out. */
 export const findQuestion = (db, { phone, questionPosition }) =>
@@ -116,26 +135,6 @@ export const cancelQueued = (db, phone, values = {}) =>
     .where((eb) => eb.and({ phone, ...values }))
     .returning('body')
     .execute();
-
-/** Due texts that are first in line for their phone, leaving out phones with a text still unread. */
-export function listSendable(db, now, limit) {
-  const others = (status) =>
-    db
-      .selectFrom('smsMessages as other')
-      .select('other.position')
-      .whereRef('other.phone', '=', 'm.phone')
-      .where(hasStatus(status, 'other'));
-  return db
-    .selectFrom('smsMessages as m')
-    .select(['m.id', 'm.phone', 'm.kind', 'm.listingId'])
-    .where(hasStatus('queued'))
-    .where('m.dueAt', '<=', now)
-    .where(sql`not exists ${others('queued').whereRef('other.position', '<', 'm.position')}`)
-    .where(sql`not exists ${others('unread')}`)
-    .orderBy('m.dueAt')
-    .limit(limit)
-    .execute();
-}
 
 export async function oldestQueuedAt(db) {
   const { storedAt } = await db

@@ -18,14 +18,16 @@ export const find = (db, id) => converted(db).where('id', '=', id).executeTakeFi
 export const listOfPhone = (db, phone) =>
   converted(db).where('phone', '=', phone).orderBy('id').execute();
 
-export const findRaw = (db, messageId) =>
+export const listRawIds = (db, messageId) =>
   db
     .selectFrom('smsPictures')
-    .select(['id', 'raw'])
+    .select('id')
     .where('messageId', '=', messageId)
     .where('raw', 'is not', null)
-    .limit(1)
-    .executeTakeFirst();
+    .execute();
+
+export const findRaw = (db, id) =>
+  db.selectFrom('smsPictures').select('raw').where('id', '=', id).executeTakeFirst();
 
 /** Swaps a picture's raw bytes for its stored files, unless another process already has. */
 export const replaceRaw = (db, id, stored) =>
@@ -36,6 +38,10 @@ export const replaceRaw = (db, id, stored) =>
     .where('raw', 'is not', null)
     .returning('id')
     .executeTakeFirst();
+
+/** Gives up on a text's pictures that have yet to be opened. */
+export const dropRaw = (db, messageId) =>
+  db.updateTable('smsPictures').set({ raw: null }).where('messageId', '=', messageId).execute();
 
 /** Files a text's pictures under the thread's enquiry, and gives their storage keys. */
 export const fileUnder = (db, messageId, { enquiry, listingId }) =>

@@ -2,6 +2,7 @@
 import { ENQUIRY_LIFE, STAFF_REASONS } from '@dealer-car-buying/rules/conversation';
 import { carTitle } from '@dealer-car-buying/rules/formats';
 import { statusAt } from '@dealer-car-buying/rules/lifecycle';
+import { shownStatus } from '@dealer-car-buying/rules/textDelivery';
 import { pick } from '../utils/pick.js';
 import { presentPage, toIso } from './common.js';
 
@@ -57,7 +58,7 @@ const presentPicture = ({ id, width, height }) => ({
 const presentMessage = (message, pictures) => ({
   ...pick(message, ['id', 'direction', 'body', 'listingId', 'authorName']),
   at: toIso(message.at),
-  status: message.direction === 'in' ? 'received' : message.status,
+  status: shownStatus(message),
   practice: Boolean(message.practice),
   pictures: pictures.filter(({ messageId }) => messageId === message.id).map(presentPicture),
 });
@@ -86,5 +87,6 @@ export const presentThread = ({ thread, messages, pictures, listings, choices, p
 
 export const presentStatus = (status) => ({
   ...pick(status, ['smsGateway', 'receivesPictures', 'mailConfigured', 'mailFailing']),
+  ...pick(status, ['pictureNumber', 'warnings']),
   textsWaitingSince: toIso(status.textsWaitingSince),
 });

@@ -1,13 +1,14 @@
 // The whole HTTP API as one table. Express, the OpenAPI description and the tests all read it.
+import { gatewayRoutes } from '../gateways/index.js';
 import { actionRoutes } from './actionRoutes.js';
 import { authRoutes } from './authRoutes.js';
 import { dealerRoutes } from './dealerRoutes.js';
 import { dealershipRoutes } from './dealershipRoutes.js';
+import { deliveryRoutes } from './deliveryRoutes.js';
 import { notificationRoutes } from './notificationRoutes.js';
 import { photoRoutes } from './photoRoutes.js';
 import { placeRoutes } from './placeRoutes.js';
 import { privacyRoutes } from './privacyRoutes.js';
-import { smsRoutes } from './smsRoutes.js';
 import { staffListingRoutes } from './staffListingRoutes.js';
 import { systemRoutes } from './systemRoutes.js';
 import { teamRoutes } from './teamRoutes.js';
@@ -24,7 +25,8 @@ export const ROUTES = [
   ...staffListingRoutes,
   ...placeRoutes,
   ...threadRoutes,
-  ...smsRoutes,
+  ...deliveryRoutes,
+  ...gatewayRoutes,
   ...privacyRoutes,
   ...systemRoutes,
 ];

@@ -2,7 +2,7 @@
 import { PHOTO_COUNT } from '@dealer-car-buying/rules/limits';
 import { z } from 'zod';
 import * as photos from '../controllers/photoController.js';
-import { readPhotos } from '../middleware/bodies.js';
+import { readPhotos } from '../middleware/uploads.js';
 import { id, idParams, retryHeaders, photoSize } from '../utils/schemas.js';
 import { routesWith } from './mountRoutes.js';
 

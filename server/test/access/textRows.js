@@ -1,4 +1,5 @@
 // Who may call the routes about sellers' texts. No member's token opens a gateway's route.
+import * as SmsMessage from '../../src/models/SmsMessage.js';
 import { createClient } from '../support/client.js';
 import { WEBHOOK_SECRET, photoForm, sampleJpeg, samplePhone } from '../support/market.js';
 import { ADMINS, STAFF, always } from './scene.js';
@@ -20,11 +21,20 @@ async function newThread(scene) {
 
 const onThread = (body) => async (scene) => ({ phone: (await newThread(scene)).phone, body });
 
+async function onTextInDoubt(scene) {
+  const { id } = (await newThread(scene)).messages.at(-1);
+  await SmsMessage.update(scene.context.db, id, { attempts: 2, unconfirmed: 'unknown' });
+  return { id };
+}
+
 export const TEXT_ROWS = {
   'POST /sms/inbound': [GATEWAY_ONLY],
   'POST /sms/kannel': [GATEWAY_ONLY],
   'GET /sms/kannel/receipt': [GATEWAY_ONLY],
   'POST /sms/android': [GATEWAY_ONLY],
+  'POST /sms/mm7': [GATEWAY_ONLY],
+  'POST /staff/texts/:id/send-again': [STAFF, onTextInDoubt],
+  'POST /staff/texts/:id/confirm': [STAFF, onTextInDoubt],
 
   'POST /staff/sellers/erase': [
     ADMINS,

@@ -27,8 +27,8 @@ async function findEarlierUpload(tx, listingId, idempotencyKey) {
 }
 
 /** A repeat of an `idempotencyKey` resolves to the photo that it added the first time. */
-export async function addPhoto(context, member, listingId, { bytes, idempotencyKey }) {
-  const stored = await storePhotoFiles(context, bytes);
+export async function addPhoto(context, member, listingId, { picture, idempotencyKey }) {
+  const stored = await storePhotoFiles(context, picture);
   try {
     const photo = await context.transact(
       async (tx) =>

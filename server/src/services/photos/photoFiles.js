@@ -6,9 +6,9 @@ const SIZES = ['card', 'large'];
 
 const fileKey = (storageKey, size) => `${storageKey}-${size}.jpg`;
 
-/** Stores an upload's sizes, and resolves to `{ storageKey, width, height }`. */
-export async function storePhotoFiles({ images, photoStore }, bytes) {
-  const { width, height, ...sizes } = await images.makeSizes(bytes);
+/** Stores the sizes of a picture, given as its bytes or its file, and resolves to `{ storageKey, width, height }`. */
+export async function storePhotoFiles({ images, photoStore }, picture) {
+  const { width, height, ...sizes } = await images.makeSizes(picture);
   const storageKey = randomUUID();
   await Promise.all(SIZES.map((size) => photoStore.put(fileKey(storageKey, size), sizes[size])));
   return { storageKey, width, height };

@@ -7,6 +7,7 @@ import * as SmsPicture from '../../models/SmsPicture.js';
 import * as StaffThread from '../../models/StaffThread.js';
 import * as Thread from '../../models/Thread.js';
 import { found } from '../../utils/errors.js';
+import { listGatewayWarnings } from '../sms/warnings.js';
 
 const SLOW_OUTBOX = 2 * MINUTE;
 
@@ -33,11 +34,14 @@ export async function viewThread({ db, clock }, phone) {
   return { thread, messages, pictures, listings, choices, photos, now };
 }
 
-export async function viewStatus({ db, clock, settings, sms, mailer }) {
+export async function viewStatus(context) {
+  const { db, clock, settings, sms, mailer } = context;
   const queuedAt = await SmsMessage.oldestQueuedAt(db);
   return {
     smsGateway: settings.SMS_GATEWAY,
     receivesPictures: sms.receivesPictures,
+    pictureNumber: settings.SMS_PICTURE_NUMBER ?? null,
+    warnings: await listGatewayWarnings(context),
     mailConfigured: Boolean(mailer),
     mailFailing: await Mail.isFailing(db, clock.now()),
     textsWaitingSince: queuedAt && clock.now() - queuedAt > SLOW_OUTBOX ? queuedAt : null,

@@ -1,26 +1,37 @@
-// Hands queued texts to the gateway, one at a time for each phone, and records what became of them.
-import { DAY, SECOND } from '@dealer-car-buying/rules/durations';
+// Hands queued texts to the gateway: the most urgent first, and one at a time for each phone.
+import { setTimeout as delay } from 'node:timers/promises';
+import { DAY, MINUTE, SECOND } from '@dealer-car-buying/rules/durations';
 import { isQuotingOpen } from '@dealer-car-buying/rules/quotes';
+import { URGENCY } from '@dealer-car-buying/rules/textDelivery';
 import * as Menu from '../../models/Menu.js';
+import * as Outbox from '../../models/Outbox.js';
 import * as SmsMessage from '../../models/SmsMessage.js';
 import { backOff } from '../../utils/backOff.js';
 import { lockListing } from '../listings/lockListing.js';
+import { ANSWER_TIME, handOver } from '../sms/handOver.js';
+import { takePace } from '../sms/pace.js';
+import { findPlaceInLine } from '../sms/sentReports.js';
 import { buildMenu } from './menus.js';
-import { mayText, noteLostText } from './queueTexts.js';
-import { changeThread, handToStaff, previewOf } from './threads.js';
+import { applyOutcome, recordOutcome } from './outcomes.js';
+import { mayText } from './queueTexts.js';
+import { changeThread, previewOf } from './threads.js';
 
-const BATCH_SIZE = 8;
+const SENDS_AT_ONCE = 8;
+const LOOK_AGAIN_MS = 200;
 // Longer than a gateway is given to answer, so that two processes never send one text at once.
-const LEASE = 20 * SECOND;
+const LEASE = ANSWER_TIME + 10 * SECOND;
 const RETRY_WAITS = { first: SECOND, longest: 30 * SECOND };
 const GIVE_UP_AFTER = DAY;
+// After a send with no answer, a receipt gets this long to say that the text went.
+const RECEIPT_TIME = MINUTE;
+const MAX_COPIES = 2;
+// The part of a slow gateway's minute that a backlog of news and menus may not fill.
+const KEPT_FOR_ANSWERS = 0.2;
+// This many failures in a row, or failures for this long, mean that the fault is not in the texts.
+const OUTAGE = { failures: 2 * SENDS_AT_ONCE, length: 5 * SECOND };
 
-/** The statuses that each outcome may replace. Receipts come in any order, and a long text has several. */
-const REPLACES = {
-  sent: ['queued', 'cancelled'],
-  delivered: ['queued', 'cancelled', 'sent'],
-  failed: ['queued', 'sent', 'delivered'],
-};
+/** Rolls back a claim for which the gateway's minute has no room. */
+class NoRoom extends Error {}
 
 /** A queued menu's `{ body, offers }` as of now, or undefined if it is no longer worth sending. */
 async function rebuildMenu(tx, thread, listing, { page, position }) {
@@ -33,7 +44,7 @@ async function rebuildMenu(tx, thread, listing, { page, position }) {
   return text;
 }
 
-/** Leases a text and gives it as it is to be sent, or null if it must not go now. */
+/** Leases a text and gives it as it is to be sent, or nothing if it must not go now. */
 async function claim(tx, { id, phone, kind, listingId }) {
   const listing = kind === 'menu' && (await lockListing(tx, listingId));
   return changeThread(tx, phone, async (thread) => {
@@ -42,57 +53,81 @@ async function claim(tx, { id, phone, kind, listingId }) {
     if (message?.status !== 'queued' || message.dueAt > now) return null;
     // It may be a STOP.
     if (await SmsMessage.findNextUnread(tx.db, phone)) return null;
+    if (message.copies >= MAX_COPIES) return applyOutcome(tx, thread, message, 'unknown');
+    const { placeInLine, heldUntil } = await findPlaceInLine(tx, phone);
+    if (heldUntil > now)
+      return void (await SmsMessage.update(tx.db, id, { dueAt: heldUntil, placeInLine }));
 
     const content =
       mayText(thread, kind) && (listing ? await rebuildMenu(tx, thread, listing, message) : {});
-    if (!content) {
-      await SmsMessage.update(tx.db, id, { status: 'cancelled' });
-      return null;
-    }
-    const attempt = { sentAt: now, dueAt: now + LEASE, attempts: message.attempts + 1 };
+    if (!content) return void (await SmsMessage.update(tx.db, id, { status: 'cancelled' }));
+    const share = message.urgency > URGENCY.answer ? 1 - KEPT_FOR_ANSWERS : 1;
+    if (!(await takePace(tx, content.body ?? message.body, share))) throw new NoRoom();
+    // The copy is counted before it goes, so that not even crashes can send a third.
+    const counts = { attempts: message.attempts + 1, copies: message.copies + 1 };
+    const attempt = { ...counts, placeInLine, sentAt: now, dueAt: now + LEASE };
     return SmsMessage.update(tx.db, id, { ...content, ...attempt });
   });
 }
 
-/** Records that an outbound text was sent, delivered or failed. An unknown id is ignored. */
-export const recordOutcome = (context, id, status) =>
-  context.transact(async (tx) => {
-    const { phone, direction } = (await SmsMessage.find(tx.db, id)) ?? {};
-    if (direction !== 'out') return;
-    await changeThread(tx, phone, async (thread) => {
-      const message = await SmsMessage.find(tx.db, id);
-      if (!REPLACES[status].includes(message?.status)) return;
-      await SmsMessage.update(tx.db, id, { status });
-      if (status !== 'failed') return;
-      noteLostText(tx, thread, message);
-      handToStaff(tx, thread, 'sendFailed');
-    });
-  });
-
-/** Resolves to whether the gateway was down. */
-async function deliver(context, due) {
-  const message = await context.transact((tx) => claim(tx, due));
-  if (!message) return false;
-  const { id, attempts, storedAt } = message;
-  const outcome = await context.sms.send(message, context.publicUrl).catch((error) => {
-    context.log.warn(
-      { messageId: id, attempts, err: error },
-      'the SMS gateway did not take a text',
-    );
-    return context.clock.now() - storedAt >= GIVE_UP_AFTER ? 'failed' : null;
-  });
-  const dueAt = context.clock.now() + backOff(attempts, RETRY_WAITS);
-  await (outcome
-    ? recordOutcome(context, id, outcome)
-    : SmsMessage.update(context.db, id, { dueAt }));
-  return !outcome;
+async function retryLater(context, { id, storedAt }, values) {
+  const now = context.clock.now();
+  const dueAt = now + backOff(values.attempts, RETRY_WAITS);
+  await Outbox.updateIfQueued(context.db, id, { ...values, dueAt });
+  if (now - storedAt >= GIVE_UP_AFTER) await recordOutcome(context, id, 'failed');
 }
 
+/** When the gateway comes back, the urgent texts have been tried most, and so would wait longest. */
+async function noteGatewayState({ sending, clock, db }, isUp) {
+  const [now, { failingSince }] = [clock.now(), sending];
+  sending.failures = isUp ? 0 : sending.failures + 1;
+  sending.failingSince = isUp ? null : (failingSince ?? now);
+  if (isUp && failingSince && now - failingSince >= OUTAGE.length)
+    await Outbox.hurryRetries(db, now);
+}
+
+async function send(context, message) {
+  const { id, attempts, copies } = message;
+  const outcome = await handOver(context, message);
+  await noteGatewayState(context, outcome !== 'later');
+  if (outcome === 'later') return retryLater(context, message, { attempts, copies: copies - 1 });
+  if (outcome !== 'unknown') return recordOutcome(context, id, outcome);
+  return Outbox.updateIfQueued(context.db, id, { dueAt: context.clock.now() + RECEIPT_TIME });
+}
+
+/** Resolves to false if the gateway's minute is full. A text that cannot be claimed steps aside. */
+async function start(context, due) {
+  const { sending, log } = context;
+  const logFailure = (error) => log.error({ messageId: due.id, err: error }, 'a text was not sent');
+  try {
+    const message = await context.transact((tx) => claim(tx, due));
+    if (!message) return true;
+    const sent = send(context, message).catch(logFailure);
+    sending.underWay.set(due.id, sent);
+    sent.then(() => sending.underWay.delete(due.id));
+  } catch (error) {
+    if (error instanceof NoRoom) return false;
+    logFailure(error);
+    await retryLater(context, due, { attempts: due.attempts + 1 });
+  }
+  return true;
+}
+
+/** Fills the free places among the sends under way, so that a slow one holds up no other. */
 export async function sendQueuedTexts(context) {
-  const due = await SmsMessage.listSendable(context.db, context.clock.now(), BATCH_SIZE);
-  const results = await Promise.allSettled(due.map((message) => deliver(context, message)));
-  const failure = results.find(({ status }) => status === 'rejected');
-  if (failure) throw failure.reason;
+  const { underWay } = context.sending;
+  const room = Math.max(0, SENDS_AT_ONCE - underWay.size);
+  const due = await Outbox.listSendable(context.db, context.clock.now(), room);
+  let hasRoom = true;
+  for (const text of due) hasRoom &&= await start(context, text);
+
   // While the gateway is down, one batch a tick is enough to notice it come back.
-  return results.some(({ value: wasDown }) => !wasDown);
+  const isDown = () => context.sending.failures >= OUTAGE.failures;
+  const hasMore = underWay.size > 0 || (hasRoom && due.length > 0);
+  if (underWay.size) {
+    const sends = [...underWay.values()];
+    const progress = isDown() ? Promise.all(sends) : Promise.race(sends);
+    await Promise.race([progress, delay(LOOK_AGAIN_MS, null, { ref: false })]);
+  }
+  return hasMore && !isDown();
 }

@@ -5,30 +5,16 @@ import { DAY, MINUTE, SECOND } from '@dealer-car-buying/rules/durations';
 import { QUESTIONS, REPLIES } from '@dealer-car-buying/rules/sellerWording';
 import { sendQueuedTexts } from '../../src/services/sellers/outbox.js';
 import { staffPath } from '../listings/support.js';
+import { iso, menuSent, outboundOf, threadPath } from '../sellers/support/conversation.js';
 import { describeOnBothDatabases } from '../support/databases.js';
 import { sampleJpeg, samplePhone } from '../support/market.js';
 import { startTestServer } from '../support/testServer.js';
-import { startAndroidPhone } from './support/androidPhone.js';
-import { iso, menuSent, outboundOf, threadPath } from './support/conversation.js';
+import { connectAndroidPhone, startAndroidPhone } from './support/androidPhone.js';
 
 const SELLER = samplePhone(700);
 
 describeOnBothDatabases('the Android gateway', ({ start }) => {
-  async function connect(t) {
-    const phone = await startAndroidPhone(t);
-    const market = await start({ env: phone.env });
-    const raise = async (event, payload) =>
-      assert.equal(await phone.raise(market, event, payload), 200);
-    const text = (from, message, fields) =>
-      raise('sms:received', phone.incoming(market, from, { message, ...fields }));
-    async function wait(milliseconds = 0) {
-      market.clock.advance(milliseconds);
-      await market.runJobs();
-    }
-    const statuses = async (number = SELLER) =>
-      outboundOf(await market.thread(number)).map(({ status }) => status);
-    return { phone, market, raise, text, wait, statuses };
-  }
+  const connect = (t) => connectAndroidPhone(t, start);
 
   it('reads a signed text once, however many webhooks it raises', async (t) => {
     const { phone, market, raise, wait } = await connect(t);
@@ -66,23 +52,23 @@ describeOnBothDatabases('the Android gateway', ({ start }) => {
   });
 
   it('shows receipts whatever their order, and puts a failure before staff', async (t) => {
-    const { phone, market, raise, text, wait, statuses } = await connect(t);
+    const { phone, market, raise, text, wait, statusesOf } = await connect(t);
     for (const body of ['ABC123', 'VIC']) await text(SELLER, body).then(wait);
     const [first, second] = phone.texts.map(({ id }) => ({ messageId: id, recipient: SELLER }));
     await raise('sms:delivered', first);
     await raise('sms:failed', { ...second, reason: 'RESULT_ERROR_NO_SERVICE' });
     await Promise.all([raise('sms:sent', first), raise('sms:sent', second)]);
-    assert.deepEqual(await statuses(), ['delivered', 'failed']);
+    assert.deepEqual(await statusesOf(SELLER), ['delivered', 'failed']);
     assert.equal((await market.thread(SELLER)).needsStaff, true);
   });
 
   it('keeps texts in order through an outage and a restart, and sends each once', async (t) => {
-    const { phone, market, wait, statuses } = await connect(t);
+    const { phone, market, wait, statusesOf } = await connect(t);
     phone.fault = 'down';
     await market.publish({ seller: { phone: SELLER } });
     await wait();
     await wait(3 * MINUTE);
-    assert.deepEqual(await statuses(), ['queued', 'queued', 'queued']);
+    assert.deepEqual(await statusesOf(SELLER), ['queued', 'queued', 'queued']);
     assert.ok((await market.staff.get('/staff/status')).textsWaitingSince);
 
     phone.fault = 'losesReply';
@@ -98,14 +84,14 @@ describeOnBothDatabases('the Android gateway', ({ start }) => {
   });
 
   it('fails a text that is refused or has waited a day, and asks a lost question again', async (t) => {
-    const { phone, text, wait, statuses } = await connect(t);
+    const { phone, text, wait, statusesOf } = await connect(t);
     phone.fault = 'refuses';
     await text(SELLER, 'ABC123').then(wait);
     phone.fault = 'down';
     await text(SELLER, 'help').then(wait);
-    assert.deepEqual(await statuses(), ['failed', 'queued']);
+    assert.deepEqual(await statusesOf(SELLER), ['failed', 'queued']);
     await wait(DAY);
-    assert.deepEqual(await statuses(), ['failed', 'failed']);
+    assert.deepEqual(await statusesOf(SELLER), ['failed', 'failed']);
 
     phone.fault = null;
     await text(SELLER, 'anyone there').then(wait);
@@ -130,13 +116,13 @@ describeOnBothDatabases('the Android gateway', ({ start }) => {
   });
 
   it("checks STOP when it sends, staff's replies included", async (t) => {
-    const { phone, market, text, wait, statuses } = await connect(t);
+    const { phone, market, text, wait, statusesOf } = await connect(t);
     await text(SELLER, 'ABC123').then(wait);
     await market.staff.post(threadPath(SELLER, 'messages'), { body: 'Hello' });
     await text(SELLER, 'STOP');
     await sendQueuedTexts(market.context);
     await wait();
-    assert.deepEqual(await statuses(), ['sent', 'cancelled', 'sent']);
+    assert.deepEqual(await statusesOf(SELLER), ['sent', 'cancelled', 'sent']);
     assert.match(phone.bodiesTo(SELLER).slice(1).join(), /^[^,]*opted out/);
   });
 
@@ -148,17 +134,20 @@ describeOnBothDatabases('the Android gateway', ({ start }) => {
     assert.deepEqual(new Set(phone.texts.map(({ to }) => to)), new Set([SELLER]));
   });
 
-  it("holds expiry after a restart, for a choice in the phone's retry queue", async (t) => {
+  it('holds expiry after a 12-minute outage until the phone has retried', async (t) => {
     const { market, text, wait } = await connect(t);
     const [chosen, ignored] = [await menuSent(market), await menuSent(market)];
+    const writtenAt = chosen.closesAt - MINUTE;
+    await wait(writtenAt - market.clock.now());
     await market.pause();
-    market.clock.set(chosen.closesAt + 10 * MINUTE);
+    market.clock.advance(12 * MINUTE);
     await market.resume();
-    await wait(MINUTE);
-    await text(chosen.seller.phone, '1', { receivedAt: iso(chosen.closesAt - SECOND) });
-    await wait(5 * MINUTE);
+    // Waits of 5 s, 10 s, 20 s and so on: the seventh retry just misses the server's return.
+    await wait(writtenAt + 5 * SECOND * (2 ** 8 - 1) - market.clock.now());
+    await text(chosen.seller.phone, '1', { receivedAt: iso(writtenAt) });
+    await wait(10 * MINUTE);
     assert.equal((await market.accept(chosen.listing, 1)).status, 'accepted');
-    assert.match((await ignored.seller.heard()).at(-1), /has expired/);
+    assert.match((await ignored.seller.heard()).at(-1), /expired/);
   });
 });
 

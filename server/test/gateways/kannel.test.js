@@ -6,7 +6,7 @@ import { createClient } from '../support/client.js';
 import { skipWithout } from '../support/programs.js';
 import { startTestServer } from '../support/testServer.js';
 import { until } from '../support/waiting.js';
-import { outboundOf, threadPath } from './support/conversation.js';
+import { outboundOf, threadPath } from '../sellers/support/conversation.js';
 import { prepareKannel } from './support/kannel.js';
 
 const PHONE = '+61491570156';

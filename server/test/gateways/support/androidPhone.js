@@ -1,8 +1,10 @@
 // A stand-in for SMS Gateway for Android v1.68.0 in local mode, written from its source:
 // MessagesRoutes, PostMessageRequest, the webhook payload classes and its payload signing plugin.
+import assert from 'node:assert/strict';
 import { createHmac, randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import express from 'express';
+import { QUIET_LOG, watching } from './scene.js';
 
 const SIGNING_KEY = 'sample signing key';
 const AUTHORIZATION = `Basic ${btoa('sms:sample password')}`;
@@ -11,7 +13,7 @@ const AUTHORIZATION = `Basic ${btoa('sms:sample password')}`;
 export async function startAndroidPhone(test) {
   const phone = { texts: [], fault: null };
   const app = express().post('/message', express.json(), (request, response) => {
-    const { id, textMessage, phoneNumbers } = request.body;
+    const { id, textMessage, phoneNumbers, priority = 0 } = request.body;
     if (phone.fault === 'down') return request.socket.destroy();
     if (request.headers.authorization !== AUTHORIZATION) return response.sendStatus(401);
     if (phone.fault === 'refuses' || !textMessage?.text || !phoneNumbers?.length) {
@@ -20,7 +22,7 @@ export async function startAndroidPhone(test) {
     if (phone.texts.some((text) => text.id === id)) {
       return response.status(409).json({ message: 'Message with the same ID already exists' });
     }
-    phone.texts.push({ id, to: phoneNumbers[0], body: textMessage.text });
+    phone.texts.push({ id, to: phoneNumbers[0], body: textMessage.text, priority });
     if (phone.fault === 'losesReply') return request.socket.destroy();
     return response.status(202).json({ id, state: 'Pending' });
   });
@@ -38,6 +40,9 @@ export async function startAndroidPhone(test) {
 
   phone.bodiesTo = (number) =>
     phone.texts.filter(({ to }) => to === number).map(({ body }) => body);
+
+  /** The order in which the app would send a backlog: by priority, and then newest first. */
+  phone.inSendingOrder = () => phone.texts.toReversed().sort((a, b) => b.priority - a.priority);
 
   /** Raises a webhook, and resolves to the status of the answer. */
   phone.raise = async ({ url }, event, payload, key = SIGNING_KEY) => {
@@ -59,4 +64,15 @@ export async function startAndroidPhone(test) {
     ...fields,
   });
   return phone;
+}
+
+/** A phone, and a server from `start` that uses it. */
+export async function connectAndroidPhone(test, start) {
+  const phone = await startAndroidPhone(test);
+  const market = await start({ env: phone.env, log: QUIET_LOG });
+  const raise = async (event, payload) =>
+    assert.equal(await phone.raise(market, event, payload), 200);
+  const text = (from, message, fields) =>
+    raise('sms:received', phone.incoming(market, from, { message, ...fields }));
+  return { phone, market, raise, text, ...watching(market) };
 }
