@@ -79,7 +79,7 @@ test('acceptance check 8: the badge shows 3, and nothing once all three are open
   }
   await waitFor(() => expect(screen.queryAllByTestId('tab-badge').length).toBe(0));
   await waitFor(async () => expect((await dealer.get('/me')).badge).toBe(0));
-  expect(screen.queryByText('Unread')).toBeNull();
+  expect(screen.queryByLabelText('Unread')).toBeNull();
 });
 
 test('a phone whose clock is 5 minutes slow shows the 2 minutes that are really left', async () => {

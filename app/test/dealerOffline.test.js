@@ -1,11 +1,9 @@
 // What a dealer's phone keeps, shows and forgets without a network.
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen, waitFor } from '@testing-library/react-native';
-import { ALL_QUOTED } from '../src/constants/dealerTabs';
 import { createAppStore } from '../src/store/createAppStore';
-import { listingActions } from '../src/store/listings/listingsSlice';
-import { selectView } from '../src/store/listings/selectors';
-import { keyOf } from '../src/store/listings/views';
+import { selectCarsIn } from '../src/store/listings/selectors';
+import { snapshotActions } from '../src/store/listings/snapshotSlice';
 import { selectToken } from '../src/store/sessionSlice';
 import {
   launchAs,
@@ -97,15 +95,18 @@ test('after 5,000 old quotes, the newest show on a phone that refuses 2 MB', asy
     ...page.items[0],
     id: `${listing.id}-${age}`,
     model: `Quote${age}`,
+    myQuote: {
+      ...page.items[0].myQuote,
+      updatedAt: new Date(Date.parse(page.now) - age).toISOString(),
+    },
   }));
   expect(JSON.stringify(items).length).toBeGreaterThan(2_000_000);
 
   const { store } = createAppStore();
   await waitFor(() => expect(selectToken(store.getState())).toBeTruthy());
-  store.dispatch(
-    listingActions.viewReceived({ ...page, items, key: keyOf(ALL_QUOTED), ticket: 1 }),
-  );
-  expect(selectView(store.getState(), ALL_QUOTED).ids).toHaveLength(5000);
+  const view = { tab: 'quoted' };
+  store.dispatch(snapshotActions.pageHeard({ view, page: { ...page, items }, turn: 1 }));
+  expect(selectCarsIn(store.getState(), view)).toHaveLength(5000);
   await storageHolds('Quote0');
   await restartOffline();
 

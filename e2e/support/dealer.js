@@ -9,6 +9,12 @@ export const button = (page, name) => page.getByRole('button', { name, exact: tr
 
 export const openTab = (page, title) => press(page, new RegExp(`^${title}`), 'tab');
 
+/** Picks from one of a list's tools, such as Sort. */
+export async function choose(page, tool, option) {
+  await press(page, new RegExp(`^${tool}:`));
+  await press(page, option, 'radio');
+}
+
 export const amountField = (page) => page.getByLabel('Your quote');
 
 export async function submitAmount(page, typed) {

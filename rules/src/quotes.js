@@ -59,6 +59,9 @@ export function quoteStanding(listing, now) {
   return isQuotingOpen(listing, now) || listing.awaitingOutcome ? 'open' : 'expired';
 }
 
+/** Whether a won car has still to be handed over. */
+export const isDealToDo = (deal) => !deal.completedAt && !deal.fellThroughAt;
+
 /** The one tab that holds a dealer's listing, or null if it has closed unquoted. */
 export function tabOf(listing, now) {
   if (listing.deal) return 'done';

@@ -23,6 +23,7 @@ import MyQuotesScreen from '../screens/dealer/MyQuotesScreen';
 import NewScreen from '../screens/dealer/NewScreen';
 import PassedCarsScreen from '../screens/dealer/PassedCarsScreen';
 import QuoteEntryScreen from '../screens/dealer/QuoteEntryScreen';
+import ShortlistScreen from '../screens/dealer/ShortlistScreen';
 import IntakeScreen from '../screens/intake/IntakeScreen';
 import ThreadScreen from '../screens/intake/ThreadScreen';
 import ListingEditorScreen from '../screens/listings/ListingEditorScreen';
@@ -98,6 +99,13 @@ const DETAILS = [
     path: 'passed',
     needs: 'quote',
     component: PassedCarsScreen,
+  },
+  {
+    name: 'Shortlist',
+    title: 'Shortlist',
+    path: 'shortlist',
+    needs: 'quote',
+    component: ShortlistScreen,
   },
   {
     name: 'ListingDetail',

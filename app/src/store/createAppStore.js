@@ -7,9 +7,9 @@ import { createClientListener } from './clientListener';
 import { connectionSlice } from './connectionSlice';
 import { listenerMiddleware } from './listeners';
 import { listingEditsSlice } from './listingEditsSlice';
-import './listings/followServerEvents';
-import { KEPT_CACHE } from './listings/keptCache';
-import { listingsSlice } from './listings/listingsSlice';
+import './listings/followServer';
+import { KEPT_SNAPSHOT } from './listings/keptSnapshot';
+import { snapshotSlice } from './listings/snapshotSlice';
 import { outcomesSlice } from './outcomesSlice';
 import { createOutcomeTracker } from './outcomeTracker';
 import { sessionSlice } from './sessionSlice';
@@ -23,7 +23,7 @@ const createReducers = () => ({
   outcomes: keptOnDevice('outcomes', wipedAtSignOut(outcomesSlice.reducer)),
   unsentReplies: keptOnDevice('unsentReplies', wipedAtSignOut(unsentRepliesSlice.reducer)),
   listingEdits: keptOnDevice('listingEdits', wipedAtSignOut(listingEditsSlice.reducer)),
-  listings: keptOnDevice('listings', wipedAtSignOut(listingsSlice.reducer), KEPT_CACHE),
+  listings: keptOnDevice('listings', wipedAtSignOut(snapshotSlice.reducer), KEPT_SNAPSHOT),
   [baseApi.reducerPath]: baseApi.reducer,
 });
 

@@ -1,8 +1,8 @@
-// Floats over a scrolled list to say that cars have arrived above.
+// Floats over a list to say that cars have arrived out of sight.
 import { formatCount } from '@dealer-car-buying/rules/formats';
-import ArrowUp from 'lucide-react-native/icons/arrow-up';
+import Sparkles from 'lucide-react-native/icons/sparkles';
 import { StyleSheet, View } from 'react-native';
-import { RADIUS, SHADOWS, SPACING } from '../../constants/theme';
+import { COLORS, RADIUS, SHADOWS, SPACING } from '../../constants/theme';
 import Button from '../controls/Button';
 
 export default function ArrivalsPill({ count, onPress }) {
@@ -11,8 +11,9 @@ export default function ArrivalsPill({ count, onPress }) {
       {count > 0 && (
         <Button
           compact
-          icon={ArrowUp}
+          icon={Sparkles}
           title={formatCount(count, 'new car')}
+          meaning=""
           onPress={onPress}
           style={styles.pill}
         />
@@ -22,6 +23,11 @@ export default function ArrivalsPill({ count, onPress }) {
 }
 
 const styles = StyleSheet.create({
-  float: { position: 'absolute', top: SPACING.sm, alignSelf: 'center' },
-  pill: { ...SHADOWS.raised, paddingHorizontal: SPACING.md, borderRadius: RADIUS.round },
+  float: { position: 'absolute', bottom: SPACING.md, alignSelf: 'center' },
+  pill: {
+    ...SHADOWS.raised,
+    paddingHorizontal: SPACING.md,
+    borderRadius: RADIUS.round,
+    backgroundColor: COLORS.chosen,
+  },
 });

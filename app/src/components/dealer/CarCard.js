@@ -1,93 +1,102 @@
-// The card that every dealer's list is made of: the car above, and that list's own figures below.
+// The card that every dealer's list is made of: the car, then that list's own figures.
 import { carTitle, formatKilometres } from '@dealer-car-buying/rules/formats';
-import Gauge from 'lucide-react-native/icons/gauge';
-import MapPin from 'lucide-react-native/icons/map-pin';
 import { Pressable, StyleSheet, Text, View } from 'react-native';
 import { COLORS, RADIUS, SHADOWS, SPACING, TEXT } from '../../constants/theme';
 import { joinFacts } from '../../utils/joinFacts';
-import IconRow from '../display/IconRow';
 import Photo from '../display/Photo';
-import { describeBuild, describePlace } from './wording';
+import UnknownOutcomes from '../feedback/UnknownOutcomes';
+import LatestNote from './LatestNote';
+import { describeBuild, describeDistance, subjectOf } from './wording';
 
-/** A `tile` has its photo on top. Buttons go in `actions`, as they cannot be inside the card's own. */
-export default function CarCard({ listing, tile, quiet = false, onOpen, actions, children }) {
-  const { unread, photos, odometerKm, variant, bodyType, transmission } = listing;
+/** The suburb gives way first, so that the state and the distance are never cut off. */
+function Whereabouts({ listing }) {
+  const { odometerKm, suburb, state } = listing;
 
   return (
-    <View style={styles.card}>
-      <Pressable
-        role="button"
-        onPress={() => onOpen(listing)}
-        style={({ pressed }) => [styles.target, pressed && styles.pressed]}
-      >
-        <View style={tile ? styles.grow : styles.beside}>
-          <Photo url={photos[0]?.cardUrl} style={tile ? styles.cover : styles.thumbnail} />
-          <View style={[styles.facts, tile ? styles.factsBelow : styles.factsBeside]}>
-            <Text numberOfLines={2} style={[styles.title, quiet && styles.quiet]}>
-              {carTitle(listing)}
-            </Text>
-            <Text numberOfLines={1} style={TEXT.secondary}>
-              {tile ? describeBuild(listing) : joinFacts(variant ?? bodyType, transmission)}
-            </Text>
-            <View style={styles.icons}>
-              <IconRow icon={Gauge} style={styles.icon}>
-                {formatKilometres(odometerKm)}
-              </IconRow>
-              <IconRow icon={MapPin} style={styles.icon}>
-                {describePlace(listing)}
-              </IconRow>
-            </View>
-          </View>
-          {unread && <Text style={[styles.unread, tile && styles.unreadOnCover]}>Unread</Text>}
-        </View>
-        <View style={styles.foot}>{children}</View>
-      </Pressable>
-      {actions}
+    <View style={styles.line}>
+      <Text style={styles.fact}>{formatKilometres(odometerKm)}</Text>
+      <Text numberOfLines={1} style={[styles.fact, styles.yields]}>
+        {suburb ? `\u00A0· ${suburb}` : '\u00A0·'}
+      </Text>
+      <Text style={styles.fact}>{`\u00A0${joinFacts(state, describeDistance(listing))}`}</Text>
     </View>
   );
 }
 
-const INSET = 12;
+/**
+ * A `tile` has its photo on top. Buttons cannot be inside the card's own, so they go in `corner`,
+ * which lies over the figures' right end, or in `foot`.
+ */
+export default function CarCard({ listing, tile, quiet = false, onOpen, corner, foot, children }) {
+  const { unread, photos, note } = listing;
+
+  return (
+    <View style={styles.card}>
+      <View style={styles.grow}>
+        <Pressable
+          role="button"
+          onPress={() => onOpen(listing)}
+          style={({ pressed }) => [
+            styles.target,
+            !tile && styles.beside,
+            pressed && styles.pressed,
+          ]}
+        >
+          <Photo url={photos[0]?.cardUrl} style={tile ? styles.cover : styles.thumbnail} />
+          <View style={[styles.facts, tile ? styles.factsBelow : styles.factsBeside]}>
+            <View style={styles.line}>
+              {unread && <View role="img" aria-label="Unread" style={styles.dot} />}
+              <Text numberOfLines={2} style={[styles.title, quiet && styles.quiet]}>
+                {carTitle(listing)}
+              </Text>
+            </View>
+            {tile && (
+              <Text numberOfLines={1} style={styles.fact}>
+                {describeBuild(listing)}
+              </Text>
+            )}
+            <Whereabouts listing={listing} />
+            {note ? <LatestNote note={note} /> : null}
+            <View style={styles.figures}>{children}</View>
+          </View>
+        </Pressable>
+        {corner ? <View style={styles.corner}>{corner}</View> : null}
+      </View>
+      {foot}
+      <UnknownOutcomes subject={subjectOf(listing)} rounded={false} />
+    </View>
+  );
+}
 
 const styles = StyleSheet.create({
-  card: { ...SHADOWS.card, flexGrow: 1, borderRadius: RADIUS.card, backgroundColor: COLORS.card },
-  target: { flexGrow: 1, borderRadius: RADIUS.card, overflow: 'hidden' },
-  pressed: { backgroundColor: COLORS.page, opacity: 0.7 },
-  grow: { flexGrow: 1 },
-  beside: { flexDirection: 'row', gap: INSET, padding: INSET },
-  thumbnail: {
-    width: '38%',
-    maxWidth: 160,
-    minHeight: 92,
-    maxHeight: 120,
-    borderRadius: RADIUS.control,
-  },
-  cover: { aspectRatio: 16 / 9 },
-  facts: { gap: 2 },
-  factsBeside: { flex: 1 },
-  factsBelow: { padding: INSET },
-  title: { ...TEXT.title, lineHeight: 22 },
-  quiet: { fontWeight: '400' },
-  icons: { flexDirection: 'row', flexWrap: 'wrap', columnGap: INSET, rowGap: 2 },
-  icon: { gap: 6, flexShrink: 1 },
-  unread: {
-    ...TEXT.pill,
-    position: 'absolute',
-    top: INSET + SPACING.xs,
-    left: INSET + SPACING.xs,
-    paddingHorizontal: 6,
-    paddingVertical: 2,
+  card: {
+    ...SHADOWS.card,
+    flexGrow: 1,
     overflow: 'hidden',
-    color: COLORS.textOnBrand,
-    borderRadius: 6,
-    backgroundColor: COLORS.brand,
+    borderRadius: RADIUS.card,
+    backgroundColor: COLORS.card,
   },
-  unreadOnCover: { top: INSET, left: INSET },
-  foot: {
-    gap: SPACING.xs,
-    marginHorizontal: INSET,
-    paddingVertical: SPACING.sm,
-    borderTopWidth: 1,
-    borderTopColor: COLORS.border,
+  grow: { flexGrow: 1 },
+  target: { flexGrow: 1 },
+  beside: { flexDirection: 'row' },
+  pressed: { backgroundColor: COLORS.page, opacity: 0.7 },
+  thumbnail: { width: '30%', maxWidth: 160 },
+  cover: { aspectRatio: 16 / 10 },
+  facts: { gap: 2 },
+  factsBeside: { flex: 1, paddingVertical: 7, paddingLeft: 10, paddingRight: SPACING.sm },
+  factsBelow: { flexGrow: 1, padding: 12, paddingBottom: SPACING.sm },
+  line: { flexDirection: 'row', alignItems: 'center' },
+  dot: {
+    width: 8,
+    height: 8,
+    marginRight: 6,
+    borderRadius: RADIUS.round,
+    backgroundColor: COLORS.chosen,
   },
+  title: { ...TEXT.button, flexShrink: 1, fontWeight: '700', lineHeight: 20 },
+  quiet: { fontWeight: '400' },
+  fact: { ...TEXT.caption, color: COLORS.textOnMuted },
+  yields: { flexShrink: 1000 },
+  figures: { flexGrow: 1, justifyContent: 'flex-end', gap: 2 },
+  corner: { position: 'absolute', right: 0, bottom: 2, flexDirection: 'row' },
 });

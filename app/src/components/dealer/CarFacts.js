@@ -41,23 +41,24 @@ export function VehicleFacts({ listing }) {
 }
 
 export function ConditionFacts({ listing }) {
-  const { ppsrResult, ppsrDate, conditionNotes } = listing;
+  const { ppsrResult, ppsrDate, conditionNotes, sellerConditionWords: sellersWords } = listing;
   const rows = rowsOf(listing, HISTORY);
   // A search shows only what was recorded on its day, so a result never stands without its date.
   const hasSearch = Boolean(ppsrResult && ppsrDate);
-  if (!hasSearch && !conditionNotes && rows.length === 0) return null;
+  if (!hasSearch && !conditionNotes && !sellersWords && rows.length === 0) return null;
 
   return (
     <DetailSection title="Condition and history">
       {hasSearch && (
         <Banner
           rounded
-          tone={ppsrResult === PPSR_RESULTS[0] ? 'info' : 'warning'}
+          tone={ppsrResult === PPSR_RESULTS[0] ? 'success' : 'warning'}
           message={`PPSR: ${ppsrResult}`}
           detail={`Searched on ${formatDay(ppsrDate)}`}
         />
       )}
       {conditionNotes ? <Text style={TEXT.body}>{conditionNotes}</Text> : null}
+      {sellersWords ? <Text style={TEXT.body}>{`The seller says: “${sellersWords}”`}</Text> : null}
       {rows.length > 0 && <View>{rows}</View>}
     </DetailSection>
   );

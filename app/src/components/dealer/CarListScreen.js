@@ -1,43 +1,81 @@
-// The frame of a dealer's list: refresh, the offline banner, and as many columns as fit.
-import { formatMoment } from '@dealer-car-buying/rules/formats';
+// The frame of a dealer's list: refresh, what is missing offline, and cards, tiles or a table.
+import { formatCount, formatMoment } from '@dealer-car-buying/rules/formats';
+import { PAGE_SIZE } from '@dealer-car-buying/rules/limits';
 import { useScrollToTop } from '@react-navigation/native';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
-import { createElement, useCallback, useRef } from 'react';
-import { LAYOUT } from '../../constants/theme';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import { createElement, useCallback, useImperativeHandle, useRef } from 'react';
+import { StyleSheet, Text, View } from 'react-native';
+import { LAYOUT, SPACING, TEXT } from '../../constants/theme';
 import { useOpenListing } from '../../hooks/dealer/useOpenListing';
 import { useLayout } from '../../hooks/useLayout';
 import Banner from '../feedback/Banner';
+import EmptyState from '../feedback/EmptyState';
 import OfflineBanner from '../feedback/OfflineBanner';
 import Screen from '../layout/Screen';
 import List from '../lists/List';
+import { scrollIndexOf } from '../lists/VirtualList';
 import CarSkeletons from './CarSkeletons';
+import { TableHead, TableRow } from './CarTable';
 
-const NARROWEST_TILE = 330;
-// On a weak signal the next page needs a long head start.
-const SCREENS_LOADED_AHEAD = 3;
+const NARROWEST_TILE = 280;
+const TILES_FROM = 680;
+const TABLE_FROM = 1000;
 
-/** `view` is from useListingView. Each row is a `card` with `cardProps`, which must be memoised. */
+/** Offline, the device has the top of each tab. Of any other list it may lack anything. */
+const mayLackCars = ({ tab, sort, filter, ...narrowing }, items) =>
+  Object.values(narrowing).some(Boolean) || items.length >= PAGE_SIZE;
+
+function notOnDevice({ q, passed }) {
+  if (q) return `No car saved on this device matches “${q}”`;
+  return passed ? 'Passed cars are not available offline' : 'These cars are not available offline';
+}
+
+/**
+ * `cars` is from useCarList. Each row is a `card` with `cardProps`, which must be memoised, or
+ * given room a row of the `table` columns. `ref` gets `showRow(index)`.
+ */
 export default function CarListScreen({
-  view: { list, offline, updatedAt },
+  cars: { view, list, offline, updatedAt },
   card,
   cardProps,
-  action,
+  table,
+  from,
+  subtitle,
+  actions = [],
   banner,
+  header,
+  empty,
   children,
   ref,
   ...listProps
 }) {
-  const { contentWidth } = useLayout();
-  const open = useOpenListing();
-  const ownRef = useRef(null);
-  const listRef = ref ?? ownRef;
+  const { contentWidth, wide } = useLayout();
+  const open = useOpenListing(from);
+  const listRef = useRef(null);
   useScrollToTop(listRef);
-  const columns = Math.floor(Math.min(contentWidth, LAYOUT.pageWidth) / NARROWEST_TILE) || 1;
-  const tile = columns > 1;
+  const isTable = Boolean(table) && contentWidth >= TABLE_FROM;
+  const tile = !isTable && contentWidth >= TILES_FROM;
+  const columns = tile ? Math.floor(Math.min(contentWidth, LAYOUT.pageWidth) / NARROWEST_TILE) : 1;
+  const gap = isTable ? 0 : tile ? SPACING.md : SPACING.sm;
+
+  useImperativeHandle(ref, () => ({
+    showRow(index) {
+      if (index < columns) listRef.current.scrollToOffset({ offset: 0, animated: false });
+      else listRef.current.scrollToIndex({ index: scrollIndexOf(index, columns), animated: false });
+    },
+  }));
 
   const renderItem = useCallback(
-    (listing) => createElement(card, { listing, tile, offline, onOpen: open, ...cardProps }),
-    [card, tile, offline, open, cardProps],
+    (listing, position) => {
+      const props = { listing, position, offline, onOpen: open, ...cardProps };
+      return isTable ? (
+        <TableRow columns={table} {...props} />
+      ) : (
+        createElement(card, { tile, ...props })
+      );
+    },
+    [card, table, isTable, tile, offline, open, cardProps],
   );
 
   const refresh = {
@@ -59,25 +97,55 @@ export default function CarListScreen({
     />
   );
 
+  const isPartial = offline && mayLackCars(view, list.items);
+  const offlineEmpty = (
+    <EmptyState
+      icon={WifiOff}
+      title={notOnDevice(view)}
+      hint="The whole list is on the server. It will show once you are back online."
+    />
+  );
+  const offlineFoot = isPartial && hasRows && (
+    <Text style={styles.foot}>
+      {`Offline: ${formatCount(list.items.length, 'car')} saved on this device. There may be more once you are back online.`}
+    </Text>
+  );
+  const tableHeader = (
+    <View style={styles.tableHeader}>
+      {header}
+      {hasRows && <TableHead columns={table} />}
+    </View>
+  );
+
   return (
     <Screen
       width="page"
       scroll={false}
-      actions={[action, refresh]}
+      subtitle={subtitle}
+      actions={[...actions, refresh]}
       banner={offline ? offlineBanner : failureBanner || banner}
     >
       <List
         {...list}
         {...listProps}
+        {...(offlineFoot && { ListFooterComponent: offlineFoot })}
         ref={listRef}
+        header={isTable ? tableHeader : header}
+        empty={isPartial ? offlineEmpty : empty}
         error={hasRows ? undefined : list.error}
         columns={columns}
+        gap={gap}
+        contentContainerStyle={{ padding: (wide ? SPACING.md : SPACING.sm) - gap / 2 }}
         renderItem={renderItem}
         skeleton={<CarSkeletons columns={columns} />}
-        onEndReachedThreshold={SCREENS_LOADED_AHEAD}
         keyboardDismissMode="on-drag"
       />
       {children}
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  tableHeader: { gap: SPACING.md },
+  foot: { ...TEXT.secondary, padding: SPACING.md, textAlign: 'center' },
+});

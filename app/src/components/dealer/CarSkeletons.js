@@ -8,24 +8,22 @@ const times = (count, draw) => Array.from({ length: count }, (_, position) => dr
 
 export default function CarSkeletons({ columns }) {
   const tile = columns > 1;
+  const gap = tile ? SPACING.md : SPACING.sm;
   const card = (key) => (
-    <Card key={key} style={styles.card}>
-      <View style={[styles.gaps, !tile && styles.row]}>
-        <Skeleton width={tile ? '100%' : '38%'} height={tile ? 180 : 92} />
-        <View style={styles.lines}>
-          <Skeleton width="85%" height={20} />
-          <Skeleton width="65%" height={14} />
-          <Skeleton width="45%" height={14} />
-        </View>
+    <Card key={key} style={[styles.card, !tile && styles.row]}>
+      <Skeleton width={tile ? '100%' : 96} height={tile ? 160 : 78} />
+      <View style={styles.lines}>
+        <Skeleton width="75%" height={18} />
+        <Skeleton width="60%" height={12} />
+        <Skeleton width="35%" height={20} />
       </View>
-      <Skeleton width="30%" height={24} />
     </Card>
   );
 
   return (
-    <View role="progressbar" aria-label="Loading" style={styles.gaps}>
-      {times(tile ? 2 : 4, (row) => (
-        <View key={row} style={[styles.gaps, styles.row]}>
+    <View role="progressbar" aria-label="Loading" style={{ gap }}>
+      {times(tile ? 2 : 6, (row) => (
+        <View key={row} style={[styles.row, { gap }]}>
           {times(columns, card)}
         </View>
       ))}
@@ -34,8 +32,7 @@ export default function CarSkeletons({ columns }) {
 }
 
 const styles = StyleSheet.create({
-  gaps: { gap: SPACING.md },
   row: { flexDirection: 'row' },
-  card: { flex: 1, padding: 12, gap: SPACING.md },
+  card: { flex: 1, padding: SPACING.sm, gap: 10 },
   lines: { flexGrow: 1, gap: 10 },
 });

@@ -1,23 +1,25 @@
 // A car that the dealership has won: the price, the seller, and what is left to do.
 import { formatMoment } from '@dealer-car-buying/rules/formats';
 import { memo } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { SPACING } from '../../constants/theme';
+import { StyleSheet, Text } from 'react-native';
+import { COLORS, SPACING, TEXT } from '../../constants/theme';
+import { joinFacts } from '../../utils/joinFacts';
 import CarCard from './CarCard';
-import Figure from './Figure';
+import { AmountAndStatus } from './QuoteCard';
 import SellerActions from './SellerActions';
-import StandingPill from './StandingPill';
 
-function DealCard({ listing, tile, onOpen, ...actions }) {
-  const { amount, acceptedAt } = listing.deal;
-  const seller = <SellerActions listing={listing} style={styles.seller} {...actions} />;
+function DealCard({ listing, position, tile, onOpen, ...actions }) {
+  const { amount, pricePaid, stockNumber, acceptedAt } = listing.deal;
+  const seller = (
+    <SellerActions listing={listing} meaning={position} style={styles.seller} {...actions} />
+  );
 
   return (
-    <CarCard listing={listing} tile={tile} onOpen={onOpen} actions={seller}>
-      <View style={styles.figures}>
-        <Figure label={`Won ${formatMoment(acceptedAt)}`} amount={amount} style={styles.amount} />
-        <StandingPill listing={listing} style={styles.pill} />
-      </View>
+    <CarCard listing={listing} tile={tile} onOpen={onOpen} foot={seller}>
+      <AmountAndStatus amount={pricePaid ?? amount} listing={listing} />
+      <Text style={TEXT.caption}>
+        {joinFacts(`Won ${formatMoment(acceptedAt)}`, stockNumber && `Stock ${stockNumber}`)}
+      </Text>
     </CarCard>
   );
 }
@@ -25,8 +27,5 @@ function DealCard({ listing, tile, onOpen, ...actions }) {
 export default memo(DealCard);
 
 const styles = StyleSheet.create({
-  figures: { flexDirection: 'row', gap: SPACING.sm },
-  amount: { flex: 1 },
-  pill: { alignSelf: 'center' },
-  seller: { padding: 12, paddingTop: SPACING.xs },
+  seller: { padding: 10, gap: SPACING.sm, borderTopWidth: 1, borderTopColor: COLORS.border },
 });

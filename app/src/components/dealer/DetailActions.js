@@ -5,11 +5,23 @@ import Undo2 from 'lucide-react-native/icons/undo-2';
 import { StyleSheet, View } from 'react-native';
 import Button from '../controls/Button';
 
-/** `onNext` is left out when there is no car to go on to. */
-export default function DetailActions({ listing, isOpen, offline, onQuote, onToggle, onNext }) {
+/**
+ * `onNext` is left out when there is no car to go on to. `isGuarded` says that this car took
+ * another's place under the finger.
+ */
+export default function DetailActions({
+  listing,
+  isOpen,
+  offline,
+  isGuarded,
+  onQuote,
+  onToggle,
+  onNext,
+}) {
   const { myQuote, passed } = listing;
   const canPass = isOpen && !myQuote;
   const leadsOn = !canPass && Boolean(onNext);
+  const meaning = `${passed} ${myQuote?.amount} ${myQuote?.status}`;
 
   return (
     <View style={styles.row}>
@@ -19,6 +31,7 @@ export default function DetailActions({ listing, isOpen, offline, onQuote, onTog
           icon={passed ? Undo2 : EyeOff}
           title={passed ? 'Restore' : 'Pass'}
           disabled={offline}
+          meaning={meaning}
           onPress={onToggle}
         />
       )}
@@ -26,11 +39,18 @@ export default function DetailActions({ listing, isOpen, offline, onQuote, onTog
         variant={leadsOn ? 'secondary' : 'primary'}
         title={myQuote && myQuote.status !== 'withdrawn' ? 'Raise quote' : 'Quote'}
         disabled={!isOpen || offline}
+        meaning={isGuarded ? meaning : undefined}
         onPress={onQuote}
         style={styles.share}
       />
       {leadsOn && (
-        <Button icon={ArrowRight} title="Next car" onPress={onNext} style={styles.share} />
+        <Button
+          icon={ArrowRight}
+          title="Next car"
+          meaning={meaning}
+          onPress={onNext}
+          style={styles.share}
+        />
       )}
     </View>
   );

@@ -22,7 +22,7 @@ export default function FactRow({ label, value, copies }) {
     >
       {content}
       <View role="img" aria-label="Copy">
-        <Copy aria-hidden size={16} color={COLORS.brandPressed} />
+        <Copy aria-hidden size={16} color={COLORS.textOnMuted} />
       </View>
     </Pressable>
   );

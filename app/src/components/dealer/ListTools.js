@@ -1,28 +1,116 @@
-// The head of a list: its search box or totals, with chips below on a phone and beside on a desk.
-import { StyleSheet, View } from 'react-native';
-import { SPACING } from '../../constants/theme';
+// The head of a list: its search box and tools in one row that nothing scrolls out of.
+import Check from 'lucide-react-native/icons/check';
+import SearchX from 'lucide-react-native/icons/search-x';
+import { useState } from 'react';
+import { Pressable, StyleSheet, Text, View } from 'react-native';
+import { COLORS, LAYOUT, RADIUS, SPACING, STATES, TEXT } from '../../constants/theme';
 import { useLayout } from '../../hooks/useLayout';
-import ChipRow from '../controls/ChipRow';
+import Button from '../controls/Button';
+import SearchBox from '../controls/SearchBox';
+import EmptyState from '../feedback/EmptyState';
+import Sheet from '../feedback/Sheet';
+import CaptionedButton from './CaptionedButton';
 
-const SIDE_BY_SIDE_FROM = 960;
+/** `detail` is what the tool is set to, which a wide screen has room to show. */
+export function Tool({ icon, caption, detail, isOn = false, ...button }) {
+  const { wide } = useLayout();
+  const label = detail ? `${caption}: ${detail}` : caption;
+  const shared = { icon, label, ...button };
+  const look = [styles.tool, isOn && styles.on];
 
-export default function ListTools({ children, ...chips }) {
-  const sideBySide = useLayout().contentWidth >= SIDE_BY_SIDE_FROM;
+  if (wide) return <Button compact variant="secondary" title={label} style={look} {...shared} />;
+  return (
+    <CaptionedButton
+      caption={caption}
+      color={isOn ? COLORS.chosen : undefined}
+      style={[look, styles.narrow]}
+      {...shared}
+    />
+  );
+}
+
+/** Opens a sheet of `options`, each { value, label }. The first is the one that a list starts with. */
+export function ChoiceTool({ icon, caption, options, value, onChange }) {
+  const [isChoosing, setIsChoosing] = useState(false);
+  const chosen = options.find((option) => option.value === value) ?? options[0];
+
+  const drawOption = (option) => (
+    <Pressable
+      key={option.label}
+      role="radio"
+      aria-checked={option === chosen}
+      onPress={() => {
+        setIsChoosing(false);
+        onChange(option.value);
+      }}
+      style={({ pressed }) => [styles.option, pressed && STATES.pressed]}
+    >
+      <Text style={[TEXT.body, option === chosen && styles.chosen]}>{option.label}</Text>
+      {option === chosen && <Check aria-hidden size={20} color={COLORS.chosen} />}
+    </Pressable>
+  );
 
   return (
-    <View style={sideBySide ? styles.row : styles.column}>
-      <View style={sideBySide && styles.lead}>{children}</View>
-      <View style={styles.toTheEdges}>
-        <ChipRow {...chips} style={styles.chips} />
+    <>
+      <Tool
+        icon={icon}
+        caption={caption}
+        detail={chosen.label}
+        isOn={chosen !== options[0]}
+        onPress={() => setIsChoosing(true)}
+      />
+      <Sheet visible={isChoosing} title={caption} onClose={() => setIsChoosing(false)}>
+        <View role="radiogroup" aria-label={caption}>
+          {options.map(drawOption)}
+        </View>
+      </Sheet>
+    </>
+  );
+}
+
+export function NoMatch({ what, search }) {
+  return (
+    <EmptyState
+      icon={SearchX}
+      title={`No ${what} match “${search.value.trim()}”`}
+      hint="Try a make, model, rego, suburb, body type or transmission."
+      action={{ title: 'Show all cars', onPress: () => search.onChange('') }}
+    />
+  );
+}
+
+/** `below` is a strip about the whole list, such as its totals. */
+export default function ListTools({ search, below, children }) {
+  return (
+    <View style={styles.head}>
+      <View style={styles.row}>
+        <SearchBox {...search} placeholder="Search cars" style={styles.search} />
+        {children}
       </View>
+      {below}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  column: { gap: 6, marginBottom: -6 },
-  row: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
-  lead: { flex: 1, maxWidth: 440 },
-  toTheEdges: { marginHorizontal: -SPACING.md },
-  chips: { paddingHorizontal: SPACING.md },
+  head: { gap: SPACING.sm },
+  row: { flexDirection: 'row', gap: SPACING.sm },
+  search: { flex: 1 },
+  tool: {
+    borderWidth: 1,
+    borderColor: COLORS.pale,
+    borderRadius: RADIUS.card,
+    backgroundColor: COLORS.card,
+  },
+  narrow: { minWidth: 52, paddingHorizontal: SPACING.xs },
+  on: { borderColor: COLORS.chosen, backgroundColor: COLORS.chosenWash },
+  option: {
+    minHeight: LAYOUT.fieldHeight,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    borderTopWidth: 1,
+    borderTopColor: COLORS.border,
+  },
+  chosen: { fontWeight: '600', color: COLORS.chosen },
 });

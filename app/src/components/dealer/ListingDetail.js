@@ -1,28 +1,53 @@
 // The whole of Listing detail, for a listing that has loaded: one column on a phone, two on a desk.
 import { carTitle } from '@dealer-car-buying/rules/formats';
+import SkipForward from 'lucide-react-native/icons/skip-forward';
+import Star from 'lucide-react-native/icons/star';
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { LAYOUT, SPACING } from '../../constants/theme';
+import { COLORS, LAYOUT, SPACING } from '../../constants/theme';
 import { useQuotingOpen } from '../../hooks/dealer/useCountdown';
-import { useDealCompletion } from '../../hooks/dealer/useDealCompletion';
 import { useLayout } from '../../hooks/useLayout';
-import ConfirmDialog from '../feedback/ConfirmDialog';
 import FailureBanner from '../feedback/FailureBanner';
 import OfflineBanner from '../feedback/OfflineBanner';
+import UnknownOutcomes from '../feedback/UnknownOutcomes';
 import AfterFirstDraw from '../layout/AfterFirstDraw';
 import Screen from '../layout/Screen';
 import { ConditionFacts, VehicleFacts } from './CarFacts';
+import DealDetails from './DealDetails';
 import DetailActions from './DetailActions';
+import ListingSheet from './ListingSheet';
 import ListingSummary from './ListingSummary';
+import Notes from './Notes';
 import OutcomeBanner from './OutcomeBanner';
 import OwnQuote from './OwnQuote';
 import PhotoCarousel from './PhotoCarousel';
-import SellerActions from './SellerActions';
 import TwoColumns from './TwoColumns';
+import { subjectOf } from './wording';
 
-export default function ListingDetail({ listing, offline, error, onRetry, ...handlers }) {
+const FilledStar = (icon) => <Star {...icon} fill={COLORS.star} />;
+
+export default function ListingDetail({ listing, offline, error, onRetry, onStar, ...handlers }) {
   const twoColumns = useLayout().contentWidth >= LAYOUT.twoColumnsFrom;
   const isOpen = useQuotingOpen(listing);
-  const completion = useDealCompletion();
+  // The name of the form that is open over the listing.
+  const [sheet, setSheet] = useState(null);
+
+  const headerActions = isOpen && [
+    {
+      icon: listing.starred ? FilledStar : Star,
+      label: listing.starred ? 'Unstar' : 'Star',
+      meaning: String(listing.starred),
+      disabled: offline,
+      onPress: onStar,
+    },
+    !listing.myQuote &&
+      handlers.onNext && {
+        icon: SkipForward,
+        label: 'Skip to the next car',
+        meaning: '',
+        onPress: handlers.onNext,
+      },
+  ];
 
   const actions = !listing.deal && (
     <View style={styles.actions}>
@@ -32,27 +57,26 @@ export default function ListingDetail({ listing, offline, error, onRetry, ...han
     </View>
   );
   const photos = <PhotoCarousel listing={listing} roomy={twoColumns} />;
-  const standing = listing.myQuote && (
-    <OwnQuote listing={listing}>
-      {listing.deal && (
-        <SellerActions listing={listing} offline={offline} onComplete={completion.ask} />
-      )}
+  const ownQuote = listing.myQuote && (
+    <OwnQuote listing={listing} offline={offline} onAskToWithdraw={() => setSheet('askToWithdraw')}>
+      {listing.deal && <DealDetails listing={listing} offline={offline} onSheet={setSheet} />}
     </OwnQuote>
   );
-  const standingLeads = !twoColumns || Boolean(listing.deal);
+  const ownQuoteLeads = !twoColumns || Boolean(listing.deal);
   const pricing = (
     <>
       {!offline && <FailureBanner error={error} onRetry={onRetry} />}
-      {standingLeads && standing}
+      {ownQuoteLeads && ownQuote}
       <ListingSummary listing={listing} isOpen={isOpen}>
         {twoColumns && actions}
       </ListingSummary>
-      {!standingLeads && standing}
+      {!ownQuoteLeads && ownQuote}
     </>
   );
   const condition = (
     <AfterFirstDraw>
       <ConditionFacts listing={listing} />
+      <Notes listing={listing} offline={offline} onAdd={() => setSheet('addNote')} />
     </AfterFirstDraw>
   );
   const vehicle = (
@@ -65,6 +89,7 @@ export default function ListingDetail({ listing, offline, error, onRetry, ...han
     <>
       {offline && <OfflineBanner detail={isOpen && 'You can quote once you are back online.'} />}
       {!isOpen && <OutcomeBanner listing={listing} />}
+      {!sheet && <UnknownOutcomes subject={subjectOf(listing)} rounded={false} />}
     </>
   );
 
@@ -72,6 +97,7 @@ export default function ListingDetail({ listing, offline, error, onRetry, ...han
     <Screen
       title={carTitle(listing)}
       width={twoColumns ? 'page' : 'form'}
+      actions={headerActions || []}
       banner={banner}
       footer={!twoColumns && actions}
       contentStyle={!twoColumns && styles.edgeToEdge}
@@ -98,7 +124,7 @@ export default function ListingDetail({ listing, offline, error, onRetry, ...han
           </View>
         </>
       )}
-      {listing.deal && <ConfirmDialog {...completion.dialog} />}
+      {sheet && <ListingSheet name={sheet} listing={listing} onClose={() => setSheet(null)} />}
     </Screen>
   );
 }

@@ -6,12 +6,14 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import Users from 'lucide-react-native/icons/users';
 import { StyleSheet, Text, View } from 'react-native';
 import { SPACING, TEXT } from '../../constants/theme';
+import { joinFacts } from '../../utils/joinFacts';
 import IconRow from '../display/IconRow';
 import AfterFirstDraw from '../layout/AfterFirstDraw';
 import Card from '../layout/Card';
+import { ConditionTiles } from './Condition';
 import Figure from './Figure';
 import TimeLeft from './TimeLeft';
-import { describeBuild, describePlace, describeRivals } from './wording';
+import { describeBuild, describeDistance, describePlace, describeRivals } from './wording';
 
 function KeyFacts({ listing, isOpen }) {
   const { closesAt, odometerKm, status } = listing;
@@ -23,7 +25,7 @@ function KeyFacts({ listing, isOpen }) {
         {formatKilometres(odometerKm)}
       </IconRow>
       <IconRow icon={MapPin} style={styles.fact}>
-        {describePlace(listing)}
+        {joinFacts(describePlace(listing), describeDistance(listing))}
       </IconRow>
       <IconRow icon={Users} style={styles.fact}>
         {describeRivals(listing)}
@@ -51,7 +53,7 @@ export default function ListingSummary({ listing, isOpen, children }) {
       <View style={styles.price}>
         <Figure label="Asking price" amount={askingPrice} textStyle={TEXT.display} />
         <AfterFirstDraw>
-          {isOpen && <TimeLeft closesAt={closesAt} style={styles.time} />}
+          {isOpen && <TimeLeft pill closesAt={closesAt} style={styles.time} />}
         </AfterFirstDraw>
       </View>
       <View style={styles.facts}>
@@ -59,6 +61,9 @@ export default function ListingSummary({ listing, isOpen, children }) {
           <KeyFacts listing={listing} isOpen={isOpen} />
         </AfterFirstDraw>
       </View>
+      <AfterFirstDraw>
+        <ConditionTiles listing={listing} />
+      </AfterFirstDraw>
       {children}
     </Card>
   );

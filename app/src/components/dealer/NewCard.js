@@ -1,43 +1,57 @@
-// A car that awaits a quote: bold until it has been read, with a button to pass or bring it back.
-import { carTitle } from '@dealer-car-buying/rules/formats';
+// A car that awaits a quote: bold with a dot until it has been read, with Star and Pass.
+import { carTitle, formatDollars } from '@dealer-car-buying/rules/formats';
 import EyeOff from 'lucide-react-native/icons/eye-off';
+import Star from 'lucide-react-native/icons/star';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { memo } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { SPACING, TEXT } from '../../constants/theme';
-import Button from '../controls/Button';
+import { StyleSheet, Text, View } from 'react-native';
+import { COLORS, SPACING, TEXT } from '../../constants/theme';
+import { useCarChanges } from '../../hooks/dealer/useCarChanges';
+import CaptionedButton from './CaptionedButton';
 import CarCard from './CarCard';
-import Figure from './Figure';
+import { ConditionFlags } from './Condition';
 import TimeLeft from './TimeLeft';
 
-const PASS = { title: 'Pass', verb: 'Pass on', icon: EyeOff, width: 84 };
-const RESTORE = { title: 'Restore', verb: 'Restore', icon: Undo2, width: 104 };
+const PASS = { caption: 'Pass', verb: 'Pass on', icon: EyeOff };
+const RESTORE = { caption: 'Restore', verb: 'Restore', icon: Undo2 };
 
-function NewCard({ listing, tile, offline, onOpen, onToggle }) {
-  const { fontScale } = useWindowDimensions();
-  const { title, verb, icon, width } = listing.passed ? RESTORE : PASS;
-  const toggle = (
-    <Button
-      compact
-      variant="quiet"
-      icon={icon}
-      title={title}
-      label={`${verb} ${carTitle(listing)}`}
-      disabled={offline}
-      onPress={() => onToggle(listing)}
-      style={styles.toggle}
-    />
+function NewCard({ listing, position, tile, offline, onOpen }) {
+  const { togglePass, toggleStar } = useCarChanges();
+  const { id, unread, passed, starred, askingPrice, closesAt } = listing;
+  const { verb, ...passLook } = passed ? RESTORE : PASS;
+  // The next car slides under the finger when this one leaves.
+  const meaning = `${id} ${position} ${passed}`;
+
+  const buttons = (
+    <>
+      <CaptionedButton
+        icon={Star}
+        caption="Star"
+        label={`${starred ? 'Unstar' : 'Star'} ${carTitle(listing)}`}
+        fill={starred ? COLORS.star : undefined}
+        disabled={offline}
+        meaning={`${meaning} ${starred}`}
+        onPress={() => toggleStar(listing)}
+      />
+      <CaptionedButton
+        {...passLook}
+        label={`${verb} ${carTitle(listing)}`}
+        disabled={offline}
+        meaning={meaning}
+        style={passed && styles.wider}
+        onPress={() => togglePass(listing)}
+      />
+    </>
   );
 
   return (
-    <CarCard listing={listing} tile={tile} quiet={!listing.unread} onOpen={onOpen} actions={toggle}>
-      <View style={[styles.figures, { paddingRight: width * fontScale }]}>
-        <Figure
-          label="Asking"
-          amount={listing.askingPrice}
-          textStyle={listing.unread ? TEXT.title : styles.readPrice}
-        />
-        <TimeLeft closesAt={listing.closesAt} style={styles.time} />
+    <CarCard listing={listing} tile={tile} quiet={!unread} onOpen={onOpen} corner={buttons}>
+      <View style={[styles.figures, { marginRight: passed ? 80 : 70 }]}>
+        <View style={styles.price}>
+          <Text style={[styles.amount, !unread && styles.read]}>{formatDollars(askingPrice)}</Text>
+          <TimeLeft closesAt={closesAt} />
+        </View>
+        <ConditionFlags listing={listing} />
       </View>
     </CarCard>
   );
@@ -46,13 +60,9 @@ function NewCard({ listing, tile, offline, onOpen, onToggle }) {
 export default memo(NewCard);
 
 const styles = StyleSheet.create({
-  figures: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'space-between',
-    gap: SPACING.xs,
-  },
-  readPrice: { ...TEXT.title, fontWeight: '500' },
-  time: { alignSelf: 'center' },
-  toggle: { position: 'absolute', right: SPACING.xs, bottom: SPACING.xs },
+  figures: { minHeight: 40, justifyContent: 'flex-end', gap: 2 },
+  price: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: 6 },
+  amount: { ...TEXT.title, lineHeight: 22 },
+  read: { fontWeight: '500' },
+  wider: { paddingHorizontal: SPACING.xs },
 });

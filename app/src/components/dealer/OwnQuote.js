@@ -1,32 +1,33 @@
-// The dealership's quote on a listing, where it stands, and who quoted what before.
+// The dealership's quote on a listing, its status, and who quoted what before.
 import { formatDollars, formatMoment } from '@dealer-car-buying/rules/formats';
 import { StyleSheet, Text, View } from 'react-native';
 import { COLORS, SPACING, TEXT } from '../../constants/theme';
+import { joinFacts } from '../../utils/joinFacts';
+import Button from '../controls/Button';
 import Card from '../layout/Card';
 import Figure from './Figure';
-import StandingPill from './StandingPill';
+import RequestBanner from './RequestBanner';
+import StatusPill from './StatusPill';
 import { compareWithAsking } from './wording';
 
-function Revision({ revision: { amount, memberName, at }, previous }) {
-  // A lower amount can only be a fresh quote after one was withdrawn.
-  const isRaise = previous && previous.amount < amount;
-
+function Revision({ amount, kind, withdrawn, memberName, at }) {
   return (
     <View style={styles.revision}>
       <View style={styles.grow}>
-        <Text style={TEXT.label}>{`${isRaise ? 'Raised' : 'Quoted'} by ${memberName}`}</Text>
-        <Text style={TEXT.caption}>{formatMoment(at)}</Text>
+        <Text
+          style={TEXT.label}
+        >{`${kind === 'raised' ? 'Raised' : 'Quoted'} by ${memberName}`}</Text>
+        <Text style={TEXT.caption}>{joinFacts(formatMoment(at), withdrawn && 'Withdrawn')}</Text>
       </View>
-      <Text style={TEXT.value}>{formatDollars(amount)}</Text>
+      <Text style={[TEXT.value, withdrawn && styles.struck]}>{formatDollars(amount)}</Text>
     </View>
   );
 }
 
-export default function OwnQuote({ listing, children }) {
-  const { amount, revisions = [] } = listing.myQuote;
-  const history = revisions.map((revision, position) => (
-    <Revision key={position} revision={revision} previous={revisions[position - 1]} />
-  ));
+export default function OwnQuote({ listing, offline, onAskToWithdraw, children }) {
+  const { amount, status, withdrawalRequest, revisions = [] } = listing.myQuote;
+  const requests = listing.requests ?? [withdrawalRequest, listing.deal?.problem].filter(Boolean);
+  const canAsk = status === 'active' && (!withdrawalRequest || Boolean(withdrawalRequest.outcome));
 
   return (
     <Card>
@@ -35,14 +36,24 @@ export default function OwnQuote({ listing, children }) {
           <Figure
             label={listing.deal ? 'Your winning quote' : 'Your quote'}
             amount={amount}
-            textStyle={TEXT.headline}
+            textStyle={[TEXT.headline, status === 'withdrawn' && styles.struck]}
           />
           <Text style={TEXT.secondary}>{compareWithAsking(amount, listing)}</Text>
         </View>
-        <StandingPill listing={listing} />
+        <StatusPill listing={listing} />
       </View>
+      {requests.map((request) => <RequestBanner key={request.id} request={request} />).reverse()}
       {children}
-      {history.reverse()}
+      {revisions.map((revision, position) => <Revision key={position} {...revision} />).reverse()}
+      {canAsk && (
+        <Button
+          compact
+          variant="quiet"
+          title="Mistyped? Ask to withdraw"
+          disabled={offline}
+          onPress={onAskToWithdraw}
+        />
+      )}
     </Card>
   );
 }
@@ -50,6 +61,7 @@ export default function OwnQuote({ listing, children }) {
 const styles = StyleSheet.create({
   head: { flexDirection: 'row', gap: SPACING.sm },
   grow: { flex: 1 },
+  struck: { color: COLORS.textSecondary, textDecorationLine: 'line-through' },
   revision: {
     flexDirection: 'row',
     alignItems: 'center',

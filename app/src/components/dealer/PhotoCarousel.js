@@ -56,6 +56,6 @@ const styles = StyleSheet.create({
   strip: { flexGrow: 0, marginTop: SPACING.sm },
   thumbnails: { gap: SPACING.xs },
   ring: { padding: 2, borderWidth: 2, borderColor: COLORS.clear, borderRadius: RADIUS.card },
-  current: { borderColor: COLORS.brand },
+  current: { borderColor: COLORS.chosen },
   thumbnail: { width: 96, height: 64, borderRadius: RADIUS.control },
 });

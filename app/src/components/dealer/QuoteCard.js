@@ -1,4 +1,4 @@
-// A car that the dealership has quoted on: its own amount, when, and where that stands.
+// A car that the dealership has quoted on: its own amount, who quoted and when, and the status.
 import { formatDollars, formatMoment } from '@dealer-car-buying/rules/formats';
 import { memo } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
@@ -6,10 +6,20 @@ import { SPACING, TEXT } from '../../constants/theme';
 import { useQuotingOpen } from '../../hooks/dealer/useCountdown';
 import { joinFacts } from '../../utils/joinFacts';
 import CarCard from './CarCard';
-import Figure from './Figure';
-import StandingPill from './StandingPill';
+import { ConditionFlags } from './Condition';
+import StatusPill from './StatusPill';
 import TimeLeft from './TimeLeft';
 import { describeRivals } from './wording';
+
+/** The amount that a card leads with, and its status. */
+export function AmountAndStatus({ amount, listing }) {
+  return (
+    <View style={styles.spread}>
+      <Text style={TEXT.title}>{formatDollars(amount)}</Text>
+      <StatusPill listing={listing} />
+    </View>
+  );
+}
 
 function QuoteCard({ listing, tile, onOpen }) {
   const { myQuote, askingPrice, closesAt } = listing;
@@ -17,20 +27,19 @@ function QuoteCard({ listing, tile, onOpen }) {
 
   return (
     <CarCard listing={listing} tile={tile} onOpen={onOpen}>
-      <View style={styles.figures}>
-        <Figure
-          label={`Quoted ${formatMoment(myQuote.updatedAt)}`}
-          amount={myQuote.amount}
-          style={styles.grow}
-        />
-        <StandingPill listing={listing} style={styles.pill} />
-      </View>
-      <View style={styles.figures}>
-        <Text style={[TEXT.caption, styles.grow]}>
-          {joinFacts(`Asking ${formatDollars(askingPrice)}`, describeRivals(listing))}
-        </Text>
-        {isOpen && <TimeLeft closesAt={closesAt} />}
-      </View>
+      <AmountAndStatus amount={myQuote.amount} listing={listing} />
+      <Text style={TEXT.caption}>
+        {joinFacts(myQuote.memberName, formatMoment(myQuote.updatedAt))}
+      </Text>
+      <Text style={TEXT.caption}>
+        {joinFacts(`Asking ${formatDollars(askingPrice)}`, describeRivals(listing))}
+      </Text>
+      {isOpen && (
+        <View style={styles.spread}>
+          <ConditionFlags listing={listing} />
+          <TimeLeft closesAt={closesAt} />
+        </View>
+      )}
     </CarCard>
   );
 }
@@ -38,7 +47,11 @@ function QuoteCard({ listing, tile, onOpen }) {
 export default memo(QuoteCard);
 
 const styles = StyleSheet.create({
-  figures: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm, minHeight: 22 },
-  grow: { flex: 1 },
-  pill: { alignSelf: 'center' },
+  spread: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: SPACING.xs,
+  },
 });

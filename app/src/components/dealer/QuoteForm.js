@@ -14,6 +14,7 @@ import Button from '../controls/Button';
 import Banner from '../feedback/Banner';
 import ConfirmDialog from '../feedback/ConfirmDialog';
 import FailureBanner from '../feedback/FailureBanner';
+import UnknownOutcomes from '../feedback/UnknownOutcomes';
 import Row from '../layout/Row';
 import Screen from '../layout/Screen';
 import AmountField from './AmountField';
@@ -21,7 +22,7 @@ import OutcomeBanner from './OutcomeBanner';
 import PhotoCarousel from './PhotoCarousel';
 import QuoteContext from './QuoteContext';
 import TwoColumns from './TwoColumns';
-import { compareWithAsking, describeRivals } from './wording';
+import { compareWithAsking, describeRivals, subjectOf } from './wording';
 
 const OFFLINE = (
   <Banner icon={WifiOff} message="Offline" detail="You can submit once you are back online." />
@@ -37,7 +38,7 @@ export default function QuoteForm({ listing, offline, onSaved }) {
   const { wide, contentWidth } = useLayout();
   const twoColumns = contentWidth >= LAYOUT.twoColumnsFrom;
   const isOpen = useQuotingOpen(listing);
-  const { amount, field, failure, busy, submit, raiseBy, secondAsk } = useQuoteForm(
+  const { amount, field, failure, busy, submit, raiseBy, quoteLimit, secondAsk } = useQuoteForm(
     listing,
     onSaved,
   );
@@ -47,10 +48,12 @@ export default function QuoteForm({ listing, offline, onSaved }) {
 
   const actions = (
     <>
+      <UnknownOutcomes subject={subjectOf(listing)} except={failure} />
       <FailureBanner error={failure} onRetry={submit} />
       <Button
         title={isRaise ? 'Submit raise' : 'Submit quote'}
         busy={busy}
+        meaning={String(standingAmount(listing.myQuote))}
         disabled={!canSubmit}
         onPress={submit}
       />
@@ -87,6 +90,7 @@ export default function QuoteForm({ listing, offline, onSaved }) {
       <Text style={TEXT.caption}>
         Other dealers never see your amount. You can raise it until the seller decides, but never
         lower it.
+        {quoteLimit ? ` Your limit is ${formatDollars(quoteLimit)} a car.` : ''}
       </Text>
     </>
   );

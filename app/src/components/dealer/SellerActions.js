@@ -1,54 +1,61 @@
 // A won car's seller, with the buttons that call them and finish the deal.
 import { formatPhone } from '@dealer-car-buying/rules/formats';
+import { isDealToDo } from '@dealer-car-buying/rules/quotes';
 import Check from 'lucide-react-native/icons/check';
 import Phone from 'lucide-react-native/icons/phone';
+import User from 'lucide-react-native/icons/user';
 import { StyleSheet, Text, View } from 'react-native';
-import { SPACING, TEXT } from '../../constants/theme';
+import { COLORS, SPACING, TEXT } from '../../constants/theme';
 import { callingProps } from '../../services/calling';
 import Button from '../controls/Button';
-import Avatar from '../display/Avatar';
+import IconRow from '../display/IconRow';
 import Row from '../layout/Row';
 
-export default function SellerActions({ listing, offline, onComplete, style }) {
+export function CallButton({ listing: { seller, deal } }) {
+  return (
+    <Button
+      compact
+      variant={isDealToDo(deal) ? 'success' : 'secondary'}
+      icon={Phone}
+      title={formatPhone(seller.phone)}
+      label={`Call ${formatPhone(seller.phone)}`}
+      style={styles.snug}
+      {...callingProps(seller.phone)}
+    />
+  );
+}
+
+export function CompleteButton({ listing, offline, meaning, onComplete }) {
+  return (
+    <Button
+      compact
+      variant="secondary"
+      icon={Check}
+      title="Mark Completed"
+      disabled={offline}
+      meaning={meaning}
+      onPress={() => onComplete(listing)}
+      style={styles.snug}
+    />
+  );
+}
+
+export default function SellerActions({ listing, style, ...completing }) {
   const { seller, deal } = listing;
-  const isToDo = !deal.completedAt && !deal.fellThroughAt;
 
   return (
     <View style={[styles.block, style]}>
       {seller ? (
-        <View style={styles.seller}>
-          <Avatar name={seller.name} />
-          <View style={styles.name}>
-            <Text style={TEXT.caption}>Seller</Text>
-            <Text style={TEXT.value}>{seller.name}</Text>
-          </View>
-        </View>
+        <IconRow icon={User} color={COLORS.text}>
+          {seller.name}
+        </IconRow>
       ) : (
         <Text style={TEXT.secondary}>The seller’s details are no longer available.</Text>
       )}
-      {(seller || isToDo) && (
+      {(seller || isDealToDo(deal)) && (
         <Row minWidth={140} style={styles.buttons}>
-          {seller && (
-            <Button
-              compact
-              variant={isToDo ? 'primary' : 'secondary'}
-              icon={Phone}
-              title={formatPhone(seller.phone)}
-              label={`Call ${formatPhone(seller.phone)}`}
-              {...callingProps(seller.phone)}
-            />
-          )}
-          {isToDo && (
-            <Button
-              compact
-              variant="secondary"
-              icon={Check}
-              title="Mark Completed"
-              disabled={offline}
-              onPress={() => onComplete(listing)}
-              style={styles.complete}
-            />
-          )}
+          {seller && <CallButton listing={listing} />}
+          {isDealToDo(deal) && <CompleteButton listing={listing} {...completing} />}
         </Row>
       )}
     </View>
@@ -57,8 +64,6 @@ export default function SellerActions({ listing, offline, onComplete, style }) {
 
 const styles = StyleSheet.create({
   block: { gap: 12 },
-  seller: { flexDirection: 'row', alignItems: 'center', gap: 10 },
-  name: { flex: 1 },
   buttons: { gap: SPACING.sm },
-  complete: { paddingHorizontal: SPACING.xs, gap: SPACING.xs },
+  snug: { paddingHorizontal: SPACING.xs, gap: SPACING.xs },
 });

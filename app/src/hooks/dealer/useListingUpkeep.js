@@ -1,54 +1,88 @@
 // Keeps all three tabs fresh and ready for offline use, whichever screen is showing.
 import { DAY, SECOND } from '@dealer-car-buying/rules/durations';
-import { useEffect } from 'react';
-import { AppState } from 'react-native';
-import { useDispatch, useSelector } from 'react-redux';
-import { ALL_DONE, ALL_NEW, ALL_QUOTED } from '../../constants/dealerTabs';
+import { useEffect, useRef } from 'react';
+import { useDispatch, useSelector, useStore } from 'react-redux';
 import { keepAppShell } from '../../services/appShell';
+import { watchForeground } from '../../services/push/foreground';
 import { selectClockOffset } from '../../store/connectionSlice';
-import { listingActions } from '../../store/listings/listingsSlice';
-import { closeWindows, prefetchListing, sendRead } from '../../store/listings/listingThunks';
+import { gapNoticed } from '../../store/listings/followServer';
+import { listingsApi, NOT_ON_RECONNECT, sendChange } from '../../store/listings/listingsApi';
 import {
-  selectIdToPrefetch,
+  selectAsOf,
+  selectLink,
   selectNextClosing,
+  selectSavedFilter,
   selectUnsentRead,
-  selectVersion,
 } from '../../store/listings/selectors';
+import { snapshotActions } from '../../store/listings/snapshotSlice';
+import { closeWindows, keepFirstPhoto, selectCarsToPicture } from '../../store/listings/upkeep';
 import { useOffline } from '../useOffline';
-import { useFreshView } from './useFreshView';
 
+// The stream's greeting asks for a catch-up too, and takes this one's place if it comes in time.
+const WAIT_FOR_STREAM_MS = SECOND;
 // Leaves a weak connection mostly free for what the dealer is doing.
-const PREFETCH_GAP_MS = 150;
+const PHOTO_GAP_MS = 150;
 
 function useCatchingUp(offline) {
   const dispatch = useDispatch();
 
   useEffect(() => {
-    const outdateAll = () => dispatch(listingActions.outdated());
-    if (offline) return () => void outdateAll();
-    const watch = AppState.addEventListener('change', (now) => now === 'active' && outdateAll());
-    return () => watch.remove();
+    if (offline) return void dispatch(snapshotActions.fellBehind());
+    const noticeGap = () => dispatch(gapNoticed(WAIT_FOR_STREAM_MS));
+    noticeGap();
+    return watchForeground(noticeGap);
   }, [dispatch, offline]);
 }
 
-/** Works through the ids that `selectId` gives. One that fails is tried again when New changes. */
-function useBacklog(selectId, thunk, { offline, gapMs = 0 }) {
+function useLoadedTab(view) {
+  const skip = useSelector(selectLink) !== 'live';
+  const options = { ...NOT_ON_RECONNECT, refetchOnMountOrArgChange: false, skip };
+  listingsApi.endpoints.cars.useInfiniteQuerySubscription(view, options);
+}
+
+/** A read that fails is sent again when a list next arrives. */
+function useSendingReads(offline) {
   const dispatch = useDispatch();
-  const id = useSelector(selectId);
-  const version = useSelector((state) => selectVersion(state, 'new'));
+  const id = useSelector(selectUnsentRead);
+  const asOf = useSelector(selectAsOf);
+  const sending = useRef(null);
 
   useEffect(() => {
-    if (!id || offline) return undefined;
-    const timer = setTimeout(() => dispatch(thunk(id)), gapMs);
-    return () => clearTimeout(timer);
-  }, [dispatch, thunk, id, offline, gapMs, version]);
+    if (!id || offline || sending.current === id) return;
+    sending.current = id;
+    dispatch(sendChange('read', id)).catch(() => (sending.current = null));
+  }, [dispatch, id, offline, asOf]);
+}
+
+function useKeepingPhotos(offline) {
+  const store = useStore();
+  const asOf = useSelector(selectAsOf);
+  const kept = useRef(new Set());
+
+  useEffect(() => {
+    if (offline) return undefined;
+    const cars = selectCarsToPicture(store.getState()).filter(({ id }) => !kept.current.has(id));
+    let timer;
+    async function keepNext() {
+      const car = cars.shift();
+      if (!car) return;
+      await store.dispatch(keepFirstPhoto(car));
+      kept.current.add(car.id);
+      timer = setTimeout(keepNext, PHOTO_GAP_MS);
+    }
+    keepNext();
+    return () => {
+      cars.length = 0;
+      clearTimeout(timer);
+    };
+  }, [store, offline, asOf]);
 }
 
 function useClosingTimer() {
   const dispatch = useDispatch();
   const closing = useSelector(selectNextClosing);
   const offset = useSelector(selectClockOffset);
-  const version = useSelector((state) => selectVersion(state, 'new'));
+  const asOf = useSelector(selectAsOf);
 
   useEffect(() => {
     if (closing === Infinity) return undefined;
@@ -56,17 +90,17 @@ function useClosingTimer() {
     const wait = Math.min(closing + SECOND - offset - Date.now(), DAY);
     const timer = setTimeout(() => dispatch(closeWindows()), Math.max(0, wait));
     return () => clearTimeout(timer);
-  }, [dispatch, closing, offset, version]);
+  }, [dispatch, closing, offset, asOf]);
 }
 
 export function useListingUpkeep() {
   const offline = useOffline();
   useCatchingUp(offline);
-  useFreshView(ALL_NEW);
-  useFreshView(ALL_QUOTED);
-  useFreshView(ALL_DONE);
-  useBacklog(selectUnsentRead, sendRead, { offline });
-  useBacklog(selectIdToPrefetch, prefetchListing, { offline, gapMs: PREFETCH_GAP_MS });
+  useLoadedTab({ tab: 'new', filter: useSelector(selectSavedFilter) });
+  useLoadedTab({ tab: 'quoted' });
+  useLoadedTab({ tab: 'done' });
+  useSendingReads(offline);
+  useKeepingPhotos(offline);
   useClosingTimer();
   useEffect(() => void keepAppShell(), []);
 }

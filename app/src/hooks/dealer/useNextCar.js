@@ -1,26 +1,49 @@
-// The car that follows this one in New, as the dealer has searched and sorted it.
-import { useState } from 'react';
+// The car that follows this one in the list that it was opened from.
+import { useEffect, useState } from 'react';
 import { useSelector, useStore } from 'react-redux';
-import { selectListing, selectNewFilter, selectViewItems } from '../../store/listings/selectors';
+import { SHORTLIST } from '../../constants/dealerViews';
+import { listingsApi } from '../../store/listings/listingsApi';
+import {
+  selectAsOf,
+  selectCar,
+  selectCarsIn,
+  selectLink,
+  selectNewView,
+} from '../../store/listings/selectors';
+import { orderOf } from '../../store/listings/views';
 
-const selectNewIds = (state) => selectViewItems(state, selectNewFilter(state)).map(({ id }) => id);
+const CARS_LOADED_AHEAD = 5;
+
+const { cars: lists } = listingsApi.endpoints;
+
+/** Nothing scrolls the list while its cars are taken one by one, so its next page is asked for here. */
+const loadAhead = (view, id) => (dispatch, getState) => {
+  const state = getState();
+  const page = lists.select(view)(state).data?.pages.at(-1);
+  const car = selectCar(state, id);
+  if (!car || !page?.nextCursor || selectLink(state) === 'behind') return;
+  if (orderOf(view, selectAsOf(state))(car, page.items.at(-CARS_LOADED_AHEAD)) < 0) return;
+  dispatch(lists.initiate(view, { direction: 'forward', subscribe: false }));
+};
 
 /**
- * Gives its id. After the last comes the first. There is none when New holds no other car, or for
- * a car that was already quoted on when it was opened: that dealer has come to raise.
+ * Gives its id. After the last comes the first. There is none when the list holds no other car, or
+ * for a car that was already quoted on when it was opened: that dealer has come to raise.
  */
-export function useNextCar(id) {
+export function useNextCar(id, isFromShortlist) {
   const store = useStore();
-  // A quoted car leaves New, so its place is noted while it is still there.
-  const [following] = useState(() => {
-    if (selectListing(store.getState(), id)?.myQuote) return null;
-    const ids = selectNewIds(store.getState());
-    return new Set(ids.slice(ids.indexOf(id) + 1));
-  });
+  const [cameToRaise] = useState(() => Boolean(selectCar(store.getState(), id)?.myQuote));
+  const view = useSelector((state) => (isFromShortlist ? SHORTLIST.new : selectNewView(state)));
+
+  useEffect(() => {
+    if (!cameToRaise) store.dispatch(loadAhead(view, id));
+  }, [store, view, id, cameToRaise]);
 
   return useSelector((state) => {
-    if (!following) return undefined;
-    const others = selectNewIds(state).filter((other) => other !== id);
-    return others.find((other) => following.has(other)) ?? others[0];
+    const car = selectCar(state, id);
+    if (cameToRaise || !car) return undefined;
+    const compare = orderOf(view, selectAsOf(state));
+    const others = selectCarsIn(state, view).filter((other) => other.id !== id && !other.passed);
+    return (others.find((other) => compare(other, car) > 0) ?? others[0])?.id;
   });
 }

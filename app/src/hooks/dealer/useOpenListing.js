@@ -2,7 +2,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { useCallback } from 'react';
 
-export function useOpenListing() {
+/** `from` names the list that "Next car" is to follow, when that is not New. */
+export function useOpenListing(from) {
   const navigation = useNavigation();
-  return useCallback(({ id }) => navigation.navigate('ListingDetail', { id }), [navigation]);
+  return useCallback(
+    ({ id }) => navigation.navigate('ListingDetail', { id, ...(from && { from }) }),
+    [navigation, from],
+  );
 }

@@ -1,26 +1,20 @@
-// Quote entry: checks the amount, asks twice for an outlying one, and sends it safely more than once.
+// Quote entry: checks the amount, asks twice for an outlying one, and sends it.
 import { carTitle, formatDollars } from '@dealer-car-buying/rules/formats';
 import { findQuoteRefusal, isOutlying, standingAmount } from '@dealer-car-buying/rules/quotes';
 import { parseDollars } from '@dealer-car-buying/rules/typed';
 import { useNavigation } from '@react-navigation/native';
-import { nanoid } from '@reduxjs/toolkit';
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useDispatch, useSelector, useStore } from 'react-redux';
 import { confirmByTouch, refuseByTouch } from '../../services/haptics';
 import { showToast } from '../../services/toast';
 import { selectClockOffset } from '../../store/connectionSlice';
-import { listingActions } from '../../store/listings/listingsSlice';
-import { sendQuote } from '../../store/listings/listingThunks';
 import { selectTypedAmount } from '../../store/listings/selectors';
-import { isConnectionFailure } from '../../utils/failures';
+import { snapshotActions } from '../../store/listings/snapshotSlice';
+import { selectMe } from '../../store/sessionSlice';
 import { useForm } from '../useForm';
+import { toastRefusal, useCarChanges } from './useCarChanges';
 
 const UNCLEAR_AMOUNT = 'This is not a clear amount in whole dollars. Type it like 18,500.';
-
-function reportAfterLeaving(listing, { code, message }) {
-  if (code === 'cancelled') return;
-  showToast(`Check your quote on the ${carTitle(listing)}. ${message}`, { tone: 'error' });
-}
 
 /** Going back for another look at the car loses nothing that was typed. */
 function useKeptForm(listing) {
@@ -30,7 +24,7 @@ function useKeptForm(listing) {
   const typed = form.values.amount;
 
   useEffect(
-    () => void store.dispatch(listingActions.amountTyped({ id, typed })),
+    () => void store.dispatch(snapshotActions.amountTyped({ id, typed })),
     [store, id, typed],
   );
   return form;
@@ -39,67 +33,59 @@ function useKeptForm(listing) {
 export function useQuoteForm(listing, onSaved) {
   const dispatch = useDispatch();
   const navigation = useNavigation();
+  const { send } = useCarChanges();
   const clockOffset = useSelector(selectClockOffset);
+  const quoteLimit = useSelector((state) => selectMe(state)?.quoteLimit);
   const form = useKeptForm(listing);
-  // The quote that was sent and got no answer: { amount, idempotencyKey }.
-  const [unanswered, setUnanswered] = useState(null);
-  const [accepted, setAccepted] = useState(false);
+  const [isSaved, setIsSaved] = useState(false);
   const [doubted, setDoubted] = useState(false);
 
   const { myQuote: quote } = listing;
   const amount = parseDollars(form.values.amount);
-  const isRetry = unanswered !== null && unanswered.amount === amount;
 
-  // A quote whose reply was lost shows up when the listing is next loaded.
-  const saved = accepted || (isRetry && quote?.amount === amount && quote.status !== 'withdrawn');
-  const finish = useEffectEvent(() => {
-    confirmByTouch();
-    showToast(`Quote of ${formatDollars(quote.amount)} saved`);
-    onSaved();
-  });
-  useEffect(() => {
-    if (saved) finish();
-  }, [saved]);
+  function explain(failure) {
+    if (failure.settled) throw failure;
+    refuseByTouch();
+    const message = `Your quote on the ${carTitle(listing)} was not saved. ${failure.message}`;
+    if (!navigation.isFocused()) toastRefusal({ ...failure, message });
+    throw { ...failure, fields: { amount: failure.message } };
+  }
 
-  async function send() {
-    const attempt = isRetry ? unanswered : { amount, idempotencyKey: nanoid() };
+  async function sendQuote() {
     setDoubted(false);
-    await form.submit(() =>
-      dispatch(sendQuote(listing.id, attempt)).then(
-        () => setAccepted(true),
-        (failure) => {
-          const lost = isConnectionFailure(failure);
-          setUnanswered(lost ? attempt : null);
-          refuseByTouch();
-          if (!navigation.isFocused()) reportAfterLeaving(listing, failure);
-          throw lost ? failure : { ...failure, fields: { amount: failure.message } };
-        },
-      ),
-    );
+    if (!(await form.submit(() => send('quote', { listing, amount }).catch(explain)))) return;
+    setIsSaved(true);
+    dispatch(snapshotActions.amountTyped({ id: listing.id, typed: '' }));
+    confirmByTouch();
+    showToast(`Quote of ${formatDollars(amount)} saved`);
+    if (navigation.isFocused()) onSaved();
   }
 
   function submit() {
-    if (isRetry) return send();
-    const refusal = findQuoteRefusal({ listing, quote, amount, now: Date.now() + clockOffset });
+    // This amount has been checked and sent before, and may by now be the current quote.
+    if (form.failure) return sendQuote();
+    const now = Date.now() + clockOffset;
+    const refusal = findQuoteRefusal({ listing, quote, amount, now, quoteLimit });
     if (refusal) {
       refuseByTouch();
       const isUnclear = amount === null && form.values.amount.trim() !== '';
       return form.setErrors({ amount: isUnclear ? UNCLEAR_AMOUNT : refusal.message });
     }
-    return isOutlying({ listing, quote, amount }) ? setDoubted(true) : send();
+    return isOutlying({ listing, quote, amount }) ? setDoubted(true) : sendQuote();
   }
 
-  /** Adds to what is typed, or else to the standing quote. */
+  /** Adds to what is typed, or else to the current quote. */
   const raiseBy = (step) =>
     form.setValue('amount', String(Math.max(amount ?? 0, standingAmount(quote) ?? 0) + step));
 
   return {
     amount,
+    quoteLimit,
     field: form.field('amount'),
     failure: form.failure,
-    busy: form.busy || saved,
+    busy: form.busy || isSaved,
     submit,
     raiseBy,
-    secondAsk: { visible: doubted, onConfirm: send, onCancel: () => setDoubted(false) },
+    secondAsk: { visible: doubted, onConfirm: sendQuote, onCancel: () => setDoubted(false) },
   };
 }

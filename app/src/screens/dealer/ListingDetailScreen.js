@@ -1,19 +1,22 @@
 // One car in full, with the way to quote on it or to reach its seller.
+import { useState } from 'react';
 import ListingDetail from '../../components/dealer/ListingDetail';
 import ListingGate from '../../components/dealer/ListingGate';
+import { useCarChanges } from '../../hooks/dealer/useCarChanges';
 import { useListing } from '../../hooks/dealer/useListing';
 import { useNextCar } from '../../hooks/dealer/useNextCar';
-import { usePassing } from '../../hooks/dealer/usePassing';
 
-function OneListing({ id, navigation }) {
+function OneListing({ id, from, followsAnother, navigation }) {
   const { listing, offline, error, retry } = useListing(id);
-  const nextId = useNextCar(id);
-  const { pass, bringBack } = usePassing();
+  const nextId = useNextCar(id, from === 'shortlist');
+  const { togglePass, toggleStar } = useCarChanges();
+  const goOn = nextId && (() => navigation.setParams({ id: nextId }));
 
-  function togglePass() {
-    if (listing.passed) return bringBack(listing);
-    pass(listing);
-    return navigation.goBack();
+  function passAndGoOn() {
+    togglePass(listing);
+    if (listing.passed) return;
+    if (goOn) goOn();
+    else navigation.goBack();
   }
 
   if (!listing) {
@@ -27,12 +30,16 @@ function OneListing({ id, navigation }) {
       error={error}
       onRetry={retry}
       onQuote={() => navigation.navigate('QuoteEntry', { id })}
-      onToggle={togglePass}
-      onNext={nextId && (() => navigation.setParams({ id: nextId }))}
+      isGuarded={followsAnother}
+      onStar={() => toggleStar(listing)}
+      onToggle={passAndGoOn}
+      onNext={goOn}
     />
   );
 }
 
 export default function ListingDetailScreen({ route: { params }, navigation }) {
-  return <OneListing key={params.id} id={params.id} navigation={navigation} />;
+  const [firstId] = useState(params.id);
+  const shown = { ...params, followsAnother: params.id !== firstId };
+  return <OneListing key={params.id} {...shown} navigation={navigation} />;
 }

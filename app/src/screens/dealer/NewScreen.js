@@ -1,72 +1,112 @@
 // Open cars that the dealership has not quoted on.
+import { isFilterOn } from '@dealer-car-buying/rules/filter';
+import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
 import Car from 'lucide-react-native/icons/car';
 import EyeOff from 'lucide-react-native/icons/eye-off';
-import SearchX from 'lucide-react-native/icons/search-x';
-import { useMemo } from 'react';
+import Sliders from 'lucide-react-native/icons/sliders-horizontal';
+import Star from 'lucide-react-native/icons/star';
+import { useState } from 'react';
 import PermissionBanner from '../../components/account/PermissionBanner';
-import SearchBox from '../../components/controls/SearchBox';
 import ArrivalsPill from '../../components/dealer/ArrivalsPill';
 import CarListScreen from '../../components/dealer/CarListScreen';
-import ListTools from '../../components/dealer/ListTools';
+import FilterSheet from '../../components/dealer/FilterSheet';
+import FilterStrip from '../../components/dealer/FilterStrip';
+import ListTools, { ChoiceTool, NoMatch, Tool } from '../../components/dealer/ListTools';
 import NewCard from '../../components/dealer/NewCard';
 import EmptyState from '../../components/feedback/EmptyState';
-import { useHeldArrivals } from '../../hooks/dealer/useHeldArrivals';
-import { useListingView } from '../../hooks/dealer/useListingView';
-import { useNewFilter } from '../../hooks/dealer/useNewFilter';
-import { usePassing } from '../../hooks/dealer/usePassing';
+import UnknownOutcomes from '../../components/feedback/UnknownOutcomes';
+import { useArrivals } from '../../hooks/dealer/useArrivals';
+import { useCarList } from '../../hooks/dealer/useCarList';
+import { useNewView } from '../../hooks/dealer/useNewView';
+import { useSavedFilter } from '../../hooks/dealer/useSavedFilter';
 
 const SORTS = [
   { value: undefined, label: 'Newest' },
   { value: 'ending', label: 'Ending soonest' },
   { value: 'price', label: 'Lowest price' },
   { value: 'km', label: 'Lowest km' },
+  { value: 'distance', label: 'Nearest' },
 ];
 
+const NOTHING_NEW = (
+  <EmptyState
+    icon={Car}
+    title="No new cars in your buying area"
+    hint="Cars that match your buying profile appear here as soon as they go live."
+  />
+);
+
 export default function NewScreen({ navigation }) {
-  const { filter, search, setSearch, setSort } = useNewFilter();
-  const view = useListingView(filter);
-  const arrivals = useHeldArrivals(view.list.items, view.updatedAt);
-  const { pass } = usePassing();
-  const cardProps = useMemo(() => ({ onToggle: pass }), [pass]);
+  const { view, search, setSort } = useNewView();
+  const cars = useCarList(view);
+  const arrivals = useArrivals(cars);
+  const saved = useSavedFilter();
+  const [isFiltering, setIsFiltering] = useState(false);
+  const editFilter = () => setIsFiltering(true);
+  const isFiltered = isFilterOn(view.filter);
 
-  const hasTools = view.list.items.length > 0 || view.list.loading || Boolean(search || filter.q);
-  const tools = hasTools && (
-    <ListTools label="Sort by" options={SORTS} value={filter.sort} onChange={setSort}>
-      <SearchBox value={search} onChange={setSearch} placeholder="Search make, model or rego" />
-    </ListTools>
+  function sortBy(sort) {
+    setSort(sort);
+    // Distances are measured from the filter's postcode.
+    if (sort === 'distance' && !view.filter?.near) editFilter();
+  }
+
+  // The count under a search is not the number that would be passed.
+  const canPassRest = !view.q && !cars.offline;
+  const strip = (
+    <>
+      {isFiltered && (
+        <FilterStrip
+          saved={saved}
+          hiddenCount={cars.hiddenCount}
+          onPassRest={canPassRest && (() => saved.passRest(cars.countedAt))}
+        />
+      )}
+      <UnknownOutcomes subject="passRest" />
+      {!isFiltering && <UnknownOutcomes subject="filter" />}
+    </>
   );
 
-  const empty = filter.q ? (
-    <EmptyState
-      icon={SearchX}
-      title={`No new cars match “${filter.q}”`}
-      hint="Try a make, a model or a rego."
-      action={{ title: 'Show all cars', onPress: () => setSearch('') }}
-    />
-  ) : (
-    <EmptyState
-      icon={Car}
-      title="No new cars in your buying area"
-      hint="Cars that match your buying profile appear here as soon as they go live."
-    />
-  );
+  function whyEmpty() {
+    if (view.q) return <NoMatch what="new cars" search={search} />;
+    if (!isFiltered || cars.hiddenCount === 0) return NOTHING_NEW;
+    const action = { title: 'Change filter', onPress: editFilter };
+    return <EmptyState icon={Sliders} title="No new cars fit your filter" action={action} />;
+  }
 
   return (
     <CarListScreen
-      view={view}
+      cars={cars}
       card={NewCard}
-      cardProps={cardProps}
-      action={{
-        icon: EyeOff,
-        label: 'Passed cars',
-        onPress: () => navigation.navigate('PassedCars'),
-      }}
+      subtitle={view.sort && SORTS.find(({ value }) => value === view.sort).label}
+      actions={[
+        { icon: Star, label: 'Shortlist', onPress: () => navigation.navigate('Shortlist') },
+        { icon: EyeOff, label: 'Passed cars', onPress: () => navigation.navigate('PassedCars') },
+      ]}
       banner={<PermissionBanner />}
-      header={tools}
-      empty={empty}
+      header={
+        <ListTools search={search} below={strip}>
+          <ChoiceTool
+            icon={ArrowUpDown}
+            caption="Sort"
+            options={SORTS}
+            value={view.sort}
+            onChange={sortBy}
+          />
+          <Tool icon={Sliders} caption="Filter" isOn={isFiltered} onPress={editFilter} />
+        </ListTools>
+      }
+      empty={whyEmpty()}
       {...arrivals.listProps}
     >
       <ArrivalsPill count={arrivals.count} onPress={arrivals.reveal} />
+      {isFiltering && (
+        <FilterSheet
+          filter={view.filter}
+          onSave={saved.save}
+          onClose={() => setIsFiltering(false)}
+        />
+      )}
     </CarListScreen>
   );
 }

@@ -1,12 +1,10 @@
 // Open cars that this member has passed on, and can bring back to New.
 import EyeOff from 'lucide-react-native/icons/eye-off';
-import { useMemo } from 'react';
 import CarListScreen from '../../components/dealer/CarListScreen';
 import NewCard from '../../components/dealer/NewCard';
 import EmptyState from '../../components/feedback/EmptyState';
-import { ALL_PASSED } from '../../constants/dealerTabs';
-import { useListingView } from '../../hooks/dealer/useListingView';
-import { usePassing } from '../../hooks/dealer/usePassing';
+import { PASSED } from '../../constants/dealerViews';
+import { useCarList } from '../../hooks/dealer/useCarList';
 
 const EMPTY = (
   <EmptyState
@@ -17,9 +15,5 @@ const EMPTY = (
 );
 
 export default function PassedCarsScreen() {
-  const view = useListingView(ALL_PASSED);
-  const { bringBack } = usePassing();
-  const cardProps = useMemo(() => ({ onToggle: bringBack }), [bringBack]);
-
-  return <CarListScreen view={view} card={NewCard} cardProps={cardProps} empty={EMPTY} />;
+  return <CarListScreen cars={useCarList(PASSED)} card={NewCard} empty={EMPTY} />;
 }

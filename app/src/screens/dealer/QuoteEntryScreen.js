@@ -16,7 +16,7 @@ export default function QuoteEntryScreen({ route, navigation }) {
       key={id}
       listing={listing}
       offline={offline}
-      onSaved={() => navigation.popTo('ListingDetail', { id })}
+      onSaved={() => navigation.popTo('ListingDetail', { id }, { merge: true })}
     />
   );
 }

@@ -1,65 +1,59 @@
-// What the dealer's hooks read from the listings slice.
-import { isQuotingOpen, standingAmount, tabOf } from '@dealer-car-buying/rules/quotes';
+// What the dealer's hooks read from the snapshot.
+import { isQuotingOpen, standingAmount } from '@dealer-car-buying/rules/quotes';
 import { parseDollars } from '@dealer-car-buying/rules/typed';
 import { createSelector } from '@reduxjs/toolkit';
-import { selectOffline } from '../connectionSlice';
-import { keptIdsOf } from './keptCache';
-import { belongsIn, keyOf, narrowOnDevice, TABS } from './views';
+import { selectMe } from '../sessionSlice';
+import { belongsIn, orderOf } from './views';
 
-const selectCache = (state) => state.listings.cache;
+export const selectSnapshot = (state) => state.listings.snapshot;
+const selectCars = (state) => selectSnapshot(state).cars;
 
-export const selectListing = (state, id) => selectCache(state).byId[id];
-export const selectView = (state, filter) => selectCache(state).views[keyOf(filter)];
-export const selectRequest = (state, filter) => state.listings.requests[keyOf(filter)];
-export const selectVersion = (state, name) => state.listings.versions[name];
-export const selectUnsentRead = (state) => selectCache(state).unsentReads[0];
-export const selectNewFilter = (state) => state.listings.newFilter;
+export const selectAsOf = (state) => selectSnapshot(state).asOf;
+export const selectCar = (state, id) => selectCars(state)[id];
+export const selectTab = (state, tab) => selectSnapshot(state).tabs[tab];
+export const selectUnsentRead = (state) => selectSnapshot(state).unsentReads[0];
+export const selectLink = (state) => state.listings.link;
+export const selectSavedFilter = (state) => selectMe(state)?.filter ?? undefined;
+
+/** New as the member has searched, sorted and filtered it. */
+export const selectNewView = createSelector(
+  [(state) => state.listings.newChoices, selectSavedFilter],
+  ({ q, sort }, filter) => ({
+    tab: 'new',
+    q,
+    sort: sort === 'distance' && !filter?.near ? undefined : sort,
+    filter,
+  }),
+);
+
+/** Every car on the device that belongs in a view, in order. `view` must keep its identity. */
+export const selectCarsIn = createSelector(
+  [selectCars, selectAsOf, (_, view) => view],
+  (cars, asOf, view) =>
+    Object.values(cars)
+      .filter((car) => belongsIn(view, car, asOf))
+      .sort(orderOf(view, asOf)),
+);
+
+export const selectOpenCars = createSelector([selectCars, selectAsOf], (cars, asOf) =>
+  Object.values(cars).filter((car) => isQuotingOpen(car, asOf)),
+);
+
+/** When the next quoting window closes, or Infinity. */
+export const selectNextClosing = createSelector([selectOpenCars], (cars) =>
+  cars.reduce((soonest, { closesAt }) => Math.min(soonest, Date.parse(closesAt)), Infinity),
+);
+
+/** The cars that went live after `time`, and that only the view's filter keeps out of it. */
+export const selectHiddenSince = (state, view, time) =>
+  selectOpenCars(state).filter((car) => {
+    const isIn = (filter) => belongsIn({ ...view, filter }, car, selectAsOf(state));
+    return car.publishedAt > time && isIn(undefined) && !isIn(view.filter);
+  });
 
 /** What was left in a car's quote field, unless the dealership has since quoted as much. */
 export function selectTypedAmount(state, { id, myQuote }) {
   const typed = state.listings.typedAmounts[id] ?? '';
-  const isOvertaken = (parseDollars(typed) ?? Infinity) <= (standingAmount(myQuote) ?? 0);
-  return isOvertaken ? '' : typed;
+  const amount = parseDollars(typed) ?? Infinity;
+  return amount <= (standingAmount(myQuote) ?? 0) || amount === myQuote?.amount ? '' : typed;
 }
-
-export const selectIsOutdated = (state, filter) => {
-  const request = selectRequest(state, filter);
-  return !request?.busy && request?.version !== selectVersion(state, filter.tab);
-};
-
-/** A view's listings. Offline, or until the server has answered, they come from the whole tab. */
-export const selectViewItems = createSelector(
-  [selectCache, selectOffline, (_, filter) => filter],
-  ({ byId, views, asOf }, offline, filter) => {
-    const within = (ids) => ids.map((id) => byId[id]).filter((one) => belongsIn(filter, one, asOf));
-    const own = views[keyOf(filter)];
-    if (own && !offline) return within(own.ids);
-    const wholeTab = views[keyOf({ tab: filter.tab })]?.ids ?? [];
-    const known = filter.passed ? Object.keys(byId) : [...(own?.ids ?? []), ...wholeTab];
-    return narrowOnDevice(within([...new Set(known)]), filter);
-  },
-);
-
-const selectOpenListings = createSelector([selectCache], ({ byId, asOf }) =>
-  Object.values(byId).filter((listing) => isQuotingOpen(listing, asOf)),
-);
-
-/** When the next quoting window closes, or Infinity. */
-export const selectNextClosing = createSelector([selectOpenListings], (listings) =>
-  listings.reduce((soonest, { closesAt }) => Math.min(soonest, Date.parse(closesAt)), Infinity),
-);
-
-export const countUnreadClosedBy = (state, now) =>
-  selectOpenListings(state).filter((listing) => listing.unread && !isQuotingOpen(listing, now))
-    .length;
-
-const needsAction = (listing, now) =>
-  tabOf(listing, now) === 'done' ? !listing.deal.completedAt : isQuotingOpen(listing, now);
-
-/** The next listing that is kept for offline use, may be acted on, and lacks its detail. */
-export const selectIdToPrefetch = createSelector([selectCache], (cache) =>
-  TABS.flatMap((tab) => keptIdsOf(cache, tab)).find((id) => {
-    const listing = cache.byId[id];
-    return !listing.detailed && needsAction(listing, cache.asOf);
-  }),
-);

@@ -1,34 +1,49 @@
-// A view is one of the server's lists under one filter: { tab, q?, sort?, status?, passed? }.
-import { quoteStanding, tabOf } from '@dealer-car-buying/rules/quotes';
-import { readSearch, searchTextOf } from '@dealer-car-buying/rules/search';
+// A view is one of the server's lists: { tab, q?, sort?, status?, month?, passed?, starred?, filter? }.
+// The device knows which cars belong in it and in what order, so a car moves without a reload.
+import { filterParams, fitsFilter, NEW_SORT_VALUES } from '@dealer-car-buying/rules/filter';
+import { monthOf } from '@dealer-car-buying/rules/months';
+import { isDealToDo, quoteStanding, tabOf } from '@dealer-car-buying/rules/quotes';
+import { matchesSearch } from '@dealer-car-buying/rules/search';
 
 export const TABS = ['new', 'quoted', 'done'];
 
-export const keyOf = ({ tab, q, sort, status, passed }) =>
-  JSON.stringify({ tab, q, sort, status, passed });
+export const paramsOf = ({ filter, ...view }) => ({ ...view, ...filterParams(filter) });
 
-/** Whether a listing is still in a view, so that a card leaves without waiting for the server. */
-export function belongsIn({ tab, status, passed = false }, listing, now) {
-  if (!listing || tabOf(listing, now) !== tab) return false;
-  if (tab === 'new') return listing.passed === passed;
-  return !status || quoteStanding(listing, now) === status;
-}
+/** Views that differ only in their search or order are parts of one list, and share its name. */
+export const listNameOf = ({ q, sort, ...view }) => JSON.stringify(paramsOf(view));
 
-function matches(listing, { words, code }) {
-  const text = searchTextOf(listing);
-  const beginsAWord = (word) => text.includes(` ${word}`);
-  return Boolean(code) && (words.every(beginsAWord) || listing.registration.includes(code));
-}
+export const isWholeTab = ({ q, status, month, passed, starred }) =>
+  !(q || status || month || passed || starred);
 
-const SORT_VALUES = {
-  ending: (listing) => Date.parse(listing.closesAt),
-  price: (listing) => listing.askingPrice,
-  km: (listing) => listing.odometerKm,
+const IS_IN_TAB = {
+  new: (car, { starred, passed = false, filter }) =>
+    (starred || car.passed === passed) && fitsFilter(car, filter),
+  quoted: (car, { status }, now) => !status || quoteStanding(car, now) === status,
+  done: (car, { month }) => !month || monthOf(car.deal.acceptedAt) === month,
 };
 
-/** Searches and sorts what the device holds, for when the server cannot be asked. */
-export function narrowOnDevice(listings, { q, sort }) {
-  const found = listings.filter((listing) => !q || matches(listing, readSearch(q)));
-  const valueOf = SORT_VALUES[sort];
-  return valueOf ? found.sort((one, other) => valueOf(one) - valueOf(other)) : found;
+export const belongsIn = (view, car, now) =>
+  tabOf(car, now) === view.tab &&
+  IS_IN_TAB[view.tab](car, view, now) &&
+  (!view.starred || car.starred) &&
+  !car.missingFrom?.includes(listNameOf(view)) &&
+  matchesSearch(car, view.q);
+
+// Far past any real time, so that one number puts a group of cars ahead of the rest.
+const AHEAD = 1e14;
+
+const SORT_VALUES = {
+  new: (car, sort = 'newest') => NEW_SORT_VALUES[sort](car),
+  quoted: (car, sort, now) =>
+    sort === 'ending' && quoteStanding(car, now) === 'open'
+      ? Date.parse(car.closesAt) - AHEAD
+      : -Date.parse(car.myQuote.updatedAt),
+  done: ({ deal }) => -Date.parse(deal.acceptedAt) - (isDealToDo(deal) ? AHEAD : 0),
+};
+
+/** Compares two cars as the server orders them. Ties go by id, which falls when latest is first. */
+export function orderOf({ tab, sort }, now) {
+  const valueOf = (car) => SORT_VALUES[tab](car, sort, now);
+  const byId = (one, other) => Number(one.id > other.id) - Number(one.id < other.id);
+  return (one, other) => valueOf(one) - valueOf(other) || byId(one, other) * (sort ? 1 : -1);
 }

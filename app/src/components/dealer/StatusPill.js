@@ -1,0 +1,19 @@
+// What has become of the dealership's quote or deal.
+import { quoteStanding, STANDING_LABELS } from '@dealer-car-buying/rules/quotes';
+import { useCountdown } from '../../hooks/dealer/useCountdown';
+import Pill from '../display/Pill';
+
+const QUOTE_TONES = { open: 'green', lost: 'grey', expired: 'grey', withdrawn: 'amber' };
+
+export function dealStatusOf({ completedAt, fellThroughAt, problem }) {
+  if (fellThroughAt) return { label: 'Fell through', tone: 'red' };
+  if (problem && !problem.outcome) return { label: 'Problem reported', tone: 'amber' };
+  return completedAt ? { label: 'Completed', tone: 'green' } : { label: 'To do', tone: 'blue' };
+}
+
+export default function StatusPill({ listing, style }) {
+  const status = useCountdown(listing.closesAt, (now) => quoteStanding(listing, now));
+
+  if (listing.deal) return <Pill {...dealStatusOf(listing.deal)} style={style} />;
+  return <Pill label={STANDING_LABELS[status]} tone={QUOTE_TONES[status]} style={style} />;
+}

@@ -1,0 +1,111 @@
+// Keeps a dealer's cars in step with the server: what each event changes, and catching up after a gap.
+import { SECOND } from '@dealer-car-buying/rules/durations';
+import { createAction } from '@reduxjs/toolkit';
+import { baseApi } from '../baseApi';
+import { selectOffline } from '../connectionSlice';
+import { screensOutdated, serverEventReceived } from '../events';
+import { startListening } from '../listeners';
+import { selectMe } from '../sessionSlice';
+import { refreshMe } from '../sessionThunks';
+import { hearBadge, listingTag, nextTurn } from './hearing';
+import { loadListing } from './listingsApi';
+import { selectCar } from './selectors';
+import { snapshotActions } from './snapshotSlice';
+
+// Spreads out the phones that a restart or an outage dropped together.
+const JITTER_MS = 2 * SECOND;
+// A stream that has been down sends many events in a row, which one reload answers.
+const BURST_MS = 50;
+const MOST_LOADED_SINGLY = 3;
+
+const isDealer = (state) => Boolean(selectMe(state)?.dealership);
+
+/** Reloads the first page of each list that is in use, and the listing on screen. */
+export const catchUp = () => (dispatch) => {
+  const turn = nextTurn();
+  dispatch(baseApi.util.invalidateTags(['DealerList', 'DealerListing']));
+  dispatch(snapshotActions.caughtUp(turn));
+};
+
+/** Asks for one catch-up, no sooner than the milliseconds given. A later call takes its place. */
+export const gapNoticed = createAction('listings/gapNoticed');
+
+const listingChanged = createAction('listings/listingChanged');
+
+const patch = (id, fields) => snapshotActions.carPatched({ id, ...fields });
+
+/** Those who quoted need the outcome. For the rest the car just leaves, unless it is on screen. */
+function ended({ listingId: id, status }, held) {
+  if (held?.myQuote) return held.status === 'open' || held.seller ? [listingChanged(id)] : [];
+  return [patch(id, { status, turn: nextTurn() }), baseApi.util.invalidateTags([listingTag(id)])];
+}
+
+/** The actions that each kind of event leads to, given the car as the device holds it. */
+const CHANGES = {
+  card: ({ listing }) => [snapshotActions.carHeard({ car: listing, turn: nextTurn() })],
+  quoteCount: ({ listingId, otherQuoteCount }) => [patch(listingId, { otherQuoteCount })],
+  read: ({ listingId, passed }) => [
+    patch(listingId, { unread: false, ...(passed !== undefined && { passed }) }),
+  ],
+  ended,
+  listing: ({ listingId }) => [listingChanged(listingId)],
+  account: () => [refreshMe()],
+  connected: () => [gapNoticed(0)],
+  many: () => [gapNoticed(0)],
+  other: () => [],
+};
+
+function kindOf({ topic = 'listing', listing, listingId, hasEnded, isRead }) {
+  if (listing) return 'card';
+  if (['account', 'connected'].includes(topic)) return topic;
+  // A new car's event has a null card once the car has left New again.
+  if (listing === null || !(topic in CHANGES)) return 'other';
+  if (!listingId) return 'many';
+  if (hasEnded) return 'ended';
+  return isRead ? 'read' : topic;
+}
+
+startListening({
+  actionCreator: serverEventReceived,
+  effect({ payload: event }, { dispatch, getState }) {
+    if (!isDealer(getState())) return;
+    dispatch(hearBadge(event.badge, nextTurn()));
+    const held = selectCar(getState(), event.listingId);
+    for (const action of CHANGES[kindOf(event)](event, held)) dispatch(action);
+  },
+});
+
+const burst = new Set();
+
+startListening({
+  actionCreator: listingChanged,
+  async effect({ payload: id }, { dispatch, getState, delay }) {
+    const isFirst = burst.size === 0;
+    burst.add(id);
+    if (!isFirst) return;
+    await delay(BURST_MS);
+    const ids = [...burst];
+    burst.clear();
+    if (!isDealer(getState())) return;
+    if (ids.length > MOST_LOADED_SINGLY) dispatch(gapNoticed(0));
+    else for (const each of ids) dispatch(loadListing(each));
+  },
+});
+
+startListening({
+  actionCreator: gapNoticed,
+  async effect({ payload: leastMs }, { dispatch, getState, cancelActiveListeners, delay }) {
+    cancelActiveListeners();
+    await delay(leastMs + Math.random() * JITTER_MS);
+    if (isDealer(getState()) && !selectOffline(getState())) dispatch(catchUp());
+  },
+});
+
+startListening({
+  actionCreator: screensOutdated,
+  effect(_, { dispatch, getState }) {
+    if (!isDealer(getState())) return;
+    dispatch(catchUp());
+    dispatch(refreshMe());
+  },
+});

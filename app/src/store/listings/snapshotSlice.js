@@ -1,0 +1,118 @@
+// The latest word on each car, from whichever reply or event brought it. Every list and listing is
+// drawn from here, online and offline. Replies can overtake each other, so each comes with its
+// `turn`, and the later turn wins.
+import { createSlice, current, isDraft } from '@reduxjs/toolkit';
+import { copyWithStructuralSharing } from '@reduxjs/toolkit/query';
+import { belongsIn, isWholeTab, listNameOf, orderOf } from './views';
+
+const initialState = {
+  // Kept on the device. `tabs` has each tab's last { updatedAt, summary, filter }, and `asOf` is
+  // the server's time that the lists and the badge were last worked out for.
+  snapshot: { cars: {}, tabs: {}, unsentReads: [], asOf: 0 },
+  turns: {},
+  caughtUpTurn: 0,
+  // `starting`, then `live`. From losing the server until catching up with it, `behind`.
+  link: 'starting',
+  newChoices: {},
+  // What was last in each car's quote field.
+  typedAmounts: {},
+};
+
+const plain = (value) => (isDraft(value) ? current(value) : value);
+
+/** A card lacks what only the detail gives: the other photos, the notes and the quote's history. */
+const joined = (older, newer) => ({
+  ...older,
+  ...newer,
+  unread: older.unread && newer.unread,
+  photos: older.photos.length > newer.photos.length ? older.photos : newer.photos,
+  myQuote: newer.myQuote && { ...older.myQuote, ...newer.myQuote },
+});
+
+function takeCar({ snapshot: { cars }, turns }, car, turn) {
+  const held = plain(cars[car.id]);
+  if (turn < turns[car.id]) {
+    if (held) cars[car.id] = copyWithStructuralSharing(held, joined(car, held));
+    return;
+  }
+  const { missingFrom, ...merged } = held ? joined(held, car) : car;
+  // An unchanged car keeps its identity, so its card is not drawn again.
+  cars[car.id] = copyWithStructuralSharing(held, merged);
+  turns[car.id] = turn;
+}
+
+/** A page is the whole truth about its stretch of the list, so a car that it lacks has left. */
+function noteMissing({ snapshot: { cars, asOf }, turns }, { view, page, after, turn }) {
+  const compare = orderOf(view, asOf);
+  const isCovered = (car) =>
+    (!after || compare(car, after) > 0) &&
+    (!page.nextCursor || compare(car, page.items.at(-1)) < 0);
+
+  for (const car of Object.values(plain(cars))) {
+    if (turns[car.id] >= turn || !belongsIn(view, car, asOf) || !isCovered(car)) continue;
+    cars[car.id] = { ...car, missingFrom: [...(car.missingFrom ?? []), listNameOf(view)] };
+  }
+}
+
+/** A seller stays on the device only if the server has given them again since the last gap. */
+function dropUnconfirmedSellers({ snapshot: { cars }, turns, caughtUpTurn }) {
+  for (const { id, seller } of Object.values(plain(cars))) {
+    if (seller && !(turns[id] > caughtUpTurn)) delete cars[id];
+  }
+}
+
+export const snapshotSlice = createSlice({
+  name: 'listings',
+  initialState,
+  reducers: {
+    /** `after` is the last car of the page before. */
+    pageHeard(state, { payload }) {
+      const { view, page, after, turn } = payload;
+      const { snapshot } = state;
+      snapshot.asOf = Date.parse(page.now);
+      for (const car of page.items) takeCar(state, car, turn);
+      noteMissing(state, payload);
+      if (after || !isWholeTab(view)) return;
+      snapshot.tabs[view.tab] = { updatedAt: page.now, summary: page.summary, filter: view.filter };
+      if (view.tab === 'done') dropUnconfirmedSellers(state);
+    },
+    carHeard(state, { payload: { car, turn } }) {
+      takeCar(state, car, turn);
+    },
+    carPatched({ snapshot: { cars }, turns }, { payload: { id, turn, ...changes } }) {
+      if (!cars[id]) return;
+      Object.assign(cars[id], changes);
+      if ('passed' in changes || 'starred' in changes) delete cars[id].missingFrom;
+      if (turn) turns[id] = turn;
+    },
+    carForgotten({ snapshot }, { payload: id }) {
+      delete snapshot.cars[id];
+    },
+    carRead({ snapshot }, { payload: id }) {
+      snapshot.cars[id].unread = false;
+      snapshot.unsentReads.push(id);
+    },
+    readSent({ snapshot }, { payload: id }) {
+      snapshot.unsentReads = snapshot.unsentReads.filter((unsent) => unsent !== id);
+    },
+    windowsClosed({ snapshot }, { payload: now }) {
+      snapshot.asOf = now;
+    },
+    fellBehind(state) {
+      state.link = 'behind';
+    },
+    caughtUp(state, { payload: turn }) {
+      state.link = 'live';
+      state.caughtUpTurn = turn;
+    },
+    amountTyped({ typedAmounts }, { payload: { id, typed } }) {
+      if (typed) typedAmounts[id] = typed;
+      else delete typedAmounts[id];
+    },
+    newChoicesChanged({ newChoices }, { payload: change }) {
+      Object.assign(newChoices, change);
+    },
+  },
+});
+
+export const snapshotActions = snapshotSlice.actions;
