@@ -56,9 +56,9 @@ export const ENDPOINTS = {
   staffListings: '/staff/listings',
   staffListingCounts: '/staff/listings/counts',
   staffListing,
-  /** `action` is verify, publish, accept, withdraw, fall-through, dismiss-choice, relist or pictures. */
-  staffListingAction: (id, action) => `${staffListing(id)}/${action}`,
-  withdrawQuote: (id, quoteId) => `${staffListing(id)}/quotes/${quoteId}/withdraw`,
+  /** `path` is what follows the listing's own, such as verify or quotes/<id>/withdraw. */
+  staffListingAction: (id, path) => `${staffListing(id)}/${path}`,
+  staffDealsCsv: '/staff/deals.csv',
   uploadPhoto: (id) => `${listing(id)}/photos`,
   listingPhoto: (id, photoId) => `${staffListing(id)}/photos/${photoId}`,
   photoOrder: (id) => `${staffListing(id)}/photos/order`,

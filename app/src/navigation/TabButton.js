@@ -1,25 +1,28 @@
 // One tab of the bottom bar or the sidebar: its icon, its badge and the label that it is given.
 import { Pressable, StyleSheet, Text } from 'react-native';
 import { COLORS, RADIUS, STATES, TEXT } from '../constants/theme';
+import { useListingCounts } from '../hooks/listings/useListingCounts';
 import { useBadge } from '../hooks/useBadge';
 
 export default function TabButton({ tab, selected, color, style, badgeStyle, onPress, children }) {
-  const { title, icon: Icon, showsBadge } = tab;
+  const { title, icon: Icon, showsBadge, showsAttention } = tab;
   const badge = useBadge();
-  const unread = showsBadge ? badge : 0;
-  const count = unread > 99 ? '99+' : unread;
+  const { data: counts } = useListingCounts({ skip: !showsAttention });
+  const waiting = (showsBadge ? badge : counts?.attention) ?? 0;
+  const count = waiting > 99 ? '99+' : waiting;
+  const state = showsBadge ? 'unread' : 'needing attention';
 
   return (
     <Pressable
       role="tab"
       aria-selected={selected}
-      aria-label={unread > 0 ? `${title}, ${count} unread` : title}
+      aria-label={waiting > 0 ? `${title}, ${count} ${state}` : title}
       onPress={onPress}
       style={({ pressed }) => [style, pressed && STATES.pressed]}
     >
       <Icon aria-hidden size={24} color={color} />
       {children}
-      {unread > 0 && (
+      {waiting > 0 && (
         <Text testID="tab-badge" allowFontScaling={false} style={[styles.badge, badgeStyle]}>
           {count}
         </Text>

@@ -9,3 +9,6 @@ export const serverEventReceived = createAction('server/eventReceived');
 
 /** What is on screen may be behind the server, after a clash or a lost reply. */
 export const screensOutdated = createAction('screens/outdated');
+
+/** The device's unsent work has been read: the records of each slice, under the slice's name. */
+export const unsentWorkRestored = createAction('unsentWork/restored');

@@ -1,5 +1,6 @@
 // What staff have typed but not saved, by listing, so that another thread or a reload loses nothing.
 import { createSlice } from '@reduxjs/toolkit';
+import { unsentWorkRestored } from './events';
 
 const UNSAVED_LISTING = 'new';
 const NO_EDITS = {};
@@ -19,19 +20,32 @@ export const listingEditsSlice = createSlice({
       (keys ?? Object.keys(edits)).forEach((key) => delete edits[key]);
       if (isEmpty(edits)) delete state[id];
     },
+    /** `firstSave` is { retryKey, sent }, kept with the new listing until its outcome is known. */
+    firstSaveNoted(state, { payload: firstSave }) {
+      const { firstSave: _earlier, ...edits } = state[UNSAVED_LISTING] ?? {};
+      state[UNSAVED_LISTING] = { ...edits, ...(firstSave && { firstSave }) };
+      if (isEmpty(state[UNSAVED_LISTING])) delete state[UNSAVED_LISTING];
+    },
     /** A field that was typed in again while it was being saved stays an edit. */
     editsSaved(state, { payload: { id = UNSAVED_LISTING, savedId, sent } }) {
-      const edits = state[id] ?? {};
-      for (const { key, typed, stored } of sent) {
+      const { firstSave, ...edits } = state[id] ?? {};
+      for (const { key, typed, value } of sent) {
         if (edits[key]?.typed === typed) delete edits[key];
-        else if (edits[key]) edits[key].base = stored;
+        else if (edits[key]) edits[key] = { ...edits[key], base: value };
+        // It was emptied after the first Save, which left no edit since nothing was stored then.
+        else if (firstSave) edits[key] = { typed: '', base: value };
       }
       delete state[id];
       if (!isEmpty(edits)) state[savedId] = edits;
     },
   },
+  extraReducers: (builder) =>
+    builder.addCase(unsentWorkRestored, (state, { payload }) => ({
+      ...payload.listingEdits,
+      ...state,
+    })),
   selectors: { selectEdits: (state, id = UNSAVED_LISTING) => state[id] ?? NO_EDITS },
 });
 
-export const { fieldEdited, editsDropped, editsSaved } = listingEditsSlice.actions;
+export const { fieldEdited, editsDropped, firstSaveNoted, editsSaved } = listingEditsSlice.actions;
 export const { selectEdits } = listingEditsSlice.selectors;

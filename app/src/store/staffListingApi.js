@@ -8,13 +8,17 @@ import { startListening } from './listeners';
 const UPLOAD_TIMEOUT_MS = 90_000;
 
 const tagOf = (id) => ({ type: 'StaffListing', id });
-const OVERVIEW = tagOf('overview');
+const LIST = tagOf('list');
+const COUNTS = tagOf('counts');
+
+/** Describes a change, so that a lost reply to it is followed up. */
+const actionOn = (id, what) => ({ subject: `listing:${id ?? 'new'}`, what });
 
 /** A mutation that answers with the listing. A refusal refetches too: it may have moved on. */
 const listingChange = (build, query) =>
   build.mutation({
     query,
-    invalidatesTags: (_listing, _error, { id }) => [OVERVIEW, 'Thread', id && tagOf(id)],
+    invalidatesTags: (_listing, _error, { id }) => [LIST, COUNTS, 'Thread', id && tagOf(id)],
     onQueryStarted: (_argument, { dispatch, queryFulfilled }) =>
       queryFulfilled.then(
         ({ data }) =>
@@ -33,19 +37,15 @@ export const staffListingApi = baseApi
   .injectEndpoints({
     endpoints: (build) => ({
       staffListings: pagedQuery(build, ENDPOINTS.staffListings, {
-        providesTags: [OVERVIEW, 'Dealership'],
+        providesTags: [LIST, 'Dealership'],
       }),
       staffListingCounts: build.query({
         query: () => ENDPOINTS.staffListingCounts,
-        providesTags: [OVERVIEW, 'Dealership'],
+        providesTags: [COUNTS, 'Dealership'],
       }),
       staffListing: build.query({
         query: ENDPOINTS.staffListing,
-        providesTags: (listing, _error, id) => [
-          tagOf(id),
-          listing?.seller?.phone && tagOf(listing.seller.phone),
-          'Dealership',
-        ],
+        providesTags: (_listing, _error, id) => [tagOf(id), 'Dealership'],
       }),
       routingPreview: build.query({
         query: (params) => ({ url: ENDPOINTS.routingPreview, params }),
@@ -53,29 +53,36 @@ export const staffListingApi = baseApi
       }),
       saveListing: listingChange(build, ({ id, retryKey, ...data }) =>
         id
-          ? { method: 'PATCH', url: ENDPOINTS.staffListing(id), data }
+          ? {
+              method: 'PATCH',
+              url: ENDPOINTS.staffListing(id),
+              data,
+              action: actionOn(id, 'your edit'),
+            }
           : {
               method: 'POST',
               url: ENDPOINTS.staffListings,
               data,
               headers: { 'Idempotency-Key': retryKey },
+              action: actionOn(id, 'the new listing'),
             },
       ),
-      actOnListing: listingChange(build, ({ id, action, quoteId, ...data }) => ({
+      actOnListing: listingChange(build, ({ id, path, what, data }) => ({
         method: 'POST',
-        url: quoteId
-          ? ENDPOINTS.withdrawQuote(id, quoteId)
-          : ENDPOINTS.staffListingAction(id, action),
+        url: ENDPOINTS.staffListingAction(id, path),
         data,
+        action: actionOn(id, what),
       })),
       removeListingPhoto: listingChange(build, ({ id, photoId }) => ({
         method: 'DELETE',
         url: ENDPOINTS.listingPhoto(id, photoId),
+        action: actionOn(id, 'the deletion of the photo'),
       })),
-      orderListingPhotos: listingChange(build, ({ id, photoIds }) => ({
+      orderListingPhotos: listingChange(build, ({ id, ...data }) => ({
         method: 'PUT',
         url: ENDPOINTS.photoOrder(id),
-        data: { photoIds },
+        data,
+        action: actionOn(id, 'the order of the photos'),
       })),
     }),
   });
@@ -100,17 +107,22 @@ export const uploadListingPhoto =
         if (!photos.some((known) => known.id === photo.id)) photos.push(photo);
       }),
     );
-    dispatch(baseApi.util.invalidateTags([OVERVIEW, tagOf(id)]));
+    dispatch(baseApi.util.invalidateTags([LIST, tagOf(id)]));
   };
 
-function tagsTouchedBy({ topic, listingId, phone }) {
-  if (topic === 'thread') return [tagOf(phone)];
-  return listingId ? [OVERVIEW, tagOf(listingId)] : ['StaffListing'];
+/** Resolves to `{ listing, texts }`, fresh from the server. */
+export async function fetchListingRecord(id) {
+  const [listing, { items: texts }] = await Promise.all([
+    request({ url: ENDPOINTS.staffListing(id) }),
+    request({ url: ENDPOINTS.staffListingAction(id, 'texts') }),
+  ]);
+  return { listing, texts };
 }
 
+// The navigation always shows a count, which no raise or text changes. Screens reload their own data.
 startListening({
   actionCreator: serverEventReceived,
-  effect: ({ payload }, { dispatch }) => {
-    dispatch(baseApi.util.invalidateTags(tagsTouchedBy(payload)));
+  effect: ({ payload: { topic, isRaise } }, { dispatch }) => {
+    if (topic !== 'thread' && !isRaise) dispatch(baseApi.util.invalidateTags([COUNTS]));
   },
 });

@@ -1,5 +1,6 @@
 // Replies that staff have typed and not yet sent, by phone, each with the texts that it answers.
 import { createSlice } from '@reduxjs/toolkit';
+import { unsentWorkRestored } from './events';
 
 export const unsentRepliesSlice = createSlice({
   name: 'unsentReplies',
@@ -17,6 +18,10 @@ export const unsentRepliesSlice = createSlice({
       else delete byPhone[phone];
     },
   },
+  extraReducers: (builder) =>
+    builder.addCase(unsentWorkRestored, ({ byPhone }, { payload }) => ({
+      byPhone: { ...payload.unsentReplies, ...byPhone },
+    })),
   selectors: { selectUnsentReplies: (state) => state.byPhone },
 });
 

@@ -7,7 +7,11 @@ import {
   formatPhone,
 } from '@dealer-car-buying/rules/formats';
 import { allows } from '@dealer-car-buying/rules/lifecycle';
-import { LISTING_FIELDS, SELLER_FIELDS } from '@dealer-car-buying/rules/listingFields';
+import {
+  findSellerLeaks,
+  LISTING_FIELDS,
+  SELLER_FIELDS,
+} from '@dealer-car-buying/rules/listingFields';
 import { SELLER_FIELDS_AFTER_PUBLISH } from '@dealer-car-buying/rules/publishing';
 
 const SELLER_PREFIX = 'seller.';
@@ -57,11 +61,7 @@ function readTyped(key, typed, now) {
   return key === 'seller.phone' && result.value ? { value: asStoredPhone(result.value) } : result;
 }
 
-/**
- * Every field as `{ key, label, text, value, error, stored, base, changed, contested }`.
- * A field is contested when a colleague saved it while it was being typed in here.
- */
-export const readForm = (listing, edits, now) =>
+const readEachField = (listing, edits, now) =>
   Object.entries(FORM_FIELDS).map(([key, { label }]) => {
     const stored = storedValue(listing, key);
     const edit = edits[key];
@@ -75,6 +75,17 @@ export const readForm = (listing, edits, now) =>
     return { key, label, text: edit.typed, value, error, stored, base, changed, contested };
   });
 
+/**
+ * Every field as `{ key, label, text, value, error, stored, base, changed, contested }`.
+ * A field is contested when a colleague saved it while it was being typed in here.
+ */
+export function readForm(listing, edits, now) {
+  const fields = readEachField(listing, edits, now);
+  const values = toListingValues(fields);
+  const leaks = findSellerLeaks(values, values.seller.name);
+  return fields.map((field) => ({ ...field, error: field.error ?? leaks[field.key] }));
+}
+
 /** Fields as the server takes them, with the seller's nested. */
 export function toListingValues(fields) {
   const values = {};
@@ -84,9 +95,3 @@ export function toListingValues(fields) {
   }
   return values;
 }
-
-/** The fields that differ between two readings of a listing, as `{ key, from, to }`. */
-export const changesFrom = (before, after) =>
-  Object.keys(FORM_FIELDS)
-    .map((key) => ({ key, from: storedValue(before, key), to: storedValue(after, key) }))
-    .filter(({ from, to }) => from !== to);

@@ -24,6 +24,7 @@ export default function TextField({
   kind,
   value,
   onChange,
+  onInputEvent,
   multiline = false,
   disabled = false,
   style,
@@ -40,6 +41,7 @@ export default function TextField({
           aria-label={label}
           aria-invalid={Boolean(error)}
           value={String(value ?? '')}
+          onChange={onInputEvent}
           onChangeText={onChange}
           readOnly={disabled}
           multiline={multiline}

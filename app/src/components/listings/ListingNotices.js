@@ -1,22 +1,12 @@
-// Warnings about a listing's seller and its deal.
+// Warnings about a listing's seller.
 import { hasEnded } from '@dealer-car-buying/rules/lifecycle';
-import Flag from 'lucide-react-native/icons/flag';
 import Banner from '../feedback/Banner';
 
 export default function ListingNotices({ listing }) {
-  const { status, flagged, deal, sellerOptedOut, sellerWantsToWithdraw } = listing;
+  const { status, sellerOptedOut, sellerWantsToWithdraw } = listing;
 
   return (
     <>
-      {flagged && (
-        <Banner
-          rounded
-          tone="error"
-          icon={Flag}
-          message={`This deal is unfinished and ${deal.dealershipName} is ${deal.dealershipStatus}`}
-          detail="Check with the seller. If the sale is off, record that it fell through and relist."
-        />
-      )}
       {sellerWantsToWithdraw && !hasEnded(status) && (
         <Banner
           rounded

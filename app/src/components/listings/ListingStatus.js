@@ -1,8 +1,13 @@
-// A listing's status as a pill, followed by whatever needs staff's attention.
+// A listing's status as a pill, or how far its deal has come, followed by what it needs from staff.
+import { ATTENTION_LABELS, dealStageAt } from '@dealer-car-buying/rules/attention';
+import Check from 'lucide-react-native/icons/check';
 import Flag from 'lucide-react-native/icons/flag';
 import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../constants/theme';
+import { useServerNow } from '../../hooks/useServerNow';
 import Pill from '../display/Pill';
+
+const CLOCK_TICK_MS = 60_000;
 
 export const STATUS_PILLS = {
   draft: { label: 'Draft', tone: 'grey' },
@@ -13,16 +18,25 @@ export const STATUS_PILLS = {
   withdrawn: { label: 'Withdrawn', tone: 'red' },
 };
 
-export default function ListingStatus({ listing }) {
-  const { status, hasChoice, flagged, deal } = listing;
-  const { fellThroughAt } = deal ?? listing;
+const DEAL_PILLS = {
+  awaitingHandover: { label: 'Awaiting handover', tone: 'amber' },
+  late: { label: 'Stalled', tone: 'red' },
+  completed: { label: 'Completed', tone: 'green', icon: Check },
+  fellThrough: { label: 'Fell through', tone: 'grey' },
+};
 
+export function DealPill({ deal }) {
+  return <Pill {...DEAL_PILLS[dealStageAt(deal, useServerNow(CLOCK_TICK_MS))]} />;
+}
+
+export default function ListingStatus({ listing: { status, hasChoice, attention, deal } }) {
   return (
     <View style={styles.pills}>
-      <Pill {...STATUS_PILLS[status]} />
+      {deal ? <DealPill deal={deal} /> : <Pill {...STATUS_PILLS[status]} />}
       {hasChoice && status === 'open' && <Pill label="Choice waiting" tone="green" />}
-      {flagged && <Pill label="Flagged" tone="red" icon={Flag} />}
-      {fellThroughAt ? <Pill label="Fell through" tone="red" /> : null}
+      {attention && attention !== 'handover_late' ? (
+        <Pill label={ATTENTION_LABELS[attention]} tone="amber" icon={Flag} />
+      ) : null}
     </View>
   );
 }

@@ -1,14 +1,15 @@
 // The card that heads a listing: the car, its status, and where its sale stands.
-import { formatCount, formatMoment } from '@dealer-car-buying/rules/formats';
+import { formatMoment } from '@dealer-car-buying/rules/formats';
 import Clock from 'lucide-react-native/icons/clock';
 import Send from 'lucide-react-native/icons/send';
 import IconRow from '../display/IconRow';
 import Card from '../layout/Card';
 import ListingHeading from './ListingHeading';
+import Reach from './Reach';
 import TimeLeft from './TimeLeft';
 
 export default function ListingSummary({ listing, brief = false, children }) {
-  const { status, closesAt, publishedAt, routedCount } = listing;
+  const { status, closesAt, publishedAt, reach } = listing;
 
   return (
     <Card>
@@ -19,10 +20,9 @@ export default function ListingSummary({ listing, brief = false, children }) {
         </IconRow>
       )}
       {publishedAt && !brief ? (
-        <IconRow icon={Send}>
-          Sent to {formatCount(routedCount, 'dealership')} · {formatMoment(publishedAt)}
-        </IconRow>
+        <IconRow icon={Send}>Published {formatMoment(publishedAt)}</IconRow>
       ) : null}
+      {reach && !brief ? <Reach reach={reach} /> : null}
       {children}
     </Card>
   );

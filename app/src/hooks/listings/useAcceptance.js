@@ -1,73 +1,33 @@
-// Recording an acceptance: the offer number as typed, then the offer as it was shown for confirming.
+// The number of the offer to accept, as staff type or pick it.
 import { parseWholeNumber } from '@dealer-car-buying/rules/typed';
 import { useState } from 'react';
-import { useForm } from '../useForm';
-import { useListingAction, useStaffListing } from './useStaffListing';
 
-const readOfferNumber = (typed) => parseWholeNumber(typed.replace(/^\s*(?:offer)?\s*#?/i, ''));
+const readOfferNumber = (typed) => parseWholeNumber(typed.replace(/^(?:\s*offer)?\s*#?/i, ''));
 
-const offerIn = (listing, number) =>
-  listing?.quotes.find(({ offerNumber }) => offerNumber === number);
-
-function findOfferProblem(number, quote) {
+function findOfferProblem({ quotes }, number) {
   if (number === null) return 'Enter the number of the offer that the seller chose';
+  const quote = quotes.find(({ offerNumber }) => offerNumber === number);
   if (!quote) return `No standing offer has the number ${number}`;
   return quote.status === 'active' ? undefined : `Offer ${number} is no longer standing`;
 }
 
-export function useAcceptance(id, givenNumber, onAccepted) {
-  const { listing, error, refetch } = useStaffListing(id);
-  const act = useListingAction(id);
-  const sending = useForm({});
+/** Until staff type, the number follows the seller's choice. `onChosen` gets a standing offer's. */
+export function useAcceptance(listing, onChosen) {
   const [typed, setTyped] = useState(null);
   const [problem, setProblem] = useState();
-  // A copy, so that a raise cannot change the amount under the finger that confirms it.
-  const [confirming, setConfirming] = useState(null);
-
-  const text = typed ?? String(givenNumber || (listing?.choice?.offerNumber ?? ''));
+  const text = typed ?? String(listing?.choice?.offerNumber ?? '');
   const offerNumber = readOfferNumber(text);
 
   function review() {
-    const quote = offerIn(listing, offerNumber);
-    const found = findOfferProblem(offerNumber, quote);
+    const found = findOfferProblem(listing, offerNumber);
     setProblem(found);
-    sending.reset({});
-    if (!found) setConfirming(quote);
+    if (!found) onChosen(offerNumber);
   }
 
-  async function send() {
-    try {
-      await act('accept', { offerNumber: confirming.offerNumber, amount: confirming.amount });
-    } catch (refusal) {
-      const { data } = refusal.code === 'edit_conflict' ? await refetch() : {};
-      setConfirming((shown) => shown && (offerIn(data, shown.offerNumber) ?? shown));
-      throw refusal;
-    }
-    setConfirming(null);
-    onAccepted(confirming);
+  function onChange(value) {
+    setTyped(String(value));
+    setProblem(undefined);
   }
 
-  return {
-    listing,
-    error,
-    refetch,
-    act,
-    offerNumber,
-    review,
-    numberField: {
-      value: text,
-      error: problem,
-      onChange(value) {
-        setTyped(String(value));
-        setProblem(undefined);
-      },
-    },
-    confirmation: confirming && {
-      quote: confirming,
-      busy: sending.busy,
-      error: sending.failure,
-      onConfirm: () => sending.submit(send),
-      onCancel: () => setConfirming(null),
-    },
-  };
+  return { offerNumber, review, numberField: { value: text, error: problem, onChange } };
 }

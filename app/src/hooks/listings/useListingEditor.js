@@ -1,15 +1,25 @@
 // Saves, verifies and publishes the listing in the editor. Verify and Publish save first.
-import { nanoid } from '@reduxjs/toolkit';
-import { useRef, useState } from 'react';
-import { useDispatch } from 'react-redux';
+import { useState } from 'react';
 import { showToast } from '../../services/toast';
-import { editsSaved } from '../../store/listingEditsSlice';
 import { staffListingApi } from '../../store/staffListingApi';
-import { changesFrom, FORM_FIELDS, storedValue, toListingValues } from '../../utils/listingForm';
+import { FORM_FIELDS } from '../../utils/listingForm';
+import { useForm } from '../useForm';
 import { useListingForm } from './useListingForm';
+import { idsOfPhotos } from './useListingPhotos';
+import { useListingSaves } from './useListingSaves';
 import { useStaffListing } from './useStaffListing';
+import { useUnseenChanges } from './useUnseenChanges';
 
-const DONE_MESSAGES = { save: 'Saved', verify: 'Verified', publish: 'Published' };
+const STEPS = {
+  save: { done: 'Saved' },
+  verify: { done: 'Verified', what: 'the verification' },
+  publish: { done: 'Published', what: 'the publishing' },
+};
+
+const COLLEAGUE_CAME_FIRST = {
+  code: 'edit_conflict',
+  message: 'This draft was saved earlier, and someone else has edited it since',
+};
 
 const notSaved = (fields) => ({
   message: 'Not saved',
@@ -18,121 +28,107 @@ const notSaved = (fields) => ({
     .join('\n'),
 });
 
-function findFormProblem({ changed, contested }) {
+function requireSavable(changed) {
   const invalid = changed.filter(({ error }) => error);
-  if (invalid.length) return notSaved(invalid);
-  return contested.length ? { message: 'Choose which change to keep' } : null;
+  if (invalid.length) throw notSaved(invalid);
+  if (changed.some(({ contested }) => contested)) throw { message: 'Choose which change to keep' };
+}
+
+function explain(refusal) {
+  const invalid = Object.entries(refusal.code === 'invalid' ? (refusal.fields ?? {}) : {})
+    .filter(([key]) => key in FORM_FIELDS)
+    .map(([key, message]) => ({ label: FORM_FIELDS[key].label, error: message }));
+  return invalid.length ? notSaved(invalid) : refusal;
 }
 
 export function useListingEditor(id, onCreated) {
-  const dispatch = useDispatch();
   const { listing, error, refetch } = useStaffListing(id);
   const form = useListingForm(id, listing);
-  const [saveListing] = staffListingApi.useSaveListingMutation();
+  const { unseen, markSeen } = useUnseenChanges(id, listing);
+  const saves = useListingSaves({ onCreated, markSeen });
   const [actOnListing] = staffListingApi.useActOnListingMutation();
-  const [busyWith, setBusyWith] = useState(null);
-  const [failure, setFailure] = useState(null);
-  // State changes too late to stop a second press in the same frame.
-  const running = useRef(false);
-  const creation = useRef(null);
-  const retryKey = useRef(null);
+  const sending = useForm({});
+  const [lastAction, setLastAction] = useState(null);
 
-  const patch = ({ id, editVersion }, fields) =>
-    saveListing({ id, editVersion, ...toListingValues(fields) }).unwrap();
+  /** Resolves to the listing once it holds all that was typed. */
+  async function save() {
+    requireSavable(form.changed);
+    if (listing) return form.changed.length ? saves.patch(listing, form.changed) : listing;
 
-  async function post(fields) {
-    const isRetry = Boolean(retryKey.current);
-    retryKey.current ??= nanoid();
-    const values = toListingValues(fields);
-    const draft = await saveListing({ retryKey: retryKey.current, ...values }).unwrap();
-    // An attempt whose reply was lost may have made the draft, from what was typed then.
-    return isRetry && fields.length ? patch(draft, form.fields) : draft;
-  }
-
-  /** Saves `fields` to `target`, or with no target creates the listing. */
-  async function send(fields, target) {
-    const saved = await (target ? patch(target, fields) : post(fields));
-    const sent = fields.map(({ key, text }) => ({
-      key,
-      typed: text,
-      stored: storedValue(saved, key),
-    }));
-    dispatch(editsSaved({ id: target?.id, savedId: saved.id, sent }));
-    if (!target) onCreated(saved.id);
-    return saved;
-  }
-
-  /** Creates the draft once, whether Save or a photo asks first. */
-  function create(fields) {
-    creation.current ??= send(fields).catch((refusal) => {
-      creation.current = null;
-      throw refusal;
-    });
-    return creation.current;
-  }
-
-  async function explain(refusal, action) {
-    form.showErrors(refusal.fields);
-    if (refusal.code === 'edit_conflict') {
-      const { data: latest = listing } = await refetch();
-      return { ...refusal, action, missed: changesFrom(listing, latest) };
-    }
-    const invalid = Object.entries(refusal.code === 'invalid' ? (refusal.fields ?? {}) : {})
-      .filter(([key]) => key in FORM_FIELDS)
-      .map(([key, message]) => ({ label: FORM_FIELDS[key].label, error: message }));
-    return invalid.length ? notSaved(invalid) : { ...refusal, action };
+    const draft = await saves.create(form.changed);
+    if (draft.editVersion > 0) throw COLLEAGUE_CAME_FIRST;
+    const left = saves.leftToSave(draft, form.now);
+    requireSavable(left);
+    return left.length ? saves.patch(draft, left) : draft;
   }
 
   /** `action` is save, verify or publish. */
   async function run(action) {
-    if (running.current) return;
-    const problem = findFormProblem(form);
-    form.showErrors();
-    setFailure(problem);
-    if (problem) return;
-
-    running.current = true;
-    setBusyWith(action);
-    try {
-      let saved = listing ?? (await creation.current);
-      if (!saved) saved = await create(form.changed);
-      else if (form.changed.length) saved = await send(form.changed, saved);
-      if (action !== 'save') {
-        await actOnListing({ id: saved.id, action, editVersion: saved.editVersion }).unwrap();
+    let step = 'save';
+    const isDone = await sending.submit(async () => {
+      setLastAction(action);
+      form.showErrors();
+      try {
+        const { id: savedId, editVersion } = await save();
+        if (action === 'save') return;
+        step = action;
+        const photos = action === 'publish' && { seenPhotoIds: idsOfPhotos(listing.photos) };
+        const { what } = STEPS[action];
+        await actOnListing({
+          id: savedId,
+          path: action,
+          what,
+          data: { editVersion, ...photos },
+        }).unwrap();
+      } catch (refusal) {
+        form.showErrors(refusal.fields);
+        throw explain(refusal);
       }
-      showToast(DONE_MESSAGES[action]);
-    } catch (refusal) {
-      setFailure(await explain(refusal, action));
-    } finally {
-      running.current = false;
-      setBusyWith(null);
-    }
+    });
+    if (isDone) showToast(STEPS[step].done);
   }
 
-  const clearingFailure =
-    (handler) =>
-    (...values) => {
-      setFailure(null);
-      handler(...values);
-    };
+  const clearFailure = () => sending.failure && sending.reset({});
+
+  function markRead(changes) {
+    clearFailure();
+    markSeen(changes.map(({ key, to }) => ({ key, value: to })));
+  }
+
+  const settlingClash = (choose) => (field) => {
+    markRead([{ key: field.key, to: field.stored }]);
+    choose(field);
+  };
 
   return {
     listing,
     error,
     refetch,
     run,
-    busyWith,
-    failure,
+    retry: () => run(lastAction),
+    busyWith: sending.busy ? lastAction : null,
+    failure: sending.failure,
+    // One's own save can come back as a live update before its reply does.
+    unseen: sending.busy || sending.failure?.settled ? [] : unseen,
+    markRead,
     form: {
       ...form,
-      keepMine: clearingFailure(form.keepMine),
-      drop: clearingFailure(form.drop),
+      keepMine: settlingClash(form.keepMine),
+      takeTheirs: settlingClash((field) => form.drop([field])),
+      drop(fields) {
+        clearFailure();
+        form.drop(fields);
+      },
       field(key) {
         const props = form.field(key);
-        return { ...props, onChange: clearingFailure(props.onChange) };
+        function onChange(typed) {
+          clearFailure();
+          props.onChange(typed);
+        }
+        return { ...props, onChange };
       },
     },
     /** A photo needs a listing to belong to. What was typed stays unsaved, so it cannot be refused. */
-    requireId: async () => id ?? (await create([])).id,
+    requireId: async () => id ?? (await saves.create([])).id,
   };
 }

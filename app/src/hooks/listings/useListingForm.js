@@ -17,7 +17,11 @@ export function useListingForm(id, listing) {
   const fields = readForm(listing, edits, now);
   const changed = fields.filter((each) => each.changed && isEditable(listing, each.key));
   const type = (key, typed, base) => dispatch(fieldEdited({ id, key, typed, base }));
-  const drop = (dropped) => dispatch(editsDropped({ id, keys: dropped?.map(({ key }) => key) }));
+  /** With no fields named, it drops all that was typed in the form. */
+  function drop(dropped) {
+    const keys = (dropped ?? fields).map(({ key }) => key);
+    dispatch(editsDropped({ id, keys: dropped ? keys : [...keys, 'firstSave'] }));
+  }
 
   /** The props of the field that edits `key`. Its error waits until the typing is done. */
   function field(key) {

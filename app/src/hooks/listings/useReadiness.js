@@ -2,12 +2,12 @@
 import { allows } from '@dealer-car-buying/rules/lifecycle';
 import { publishChecklist, VERIFIED_FIELDS } from '@dealer-car-buying/rules/publishing';
 import { useDebounced } from '../useDebounced';
-import { useMatchCount } from './useStaffListing';
+import { useMatches } from './useStaffListing';
 
 export function useReadiness(listing, { values, changed }) {
   const isDraft = allows(listing?.status ?? 'draft', 'editFacts');
   const make = useDebounced(values.make);
-  const matchCount = useMatchCount(isDraft ? { ...values, make } : {});
+  const matches = useMatches(isDraft ? { ...values, make } : {});
   const isVerified =
     listing?.status === 'verified' && !changed.some(({ key }) => VERIFIED_FIELDS.includes(key));
   const checklist = [
@@ -15,5 +15,5 @@ export function useReadiness(listing, { values, changed }) {
     { key: 'verified', label: 'Verification', done: isVerified },
   ];
 
-  return { isDraft, isVerified, checklist, matchCount };
+  return { isDraft, isVerified, checklist, matches };
 }

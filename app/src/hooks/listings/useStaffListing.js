@@ -1,23 +1,35 @@
 // One listing for staff, and the actions that they take on it.
 import { staffListingApi } from '../../store/staffListingApi';
+import { useFreshWhileSeen } from '../useFreshWhileSeen';
+
+/** An event that names no listing or thread stands for many. */
+function concerns({ topic, listingId, phone }, id, sellerPhone) {
+  if (topic === 'thread') return !phone || phone === sellerPhone;
+  return !listingId || listingId === id;
+}
 
 export function useStaffListing(id) {
-  const { currentData, error, refetch } = staffListingApi.useStaffListingQuery(id, { skip: !id });
-  return { listing: currentData, error, refetch };
+  const query = staffListingApi.useStaffListingQuery(id, { skip: !id });
+  const { currentData: listing, error, refetch, isFetching } = query;
+  useFreshWhileSeen(refetch, (event) => Boolean(id) && concerns(event, id, listing?.seller?.phone));
+  return { listing, error, refetch, isFetching };
 }
 
-/** `act(action, body)` resolves to the listing that comes back, or rejects with the refusal. */
+/**
+ * `act(path, what, body)` resolves to the listing that comes back, or rejects with the refusal.
+ * `what` names the action if its reply is lost.
+ */
 export function useListingAction(id) {
   const [send] = staffListingApi.useActOnListingMutation();
-  return (action, body) => send({ id, action, ...body }).unwrap();
+  return (path, what, data) => send({ id, path, what, data }).unwrap();
 }
 
-/** How many dealerships would get such a car; undefined until that is known. */
-export function useMatchCount({ state, bodyType, make }) {
+/** Who would get such a car, as `{ count, canSee }`; undefined until that is known. */
+export function useMatches({ state, bodyType, make }) {
   const skip = !(state && bodyType && make);
   const { currentData } = staffListingApi.useRoutingPreviewQuery(
     { state, bodyType, make },
     { skip },
   );
-  return skip ? undefined : currentData?.count;
+  return skip ? undefined : currentData;
 }

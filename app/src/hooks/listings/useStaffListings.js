@@ -1,24 +1,43 @@
-// The list of listings for staff, with its filters and the counts above it.
-import { useState } from 'react';
+// The list of listings for staff, with its filters and their counts.
+import { useEffect, useRef, useState } from 'react';
 import { staffListingApi } from '../../store/staffListingApi';
 import { useDebounced } from '../useDebounced';
+import { useFreshWhileSeen } from '../useFreshWhileSeen';
 import { usePagedList } from '../usePagedList';
+import { useListingCounts } from './useListingCounts';
 
 export function useStaffListings() {
-  const [status, setStatus] = useState();
+  const counts = useListingCounts();
+  const attentionCount = counts.data?.attention;
+  const [opensOnAttention] = useState(attentionCount > 0);
+  const [chosen, setChosen] = useState(null);
   const [search, setSearch] = useState('');
   const q = useDebounced(search.trim()) || undefined;
-  const list = usePagedList(staffListingApi.useStaffListingsInfiniteQuery({ status, q }));
-  const counts = staffListingApi.useStaffListingCountsQuery();
+  // Until a chip is chosen, a search looks through everything.
+  const status = chosen ? chosen.status : opensOnAttention && !q ? 'attention' : undefined;
+  const query = staffListingApi.useStaffListingsInfiniteQuery({ status, q });
+  const list = usePagedList(query);
+  const { refetch } = query;
+  useFreshWhileSeen(refetch, ({ topic, isRaise, listingId }) =>
+    isRaise && listingId ? list.items.some(({ id }) => id === listingId) : topic !== 'thread',
+  );
+
+  // Time alone can add a row, and only the count is polled.
+  const lastCount = useRef(attentionCount);
+  useEffect(() => {
+    if (lastCount.current < attentionCount) refetch();
+    lastCount.current = attentionCount;
+  }, [refetch, attentionCount]);
 
   function onRefresh() {
     counts.refetch();
     return list.onRefresh();
   }
 
+  const setStatus = (next) => setChosen({ status: next });
   return {
     list: { ...list, onRefresh },
     filters: { counts: counts.data, status, setStatus, search, setSearch },
-    isFiltered: Boolean(status || q),
+    isSearching: Boolean(q),
   };
 }

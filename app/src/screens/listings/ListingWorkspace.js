@@ -1,13 +1,15 @@
 // One listing's sections, in one column or two, over the bar that saves, verifies and publishes it.
 import { useNavigation } from '@react-navigation/native';
 import MessageSquare from 'lucide-react-native/icons/message-square';
-import { useEffect, useRef } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Button from '../../components/controls/Button';
 import FailureBanner from '../../components/feedback/FailureBanner';
 import NotLoaded from '../../components/feedback/NotLoaded';
-import ButtonRow from '../../components/listings/ButtonRow';
+import Card from '../../components/layout/Card';
+import AttentionNeeds from '../../components/listings/AttentionNeeds';
 import EndingActions from '../../components/listings/EndingActions';
+import ListingDialog from '../../components/listings/ListingDialog';
 import ListingNotices from '../../components/listings/ListingNotices';
 import ListingSummary from '../../components/listings/ListingSummary';
 import DraftSections from '../../components/listings/editor/DraftSections';
@@ -16,6 +18,7 @@ import EditorFooter from '../../components/listings/editor/EditorFooter';
 import FrozenFacts from '../../components/listings/editor/FrozenFacts';
 import PublishChecklist from '../../components/listings/editor/PublishChecklist';
 import SellerSection from '../../components/listings/editor/SellerSection';
+import Notes from '../../components/listings/history/Notes';
 import OtherListings from '../../components/listings/history/OtherListings';
 import Timeline from '../../components/listings/history/Timeline';
 import ChoiceCard from '../../components/listings/offers/ChoiceCard';
@@ -26,19 +29,20 @@ import { COLORS, SPACING } from '../../constants/theme';
 import { useListingEditor } from '../../hooks/listings/useListingEditor';
 import { useListingPhotos } from '../../hooks/listings/useListingPhotos';
 import { useReadiness } from '../../hooks/listings/useReadiness';
-import { useListingAction } from '../../hooks/listings/useStaffListing';
 import { useLayout } from '../../hooks/useLayout';
 
-const TWO_COLUMNS_FROM = 1020;
+const TWO_COLUMNS_FROM = 940;
+const ROOMY_FROM = 600;
 
 export default function ListingWorkspace({ id, narrow, onCreated }) {
   const navigation = useNavigation();
-  const { wide, contentWidth } = useLayout();
+  const { contentWidth } = useLayout();
+  const [paneWidth, setPaneWidth] = useState(0);
+  const [question, setQuestion] = useState(null);
   const editor = useListingEditor(id, onCreated);
   const { listing, form, error, refetch } = editor;
-  const photos = useListingPhotos(listing, editor.requireId);
+  const photos = useListingPhotos(id, listing, editor.requireId);
   const readiness = useReadiness(listing, form);
-  const act = useListingAction(id);
   const scroller = useRef(null);
   const { isDraft } = readiness;
 
@@ -49,18 +53,15 @@ export default function ListingWorkspace({ id, narrow, onCreated }) {
 
   if (id && !listing) return <NotLoaded error={error} onRetry={refetch} style={styles.loading} />;
 
-  const compact = narrow || !wide;
-  const hasTwoColumns = !narrow && contentWidth >= TWO_COLUMNS_FROM;
-  // Beside a thread, a draft opens on its form.
-  const summaryLeads = !hasTwoColumns && !(narrow && isDraft);
+  const width = narrow ? paneWidth : contentWidth;
+  const compact = width < ROOMY_FROM;
+  const hasTwoColumns = width >= TWO_COLUMNS_FROM;
   const openListing = (otherId) => navigation.push('ListingEditor', { id: otherId });
   const openThread = () => navigation.navigate('Thread', { phone: listing.seller.phone });
-  const record = (offerNumber) =>
-    navigation.navigate('RecordAcceptance', { id, ...(offerNumber && { offerNumber }) });
 
   const summary = listing && (
     <ListingSummary listing={listing}>
-      <ButtonRow>
+      <EndingActions listing={listing} onAsk={setQuestion}>
         {!narrow && listing.seller?.phone && (
           <Button
             compact
@@ -71,45 +72,72 @@ export default function ListingWorkspace({ id, narrow, onCreated }) {
             onPress={openThread}
           />
         )}
-        <EndingActions listing={listing} act={act} onOpenListing={openListing} />
-      </ButtonRow>
+      </EndingActions>
     </ListingSummary>
   );
-  const sellerAndPhotos = (
-    <>
-      <SellerSection listing={listing} form={form} />
-      <PhotosSection status={listing?.status} photos={photos} columns={compact ? 2 : 4} />
-    </>
+  const photoSection = (
+    <PhotosSection status={listing?.status} photos={photos} columns={width < 480 ? 2 : 3} />
   );
+  const seller = <SellerSection listing={listing} form={form} />;
 
+  // On a desk, a draft keeps its photos and checklist beside the form. Beside a thread it opens on
+  // its photos, with the footer saying what it still needs.
+  const summaryLeads = !hasTwoColumns && !(narrow && isDraft);
+  const photosPlace = !isDraft ? 'end' : hasTwoColumns ? 'side' : narrow ? 'top' : 'form';
   const side = (
     <>
+      {isDraft && <PublishChecklist {...readiness} columns={width < 480 ? 2 : 3} />}
+      {photosPlace === 'side' && photoSection}
       {!summaryLeads && summary}
-      {isDraft && <PublishChecklist {...readiness} />}
+      {listing && <Notes listing={listing} />}
       {listing && <OtherListings listing={listing} onOpenListing={openListing} />}
-      {listing && <Timeline timeline={listing.timeline} />}
+      {listing && <Timeline listing={listing} />}
     </>
   );
 
   return (
-    <View style={styles.pane}>
+    <View
+      style={styles.pane}
+      onLayout={({ nativeEvent }) => setPaneWidth(nativeEvent.layout.width)}
+    >
       <EditorColumns split={hasTwoColumns} side={side} scrollRef={scroller}>
         <FailureBanner error={error} detail="This may be out of date." onRetry={refetch} />
         {listing?.choice && listing.status === 'open' && (
-          <ChoiceCard listing={listing} act={act} onRecord={record} />
+          <ChoiceCard listing={listing} onAsk={setQuestion} />
         )}
         {summaryLeads && summary}
+        {listing?.attention && !isDraft && (
+          <Card style={styles.needs}>
+            <AttentionNeeds
+              listing={listing}
+              onRemedy={(remedy) => (remedy.question ? setQuestion(remedy.question) : openThread())}
+            />
+          </Card>
+        )}
         {listing && <ListingNotices listing={listing} />}
         {isDraft ? (
-          <DraftSections listing={listing} form={form} isVerified={readiness.isVerified}>
-            {sellerAndPhotos}
+          <DraftSections
+            listing={listing}
+            form={form}
+            isVerified={readiness.isVerified}
+            head={photosPlace === 'top' && photoSection}
+          >
+            {seller}
+            {photosPlace === 'form' && photoSection}
           </DraftSections>
         ) : (
           <>
-            {listing.deal && <DealCard deal={listing.deal} />}
-            {listing.publishedAt && <OffersSection listing={listing} act={act} onRecord={record} />}
+            {listing.deal && <DealCard deal={listing.deal} requests={listing.requests} />}
+            {listing.publishedAt && (
+              <OffersSection
+                listing={listing}
+                onAsk={setQuestion}
+                onRecord={() => navigation.navigate('RecordAcceptance', { id })}
+              />
+            )}
             <FrozenFacts listing={listing} />
-            {sellerAndPhotos}
+            {seller}
+            {photoSection}
           </>
         )}
       </EditorColumns>
@@ -118,7 +146,17 @@ export default function ListingWorkspace({ id, narrow, onCreated }) {
         readiness={readiness}
         uploads={photos.uploads}
         compact={compact}
+        isAsking={Boolean(question)}
       />
+      {question && (
+        <ListingDialog
+          isOnScreen
+          id={id}
+          question={question}
+          onDone={(answered) => answered && answered.id !== id && openListing(answered.id)}
+          onClose={() => setQuestion(null)}
+        />
+      )}
     </View>
   );
 }
@@ -126,4 +164,5 @@ export default function ListingWorkspace({ id, narrow, onCreated }) {
 const styles = StyleSheet.create({
   pane: { flex: 1, backgroundColor: COLORS.page },
   loading: { padding: SPACING.md },
+  needs: { gap: SPACING.md, borderWidth: 1, borderColor: COLORS.warning },
 });

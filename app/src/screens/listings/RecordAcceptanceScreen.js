@@ -1,19 +1,21 @@
 // Takes the offer number that the seller replied with, and confirms it before their phone is released.
 import { allows } from '@dealer-car-buying/rules/lifecycle';
+import { useState } from 'react';
 import Button from '../../components/controls/Button';
 import Banner from '../../components/feedback/Banner';
 import NotLoaded from '../../components/feedback/NotLoaded';
+import UnknownOutcomes from '../../components/feedback/UnknownOutcomes';
 import FormSection from '../../components/forms/FormSection';
 import TextField from '../../components/forms/TextField';
 import Screen from '../../components/layout/Screen';
+import ListingDialog from '../../components/listings/ListingDialog';
 import ListingNotices from '../../components/listings/ListingNotices';
 import ListingSummary from '../../components/listings/ListingSummary';
-import AcceptanceDialog from '../../components/listings/offers/AcceptanceDialog';
 import ChoiceCard from '../../components/listings/offers/ChoiceCard';
 import DealCard from '../../components/listings/offers/DealCard';
 import OfferPicker from '../../components/listings/offers/OfferPicker';
 import { useAcceptance } from '../../hooks/listings/useAcceptance';
-import { showToast } from '../../services/toast';
+import { useStaffListing } from '../../hooks/listings/useStaffListing';
 
 function findObstacle({ status, quotes, deal }) {
   if (deal) return 'An acceptance is already recorded';
@@ -21,12 +23,12 @@ function findObstacle({ status, quotes, deal }) {
   return quotes.some((quote) => quote.status === 'active') ? null : 'No offer is standing';
 }
 
-function Acceptance({ id, givenNumber, navigation }) {
-  const { listing, error, refetch, act, offerNumber, numberField, review, confirmation } =
-    useAcceptance(id, givenNumber, ({ dealershipName }) => {
-      showToast(`Acceptance recorded for ${dealershipName}`);
-      navigation.goBack();
-    });
+function Acceptance({ id, navigation }) {
+  const { listing, error, refetch } = useStaffListing(id);
+  const [question, setQuestion] = useState(null);
+  const { offerNumber, numberField, review } = useAcceptance(listing, (number) =>
+    setQuestion({ name: 'accept', offerNumber: number }),
+  );
 
   if (!listing) {
     return (
@@ -49,10 +51,13 @@ function Acceptance({ id, givenNumber, navigation }) {
 
   return (
     <Screen footer={footer} banner={obstacle && <Banner tone="info" message={obstacle} />}>
+      {!question && <UnknownOutcomes subject={`listing:${id}`} />}
       <ListingSummary listing={listing} brief />
       <ListingNotices listing={listing} />
-      {listing.deal && <DealCard deal={listing.deal} />}
-      {!obstacle && listing.choice && <ChoiceCard listing={listing} act={act} />}
+      {listing.deal && <DealCard deal={listing.deal} requests={listing.requests} />}
+      {!obstacle && listing.choice && (
+        <ChoiceCard listing={listing} canRecord={false} onAsk={setQuestion} />
+      )}
       {!obstacle && (
         <FormSection title="Offer to accept">
           <TextField
@@ -65,12 +70,19 @@ function Acceptance({ id, givenNumber, navigation }) {
           <OfferPicker listing={listing} offerNumber={offerNumber} onPick={numberField.onChange} />
         </FormSection>
       )}
-      {confirmation && <AcceptanceDialog listing={listing} {...confirmation} />}
+      {question && (
+        <ListingDialog
+          isOnScreen
+          id={id}
+          question={question}
+          onDone={() => question.name === 'accept' && navigation.goBack()}
+          onClose={() => setQuestion(null)}
+        />
+      )}
     </Screen>
   );
 }
 
 export default function RecordAcceptanceScreen({ route: { params }, navigation }) {
-  const { id, offerNumber } = params;
-  return <Acceptance key={id} id={id} givenNumber={offerNumber} navigation={navigation} />;
+  return <Acceptance key={params.id} id={params.id} navigation={navigation} />;
 }

@@ -1,12 +1,18 @@
-// Every listing, for staff: cards on a phone and a table on a desk.
+// Listings for staff: those that need attention, or all of them as cards or, on a desk, a table.
 import Car from 'lucide-react-native/icons/car';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Download from 'lucide-react-native/icons/download';
 import Plus from 'lucide-react-native/icons/plus';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { StyleSheet } from 'react-native';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import EmptyState from '../../components/feedback/EmptyState';
 import OfflineBanner from '../../components/feedback/OfflineBanner';
 import Screen from '../../components/layout/Screen';
+import ListingDialog from '../../components/listings/ListingDialog';
+import AttentionCard from '../../components/listings/browse/AttentionCard';
+import DealsExport from '../../components/listings/browse/DealsExport';
 import ListingFilters from '../../components/listings/browse/ListingFilters';
 import ListingTable from '../../components/listings/browse/ListingTable';
 import StaffListingCard from '../../components/listings/browse/StaffListingCard';
@@ -19,30 +25,28 @@ import { errorToShow } from '../../utils/failures';
 
 const TABLE_FROM = 960;
 
-export default function StaffListingsScreen({ navigation }) {
-  const { list, filters, isFiltered } = useStaffListings();
-  const { wide, contentWidth } = useLayout();
-  const offline = useOffline();
-  const isTable = contentWidth >= TABLE_FROM;
-
-  const open = ({ id }) => navigation.navigate('ListingEditor', { id });
-  const newListing = { icon: Plus, onPress: () => navigation.navigate('ListingEditor') };
-  const newButton = { ...newListing, title: 'New listing' };
-  const header = <ListingFilters filters={filters} compact={!wide} newListing={newButton} />;
-
+function NoListings({ filters: { status, setStatus, setSearch }, isSearching, newListing }) {
   function showAll() {
-    filters.setStatus(undefined);
-    filters.setSearch('');
+    setStatus(undefined);
+    setSearch('');
   }
+  const action = { title: 'Show all listings', onPress: showAll };
 
-  const empty = isFiltered ? (
-    <EmptyState
-      icon={SearchX}
-      title="No listings match"
-      hint="Try another status or fewer words."
-      action={{ title: 'Show all listings', onPress: showAll }}
-    />
-  ) : (
+  if (status === 'attention' && !isSearching) {
+    return (
+      <EmptyState
+        icon={CircleCheck}
+        title="Nothing needs attention"
+        hint="A listing or deal that stalls appears here by itself."
+        action={action}
+      />
+    );
+  }
+  if (status || isSearching) {
+    const hint = 'Try another status or fewer words.';
+    return <EmptyState icon={SearchX} title="No listings match" hint={hint} action={action} />;
+  }
+  return (
     <EmptyState
       icon={Car}
       title="No listings yet"
@@ -50,31 +54,77 @@ export default function StaffListingsScreen({ navigation }) {
       action={{ ...newListing, title: 'Start a listing' }}
     />
   );
+}
+
+export default function StaffListingsScreen({ navigation }) {
+  const { list, filters, isSearching } = useStaffListings();
+  const { wide, contentWidth } = useLayout();
+  const offline = useOffline();
+  const [asking, setAsking] = useState(null);
+  const [isExporting, setIsExporting] = useState(false);
+  const isDesk = contentWidth >= TABLE_FROM;
+  const isAttention = filters.status === 'attention';
+
+  const open = ({ id }) => navigation.navigate('ListingEditor', { id });
+  const newListing = { icon: Plus, onPress: () => navigation.navigate('ListingEditor') };
+  const newButton = { ...newListing, title: 'New listing' };
+  const header = <ListingFilters filters={filters} compact={!wide} newListing={newButton} />;
+  const empty = <NoListings filters={filters} isSearching={isSearching} newListing={newListing} />;
   const rows = { ...list, empty, error: errorToShow(list, offline) };
+
+  function applyRemedy(listing, { question, opens }) {
+    if (question) setAsking({ id: listing.id, question });
+    else if (opens === 'thread') navigation.navigate('Thread', { phone: listing.seller.phone });
+    else open(listing);
+  }
+
+  const drawCard = (listing, position) =>
+    isAttention ? (
+      <AttentionCard
+        listing={listing}
+        position={position}
+        isRoomy={isDesk}
+        onOpen={() => open(listing)}
+        onRemedy={(remedy) => applyRemedy(listing, remedy)}
+      />
+    ) : (
+      <StaffListingCard listing={listing} onPress={() => open(listing)} />
+    );
 
   return (
     <Screen
       scroll={false}
-      width={isTable ? 'full' : 'form'}
+      width={isDesk ? 'full' : 'form'}
       banner={offline && <OfflineBanner />}
-      contentStyle={isTable && styles.desk}
       actions={[
         { icon: RefreshCw, label: 'Refresh', busy: list.refreshing, onPress: list.onRefresh },
+        { icon: Download, label: 'Export deals', onPress: () => setIsExporting(true) },
         !wide && { ...newListing, label: 'New listing' },
       ]}
     >
-      {isTable && header}
-      {isTable ? (
-        <ListingTable {...rows} onOpen={open} />
+      {isDesk && <View style={styles.deskHeader}>{header}</View>}
+      {isDesk && !isAttention ? (
+        <View style={styles.table}>
+          <ListingTable {...rows} onOpen={open} />
+        </View>
       ) : (
-        <List
-          {...rows}
-          header={header}
-          renderItem={(item) => <StaffListingCard listing={item} onPress={() => open(item)} />}
+        <List {...rows} header={!isDesk && header} renderItem={drawCard} />
+      )}
+      {asking && (
+        <ListingDialog
+          {...asking}
+          onDone={(answered) =>
+            answered?.status === 'draft' && answered.id !== asking.id && open(answered)
+          }
+          onClose={() => setAsking(null)}
         />
       )}
+      {isExporting && <DealsExport onClose={() => setIsExporting(false)} />}
     </Screen>
   );
 }
 
-const styles = StyleSheet.create({ desk: { padding: SPACING.md, gap: SPACING.sm } });
+const styles = StyleSheet.create({
+  deskHeader: { paddingTop: SPACING.md, paddingHorizontal: SPACING.md },
+  table: { flex: 1, padding: SPACING.md, paddingTop: SPACING.sm },
+});

@@ -5,9 +5,9 @@ export const sellerPhoneOf = ({ seller }) => seller?.phone && formatPhone(seller
 
 export const askingPriceOf = ({ askingPrice }) => askingPrice && formatDollars(askingPrice);
 
-export function offersOf({ publishedAt, quoteCount, topAmount }) {
+export function offersOf({ publishedAt, quoteCount, offerCount, topAmount, deal }) {
   if (!publishedAt) return null;
-  return topAmount
-    ? `${formatCount(quoteCount, 'offer')}, top ${formatDollars(topAmount)}`
-    : 'No offers';
+  if (deal) return `Deal at ${formatDollars(deal.amount)}, of ${formatCount(quoteCount, 'offer')}`;
+  if (topAmount) return `${formatCount(quoteCount, 'offer')}, top ${formatDollars(topAmount)}`;
+  return offerCount ? `${formatCount(offerCount, 'offer')}, withdrawn` : 'No offers';
 }

@@ -1,4 +1,4 @@
-// Where a colleague's work meets what is typed here: each clash asks which value to keep.
+// Where a colleague's work meets what is on screen: a change must be read, and a clash settled.
 import { StyleSheet, Text, View } from 'react-native';
 import { BANNER_TONES, RADIUS, SPACING, TEXT } from '../../../constants/theme';
 import { formKeyOf } from '../../../utils/listingForm';
@@ -13,9 +13,18 @@ const lastEditorOf = ({ timeline }, key) =>
 
 function Clash({ listing, form }) {
   const [field, ...others] = form.contested;
+  const answer = (title, choose) => (
+    <Button
+      compact
+      variant="secondary"
+      title={title}
+      meaning={`${field.key} ${field.stored}`}
+      onPress={() => choose(field)}
+    />
+  );
 
   return (
-    <View role="alert" style={styles.clash}>
+    <View role="alert" style={styles.notice}>
       <Text style={styles.title}>
         {lastEditorOf(listing, field.key)} changed this while you were editing
         {others.length > 0 && ` (and ${others.length} more)`}
@@ -23,28 +32,44 @@ function Clash({ listing, form }) {
       <ValueChange name={field.key} from={field.base} to={field.stored} />
       <Text style={TEXT.label}>Yours: {field.text || 'blank'}</Text>
       <Row style={styles.answers}>
-        <Button compact variant="secondary" title="Use theirs" onPress={() => form.drop([field])} />
-        <Button
-          compact
-          variant="secondary"
-          title="Keep mine"
-          onPress={() => form.keepMine(field)}
-        />
+        {answer('Use theirs', form.takeTheirs)}
+        {answer('Keep mine', form.keepMine)}
       </Row>
     </View>
   );
 }
 
-export default function ColleagueChanges({ listing, form, missed = [] }) {
+function Unseen({ listing, changes, onRead }) {
+  return (
+    <View role="alert" style={[styles.notice, styles.beside]}>
+      <View style={styles.changes}>
+        <Text style={styles.title}>
+          {lastEditorOf(listing, changes[0].key)} changed this listing. Check it before you go on
+        </Text>
+        {changes.map(({ key, from, to }) => (
+          <ValueChange key={key} name={key} from={from} to={to} />
+        ))}
+      </View>
+      <Button
+        compact
+        variant="secondary"
+        title="I’ve read it"
+        meaning={JSON.stringify(changes)}
+        onPress={() => onRead(changes)}
+      />
+    </View>
+  );
+}
+
+export default function ColleagueChanges({ editor: { listing, form, unseen, markRead } }) {
   const { contested, stranded } = form;
-  const unseen = missed.filter(({ key }) => !contested.some((field) => field.key === key));
 
   return (
     <>
-      {unseen.map(({ key, from, to }) => (
-        <ValueChange key={key} name={key} from={from} to={to} />
-      ))}
       {contested.length > 0 && <Clash listing={listing} form={form} />}
+      {!contested.length && unseen.length > 0 && (
+        <Unseen listing={listing} changes={unseen} onRead={markRead} />
+      )}
       {stranded.length > 0 && (
         <Banner
           rounded
@@ -58,12 +83,14 @@ export default function ColleagueChanges({ listing, form, missed = [] }) {
 }
 
 const styles = StyleSheet.create({
-  clash: {
+  notice: {
     padding: 12,
     gap: SPACING.sm,
     borderRadius: RADIUS.control,
     backgroundColor: BANNER_TONES.warning.backgroundColor,
   },
+  beside: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-end' },
+  changes: { flexGrow: 1, flexShrink: 1, flexBasis: 260, gap: SPACING.xs },
   answers: { maxWidth: 380 },
   title: { ...TEXT.label, color: BANNER_TONES.warning.color },
 });

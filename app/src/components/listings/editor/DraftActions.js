@@ -10,9 +10,9 @@ import { describeMatches } from './PublishChecklist';
 
 const MOST_NAMED = 2;
 
-function describeReadiness(missing, matchCount) {
+function describeReadiness(missing, matches) {
   if (!missing.length) {
-    return matchCount === undefined ? 'Ready' : `Ready · ${describeMatches(matchCount)}`;
+    return !matches ? 'Ready' : `Ready · ${describeMatches(matches)}`;
   }
   const named = missing.slice(0, MOST_NAMED).map(({ label }) => label);
   const more = missing.length - named.length;
@@ -25,13 +25,33 @@ function describeUploads(uploads) {
   return uploads.length > 0 && `Sending ${formatCount(uploads.length, 'photo')}`;
 }
 
+/** What staff should know before they publish, as a dialog's words; nothing if all is well. */
+function warningFor(uploads, reachesNobody) {
+  if (uploads.length) {
+    return {
+      title: `Publish without ${formatCount(uploads.length, 'photo')}?`,
+      message: `Not added yet: ${uploads.map(({ name }) => name).join(', ')}. Dealers will price the car on the photos that it has now.`,
+    };
+  }
+  return (
+    reachesNobody && {
+      title: 'No dealership will see this car',
+      message:
+        'None that has signed in buys this kind of car in this state, so the seller is unlikely to get an offer.',
+    }
+  );
+}
+
 export default function DraftActions({ editor, readiness, uploads, compact }) {
-  const { form, run, busyWith } = editor;
-  const { checklist, matchCount, isVerified } = readiness;
+  const { form, run, busyWith, unseen } = editor;
+  const { checklist, matches, isVerified } = readiness;
   const [isWarning, setIsWarning] = useState(false);
   const missing = checklist.filter(({ done }) => !done);
-  const reachesNobody = !missing.length && matchCount === 0;
+  const reachesNobody = !missing.length && matches?.canSee === 0;
   const needsALook = reachesNobody || uploads.some(({ error }) => error);
+
+  const warning = !missing.length && warningFor(uploads, reachesNobody);
+  const mustRead = unseen.length > 0;
 
   const button = (action, title, { isNext, disabled, onPress = () => run(action) }) => (
     <Button
@@ -39,6 +59,7 @@ export default function DraftActions({ editor, readiness, uploads, compact }) {
       variant={isNext ? 'primary' : 'secondary'}
       busy={busyWith === action}
       disabled={busyWith ? busyWith !== action : disabled}
+      meaning={action === 'save' ? undefined : `${mustRead}`}
       onPress={onPress}
       style={compact ? styles.share : styles.button}
     />
@@ -47,22 +68,24 @@ export default function DraftActions({ editor, readiness, uploads, compact }) {
   return (
     <View style={compact ? styles.stacked : styles.inline}>
       <Text style={[TEXT.secondary, !compact && styles.grow, needsALook && styles.warning]}>
-        {joinFacts(describeReadiness(missing, matchCount), describeUploads(uploads))}
+        {joinFacts(describeReadiness(missing, matches), describeUploads(uploads))}
       </Text>
       <View style={styles.inline}>
         {button('save', 'Save', { disabled: !form.changed.length })}
-        {button('verify', 'Verify', { isNext: !isVerified, disabled: isVerified })}
+        {button('verify', 'Verify', { isNext: !isVerified, disabled: isVerified || mustRead })}
         {button('publish', 'Publish', {
           isNext: isVerified,
-          disabled: !isVerified,
-          onPress: () => (reachesNobody ? setIsWarning(true) : run('publish')),
+          disabled: !isVerified || mustRead,
+          onPress: () => (warning ? setIsWarning(true) : run('publish')),
         })}
       </View>
       <ConfirmDialog
-        visible={isWarning}
-        title="No dealership will get this car"
-        message="None buys this kind of car in this state, so the seller is unlikely to get an offer."
-        confirmTitle="Publish anyway"
+        visible={isWarning && !mustRead}
+        {...(warning || {
+          title: 'Publish this listing?',
+          message: 'Every photo has now been added.',
+        })}
+        confirmTitle={warning ? 'Publish anyway' : 'Publish now'}
         onCancel={() => setIsWarning(false)}
         onConfirm={() => {
           setIsWarning(false);

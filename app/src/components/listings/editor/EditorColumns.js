@@ -1,6 +1,8 @@
 // The editor's scrolling body. Two columns scroll apart, so the checklist stays beside the form.
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { LAYOUT, SPACING } from '../../../constants/theme';
+import { SPACING } from '../../../constants/theme';
+
+export const EDITOR_WIDTH = 1440;
 
 const SCROLLER = { tabIndex: 0, keyboardShouldPersistTaps: 'handled' };
 
@@ -34,11 +36,11 @@ const styles = StyleSheet.create({
     flex: 1,
     flexDirection: 'row',
     width: '100%',
-    maxWidth: LAYOUT.pageWidth,
+    maxWidth: EDITOR_WIDTH,
     alignSelf: 'center',
   },
   main: { flex: 1 },
-  side: { width: 400, flexGrow: 0, flexShrink: 0 },
+  side: { width: 484, flexGrow: 0, flexShrink: 0 },
   column: { padding: SPACING.md, gap: SPACING.md },
   left: { paddingRight: SPACING.sm },
   right: { paddingLeft: SPACING.sm },

@@ -1,21 +1,29 @@
 // The bar under the editor. Refusals and clashes show here, where they cannot be scrolled past.
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { COLORS, LAYOUT, SPACING } from '../../../constants/theme';
+import { COLORS, SPACING } from '../../../constants/theme';
+import { useUnknownOutcomes } from '../../../hooks/useUnknownOutcomes';
 import Button from '../../controls/Button';
 import FailureBanner from '../../feedback/FailureBanner';
+import UnknownOutcomes from '../../feedback/UnknownOutcomes';
 import Row from '../../layout/Row';
 import ColleagueChanges from './ColleagueChanges';
 import DraftActions from './DraftActions';
+import { EDITOR_WIDTH } from './EditorColumns';
 
-export default function EditorFooter({ editor, readiness, uploads, compact }) {
-  const { listing, form, busyWith, run } = editor;
+export default function EditorFooter({ editor, readiness, uploads, compact, isAsking }) {
+  const { listing, form, busyWith, unseen, run, retry } = editor;
+  const subject = `listing:${listing?.id ?? 'new'}`;
+  // A dialog tells of its own action.
+  const hasOutcomes = useUnknownOutcomes(subject).length > 0 && !isAsking;
   const { isDraft, checklist } = readiness;
   const isMadeGood =
     editor.failure?.code === 'not_publishable' && checklist.every(({ done }) => done);
   const failure = isMadeGood ? null : editor.failure;
   const hasClash = form.contested.length > 0;
   // One's own save can come back as a live update before its reply does.
-  const hasNotice = !busyWith && Boolean(failure || hasClash || form.stranded.length);
+  const hasNotice =
+    !busyWith &&
+    Boolean(failure || hasClash || form.stranded.length || unseen.length || hasOutcomes);
   if (!isDraft && !form.changed.length && !hasNotice) return null;
 
   return (
@@ -23,14 +31,11 @@ export default function EditorFooter({ editor, readiness, uploads, compact }) {
       <View style={styles.column}>
         {hasNotice && (
           <ScrollView tabIndex={0} style={styles.notices} contentContainerStyle={styles.stack}>
-            {!hasClash && (
-              <FailureBanner
-                error={failure}
-                detail={failure?.detail}
-                onRetry={() => run(failure.action)}
-              />
+            {!hasClash && !(unseen.length > 0 && failure?.code === 'edit_conflict') && (
+              <FailureBanner error={failure} detail={failure?.detail} onRetry={retry} />
             )}
-            <ColleagueChanges listing={listing} form={form} missed={failure?.missed} />
+            {hasOutcomes && <UnknownOutcomes subject={subject} except={failure} />}
+            <ColleagueChanges editor={editor} />
           </ScrollView>
         )}
         {isDraft && (
@@ -51,7 +56,7 @@ const styles = StyleSheet.create({
   footer: { backgroundColor: COLORS.card, borderTopWidth: 1, borderTopColor: COLORS.border },
   column: {
     width: '100%',
-    maxWidth: LAYOUT.pageWidth,
+    maxWidth: EDITOR_WIDTH,
     alignSelf: 'center',
     paddingHorizontal: SPACING.md,
     paddingVertical: 10,

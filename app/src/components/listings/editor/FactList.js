@@ -3,7 +3,7 @@ import { StyleSheet, Text, View } from 'react-native';
 import { SPACING, TEXT } from '../../../constants/theme';
 import { FORM_FIELDS, storedValue, writeValue } from '../../../utils/listingForm';
 
-const WIDE_FACTS = ['vin', 'conditionNotes', 'ppsrResult'];
+const WIDE_FACTS = ['vin', 'conditionNotes', 'ppsrResult', 'sellerConditionWords'];
 
 export default function FactList({ listing, names }) {
   return (

@@ -6,10 +6,13 @@ import FormSection from '../../forms/FormSection';
 import FactList from './FactList';
 import { VerifiedBy } from './Verification';
 
+// The postcode stands with the seller's suburb.
+const NAMES = Object.keys(LISTING_FIELDS).filter((name) => name !== 'postcode');
+
 export default function FrozenFacts({ listing }) {
   return (
     <FormSection title="Vehicle">
-      <FactList listing={listing} names={Object.keys(LISTING_FIELDS)} />
+      <FactList listing={listing} names={NAMES} />
       <VerifiedBy listing={listing} />
       {listing.status === 'open' && (
         <Banner
@@ -17,7 +20,7 @@ export default function FrozenFacts({ listing }) {
           tone="info"
           icon={Lock}
           message="Dealers are pricing these facts, so they are locked"
-          detail="To correct one, withdraw the listing and relist it."
+          detail="To change one, press Correct or reprice. That relists the car."
         />
       )}
     </FormSection>

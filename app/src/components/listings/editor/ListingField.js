@@ -1,9 +1,11 @@
 // One field of the editor, with the keypad and example that suit it.
 import { FORM_FIELDS } from '../../../utils/listingForm';
+import GroupedNumberField from '../../forms/GroupedNumberField';
 import SelectField from '../../forms/SelectField';
 import TextField from '../../forms/TextField';
 
 const NAME = { autoCapitalize: 'words', autoCorrect: false };
+const NOT_STATED = { placeholder: 'Not stated' };
 const DAY = { placeholder: 'DD/MM/YYYY', keyboardType: 'numbers-and-punctuation' };
 
 const INPUTS = {
@@ -13,22 +15,28 @@ const INPUTS = {
   make: NAME,
   model: NAME,
   variant: NAME,
-  odometerKm: { kind: 'number', placeholder: 'km' },
-  askingPrice: { kind: 'number', placeholder: '$' },
+  odometerKm: { placeholder: 'km' },
+  askingPrice: { placeholder: '$' },
   keyCount: { kind: 'number' },
   regoExpiry: DAY,
   ppsrDate: DAY,
   conditionNotes: { multiline: true, hint: 'Dealers read these, so leave out who the seller is.' },
+  sellerConditionWords: { multiline: true },
   'seller.name': NAME,
   'seller.phone': { kind: 'phone' },
   'seller.suburb': NAME,
+  financeOwing: NOT_STATED,
+  writtenOff: NOT_STATED,
   postcode: { kind: 'number' },
 };
+
+const GROUPED = ['odometerKm', 'askingPrice'];
 
 export default function ListingField({ form, name }) {
   const { onBlur, ...field } = form.field(name);
   const { options } = FORM_FIELDS[name];
-  if (options) return <SelectField {...field} options={options} />;
+  if (options) return <SelectField {...field} options={options} {...INPUTS[name]} />;
 
-  return <TextField autoComplete="off" {...INPUTS[name]} {...field} onBlur={onBlur} />;
+  const Input = GROUPED.includes(name) ? GroupedNumberField : TextField;
+  return <Input autoComplete="off" {...INPUTS[name]} {...field} onBlur={onBlur} />;
 }

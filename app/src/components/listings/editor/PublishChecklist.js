@@ -9,29 +9,35 @@ import Pill from '../../display/Pill';
 import Banner from '../../feedback/Banner';
 import FormSection from '../../forms/FormSection';
 
-export const describeMatches = (count) => `Matches ${formatCount(count, 'dealership')}`;
+export const describeMatches = ({ canSee }) => `Reaches ${formatCount(canSee, 'dealership')}`;
 
-function Matches({ count }) {
-  if (count === undefined) {
+function explainMatches({ count, canSee }) {
+  if (!count) return 'No active dealership buys this kind of car in this state.';
+  return count > canSee ? `${count - canSee} more would, but nobody there has signed in.` : null;
+}
+
+function Matches({ matches }) {
+  if (!matches) {
     return <Text style={TEXT.secondary}>State, body type and make decide who gets it.</Text>;
   }
   return (
     <Banner
       rounded
-      tone={count ? 'info' : 'warning'}
-      message={describeMatches(count)}
-      detail={count ? undefined : 'No active dealership buys this kind of car in this state.'}
+      tone={matches.canSee ? 'info' : 'warning'}
+      message={describeMatches(matches)}
+      detail={explainMatches(matches)}
     />
   );
 }
 
-export default function PublishChecklist({ checklist, matchCount }) {
+export default function PublishChecklist({ checklist, matches, columns }) {
   const doneCount = checklist.filter(({ done }) => done).length;
   const tone = doneCount === checklist.length ? 'green' : 'grey';
 
   return (
     <FormSection
       title="Before publishing"
+      style={styles.section}
       aside={<Pill label={`${doneCount} of ${checklist.length}`} tone={tone} />}
     >
       <View role="list" style={styles.items}>
@@ -41,7 +47,7 @@ export default function PublishChecklist({ checklist, matchCount }) {
             accessible
             role="listitem"
             aria-label={`${done ? 'Done' : 'Needed'}: ${label}`}
-            style={styles.item}
+            style={{ width: `${100 / columns}%` }}
           >
             <IconRow icon={done ? CircleCheck : Circle} color={done ? COLORS.success : COLORS.text}>
               {label}
@@ -49,12 +55,12 @@ export default function PublishChecklist({ checklist, matchCount }) {
           </View>
         ))}
       </View>
-      <Matches count={matchCount} />
+      <Matches matches={matches} />
     </FormSection>
   );
 }
 
 const styles = StyleSheet.create({
   items: { flexDirection: 'row', flexWrap: 'wrap', rowGap: SPACING.sm },
-  item: { width: '50%' },
+  section: { gap: 12 },
 });

@@ -1,7 +1,9 @@
 // A listing's history, newest first.
+import Printer from 'lucide-react-native/icons/printer';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../../constants/theme';
+import { useListingRecord } from '../../../hooks/listings/useListingRecord';
 import Button from '../../controls/Button';
 import FormSection from '../../forms/FormSection';
 import TimelineCard from './TimelineCard';
@@ -21,12 +23,24 @@ function condense(timeline) {
   return entries;
 }
 
-export default function Timeline({ timeline }) {
+export default function Timeline({ listing: { id, timeline } }) {
+  const { printRecord, busy } = useListingRecord(id);
   const [limit, setLimit] = useState(SHOWN_AT_FIRST);
-  const entries = condense(timeline);
+  const entries = condense(timeline.filter(({ kind }) => kind !== 'note_added'));
+  const print = (
+    <Button
+      compact
+      variant="link"
+      icon={Printer}
+      title="Print with texts"
+      busy={busy}
+      onPress={printRecord}
+      style={styles.print}
+    />
+  );
 
   return (
-    <FormSection title="Timeline">
+    <FormSection title="Timeline" aside={print}>
       <View role="list" aria-label="Timeline" style={styles.cards}>
         {entries.slice(0, limit).map((entry) => (
           <TimelineCard key={entry.id} entry={entry} />
@@ -44,4 +58,7 @@ export default function Timeline({ timeline }) {
   );
 }
 
-const styles = StyleSheet.create({ cards: { gap: SPACING.sm } });
+const styles = StyleSheet.create({
+  cards: { gap: SPACING.sm },
+  print: { marginVertical: -10, marginRight: -12 },
+});

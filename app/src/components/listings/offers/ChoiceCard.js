@@ -1,18 +1,15 @@
 // The choice that the seller texted, in their own words, waiting for staff to record or dismiss it.
 import { formatMoment } from '@dealer-car-buying/rules/formats';
-import { useState } from 'react';
 import { StyleSheet, Text } from 'react-native';
 import { BANNER_TONES, COLORS, RADIUS, TEXT } from '../../../constants/theme';
 import Button from '../../controls/Button';
-import ConfirmAction from '../../feedback/ConfirmAction';
 import Card from '../../layout/Card';
 import ButtonRow from '../ButtonRow';
-import LaterTextWarning from './LaterTextWarning';
 import OfferLine from './OfferLine';
+import SellerWarnings from './SellerWarnings';
 
-/** `onRecord` is left out on the screen that does the recording. */
-export default function ChoiceCard({ listing: { choice, quotes }, act, onRecord }) {
-  const [isDismissing, setIsDismissing] = useState(false);
+/** `canRecord` is false on the screen whose own button does the recording. */
+export default function ChoiceCard({ listing: { choice, quotes }, canRecord = true, onAsk }) {
   const quote = quotes.find(({ offerNumber }) => offerNumber === choice.offerNumber);
 
   return (
@@ -22,30 +19,20 @@ export default function ChoiceCard({ listing: { choice, quotes }, act, onRecord 
       style={styles.card}
     >
       {choice.text ? <Text style={styles.words}>“{choice.text}”</Text> : null}
-      <LaterTextWarning choice={choice} />
+      <SellerWarnings choice={choice} />
       {quote && <OfferLine quote={quote} />}
       <ButtonRow>
-        {onRecord && (
-          <Button title="Record acceptance" onPress={() => onRecord(choice.offerNumber)} />
+        {canRecord && (
+          <Button title="Record acceptance" onPress={() => onAsk({ name: 'accept' })} />
         )}
         <Button
-          compact={!onRecord}
+          compact={!canRecord}
           variant="secondary"
           title="Dismiss"
           label="Dismiss choice"
-          onPress={() => setIsDismissing(true)}
+          onPress={() => onAsk({ name: 'dismissChoice' })}
         />
       </ButtonRow>
-      {isDismissing && (
-        <ConfirmAction
-          title="Dismiss this choice?"
-          message="No deal is made. If quoting has already closed, the listing expires."
-          confirmTitle="Dismiss it"
-          doneMessage="Choice dismissed"
-          action={() => act('dismiss-choice')}
-          onClose={() => setIsDismissing(false)}
-        />
-      )}
     </Card>
   );
 }

@@ -42,6 +42,6 @@ const styles = StyleSheet.create({
     borderColor: COLORS.border,
     borderRadius: RADIUS.card,
   },
-  picked: { borderColor: COLORS.brand, backgroundColor: COLORS.brandWash },
+  picked: { borderColor: COLORS.chosen, backgroundColor: COLORS.chosenWash },
   gone: { borderColor: COLORS.muted, backgroundColor: COLORS.muted },
 });

@@ -1,18 +1,15 @@
 // Every offer on a published listing. While it is open, a mistyped one can be withdrawn.
 import { allows } from '@dealer-car-buying/rules/lifecycle';
 import Handshake from 'lucide-react-native/icons/handshake';
-import { useState } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import { COLORS, SPACING, TEXT } from '../../../constants/theme';
 import Button from '../../controls/Button';
-import ConfirmAction from '../../feedback/ConfirmAction';
 import FormSection from '../../forms/FormSection';
 import OfferLine, { rankOffers } from './OfferLine';
 import Revisions from './Revisions';
 
-export default function OffersSection({ listing, act, onRecord }) {
+export default function OffersSection({ listing, onAsk, onRecord }) {
   const { status, quotes, choice } = listing;
-  const [withdrawing, setWithdrawing] = useState(null);
   const isStanding = (quote) => quote.status === 'active';
 
   return (
@@ -35,7 +32,8 @@ export default function OffersSection({ listing, act, onRecord }) {
                 variant="link"
                 title="Withdraw"
                 label={`Withdraw offer ${quote.offerNumber}`}
-                onPress={() => setWithdrawing(quote)}
+                meaning={index}
+                onPress={() => onAsk({ name: 'withdrawQuote', dealershipId: quote.dealershipId })}
                 style={styles.withdraw}
               />
             )}
@@ -45,18 +43,8 @@ export default function OffersSection({ listing, act, onRecord }) {
       {!choice && allows(status, 'accept') && quotes.some(isStanding) && (
         <Button icon={Handshake} title="Record acceptance" onPress={() => onRecord()} />
       )}
-      {withdrawing && (
-        <ConfirmAction
-          title="Withdraw this quote?"
-          message="It leaves the seller’s menu. The dealership is told and may quote afresh."
-          reason="required"
-          confirmTitle="Withdraw"
-          doneMessage="Quote withdrawn"
-          action={(body) => act('withdraw', { quoteId: withdrawing.id, ...body })}
-          onClose={() => setWithdrawing(null)}
-        >
-          <OfferLine quote={withdrawing} />
-        </ConfirmAction>
+      {choice && allows(status, 'accept') && quotes.filter(isStanding).length > 1 && (
+        <Button compact variant="link" title="Record another offer" onPress={() => onRecord()} />
       )}
     </FormSection>
   );

@@ -15,6 +15,7 @@ export default function PhotoTile({ photos, index, canArrange, onView, onRemove 
       icon={icon}
       label={`Move ${name} ${direction}`}
       disabled={!photos.stored[to]}
+      meaning={`${index} ${photos.stored[to]?.id}`}
       onPress={() => photos.isOrdering || photos.move(index, to)}
     />
   );

@@ -11,11 +11,11 @@ import IconButton from '../../controls/IconButton';
 const FINAL_CODES = ['invalid', 'wrong_status'];
 
 export default function UploadRow({ upload, onRetry, onDismiss }) {
-  const { name, uri, progress = 0, isSlow, error } = upload;
+  const { name, uri, progress = 0, isStalled, error } = upload;
   const percent = Math.round(progress * 100);
-  // Once every byte has gone the server may keep the photo, so stopping could add it twice.
-  const canStop = Boolean(error) || progress < 1;
-  const canRetry = error ? !FINAL_CODES.includes(error.code) : isSlow && canStop;
+  // Once every byte has gone the server may keep the photo, so stopping would not take it back.
+  const canStop = Boolean(error) || isStalled || progress < 1;
+  const canRetry = error ? !FINAL_CODES.includes(error.code) : isStalled;
 
   return (
     <View style={[styles.row, error && styles.failed]}>
@@ -47,7 +47,7 @@ export default function UploadRow({ upload, onRetry, onDismiss }) {
       <View style={styles.tools}>
         {!error && (
           <Text style={styles.percent}>
-            {percent ? `${percent}%` : isSlow ? 'Slow' : 'Waiting'}
+            {isStalled ? 'Stuck' : percent ? `${percent}%` : 'Waiting'}
           </Text>
         )}
         {canRetry && (
@@ -80,7 +80,7 @@ const styles = StyleSheet.create({
   words: { flex: 1, gap: SPACING.xs, paddingVertical: SPACING.xs },
   error: { ...TEXT.secondary, color: COLORS.danger },
   track: { height: 6, borderRadius: RADIUS.round, backgroundColor: COLORS.pale },
-  bar: { height: 6, borderRadius: RADIUS.round, backgroundColor: COLORS.brand },
+  bar: { height: 6, borderRadius: RADIUS.round, backgroundColor: COLORS.chosen },
   tools: { flexDirection: 'row', alignItems: 'center' },
   percent: { ...TEXT.caption, minWidth: 44, textAlign: 'center', color: COLORS.textOnMuted },
 });

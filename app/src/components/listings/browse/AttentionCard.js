@@ -1,0 +1,44 @@
+// A row of Needs attention: the car, which opens its listing, and what it needs.
+import { carTitle } from '@dealer-car-buying/rules/formats';
+import { Pressable, StyleSheet, Text, View } from 'react-native';
+import { SPACING, STATES, TEXT } from '../../../constants/theme';
+import { joinFacts } from '../../../utils/joinFacts';
+import UnknownOutcomes from '../../feedback/UnknownOutcomes';
+import Card from '../../layout/Card';
+import AttentionNeeds from '../AttentionNeeds';
+import ListingHeading from '../ListingHeading';
+import { offersOf, sellerPhoneOf } from './listingLines';
+
+export default function AttentionCard({ listing, position, isRoomy, onOpen, onRemedy }) {
+  const facts = joinFacts(listing.seller?.name, sellerPhoneOf(listing), offersOf(listing));
+
+  return (
+    <Card style={isRoomy && styles.row}>
+      <Pressable
+        role="button"
+        aria-label={`Open ${joinFacts(carTitle(listing), listing.registration)}`}
+        onPress={onOpen}
+        style={({ pressed }) => [
+          styles.car,
+          isRoomy && styles.carBeside,
+          pressed && STATES.pressed,
+        ]}
+      >
+        <ListingHeading listing={{ ...listing, attention: null }} />
+        {facts ? <Text style={TEXT.secondary}>{facts}</Text> : null}
+      </Pressable>
+      <View style={[styles.needs, isRoomy && styles.needsBeside]}>
+        <UnknownOutcomes subject={`listing:${listing.id}`} />
+        <AttentionNeeds listing={listing} position={position} onRemedy={onRemedy} />
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: SPACING.lg },
+  car: { gap: SPACING.sm },
+  carBeside: { flex: 2 },
+  needs: { gap: SPACING.md },
+  needsBeside: { flex: 3 },
+});

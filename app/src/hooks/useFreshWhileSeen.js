@@ -1,0 +1,41 @@
+// Reloads a query on the server's events, but only while its screen is in front. A covered screen
+// costs no call, and catches up once on its return.
+import { useIsFocused } from '@react-navigation/native';
+import { addListener } from '@reduxjs/toolkit';
+import { useEffect, useRef } from 'react';
+import { useDispatch } from 'react-redux';
+import { serverEventReceived } from '../store/events';
+
+async function catchUp(view) {
+  while (view.outdatedAt && view.isInFront && !view.isLoading) {
+    const { outdatedAt } = view;
+    Object.assign(view, { outdatedAt: null, isLoading: true });
+    const { startedTimeStamp } = await view.refetch();
+    view.isLoading = false;
+    // A reload joins any request that is under way, and that one may be older than the event.
+    if (startedTimeStamp < outdatedAt) view.outdatedAt ??= Date.now();
+  }
+}
+
+/** `isAbout(event)` says whether an event concerns the query. It must be false while it is skipped. */
+export function useFreshWhileSeen(refetch, isAbout) {
+  const dispatch = useDispatch();
+  const isInFront = useIsFocused();
+  const view = useRef({});
+
+  useEffect(() => {
+    catchUp(Object.assign(view.current, { refetch, isAbout, isInFront }));
+  });
+
+  useEffect(() => {
+    const { current } = view;
+    function effect({ payload: event }) {
+      if (current.isAbout(event)) catchUp(Object.assign(current, { outdatedAt: Date.now() }));
+    }
+    const stop = dispatch(addListener({ actionCreator: serverEventReceived, effect }));
+    return () => {
+      current.isInFront = false;
+      stop();
+    };
+  }, [dispatch]);
+}
