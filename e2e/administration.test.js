@@ -9,8 +9,6 @@ import { acceptLink, takeLink } from './support/accounts.js';
 import { DESK, assertAccessible, describeInBrowser, press, shown } from './support/browser.js';
 
 const pathOf = (link) => link.split('/app/')[1];
-const pick = (page, label, option) =>
-  page.getByRole('combobox', { name: label }).selectOption(option);
 
 describeInBrowser('administration', ({ start, open }) => {
   test('the first admin creates a dealership, whose owner joins and edits the profile', async () => {
@@ -28,11 +26,11 @@ describeInBrowser('administration', ({ start, open }) => {
     await admin.getByLabel('Dealership name').fill('Sample Motors');
     await admin.getByLabel('Licence number').fill('LMCT 1001');
     await admin.getByLabel('Owner’s email').fill('Owner@Example.com');
-    await pick(admin, 'States', 'VIC');
+    await press(admin, 'VIC', 'checkbox');
     await press(admin, 'Create dealership');
     await shown(admin, 'Choose at least one body type').waitFor();
     await assertAccessible(admin);
-    await pick(admin, 'Body types', 'Sedan');
+    await press(admin, 'Sedan', 'checkbox');
     await press(admin, 'Create dealership');
     const link = await takeLink(admin);
     await shown(admin, 'Pending').waitFor();
@@ -45,10 +43,10 @@ describeInBrowser('administration', ({ start, open }) => {
     await acceptLink(owner);
     await press(owner, 'Settings');
     await press(owner, /^Buying profile/);
-    await press(owner, 'Remove VIC');
+    await press(owner, 'VIC', 'checkbox');
     await press(owner, 'Save');
     await shown(owner, 'Choose at least one state').waitFor();
-    await pick(owner, 'States', 'NSW');
+    await press(owner, 'NSW', 'checkbox');
     await owner.getByLabel('A make that is not listed').fill('vw');
     await press(owner, 'Add make');
     await owner.getByLabel('A make that is not listed').fill('Bolwell');
@@ -58,12 +56,10 @@ describeInBrowser('administration', ({ start, open }) => {
     await press(owner, 'Save');
     await shown(owner, 'Buying profile saved').waitFor();
 
-    await admin.reload();
     await admin.getByRole('button', { name: /NSW.*Sedan.*Volkswagen, Bolwell/ }).waitFor();
     const latecomer = await open(server, { path: pathOf(link) });
-    await latecomer.getByLabel('New password').fill(PASSWORD);
-    await press(latecomer, 'Set password');
-    await latecomer.getByRole('alert').waitFor();
+    await shown(latecomer, 'This link has expired or was already used').waitFor();
+    assert.equal(await latecomer.getByLabel('New password').count(), 0);
   });
 
   test('an admin corrects, suspends, reinstates and closes a dealership', async () => {

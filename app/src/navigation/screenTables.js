@@ -10,8 +10,10 @@ import BuyingProfileScreen from '../screens/account/BuyingProfileScreen';
 import NewPasswordScreen from '../screens/account/NewPasswordScreen';
 import SettingsScreen from '../screens/account/SettingsScreen';
 import TeamScreen from '../screens/account/TeamScreen';
+import AuditTrailScreen from '../screens/admin/AuditTrailScreen';
 import DealershipScreen from '../screens/admin/DealershipScreen';
 import DealershipsScreen from '../screens/admin/DealershipsScreen';
+import ImportDealershipsScreen from '../screens/admin/ImportDealershipsScreen';
 import StaffAccountsScreen from '../screens/admin/StaffAccountsScreen';
 import ActivateScreen from '../screens/auth/ActivateScreen';
 import FirstAdminScreen from '../screens/auth/FirstAdminScreen';
@@ -181,6 +183,22 @@ const DETAILS = [
     needs: 'runIntake',
     tab: 'Dealerships',
     component: DealershipScreen,
+  },
+  {
+    name: 'ImportDealerships',
+    title: 'Import dealerships',
+    path: 'staff/import',
+    needs: 'administer',
+    tab: 'Dealerships',
+    component: ImportDealershipsScreen,
+  },
+  {
+    name: 'AuditTrail',
+    title: 'Audit trail',
+    path: 'staff/audit',
+    needs: 'administer',
+    tab: 'StaffAccounts',
+    component: AuditTrailScreen,
   },
 ];
 

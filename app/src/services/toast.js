@@ -12,3 +12,5 @@ export function showToast(message, { action, tone = 'success' } = {}) {
     visibilityTime: action ? 6000 : 3000,
   });
 }
+
+export const hideToast = () => Toast.hide();

@@ -2,12 +2,14 @@
 import { ENDPOINTS } from '../config/endpoints';
 import { baseApi, pagedQuery } from './baseApi';
 
-const posting = (url) => ({ query: (data) => ({ method: 'POST', url, data }) });
+const sending = (method, url, action) => ({ query: (data) => ({ method, url, data, action }) });
 
 export const {
   useRecoverPasswordMutation,
   useReplacePasswordMutation,
   useEditMeMutation,
+  useLinkQuery,
+  useRemovalQuery,
   useBuyingProfileQuery,
   useReplaceBuyingProfileMutation,
   useTeamInfiniteQuery,
@@ -15,18 +17,31 @@ export const {
   useChangeMemberMutation,
 } = baseApi.enhanceEndpoints({ addTagTypes: ['Account'] }).injectEndpoints({
   endpoints: (build) => ({
-    recoverPassword: build.mutation(posting(ENDPOINTS.recoverPassword)),
-    replacePassword: build.mutation(posting(ENDPOINTS.myPassword)),
-    editMe: build.mutation({ query: (data) => ({ method: 'PATCH', url: ENDPOINTS.me, data }) }),
+    recoverPassword: build.mutation(sending('POST', ENDPOINTS.recoverPassword)),
+    replacePassword: build.mutation(
+      sending('POST', ENDPOINTS.myPassword, { subject: 'account', what: 'your new password' }),
+    ),
+    editMe: build.mutation(
+      sending('PATCH', ENDPOINTS.me, { subject: 'account', what: 'the change to your account' }),
+    ),
+    link: build.query({
+      query: (code) => ({ method: 'POST', url: ENDPOINTS.checkLink, data: { code } }),
+      keepUnusedDataFor: 0,
+    }),
 
     // A form starts from this, so it must never be an old copy.
-    buyingProfile: build.query({ query: () => ENDPOINTS.buyingProfile, keepUnusedDataFor: 0 }),
-    replaceBuyingProfile: build.mutation({
-      query: (data) => ({ method: 'PUT', url: ENDPOINTS.buyingProfile, data }),
+    buyingProfile: build.query({
+      query: () => ENDPOINTS.buyingProfile,
+      keepUnusedDataFor: 0,
+      providesTags: ['Account'],
     }),
+    replaceBuyingProfile: build.mutation(
+      sending('PUT', ENDPOINTS.buyingProfile, { subject: 'profile', what: 'the buying profile' }),
+    ),
 
     team: pagedQuery(build, ENDPOINTS.team, { providesTags: ['Account'] }),
     staffAccounts: pagedQuery(build, ENDPOINTS.accounts, { providesTags: ['Account'] }),
+    removal: build.query({ query: (url) => url, keepUnusedDataFor: 0, providesTags: ['Account'] }),
     changeMember: build.mutation({ query: (call) => call, invalidatesTags: ['Account'] }),
   }),
 });

@@ -18,6 +18,7 @@ const withAddress = ({ body, request }) => ({ ...body, address: addressOf(reques
 const viewWithBadge = async (context, member) => ({
   ...(await viewOwnAccount(context, member)),
   badge: await countBadge(context, member),
+  tokenHash: member.tokenHash,
 });
 
 const signingInBy = (useCase) => async (context, input) => {
@@ -39,7 +40,9 @@ export const asFirstAdmin = signingInBy(setUpFirstAdmin);
 
 export const askForReset = (context, input) => requestReset(context, withAddress(input));
 
-export const endSession = (context, { member }) => signOut(context, member);
+export const endSession = (context, { member }) => signOut(context, member.tokenHash);
+
+export const revoke = (context, { body }) => signOut(context, body.signOutKey);
 
 export const showMe = async (context, { member }) =>
   presentMe(await viewWithBadge(context, member));

@@ -37,12 +37,13 @@ export const presentOperator = ({ settings, mailer, demoSignIns }, needsFirstAdm
   demoSignIns: demoSignIns ?? [],
 });
 
-export const presentMe = ({ member, dealership, badge, settings, now }) => ({
+export const presentMe = ({ member, dealership, badge, tokenHash, settings, now }) => ({
   ...presentMember(member),
   dealership: dealership && pick(dealership, ['id', 'name', 'licenceNumber', 'status']),
   notificationsEnabled: Boolean(member.notificationsEnabled),
   filter: JSON.parse(member.filter),
   badge,
+  signOutKey: tokenHash,
   operator: presentContact(settings),
   now: toIso(now),
 });

@@ -21,9 +21,11 @@ export const presentListedDealership = (dealership) => ({
 export function presentImport(rows) {
   const invitations = rows.map(({ invitation }) => invitation).filter(Boolean);
   return {
-    rows: rows.map(({ line, name, problem }) => ({ line, name, problem: problem || null })),
+    rows: rows.map((row) => ({
+      ...pick(row, ['line', 'name', 'isDuplicate']),
+      problem: row.problem || null,
+    })),
     created: invitations.length,
-    duplicates: rows.filter(({ isDuplicate }) => isDuplicate).length,
     links: presentUnmailedLinks(invitations),
   };
 }

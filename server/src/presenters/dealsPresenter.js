@@ -1,6 +1,6 @@
 // Deals as a spreadsheet, for a dealership's books and for the operator's.
+import { toCsv } from '@dealer-car-buying/rules/csv';
 import { dayOf } from '@dealer-car-buying/rules/months';
-import { toCsv } from '../utils/csv.js';
 
 const field = (name) => (deal) => deal[name];
 const day = (name) => (deal) => deal[name] && dayOf(deal[name]);

@@ -7,7 +7,7 @@ import {
 } from '@dealer-car-buying/rules/accounts';
 import { z } from 'zod';
 import * as auth from '../controllers/authController.js';
-import { fromField } from '../utils/schemas.js';
+import { fromField, storableText } from '../utils/schemas.js';
 import { routesWith } from './mountRoutes.js';
 
 const email = fromField(EMAIL_FIELD);
@@ -54,6 +54,14 @@ export const authRoutes = [
         password,
       }),
       handler: auth.asFirstAdmin,
+    },
+    {
+      method: 'post',
+      path: '/auth/revoke',
+      summary:
+        "End a sign-in by its account's `signOutKey`, from a device that has dropped the token",
+      body: z.object({ signOutKey: storableText }),
+      handler: auth.revoke,
     },
     {
       method: 'post',

@@ -26,6 +26,7 @@ export const ACCOUNT_ROWS = {
     always('bad_code'),
     sending({ code: 'dead', email: 'second@example.com', password: PASSWORD }),
   ],
+  'POST /auth/revoke': [ANYONE, sending({ signOutKey: 'unknown' })],
   'POST /auth/forgot': [ANYONE, invitee],
   'POST /auth/logout': [
     SIGNED_IN,

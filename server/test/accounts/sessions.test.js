@@ -2,6 +2,7 @@
 import assert from 'node:assert/strict';
 import { it } from 'node:test';
 import { DAY, HOUR, MINUTE } from '@dealer-car-buying/rules/durations';
+import { createClient } from '../support/client.js';
 import { describeOnBothDatabases } from '../support/databases.js';
 import { openStream } from '../support/stream.js';
 import { NEW_PASSWORD, times, tryCode, tryLogin } from './support.js';
@@ -51,6 +52,16 @@ describeOnBothDatabases('sign-ins', ({ start }) => {
     market.clock.advance(MINUTE);
     await market.staff.get('/me');
     assert.equal((await sessionsOf(market))[0].usedAt, market.clock.now());
+  });
+
+  it('ends one by its sign-out key, which opens nothing', async () => {
+    const market = await start();
+    const [leaving, staying] = [market.staff, await market.signIn(market.staff.email)];
+    const { signOutKey } = leaving.me;
+    await createClient(market, signOutKey).refused('signed_out', 'get', '/me');
+    await market.nobody.post('/auth/revoke', { signOutKey });
+    await leaving.refused('signed_out', 'get', '/me');
+    await staying.get('/me');
   });
 
   it('lets in someone who was locked out once they have reset their password', async () => {

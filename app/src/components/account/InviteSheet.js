@@ -20,7 +20,12 @@ const STAFF_ROLES = [
 export default function InviteSheet({ title, about, offersAdmin, onInvite, onClose }) {
   const form = useForm({ email: '', displayName: '', ...(offersAdmin && { isAdmin: false }) });
   const [invited, setInvited] = useState(null);
-  const invite = () => form.submit(async (values) => setInvited(await onInvite(values)), check);
+
+  async function invite() {
+    let issued;
+    if (!(await form.submit(async (values) => (issued = await onInvite(values)), check))) return;
+    setInvited({ email: form.values.email.trim(), ...issued });
+  }
 
   return (
     <FormSheet

@@ -10,9 +10,24 @@ import Banner from '../feedback/Banner';
 import Row from '../layout/Row';
 
 const LIFETIMES = { invitation: '7 days', reset: '1 hour' };
+const BUTTONS = { invitation: 'Resend', reset: 'Reset link' };
 
+/** `inviteLink` is missing when the request was saved but its reply was lost. */
 export default function LinkPanel({ kind = 'invitation', email, inviteLink, mailed, onClose }) {
   const [copied, setCopied] = useState(false);
+
+  if (!inviteLink) {
+    return (
+      <>
+        <Banner
+          rounded
+          message={`Saved, but the link for ${email} did not reach this device`}
+          detail={`If no email brings it to them, press ${BUTTONS[kind]} beside their name for a new one.`}
+        />
+        <Button variant="secondary" title="Done" onPress={onClose} />
+      </>
+    );
+  }
 
   return (
     <>

@@ -4,30 +4,27 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import { useForm } from '../../hooks/useForm';
 import Button from '../controls/Button';
-import ConfirmAction from '../feedback/ConfirmAction';
 import FailureBanner from '../feedback/FailureBanner';
+import UnknownOutcomes from '../feedback/UnknownOutcomes';
 import Card from '../layout/Card';
 import InviteSheet from './InviteSheet';
 import LinkSheet from './LinkSheet';
 import MemberRow from './MemberRow';
-
-const REMOVAL_EFFECTS = {
-  pending: 'Their invitation stops working. You can invite them again later.',
-  active:
-    'They are signed out everywhere at once. What they did stays on record under their name, and you can invite them again later.',
-};
+import RemovalDialog from './RemovalDialog';
 
 /** `invitation` holds an InviteSheet's `title`, `about` and `offersAdmin`. */
 export default function MemberCard({ title, members, myId, actions, invitation, children }) {
   const [inviting, setInviting] = useState(false);
-  const [leaver, setLeaver] = useState(null);
+  const [leaverId, setLeaverId] = useState(null);
+  const leaver = members.find(({ id }) => id === leaverId);
   const [link, setLink] = useState(null);
   const linkRequest = useForm({});
 
-  const showLink = (kind, member, issue) =>
-    linkRequest.submit(async () =>
-      setLink({ kind, email: member.email, ...(await issue(member)) }),
-    );
+  async function showLink(kind, member, issue) {
+    let issued;
+    if (!(await linkRequest.submit(async () => (issued = await issue(member))))) return;
+    setLink({ kind, email: member.email, ...issued });
+  }
 
   function actionsFor(member) {
     if (!actions || member.id === myId || member.status === 'removed') return [];
@@ -41,22 +38,26 @@ export default function MemberCard({ title, members, myId, actions, invitation, 
             title: 'Reset link',
             onPress: () => showLink('reset', member, actions.issueResetLink),
           };
-    return [linkAction, { title: 'Remove', onPress: () => setLeaver(member) }].filter(Boolean);
+    return [linkAction, { title: 'Remove', onPress: () => setLeaverId(member.id) }].filter(Boolean);
   }
 
   return (
     <Card title={title}>
       <View role="list">
-        {members.map((member) => (
+        {members.map((member, position) => (
           <MemberRow
             key={member.id}
             member={member}
+            position={position}
             isMe={member.id === myId}
             actions={actionsFor(member)}
           />
         ))}
       </View>
       <FailureBanner error={linkRequest.failure} />
+      {actions && !inviting && !leaver && (
+        <UnknownOutcomes subject={actions.subject} except={linkRequest.failure} />
+      )}
       {children}
       {actions?.invite && (
         <Button icon={UserPlus} title={invitation.title} onPress={() => setInviting(true)} />
@@ -67,13 +68,10 @@ export default function MemberCard({ title, members, myId, actions, invitation, 
       )}
       {link && <LinkSheet {...link} onClose={() => setLink(null)} />}
       {leaver && (
-        <ConfirmAction
-          title={`Remove ${leaver.displayName}?`}
-          message={REMOVAL_EFFECTS[leaver.status]}
-          confirmTitle="Remove"
-          doneMessage={`${leaver.displayName} was removed`}
-          action={() => actions.remove(leaver)}
-          onClose={() => setLeaver(null)}
+        <RemovalDialog
+          member={leaver}
+          onRemove={actions.remove}
+          onClose={() => setLeaverId(null)}
         />
       )}
     </Card>

@@ -10,13 +10,20 @@ const AVATAR_SIZE = 40;
 
 const STATUS_PILLS = {
   active: { label: 'Active', tone: 'green' },
-  pending: { label: 'Pending', tone: 'amber' },
   removed: { label: 'Removed', tone: 'grey' },
 };
 
+const INVITATION_PILLS = {
+  waiting: { label: 'Pending', tone: 'amber' },
+  bounced: { label: 'Email bounced', tone: 'red' },
+  expired: { label: 'Invitation expired', tone: 'red' },
+  cancelled: { label: 'Invitation cancelled', tone: 'red' },
+  joined_elsewhere: { label: 'Joined elsewhere', tone: 'grey' },
+};
+
 /** Each of `actions` is `{ title, onPress }`. They sit beside the member, or wrap beneath. */
-export default function MemberRow({ member, isMe, actions }) {
-  const { displayName, email, status } = member;
+export default function MemberRow({ member, position, isMe, actions }) {
+  const { displayName, email, status, invitation } = member;
 
   return (
     <View role="listitem" style={styles.row}>
@@ -27,7 +34,7 @@ export default function MemberRow({ member, isMe, actions }) {
           <Text style={TEXT.secondary}>{email}</Text>
           <View style={styles.pills}>
             <Pill label={ROLE_LABELS[roleOf(member)]} tone="blue" />
-            <Pill {...STATUS_PILLS[status]} />
+            <Pill {...(STATUS_PILLS[status] ?? INVITATION_PILLS[invitation])} />
           </View>
         </View>
       </View>
@@ -40,6 +47,7 @@ export default function MemberRow({ member, isMe, actions }) {
               variant="link"
               title={title}
               label={`${title}: ${displayName}`}
+              meaning={`${position} ${status}`}
               {...button}
             />
           ))}
@@ -60,6 +68,6 @@ const styles = StyleSheet.create({
   },
   person: { flexGrow: 1, flexShrink: 1, flexBasis: 340, flexDirection: 'row', gap: 12 },
   words: { flex: 1, gap: 2 },
-  pills: { flexDirection: 'row', gap: SPACING.sm, marginTop: SPACING.xs },
+  pills: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm, marginTop: SPACING.xs },
   actions: { flexDirection: 'row', flexWrap: 'wrap', flexShrink: 1, marginLeft: AVATAR_SIZE },
 });

@@ -7,6 +7,7 @@ import { SPACING } from '../../constants/theme';
 import { withTypedMake } from '../../utils/buyingProfile';
 import Button from '../controls/Button';
 import ChipPicker from '../forms/ChipPicker';
+import ChipToggles from '../forms/ChipToggles';
 import TextField from '../forms/TextField';
 
 export default function ProfileFields({ form }) {
@@ -19,18 +20,8 @@ export default function ProfileFields({ form }) {
 
   return (
     <>
-      <ChipPicker
-        label="States"
-        placeholder="Add a state…"
-        options={STATE_CODES}
-        {...form.field('states')}
-      />
-      <ChipPicker
-        label="Body types"
-        placeholder="Add a body type…"
-        options={BODY_TYPES}
-        {...form.field('bodyTypes')}
-      />
+      <ChipToggles label="States" options={STATE_CODES} {...form.field('states')} />
+      <ChipToggles label="Body types" options={BODY_TYPES} {...form.field('bodyTypes')} />
       <ChipPicker
         label="Makes (optional)"
         placeholder={form.values.makes.length ? 'Add a make…' : 'Any make'}

@@ -10,6 +10,7 @@ import { describeProfile } from '../../utils/buyingProfile';
 import { joinFacts } from '../../utils/joinFacts';
 import DealershipName from '../display/DealershipName';
 import IconRow from '../display/IconRow';
+import Pill from '../display/Pill';
 
 export default function DealershipFacts({ dealership }) {
   const { name, status, licenceNumber, phone, closedAt } = dealership;
@@ -18,6 +19,7 @@ export default function DealershipFacts({ dealership }) {
   return (
     <>
       <DealershipName name={name} status={status} textStyle={TEXT.title} />
+      {dealership.neverSignedIn && <Pill label="Never signed in" tone="amber" />}
       <IconRow icon={IdCard}>{licenceNumber}</IconRow>
       {phone ? <IconRow icon={Phone}>{phone}</IconRow> : null}
       <IconRow icon={MapPin}>{states}</IconRow>

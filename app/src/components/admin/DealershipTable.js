@@ -3,6 +3,7 @@ import { Pressable, StyleSheet, Text, View } from 'react-native';
 import { COLORS, RADIUS, SPACING, TEXT } from '../../constants/theme';
 import { describeProfile } from '../../utils/buyingProfile';
 import DealershipName from '../display/DealershipName';
+import Pill from '../display/Pill';
 
 const NAME_SHARE = 3;
 
@@ -35,8 +36,9 @@ export function DealershipTableRow({ dealership, onPress }) {
       onPress={onPress}
       style={({ hovered, pressed }) => [styles.row, (hovered || pressed) && styles.pointedAt]}
     >
-      <View style={{ flex: NAME_SHARE }}>
+      <View style={{ flex: NAME_SHARE, gap: SPACING.xs }}>
         <DealershipName name={dealership.name} status={dealership.status} />
+        {dealership.neverSignedIn && <Pill label="Never signed in" tone="amber" />}
       </View>
       {COLUMNS.map(({ key, flex }) => (
         <Text key={key} numberOfLines={2} style={[styles.cell, { flex }]}>
@@ -68,6 +70,6 @@ const styles = StyleSheet.create({
     borderTopRightRadius: RADIUS.card,
     backgroundColor: COLORS.muted,
   },
-  pointedAt: { backgroundColor: COLORS.brandWash },
+  pointedAt: { backgroundColor: COLORS.chosenWash },
   cell: { ...TEXT.secondary, color: COLORS.textOnMuted },
 });

@@ -7,7 +7,7 @@ import ConfirmAction from '../feedback/ConfirmAction';
 import Card from '../layout/Card';
 import Row from '../layout/Row';
 
-const STANDINGS = {
+const EXPLANATIONS = {
   active: 'Active. Its members can sign in, and matching cars reach it.',
   suspended: 'Suspended. Its members cannot sign in, and no cars reach it.',
   closed: 'Closed for good. Its name stays on its quotes and deals.',
@@ -30,7 +30,7 @@ const CHANGES = {
     verb: 'Reinstate',
     done: 'reinstated',
     explain: () =>
-      'Its members can sign in again, and new cars will reach it. Quotes that were withdrawn stay withdrawn.',
+      'Its members can sign in again, and it gets the matching cars that are open. Quotes that were withdrawn stay withdrawn.',
   },
   suspended: {
     verb: 'Suspend',
@@ -47,12 +47,12 @@ const CHANGES = {
 };
 
 export default function StatusCard({ dealership, onChange }) {
-  const [wanted, setWanted] = useState(null);
+  const [{ wanted, seenStatus }, setAsking] = useState({});
   const nextStatuses = DEALERSHIP_CHANGES[dealership.status];
   const change = CHANGES[wanted];
 
   return (
-    <Card title="Status" subtitle={STANDINGS[dealership.status]}>
+    <Card title="Status" subtitle={EXPLANATIONS[dealership.status]}>
       {nextStatuses.length > 0 && (
         <Row minWidth={200}>
           {nextStatuses.map((status) => (
@@ -60,7 +60,8 @@ export default function StatusCard({ dealership, onChange }) {
               key={status}
               variant={status === 'closed' ? 'danger' : 'secondary'}
               title={`${CHANGES[status].verb} dealership`}
-              onPress={() => setWanted(status)}
+              meaning={dealership.status}
+              onPress={() => setAsking({ wanted: status, seenStatus: dealership.status })}
             />
           ))}
         </Row>
@@ -70,10 +71,11 @@ export default function StatusCard({ dealership, onChange }) {
           danger={wanted !== 'active'}
           title={`${change.verb} ${dealership.name}?`}
           message={change.explain(dealership)}
+          meaning={change.explain(dealership)}
           confirmTitle={change.confirmTitle ?? change.verb}
           doneMessage={`${dealership.name} was ${change.done}`}
-          action={() => onChange(wanted)}
-          onClose={() => setWanted(null)}
+          action={() => onChange(wanted, seenStatus)}
+          onClose={() => setAsking({})}
         />
       )}
     </Card>

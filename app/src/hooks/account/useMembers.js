@@ -2,10 +2,12 @@
 import { ENDPOINTS } from '../../config/endpoints';
 import {
   useChangeMemberMutation,
+  useRemovalQuery,
   useStaffAccountsInfiniteQuery,
   useTeamInfiniteQuery,
 } from '../../store/accountApi';
 import { usePagedList } from '../usePagedList';
+import { useSession } from '../useSession';
 
 const useList = (query) => ({ ...usePagedList(query), hasMore: query.hasNextPage });
 
@@ -13,30 +15,54 @@ export const useTeam = () => useList(useTeamInfiniteQuery());
 
 export const useStaffAccounts = () => useList(useStaffAccountsInfiniteQuery());
 
-function useMemberActions(paths) {
+/** What removing a member would void or leave. */
+export function useRemoval(id) {
+  const pathOf = useSession().can('administer')
+    ? ENDPOINTS.accountRemoval
+    : ENDPOINTS.teamMemberRemoval;
+  const { data: removal, error, refetch } = useRemovalQuery(pathOf(id));
+  return { removal, error, refetch };
+}
+
+function useMemberActions(paths, subject) {
   const [changeMember] = useChangeMemberMutation();
-  const call = (method, url, data) => changeMember({ method, url, data }).unwrap();
+  const call = (what, request) =>
+    changeMember({ method: 'POST', ...request, action: { subject, what } }).unwrap();
 
   return {
-    invite: (invitee) => call('POST', paths.invite, invitee),
-    resend: ({ id }) => call('POST', paths.resend(id)),
-    remove: ({ id }) => call('DELETE', paths.remove(id)),
-    issueResetLink: paths.resetLink && (({ id }) => call('POST', paths.resetLink(id))),
+    subject,
+    invite: (data) => call(`the invitation to ${data.email.trim()}`, { url: paths.invite, data }),
+    resend: ({ id, email }) => call(`the new invitation to ${email}`, { url: paths.resend(id) }),
+    remove: ({ id, displayName }, version) =>
+      call(`the removal of ${displayName}`, {
+        method: 'DELETE',
+        url: paths.remove(id),
+        params: { version },
+      }),
+    issueResetLink:
+      paths.resetLink &&
+      (({ id, email }) => call(`the reset link for ${email}`, { url: paths.resetLink(id) })),
   };
 }
 
 export const useOwnerActions = () =>
-  useMemberActions({
-    invite: ENDPOINTS.team,
-    resend: ENDPOINTS.teamMemberResend,
-    remove: ENDPOINTS.teamMember,
-  });
+  useMemberActions(
+    {
+      invite: ENDPOINTS.team,
+      resend: ENDPOINTS.teamMemberResend,
+      remove: ENDPOINTS.teamMember,
+    },
+    'team',
+  );
 
 /** With a dealership's id, `invite` adds an owner to it. Without, it adds a staff member. */
 export const useAdminActions = (dealershipId) =>
-  useMemberActions({
-    invite: dealershipId ? ENDPOINTS.dealershipOwners(dealershipId) : ENDPOINTS.accounts,
-    resend: ENDPOINTS.accountResend,
-    remove: ENDPOINTS.account,
-    resetLink: ENDPOINTS.accountResetLink,
-  });
+  useMemberActions(
+    {
+      invite: dealershipId ? ENDPOINTS.dealershipOwners(dealershipId) : ENDPOINTS.accounts,
+      resend: ENDPOINTS.accountResend,
+      remove: ENDPOINTS.account,
+      resetLink: ENDPOINTS.accountResetLink,
+    },
+    `team:${dealershipId ?? 'staff'}`,
+  );

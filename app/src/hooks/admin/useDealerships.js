@@ -1,18 +1,29 @@
 // Dealerships as staff see them, and the changes that staff make. Each call rejects with the refusal.
 import {
+  useAwaitedOwnersQuery,
   useCreateDealershipMutation,
   useDealershipQuery,
   useDealershipsInfiniteQuery,
   useEditDealershipMutation,
+  useResendInvitationsMutation,
   useSetDealershipStatusMutation,
 } from '../../store/dealershipsApi';
 import { usePagedList } from '../usePagedList';
+
+export { ALL_DEALERSHIPS } from '../../store/dealershipsApi';
 
 export const useDealerships = (filters) => usePagedList(useDealershipsInfiniteQuery(filters));
 
 export function useCreateDealership() {
   const [create] = useCreateDealershipMutation();
   return (values) => create(values).unwrap();
+}
+
+/** How many invited owners have never signed in, and the call that invites them all again. */
+export function useAwaitedOwners() {
+  const { data } = useAwaitedOwnersQuery();
+  const [resend] = useResendInvitationsMutation();
+  return { count: data?.count ?? 0, resend: (count) => resend({ count }).unwrap() };
 }
 
 export function useDealership(id) {
@@ -25,6 +36,6 @@ export function useDealership(id) {
     error,
     refetch,
     edit: (details) => edit({ id, ...details }).unwrap(),
-    setStatus: (status) => setStatus({ id, status }).unwrap(),
+    setStatus: (status, seenStatus) => setStatus({ id, status, seenStatus }).unwrap(),
   };
 }

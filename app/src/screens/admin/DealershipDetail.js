@@ -1,5 +1,6 @@
 // A dealership's details, unfinished deals, members and status.
 import Pencil from 'lucide-react-native/icons/pencil';
+import ScrollText from 'lucide-react-native/icons/scroll-text';
 import { useState } from 'react';
 import MemberCard from '../../components/account/MemberCard';
 import DealershipFacts from '../../components/admin/DealershipFacts';
@@ -9,7 +10,9 @@ import UnfinishedDeals from '../../components/admin/UnfinishedDeals';
 import Button from '../../components/controls/Button';
 import FailureBanner from '../../components/feedback/FailureBanner';
 import NotLoaded from '../../components/feedback/NotLoaded';
+import UnknownOutcomes from '../../components/feedback/UnknownOutcomes';
 import Card from '../../components/layout/Card';
+import Row from '../../components/layout/Row';
 import Screen from '../../components/layout/Screen';
 import { useAdminActions } from '../../hooks/account/useMembers';
 import { useDealership } from '../../hooks/admin/useDealerships';
@@ -20,7 +23,7 @@ const INVITATION = {
   about: 'Owners quote, and manage the team and the buying profile.',
 };
 
-export default function DealershipDetail({ id, onOpenListing }) {
+export default function DealershipDetail({ id, onOpenListing, onOpenHistory }) {
   const isAdmin = useSession().can('administer');
   const { dealership, error, refetch, edit, setStatus } = useDealership(id);
   const actions = useAdminActions(id);
@@ -35,21 +38,32 @@ export default function DealershipDetail({ id, onOpenListing }) {
   }
 
   // Nobody can sign in to a closed dealership, so no link is of any use there.
-  const allowedActions = dealership.status === 'closed' ? { remove: actions.remove } : actions;
+  const allowedActions =
+    dealership.status === 'closed' ? { subject: actions.subject, remove: actions.remove } : actions;
 
   return (
     <Screen>
       <FailureBanner error={error} onRetry={refetch} />
+      <UnknownOutcomes subject={`dealership:${id}`} />
       <Card>
         <DealershipFacts dealership={dealership} />
         {isAdmin && (
-          <Button
-            compact
-            variant="secondary"
-            icon={Pencil}
-            title="Edit details"
-            onPress={() => setEditing(true)}
-          />
+          <Row>
+            <Button
+              compact
+              variant="secondary"
+              icon={Pencil}
+              title="Edit details"
+              onPress={() => setEditing(true)}
+            />
+            <Button
+              compact
+              variant="secondary"
+              icon={ScrollText}
+              title="Audit trail"
+              onPress={onOpenHistory}
+            />
+          </Row>
         )}
       </Card>
       <UnfinishedDeals dealership={dealership} onOpen={onOpenListing} />

@@ -5,11 +5,15 @@ import NewDealership from './NewDealership';
 export default function DealershipScreen({ navigation, route }) {
   const id = route.params?.id;
 
-  if (!id) return <NewDealership onCreated={(created) => navigation.setParams({ id: created })} />;
+  // After a lost reply the new one's id is not known, and the list shows it.
+  const show = (created) => (created ? navigation.setParams({ id: created }) : navigation.goBack());
+
+  if (!id) return <NewDealership onCreated={show} />;
   return (
     <DealershipDetail
       key={id}
       id={id}
+      onOpenHistory={() => navigation.navigate('AuditTrail', { dealershipId: id })}
       onOpenListing={(listingId) => navigation.navigate('ListingEditor', { id: listingId })}
     />
   );

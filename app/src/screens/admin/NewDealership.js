@@ -37,8 +37,12 @@ export default function NewDealership({ onCreated }) {
   const form = useForm(BLANK);
   const [created, setCreated] = useState(null);
   const guard = useLeaveGuard(form.dirty && !created);
-  const submit = () =>
-    form.submit(async (values) => setCreated(await create(withTypedMake(values))), check);
+
+  async function submit() {
+    let reply;
+    const send = async (values) => (reply = await create(withTypedMake(values)));
+    if (await form.submit(send, check)) setCreated(reply ?? {});
+  }
 
   // On a phone the field at fault may have scrolled out of sight.
   const [firstError] = Object.values(form.errors);

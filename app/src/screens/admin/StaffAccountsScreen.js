@@ -1,6 +1,9 @@
-// The admin's list of staff accounts, and the erasure of a seller's details.
+// The admin's list of staff accounts, the way to the audit trail, and the erasure of a seller's details.
+import ScrollText from 'lucide-react-native/icons/scroll-text';
 import PagedMemberCard from '../../components/account/PagedMemberCard';
+import SettingsRow from '../../components/account/SettingsRow';
 import EraseSellerCard from '../../components/admin/EraseSellerCard';
+import Card from '../../components/layout/Card';
 import Screen from '../../components/layout/Screen';
 import { useAdminActions, useStaffAccounts } from '../../hooks/account/useMembers';
 import { useEraseSeller } from '../../hooks/admin/useEraseSeller';
@@ -12,7 +15,7 @@ const INVITATION = {
   offersAdmin: true,
 };
 
-export default function StaffAccountsScreen() {
+export default function StaffAccountsScreen({ navigation }) {
   const { me } = useSession();
   const accounts = useStaffAccounts();
   const actions = useAdminActions();
@@ -27,6 +30,15 @@ export default function StaffAccountsScreen() {
         actions={actions}
         invitation={INVITATION}
       />
+      <Card>
+        <SettingsRow
+          opens
+          icon={ScrollText}
+          title="Audit trail"
+          detail="Who changed an account or a dealership, or erased a seller"
+          onPress={() => navigation.navigate('AuditTrail')}
+        />
+      </Card>
       <EraseSellerCard onErase={eraseSeller} />
     </Screen>
   );

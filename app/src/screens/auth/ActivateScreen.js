@@ -6,6 +6,7 @@ import Banner from '../../components/feedback/Banner';
 import FailureBanner from '../../components/feedback/FailureBanner';
 import TextField from '../../components/forms/TextField';
 import AuthScreen from '../../components/layout/AuthScreen';
+import { useLink } from '../../hooks/account/useLink';
 import { useForm } from '../../hooks/useForm';
 import { useSession } from '../../hooks/useSession';
 import { checkWith } from '../../utils/fieldErrors';
@@ -21,6 +22,7 @@ export default function ActivateScreen({ navigation, route }) {
   const form = useForm({ code: '', password: '' });
   // Read on each render, since a second link can open while this screen is showing.
   const linkCode = route.params?.code;
+  const { link, refusal } = useLink(linkCode);
   const filledIn = (values) => ({ ...values, code: linkCode || codeFrom(values.code) });
 
   const submit = () =>
@@ -29,12 +31,33 @@ export default function ActivateScreen({ navigation, route }) {
       (values) => check(filledIn(values)),
     );
 
+  const back = (
+    <Button
+      compact
+      variant="link"
+      title={me ? 'Cancel' : 'Back to sign in'}
+      onPress={() => navigation.goBack()}
+    />
+  );
+
+  if (refusal) {
+    return (
+      <AuthScreen
+        title="This link does not work"
+        intro="If you have already set a password, sign in with it."
+      >
+        <FailureBanner error={refusal} />
+        {back}
+      </AuthScreen>
+    );
+  }
+
   return (
     <AuthScreen
       title="Set your password"
       intro={
         linkCode
-          ? 'Choose the password that you will sign in with.'
+          ? `Choose the password that you will sign in with${link ? ` as ${link.email}` : ''}.`
           : 'Paste the link from your invitation or reset email.'
       }
     >
@@ -50,12 +73,7 @@ export default function ActivateScreen({ navigation, route }) {
       <NewPasswordField onSubmitEditing={submit} {...form.field('password')} />
       <FailureBanner error={form.failure} onRetry={submit} />
       <Button title="Set password" busy={form.busy} onPress={submit} />
-      <Button
-        compact
-        variant="link"
-        title={me ? 'Cancel' : 'Back to sign in'}
-        onPress={() => navigation.goBack()}
-      />
+      {back}
     </AuthScreen>
   );
 }

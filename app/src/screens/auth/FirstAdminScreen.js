@@ -9,6 +9,7 @@ import Button from '../../components/controls/Button';
 import FailureBanner from '../../components/feedback/FailureBanner';
 import TextField from '../../components/forms/TextField';
 import AuthScreen from '../../components/layout/AuthScreen';
+import { useLink } from '../../hooks/account/useLink';
 import { useForm } from '../../hooks/useForm';
 import { useSession } from '../../hooks/useSession';
 import { checkWith } from '../../utils/fieldErrors';
@@ -23,6 +24,7 @@ export default function FirstAdminScreen({ navigation, route }) {
   const { createFirstAdmin } = useSession();
   const form = useForm({ displayName: '', email: '', password: '' });
   const code = route.params?.code;
+  const { refusal } = useLink(code);
   const submit = () => form.submit((values) => createFirstAdmin({ ...values, code }), check);
 
   return (
@@ -34,7 +36,11 @@ export default function FirstAdminScreen({ navigation, route }) {
           : 'Open the whole link that the server printed when it started.'
       }
     >
-      {code ? (
+      <FailureBanner
+        error={refusal}
+        detail="While there is no admin, each start of the server prints a new link."
+      />
+      {code && !refusal ? (
         <>
           <TextField label="Your name" autoComplete="name" {...form.field('displayName')} />
           <TextField label="Email" kind="email" {...form.field('email')} />

@@ -3,21 +3,18 @@
 import { PROFILE_FIELDS } from '@dealer-car-buying/rules/routing';
 import { spellingKey } from '@dealer-car-buying/rules/typed';
 import { sql } from 'kysely';
-import { createIndex } from '../schema.js';
+import { addColumns, createIndex } from '../schema.js';
 
 const FLAG = 'smallint not null default 0';
 
-const addColumn = (db, table, name, definition) =>
-  sql.raw(`alter table "${table}" add column "${name}" ${definition}`).execute(db);
-
 async function upgradeSessions(db) {
-  await addColumn(db, 'sessions', 'usedAt', 'bigint not null default 0');
+  await addColumns(db, 'sessions', { usedAt: 'bigint not null default 0' });
   // Their last use is not known, so the upgrade signs nobody out.
   await db.updateTable('sessions').set({ usedAt: Date.now() }).execute();
 }
 
 async function upgradeDealerships(db) {
-  await addColumn(db, 'dealerships', 'licenceKey', `text not null default ''`);
+  await addColumns(db, 'dealerships', { licenceKey: `text not null default ''` });
   const rows = await db
     .selectFrom('dealerships')
     .select(['id', 'licenceNumber', 'makes'])
@@ -36,9 +33,11 @@ async function upgradeDealerships(db) {
 }
 
 async function upgradeMembers(db) {
-  await addColumn(db, 'members', 'hasJoined', FLAG);
-  await addColumn(db, 'members', 'invitedUntil', 'bigint');
-  await addColumn(db, 'members', 'invitationBounced', FLAG);
+  await addColumns(db, 'members', {
+    hasJoined: FLAG,
+    invitedUntil: 'bigint',
+    invitationBounced: FLAG,
+  });
   await sql`update members set "hasJoined" = 1 where status = 'active' or id in
     (select "actorId" from events where "listingId" is null and kind = 'member_joined')`.execute(
     db,
@@ -52,7 +51,7 @@ async function upgradeMembers(db) {
 }
 
 async function upgradeEvents(db) {
-  await addColumn(db, 'events', 'actorName', 'text');
+  await addColumns(db, 'events', { actorName: 'text' });
   await sql`update events set "actorName" =
     (select "displayName" from members where id = events."actorId")
     where "actorId" is not null`.execute(db);

@@ -52,11 +52,14 @@ export async function signIn(context, credentials) {
   });
 }
 
-export const signOut = (context, member) =>
-  context.transact(async (tx) => {
-    await Session.remove(tx.db, member.tokenHash);
+/** A token's hash can end its session and do nothing else, so a device may keep it after signing out. */
+export async function signOut(context, tokenHash) {
+  if (!(await Session.findMember(context.db, tokenHash))) return;
+  await context.transact(async (tx) => {
+    await Session.remove(tx.db, tokenHash);
     tx.signal({ topic: 'access' });
   });
+}
 
 /** The token goes to this device, and the streams that another member has on it end. */
 export async function claimPushToken(context, member, pushToken) {

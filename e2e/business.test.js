@@ -1,0 +1,137 @@
+// An admin imports dealerships, chases their owners and reads the records, beside colleagues.
+import assert from 'node:assert/strict';
+import { readFile } from 'node:fs/promises';
+import { test } from 'node:test';
+import { codeIn } from '../server/test/support/mailServer.js';
+import { DESK, assertAccessible, describeInBrowser, press, shown } from './support/browser.js';
+
+const SAMPLE_FILE = `name,licence,phone,owner name,owner email,states,body types,makes
+Bayside Sample Cars,LMCT 1,03 5550 1234,Zoë,zoe@example.com,"VIC, NSW",All,"VW, Merc"
+Country Sample Utes,MD 2,,,utes@example.com,QLD,Ute,
+Bayside Again,lmct1,,,again@example.com,VIC,Ute,
+Harbour Sample Cars,MD 3,call reception,,harbour@example.com,WA,Van,
+`;
+
+async function chooseFile(page, button, text) {
+  const [chooser] = await Promise.all([page.waitForEvent('filechooser'), press(page, button)]);
+  await chooser.setFiles({ name: 'dealers.csv', mimeType: 'text/csv', buffer: Buffer.from(text) });
+}
+
+async function download(page, button) {
+  const [saved] = await Promise.all([page.waitForEvent('download'), press(page, button)]);
+  return readFile(await saved.path(), 'utf8');
+}
+
+/** The next such call reaches the server, and its reply is lost. */
+const loseReply = (page, pattern) =>
+  page.route(pattern, (route) => route.fetch().then(() => route.abort()), { times: 1 });
+
+describeInBrowser('running the business', ({ start, open }) => {
+  test('an import is previewed, adds nothing twice, and its owners are invited again together', async () => {
+    const server = await start();
+    const page = await open(server, {
+      as: server.staff,
+      path: 'staff/dealerships',
+      viewport: DESK,
+    });
+    await press(page, 'Import');
+    await chooseFile(page, 'Choose a file', 'just some words');
+    await shown(page, 'No row has the headings').waitFor();
+    await chooseFile(page, 'Choose another file', SAMPLE_FILE);
+    await shown(page, 'Duplicate: line 2 has the same licence').waitFor();
+    await shown(page, 'Enter one phone number').waitFor();
+    await assertAccessible(page);
+    assert.deepEqual((await server.staff.get('/staff/dealerships')).items, []);
+    await press(page, 'Import 2 dealerships');
+    assert.match(
+      await download(page, 'Save the links'),
+      /Bayside Sample Cars,zoe@example.com,http/,
+    );
+    await chooseFile(page, 'Choose another file', SAMPLE_FILE);
+    await shown(page, 'This file has nothing new to import').waitFor();
+
+    await press(page, 'Back');
+    await press(page, 'Never signed in', 'radio');
+    await press(page, 'Resend all');
+    await shown(page, 'Resend 2 invitations?').waitFor();
+    await press(page, 'Resend');
+    const links = await download(page, 'Save the links');
+    await press(page, 'Done');
+    await server.activate(codeIn(links));
+    await shown(page, 'Bayside Sample Cars').waitFor({ state: 'hidden' });
+    await shown(page, '1 invited owner has never signed in').waitFor();
+    await assertAccessible(page);
+  });
+
+  test('a lost reply to Create dealership makes one dealership, and says so', async () => {
+    const server = await start();
+    const page = await open(server, { as: server.staff, path: 'staff/dealership' });
+    await page.getByLabel('Dealership name').fill('Sample Motors');
+    await page.getByLabel('Licence number').fill('LMCT 1001');
+    await page.getByLabel('Owner’s email').fill('owner@example.com');
+    for (const choice of ['VIC', 'Ute']) await press(page, choice, 'checkbox');
+    await loseReply(page, '**/staff/dealerships');
+    await press(page, 'Create dealership');
+    await shown(page, 'Saved, but the link for owner@example.com did not reach').waitFor();
+    await press(page, 'Done');
+    await shown(page, 'LMCT 1001').waitFor();
+    assert.equal((await server.staff.get('/staff/dealerships')).items.length, 1);
+  });
+
+  test("lists follow a colleague's suspension and an invitee's joining", async () => {
+    const server = await start();
+    const [dealer, other] = [await server.addDealer(), await server.addDealer()];
+    const { inviteCode } = await dealer.post('/dealership/members', { email: 'kim@example.com' });
+    const admin = await open(server, { as: server.staff, path: 'staff/dealerships' });
+    const owner = await open(server, { as: dealer, path: 'settings/team' });
+    await shown(admin, other.dealership.name).waitFor();
+    await shown(owner, 'Pending').waitFor();
+
+    await server.activate(inviteCode);
+    await shown(owner, 'Pending').waitFor({ state: 'hidden' });
+    await server.staff.put(`/staff/dealerships/${other.dealership.id}/status`, {
+      status: 'suspended',
+    });
+    await admin.getByRole('button', { name: /Sample Motors 2\s*Suspended/ }).waitFor();
+  });
+
+  test('two owners edit the buying profile at once, and neither change is lost', async () => {
+    const server = await start();
+    const dealer = await server.addDealer();
+    const page = await open(server, { as: dealer });
+    // Without the stream, only the refusal tells this owner of the other's change.
+    await page.route('**/me/notifications?*', (route) => route.abort());
+    await page.goto(`${server.url}/app/settings/buying-profile`);
+    const all = page
+      .getByRole('group', { name: 'Body types' })
+      .getByRole('checkbox', { name: 'All' });
+    await all.click();
+    await press(page, 'Bus', 'checkbox');
+    await dealer.put('/dealership/profile', { states: ['NSW'], bodyTypes: ['Sedan'] });
+    await press(page, 'Save');
+    await shown(page, 'another owner added NSW and removed VIC').waitFor();
+    await assertAccessible(page);
+    await press(page, 'Save');
+    await shown(page, 'Buying profile saved').waitFor();
+    const { states, bodyTypes } = await dealer.get('/dealership/profile');
+    assert.deepEqual([states, bodyTypes.length, bodyTypes.includes('Bus')], [['NSW'], 11, false]);
+  });
+
+  test("removing a dealership's only owner says what it leaves, and is in the audit trail", async () => {
+    const server = await start();
+    const dealer = await server.addDealer({ ownerName: 'Olive Sample' });
+    await dealer.post('/dealership/members', { email: 'kim@example.com' });
+    const path = `staff/dealership/${dealer.dealership.id}`;
+    const page = await open(server, { as: server.staff, path });
+    await press(page, 'Remove: Olive Sample');
+    await shown(page, 'This leaves the dealership with no owner').waitFor();
+    await shown(page, /For kim@example.com/).waitFor();
+    await assertAccessible(page);
+    await press(page, 'Remove');
+    await shown(page, 'Invitation cancelled').waitFor();
+    await press(page, 'Audit trail');
+    await shown(page, 'admin removed Olive Sample').waitFor();
+    await shown(page, 'Olive Sample invited kim as manager').waitFor();
+    await assertAccessible(page);
+  });
+});
