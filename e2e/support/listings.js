@@ -26,3 +26,33 @@ export async function chooseFiles(page, files) {
 
 /** Keeps the page from hearing the server's events, as a dropped connection would. */
 export const deafen = (page) => page.route('**/me/notifications*', (route) => route.abort());
+
+/** The next change sent to a path that fits `pattern` reaches the server, but its reply is lost. */
+export async function loseNextReply(page, pattern) {
+  await page.route(pattern, async function lose(route) {
+    if (route.request().method() === 'GET') return route.fallback();
+    await route.fetch();
+    await route.abort();
+    return page.unroute(pattern, lose);
+  });
+}
+
+/** Offer 1 is Bayside's at $18,000, and offer 2 is Westgate's at $17,500. */
+export async function quotedListing(server) {
+  const bayside = await server.addDealer({ name: 'Bayside Sample Cars', ownerName: 'Bo Sample' });
+  const westgate = await server.addDealer({ name: 'Westgate Sample Cars' });
+  const listing = await server.publish();
+  await server.quote(bayside, listing, 18_000);
+  await server.quote(westgate, listing, 17_500);
+  return { bayside, westgate, listing };
+}
+
+/** A seller can only choose an offer that a menu has shown them. */
+export async function textChoice(server, { seller: { phone } }, amount, words) {
+  const isSentMenu = ({ body, status }) => body.includes(amount) && status !== 'queued';
+  while (!(await server.thread(phone)).messages.some(isSentMenu)) await server.runJobs();
+  await server.text(phone, words);
+}
+
+export const withClosedPill = (scope, name) =>
+  scope.getByText(new RegExp(`${name}$`)).locator('xpath=following-sibling::*[.="Closed"]');

@@ -73,6 +73,7 @@ const TABS = [
     path: 'staff/listings',
     needs: 'runIntake',
     icon: Car,
+    showsAttention: true,
     component: StaffListingsScreen,
   },
   {
@@ -171,7 +172,6 @@ const DETAILS = [
     name: 'RecordAcceptance',
     title: 'Record acceptance',
     path: 'staff/listing/:id/accept',
-    parse: { offerNumber: Number },
     needs: 'runIntake',
     tab: 'StaffListings',
     component: RecordAcceptanceScreen,

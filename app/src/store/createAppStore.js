@@ -16,13 +16,14 @@ import { sessionSlice } from './sessionSlice';
 import { restoreSession } from './sessionThunks';
 import { keptOnDevice, wipedAtSignOut } from './sliceWrappers';
 import { unsentRepliesSlice } from './unsentRepliesSlice';
+import './unsentWork';
 
 const createReducers = () => ({
   session: keptOnDevice('session', sessionSlice.reducer, { whitelist: ['me', 'badge'] }),
   connection: keptOnDevice('connection', connectionSlice.reducer, { whitelist: ['clockOffsetMs'] }),
   outcomes: keptOnDevice('outcomes', wipedAtSignOut(outcomesSlice.reducer)),
-  unsentReplies: keptOnDevice('unsentReplies', wipedAtSignOut(unsentRepliesSlice.reducer)),
-  listingEdits: keptOnDevice('listingEdits', wipedAtSignOut(listingEditsSlice.reducer)),
+  unsentReplies: wipedAtSignOut(unsentRepliesSlice.reducer),
+  listingEdits: wipedAtSignOut(listingEditsSlice.reducer),
   listings: keptOnDevice('listings', wipedAtSignOut(snapshotSlice.reducer), KEPT_SNAPSHOT),
   [baseApi.reducerPath]: baseApi.reducer,
 });

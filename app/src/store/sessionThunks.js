@@ -1,5 +1,4 @@
 // Starts, restores and ends the session.
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { reloadAppAsync } from 'expo';
 import { request } from '../api/client';
 import { ENDPOINTS } from '../config/endpoints';
@@ -16,25 +15,28 @@ import {
   tokenReadFailed,
   tokenRestored,
 } from './sessionSlice';
+import { clearStorage } from './unsentWork';
 
 /** Wipes the account from memory and storage. `refusal` is what the sign-in screen then says. */
-const endSession = (refusal) => async (dispatch) => {
-  dispatch(sessionEnded(refusal));
-  dispatch(baseApi.util.resetApiState());
-  await Promise.allSettled([
-    eraseToken(),
-    AsyncStorage.clear(),
-    forgetPhotos(),
-    forgetSavedFiles(),
-  ]);
-};
+const endSession =
+  ({ refusal, isSignOut = false } = {}) =>
+  async (dispatch) => {
+    dispatch(sessionEnded(refusal));
+    dispatch(baseApi.util.resetApiState());
+    await Promise.allSettled([
+      eraseToken(),
+      clearStorage({ isSignOut }),
+      forgetPhotos(),
+      forgetSavedFiles(),
+    ]);
+  };
 
 /** The server refused the token. If another browser tab has signed in since, this one joins it. */
 export const loseSession = (refusal) => async (dispatch, getState) => {
   const stored = await readToken().catch(() => null);
   const own = selectToken(getState());
   if (own && stored && stored !== own) await reloadAppAsync();
-  else await dispatch(endSession(refusal));
+  else await dispatch(endSession({ refusal }));
 };
 
 /** Takes the { token, me } of a sign-in, an activation or the first admin's setup. */
@@ -54,7 +56,7 @@ export const authenticate = (url, data) => async (dispatch) =>
 /** Does not wait for the server, so that signing out works offline too. */
 export const signOut = () => (dispatch) => {
   request({ method: 'POST', url: ENDPOINTS.signOut }).catch(() => {});
-  return dispatch(endSession());
+  return dispatch(endSession({ isSignOut: true }));
 };
 
 /** A failure needs no handling here: the store has already marked it offline or signed out. */
