@@ -100,9 +100,9 @@ export function pageQuoted(db, viewer, { status = 'any', sort, memberId, cursor,
     .where(HAS_STATUS[status](viewer.now))
     .$if(Boolean(memberId), (all) => all.where('own.memberId', '=', memberId));
   const ending = sql`(case when ${HAS_STATUS.open(viewer.now)}
-                      then ${FAR} - ${ofListing('closesAt')} else own."updatedAt" end)`;
-  const by = sort === 'ending' ? ending : 'own.updatedAt';
-  return fetchPage(query, { by, key: 'own.listingId' }, cursor);
+                      then ${ofListing('closesAt')} - ${FAR} else -own."updatedAt" end)`;
+  const order = sort === 'ending' ? { by: ending, direction: 'asc' } : { by: 'own.updatedAt' };
+  return fetchPage(query, { ...order, key: 'own.listingId' }, cursor);
 }
 
 const selectOpenQuotes = compileOnce((db, viewer) =>
