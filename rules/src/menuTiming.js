@@ -6,6 +6,8 @@ import { STATES } from './states.js';
 const FINAL_STRETCH = 15 * MINUTE;
 const FINAL_GAP = 30 * SECOND;
 const STILL_AWAKE = 15 * MINUTE;
+const MINOR_CHANGE_GAPS = 6;
+const CLOSING_HOURS = 3 * HOUR;
 const REMINDER_LEAD = 3 * HOUR;
 // Every Australian time zone starts its hours on a UTC half hour.
 const HALF_HOUR = 30 * MINUTE;
@@ -19,11 +21,23 @@ export function isQuietTime(time, state, quietHours) {
 }
 
 /** The nearest half hour outside quiet hours: the next for `direction` 1, the last for -1. */
-function nearestWakingTime(time, state, quietHours, direction) {
+export function nearestWakingTime(time, state, quietHours, direction) {
   let waking = Math.floor(time / HALF_HOUR) * HALF_HOUR;
   while (isQuietTime(waking, state, quietHours)) waking += direction * HALF_HOUR;
   return waking;
 }
+
+/** The first moment from `time` on at which a seller is up. With no state, that is on both coasts. */
+export const nextWakingTime = (time, state, quietHours) =>
+  (state ? [state] : ['NSW', 'WA']).reduce(
+    (from, zone) =>
+      isQuietTime(from, zone, quietHours) ? nearestWakingTime(from, zone, quietHours, 1) : from,
+    time,
+  );
+
+/** Until when a change that does not better the top offer waits for one that does. */
+export const minorChangeDueAt = ({ listing, lastSentAt, gap }) =>
+  Math.min(lastSentAt + MINOR_CHANGE_GAPS * gap, listing.closesAt - CLOSING_HOURS);
 
 /** When a menu that has changed may go out. `lastSentAt` and `lastHeardAt` may be null. */
 export function menuDueAt({ listing, now, lastSentAt, lastHeardAt, gap, quietHours }) {
