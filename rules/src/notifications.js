@@ -1,6 +1,7 @@
 // Every kind of notification. `word` is given the listing, which holds no seller's details and no
 // quote, and any details that belong to the dealership being told. `digest` is the noun under which
 // a kind is gathered when it has to be mailed or texted; a kind without one goes at once.
+// `isOutcome` marks what became of a dealership's own quote or deal, which its members can have texted.
 import {
   carTitle,
   formatCount,
@@ -20,6 +21,7 @@ export const NOTIFICATION_KINDS = {
     })),
   },
   won: {
+    isOutcome: true,
     isWin: true,
     word: wording((car) => ({
       title: `You won the ${car}`,
@@ -27,6 +29,7 @@ export const NOTIFICATION_KINDS = {
     })),
   },
   lost: {
+    isOutcome: true,
     digest: 'closed quote',
     word: wording((car) => ({
       title: `Accepted elsewhere: ${car}`,
@@ -34,6 +37,7 @@ export const NOTIFICATION_KINDS = {
     })),
   },
   expired: {
+    isOutcome: true,
     digest: 'closed quote',
     word: wording((car) => ({
       title: `Quote expired: ${car}`,
@@ -41,6 +45,7 @@ export const NOTIFICATION_KINDS = {
     })),
   },
   withdrawn: {
+    isOutcome: true,
     digest: 'closed quote',
     word: wording((car, { withdrawnToCorrect }) => ({
       title: `Listing withdrawn: ${car}`,
@@ -50,12 +55,14 @@ export const NOTIFICATION_KINDS = {
     })),
   },
   quote_withdrawn: {
+    isOutcome: true,
     word: wording((car) => ({
       title: `Quote withdrawn: ${car}`,
       body: `Your quote on the ${car} was withdrawn. You can quote again while it is open.`,
     })),
   },
   withdrawal_declined: {
+    isOutcome: true,
     word: wording((car) => ({
       title: `Your quote stands: ${car}`,
       body: `Your quote on the ${car} was not withdrawn.`,
@@ -86,12 +93,14 @@ export const NOTIFICATION_KINDS = {
     })),
   },
   deal_fell_through: {
+    isOutcome: true,
     word: wording((car) => ({
       title: `Deal fell through: ${car}`,
       body: `Your deal on the ${car} has been called off.`,
     })),
   },
   problem_resolved: {
+    isOutcome: true,
     word: wording((car) => ({
       title: `Problem answered: ${car}`,
       body: 'Open the deal to see how it ended.',

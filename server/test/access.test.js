@@ -4,6 +4,7 @@ import { before, it } from 'node:test';
 import { ROUTES } from '../src/routes/index.js';
 import { ACCOUNT_ROWS } from './access/accountRows.js';
 import { LISTING_ROWS } from './access/listingRows.js';
+import { PHONE_ROWS } from './access/phoneRows.js';
 import { CALLERS, OK, createScene } from './access/scene.js';
 import { SERVER_ROWS } from './access/serverRows.js';
 import { TEXT_ROWS } from './access/textRows.js';
@@ -14,7 +15,7 @@ import { describeOnBothDatabases } from './support/databases.js';
  * succeeds for whoever is allowed, and gives the path's parameters with any `body`, `query` and
  * `token` (in place of the caller's).
  */
-const ROWS = { ...ACCOUNT_ROWS, ...LISTING_ROWS, ...SERVER_ROWS, ...TEXT_ROWS };
+const ROWS = { ...ACCOUNT_ROWS, ...LISTING_ROWS, ...SERVER_ROWS, ...TEXT_ROWS, ...PHONE_ROWS };
 
 it('has a row for every route, and no other', () => {
   const names = ROUTES.map(({ method, path }) => `${method.toUpperCase()} ${path}`);

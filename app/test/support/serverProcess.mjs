@@ -1,5 +1,5 @@
 // The child process behind server.js: runs the real test server, and does what its parent asks.
-import * as Notification from '../../../server/src/models/Notification.js';
+import * as Missed from '../../../server/src/models/MissedNotification.js';
 import { createClient } from '../../../server/test/support/client.js';
 import { startMailServer } from '../../../server/test/support/mailServer.js';
 import { startTestServer } from '../../../server/test/support/testServer.js';
@@ -11,7 +11,12 @@ const server = await startTestServer({ live: true, env, ...options });
 
 /** The kinds of a member's notifications that no device has picked up and no mail has yet carried. */
 async function awaitingMail(memberId) {
-  const due = await Notification.listDueMail(server.context.db, memberId, Number.MAX_SAFE_INTEGER);
+  const due = await Missed.listDue(
+    server.context.db,
+    'mailDueAt',
+    memberId,
+    Number.MAX_SAFE_INTEGER,
+  );
   return due.map(({ kind }) => kind);
 }
 

@@ -1,5 +1,6 @@
 // Says whether the server can do its job, tells staff what is wrong with it, and lifts a restore's hold.
 import { presentServer } from '../presenters/serverPresenter.js';
+import { listDeletionWarnings } from '../services/accounts/deletion.js';
 import { requireHealthy } from '../services/operations/health.js';
 import { releaseHold, viewHold } from '../services/operations/restoreHold.js';
 import { listFailingJobs, listServerWarnings } from '../services/operations/serverState.js';
@@ -12,7 +13,10 @@ export async function showHealth(context) {
 }
 
 export const showServer = async (context) =>
-  presentServer(listServerWarnings(context), await viewHold(context));
+  presentServer(
+    [...listServerWarnings(context), ...(await listDeletionWarnings(context))],
+    await viewHold(context),
+  );
 
 export async function release(context, { member }) {
   await releaseHold(context, member);

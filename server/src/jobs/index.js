@@ -7,8 +7,13 @@ import { clearEndedFromNew } from '../services/listings/clearEndedFromNew.js';
 import { expireDueListings } from '../services/listings/expireListings.js';
 import { forgetOldRoutings } from '../services/listings/forgetOldRoutings.js';
 import { sendDueMail } from '../services/mail/outbox.js';
+import { forgetOldMobileCodes } from '../services/memberTexts/mobiles.js';
+import { sendMemberTexts } from '../services/memberTexts/outbox.js';
 import { forgetOldAnnouncements } from '../services/notifications/forgetOldAnnouncements.js';
-import { mailMissedNotifications } from '../services/notifications/mailFallback.js';
+import {
+  mailMissedNotifications,
+  textMissedNotifications,
+} from '../services/notifications/fallback.js';
 import { eraseDormantSellers, finishErasures } from '../services/operations/eraseSeller.js';
 import { forgetRequestCounts, shareRequestCounts } from '../services/operations/requestRates.js';
 import { remindOfDeals } from '../services/quotes/remindOfDeals.js';
@@ -50,6 +55,9 @@ export const JOBS = [
   { name: 'answer reset requests', everyMs: SECOND, run: answerResetRequest },
   { name: 'mail missed notifications', everyMs: SECOND, run: mailMissedNotifications },
   { name: 'send mail', everyMs: SECOND, wakeOn: ['mail'], run: sendDueMail },
+  { name: 'text missed notifications', everyMs: SECOND, run: textMissedNotifications },
+  { name: 'send texts to dealers', everyMs: SECOND, wakeOn: ['memberTexts'], run: sendMemberTexts },
+  { name: 'forget codes for mobiles', everyMs: HOUR, run: forgetOldMobileCodes },
   { name: 'forget old announcements', everyMs: HOUR, run: forgetOldAnnouncements },
   { name: 'forget expired codes and limits', everyMs: HOUR, run: forgetExpired },
   { name: 'forget old actions', everyMs: HOUR, run: forgetOldActions },

@@ -1,14 +1,26 @@
-// One member's copy of an announcement. `mailDueAt` is set until it is picked up or mailed.
+// One member's copy of an announcement. MissedNotification.js has those that wait to be mailed or texted.
 import { sql } from 'kysely';
 
-const AWAITS_MAIL = sql`"mailDueAt" is not null`;
+const dueIf = (isWanted, time) =>
+  sql`case when m."notificationsEnabled" = 1 and ${isWanted} then cast(${time} as bigint) end`;
+
+/** Whether the member's mobile has one of the `choices`. */
+const hasChosen = (choices) =>
+  sql`exists (select 1 from "memberMobiles" as mobile
+    where mobile."memberId" = m.id and mobile.choice in (${sql.join(choices)}))`;
 
 /** The audience is the active members of active `dealershipIds`, or `memberIds`, or else staff. */
-export function insertForAudience(db, { sequence, mailDueAt }, { dealershipIds, memberIds }) {
-  const dueIfWanted = sql`case when m."notificationsEnabled" = 1 then cast(${mailDueAt} as bigint) end`;
+export function insertForAudience(db, values, { dealershipIds, memberIds }) {
+  const { sequence, mailDueAt, textDueAt, choices } = values;
+  const isTexted = textDueAt && choices.length ? hasChosen(choices) : sql`false`;
   const members = db
     .selectFrom('members as m')
-    .select(['m.id', sql.lit(sequence).as('sequence'), dueIfWanted.as('mailDueAt')])
+    .select([
+      'm.id',
+      sql.lit(sequence).as('sequence'),
+      dueIf(sql`true`, mailDueAt).as('mailDueAt'),
+      dueIf(isTexted, textDueAt).as('textDueAt'),
+    ])
     .where('m.status', '=', 'active');
   const dealers = members
     .innerJoin('dealerships as d', 'd.id', 'm.dealershipId')
@@ -19,7 +31,7 @@ export function insertForAudience(db, { sequence, mailDueAt }, { dealershipIds, 
     members.where('m.dealershipId', 'is', null);
   return db
     .insertInto('notifications')
-    .columns(['memberId', 'sequence', 'mailDueAt'])
+    .columns(['memberId', 'sequence', 'mailDueAt', 'textDueAt'])
     .expression(audience)
     .execute();
 }
@@ -28,7 +40,7 @@ export function insertForAudience(db, { sequence, mailDueAt }, { dealershipIds, 
 export const silence = (db, sequence, memberIds) =>
   db
     .updateTable('notifications')
-    .set({ isSilent: 1, mailDueAt: null })
+    .set({ isSilent: 1, mailDueAt: null, textDueAt: null })
     .where('sequence', '=', sequence)
     .where('memberId', 'in', memberIds)
     .execute();
@@ -61,56 +73,4 @@ export async function listLatest(db, memberId, { after, through, limit }) {
     .limit(limit)
     .execute();
   return latest.reverse();
-}
-
-/** Settles those with the given `sequences`, or else those in the range. */
-export const markPickedUp = (db, memberIds, { sequences, after, through }) =>
-  db
-    .updateTable('notifications')
-    .set({ mailDueAt: null })
-    .where('memberId', 'in', memberIds)
-    .where((is) =>
-      sequences ? is('sequence', 'in', sequences) : is.between('sequence', after + 1, through),
-    )
-    .where(AWAITS_MAIL)
-    .execute();
-
-/** The members of the `limit` notifications that have waited longest for their mail. */
-export async function listMembersDueMail(db, now, limit) {
-  const due = await db
-    .selectFrom('notifications')
-    .select('memberId')
-    .where(AWAITS_MAIL)
-    .where('mailDueAt', '<=', now)
-    .orderBy('mailDueAt')
-    .limit(limit)
-    .execute();
-  return [...new Set(due.map(({ memberId }) => memberId))];
-}
-
-/** Oldest first, each with the seller's choice that waits on its listing, if one does. */
-export const listDueMail = (db, memberId, now) =>
-  db
-    .selectFrom('notifications as n')
-    .innerJoin('announcements as a', 'a.sequence', 'n.sequence')
-    .innerJoin('listings as l', 'l.id', 'a.listingId')
-    .selectAll('a')
-    .select('l.choiceAt')
-    .where('n.memberId', '=', memberId)
-    .where(AWAITS_MAIL)
-    .where('n.mailDueAt', '<=', now)
-    .orderBy('n.sequence')
-    .execute();
-
-/** Moves the mail of those that still await it to `mailDueAt`, or settles it with null. */
-export async function setMailDue(db, memberId, notifications, mailDueAt) {
-  if (!notifications.length) return;
-  const sequences = notifications.map(({ sequence }) => sequence);
-  await db
-    .updateTable('notifications')
-    .set({ mailDueAt })
-    .where('memberId', '=', memberId)
-    .where('sequence', 'in', sequences)
-    .where(AWAITS_MAIL)
-    .execute();
 }

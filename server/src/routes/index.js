@@ -5,6 +5,8 @@ import { authRoutes } from './authRoutes.js';
 import { dealerRoutes } from './dealerRoutes.js';
 import { dealershipRoutes } from './dealershipRoutes.js';
 import { deliveryRoutes } from './deliveryRoutes.js';
+import { deletionRoutes } from './deletionRoutes.js';
+import { memberTextRoutes } from './memberTextRoutes.js';
 import { notificationRoutes } from './notificationRoutes.js';
 import { photoRoutes } from './photoRoutes.js';
 import { placeRoutes } from './placeRoutes.js';
@@ -20,6 +22,8 @@ export const ROUTES = [
   ...authRoutes,
   ...actionRoutes,
   ...notificationRoutes,
+  ...memberTextRoutes,
+  ...deletionRoutes,
   ...teamRoutes,
   ...dealershipRoutes,
   ...staffListingRoutes,

@@ -2,7 +2,7 @@
 import assert from 'node:assert/strict';
 import { it } from 'node:test';
 import { DAY, MINUTE, SECOND } from '@dealer-car-buying/rules/durations';
-import { mailMissedNotifications } from '../../src/services/notifications/mailFallback.js';
+import { mailMissedNotifications } from '../../src/services/notifications/fallback.js';
 import { times } from '../accounts/support.js';
 import { chooseOffer } from '../listings/support.js';
 import { describeOnBothDatabases } from '../support/databases.js';

@@ -13,6 +13,7 @@ const MAX_ATTEMPTS = {
   resetsForEmail: 5,
   resetsFromAddress: 30,
   invitationMailsByOwner: 100,
+  deletionMailsByMember: 3,
 };
 
 export const limitOn = (name, ...subject) => ({

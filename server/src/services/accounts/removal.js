@@ -1,6 +1,7 @@
 // Removing a member, and what that voids or leaves behind.
 import * as AccessCode from '../../models/AccessCode.js';
 import * as Member from '../../models/Member.js';
+import * as MemberMobile from '../../models/MemberMobile.js';
 import { Refusal } from '../../utils/errors.js';
 import { endSessions } from './access.js';
 import { recordAccountEvent } from './accountEvents.js';
@@ -42,6 +43,7 @@ export async function endMembership(tx, actor, member, details) {
   // They were shown each link that they issued, and could come back in through one.
   await AccessCode.removeIssuedBy(tx.db, member.id);
   await endSessions(tx, member.id);
+  await MemberMobile.remove(tx.db, member.id);
   await recordAccountEvent(tx, actor, 'member_removed', member, {
     changes: [{ field: 'status', from: member.status, to: 'removed' }],
     ...details,

@@ -12,6 +12,23 @@ const letter = ({ settings }, subject, paragraphs) => ({
   body: `${[...paragraphs.filter(Boolean), signature(settings)].join('\n\n')}\n`,
 });
 
+const whatItIs = (operator, { dealershipId }) =>
+  dealershipId
+    ? `${operator} sends licensed dealers cars from private sellers, checked and with photos. You quote in the app, no other dealer sees your price, and the seller picks an offer. If it is yours, you get their name and number.`
+    : `${operator} takes in cars from private sellers by text, and puts them to licensed dealers for quotes. Staff check each car and record the seller's choice.`;
+
+function howToGetTheApp({ settings: { IOS_APP_URL, ANDROID_APP_URL }, publicUrl }) {
+  const ways = [
+    IOS_APP_URL && `iPhone: ${IOS_APP_URL}`,
+    ANDROID_APP_URL && `Android: ${ANDROID_APP_URL}`,
+    `Any phone or computer: ${publicUrl}/app/ (on a phone, choose Add to Home Screen in the browser's menu)`,
+  ];
+  return [
+    'Then get the app, and sign in with this email and that password.',
+    ...ways.filter(Boolean),
+  ].join('\n');
+}
+
 export function codeMail(context, purpose, member, link) {
   const operator = context.settings.OPERATOR_NAME;
   if (purpose === 'reset') {
@@ -23,11 +40,19 @@ export function codeMail(context, purpose, member, link) {
   }
   const team = member.dealershipName ? `${member.dealershipName} on ${operator}` : operator;
   return letter(context, `You are invited to ${operator}`, [
-    `You are invited to join ${team} (role: ${ROLE_LABELS[member.role]}). Choose your password here:`,
+    `You are invited to join ${team} (role: ${ROLE_LABELS[member.role]}).`,
+    whatItIs(operator, member),
+    'Choose your password here. The link works once, for 7 days:',
     link,
-    'The link works once, for 7 days.',
+    howToGetTheApp(context),
   ]);
 }
+
+export const deletionMail = (context, { displayName, dealershipName }) =>
+  letter(context, 'A member asks for their account to be deleted', [
+    `${displayName} (${dealershipName ?? 'staff'}) has asked for their account to be deleted. Answer it on the Staff tab:`,
+    `${context.publicUrl}/app/`,
+  ]);
 
 /** One mail for one or more notifications. `noun` counts them in the subject when there are several. */
 export function notificationMail(context, member, notifications, noun) {

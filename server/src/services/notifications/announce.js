@@ -4,8 +4,8 @@ import * as Announcement from '../../models/Announcement.js';
 import * as MemberFilter from '../../models/MemberFilter.js';
 import * as Notification from '../../models/Notification.js';
 import { idsOf } from '../../utils/idsOf.js';
+import { planFallback } from './fallback.js';
 import { isHiddenBy, savedFilterOf } from './filters.js';
-import { mailDueAtFor } from './mailFallback.js';
 
 /** A filter that limits a member's alerts keeps quiet about the cars that it hides. */
 async function silenceFiltered({ db }, sequence, listing) {
@@ -21,7 +21,7 @@ async function announce(tx, kind, listing, audience, details) {
     createdAt: tx.clock.now(),
     ...NOTIFICATION_KINDS[kind].word(listing, details),
   });
-  await Notification.insertForAudience(tx.db, { sequence, mailDueAt: mailDueAtFor(tx) }, audience);
+  await Notification.insertForAudience(tx.db, { sequence, ...planFallback(tx, kind) }, audience);
   if (kind === 'new_listing') await silenceFiltered(tx, sequence, listing);
   tx.signal({ topic: 'announcement' });
 }

@@ -6,7 +6,7 @@ import { recallBadges } from '../caches/badges.js';
 import { recallCards } from '../caches/cards.js';
 import { distanceFrom, savedFilterOf } from './filters.js';
 import { inSlices, keepAllowed } from './listeners.js';
-import { notePickedUp } from './mailFallback.js';
+import { notePickedUp } from './fallback.js';
 
 const MAX_CATCH_UP = 100;
 

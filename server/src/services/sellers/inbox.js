@@ -6,6 +6,7 @@ import { v7 as newId } from 'uuid';
 import * as SmsMessage from '../../models/SmsMessage.js';
 import * as SmsPicture from '../../models/SmsPicture.js';
 import { Refusal } from '../../utils/errors.js';
+import { takeDealersReply } from '../memberTexts/replies.js';
 import { timeOfWriting } from '../sms/gatewayClock.js';
 import { withUploadedPictures } from './pictures.js';
 import { readTextsOf } from './readTexts.js';
@@ -69,6 +70,7 @@ export function storeText(context, text) {
   const gatewayId = identityOf(text);
   return context.transact(async (tx) => {
     // A text that is not a seller's is taken here, before it can start a thread.
+    if (!text.author && (await takeDealersReply(tx, text))) return undefined;
     return changeThread(tx, phone, async (thread) => {
       if (gatewayId && (await SmsMessage.findByGatewayId(tx.db, phone, gatewayId)))
         return undefined;

@@ -1,0 +1,33 @@
+// Asking for an account to be deleted, and deleting it.
+import { presentMember } from '../presenters/accountPresenter.js';
+import { toIso } from '../presenters/common.js';
+import {
+  deleteAccount,
+  listDeletionRequests,
+  setDeletionAsked,
+} from '../services/accounts/deletion.js';
+import { showMe } from './authController.js';
+
+const settingAsked =
+  (isAsked) =>
+  async (context, { member }) => {
+    await setDeletionAsked(context, member, isAsked);
+    return showMe(context, { member });
+  };
+
+export const ask = settingAsked(true);
+export const takeBack = settingAsked(false);
+
+const presentRequest = ({ member, leavesNoOwner }) => ({
+  ...presentMember(member),
+  dealershipName: member.dealershipName,
+  askedAt: toIso(member.deletionAskedAt),
+  leavesNoOwner,
+});
+
+export const list = async (context) => ({
+  items: (await listDeletionRequests(context)).map(presentRequest),
+  nextCursor: null,
+});
+
+export const complete = (context, { member, params }) => deleteAccount(context, member, params.id);

@@ -1,0 +1,28 @@
+// A dealer's mobile. Every call answers with how texts to it now stand.
+import * as mobiles from '../services/memberTexts/mobiles.js';
+
+export async function show(context, { member }) {
+  const { mobile, code, state } = await mobiles.viewMobile(context, member);
+  return {
+    available: !context.sms.isLocal,
+    phone: mobile?.phone ?? null,
+    choice: mobile?.choice ?? null,
+    stopped: mobile?.isStopped ?? false,
+    state,
+    pendingPhone: code?.phone ?? null,
+    quietHours: context.settings.SMS_QUIET_HOURS,
+    dailyCap: context.settings.DEALER_TEXTS_PER_DAY,
+  };
+}
+
+const thenShow = (change) => async (context, input) => {
+  await change(context, input.member, input.body);
+  return show(context, input);
+};
+
+export const sendCode = thenShow((context, member, { phone }) =>
+  mobiles.sendCode(context, member, phone),
+);
+export const confirm = thenShow(mobiles.confirmMobile);
+export const choose = thenShow(mobiles.chooseTexts);
+export const remove = thenShow(mobiles.removeMobile);
