@@ -41,8 +41,6 @@ export async function openContext(settings, overrides = {}) {
     // What this process remembers. Each is explained where it is used, and safe to lose.
     unmailedCodes: new LRUCache({ max: 1000 }),
     caches: createCaches(),
-    openCards: new LRUCache({ max: 20_000 }),
-    badges: new LRUCache({ max: 20_000 }),
     batchQuotes: createBatches(QUOTES_A_BATCH),
     sending: createSending(),
     phonesBeingRead: new Map(),

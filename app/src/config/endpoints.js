@@ -39,6 +39,7 @@ export const ENDPOINTS = {
   buyingProfile: '/dealership/profile',
   team: '/dealership/members',
   teamMember: (id) => `/dealership/members/${id}`,
+  teamMemberQuotes: (id) => `/dealership/members/${id}/quotes`,
   teamMemberRemoval: (id) => `/dealership/members/${id}/removal`,
   teamMemberResend: (id) => `/dealership/members/${id}/resend`,
 

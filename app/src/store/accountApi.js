@@ -10,6 +10,7 @@ export const {
   useEditMeMutation,
   useLinkQuery,
   useRemovalQuery,
+  useMemberQuotesQuery,
   useBuyingProfileQuery,
   useReplaceBuyingProfileMutation,
   useTeamInfiniteQuery,
@@ -42,6 +43,7 @@ export const {
     team: pagedQuery(build, ENDPOINTS.team, { providesTags: ['Account'] }),
     staffAccounts: pagedQuery(build, ENDPOINTS.accounts, { providesTags: ['Account'] }),
     removal: build.query({ query: (url) => url, keepUnusedDataFor: 0, providesTags: ['Account'] }),
+    memberQuotes: build.query({ query: ENDPOINTS.teamMemberQuotes, keepUnusedDataFor: 0 }),
     changeMember: build.mutation({ query: (call) => call, invalidatesTags: ['Account'] }),
   }),
 });

@@ -5,11 +5,14 @@ import { View } from 'react-native';
 import { useForm } from '../../hooks/useForm';
 import Button from '../controls/Button';
 import FailureBanner from '../feedback/FailureBanner';
+import Sheet from '../feedback/Sheet';
 import UnknownOutcomes from '../feedback/UnknownOutcomes';
 import Card from '../layout/Card';
 import InviteSheet from './InviteSheet';
 import LinkSheet from './LinkSheet';
 import MemberRow from './MemberRow';
+import OpenQuotes from './OpenQuotes';
+import QuoteLimitSheet from './QuoteLimitSheet';
 import RemovalDialog from './RemovalDialog';
 
 /** `invitation` holds an InviteSheet's `title`, `about` and `offersAdmin`. */
@@ -17,6 +20,10 @@ export default function MemberCard({ title, members, myId, actions, invitation, 
   const [inviting, setInviting] = useState(false);
   const [leaverId, setLeaverId] = useState(null);
   const leaver = members.find(({ id }) => id === leaverId);
+  const [limited, setLimited] = useState(null);
+  const [quoter, setQuoter] = useState(null);
+  // Only an owner deals with their members' quotes.
+  const overseesQuotes = Boolean(actions?.limitQuotes);
   const [link, setLink] = useState(null);
   const linkRequest = useForm({});
 
@@ -27,7 +34,12 @@ export default function MemberCard({ title, members, myId, actions, invitation, 
   }
 
   function actionsFor(member) {
-    if (!actions || member.id === myId || member.status === 'removed') return [];
+    if (!actions || member.id === myId) return [];
+    if (member.status === 'removed') {
+      return overseesQuotes ? [{ title: 'Open quotes', onPress: () => setQuoter(member) }] : [];
+    }
+    const limitAction = overseesQuotes &&
+      member.role === 'manager' && { title: 'Limit', onPress: () => setLimited(member) };
     const linkAction =
       member.status === 'pending'
         ? actions.resend && {
@@ -38,7 +50,11 @@ export default function MemberCard({ title, members, myId, actions, invitation, 
             title: 'Reset link',
             onPress: () => showLink('reset', member, actions.issueResetLink),
           };
-    return [linkAction, { title: 'Remove', onPress: () => setLeaverId(member.id) }].filter(Boolean);
+    return [
+      limitAction,
+      linkAction,
+      { title: 'Remove', onPress: () => setLeaverId(member.id) },
+    ].filter(Boolean);
   }
 
   return (
@@ -55,7 +71,7 @@ export default function MemberCard({ title, members, myId, actions, invitation, 
         ))}
       </View>
       <FailureBanner error={linkRequest.failure} />
-      {actions && !inviting && !leaver && (
+      {actions && !inviting && !leaver && !limited && (
         <UnknownOutcomes subject={actions.subject} except={linkRequest.failure} />
       )}
       {children}
@@ -68,11 +84,21 @@ export default function MemberCard({ title, members, myId, actions, invitation, 
       )}
       {link && <LinkSheet {...link} onClose={() => setLink(null)} />}
       {leaver && (
-        <RemovalDialog
-          member={leaver}
-          onRemove={actions.remove}
-          onClose={() => setLeaverId(null)}
+        <RemovalDialog member={leaver} onRemove={actions.remove} onClose={() => setLeaverId(null)}>
+          {overseesQuotes && leaver.status === 'active' && <OpenQuotes member={leaver} />}
+        </RemovalDialog>
+      )}
+      {limited && (
+        <QuoteLimitSheet
+          member={limited}
+          onSave={actions.limitQuotes}
+          onClose={() => setLimited(null)}
         />
+      )}
+      {quoter && (
+        <Sheet visible title="Open quotes" onClose={() => setQuoter(null)}>
+          <OpenQuotes member={quoter} />
+        </Sheet>
       )}
     </Card>
   );

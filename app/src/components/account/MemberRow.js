@@ -1,4 +1,5 @@
 // One member: name, email, role and status, then what may be done to them.
+import { formatDollars } from '@dealer-car-buying/rules/formats';
 import { ROLE_LABELS, roleOf } from '@dealer-car-buying/rules/roles';
 import { StyleSheet, Text, View } from 'react-native';
 import { COLORS, SPACING, TEXT } from '../../constants/theme';
@@ -23,7 +24,7 @@ const INVITATION_PILLS = {
 
 /** Each of `actions` is `{ title, onPress }`. They sit beside the member, or wrap beneath. */
 export default function MemberRow({ member, position, isMe, actions }) {
-  const { displayName, email, status, invitation } = member;
+  const { displayName, email, status, invitation, quoteLimit } = member;
 
   return (
     <View role="listitem" style={styles.row}>
@@ -32,6 +33,9 @@ export default function MemberRow({ member, position, isMe, actions }) {
         <View style={styles.words}>
           <Text style={TEXT.value}>{isMe ? `${displayName} (you)` : displayName}</Text>
           <Text style={TEXT.secondary}>{email}</Text>
+          {quoteLimit && status !== 'removed' ? (
+            <Text style={TEXT.secondary}>Up to {formatDollars(quoteLimit)} a car</Text>
+          ) : null}
           <View style={styles.pills}>
             <Pill label={ROLE_LABELS[roleOf(member)]} tone="blue" />
             <Pill {...(STATUS_PILLS[status] ?? INVITATION_PILLS[invitation])} />

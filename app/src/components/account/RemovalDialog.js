@@ -46,7 +46,7 @@ function Consequences({ voidedLinks, leavesNoOwner, remainingMemberCount }) {
   );
 }
 
-export default function RemovalDialog({ member, onRemove, onClose }) {
+export default function RemovalDialog({ member, onRemove, onClose, children }) {
   const { removal, error, refetch } = useRemoval(member.id);
 
   return (
@@ -61,6 +61,7 @@ export default function RemovalDialog({ member, onRemove, onClose }) {
       onClose={onClose}
     >
       {removal ? <Consequences {...removal} /> : <FailureBanner error={error} onRetry={refetch} />}
+      {children}
     </ConfirmAction>
   );
 }

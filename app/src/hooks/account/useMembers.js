@@ -2,6 +2,7 @@
 import { ENDPOINTS } from '../../config/endpoints';
 import {
   useChangeMemberMutation,
+  useMemberQuotesQuery,
   useRemovalQuery,
   useStaffAccountsInfiniteQuery,
   useTeamInfiniteQuery,
@@ -24,6 +25,8 @@ export function useRemoval(id) {
   return { removal, error, refetch };
 }
 
+export const useOpenQuotesOf = (id) => useMemberQuotesQuery(id);
+
 function useMemberActions(paths, subject) {
   const [changeMember] = useChangeMemberMutation();
   const call = (what, request) =>
@@ -39,6 +42,10 @@ function useMemberActions(paths, subject) {
         url: paths.remove(id),
         params: { version },
       }),
+    limitQuotes:
+      paths.limit &&
+      (({ id, displayName }, data) =>
+        call(`the limit for ${displayName}`, { method: 'PATCH', url: paths.limit(id), data })),
     issueResetLink:
       paths.resetLink &&
       (({ id, email }) => call(`the reset link for ${email}`, { url: paths.resetLink(id) })),
@@ -51,6 +58,7 @@ export const useOwnerActions = () =>
       invite: ENDPOINTS.team,
       resend: ENDPOINTS.teamMemberResend,
       remove: ENDPOINTS.teamMember,
+      limit: ENDPOINTS.teamMember,
     },
     'team',
   );

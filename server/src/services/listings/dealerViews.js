@@ -66,7 +66,9 @@ export async function viewTab(context, member, { tab, ...query }) {
 export async function viewOpenQuotesOf(context, owner, memberId, cursor) {
   const colleague = await Member.find(context.db, memberId);
   found(colleague?.dealershipId === owner.dealershipId, 'Member');
-  return viewTab(context, owner, { tab: 'quoted', status: 'open', memberId, cursor });
+  const query = { tab: 'quoted', status: 'open', memberId, cursor };
+  // The summary would be of the whole dealership's quotes.
+  return { ...(await viewTab(context, owner, query)), summary: undefined };
 }
 
 /** `hasMovedBadge` says that this request has changed the badge since its session was read. */
