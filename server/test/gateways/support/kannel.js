@@ -1,7 +1,7 @@
 // The real Kannel on loopback with the shipped configuration, and a fake SMPP carrier behind it.
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
-import { mkdir, mkdtemp, readFile, rm, writeFile } from 'node:fs/promises';
+import { mkdir, mkdtemp, readFile, readdir, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import smpp from 'smpp';
@@ -12,13 +12,15 @@ import { until } from '../../support/waiting.js';
 const SAMPLE = new URL('../../../../deploy/kannel.conf', import.meta.url);
 const OUR_NUMBER = '61491570313';
 const RECEIPT = 0x04;
+const SUBMIT_FAILED = 0x45;
 
 /** Joins the parts of each text that it is given into `texts`, as a phone does. */
 async function startCarrier() {
   const texts = [];
   const unfinished = new Map();
   let link;
-  let serial = 0;
+  const blocked = new Set();
+  let serial = 1000;
 
   function take(pdu, messageId) {
     const { udh, message } = pdu.short_message;
@@ -40,9 +42,12 @@ async function startCarrier() {
       link = session;
     });
     session.on('submit_sm', (pdu) => {
-      const messageId = String(++serial);
-      session.send(pdu.response({ message_id: messageId }));
-      take(pdu, messageId);
+      if (blocked.has(pdu.destination_addr.replace('+', ''))) {
+        return session.send(pdu.response({ command_status: SUBMIT_FAILED }));
+      }
+      // As many carriers do, it gives an id in hex and reports on it in decimal.
+      session.send(pdu.response({ message_id: (++serial).toString(16) }));
+      return take(pdu, serial);
     });
   });
   await once(server.listen(0, '127.0.0.1'), 'listening');
@@ -56,7 +61,7 @@ async function startCarrier() {
       esm_class: RECEIPT,
       short_message: `id:${messageId} sub:001 dlvrd:001 submit date:2703011200 done date:2703011200 stat:${state} err:000 text:`,
     });
-  return { server, texts, deliver, report, isBound: () => Boolean(link) };
+  return { server, texts, blocked, deliver, report, isBound: () => Boolean(link) };
 }
 
 /** Gives the server's settings at once. `start(serverUrl)` then starts Kannel, pointed at it. */
@@ -65,7 +70,7 @@ export async function prepareKannel() {
   const carrier = await startCarrier();
   const [adminPort, boxPort, sendPort] = await Promise.all([freePort(), freePort(), freePort()]);
   const boxes = [];
-  let log = '';
+  let output = '';
   const env = {
     SMS_GATEWAY: 'kannel',
     SMS_GATEWAY_URL: `http://127.0.0.1:${sendPort}`,
@@ -84,6 +89,7 @@ export async function prepareKannel() {
       'port = 13001': `port = ${boxPort}`,
       'port = 13013': `port = ${sendPort}`,
       'port = 2775': `port = ${carrier.server.address().port}`,
+      '#msg-id-type': 'msg-id-type',
       'CHANGE-SMPP-HOST': '127.0.0.1',
       'CHANGE-SMPP-USER': 'sample',
       'CHANGE-SMPP-PASSWORD': 'sample',
@@ -100,17 +106,24 @@ export async function prepareKannel() {
   }
 
   function startBox(name) {
-    const box = spawn(findProgram(name), ['-v', '1', 'kannel.conf'], { cwd: folder });
-    box.stderr.on('data', (text) => (log += text));
+    // As Debian's service starts it.
+    const box = spawn(findProgram(name), ['-v', '4', '--', 'kannel.conf'], { cwd: folder });
+    for (const stream of [box.stdout, box.stderr]) stream.on('data', (text) => (output += text));
     boxes.push({ box, ended: once(box, 'close') });
   }
+
+  const status = () =>
+    fetch(`http://127.0.0.1:${adminPort}/status.txt?password=CHANGE-ADMIN-PASSWORD`).then(
+      (reply) => reply.text(),
+      () => '',
+    );
 
   async function start(serverUrl) {
     await writeConfiguration(serverUrl);
     startBox('bearerbox');
-    await until(() => carrier.isBound() && log.includes('Start-up done'), 'bearerbox');
+    await until(async () => carrier.isBound() && /online/.test(await status()), 'bearerbox');
     startBox('smsbox');
-    await until(() => log.includes('Connected to bearerbox'), 'smsbox');
+    await until(async () => /smsbox:/.test(await status()), 'smsbox');
   }
 
   async function stop() {
@@ -119,5 +132,12 @@ export async function prepareKannel() {
     await once(carrier.server.close(), 'close');
     await rm(folder, { recursive: true });
   }
-  return { env, carrier, start, stop, log: () => log };
+
+  /** All that Kannel has printed or logged. */
+  async function readLogs() {
+    const names = (await readdir(folder)).filter((name) => name.endsWith('.log'));
+    const logs = await Promise.all(names.map((name) => readFile(path.join(folder, name), 'utf8')));
+    return [output, ...logs].join('');
+  }
+  return { env, carrier, start, stop, readLogs };
 }
