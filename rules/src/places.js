@@ -43,12 +43,13 @@ const placesIn = (rows) =>
   (rows ? rows.split('\n') : [])
     .map((row) => row.split(','))
     .sort((one, other) => other[5] - one[5])
-    .map(([name, state, postcode, latitude, longitude]) => ({
+    .map(([name, state, postcode, latitude, longitude, population]) => ({
       name,
       state,
       postcode,
       latitude: Number(latitude),
       longitude: Number(longitude),
+      population: Number(population),
     }));
 
 /** People say "East Bentleigh" for Bentleigh East, "Wagga" for Wagga Wagga and "Pt Cook" for Point Cook. */

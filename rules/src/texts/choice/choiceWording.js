@@ -1,5 +1,5 @@
 // The sentences that choose an offer. A text with any other word in it chooses nothing.
-import { anyOf } from '../words/wordList.js';
+import { anyOf } from '../phrases.js';
 
 const THANKED_FOR = 'for (?:that|the offers|(?:all )?your help|everything)';
 const AGREEMENT = anyOf(`

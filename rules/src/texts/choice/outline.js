@@ -1,10 +1,10 @@
 // Picks out the numbers, amounts, dealerships and cars that a reply to the menu names.
 import { AMOUNT } from '../../limits.js';
 import { findMake } from '../../vehicles.js';
-import { wordsOf } from '../clauses.js';
-import { figuresIn } from '../figures.js';
-import { NUMBER_WORDS, spellInDigits } from '../numberWords.js';
-import { withoutCourtesy } from '../words/courtesy.js';
+import { figureOf } from '../facts/figures.js';
+import { NUMBER_WORDS } from '../facts/numberWords.js';
+import { wordsOf } from '../Message.js';
+import { withoutCourtesy } from '../smallTalk.js';
 import { isEveryday } from '../words/everydayWords.js';
 
 const LONGEST_NAME_WORDS = 8;
@@ -14,7 +14,7 @@ const SPELLING = [
   [/\b(offer|option|opt|number|no|accept)(?=\d)/gi, '$1 '],
   // An apology may be a refusal or a correction.
   [/\bsorry\b/gi, 'refusal'],
-  [/#/g, ' '],
+  [/[#&]/g, ' '],
   [/@/g, ' at '],
   // Text-speak: "happy 2 accept", "thanks 4 that".
   [
@@ -69,14 +69,14 @@ function numberAt(words, start) {
   if (NUMBER_WORDS.get(word) && (word !== 'one' || COUNTS_ONE.test(words[start - 1] ?? ''))) {
     return { kind: 'NUMBER', value: NUMBER_WORDS.get(word), end };
   }
-  const [figure] = figuresIn(word);
-  const isAmount = figure?.value >= AMOUNT.min && figure.unit !== 'km' && !figure.after.length;
+  const figure = figureOf(word);
+  const isAmount = figure?.value >= AMOUNT.min && figure.unit !== 'km';
   return isAmount ? { kind: 'AMOUNT', value: figure.value, end } : null;
 }
 
 /** The `outline` of a text, with each thing that it names as its kind, and the things `named`. */
 export function outlineOf(body, known) {
-  const text = SPELLING.reduce((said, spelling) => said.replace(...spelling), spellInDigits(body));
+  const text = SPELLING.reduce((said, spelling) => said.replace(...spelling), body);
   const words = withoutCourtesy(wordsOf(text).join(' ')).split(' ');
   const named = { NUMBER: [], AMOUNT: [], DEALER: [], CAR: [] };
   const outline = [];

@@ -11,7 +11,7 @@ function resolve(named, { offers, carCount, otherCars }) {
   const [number] = named.NUMBER;
   const isNamedCar = (car) => named.CAR.every((name) => fitsCar(name, car));
   const forCar = offers.filter(({ car }) => isNamedCar(car));
-  if (named.CAR.length && !forCar.length && !otherCars.some(isNamedCar)) return {};
+  if (named.CAR.length && !forCar.length && !otherCars.some(isNamedCar)) return null;
   const numbered = forCar.filter(({ offerNumber }) => !number || offerNumber === number);
   if (number && numbered.length === 0) return { unavailableOffer: number };
 
@@ -20,35 +20,38 @@ function resolve(named, { offers, carCount, otherCars }) {
       named.AMOUNT.every((amount) => amounts.includes(amount)) &&
       named.DEALER.every((name) => fitsDealership(name, dealershipName)),
   );
-  if (fitting.length === 0) return {};
+  if (fitting.length === 0) return null;
 
   const countListings = (some) => new Set(some.map(({ listingId }) => listingId)).size;
   const hasOneCar = carCount <= 1 && countListings(offers) === 1;
   const namesOneCar =
     named.CAR.length > 0 && countListings(forCar) === 1 && !otherCars.some(isNamedCar);
   const namesOneAmount = named.AMOUNT.length > 0 && countListings(fitting) === 1;
-  if (!hasOneCar && !namesOneCar && !namesOneAmount) return { needsCar: true };
+  if (!hasOneCar && !namesOneCar && !namesOneAmount)
+    return { needsCar: true, offerNumber: number ?? null };
 
   const [{ listingId, offerNumber }, rival] = fitting;
-  return rival ? {} : { choice: { listingId, offerNumber } };
+  return rival ? null : { choice: { listingId, offerNumber } };
 }
 
-/** One of `{ choice }`, `{ unavailableOffer }` and `{ needsCar }`, or `{}` if nothing is chosen. */
-export function readChoice(body, { question, offers, carCount, otherCars }) {
+/** One of `{ choice }`, `{ unavailableOffer }` and `{ needsCar, offerNumber }`, or null if nothing is chosen. */
+export function readChoice(body, { question, offers, carCount, otherCars, isAsking }) {
   const isAsked = question === 'offer';
-  if (!isAsked && offers.length === 0) return {};
-  if (body.length > LONGEST_CHOICE || !PLAIN_CHARACTERS.test(body)) return {};
+  if (!isAsked && offers.length === 0) return null;
+  if (body.length > LONGEST_CHOICE || !PLAIN_CHARACTERS.test(body)) return null;
 
   const { outline, named } = outlineOf(body, {
     dealershipNames: offers.map(({ dealershipName }) => dealershipName),
     cars: [...offers.map(({ car }) => car), ...otherCars],
   });
   const wording = matchChoice(outline);
-  if (!wording) return {};
+  if (!wording) return null;
 
   const namesDetail = named.AMOUNT.length + named.DEALER.length > 0;
+  // While we are asking about another car, "I'll take 19000" is its price.
+  if (isAsking && !wording.namesOffer && !named.CAR.length && !named.DEALER.length) return null;
   const isChoice = named.NUMBER.length
     ? isAsked || wording.accepts || wording.namesOffer
     : wording.accepts && namesDetail;
-  return isChoice ? resolve(named, { offers, carCount, otherCars }) : {};
+  return isChoice ? resolve(named, { offers, carCount, otherCars }) : null;
 }

@@ -1,105 +1,239 @@
-// Reads the suburb: the answer when it was asked for, or else a plain "I live in Geelong".
-import { wordsOf } from '../clauses.js';
-import {
-  capitalise,
-  isCapitalised,
-  isGivenName,
-  isUnfamiliar,
-  nameWordsOf,
-} from '../properNouns.js';
-import { statesIn } from '../words/stateWords.js';
-import { anyOf, containing, exactly, wordSet } from '../words/wordList.js';
-import { isDoubted, isNegated, onlyValue } from './doubt.js';
-import { isSmallTalk, withoutOpener, withoutThanks } from './smallTalk.js';
+// Reads the suburb, which sellers give before, after or without their name.
+import { placeMisspeltAs, placesNamed } from '../../places.js';
+import { spellingKey } from '../../typed.js';
+import { phrase, wordSet } from '../phrases.js';
+import { isEveryday } from '../words/everydayWords.js';
+import { GIVEN_NAMES, SURNAMES } from '../words/names.js';
+import { canStartName, capitalise, isUnfamiliar } from './name.js';
+import { statesIn } from './state.js';
 
-const LONGEST_SUBURB_WORDS = 4;
-const SAYS_HOME = new RegExp(
-  `${anyOf(`(?:^|\\bi |\\bwe )live in, \\b(?:located|based|garaged) (?:in|at), \\bsuburb(?: is|:)?`)} (.+)`,
-  'i',
+const LONGEST_PLACE_WORDS = 6;
+const MOST_WORDS_SEARCHED = 40;
+const CAPITALS = wordSet(
+  'sydney melbourne melb brisbane brissy brissie perth adelaide hobart darwin canberra',
 );
-const SAYS_WHERE = new RegExp(
-  `\\b${anyOf(`i'?m, i am, we'?re, we are, car'?s, car is`)} (?:out |up |down |over )?(?:in|from) (.+)`,
-  'i',
+const PREFIXES = wordSet(
+  'north south east west upper lower mount mt port point lake western northern gold central',
 );
-const LEADS_AN_ANSWER =
-  /^(?:(?:it'?s|it is|i'?m|we'?re|car is|car'?s) )?(?:(?:out |up |down |over )?(?:in|at|from) )?/i;
-const NAME_THEN_PLACE = /^(?:(?:it'?s|this is|i'?m) )?(\w+)(?: \w+)? (?:from|in) (.+)/i;
-const STREET =
-  /^(?:unit )?\d.* (?:st|street|rd|road|ave|avenue|dr|drive|ct|court|cres|crescent|pl|place|way|pde|parade|lane|close|hwy)\b ?/i;
-const ENDS_IN_A_STREET = / (?:st|street|rd|road|ave|avenue|crescent|hwy)$/;
-const AWAY = containing(
-  'back, until, till, holidays?, away, visiting, this week, at the moment, atm, for work',
-);
-// Everyday words that are also parts of place names, as in The Gap, Mt Isa and Safety Bay.
-const PLACE_WORDS = wordSet(`
-  the st mt pt nth sth new old top long white black blue red grey silver town city centre junction
-  why mile happy airport liberty of little high main green golden waters banks wells hope rest`);
-const EVERYDAY_TOWNS = exactly('sale, the (?:gap|entrance|rocks|oaks)');
-const TOO_WIDE = exactly(`
-  (?:the )?(?:north|south|east|west|bush|coast|hills|sticks|outback)(?:ern| side|side)?,
-  (?:north|south|east|west)ern (?:suburbs|sydney|melbourne), the \\w+s of \\w+`);
-const NO_SUBURB_UNASKED = exactly(`
-  sydney, melbourne, melb, brisbane, brissy, perth, adelaide, canberra, hobart, darwin, tassie, oz,
-  bali, nz, new zealand, europe, asia, london, japan, china, india, thailand, america, fiji,
-  singapore, vietnam, canada, (?:the )?(?:uk|usa|us)`);
+const SUFFIXES =
+  wordSet(`north south east west heights park lakes waters coast hills hill rise central
+  beach downs gardens grove springs vale valley creek bay ridge plains village fields views`);
 
-/** The suburb in "Geelong VIC 3220 thanks", as typed words, or null. */
-function placeIn(text) {
-  const typed = nameWordsOf(
-    withoutThanks(text)
-      .replace(/ (?:near|area)\b.*/i, '')
-      .replace(/^\d{4} | \d{4}(?=$| [a-z]{2,3}$)/i, ''),
-  );
-  const state = statesIn(typed.map((word) => wordsOf(word).join(''))).find(
-    ({ end }) => end === typed.length,
-  );
-  const place = typed.slice(0, state?.start);
-  const plain = place.join(' ').toLowerCase();
-  const isPlace =
-    place.length <= LONGEST_SUBURB_WORDS &&
-    place.some(isUnfamiliar) &&
-    place.every((word) => isUnfamiliar(word) || PLACE_WORDS.has(word.toLowerCase())) &&
-    !TOO_WIDE.test(plain) &&
-    !ENDS_IN_A_STREET.test(plain);
-  return isPlace || EVERYDAY_TOWNS.test(plain) ? place : null;
+const LEAD_IN = phrase(
+  'words that lead up to a place',
+  `(?:in|from|frm|at|near|of|out|around|located|based|live|living|suburb|suburbs|town|location|area)(?: is| its| should be| to)?(?: actually)?(?: the| sunny)?$`,
+  ['im in', 'suburb is'],
+);
+const SAYS_WHERE = phrase(
+  'words that say, unasked, where the car or its seller is',
+  `(?:im|i am|we are|were|live|living|lives|located|based|its|cars|car is|it is|kept|garaged|parked|pick ?up)(?: out| up| down| over| here| now| actually)? (?:in|at|from), located, location(?: is)?, (?<label>suburb(?: is| should be)?(?: actually)?), ^(?:from|in)`,
+  ['car is in', 'suburb is'],
+);
+const NAME_LABEL = phrase(
+  'a label that makes the next word a name',
+  `(?:name|names|name is|im|i am|this is|mr|mrs|ms)$`,
+  ['my name is'],
+);
+
+/** A place's span, lengthened by the state and postcode that follow it. */
+function withStateAndPostcode(message, span, states) {
+  const within = {};
+  let { to } = span;
+  for (let step = 0; step < 3; step += 1) {
+    const state = states.find(({ from }) => from === to);
+    if (state) [within.state, to] = [state.code, state.to];
+    else if (message.isOpen(to) && /^\d{4}$/.test(message.plainAt(to)))
+      [within.postcode, to] = [message.plainAt(to), to + 1];
+    else if (message.isOpen(to) && CAPITALS.has(message.plainAt(to))) to += 1;
+  }
+  return { within, to };
 }
 
-function statedIn({ text }, isAsked, isAway) {
-  const said = withoutOpener(text);
-  const home = SAYS_HOME.exec(said);
-  const introduction = NAME_THEN_PLACE.exec(said);
-  const where =
-    SAYS_WHERE.exec(said)?.[1] ?? (introduction && isGivenName(introduction[1]) && introduction[2]);
-  const place = (home || where) && placeIn(home?.[1] ?? where);
-  if (!place || (isAway && !home)) return null;
-  if (isAsked) return place;
-  // Unasked, only capitals tell "I'm in Orange" from "I'm in strife".
-  const isProper = home || place.every(isCapitalised);
-  return isProper && !NO_SUBURB_UNASKED.test(place.join(' ').toLowerCase()) ? place : null;
+function candidateOf(message, span, states) {
+  const typed = message.plainOf(span);
+  const all = placesNamed(typed);
+  const isPart =
+    (message.continues(span.to) && SUFFIXES.has(message.plainAt(span.to))) ||
+    (message.continues(span.from) && PREFIXES.has(message.plainAt(span.from - 1)));
+  if (!all.length || isPart) return null;
+  const { within, to } = withStateAndPostcode(message, span, states);
+  const inState = all.filter(({ state }) => !within.state || state === within.state);
+  const atPostcode = inState.filter(({ postcode }) => postcode === within.postcode);
+  const places = atPostcode.length ? atPostcode : inState;
+  return places.length
+    ? { ...span, end: to, typed, places, isPinned: Boolean(within.state || atPostcode.length) }
+    : null;
 }
 
-/** A suburb given with no introduction: the first thing said, after any street address. */
-function bareSuburb(clauses) {
-  const [first, second] = clauses
-    .filter((clause) => !isSmallTalk(clause))
-    .map(({ text }) => withoutOpener(text).replace(STREET, ''))
+/** How likely it is that these words are the suburb, and not the seller's name or a plain word. */
+function scoreOf(message, candidate, { facts, wantsName }) {
+  const { from, to, end, typed, places, isPinned } = candidate;
+  const before = message.before(candidate, 4);
+  const isLedUpTo = LEAD_IN.isIn(before);
+  const isLast =
+    !message.continues(end) || /^(?:thanks|cheers|mate|ta|area)$/.test(message.plainAt(end));
+  const isWholeClause = !before && isLast;
+  const followsName = message.continues(from) && canStartName(message.plainAt(from - 1));
+  const home = places.find(({ state }) => state === facts.state);
+  const { population } = home ?? places[0];
+  const isWordy = message.wordsIn(candidate).every(({ plain }) => isEveryday(plain));
+  if (
+    isWordy &&
+    !isPinned &&
+    !isWholeClause &&
+    !(isLast && (isLedUpTo || followsName || /^its$/.test(before)))
+  )
+    return 0;
+  if (NAME_LABEL.isIn(before) && to - from === 1 && wantsName && !isPinned) return 0;
+
+  let score = 2 * (to - from) + from / 100;
+  if (isLedUpTo) score += 5;
+  if (isPinned) score += 5;
+  if (isWholeClause) score += 3;
+  if (isLast) score += 1;
+  if (home) score += 2;
+  if (population >= 1000) score += 1;
+  if (CAPITALS.has(typed)) score -= 2;
+  if (!wantsName || isLedUpTo) return score + 2;
+
+  const hasOtherName = message.words.some(
+    ({ plain, clause }, at) =>
+      clause !== message.words[from].clause &&
+      (GIVEN_NAMES.has(plain) || (at < from && isUnfamiliar(plain))),
+  );
+  if (GIVEN_NAMES.has(typed)) score -= hasOtherName ? 2 : 6;
+  else if (followsName && to - from === 1) {
+    // A word that is taken for a surname by mistake is put right when we ask for the suburb.
+    const followsFullName = message.continues(from - 1) && canStartName(message.plainAt(from - 2));
+    if (!followsFullName && (SURNAMES.has(typed) || population < 200)) score -= 3;
+  }
+  return score;
+}
+
+const LIKELY = 4;
+
+function found(message, span, value, places, { facts }, isKnown = true) {
+  message.claim({ from: span.from, to: span.end ?? span.to }, 'place');
+  const near = places.length > 1 ? places.filter(({ state }) => state === facts.state) : places;
+  const finding = {
+    name: 'suburb',
+    value,
+    span,
+    place: near.length === 1 ? near[0] : null,
+    isKnown,
+  };
+  const [, name] = /^(.+) (?=\S)/.exec(facts.name ?? '') ?? [];
+  const wasSurname =
+    name && spellingKey(facts.name.slice(name.length)) === message.plainOf(span, '');
+  return wasSurname && !facts.suburb ? [finding, { name: 'name', value: name, span }] : [finding];
+}
+
+const foundListed = (message, candidate, scene) => {
+  const home = candidate.places.find(({ state }) => state === scene.facts.state);
+  return found(message, candidate, (home ?? candidate.places[0]).name, candidate.places, scene);
+};
+
+const candidatesAt = (message, at, states) =>
+  message
+    .spansFrom(at, LONGEST_PLACE_WORDS)
+    .map((span) => candidateOf(message, span, states))
     .filter(Boolean);
-  return first && !/^or /i.test(second ?? '') ? placeIn(first.replace(LEADS_AN_ANSWER, '')) : null;
+
+/** The listed place that answers our question. It is read first, since it may hold any word at all. */
+export function readAskedSuburb(message, scene) {
+  const { asked, wrong, facts, mayCorrect } = scene;
+  if (!scene.expects('suburb') || (wrong.length && !wrong.includes('suburb'))) return [];
+  const wantsName = scene.expects('name') && !wrong.includes('suburb');
+  const needsOnlyName = asked.includes('name') && facts.suburb && !mayCorrect;
+  const states = statesIn(message);
+  const [best] = message.words
+    .slice(0, MOST_WORDS_SEARCHED)
+    .flatMap((_, at) => candidatesAt(message, at, states))
+    .filter((each) => !states.some(({ from, to }) => from <= each.from && to >= each.to))
+    .filter(
+      (each) =>
+        !needsOnlyName ||
+        spellingKey(each.typed) === spellingKey(facts.suburb) ||
+        LEAD_IN.isIn(message.before(each, 4)),
+    )
+    .map((each) => ({ ...each, score: scoreOf(message, each, { facts, wantsName }) }))
+    .sort((one, other) => other.score - one.score);
+  return best?.score >= LIKELY ? foundListed(message, best, scene) : [];
 }
 
-/** The suburb, capitalised, without its state or postcode. */
-export function readSuburb(clauses, question) {
-  const isAsked = question === 'suburb';
-  const isAway = clauses.some(({ plain }) => AWAY.test(plain));
-  const sure = clauses.filter(
-    (clause, index) =>
-      !clause.isQuestion && !isNegated(clause.plain) && !isDoubted(clauses, index, 'suburb'),
+function unlistedAt(message, from, states, scene) {
+  const isPlaceWord = (plain) =>
+    isUnfamiliar(plain) ||
+    PREFIXES.has(plain) ||
+    SUFFIXES.has(plain) ||
+    (SURNAMES.has(plain) && plain.length > 3) ||
+    CAPITALS.has(plain);
+  const span = message
+    .spansFrom(from, 4)
+    .find((each) => message.wordsIn(each).every(({ plain }) => isPlaceWord(plain)));
+  if (
+    !span ||
+    (message.wordsIn(span).every(({ plain }) => isEveryday(plain)) && span.to - span.from === 1)
+  )
+    return [];
+  const { within, to } = withStateAndPostcode(message, span, states);
+  if (message.continues(to) && !/^(?:and|near|area|its|in|im)$/.test(message.plainAt(to)))
+    return [];
+  const meant = placeMisspeltAs(message.plainOf(span), within.state ?? scene.facts.state);
+  const value = meant?.name ?? capitalise(message.typedOf(span));
+  return found(message, { ...span, end: to }, value, meant ? [meant] : [], scene, false);
+}
+
+/** A place that was offered unasked, or one that answers our question but is not in the table. */
+export function readOtherSuburb(message, scene, hasName) {
+  const { facts, question, mayCorrect } = scene;
+  const states = statesIn(message);
+  const isAsked = scene.asked.includes('suburb') || scene.wrong.includes('suburb');
+  const afterName = message.words.flatMap(({ role }, at) =>
+    role === 'name' && /^(?:from|in|at)$/.test(message.plainAt(at + 1))
+      ? [{ to: at + 2, groups: {} }]
+      : [],
   );
-  const places = sure.map((clause) => statedIn(clause, isAsked, isAway)).filter(Boolean);
-  const bare =
-    isAsked &&
-    !isAway &&
-    (sure[0] === clauses[0] || /^not \S+$/.test(clauses[0].plain)) &&
-    bareSuburb(sure);
-  return onlyValue([...places, ...(bare ? [bare] : [])].map(capitalise));
+  for (const lead of [...afterName, ...message.find(SAYS_WHERE)].slice(0, 4)) {
+    if (facts.suburb && !mayCorrect && !lead.groups.label && !isAsked) continue;
+    const [listed] = candidatesAt(message, lead.to, states);
+    const isClear =
+      listed &&
+      (!message.continues(listed.end) ||
+        (!isEveryday(listed.typed) &&
+          !/^(?:for|until|till?|this|at|on)$/.test(message.plainAt(listed.end))));
+    if (isClear && CAPITALS.has(listed.typed) && !isAsked) message.claim(listed, 'smallTalk');
+    else if (isClear) return foundListed(message, listed, scene);
+    const unlisted =
+      isAsked || lead.groups.label ? unlistedAt(message, lead.to, states, scene) : [];
+    if (unlisted.length) return unlisted;
+  }
+
+  for (const piece of message.pieces().slice(0, 8)) {
+    let at = piece.from;
+    while (
+      at < piece.to - 1 &&
+      /^(?:and|its|it|is|the|but|actually|just|near)$/.test(message.plainAt(at))
+    )
+      at += 1;
+    const [listed] = question === 'confirm' || hasName ? candidatesAt(message, at, states) : [];
+    const isWhole =
+      listed?.end >= piece.to && !isEveryday(listed.typed) && !CAPITALS.has(listed.typed);
+    if (isWhole && (mayCorrect || !facts.suburb)) return foundListed(message, listed, scene);
+    const isLeftOver = isAsked && (hasName || !scene.asked.includes('name'));
+    const unlisted = isLeftOver ? unlistedAt(message, at, states, scene) : [];
+    if (unlisted.length) return unlisted;
+  }
+  return [];
+}
+
+const LOCALE = phrase(
+  'the district or postcode that follows a suburb',
+  `(?:near|in|outside(?: of)?|(?:just )?(?:north|south|east|west|out) of|on the) (?!the )[a-z]{3,20}(?: coast| peninsula)?$, (?:post ?code (?:is )?)?\\d{4}$, ^(?:${[...CAPITALS].join('|')})$, (?:suburb|area|name)(?: is)?$`,
+  ['near Geelong', 'postcode 3199'],
+);
+
+export function takeLocale(message) {
+  message.take(LOCALE, 'place');
+  for (const span of statesIn(message)) message.claim(span, 'place');
 }

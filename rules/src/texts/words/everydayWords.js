@@ -1,63 +1,134 @@
-// Everyday words, which are never taken for a name, a suburb or part of a plate.
-// Words that are also common names (Will, Mark, Sue, Young) are left out on purpose.
-import { wordSet } from './wordList.js';
+// Everyday words. None is taken for a name, a suburb or a plate without good cause.
+import { wordSet } from '../phrases.js';
 
-const EVERYDAY = wordSet(`
-  a aah about above abroad absolutely accept actually add address advance advice affirmative after
-  afternoon again ago agree ah ahead ahh airport all almost alone along already alright also
-  always am amazing an and anon anonymous another answer any anybody anyhow anymore anyone
-  anything anyway anywhere apologies app appointment appreciate approx are area arent around arvo
-  as asap ask asleep at atm attach aunt australia auto available awake away awesome back bad bank
-  basically be beauty because bed been before behind believe below best better between big bin bit
-  bloke bloody boss bot both bother bought boyfriend brb breakfast bring bro broke broken brother
-  bruh btw bud buddy bugger business busy but buy buyer by bye call came can cancel canceled
-  cancelled cannot cant car care carpark cash cbd centre certainly champ change charge chat cheap
-  check cheers chief church city clarify class clean close come company condition confidential
-  confirm confuse confused contact cool copy correct cos cost could couldnt country course cousin
-  crap ctp current currently customer cuz dad damn darl darling daughter day deal dealer
-  dealership dear debt deceased decide decline definitely dentist depend detail did didnt
-  different dinner disclose do doctor does doesnt done dont down drive driver driveway dude due
-  dunno each early easy eh either else email end engine enough er estate etc even evening ever
-  every everyone everything everywhere ex exactly excellent excuse expire explain faded fair
-  family fantastic far fast father fee feel few ffs finance find fine finish firm first fit fix folks
-  for forget forgot free fri friday friend from fuck full fully fun fyi garage gday get girlfriend
-  give go goes gone gonna good goodbye got gotcha gotta great guess guy gym ha had haha hahaha
-  half hang happy hard has hasnt have havent he heaps hear hell hello help her here hers hes hey
-  hi high him his hiya hm hmm hmmm hola hold holiday home honestly hope hospital hour house how
-  however hubby huh human hungry hurry husband i id idea identify idk if ignore ill im important
-  in include indeed info information inner inside instead insurance interest interstate into
-  invalid irrelevant is isnt issue it itll its ive jk job joke just k keen keep key kid kidding
-  kind kinda kk km kms know kool lapsed last late later leave left legend legit less let like list
-  listen live lmao local locate location lol look lost lot love lovely low lunch luv made mail
-  make man manual many mate matter maybe me mean mechanic meet meh mention message metro middle
-  might mile min mind mine minute missing missus mistake mobile moment mon monday money month more
-  morning most mother move msg much mum must my myself na nah name near nearby nearly necessary
-  need neg negative negotiable neighbour neither never nevermind new next nice night no nobody
-  none nope normal nosy not note nothing now nowhere np number nunya nup nvm obviously odo
-  odometer of off offer office oh oi ok okay oke okey okie old omg omw on once one online only ono
-  oops open option or order original other our out outer outside over overseas owe own owner paid
-  pal paper pardon parent partner pass pay pending people per perfect perhaps person personal
-  personalised phone photo pic pick picture place plain plate please pls plus plz pm possible
-  possibly postcode prefer pretty price privacy private privately prob probably problem promise
-  provide put question quick quickly quite quote random rather read ready real really reason
-  receive reckon refuse reg regardless regards regional register registration rego reject remember
-  remote remove renew repair repeat reply reveal right righto ring robot rubbish rude run rural
-  rush rwc safe said sale same sat saturday saw say scam school sec second secret see seem sell seller
-  send sent seriously service shall share she shed shes shit shop shortly should show shower sick
-  side since sir sister skip so sold some somebody someone something sometime somewhere son soon
-  sorry sort sound spam speak spell standard start state stay still stolen stop storage stranger
-  strife stuff suburb such suit sunday suppose sure surname sweet ta take talk tba tbc tbh team
-  tell tentatively test text than thank thankyou thanx that thats the their them then there theres
-  these they theyre thing think this tho those though thought through thursday thx til till time
-  tired to today toilet told tomorrow tonight too top total totally touch town trade traffic
-  transit travel trouble true trust try ttyl tuesday two txt ty type u ugh uh um umm uncle
-  undecided under understand unfortunately uni unknown unless unreadable unregistered unsure until
-  up update upstairs ur urgent urgently us use usually valid value various very via vin wait wanna
-  want was wasnt way we wednesday week weekend weird welcome well went were weve what whatever
-  whats whatsapp when whenever where wheres wherever whether which while who whoever whole whoops
-  whos whose why wife with withheld without wonderful wont work workshop worries worry worth would
-  wouldnt wow write wrong wtf x xx xxx ya yah yas yay yea yeah year yeh yep yes yesterday yet yo
-  you youll your youre yours yup
+/** A clause of these alone says nothing that anybody must act on. */
+const GLUE = wordSet(`
+  a about actually after again ah all along already alright also am an and anyway anyways
+  apologies approx are around as at atm aw awesome back be beaut beauty been being bit both
+  brilliant but bye can cool copy course currently day do does done easy eh else enough even
+  exactly excellent fab fair fantastic fine for from get go goes going good goodo got gotcha great
+  guess guys ha had has have he her here heres him his honestly how i id if ill im in indeed is it
+  itll its ive just k kk know let lets like look looks lot love lovely me much my nice night noted
+  now of off oh ok okay okey okie on one ones oops or otherwise our out perfect pretty quite r
+  really reckon right righto righty ripper roger say see she shes should so some soon sorry sorted
+  sounds soz sry still such super sure sweet than that thats the their them then there theres
+  these they thing things think this tho those though to today too u understood up ur us very was
+  way we weekend welcome well were weve what whoops will with wonderful would wow ya yay yeah yep
+  yes you your youre yours
+`);
+
+/** With these, sellers frame an answer, praise the car and say why it is going. */
+const CAR_TALK = wordSet(`
+  able absolutely ac accessories actual ad advertise afternoon age ago aim aiming air aircon alloy
+  alloys almost always amazing android any anymore anything apple approximately apr april arb asap
+  ask askin asking attached aug august average awning baby ballpark bang bar barely bars based
+  basically battery bay beast beautiful beautifully because before believe belt best better
+  between big bigger bike bloody bluetooth boat body book books boot bottom bought bout brakes
+  brand bucks built bull bullbar buy buying camera camping canopy car caravan care cared careful
+  carplay carport cars carsales cash change changed chasing chassis cheap cheaper check checked
+  city clean cleaned clicked clock close clutch come comes comfortable comfy coming commute
+  company con cond condition control cos cost could country couple cover coz cruise current cuz
+  daily dash dashcam deal dealer dealers dealership dec december decent detailed details dirty
+  dollars door doors dot downsize downsizing drawers dream drive driven driver drives driveway
+  driving dual due during dusty economical electric engine especially etc ev ever every everything
+  exact excuse extra extras factory family fast feb february few figure finally find firm first
+  fit fitted five flexible folks four freeway fresh fridge front fuel full fully fun fussy garage
+  garaged gem genuine gets getting girl give glovebox gone gps grand grew growing gumtree guy half
+  handy happy hardly hate heaps heated help hey high highway history hit home hope hopefully
+  hoping house ideal ideally immaculate inc included includes including info inside interested
+  interior interstate into ish jan january job jul july jun june keen kept key keys kids
+  kilometers kilometres kind kit klms km kms ks last lately latest least leather less lift light
+  lights line list listed little live lives located log logbook logbooks long looked looking lots
+  loved low lowest made mags main mainly maintained make mar march mark market marketplace mats
+  may maybe mechanic mechanically mid mileage mind mine minimum mint model moment month months
+  more morning most mostly motor move moved moving nav near nearest nearly neat neg negotiable
+  negotiate negotiation new newer next nick normal nov november obo obviously oct october odd odo
+  odometer offer offered offers offload oil old older online only ono open original other outside
+  over overall overseas owned package paid paint papers parked parts people per petrol photo
+  photos pic pick pics picture pictures pink place plate plates plenty plus possible power precise
+  price priced pristine prob probably proud put quick quickly quiet quote quoted quotes rack racks
+  rain raining rather read reading reads ready real rear reason reasonable receipts recent
+  recently red redbook reg regd region register registered registration rego regular regularly
+  reliable relocating replaced retired retiring reverse reversing rid rims road roadworthy roof
+  room rough roughly round run runner running runs rwc sad safety said sale same sat says school
+  screen seat seater seats second seeing sell sellin selling send sensible sensors sent sep sept
+  september service serviced services servicing set settle seven shape shed shops short shots
+  showing shows side similar since sit sits sitting six slip small smaller smooth snorkel solid
+  something somewhere sound space spare speedo spent spotless start starting state stereo stock
+  strong stuff sunroof system take taken tank tech ten thereabouts thinking thought three through
+  ticked tidy time times timing tint tinted tires tonneau took top total touch tow towbar town
+  trade tradie travel travelled travelling tray treated trip trips try trying tub two type tyres
+  under undercover upgrade upgraded upgrading use used using usual ute value valued van vehicle
+  vicinity view vin wanna want wanted wanting wants warranty wash washed week weekends weeks went
+  wheel wheels when where which while whole wiggle willing winch windows within work works worth
+  year years yesterday yet yr yrs
+`);
+
+const OTHERS = wordSet(`
+  aah above abroad accept ache add address adult advance advice affirmative against agent agree
+  ahead ahem ahh aint airport alive allow alone angry annoy anon anonymous another answer anybody
+  anyhow anyone anywhere apart apartment app appointment appreciate area arent argh argue arrive
+  arvo ashamed asleep assume attach attention aunt australia auto available avoid awake away awful
+  aye bad bag bah bank bargain bath beach bear beat bed beer begin behind below bet bin birthday
+  blah blame block bloke blood board bored borrow boss bot bother bottle box boy boyfriend brb
+  break breakfast breath bright bring bro broke broken brother bruh btw bud buddy bugger build bus
+  business busy butt button buyer by cafe call called calm came cancel canceled cancelled cannot
+  cant card carpark carry case cat catch cause cbd centre certain certainly champ chance charge
+  chase chat cheat cheers chief child choice choose church claim clarify class clear clever click
+  client clue coffee cold collect color colour comment complain complete computer concern
+  confidential confirm confuse confused consider contact continue cook correct couldnt count court
+  cousin crap crash crazy crikey cross cry ctp customer cut dad damage damn danger dark darl
+  darling dat data date daughter dead dear death debt deceased decide decline definitely deliver
+  dentist depend deposit describe detail did didnt die diesel different difficult dinner dis
+  disclose discuss divorce doctor dodgy doesnt dog dollar dont double doubt down draw dress drink
+  drop drunk dry dude dumb dunno each early east eastern eat edit eek effort eight either email
+  empty end enjoy enter entire er error estate evening event everyone everywhere ex example except
+  expect expensive expire explain eye face fact faded fail fake fall false far fat father fault
+  favour fee feed feel ffs fight file fill final finance finish fire firstname fish fix flat floor
+  fly follow food fool foot force forget forgot form forward freak free fri friday friend fuck
+  fucking fullname funeral funny further future fyi game garden gas gday geez general gift gimme
+  girlfriend glad god gonna goodbye gosh gotta grab ground group grow gym hadnt haha hahaha hand
+  handle hang happen hard hasnt havent havnt head health hear heard heart heavy hehe held hell
+  hello hers hes hi hide hire hiya hm hmm hmmm hola hold holiday honest horrible hospital hot hour
+  however hows hubby huge huh human hundred hungry hurry hurt husband idea identify idiot idk
+  ignore imagine important include information injury inner inspect inspection instant instead
+  insurance interest internet invalid irrelevant isnt issue jeez jk join joke jump keep kid
+  kidding kill kinda kiss kitchen knew knock kool lady land language lapsed large late later laugh
+  law lawyer lazy lead learn lease leave left legend legit lemme lend lesson letter level licence
+  license lie life link listen living lmao load loan local locate location lock lol loose lose
+  lost loud luck lunch luv mad mail major man manual many marry mate matter meal mean meant meet
+  meeting meh member mention mess message met metro middle might mile million min minor minute
+  miss missing missus mistake mix mm mmm mo mobile mon monday money mood moron mother mouth movie
+  msg mum music must myself na nah name named nan nanna nasty naw nearby necessary need negative
+  neighbour neither never nevermind nickname nine no nobody noise none noon nope nor north
+  northern nosy not note nothing notice nowhere np number nunya nup nuts nvm office oi oke oki
+  okies okk omg omw once oof ooh option order ouch outer owe own owner page pain pair pal paper
+  pardon parent park part partner party pass past pay payment peace pending perhaps person
+  personal personalised pet pfft phone piece piss plain plan play please pls plz pm point police
+  poor pop possibly post postcode prefer prepare present press previous print privacy private
+  privately problem process promise proof proper provide public pull purchase push question race
+  radio raise random rate reach receive reception record refuse regardless regards regional regret
+  reject relax remember remote remove renew rent repair repeat reply report request require rest
+  result return reveal ride ring rip risk robot rubbish rude rule rural rush safe sake saturday
+  save saw scam scared score search sec secret seem seller sense serious seriously several shall
+  shame share shift shit shop shortly shot shouldnt show shower shut sick sigh sign signal silly
+  simple single sir sister site size skip sleep slow smart smell smoke social sold somebody
+  somehow someone sometime son sooner sort south southern spam speak special spell spelled
+  spelling spelt spend spoke stand standard stay step stick stole stolen stop storage store story
+  straight strange stranger street stress strewth strife stuck study stupid suburb suburbs suck
+  suggest suit summer sunday supply support suppose surname surprise swap switch ta table talk
+  taught tax tba tbc tbh tea teach team tell tentatively term terrible test text thank thanks
+  thankyou thanx theyre thief thousand throw thursday thx tick ticket tight til till tiny tired
+  title toilet told tomorrow tomoz tonight tonite tool totally tough track traffic train transfer
+  transit trouble truck true trust truth ttyl tuesday turn tv twice txt ty typo ugh ugly uh um umm
+  unable uncle undecided understand unfortunately unhappy uni unit unknown unless unreadable
+  unregistered unsure until update upset upstairs urgent urgently useless usually vague valid
+  various via visit voice wait wake walk wall warm warn wasnt waste wat watch water wear weather
+  wedding wednesday weird wen wer werent west western wet whatever whats whatsapp whenever wheres
+  wherever whether who whoa whoever whos whose why whys wide widow wife win window wish withheld
+  without woah woke woman women wonder wont woops word workshop worries worry worse worst wot
+  wouldnt write wrong wrote wtf x xx xxx yah yard yas yea yeh yell yer yikes yo youll yous youse
+  yup zero
 `);
 
 // Endings that make an English word, and that names and places rarely have.
@@ -65,12 +136,16 @@ const DERIVED = /.{3}(?:able|ible|ful|ness|ously|ately|ally|ently|antly|tion|men
 const ENDINGS = ['s', 'ed', 'ing'];
 const SHORTEST_STEM = 3;
 
+export const isGlue = (word) => GLUE.has(word);
+export const isCarTalk = (word) => CAR_TALK.has(word);
+const isListed = (word) => isGlue(word) || isCarTalk(word) || OTHERS.has(word);
+
 /** Whether a lower-case word is an everyday one, in any of its plain forms. */
 export function isEveryday(word) {
-  if (EVERYDAY.has(word) || DERIVED.test(word)) return true;
+  if (isListed(word) || DERIVED.test(word)) return true;
   return ENDINGS.some((ending) => {
     const stem = word.slice(0, -ending.length);
     if (!word.endsWith(ending) || stem.length < SHORTEST_STEM) return false;
-    return [stem, `${stem}e`, stem.replace(/(.)\1$/, '$1')].some((form) => EVERYDAY.has(form));
+    return [stem, `${stem}e`, stem.replace(/(.)\1$/, '$1')].some(isListed);
   });
 }

@@ -1,3 +1,4 @@
+/* eslint-disable regexp/no-super-linear-backtracking */
 // Separates what a seller says from how they sign it.
 import { typedWordsOf, wordsOf } from './clauses.js';
 import { CONTACT } from './contactDetails.js';

@@ -1,5 +1,5 @@
 // The ways in which people write the states.
-import { STATE_CODES, STATES } from '../../states.js';
+import { STATE_CODES, STATES } from '../../../states.js';
 import { anyOf } from './wordList.js';
 
 const INFORMAL = {

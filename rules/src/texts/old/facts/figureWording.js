@@ -1,5 +1,5 @@
 // The wording that makes a figure the odometer reading or the asking price, or something else.
-import { AMOUNT, ODOMETER_KM } from '../../limits.js';
+import { AMOUNT, ODOMETER_KM } from '../../../limits.js';
 import { anyOf, containing, endingWith, startingWith, wordSet } from '../words/wordList.js';
 
 /** Words that may stand before either kind of figure without changing its meaning. */

@@ -1,5 +1,5 @@
 // Words that describe a car, and model names that could pass for a plate or a figure.
-import { BODY_TYPES, MAKES } from '../../vehicles.js';
+import { BODY_TYPES, MAKES } from '../../../vehicles.js';
 import { wordsOf } from '../clauses.js';
 import { exactly, wordSet } from './wordList.js';
 

@@ -1,0 +1,103 @@
+// Works out which facts a bare word or number can be: the answer to our question, or a correction.
+import { spellingKey } from '../typed.js';
+import { figureOf } from './facts/figures.js';
+import { anyOf, phrase } from './phrases.js';
+
+const VEHICLE = ['year', 'make', 'model', 'bodyType', 'variant', 'transmission', 'fuel', 'colour'];
+const FACTS_ASKED = {
+  registration: ['registration', 'state'],
+  vehicle: VEHICLE,
+  condition: ['financeOwing', 'writtenOff', 'conditionNote'],
+  name: ['name', 'suburb'],
+};
+
+/** The facts that answer a question. */
+export function factsAskedBy(question) {
+  if (VEHICLE.includes(question)) return VEHICLE;
+  return FACTS_ASKED[question] ?? (question ? [question] : []);
+}
+
+const CORRECTS = phrase(
+  'a correction',
+  `sorry, soz, sry, sory, w?h?oo{1,3}ps(?:ie)?, (?:i )?(?:meant|ment|mean)(?: to (?:say|type|write|put))?, correction, typo, my (?:bad|mistake), (?:i )?(?:mistyped|misread|stuffed (?:that |it )?up),
+  make (?:that|it), scra(?:tch|p) that, (?:that )?should (?:be|say|read|have been|of been), (?:change|update|correct|fix) (?:that|it)(?: to)?, fat fingers?, auto ?correct, (?:i )?(?:missed|left (?:off|out)|forgot) an? (?:\\d|one|zero|digit|number)`,
+  ['oops I meant 19k', 'sorry, 185000', 'make that 19'],
+);
+const MAY_CORRECT = phrase(
+  'a word that may start a correction or an answer',
+  `actually, ^no(?= \\$?\\d| its|$), ^nah, wait, hang on, instead, on second thoughts?, just (?:checked|looked)`,
+  ['actually 19k'],
+);
+
+// prettier-ignore
+const FACT_WORDS = {
+  registration: 'rego|plates?|registration', state: 'state', year: 'year', model: 'model|make|car',
+  bodyType: 'body(?: type)?', odometerKm: 'kms?|ks|klms|kilomet(?:re|er)s|odo|odometer|mileage',
+  askingPrice: '(?:asking )?price|amount', vin: 'vin', name: 'name|surname', suburb: 'suburb|town|location',
+};
+const A_FACT = anyOf(
+  Object.entries(FACT_WORDS)
+    .map(([name, words]) => `(?<${name}>${words})`)
+    .join(', '),
+);
+const FACT_IS_WRONG = phrase(
+  'a fact that is called wrong',
+  `(?:(?<lead>wrong|incorrect|(?:change|fix|update|correct|misspelt|misspelled)(?: the| my)?) )?${A_FACT}(?<tail>s?(?: is| are| was| were| looks?)?(?: spelt| spelled| a bit| all)? (?:wrong|incorrect|off$|not (?:right|correct)|isnt (?:right|correct)|arent right|misspelt))?`,
+  ['the price is wrong', 'wrong year', 'change the suburb'],
+);
+const DENIAL = phrase(
+  'a denial of what follows',
+  `(?:not|isnt|instead of|rather than)(?: an?| in| the)?(?= \\S)`,
+  ['its Jon not John'],
+);
+
+const LONGEST_VALUE_WORDS = 4;
+
+/** Claims "not 85000" where that is what we hold, and gives the names of the facts so denied. */
+function takeDenied(message, facts) {
+  const isValue = (span, value) =>
+    typeof value === 'number'
+      ? figureOf(message.plainOf(span))?.value === value
+      : typeof value === 'string' && spellingKey(value) === message.plainOf(span, '');
+  return message
+    .find(DENIAL)
+    .slice(0, LONGEST_VALUE_WORDS)
+    .flatMap((denial) => {
+      for (const span of message.spansFrom(denial.to, LONGEST_VALUE_WORDS)) {
+        const name = Object.keys(facts).find((each) => isValue(span, facts[each]));
+        if (!name) continue;
+        message.claim({ from: denial.from, to: span.to }, 'correction');
+        return [name];
+      }
+      return [];
+    });
+}
+
+const takeCalledWrong = (message) =>
+  message
+    .find(FACT_IS_WRONG)
+    .filter(({ groups }) => groups.lead || groups.tail)
+    .map((span) => {
+      message.claim(span, 'correction');
+      return Object.keys(FACT_WORDS).find((name) => span.groups[name]);
+    });
+
+/**
+ * What the rest of the reader needs to know: the facts that were `asked` for, those called `wrong`,
+ * those that a correction would be `about`, and whether the text `corrects` or `mayCorrect`.
+ */
+export function readCorrection(message, { question, lastAnswered, facts, pending }) {
+  const hasStar = /(?:^|\s)\*[\w$]|\w\*(?:\s|$)/.test(message.source);
+  const hasCue = message.has(CORRECTS) || hasStar;
+  const isDoubtful = message.has(MAY_CORRECT);
+  const wrong = [...new Set([...takeDenied(message, facts), ...takeCalledWrong(message)])];
+  const corrects = hasCue || wrong.length > 0;
+  const mayCorrect = corrects || isDoubtful || question === 'confirm';
+  const asked = pending === 'staff' ? [] : factsAskedBy(pending ?? question);
+  const last = (corrects || isDoubtful) && question !== 'confirm' ? factsAskedBy(lastAnswered) : [];
+  const about = wrong.length ? wrong.flatMap(factsAskedBy) : last;
+  const expects = (name) => asked.includes(name) || about.includes(name);
+  return { asked, wrong, about, corrects, mayCorrect, expects };
+}
+
+export const takeCorrectionWords = (message) => message.take(CORRECTS, 'correction');

@@ -1,0 +1,203 @@
+// Reads what a seller says of money owing, a write-off, and damage or faults.
+import { MAX_NOTE_LENGTH } from '../../limits.js';
+import { anyOf, fewWords, phrase } from '../phrases.js';
+import { isHarmless } from '../smallTalk.js';
+
+const TOPICS = {
+  financeOwing: phrase(
+    'money owing',
+    `(?<!(?:home|house|student|need|get|getting|new) )(?:money |finance |loan )?(?:owe|owes|owed|owing|oweing|owin|owning|financed?|finace|finanace|fianance|loans?|debts?|lease|leased|novated|payout|repayments?|payments left|encumb[a-z]{3,7}|outstanding(?! condition)|money (?:on|against) it),
+    (?:still )?paying (?:it|her|the car|this) off, still paying, (?:left|still|more) to pay, (?:not|isnt|nearly|almost|half) (?:fully |quite |yet |all )?paid (?:it )?(?:off|out), (?:with|to) the bank, (?<=(?:\\d|k|grand) )(?:left|to go|remaining)(?! (?:hand|side|front|rear))`,
+    ['still owe 5k', 'under finance', 'paying it off'],
+  ),
+  writtenOff: phrase(
+    'a write-off',
+    `(?:(?:repairable|stat|statutory|economic|hail|insurance) )?(?:(?:written|writen|write|wrote|writ|right|ritten|wrtten) ?(?:it )?offs?|writeoffs?), wovr, wovi, totall?ed`,
+    ['repairable write-off', 'written off'],
+  ),
+  damage: phrase(
+    'damage or a fault',
+    `damaged?, damages, dents?, dented, dints?, dings?, dinged, scratch(?:es|ed|s)?(?! that), scrapes?, scraped, scuffs?, scuffed, chips, chipped, (?:stone )?chip, crack(?:s|ed)?, rust(?:y|ed|ing)?, hail, faults?, faulty,
+    accidents?, prangs?, pranged, bingles?, crash(?:es|ed)?, smash(?:ed)?, rear ended, leak(?:s|ing|y)?, broken, busted, blown, faded, fading, peeling, torn, ripped, rattles?, overheat(?:s|ing)?, flood(?:ed)?,
+    (?:engine|warning|airbag|abs) light, (?:doesnt|dont|does not|not|wont|isnt|stopped) (?:work|working|start|starting|run|running|open|close|lock|cold), (?:gutter|kerb|curb) rash, wear and tear, resprayed, (?:blows|burns|uses) (?:a bit of |some )?(?:smoke|oil),
+    needs? (?:a |an |some |new |a new |two |2 |4 ){0,2}(?:tyres?|tires?|brakes|clutch|battery|windscreen|regas|re gas|work|repairs?|respray|fixing|replacing|attention|tlc)`,
+    ['small dent', 'aircon doesnt work', 'needs new tyres'],
+  ),
+};
+// These are about the car only when we have asked about it.
+const VAGUE_FAULT = phrase(
+  'a fault in general words',
+  `issues?, problems?, probs, dramas?, marks?, wrong, wear, worn, tears?, rips?, stains?, noises?, noisy, repairs?, repaired, defects?, slips, slipping, sticks, playing up, plays up, stuffed, cactus, dodgy, dead, bald, missing, hit, sagging`,
+  ['no issues', 'a few marks'],
+);
+const CAR_PART = phrase(
+  'a part of a car',
+  `air ?con, ac, a c, battery, bonnet, boot, brakes?, bumper, bar, clutch, dash, doors?, engine, exhaust, gearbox, guard, (?:head|tail) ?lights?, lights?, mirror, motor, paint, panels?, radio, roof, seats?, sensors?, suspension, tailgate, transmission, tyres?, windows?, windscreen, wheels?, rims?, lining, locks?, key`,
+  ['rear window'],
+);
+const FILLS = anyOf(
+  `a, an, any, been, ever, had, has, have, got, in, on, it, its, is, was, under, the, of, major, real, known, other, mechanical, body, panel, big, serious, single, even, one, more, money, cent, thing, car, involved, that, really, current, outstanding`,
+);
+const DENIES = phrase(
+  'a denial before a fault',
+  `(?:no|not|never|nver|nil|zero|0|none|nothing|nothin|without|free (?:of|from)|clear of|dont|doesnt|hasnt|havent|isnt|wasnt|aint|neither|nor|no longer)(?: ${FILLS}){0,5}$`,
+  ['never been in an', 'not a', 'nothing'],
+);
+const DENIED_AFTER = phrase(
+  'a denial after a fault',
+  `^(?:free|(?:is |are )?(?:nothing|nil|none|zero|\\$?0)(?: on it)?$|(?:is |was |has been |all )?(?:clear|cleared|finished|done)$)`,
+  ['free', 'nothing on it'],
+);
+const PAID_OFF = phrase(
+  'a loan that has ended',
+  `(?<!(?:not|isnt|nearly|almost|half|be|being|get|insurance|once|when|until) (?:fully |quite |yet |all )?)(?:(?:fully |all )?(?:paid|payed) (?:it |that |her )?(?:off|out|in full|for$|cash)|fully paid), (?:own|owned|bought)(?: it)? outright, clear title, unencumbered, ppsr (?:is )?clear`,
+  ['all paid off', 'own it outright'],
+);
+const ALL_CLEAR = phrase(
+  'nothing to report',
+  `^(?:(?:yeah|yep|oh|um) )?(?:no{1,4}|n|nah{1,3}|na|nope|nup|negative|never|nil|none|nothing|nothin|nada|zilch|zip|neither)(?: (?:to|of|on|for|at|and|no|all|the|that|those|them|these|three|3|above|any|like|else|counts|report|declare|major|really|i know of|im aware of)){0,6}(?:$|(?= (?:its?|shes|car|just|only|but|apart|except|other)(?!\\S))),
+  (?:all|its|shes|is|everything|everythings|^)(?: ?(?:all |pretty |very |in )?(?:good|clear|fine|sweet|clean|perfect|mint|immaculate|great|excellent|spotless|pristine))(?: as)?(?: condition| cond| nick| order| shape)?, (?:as|like) new, not that i(?:m aware| know)(?: of)?, clean as a whistle, not at all`,
+  ['no to all three', 'nah all good', 'mint condition'],
+);
+const IN_DOUBT = phrase(
+  'doubt about what follows',
+  `(?:if|whether|might|may|maybe|possibly|could)${fewWords(4)}$`,
+  ['if it was ever'],
+);
+const IN_TURN = phrase(
+  'three answers in the order of our question',
+  `(?<financeOwing>yes|yep|yeah|no|nope)\\s(?:and )?(?<writtenOff>yes|yep|yeah|no|nope)\\s(?:and )?(?<damage>yes|yep|yeah|no|nope)(?:$|(?<=yes|yep|yeah))`,
+  ['yes, no and no'],
+);
+
+const MOST_MENTIONS = 16;
+const FLAGS = ['financeOwing', 'writtenOff'];
+const LISTS =
+  /^(?:(?:or|nor|and)(?: |$))?(?:(?:any|been|ever|other|major|had|an?|in)(?: |$)){0,3}$/;
+
+function mentionsIn(message, isAsked) {
+  const patterns = [...Object.entries(TOPICS), ...(isAsked ? [['damage', VAGUE_FAULT]] : [])];
+  return patterns
+    .flatMap(([topic, pattern]) => message.find(pattern).map((span) => ({ ...span, topic })))
+    .sort((one, other) => one.from - other.from)
+    .filter((span, index, all) => !index || span.from >= all[index - 1].to)
+    .slice(0, MOST_MENTIONS);
+}
+
+/** One "no" covers "finance, accidents or damage", but not the second half of "no finance, hail damage". */
+function isListedWith(message, mentions, index) {
+  const gapBefore = (at) => message.plainOf({ from: mentions[at - 1].to, to: mentions[at].from });
+  if (!LISTS.test(gapBefore(index))) return false;
+  const isOneThing =
+    mentions[index - 1].topic === mentions[index].topic &&
+    !message.startsClause(mentions[index].from);
+  if (isOneThing || /or\b/.test(gapBefore(index))) return true;
+  return (
+    index + 1 < mentions.length &&
+    LISTS.test(gapBefore(index + 1)) &&
+    (/or\b/.test(gapBefore(index + 1)) ||
+      (index + 2 < mentions.length && /^n?or\b/.test(gapBefore(index + 2))))
+  );
+}
+
+/** Sets `isSo` on each mention: true, false, or undefined where the seller is in doubt. */
+function judge(message, mentions) {
+  // "Finance: no, written off: no" puts each answer after its subject.
+  const answersAfter =
+    mentions.length > 0 &&
+    message.startsClause(mentions[0].from) &&
+    /^(?:no|nope|none|nil|never|yes)$/.test(message.plainAt(mentions[0].to)) &&
+    (mentions[1]?.from !== mentions[0].to + 1 ||
+      /^(?:no|nope|none|nil|never|yes)$/.test(message.plainAt(mentions.at(-1).to)));
+  mentions.forEach((mention, index) => {
+    const [before, after] = [message.before(mention), message.after(mention)];
+    const piece = message.pieceAround(mention);
+    const isUnsure =
+      IN_DOUBT.isIn(before) ||
+      [piece.from - 1, piece.to].some(
+        (at) =>
+          message.words[at]?.role === 'unsure' &&
+          message.words[at].clause === message.words[mention.from].clause,
+      );
+    const hasSum =
+      mention.topic === 'financeOwing' &&
+      /^owe/.test(mention.plain) &&
+      /^(?:about |around )?\$?[1-9]/.test(after);
+    const isDenied = answersAfter
+      ? /^(?:no|nope|none|nil|never)$/.test(message.plainAt(mention.to))
+      : DENIES.isIn(before) ||
+        DENIED_AFTER.isIn(after) ||
+        (mentions[index - 1]?.isSo === false && isListedWith(message, mentions, index));
+    mention.isSo =
+      isDenied && !hasSum ? false : isUnsure && mention.topic !== 'damage' ? undefined : true;
+    if (answersAfter && isDenied) mention.to += 1;
+  });
+}
+
+function claimDenial(message, mention) {
+  const words = message.before(mention).match(DENIES.regexp)?.[0].split(' ').length ?? 0;
+  const tail = message.after(mention).match(DENIED_AFTER.regexp)?.[0].split(' ').length ?? 0;
+  message.claim({ from: mention.from - words, to: mention.to + tail }, 'fact');
+}
+
+/** The seller's own words: each clause that reports something, and what they go on to say of it. */
+function takeNote(message, reported, scene, isAsked) {
+  const spans = [];
+  for (const piece of message.pieces()) {
+    const holds = reported.some(({ from }) => from >= piece.from && from < piece.to);
+    const isAboutPart =
+      isAsked && CAR_PART.isIn(message.plainOf(piece)) && !isHarmless(message, piece, scene);
+    const goesOn =
+      isAsked &&
+      spans.at(-1)?.to === piece.from &&
+      /^(?:but|it|its|was|been|all|from|about|around|only|just|nothing|fully|fixed|repaired|got|with|will|otherwise|not|hail|\$?\d\S{0,9})\b/.test(
+        message.plainOf(piece),
+      );
+    if (holds || isAboutPart || goesOn) spans.push(piece);
+  }
+  for (const span of spans) message.claim(span, 'fact');
+  const words = spans.map((span) =>
+    message.typedOf(span).replace(/^(?:(?:and|but|yes|yeah|yep|nah|no|nope|oh|also) ){1,3}/i, ''),
+  );
+  return spans.length
+    ? [{ name: 'conditionNote', value: words.join(', ').slice(0, MAX_NOTE_LENGTH), span: spans[0] }]
+    : [];
+}
+
+/** Findings of `financeOwing`, `writtenOff` and `conditionNote`, and whether all was `clear`. */
+export function readCondition(message, scene) {
+  const isAsked = scene.asked.includes('financeOwing');
+  const [inTurn] = isAsked ? message.take(IN_TURN, 'fact') : [];
+  const paidOff = message.take(PAID_OFF, 'fact');
+  const mentions = mentionsIn(message, isAsked || scene.about.includes('financeOwing'));
+  judge(message, mentions);
+  for (const mention of mentions) {
+    const isPast =
+      paidOff.length && mention.topic === 'financeOwing' && !/^ow|still/.test(mention.plain);
+    if (isPast) mention.isSo = false;
+    if (mention.isSo === false) claimDenial(message, mention);
+  }
+  const allClear = isAsked ? message.take(ALL_CLEAR, 'fact') : [];
+  const note = takeNote(
+    message,
+    mentions.filter(({ isSo }) => isSo),
+    scene,
+    isAsked,
+  );
+
+  const isYes = (name) => inTurn?.groups[name].startsWith('y');
+  const [span] = [inTurn, ...mentions, ...paidOff, ...allClear, note[0]?.span].filter(Boolean);
+  const isAnswered = isAsked && span && !(isYes('damage') && !note.length && !FLAGS.some(isYes));
+  const flags = FLAGS.flatMap((name) => {
+    const said = mentions.filter(({ topic }) => topic === name);
+    if (isYes(name) || said.some(({ isSo }) => isSo))
+      return [{ name, value: true, span: said[0] ?? span }];
+    if (said.some(({ isSo }) => isSo === undefined)) return [];
+    if (said.length || (name === 'financeOwing' && paidOff.length))
+      return [{ name, value: false, span: said[0] ?? span }];
+    return isAnswered ? [{ name, value: false, span, isImplied: true }] : [];
+  });
+  const isClear =
+    isAsked && flags.length === 2 && !note.length && flags.every(({ value }) => !value);
+  return { findings: [...flags, ...note], isClear };
+}

@@ -1,0 +1,105 @@
+// Reads a car's body type, transmission, fuel and colour.
+import { findBodyType, findFuel, findTransmission } from '../../vehicles.js';
+import { phrase } from '../phrases.js';
+import { isGlue } from '../words/everydayWords.js';
+
+const capitalised = (plain) => plain[0].toUpperCase() + plain.slice(1);
+
+function bodyTypeOf(plain) {
+  if (/tray|chassis/.test(plain)) return 'Cab Chassis';
+  if (/cab(?!rio)|ute|pick|tub/.test(plain)) return 'Ute';
+  if (/hatch|lift/.test(plain)) return 'Hatch';
+  if (/wag/.test(plain)) return 'Wagon';
+  if (/cabrio|soft|vert/.test(plain)) return 'Convertible';
+  return findBodyType(plain) ?? (plain.startsWith('s') ? 'Sedan' : 'People Mover');
+}
+
+const CAB = '(?:dual|duel|double|twin|single|extra|space|king|crew|super) ?cab';
+const FEATURES = {
+  bodyType: {
+    pattern: phrase(
+      'a body type',
+      `(?:${CAB} )?(?:cab chassis|tray ?(?:back|top)|tray)(?: ute)?, ${CAB}(?: ute)?, ute, utility, pick ?up(?= ute| truck|$)(?<!for pick ?up), sedan, seden, sadan, saloon, hatch(?: ?back)?, lift ?back,
+      (?:station |sports? ?)?wagg?on, suv, van, coupe, convertible, cabrio(?:let)?, soft ?top, roadster, people ?mover, light truck, bus`,
+      ['dual cab ute', 'hatchback', 'station wagon'],
+    ),
+    valueOf: bodyTypeOf,
+  },
+  transmission: {
+    pattern: phrase(
+      'a transmission',
+      `(?:[4-9] ?(?:speed|spd|sp) )?(?:auto|automatic|cvt|dsg|(?<!owners )manual|manuel)(?: transmission| trans| gearbox)?`,
+      ['6 speed manual', 'auto'],
+    ),
+    valueOf: (plain) => findTransmission(/manu/.test(plain) ? 'manual' : 'auto'),
+  },
+  fuel: {
+    pattern: phrase(
+      'a fuel',
+      `(?:turbo ?)?(?:diesel|deisel|desiel), plug in(?: hybrid)?, phev, (?:petrol )?hybrid, petrol, unleaded, lpg, electric(?! (?:windows?|seats?|brakes?|mirrors?|tailgate|sunroof|blue))`,
+      ['turbo diesel', 'plug in hybrid'],
+    ),
+    valueOf: (plain) =>
+      findFuel(plain) ??
+      findFuel(/plug/.test(plain) ? 'phev' : (/hybrid/.exec(plain)?.[0] ?? 'diesel')),
+  },
+  colour: {
+    pattern: phrase(
+      'a colour',
+      `(?:(?:dark|light|metallic|pearl|navy|gunmetal) )?(?:white|black|silver|grey|gray|blue|red|green|yellow|orange|gold|brown|beige|maroon|purple|bronze|charcoal|burgundy|champagne)(?! (?:slip|book|leather|interior|seats|trim|wheels|rims|smoke|light))(?: in colou?r| colou?r)?`,
+      ['dark blue', 'white in colour'],
+    ),
+    valueOf: (plain) => capitalised(plain.replace(/(?: in)? colou?r$/, '').replace('gray', 'grey')),
+  },
+};
+
+const FRAME = new Set([
+  'colour',
+  'color',
+  'body',
+  'type',
+  'sell',
+  'selling',
+  'door',
+  '4',
+  '5',
+  '2',
+  '3',
+  'old',
+  'little',
+  'not',
+]);
+
+const ANY_FEATURE = new RegExp(
+  `^(?:${Object.values(FEATURES)
+    .map(({ pattern }) => pattern.regexp.source)
+    .join('|')})$`,
+);
+export const isFeatureWord = (plain) =>
+  ANY_FEATURE.test(plain) || /^(?:dual|single|cab|station|speed)$/.test(plain);
+
+/** Each counts beside the car's name or in a clause that says no more, but not in "a dent on the hatch". */
+export function readFeatures(message, { asked }) {
+  const findings = Object.entries(FEATURES).flatMap(([name, { pattern, valueOf }]) =>
+    message
+      .find(pattern)
+      .slice(0, 3)
+      .map((span) => ({ name, value: valueOf(span.plain), span })),
+  );
+  const isFeatureAt = (at) => findings.some(({ span }) => at >= span.from && at < span.to);
+  const describesCar = ({ span }) => {
+    const before = message.before(span);
+    if (/\b(?:not|isnt|new|bigger|buying|getting|on|with|has)(?: an?| the)?$/.test(before))
+      return false;
+    const piece = message.pieceAround(span);
+    const isFrame = ({ plain }, index) =>
+      isFeatureAt(piece.from + index) || isGlue(plain) || FRAME.has(plain);
+    const isBesideName = [span.from - 1, span.to].some(
+      (at) => message.words[at]?.role === 'vehicle',
+    );
+    return asked.includes('model') || isBesideName || message.wordsIn(piece).every(isFrame);
+  };
+  const meant = findings.filter(describesCar);
+  for (const { span } of meant) message.claim(span, 'fact');
+  return meant;
+}

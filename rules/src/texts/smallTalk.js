@@ -1,0 +1,99 @@
+// Words that change nothing, and the verdict on whatever no part of the reader has claimed.
+import { CONTACT, DATE } from './Message.js';
+import { anyWords, phrase } from './phrases.js';
+import { isCarTalk, isGlue } from './words/everydayWords.js';
+
+const GREETING = phrase(
+  'a greeting',
+  `(?:hi{1,3}|hello|hey{1,3}|helo|hiya|heya|howdy|yo|oi|dear|gday|g day|gidday)(?: there| guys| team| again| all)?, (?:good |^)(?:morning|afternoon|evening|arvo)`,
+  ['hi there', "G'day", 'good morning'],
+);
+const THANKS = phrase(
+  'thanks or a sign-off',
+  `(?:many )?(?:thanks?(?: you| u)?|thankyou|thanx|thx|thnx|thks|tks|ty|ta|cheers|chur)(?: heaps| a lot| so much| very much| again| guys| team| in advance)?,
+  (?:kind |best |warm )?(?:regards|rgds), (?:yours )?sincerely`,
+  ['thanks heaps', 'Kind regards'],
+);
+const FILLER = phrase(
+  'a word that only fills or softens',
+  `plea{1,3}se{1,3}, pls, plz, plse, kindly, mate, m8, legend$, champ, buddy, bud, bro, x{1,4}$, lol, lmao, a?(?:ha){2,6}h?, hehe,
+  u{1,4}h{0,2}m{1,4}, e{1,3}r{1,3}m{0,3}, h{1,2}m{1,5}, a{1,3}h{1,4}, u{1,2}h{1,3}, tbh, btw, fyi, no (?:worries|wuckas|probs?|rush|hurry), ^no (?:problem|dramas?)$`,
+  ['erm', 'no worries mate', 'haha'],
+);
+
+/** Lower-case words without their greetings, thanks and filler. */
+export const withoutCourtesy = (plain) =>
+  [GREETING, THANKS, FILLER]
+    .reduce((said, { regexp }) => said.replace(regexp, ''), plain)
+    .replace(/\bsorry\b/g, '')
+    .split(' ')
+    .filter(Boolean)
+    .join(' ');
+
+const EXCUSE = phrase(
+  'an apology for being slow',
+  `(?:(?:so )?(?:sorry|soz|sry|apologies)(?: mate| guys)?\\s)?(?:(?:for|about|4) (?:the |my )?(?:late|slow|delayed|delay|wait)(?: reply| response| getting back)?|late reply|to (?:bother|keep) (?:you|u)(?: waiting)?|
+  (?:i )?(?:was|been|ive been|got|had) (?:just )?(?:at work|working|driving|busy|asleep|away|flat out|caught up|sidetracked|distracted|in a meeting|on the phone|at the shops|sick|crook)|
+  (?:i )?(?:only )?(?:just )?(?:saw|seen|seeing|missed) (?:this|your (?:text|message|msg))|(?:it )?took (?:me )?(?:so long|a while)|(?:my )?(?:phone|battery) (?:died|was (?:flat|dead)|went flat)|(?:i )?forgot to (?:reply|answer)|im back|back now)`,
+  ['sorry was at work', 'Sorry for the late reply', 'sorry, just saw this'],
+);
+
+const PLEASANTRY = phrase(
+  'a pleasantry, or an opening that asks nothing',
+  `how (?:are|r) (?:you|u|ya)(?: going| today| doing)?, hows (?:it going|things|your day), how (?:ya|you) going, hope (?:youre|you are|all is) well, have a (?:good|great|nice|lovely) \\w{1,9},
+  (?:can|could) (?:you|u)(?: guys)? help(?: me| us)?(?: out)?(?: with that)?, (?:are|r|would) (?:you|u)(?: guys)?(?: be)? interested(?: in)?, is this (?:the (?:right )?(?:number|place)|where i)(?: for| to)?, can i sell(?= (?:my|a|our) ),
+  (?:i )?(?:saw|seen|heard|found|got) (?:your|ur|the|an?|this|about you|you)(?: guys)?(?: ads?| advert| sign| flyer| number| website| post| billboard)?(?: (?:on|from|in|at|off)${anyWords(2)})(?<=ad|advert|sign|flyer|number|website|post|billboard|you|guys|facebook|fb|radio|online|google|insta|instagram|tv|paper|friend),
+  (?:a |my )?(?:friend|neighbour|brother|sister|son|daughter) (?:told me about|recommended|gave me|said to (?:text|try))(?: you| your number| this number)?,
+  (?:hope|does|will) (?:that|this) (?:helps?|do|work), hope thats (?:ok|okay|alright|enough), (?:is|are) (?:that|these|those) (?:enough|all you need), did (?:you|u) get (?:them|those|the (?:photos|pics)),
+  let me know(?: if (?:you|u) need (?:anything|any|more)(?: else| more)?| how (?:you|it) go(?:es)?| what (?:you|u) think)?, look(?:ing)? forward to${anyWords(4)}, (?:talk|speak|chat) soon, will do, (?:much )?appreciated?(?: it)?, fingers crossed`,
+  ['how are you', 'saw your ad on facebook', 'hope that helps', 'Will do'],
+);
+
+const REMARK = phrase(
+  'a remark on the car, or on why it is for sale',
+  `(?:one|1|2|two|single|first|second|2nd|only|original|sole)(?: careful| lady| previous| elderly){0,2} owners?, never (?:missed|misses|skipped|skips) a beat, (?:hasnt|has not|not) missed a beat, never let (?:me|us) down,
+  (?:dont|do not|no longer|doesnt|hardly|barely|never) (?:really )?(?:need|use|drive|uses|drives|needs)(?: it| her| the car| a car| two cars)?(?: any ?more| much| now)?$, no longer (?:needed|required),
+  need (?:something|a) (?:bigger|smaller|cheaper|newer)(?: car| one)?, (?:need|want)s? (?:it gone|to (?:sell|go|get rid of|offload|upgrade|downsize)), non smok(?:er|ing), never (?:been )?(?:smoked in|off ?road|towed|thrashed|on the beach), no (?:pets|smoking|low ?ballers?|time ?wasters?|swaps?|tyre kickers),
+  (?:rego|registered|regod|reg) (?:is )?(?:paid |good |valid )?(?:until|till?|to|through)(?: the)?(?: end of| next| mid)? \\S{1,12}(?: (?:20)?\\d\\d)?, stop start, not (?:bad|much|many|a lot|fussed|in a (?:rush|hurry)),
+  (?:kids?|son|daughter|wife|husband|hubby|missus|partner)(?: has| have| is| are)? (?:moved out|left home|grown up|(?:wants?|says|reckons)(?! to keep)), (?:had|having) (?:a|another) (?:baby|kid|bub), baby on the way`,
+  ['one careful owner', 'never missed a beat', 'rego until March 2027'],
+);
+
+const SEEKS_APPROVAL = phrase(
+  'a tag that asks whether an answer will do',
+  `(?:is|would) (?:that|this) (?:be )?(?:ok|okay|alright|all right|fair|reasonable|realistic)(?: with (?:you|u))?$, (?:does that )?sounds? (?:ok|fair|reasonable|right)$`,
+  ['is that ok?'],
+);
+
+export const takeExcuses = (message) => message.take(EXCUSE, 'smallTalk');
+
+export function takeSmallTalk(message, { isAsking, question }) {
+  message.take(PLEASANTRY, 'smallTalk');
+  if (isAsking) message.take(REMARK, 'smallTalk');
+  if (['odometerKm', 'askingPrice', 'photos'].includes(question)) {
+    message.take(SEEKS_APPROVAL, 'smallTalk');
+  }
+}
+
+export function takeCourtesy(message) {
+  message.take(GREETING, 'greeting');
+  message.take(THANKS, 'thanks');
+  message.take(FILLER, 'smallTalk');
+}
+
+/**
+ * Whether a piece of a text needs nobody's eye. While we are asking about a car, the seller may praise
+ * it and say why it is going. Later, anything beyond a courtesy may bear on the sale.
+ */
+export function isHarmless(message, piece, { isAsking }) {
+  const words = message.wordsIn(piece).map(({ plain }) => plain);
+  const isCount = (word) => /^(?:\d{1,2}|20[0-3]\d)$/.test(word) || word === DATE;
+  const isRemark = isAsking && words.some(isCarTalk);
+  const isBesideMore = message.words.length > words.length && words.length === 1;
+  return words.every(
+    (word) =>
+      isGlue(word) ||
+      (isRemark && (isCarTalk(word) || isCount(word))) ||
+      (word === CONTACT && isBesideMore),
+  );
+}
