@@ -42,3 +42,18 @@ export const storageHolds = (page, text, holds = true) =>
     ([wanted, expected]) => JSON.stringify(localStorage).includes(wanted) === expected,
     [text, holds],
   );
+
+/** Publishes `count` cars, each with the values that `valuesOf(number)` gives, oldest first. */
+export async function publishMany(server, count, valuesOf) {
+  const listings = [];
+  for (let number = 0; number < count; number++) {
+    listings.push(await server.publish({ model: `Model${number}`, ...valuesOf?.(number) }));
+  }
+  return listings;
+}
+
+export async function scrollTo(page, model) {
+  await page.mouse.move(200, 400);
+  while ((await cards(page, model).count()) === 0) await page.mouse.wheel(0, 500);
+  await cards(page, model).scrollIntoViewIfNeeded();
+}

@@ -1,6 +1,6 @@
 // The card that every dealer's list is made of: the car, then that list's own figures.
 import { carTitle, formatKilometres } from '@dealer-car-buying/rules/formats';
-import { Pressable, StyleSheet, Text, View } from 'react-native';
+import { PixelRatio, Pressable, StyleSheet, Text, View } from 'react-native';
 import { COLORS, RADIUS, SHADOWS, SPACING, TEXT } from '../../constants/theme';
 import { joinFacts } from '../../utils/joinFacts';
 import Photo from '../display/Photo';
@@ -13,7 +13,7 @@ function Whereabouts({ listing }) {
   const { odometerKm, suburb, state } = listing;
 
   return (
-    <View style={styles.line}>
+    <View style={[styles.line, PixelRatio.getFontScale() > 1 && styles.wrapped]}>
       <Text style={styles.fact}>{formatKilometres(odometerKm)}</Text>
       <Text numberOfLines={1} style={[styles.fact, styles.yields]}>
         {suburb ? `\u00A0· ${suburb}` : '\u00A0·'}
@@ -24,10 +24,19 @@ function Whereabouts({ listing }) {
 }
 
 /**
- * A `tile` has its photo on top. Buttons cannot be inside the card's own, so they go in `corner`,
- * which lies over the figures' right end, or in `foot`.
+ * A `tile` has its photo on top. `below` is a line across the whole card. Buttons cannot be inside
+ * the card's own, so they go in `corner`, which lies over the figures' right end, or in `foot`.
  */
-export default function CarCard({ listing, tile, quiet = false, onOpen, corner, foot, children }) {
+export default function CarCard({
+  listing,
+  tile,
+  quiet = false,
+  onOpen,
+  below,
+  corner,
+  foot,
+  children,
+}) {
   const { unread, photos, note } = listing;
 
   return (
@@ -36,29 +45,28 @@ export default function CarCard({ listing, tile, quiet = false, onOpen, corner, 
         <Pressable
           role="button"
           onPress={() => onOpen(listing)}
-          style={({ pressed }) => [
-            styles.target,
-            !tile && styles.beside,
-            pressed && styles.pressed,
-          ]}
+          style={({ pressed }) => [styles.grow, pressed && styles.pressed]}
         >
-          <Photo url={photos[0]?.cardUrl} style={tile ? styles.cover : styles.thumbnail} />
-          <View style={[styles.facts, tile ? styles.factsBelow : styles.factsBeside]}>
-            <View style={styles.line}>
-              {unread && <View role="img" aria-label="Unread" style={styles.dot} />}
-              <Text numberOfLines={2} style={[styles.title, quiet && styles.quiet]}>
-                {carTitle(listing)}
-              </Text>
+          <View style={tile ? styles.grow : styles.beside}>
+            <Photo url={photos[0]?.cardUrl} style={tile ? styles.cover : styles.thumbnail} />
+            <View style={tile ? styles.factsBelow : styles.factsBeside}>
+              <View style={styles.line}>
+                {unread && <View role="img" aria-label="Unread" style={styles.dot} />}
+                <Text numberOfLines={2} style={[styles.title, quiet && styles.quiet]}>
+                  {carTitle(listing)}
+                </Text>
+              </View>
+              {tile && (
+                <Text numberOfLines={1} style={styles.fact}>
+                  {describeBuild(listing)}
+                </Text>
+              )}
+              <Whereabouts listing={listing} />
+              {note ? <LatestNote note={note} /> : null}
+              <View style={styles.figures}>{children}</View>
             </View>
-            {tile && (
-              <Text numberOfLines={1} style={styles.fact}>
-                {describeBuild(listing)}
-              </Text>
-            )}
-            <Whereabouts listing={listing} />
-            {note ? <LatestNote note={note} /> : null}
-            <View style={styles.figures}>{children}</View>
           </View>
+          {below ? <View style={styles.below}>{below}</View> : null}
         </Pressable>
         {corner ? <View style={styles.corner}>{corner}</View> : null}
       </View>
@@ -77,14 +85,12 @@ const styles = StyleSheet.create({
     backgroundColor: COLORS.card,
   },
   grow: { flexGrow: 1 },
-  target: { flexGrow: 1 },
-  beside: { flexDirection: 'row' },
+  beside: { flexDirection: 'row', gap: SPACING.sm, padding: 6, paddingRight: SPACING.sm },
   pressed: { backgroundColor: COLORS.page, opacity: 0.7 },
-  thumbnail: { width: '30%', maxWidth: 160 },
+  thumbnail: { width: '32%', maxWidth: 132, height: 82, borderRadius: RADIUS.control },
   cover: { aspectRatio: 16 / 10 },
-  facts: { gap: 2 },
-  factsBeside: { flex: 1, paddingVertical: 7, paddingLeft: 10, paddingRight: SPACING.sm },
-  factsBelow: { flexGrow: 1, padding: 12, paddingBottom: SPACING.sm },
+  factsBeside: { flex: 1, gap: 2 },
+  factsBelow: { flexGrow: 1, gap: 3, padding: 12, paddingBottom: SPACING.sm },
   line: { flexDirection: 'row', alignItems: 'center' },
   dot: {
     width: 8,
@@ -95,8 +101,15 @@ const styles = StyleSheet.create({
   },
   title: { ...TEXT.button, flexShrink: 1, fontWeight: '700', lineHeight: 20 },
   quiet: { fontWeight: '400' },
-  fact: { ...TEXT.caption, color: COLORS.textOnMuted },
-  yields: { flexShrink: 1000 },
+  fact: { ...TEXT.caption, flexShrink: 0, color: COLORS.textOnMuted },
+  yields: { flexShrink: 1 },
+  wrapped: { flexWrap: 'wrap' },
+  below: {
+    marginHorizontal: SPACING.sm,
+    paddingVertical: 6,
+    borderTopWidth: 1,
+    borderTopColor: COLORS.muted,
+  },
   figures: { flexGrow: 1, justifyContent: 'flex-end', gap: 2 },
   corner: { position: 'absolute', right: 0, bottom: 2, flexDirection: 'row' },
 });

@@ -41,7 +41,7 @@ function CarCell({ listing }) {
   );
 }
 
-const CAR = { title: 'Car', flex: 3, cell: (props) => <CarCell {...props} /> };
+const CAR = { title: 'Car', flex: 3.6, cell: (props) => <CarCell {...props} /> };
 
 const cellsOf = (columns, draw) =>
   columns.map((column) => (

@@ -13,10 +13,13 @@ const LEVELS = {
 };
 
 /** Only a warning is filled, so that it stands out in a long list. */
-export function ConditionFlags({ listing }) {
+export function ConditionFlags({ listing, onlyWarnings = false }) {
+  const flags = conditionFlags(listing);
+  if (onlyWarnings && flags[0].level !== 'warning') return null;
+
   return (
     <View style={styles.flags}>
-      {conditionFlags(listing).map(({ text, level }) => {
+      {flags.map(({ text, level }) => {
         const { color, backgroundColor } = LEVELS[level];
         const filled = level === 'warning' && [styles.filled, { backgroundColor }];
         return (

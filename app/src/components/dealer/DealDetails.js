@@ -1,8 +1,5 @@
 // After the win: the seller, what was recorded of the purchase, and the paperwork and help.
 import { formatDollars } from '@dealer-car-buying/rules/formats';
-import Flag from 'lucide-react-native/icons/flag';
-import Pencil from 'lucide-react-native/icons/pencil';
-import Printer from 'lucide-react-native/icons/printer';
 import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../constants/theme';
 import { usePaperwork } from '../../hooks/usePaperwork';
@@ -18,13 +15,8 @@ export default function DealDetails({ listing, offline, onSheet }) {
   const { me } = useSession();
   const { print } = usePaperwork();
   const { pricePaid, stockNumber, completedAt, fellThroughAt, problem } = listing.deal;
-  const button = (icon, title, onPress, disabled = offline) => (
-    <Button
-      compact
-      variant="secondary"
-      style={styles.snug}
-      {...{ icon, title, onPress, disabled }}
-    />
+  const button = (title, onPress, disabled = offline) => (
+    <Button compact variant="secondary" style={styles.snug} {...{ title, onPress, disabled }} />
   );
   const complete = () => onSheet('completeDeal');
 
@@ -33,10 +25,10 @@ export default function DealDetails({ listing, offline, onSheet }) {
       <SellerActions listing={listing} offline={offline} onComplete={complete} />
       {!fellThroughAt && (
         <Row minWidth={140} style={styles.buttons}>
-          {button(Printer, 'Purchase record', () => print(purchaseRecordOf(listing, me)), false)}
+          {button('Purchase record', () => print(purchaseRecordOf(listing, me)), false)}
           {(!problem || problem.outcome) &&
-            button(Flag, 'Report a problem', () => onSheet('reportProblem'))}
-          {completedAt && button(Pencil, 'Edit price and stock number', complete)}
+            button('Report a problem', () => onSheet('reportProblem'))}
+          {completedAt && button('Edit price and stock number', complete)}
         </Row>
       )}
       {Boolean(pricePaid || stockNumber) && (
@@ -51,5 +43,5 @@ export default function DealDetails({ listing, offline, onSheet }) {
 
 const styles = StyleSheet.create({
   buttons: { gap: SPACING.sm },
-  snug: { paddingHorizontal: SPACING.xs, gap: SPACING.xs },
+  snug: { paddingHorizontal: SPACING.xs },
 });

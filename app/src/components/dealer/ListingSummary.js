@@ -56,13 +56,11 @@ export default function ListingSummary({ listing, isOpen, children }) {
           {isOpen && <TimeLeft pill closesAt={closesAt} style={styles.time} />}
         </AfterFirstDraw>
       </View>
-      <View style={styles.facts}>
-        <AfterFirstDraw>
-          <KeyFacts listing={listing} isOpen={isOpen} />
-        </AfterFirstDraw>
-      </View>
       <AfterFirstDraw>
         <ConditionTiles listing={listing} />
+        <View style={styles.facts}>
+          <KeyFacts listing={listing} isOpen={isOpen} />
+        </View>
       </AfterFirstDraw>
       {children}
     </Card>

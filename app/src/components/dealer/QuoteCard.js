@@ -25,21 +25,22 @@ function QuoteCard({ listing, tile, onOpen }) {
   const { myQuote, askingPrice, closesAt } = listing;
   const isOpen = useQuotingOpen(listing);
 
+  const market = (
+    <View style={styles.spread}>
+      <Text style={TEXT.caption}>
+        {joinFacts(`Asking ${formatDollars(askingPrice)}`, describeRivals(listing))}
+      </Text>
+      {isOpen && <TimeLeft closesAt={closesAt} />}
+    </View>
+  );
+
   return (
-    <CarCard listing={listing} tile={tile} onOpen={onOpen}>
+    <CarCard listing={listing} tile={tile} onOpen={onOpen} below={market}>
       <AmountAndStatus amount={myQuote.amount} listing={listing} />
       <Text style={TEXT.caption}>
         {joinFacts(myQuote.memberName, formatMoment(myQuote.updatedAt))}
       </Text>
-      <Text style={TEXT.caption}>
-        {joinFacts(`Asking ${formatDollars(askingPrice)}`, describeRivals(listing))}
-      </Text>
-      {isOpen && (
-        <View style={styles.spread}>
-          <ConditionFlags listing={listing} />
-          <TimeLeft closesAt={closesAt} />
-        </View>
-      )}
+      <ConditionFlags listing={listing} onlyWarnings />
     </CarCard>
   );
 }

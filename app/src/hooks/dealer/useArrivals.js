@@ -13,10 +13,10 @@ export function useArrivals({ view, known, list, updatedAt }) {
   const [hold, setHold] = useState(null);
   const [revealed, setRevealed] = useState(null);
 
-  const holds = (isScrolled || Boolean(view.sort)) && !list.loading;
+  const holds = isScrolled || Boolean(view.sort);
   const holdFromNow = () => setHold({ view, since: latestOf(known, updatedAt) });
-  if (holds && hold?.view !== view) holdFromNow();
-  if (!holds && hold) setHold(null);
+  if (hold && (!holds || hold.view !== view || list.refreshing)) setHold(null);
+  if (!hold && holds && !list.loading && !list.refreshing) holdFromNow();
 
   const { items, arrivals } = useMemo(() => {
     const isArrival = ({ publishedAt }) => Boolean(hold) && publishedAt > hold.since;

@@ -19,7 +19,7 @@ import { closeWindows, keepFirstPhoto, selectCarsToPicture } from '../../store/l
 import { useOffline } from '../useOffline';
 
 // The stream's greeting asks for a catch-up too, and takes this one's place if it comes in time.
-const WAIT_FOR_STREAM_MS = SECOND;
+const WAIT_FOR_STREAM_MS = 5 * SECOND;
 // Leaves a weak connection mostly free for what the dealer is doing.
 const PHOTO_GAP_MS = 150;
 

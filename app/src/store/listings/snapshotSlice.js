@@ -11,6 +11,8 @@ const initialState = {
   snapshot: { cars: {}, tabs: {}, unsentReads: [], asOf: 0 },
   turns: {},
   caughtUpTurn: 0,
+  // The cars whose read was sent in this run, which an earlier reply must not make unread again.
+  opened: {},
   // `starting`, then `live`. From losing the server until catching up with it, `behind`.
   link: 'starting',
   newChoices: {},
@@ -24,22 +26,28 @@ const plain = (value) => (isDraft(value) ? current(value) : value);
 const joined = (older, newer) => ({
   ...older,
   ...newer,
-  unread: older.unread && newer.unread,
   photos: older.photos.length > newer.photos.length ? older.photos : newer.photos,
   myQuote: newer.myQuote && { ...older.myQuote, ...newer.myQuote },
 });
 
-function takeCar({ snapshot: { cars }, turns }, car, turn) {
+function takeCar({ snapshot: { cars, unsentReads }, turns, opened }, heard, turn) {
+  const isOpened = opened[heard.id] || unsentReads.includes(heard.id);
+  const car = isOpened ? { ...heard, unread: false } : heard;
   const held = plain(cars[car.id]);
   if (turn < turns[car.id]) {
     if (held) cars[car.id] = copyWithStructuralSharing(held, joined(car, held));
     return;
   }
-  const { missingFrom, ...merged } = held ? joined(held, car) : car;
+  const { missingFrom: _found, ...merged } = held ? joined(held, car) : car;
   // An unchanged car keeps its identity, so its card is not drawn again.
   cars[car.id] = copyWithStructuralSharing(held, merged);
   turns[car.id] = turn;
 }
+
+const missingFrom = (view, car) => ({
+  ...car,
+  missingFrom: [...(car.missingFrom ?? []), listNameOf(view)],
+});
 
 /** A page is the whole truth about its stretch of the list, so a car that it lacks has left. */
 function noteMissing({ snapshot: { cars, asOf }, turns }, { view, page, after, turn }) {
@@ -50,14 +58,15 @@ function noteMissing({ snapshot: { cars, asOf }, turns }, { view, page, after, t
 
   for (const car of Object.values(plain(cars))) {
     if (turns[car.id] >= turn || !belongsIn(view, car, asOf) || !isCovered(car)) continue;
-    cars[car.id] = { ...car, missingFrom: [...(car.missingFrom ?? []), listNameOf(view)] };
+    cars[car.id] = missingFrom(view, car);
   }
 }
 
 /** A seller stays on the device only if the server has given them again since the last gap. */
-function dropUnconfirmedSellers({ snapshot: { cars }, turns, caughtUpTurn }) {
-  for (const { id, seller } of Object.values(plain(cars))) {
-    if (seller && !(turns[id] > caughtUpTurn)) delete cars[id];
+function dropUnconfirmedSellers({ snapshot: { cars }, turns, caughtUpTurn }, { view, turn }) {
+  for (const car of Object.values(plain(cars))) {
+    const isConfirmed = turns[car.id] >= Math.min(turn, caughtUpTurn);
+    if (car.seller && !isConfirmed) cars[car.id] = { ...missingFrom(view, car), seller: null };
   }
 }
 
@@ -74,7 +83,7 @@ export const snapshotSlice = createSlice({
       noteMissing(state, payload);
       if (after || !isWholeTab(view)) return;
       snapshot.tabs[view.tab] = { updatedAt: page.now, summary: page.summary, filter: view.filter };
-      if (view.tab === 'done') dropUnconfirmedSellers(state);
+      if (view.tab === 'done') dropUnconfirmedSellers(state, payload);
     },
     carHeard(state, { payload: { car, turn } }) {
       takeCar(state, car, turn);
@@ -92,7 +101,8 @@ export const snapshotSlice = createSlice({
       snapshot.cars[id].unread = false;
       snapshot.unsentReads.push(id);
     },
-    readSent({ snapshot }, { payload: id }) {
+    readSent({ snapshot, opened }, { payload: id }) {
+      opened[id] = true;
       snapshot.unsentReads = snapshot.unsentReads.filter((unsent) => unsent !== id);
     },
     windowsClosed({ snapshot }, { payload: now }) {

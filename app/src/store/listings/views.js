@@ -41,9 +41,10 @@ const SORT_VALUES = {
   done: ({ deal }) => -Date.parse(deal.acceptedAt) - (isDealToDo(deal) ? AHEAD : 0),
 };
 
-/** Compares two cars as the server orders them. Ties go by id, which falls when latest is first. */
+/** Compares two cars as the server orders them. Ties go by id. */
 export function orderOf({ tab, sort }, now) {
   const valueOf = (car) => SORT_VALUES[tab](car, sort, now);
   const byId = (one, other) => Number(one.id > other.id) - Number(one.id < other.id);
-  return (one, other) => valueOf(one) - valueOf(other) || byId(one, other) * (sort ? 1 : -1);
+  const tie = tab === 'new' && sort ? 1 : -1;
+  return (one, other) => valueOf(one) - valueOf(other) || byId(one, other) * tie;
 }
