@@ -2,7 +2,9 @@
 import assert from 'node:assert/strict';
 import { readFile } from 'node:fs/promises';
 import { test } from 'node:test';
+import { createClient } from '../server/test/support/client.js';
 import { codeIn } from '../server/test/support/mailServer.js';
+import { eventually } from '../server/test/support/waiting.js';
 import { DESK, assertAccessible, describeInBrowser, press, shown } from './support/browser.js';
 
 const SAMPLE_FILE = `name,licence,phone,owner name,owner email,states,body types,makes
@@ -115,6 +117,26 @@ describeInBrowser('running the business', ({ start, open }) => {
     await shown(page, 'Buying profile saved').waitFor();
     const { states, bodyTypes } = await dealer.get('/dealership/profile');
     assert.deepEqual([states, bodyTypes.length, bodyTypes.includes('Bus')], [['NSW'], 11, false]);
+  });
+
+  test('signing out offline drops the token and the toast at once, and ends the session later', async () => {
+    const server = await start();
+    const page = await open(server, { as: await server.addDealer(), path: 'settings' });
+    await press(page, /^Buying profile/);
+    const signedIn = createClient(server, await page.evaluate('localStorage.sessionToken'));
+    await press(page, 'Save');
+    await shown(page, 'Buying profile saved').waitFor();
+    await page.route('**/auth/*', (route) => route.abort());
+    await press(page, 'Back');
+    await press(page, 'Sign out');
+    await page.getByLabel('Password', { exact: true }).waitFor();
+    assert.equal(await page.getByText('Buying profile saved').count(), 0);
+    assert.ok(!(await page.evaluate('JSON.stringify(localStorage)')).includes(signedIn.token));
+    await page.reload();
+    await signedIn.get('/me');
+
+    await page.unroute('**/auth/*');
+    await eventually(() => signedIn.refused('signed_out', 'get', '/me'));
   });
 
   test("removing a dealership's only owner says what it leaves, and is in the audit trail", async () => {

@@ -8,6 +8,7 @@ import { probeServer } from '../store/clientListener';
 import { reachabilityChanged, selectOffline } from '../store/connectionSlice';
 import { selectToken } from '../store/sessionSlice';
 import { refreshMe } from '../store/sessionThunks';
+import { finishSignOuts } from '../store/signOuts';
 
 const PROBE_EVERY_MS = 2000;
 
@@ -34,7 +35,9 @@ export function useConnectionUpkeep() {
   }, [online]);
 
   useEffect(() => {
-    if (online) dispatch(baseApi.internalActions.onOnline());
+    if (!online) return;
+    dispatch(baseApi.internalActions.onOnline());
+    finishSignOuts();
   }, [dispatch, online]);
 
   useEffect(() => {

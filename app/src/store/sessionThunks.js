@@ -4,6 +4,7 @@ import { request } from '../api/client';
 import { ENDPOINTS } from '../config/endpoints';
 import { forgetSavedFiles } from '../services/paperwork';
 import { forgetPhotos } from '../services/photoCache';
+import { hideToast } from '../services/toast';
 import { eraseToken, readToken, writeToken } from '../services/tokenStore';
 import { baseApi } from './baseApi';
 import { sessionEnded } from './events';
@@ -15,12 +16,14 @@ import {
   tokenReadFailed,
   tokenRestored,
 } from './sessionSlice';
+import { finishSignOuts, rememberSignOut } from './signOuts';
 import { clearStorage } from './unsentWork';
 
 /** Wipes the account from memory and storage. `refusal` is what the sign-in screen then says. */
 const endSession =
   ({ refusal, isSignOut = false } = {}) =>
   async (dispatch) => {
+    hideToast();
     dispatch(sessionEnded(refusal));
     dispatch(baseApi.util.resetApiState());
     await Promise.allSettled([
@@ -54,9 +57,14 @@ export const authenticate = (url, data) => async (dispatch) =>
   dispatch(startSession(await request({ method: 'POST', url, data })));
 
 /** Does not wait for the server, so that signing out works offline too. */
-export const signOut = () => (dispatch) => {
+export const signOut = () => async (dispatch, getState) => {
+  const signOutKey = selectMe(getState())?.signOutKey;
   request({ method: 'POST', url: ENDPOINTS.signOut }).catch(() => {});
-  return dispatch(endSession({ isSignOut: true }));
+  await Promise.allSettled([
+    signOutKey && rememberSignOut(signOutKey),
+    dispatch(endSession({ isSignOut: true })),
+  ]);
+  finishSignOuts();
 };
 
 /** A failure needs no handling here: the store has already marked it offline or signed out. */

@@ -7,6 +7,7 @@ import { tabStorage } from '../services/tabStorage';
 import { unsentWorkRestored } from './events';
 import { startListening } from './listeners';
 import { selectMe, sessionStarted, tokenRestored } from './sessionSlice';
+import { isSignOutKey } from './signOuts';
 
 const PREFIX = 'unsent/';
 const OWNER_KEY = `${PREFIX}owner`;
@@ -88,7 +89,10 @@ async function readWorkOf(memberId) {
 /** Empties the device's storage as a session ends. Only signing out takes the unsent work too. */
 export const clearStorage = ({ isSignOut }) =>
   inTurn(async () => {
-    await removeWhere(AsyncStorage, (key) => isSignOut || !isUnsentKey(key));
+    await removeWhere(
+      AsyncStorage,
+      (key) => !isSignOutKey(key) && (isSignOut || !isUnsentKey(key)),
+    );
     // No owner is left once any tab has signed out.
     if (!(await AsyncStorage.getItem(OWNER_KEY))) await removeWhere(tabStorage, isUnsentKey);
   });

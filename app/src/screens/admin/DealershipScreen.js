@@ -6,7 +6,10 @@ export default function DealershipScreen({ navigation, route }) {
   const id = route.params?.id;
 
   // After a lost reply the new one's id is not known, and the list shows it.
-  const show = (created) => (created ? navigation.setParams({ id: created }) : navigation.goBack());
+  const show = (created) =>
+    created
+      ? navigation.setParams({ id: created })
+      : navigation.popTo('Tabs', { screen: 'Dealerships' });
 
   if (!id) return <NewDealership onCreated={show} />;
   return (
