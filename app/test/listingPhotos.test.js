@@ -1,10 +1,11 @@
 // Staff add photos from a phone, against the real server. The camera and the converter are stand-ins.
-import { screen } from '@testing-library/react-native';
+import { render, screen, waitFor } from '@testing-library/react-native';
 import { ImageManipulator } from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
 import { Blob } from 'node:buffer';
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
+import App from '../App';
 import { ADMIN_EMAIL, startServer } from './support/server';
 import { launchAndSignIn, press } from './support/steps';
 
@@ -12,6 +13,7 @@ jest.mock('expo-image-picker', () => ({
   requestCameraPermissionsAsync: jest.fn(),
   launchCameraAsync: jest.fn(),
   launchImageLibraryAsync: jest.fn(),
+  getPendingResultAsync: jest.fn(),
 }));
 jest.mock('expo-image-manipulator', () => ({
   SaveFormat: { JPEG: 'jpeg' },
@@ -91,6 +93,22 @@ test('the library is offered when the camera is denied, and the camera works onc
   ImagePicker.requestCameraPermissionsAsync.mockResolvedValueOnce({ granted: true });
   ImagePicker.launchCameraAsync.mockResolvedValueOnce({ assets: [{ uri: 'file:///shot' }] });
   await press('Camera');
+  await screen.findByText('2 added');
+  expect(await storedPhotoCount()).toBe(2);
+});
+
+test('a photo reaches its listing though Android killed the app behind the camera', async () => {
+  libraryHolds(jpeg('front.jpg'));
+  await press('Library');
+  await screen.findByText('1 added');
+  ImagePicker.requestCameraPermissionsAsync.mockResolvedValueOnce({ granted: true });
+  ImagePicker.launchCameraAsync.mockClear().mockReturnValueOnce(new Promise(() => {}));
+  await press('Camera');
+  await waitFor(() => expect(ImagePicker.launchCameraAsync).toHaveBeenCalled());
+  screen.unmount();
+
+  ImagePicker.getPendingResultAsync.mockResolvedValueOnce({ assets: [{ uri: 'file:///shot' }] });
+  render(<App />);
   await screen.findByText('2 added');
   expect(await storedPhotoCount()).toBe(2);
 });

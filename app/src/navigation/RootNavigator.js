@@ -5,6 +5,7 @@ import { useMemo, useState } from 'react';
 import { PRODUCT_NAME } from '../constants/product';
 import { COLORS } from '../constants/theme';
 import { TokenContext } from '../context/TokenContext';
+import { useInterruptedPick } from '../hooks/listings/useInterruptedPick';
 import { useBadge } from '../hooks/useBadge';
 import { useBlock } from '../hooks/useBlock';
 import { useConnectionUpkeep } from '../hooks/useConnectionUpkeep';
@@ -64,6 +65,7 @@ export default function RootNavigator() {
   useConnectionUpkeep();
   useCrashMember();
   usePush(openScreen);
+  useInterruptedPick(openScreen);
 
   if (block) return <BlockedScreen {...block} />;
   if (!restored) return null;

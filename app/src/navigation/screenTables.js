@@ -6,6 +6,7 @@ import Handshake from 'lucide-react-native/icons/handshake';
 import Inbox from 'lucide-react-native/icons/inbox';
 import Tag from 'lucide-react-native/icons/tag';
 import Users from 'lucide-react-native/icons/users';
+import AlertsScreen from '../screens/account/AlertsScreen';
 import BuyingProfileScreen from '../screens/account/BuyingProfileScreen';
 import NewPasswordScreen from '../screens/account/NewPasswordScreen';
 import SettingsScreen from '../screens/account/SettingsScreen';
@@ -130,6 +131,13 @@ const DETAILS = [
     path: 'settings',
     needs: 'useAccount',
     component: SettingsScreen,
+  },
+  {
+    name: 'Alerts',
+    title: 'Alerts',
+    path: 'settings/alerts',
+    needs: 'quote',
+    component: AlertsScreen,
   },
   {
     name: 'NewPassword',

@@ -1,7 +1,11 @@
 // Takes or chooses photos on a phone, and makes each a small JPEG for sending.
 import { PHOTO_COUNT } from '@dealer-car-buying/rules/limits';
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
+
+// Android may kill the app to make room for the camera, so what a pick is for is written down first.
+const PICK_KEY = 'pickUnderWay';
 
 const LONGEST_SIDE = 2048;
 const JPEG = { format: SaveFormat.JPEG, compress: 0.8 };
@@ -22,10 +26,27 @@ const openLibrary = () =>
     selectionLimit: PHOTO_COUNT.max,
   });
 
+const photosIn = (result) =>
+  (result?.assets ?? []).map(({ uri, fileName }) => ({ uri, name: fileName ?? 'Photo' }));
+
+const ignore = () => {};
+const forgetPick = () => AsyncStorage.removeItem(PICK_KEY).catch(ignore);
+
 /** Resolves to `[{ uri, name }]`, which is empty if the picker was closed. */
-export async function pickPhotos(source) {
-  const { assets } = await (source === 'camera' ? openCamera() : openLibrary());
-  return (assets ?? []).map(({ uri, fileName }) => ({ uri, name: fileName ?? 'Photo' }));
+export async function pickPhotos(source, listingId) {
+  await AsyncStorage.setItem(PICK_KEY, JSON.stringify({ listingId })).catch(ignore);
+  return photosIn(await (source === 'camera' ? openCamera() : openLibrary()).finally(forgetPick));
+}
+
+/** Resolves to the `{ listingId }` of a pick that never came back, if there is one. */
+export const findInterruptedPick = () => AsyncStorage.getItem(PICK_KEY).then(JSON.parse, ignore);
+
+/** The photos that such a pick was bringing for this listing. Android hands them over once. */
+export async function takeInterruptedPhotos(listingId) {
+  const pick = await findInterruptedPick();
+  if (!pick || pick.listingId !== listingId) return [];
+  await forgetPick();
+  return photosIn(await ImagePicker.getPendingResultAsync());
 }
 
 async function toSmallJpeg(uri) {

@@ -14,6 +14,10 @@ export async function pickPhotos(source) {
   return files.map((file) => ({ file, name: file.name }));
 }
 
+// A browser gives a page that it has reloaded nothing of an earlier pick.
+export const findInterruptedPick = async () => null;
+export const takeInterruptedPhotos = async () => [];
+
 export async function prepareUpload({ file }) {
   if (file.size > MAX_PHOTO_BYTES) throw TOO_LARGE;
   return file;

@@ -28,6 +28,9 @@ export const presentLink = ({ purpose, member }) => ({
 const presentContact = (settings) => ({
   name: settings.OPERATOR_NAME,
   contact: settings.OPERATOR_CONTACT ?? null,
+  privacyUrl: settings.PRIVACY_URL ?? null,
+  iosAppUrl: settings.IOS_APP_URL ?? null,
+  androidAppUrl: settings.ANDROID_APP_URL ?? null,
 });
 
 export const presentOperator = ({ settings, mailer, demoSignIns }, needsFirstAdmin) => ({
@@ -44,6 +47,7 @@ export const presentMe = ({ member, dealership, badge, tokenHash, settings, now 
   filter: JSON.parse(member.filter),
   badge,
   signOutKey: tokenHash,
+  deletionAskedAt: toIso(member.deletionAskedAt),
   operator: presentContact(settings),
   now: toIso(now),
 });

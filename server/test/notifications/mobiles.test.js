@@ -116,7 +116,7 @@ describeOnBothDatabases("dealers' mobiles", ({ start }) => {
     const { facts } = await market.thread(MOBILE);
     assert.deepEqual([facts.registration, facts.state], ['ABC123', 'VIC']);
 
-    market.clock.advance(30 * DAY);
+    market.clock.advance(8 * DAY);
     const { messages } = await market.thread(MOBILE);
     await market.text(MOBILE, 'Thanks');
     assert.equal((await market.thread(MOBILE)).messages.length, messages.length);

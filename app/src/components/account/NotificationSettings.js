@@ -12,7 +12,7 @@ import SettingsRow from './SettingsRow';
 import Toggle from './Toggle';
 
 export default function NotificationSettings({ enabled, about, onChange, onTest }) {
-  const remedy = useNotificationPermission();
+  const { remedy, muting } = useNotificationPermission();
   const request = useForm({});
   const [wanted, setWanted] = useState(enabled);
 
@@ -37,6 +37,7 @@ export default function NotificationSettings({ enabled, about, onChange, onTest 
           {...remedy}
         />
       )}
+      {enabled && !remedy && muting && <Banner rounded tone="info" icon={BellOff} {...muting} />}
       <SettingsRow icon={BellRing} title="Send a test notification" onPress={onTest} />
     </Card>
   );

@@ -1,13 +1,28 @@
-// Says that this device may not show notifications, with the way to allow them, until dismissed.
+// Says, until dismissed, why a dealer might miss a car: this device may not show notifications, or
+// nothing reaches them while the app is closed.
 import BellOff from 'lucide-react-native/icons/bell-off';
+import BellRing from 'lucide-react-native/icons/bell-ring';
+import { useAlertOffer } from '../../hooks/account/useAlertOffer';
 import { useNotificationPermission } from '../../hooks/account/useNotificationPermission';
 import { useRemembered } from '../../hooks/account/useRemembered';
 import Banner from '../feedback/Banner';
 
 export default function PermissionBanner() {
-  const remedy = useNotificationPermission();
+  const { remedy } = useNotificationPermission();
   const [dismissed, dismiss] = useRemembered('permissionBannerDismissed');
+  const offer = useAlertOffer();
 
-  if (!remedy || dismissed !== false) return null;
-  return <Banner tone="info" icon={BellOff} onDismiss={dismiss} {...remedy} />;
+  if (remedy && dismissed === false) {
+    return <Banner tone="info" icon={BellOff} onDismiss={dismiss} {...remedy} />;
+  }
+  if (!offer) return null;
+  return (
+    <Banner
+      tone="info"
+      icon={BellRing}
+      message="Get alerts while the app is closed"
+      action={{ title: 'Set up', onPress: offer.accept }}
+      onDismiss={offer.dismiss}
+    />
+  );
 }

@@ -1,7 +1,13 @@
 // Whether this device may show notifications, and the way to put that right when it may not.
 import { useCallback, useEffect, useState } from 'react';
 import { watchForeground } from '../../services/push/foreground';
-import { askPermission, readPermission, TRAY, watchPermission } from '../../services/push/notifier';
+import {
+  askPermission,
+  listMuted,
+  readPermission,
+  TRAY,
+  watchPermission,
+} from '../../services/push/notifier';
 
 const message = 'Notifications are off';
 
@@ -12,10 +18,16 @@ const REMEDIES = {
     : { message: 'Allow notifications in your browser’s site settings' },
 };
 
-/** Gives null when there is nothing to put right, or else a Banner's `message` and `action`. */
+const mutedRemedy = (muted) =>
+  muted.length > 0 && {
+    message: `Muted on this phone: ${muted.join(', ')}`,
+    action: { title: 'Open settings', onPress: TRAY.openSettings },
+  };
+
+/** `remedy` and `muting` are each a Banner's `message` and `action`, if there is anything to say. */
 export function useNotificationPermission() {
-  const [permission, setPermission] = useState(null);
-  const check = useCallback(() => readPermission().then(setPermission), []);
+  const [[permission, muted], setFound] = useState([null, []]);
+  const check = useCallback(() => Promise.all([readPermission(), listMuted()]).then(setFound), []);
 
   useEffect(() => {
     check();
@@ -23,5 +35,5 @@ export function useNotificationPermission() {
     return () => stops.forEach((stop) => stop());
   }, [check]);
 
-  return REMEDIES[permission] ?? null;
+  return { remedy: REMEDIES[permission], muting: mutedRemedy(muted) };
 }

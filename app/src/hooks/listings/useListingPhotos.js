@@ -1,7 +1,7 @@
 // A listing's photos: picking them, sending each with its own progress and retry, ordering, removing.
-import { useState, useSyncExternalStore } from 'react';
+import { useEffect, useEffectEvent, useState, useSyncExternalStore } from 'react';
 import { useDispatch } from 'react-redux';
-import { pickPhotos } from '../../services/photoPicker';
+import { pickPhotos, takeInterruptedPhotos } from '../../services/photoPicker';
 import {
   dropUpload,
   getUploads,
@@ -30,11 +30,16 @@ export function useListingPhotos(id, listing, requireId) {
   const send = async (file, options) =>
     dispatch(uploadListingPhoto(await requireId(), file, options));
 
+  const resume = useEffectEvent((photos) => photos.length && startUploads(id, photos, send));
+  useEffect(() => {
+    takeInterruptedPhotos(id).then((photos) => resume(photos), setFailure);
+  }, [id]);
+
   /** `source` is camera or library. */
   async function add(source) {
     setFailure(null);
     try {
-      startUploads(id, await pickPhotos(source), send);
+      startUploads(id, await pickPhotos(source, id), send);
     } catch (error) {
       setFailure(error);
     }

@@ -2,9 +2,11 @@
 import ScrollText from 'lucide-react-native/icons/scroll-text';
 import PagedMemberCard from '../../components/account/PagedMemberCard';
 import SettingsRow from '../../components/account/SettingsRow';
+import DeletionRequests from '../../components/admin/DeletionRequests';
 import EraseSellerCard from '../../components/admin/EraseSellerCard';
 import Card from '../../components/layout/Card';
 import Screen from '../../components/layout/Screen';
+import { useDeletionRequests } from '../../hooks/account/useDeletion';
 import { useAdminActions, useStaffAccounts } from '../../hooks/account/useMembers';
 import { useEraseSeller } from '../../hooks/admin/useEraseSeller';
 import { useSession } from '../../hooks/useSession';
@@ -19,10 +21,12 @@ export default function StaffAccountsScreen({ navigation }) {
   const { me } = useSession();
   const accounts = useStaffAccounts();
   const actions = useAdminActions();
+  const deletions = useDeletionRequests();
   const eraseSeller = useEraseSeller();
 
   return (
     <Screen>
+      <DeletionRequests {...deletions} />
       <PagedMemberCard
         title="Accounts"
         list={accounts}

@@ -2,7 +2,7 @@
 // have one: what it `wants`, when it is quiet, the limits on its digests, and how to queue a message.
 import { DAY, HOUR, MINUTE } from '@dealer-car-buying/rules/durations';
 import { choicesTexting } from '@dealer-car-buying/rules/memberTexts';
-import { isQuietTime } from '@dealer-car-buying/rules/menuTiming';
+import { nextWakingTime } from '@dealer-car-buying/rules/menuTiming';
 import * as MemberMobile from '../../models/MemberMobile.js';
 import { notificationMail } from '../mail/mailWording.js';
 import { queueMail } from '../mail/outbox.js';
@@ -39,16 +39,14 @@ export const BY_TEXT = {
     if (!mobile || mobile.isStopped) return null;
     const { SMS_QUIET_HOURS: quietHours, DEALER_TEXTS_PER_DAY: dailyCap } = tx.settings;
     const now = tx.clock.now();
+    const wakesAt = nextWakingTime(now, mobile.state, quietHours);
 
     return {
       // Texts cost money and attention, so they obey a filter even if it does not limit alerts.
       wants: (notification) =>
         choicesTexting(notification.kind).includes(mobile.choice) &&
         !(notification.kind === 'new_listing' && isHiddenBy(savedFilterOf(member), notification)),
-      quietUntil: ({ isWin }) =>
-        !isWin && isQuietTime(now, mobile.state, quietHours)
-          ? now + 30 * MINUTE - (now % (30 * MINUTE))
-          : null,
+      quietUntil: ({ isWin }) => (!isWin && wakesAt > now ? wakesAt : null),
       digestLimits: (noun) => [
         { key: `${noun} text:${member.id}`, max: 1, windowMs: TEXT_DIGEST_GAP },
         { key: `texts a day:${member.id}`, max: dailyCap, windowMs: DAY },

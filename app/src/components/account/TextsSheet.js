@@ -1,0 +1,125 @@
+// Sets up texts to a dealer's mobile in two steps, the number and then its code, and changes them later.
+import { formatPhone } from '@dealer-car-buying/rules/formats';
+import { CODE_FIELD, MOBILE_FIELD, TEXT_CHOICES } from '@dealer-car-buying/rules/memberTexts';
+import { STATES, STATE_CODES } from '@dealer-car-buying/rules/states';
+import { useState } from 'react';
+import { Text } from 'react-native';
+import { TEXT } from '../../constants/theme';
+import { useForm } from '../../hooks/useForm';
+import { showToast } from '../../services/toast';
+import { describeTextLimits } from '../../utils/alertWays';
+import { checkWith } from '../../utils/fieldErrors';
+import Button from '../controls/Button';
+import ChipRow from '../controls/ChipRow';
+import Field from '../forms/Field';
+import FormSheet from '../forms/FormSheet';
+import SelectField from '../forms/SelectField';
+import TextField from '../forms/TextField';
+import Row from '../layout/Row';
+
+const CHOICES = Object.entries(TEXT_CHOICES).map(([value, label]) => ({ value, label }));
+const STATE_OPTIONS = STATE_CODES.map((value) => ({ value, label: STATES[value].name }));
+
+const checkPhone = checkWith({ phone: MOBILE_FIELD });
+const checkCode = checkWith({ code: CODE_FIELD });
+
+function Choices({ form, texts }) {
+  const state = form.field('state');
+  return (
+    <>
+      <Field label="Text me" hint={describeTextLimits(texts)}>
+        <ChipRow wrap label="Text me" options={CHOICES} {...form.field('choice')} />
+      </Field>
+      {texts.quietHours && (
+        <SelectField
+          label="Your state, for the time of night"
+          options={STATE_OPTIONS}
+          {...state}
+          onChange={(picked) => picked && state.onChange(picked)}
+        />
+      )}
+    </>
+  );
+}
+
+export default function TextsSheet({ texts, sendCode, confirm, choose, remove, onClose }) {
+  const form = useForm({ phone: '', code: '', choice: texts.choice ?? 'cars', state: texts.state });
+  const [step, setStep] = useState(texts.pendingPhone ? 'code' : texts.phone ? 'choices' : 'phone');
+  const { phone, code, choice, state } = form.values;
+
+  const finishing = (send, check, message) => async () => {
+    if (!(await form.submit(send, check))) return;
+    showToast(message);
+    onClose();
+  };
+
+  async function sendCodeTo(number, check) {
+    if (!(await form.submit(() => sendCode(number), check))) return;
+    // The code is on its way, so closing now loses nothing: the sheet opens again at this step.
+    form.reset({ ...form.values, code: '' });
+    setStep('code');
+  }
+
+  const { submitTitle, onSubmit } = {
+    phone: { submitTitle: 'Text me a code', onSubmit: () => sendCodeTo(phone, checkPhone) },
+    code: {
+      submitTitle: 'Turn on texts',
+      onSubmit: finishing(() => confirm({ code, choice, state }), checkCode, 'Texts are on'),
+    },
+    choices: {
+      submitTitle: 'Save',
+      onSubmit: finishing(() => choose({ choice, state }), null, 'Saved'),
+    },
+  }[step];
+  const lesser = { compact: true, variant: 'secondary', disabled: form.busy, meaning: step };
+  const otherNumber = <Button {...lesser} title="Change number" onPress={() => setStep('phone')} />;
+  const sentTo = texts.pendingPhone ?? phone;
+
+  return (
+    <FormSheet title="Texts" {...{ form, submitTitle, onSubmit, onClose }}>
+      {step === 'phone' && (
+        <TextField
+          autoFocus
+          kind="phone"
+          label="Your mobile"
+          hint="It is texted only about what the app has not shown you. Reply STOP at any time."
+          autoComplete="tel"
+          onSubmitEditing={onSubmit}
+          {...form.field('phone')}
+        />
+      )}
+      {step === 'code' && (
+        <>
+          <TextField
+            autoFocus
+            kind="number"
+            label="Code"
+            hint={`Texted to ${formatPhone(sentTo)}`}
+            autoComplete="one-time-code"
+            onSubmitEditing={onSubmit}
+            {...form.field('code')}
+          />
+          <Row>
+            <Button {...lesser} title="Send again" onPress={() => sendCodeTo(sentTo)} />
+            {otherNumber}
+          </Row>
+          <Choices form={form} texts={texts} />
+        </>
+      )}
+      {step === 'choices' && (
+        <>
+          <Text style={TEXT.value}>To {formatPhone(texts.phone ?? '')}</Text>
+          <Choices form={form} texts={texts} />
+          <Row>
+            {otherNumber}
+            <Button
+              {...lesser}
+              title="Turn off"
+              onPress={finishing(remove, null, 'Texts are off')}
+            />
+          </Row>
+        </>
+      )}
+    </FormSheet>
+  );
+}
