@@ -13,7 +13,7 @@ import { isOutage } from '../utils/outages.js';
 const MB = 1024 ** 2;
 const SMALL_BODY_BYTES = 64 * 1024;
 // Carriers keep a picture message to a megabyte or two, and base64 adds a third.
-const MAX_MESSAGE_BYTES = 16 * MB;
+const MAX_MESSAGE_BYTES = 12 * MB;
 const MAX_UPLOADS_AT_ONCE = 200;
 const MAX_PARTS = 110;
 

@@ -1,13 +1,25 @@
 // Splits a MIME body into its decoded parts, however they are nested.
 import { Readable } from 'node:stream';
-import { buffer } from 'node:stream/consumers';
+import { setImmediate as yieldToRequests } from 'node:timers/promises';
 import mailsplit from '@zone-eu/mailsplit';
 
 const LIMITS = { maxChildNodes: 200, maxHeadSize: 16 * 1024 };
+const PIECE_BYTES = 32 * 1024;
+
+/** Small pieces make only small, short-lived strings, and let requests in between. */
+async function* piecesOf(...chunks) {
+  for (const chunk of chunks) {
+    for (let start = 0; start < chunk.length; start += PIECE_BYTES) {
+      yield chunk.subarray(start, start + PIECE_BYTES);
+      await yieldToRequests();
+    }
+  }
+}
 
 async function decode([node, chunks]) {
   const { contentType, charset } = node;
-  const bytes = await buffer(Readable.from(chunks).pipe(node.getDecoder()));
+  const decoded = Readable.from(piecesOf(...chunks)).pipe(node.getDecoder());
+  const bytes = Buffer.concat(await decoded.toArray());
   const id = node.headers.getFirst('content-id').replace(/^<|>$/g, '');
   return { contentType: contentType || 'text/plain', charset, id, bytes };
 }
@@ -16,7 +28,7 @@ async function decode([node, chunks]) {
 export async function splitParts(contentType, body) {
   const splitter = new mailsplit.Splitter({ ...LIMITS, ignoreEmbedded: true });
   splitter.write(`Content-Type: ${contentType}\r\n\r\n`);
-  splitter.end(body);
+  Readable.from(piecesOf(body)).pipe(splitter);
   const chunksByNode = new Map();
   for await (const piece of splitter) {
     if (piece.type === 'node' && !piece.multipart) chunksByNode.set(piece, []);
