@@ -2,17 +2,20 @@
 import { createWriteStream } from 'node:fs';
 import { readFile } from 'node:fs/promises';
 import { finished, pipeline } from 'node:stream/promises';
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import { promisify } from 'node:util';
 import { MAX_PHOTO_BYTES } from '@dealer-car-buying/rules/limits';
 import express from 'express';
 import multer from 'multer';
 import pLimit from 'p-limit';
+import { collectGarbage } from '../utils/collectGarbage.js';
 import { Refusal } from '../utils/errors.js';
 import { isOutage } from '../utils/outages.js';
 
 const MB = 1024 ** 2;
 const SMALL_BODY_BYTES = 64 * 1024;
 // Carriers keep a picture message to a megabyte or two, and base64 adds a third.
+const USUAL_MESSAGE_BYTES = 3 * MB;
 const MAX_MESSAGE_BYTES = 12 * MB;
 const MAX_UPLOADS_AT_ONCE = 200;
 const MAX_PARTS = 110;
@@ -110,7 +113,7 @@ const inMemoryInTurn = pLimit(1);
 /** Gives middleware that leaves a picture message's bytes in `request.body`, one message at a time. */
 export function readLargeBody() {
   const readSpooled = spooling(async (request, response, save) => {
-    const { path } = await save(upToLimit(request)).catch((error) => {
+    const { path, size } = await save(upToLimit(request)).catch((error) => {
       request.resume();
       throw error instanceof Refusal ? error : refusalFor(error);
     });
@@ -120,6 +123,7 @@ export function readLargeBody() {
         await whenAnswered(response);
         // A connection that is kept alive holds on to its last request.
         request.body = null;
+        if (size > USUAL_MESSAGE_BYTES) await nextTurn().then(collectGarbage);
       }),
     );
   });
