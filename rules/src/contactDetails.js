@@ -116,3 +116,11 @@ export function findSellerName(typed, sellerName, { alone = true } = {}) {
   while (isPart(last + 1)) last += 1;
   return plain(typed).slice(words[first].start, words[last].end);
 }
+
+/** A seller's own words with dots in place of their name and of any way to reach them. */
+export function maskLeaks(typed, sellerName) {
+  const text = plain(typed);
+  const words = findContactDetail(text)?.words ?? findSellerName(text, sellerName);
+  const masked = words ? text.replace(words, '...') : text;
+  return masked === text ? text : maskLeaks(masked, sellerName);
+}

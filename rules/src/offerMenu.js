@@ -25,17 +25,21 @@ function runsOf(offers, room) {
  * The menu's texts, each `{ body, offers }` with the offers that it lists, highest first. That is
  * one text of the best offers or, with `isFullList`, as many texts as it takes to list them all.
  */
-export function menuTexts({ operator, listing, offers, hasOtherCars, isFullList }) {
+export function menuTexts({ operator, listing, offers, hasOtherCars, isFullList, isFirst }) {
   if (!offers.length) return [{ body: MENU.empty(listing), offers }];
   const heading = MENU.heading(operator, listing);
-  const footer = MENU.footer(listing, hasOtherCars);
-  const frame = [heading, MENU.more(offers.length), footer].join('\n');
+  const footer = (isFirst ? `${MENU.noRush} ` : '') + MENU.footer(listing, hasOtherCars);
+  const frame = [heading, MENU.more(offers.length), footer].join('\n') + MENU.highest;
+  const sorted = offers.toSorted((a, b) => b.amount - a.amount);
+  // Of equal offers, none is the highest.
+  const highest = sorted[0].amount > sorted[1]?.amount && sorted[0];
+  const lineOf = (offer) => MENU.line(offer) + (offer === highest ? MENU.highest : '');
   const runs = runsOf(
-    offers.toSorted((a, b) => b.amount - a.amount),
+    sorted,
     (isFullList ? FULL_LIST_PARTS : MENU_PARTS) * PART_LENGTH - frame.length,
   );
   const textOf = (run, ...notes) => ({
-    body: [heading, ...run.map(MENU.line), ...notes, footer].join('\n'),
+    body: [heading, ...run.map(lineOf), ...notes, footer].join('\n'),
     offers: run,
   });
   if (isFullList || runs.length === 1) return runs.map((run) => textOf(run));

@@ -16,6 +16,7 @@ export const TASK_KINDS = {
   listingRequest: 'Asked for a change to the listing',
   secondThoughts: 'Is having second thoughts',
   wantsCall: 'Would like a call',
+  whichCar: 'Sent a different rego, and has yet to say whether it is a second car',
   question: 'Asked a question',
   fragment: 'Part of a long text is missing',
   badPicture: 'Sent an attachment that could not be opened',
@@ -24,7 +25,7 @@ export const TASK_KINDS = {
   unreadText: 'A text could not be read by the server. Read it yourself',
   cannotText: 'Not an Australian mobile, so it cannot be texted',
   tooManyReplies: "Reached the day's limit of automatic replies",
-  unclear: 'Their answers could not be read',
+  unclear: 'An answer could not be read',
   message: 'Sent a message',
   vinPhoto: 'Sent a photo of the VIN. Type it into the listing',
   pictures: 'Sent pictures',
@@ -34,6 +35,12 @@ export const TASK_KINDS = {
 
 /** The kinds whose remedy is a reply from staff. */
 export const ANSWERED_BY_REPLY = ['question', 'message', 'unclear', 'fragment', 'unclearChoice'];
+
+/** Whether the seller wants a listing withdrawn. A wish that names no car could be for any. */
+export const asksToWithdraw = (tasks, listingId) =>
+  tasks.some(
+    (task) => task.kind === 'wantsToWithdraw' && (task.listingId === listingId || !task.carId),
+  );
 
 const ORDER = Object.keys(TASK_KINDS);
 

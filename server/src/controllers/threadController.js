@@ -1,8 +1,9 @@
 // Intake. Every action on a thread answers with the thread as it now is.
-import { presentStatus, presentThread, presentThreads } from '../presenters/threadPresenter.js';
+import { presentStatus, presentTexts, presentThread, presentThreads } from '../presenters/threadPresenter.js';
+import { addPictures, draftFromThread, refilePicture } from '../services/sellers/drafts.js';
 import * as actions from '../services/sellers/intakeActions.js';
-import { listThreads, viewStatus, viewThread } from '../services/sellers/intakeViews.js';
-import { addPictures, readPicture } from '../services/sellers/pictures.js';
+import { listTexts, listThreads, viewStatus, viewThread } from '../services/sellers/intakeViews.js';
+import { readPicture } from '../services/sellers/pictures.js';
 import { findPracticePhone } from '../services/sellers/practice.js';
 import { sendJpeg } from './photoController.js';
 import { actingOnListing, replyWithListing } from './staffListingController.js';
@@ -13,7 +14,7 @@ const actingOnThread =
   (useCase) =>
   async (context, { member, params, body }) => {
     const phone = params?.phone ?? body.from ?? (await findPracticePhone(context));
-    await useCase(context, member, phone, body);
+    await useCase(context, member, phone, { ...params, ...body });
     return replyWithThread(context, phone);
   };
 
@@ -23,8 +24,14 @@ export const show = (context, { params }) => replyWithThread(context, params.pho
 
 export const status = async (context) => presentStatus(await viewStatus(context));
 
-export const draft = async (context, { member, params }) =>
-  replyWithListing(context, (await actions.draftFromThread(context, member, params.phone)).id);
+export const olderTexts = async (context, { params, query }) =>
+  presentTexts(await listTexts(context, params.phone, query.cursor));
+
+export const draft = async (context, { member, params, body }) =>
+  replyWithListing(context, (await draftFromThread(context, member, params.phone, body)).id);
+
+export const filePicture = async (context, { params, body }) =>
+  replyWithThread(context, await refilePicture(context, params.id, body));
 
 export const downloadPicture = async (context, { params, query, response }) =>
   sendJpeg(response, await readPicture(context, params.id, query.size));
@@ -35,5 +42,8 @@ export const claim = actingOnThread(actions.claimThread);
 export const release = actingOnThread(actions.releaseThread);
 export const resolve = actingOnThread(actions.resolveThread);
 export const close = actingOnThread(actions.closeThread);
-export const startEnquiry = actingOnThread(actions.startAnotherEnquiry);
+export const startCar = actingOnThread(actions.startAnotherCar);
+export const dropCar = actingOnThread(actions.dropCar);
+export const steerQuestions = actingOnThread(actions.steerQuestions);
+export const setConsent = actingOnThread(actions.setConsent);
 export const practise = actingOnThread(actions.sendPracticeText);

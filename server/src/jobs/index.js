@@ -22,6 +22,7 @@ import {
   forgetExpectedMessages,
   reportLostPictureMessage,
 } from '../services/sellers/lostPictures.js';
+import { runCarTimers } from '../services/sellers/carTimers.js';
 import { sendDueMenus, sendDueReminders } from '../services/sellers/menus.js';
 import { sendQueuedTexts } from '../services/sellers/outbox.js';
 import { readStoredPictureMessages, readStoredTexts } from '../services/sellers/readTexts.js';
@@ -49,6 +50,7 @@ export const JOBS = [
     run: readStoredTexts,
   },
   { name: 'send menus', everyMs: SECOND / 2, wakeOn: ['menu'], run: sendDueMenus },
+  { name: 'follow up sellers', everyMs: SECOND, run: runCarTimers },
   { name: 'send reminders', everyMs: SECOND, run: sendDueReminders },
   { name: 'send texts', everyMs: SECOND, wakeOn: ['outbox'], run: sendQueuedTexts },
   { name: 'expire listings', everyMs: SECOND, run: expireDueListings },

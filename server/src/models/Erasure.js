@@ -50,6 +50,7 @@ export async function removePictures(db, phone) {
 
 /** Resolves to how many texts went. An opt-out stays, on an otherwise empty thread. */
 export async function removeThread(db, { phone, canText, optedOut, consentAt, lastAt }) {
+  await db.deleteFrom('cars').where('phone', '=', phone).execute();
   await db.deleteFrom('tasks').where('phone', '=', phone).execute();
   await db.deleteFrom('expectedMessages').where('phone', '=', phone).execute();
   const texts = await db.deleteFrom('smsMessages').where('phone', '=', phone).executeTakeFirst();
@@ -67,7 +68,7 @@ export async function removeThread(db, { phone, canText, optedOut, consentAt, la
 export async function removeContacts(db, phone) {
   await db
     .updateTable('listings')
-    .set({ postcode: null, latitude: null, longitude: null })
+    .set({ postcode: null, latitude: null, longitude: null, sellerConditionWords: null })
     .where(
       'id',
       'in',

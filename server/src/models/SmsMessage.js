@@ -33,14 +33,6 @@ export const update = (db, id, values) =>
 export const findByGatewayId = (db, phone, gatewayId) =>
   textsOf(db, phone).select('m.id').where('m.gatewayId', '=', gatewayId).executeTakeFirst();
 
-/** A thread's latest texts with their authors, last stored first. */
-export const listLatest = (db, phone) =>
-  latestOf(db, phone)
-    .leftJoin('members as author', 'author.id', 'm.authorId')
-    .select('author.displayName as authorName')
-    .limit(SHOWN_COUNT)
-    .execute();
-
 /** The last text that a person, seller or staff, added after `position`. */
 export const findWrittenAfter = (db, phone, position) =>
   firstOf(
@@ -57,9 +49,6 @@ export const listReceivedSince = (db, { id, phone, at, position }) =>
     .where(sql`(m.at, m.position) > (${at}, ${position})`)
     .limit(SHOWN_COUNT)
     .execute();
-
-export const findLastRead = (db, phone) =>
-  firstOf(latestOf(db, phone).where(hasStatus('received')));
 
 /** The earliest written of a phone's texts that have yet to be read. */
 export const findNextUnread = (db, phone) =>
@@ -89,24 +78,6 @@ export function listPhonesWithUnread(db, now, { hasPictures, limit }) {
     .limit(limit)
     .execute();
 }
-
-/** The first text that asked the standing question and really went out. */
-export const findQuestion = (db, { phone, questionPosition }) =>
-  firstOf(
-    textsOf(db, phone)
-      .selectAll()
-      .where('m.position', '>=', questionPosition)
-      .where('m.kind', '=', 'question')
-      .where(wentOut)
-      .orderBy('m.position'),
-  );
-
-/** Staff's latest texts that really went out, last first. */
-export const listFromStaff = (db, phone) =>
-  latestOf(db, phone).where('m.kind', '=', 'staff').where(wentOut).limit(SHOWN_COUNT).execute();
-
-export const findLastOutbound = (db, phone) =>
-  firstOf(latestOf(db, phone).where(sql`m.status in ('queued', 'sent', 'delivered')`));
 
 /** The menus with offers in them that went to a phone, oldest first. */
 export const listSentMenus = (db, phone) =>

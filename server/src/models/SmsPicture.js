@@ -7,17 +7,6 @@ export const insert = (db, values) =>
     .values({ id: newId(), ...values })
     .execute();
 
-const converted = (db) =>
-  db
-    .selectFrom('smsPictures')
-    .select(['id', 'messageId', 'enquiry', 'listingId', 'storageKey', 'width', 'height'])
-    .where('storageKey', 'is not', null);
-
-export const find = (db, id) => converted(db).where('id', '=', id).executeTakeFirst();
-
-export const listOfPhone = (db, phone) =>
-  converted(db).where('phone', '=', phone).orderBy('id').execute();
-
 export const listRawIds = (db, messageId) =>
   db
     .selectFrom('smsPictures')
@@ -42,21 +31,3 @@ export const replaceRaw = (db, id, stored) =>
 /** Gives up on a text's pictures that have yet to be opened. */
 export const dropRaw = (db, messageId) =>
   db.updateTable('smsPictures').set({ raw: null }).where('messageId', '=', messageId).execute();
-
-/** Files a text's pictures under the thread's enquiry, and gives their storage keys. */
-export const fileUnder = (db, messageId, { enquiry, listingId }) =>
-  db
-    .updateTable('smsPictures')
-    .set({ enquiry, listingId })
-    .where('messageId', '=', messageId)
-    .returning('storageKey')
-    .execute();
-
-/** Ties the pictures of the thread's enquiry to its listing. */
-export const tieToListing = (db, { phone, enquiry, listingId }) =>
-  db
-    .updateTable('smsPictures')
-    .set({ listingId })
-    .where('phone', '=', phone)
-    .where('enquiry', '=', enquiry)
-    .execute();

@@ -1,51 +1,19 @@
-// Threads as Intake queues and searches them. A waiting choice puts a thread in that queue alone.
-import { ENQUIRY_LIFE } from '@dealer-car-buying/rules/conversation';
-import { sql } from 'kysely';
+// Threads and their texts as Intake lists and searches them.
 import { valueOf } from './Counter.js';
 import { toThread } from './Thread.js';
+import * as ThreadQueue from './ThreadQueue.js';
 import { fetchPage } from './paging.js';
 import { anyOf, conditionsOn, containing, lookUp, phoneDigitsOf } from './searching.js';
 
-const waitingChoices = (db, now) =>
-  db
-    .selectFrom('listings as l')
-    .innerJoin('sellerContacts as seller', 'seller.listingId', 'l.id')
-    // As a subquery, so that SQLite starts from these few and not from every seller.
-    .where('l.id', 'in', db.selectFrom('listings').select('id').where('choiceAt', 'is not', null))
-    .where('l.expiresAt', '>', now);
-
-/** Every choice that waits for staff, oldest first, with the seller's own words. */
-export const listChoices = (db, now) =>
-  waitingChoices(db, now)
-    .leftJoin('smsMessages as m', 'm.id', 'l.choiceMessageId')
-    .select(['seller.phone', 'l.id as listingId', 'l.choiceOfferNumber as offerNumber'])
-    .select(['l.choiceAt as at', 'm.body as text', 'l.registration'])
-    .orderBy('l.choiceAt')
-    .execute();
-
-function inQueue(db, queue, now) {
-  const choosers = waitingChoices(db, now).select('seller.phone');
-  if (queue === 'choice') return sql`t.phone in ${choosers}`;
-  const since = queue === 'waiting' ? now - ENQUIRY_LIFE : 0;
-  return sql`t.queue = ${queue} and t."waitingSince" > ${since} and t.phone not in ${choosers}`;
-}
+const TEXTS_A_PAGE = 100;
 
 /** Narrows a query of threads to a queue, and gives it with that queue's order. */
-function narrowTo(db, threads, queue, now) {
+function narrowTo(threads, queue, now) {
   const key = 't.phone';
   if (queue === 'all') return [threads, { by: 't.lastAt', key }];
-  if (queue !== 'choice') {
-    return [
-      threads.where(inQueue(db, queue, now)),
-      { by: 't.waitingSince', key, direction: 'asc' },
-    ];
-  }
-  const choosers = waitingChoices(db, now)
-    .select(['seller.phone', sql`min(l."choiceAt")`.as('at')])
-    .groupBy('seller.phone');
   return [
-    threads.innerJoin(choosers.as('chooser'), 'chooser.phone', key),
-    { by: 'chooser.at', key, direction: 'asc' },
+    threads.innerJoin(ThreadQueue.membersOf(queue, now).as('queued'), 'queued.phone', key),
+    { by: 'queued.since', key, direction: 'asc' },
   ];
 }
 
@@ -67,44 +35,45 @@ async function matchesSearch(db, typed) {
   return anyOf(conditionsOn(db, 't', 'phone', found));
 }
 
-/** The name on the phone's latest listing, by which a seller is known while a second car begins. */
-const earlierName = (db) =>
-  db
-    .selectFrom('sellerContacts as earlier')
-    .select('earlier.name')
-    .whereRef('earlier.phone', '=', 't.phone')
-    .where('earlier.name', 'is not', null)
-    .orderBy('earlier.listingId', 'desc')
-    .limit(1)
-    .as('earlierName');
-
 const selectThreads = (db) =>
   db
     .selectFrom('threads as t')
     .leftJoin('members as claimer', (join) =>
       join.onRef('claimer.id', '=', 't.claimedById').on('claimer.status', '=', 'active'),
     )
-    .leftJoin('sellerContacts as own', (join) =>
-      join.onRef('own.listingId', '=', 't.listingId').onRef('own.phone', '=', 't.phone'),
-    )
-    .leftJoin('listings as car', 'car.id', 'own.listingId')
     .selectAll('t')
-    .select(earlierName(db))
-    .select(['claimer.displayName as claimedByName', 'own.name as sellerName', 'car.registration']);
+    .select('claimer.displayName as claimedByName');
 
 export const find = async (db, phone) =>
   toThread(await selectThreads(db).where('t.phone', '=', phone).executeTakeFirst());
 
 export async function listPage(db, { queue, q, cursor }, now) {
   const threads = q ? selectThreads(db).where(await matchesSearch(db, q)) : selectThreads(db);
-  const { rows, next } = await fetchPage(...narrowTo(db, threads, queue, now), cursor);
+  const { rows, next } = await fetchPage(...narrowTo(threads, queue, now), cursor);
   return { rows: rows.map(toThread), next };
 }
 
-export function countByQueue(db, now) {
-  const count = db.selectFrom('threads as t').select(sql`count(*)`.as('count'));
-  const counts = ['choice', 'reply', 'waiting'].map((queue) =>
-    count.where(inQueue(db, queue, now)).as(queue),
-  );
-  return db.selectNoFrom([...counts, valueOf(db, 'threads').as('all')]).executeTakeFirst();
+export async function countByQueue(db, now) {
+  const { all } = await db.selectNoFrom(valueOf(db, 'threads').as('all')).executeTakeFirst();
+  return { ...(await ThreadQueue.count(db, now)), all };
 }
+
+/** A page of a thread's texts with their authors, last stored first, as `{ rows, next }`. */
+export async function listTexts(db, phone, [before] = []) {
+  const texts = await db
+    .selectFrom('smsMessages as m')
+    .leftJoin('members as author', 'author.id', 'm.authorId')
+    .selectAll('m')
+    .select('author.displayName as authorName')
+    .where('m.phone', '=', phone)
+    .$if(before !== undefined, (query) => query.where('m.position', '<', before))
+    .orderBy('m.position', 'desc')
+    .limit(TEXTS_A_PAGE + 1)
+    .execute();
+  const last = texts.length > TEXTS_A_PAGE && texts[TEXTS_A_PAGE - 1];
+  return { rows: texts.slice(0, TEXTS_A_PAGE), next: last ? [last.position, last.id] : null };
+}
+
+/** The words of these texts, as `{ id, body }`. */
+export const listBodies = async (db, ids) =>
+  ids.length ? db.selectFrom('smsMessages').select(['id', 'body']).where('id', 'in', ids).execute() : [];

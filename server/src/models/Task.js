@@ -1,9 +1,10 @@
 // What staff have to see to on a thread. A row changes only under its thread's lock.
 import { v7 as newId } from 'uuid';
+import { compileOnce } from '../db/compileOnce.js';
 
 const toTask = (row) => ({ ...row, change: JSON.parse(row.change) });
 
-const open = (db) => db.selectFrom('tasks').selectAll('tasks').where('closedAt', 'is', null);
+const open = (db) => db.selectFrom('tasks').selectAll().where('closedAt', 'is', null).orderBy('id');
 
 export const insert = (db, { change, ...values }) =>
   db
@@ -11,12 +12,16 @@ export const insert = (db, { change, ...values }) =>
     .values({ id: newId(), ...values, change: change ? JSON.stringify(change) : null })
     .execute();
 
-/** A phone's open tasks, oldest first. */
-export const listOpen = async (db, phone) =>
-  (await open(db).where('phone', '=', phone).orderBy('id').execute()).map(toTask);
+const selectOpen = compileOnce((db, { phone }) => open(db).where('phone', '=', phone));
 
-/** Closes those of a phone's open tasks that have the given column values. */
-export const close = (db, phone, matching, values) =>
+/** A phone's open tasks, oldest first. */
+export const listOpen = async (db, phone) => (await selectOpen(db, { phone })).map(toTask);
+
+export const listOpenOfPhones = async (db, phones) =>
+  (await open(db).where('phone', 'in', phones).execute()).map(toTask);
+
+/** Changes those of a phone's open tasks that have the given column values. */
+export const updateOpen = (db, phone, matching, values) =>
   db
     .updateTable('tasks')
     .set(values)

@@ -3,7 +3,7 @@ import { sql } from 'kysely';
 import { compileOnce } from '../db/compileOnce.js';
 import * as Counter from './Counter.js';
 
-export const toThread = (row) => row && { ...row, facts: JSON.parse(row.facts) };
+export const toThread = (row) => row && { ...row, course: JSON.parse(row.course) };
 
 export const find = async (db, phone) =>
   toThread(
@@ -28,22 +28,28 @@ export async function lock(db, values) {
   return toThread(thread);
 }
 
-export const save = (db, { phone, facts, ...values }) =>
+export const save = (db, { phone, course, ...values }) =>
   db
     .updateTable('threads')
-    .set({ ...values, facts: JSON.stringify(facts) })
+    .set({ ...values, course: JSON.stringify(course) })
     .where('phone', '=', phone)
     .execute();
 
-const selectListings = compileOnce((db, { phone }) =>
+const selectListings = (db) =>
   db
     .selectFrom('sellerContacts as seller')
     .innerJoin('listings as l', 'l.id', 'seller.listingId')
     .selectAll('l')
-    .where('seller.phone', '=', phone)
+    .select(['seller.phone', 'seller.name', 'seller.suburb'])
     .orderBy('l.createdAt', 'desc')
-    .orderBy('l.id', 'desc'),
+    .orderBy('l.id', 'desc');
+
+const selectOfPhone = compileOnce((db, { phone }) =>
+  selectListings(db).where('seller.phone', '=', phone),
 );
 
-/** The listings whose seller has this phone, newest first. */
-export const listListings = (db, phone) => selectListings(db, { phone });
+/** The listings whose seller has this phone, newest first, with the seller's name and suburb. */
+export const listListings = (db, phone) => selectOfPhone(db, { phone });
+
+export const listListingsOfPhones = (db, phones) =>
+  selectListings(db).where('seller.phone', 'in', phones).execute();

@@ -16,6 +16,8 @@ import {
 } from '../utils/schemas.js';
 import { routesWith } from './mountRoutes.js';
 
+const MAX_TASK_IDS = 1000;
+
 const phoneParams = z.object({ phone: sender });
 
 const TOO_LONG = `A text can be at most ${MAX_REPLY_PARTS} parts. Shorten it, or send two`;
@@ -25,6 +27,9 @@ const textBody = storableText
   .max(MAX_REPLY_PARTS * PART_LENGTH, TOO_LONG)
   .transform((typed) => typed.toWellFormed())
   .refine((body) => new SegmentedMessage(body).segmentsCount <= MAX_REPLY_PARTS, TOO_LONG);
+
+const taskIds = z.array(id).max(MAX_TASK_IDS).nullish();
+const actionOf = (...names) => z.object({ action: z.enum(names) });
 
 const action = (method, name, summary, handler, body) => ({
   method,
@@ -54,19 +59,41 @@ export const threadRoutes = routesWith({ access: 'runIntake' }, [
     params: phoneParams,
     handler: threads.show,
   },
+  {
+    method: 'get',
+    path: '/staff/threads/:phone/messages',
+    summary: "A page of a thread's texts, oldest first. The cursor leads to older ones",
+    params: phoneParams,
+    query: z.object({ cursor: cursorOf(z.int32()) }),
+    handler: threads.olderTexts,
+  },
   action(
     'post',
     'messages',
     'Text the seller',
     threads.reply,
-    z.object({ body: textBody, afterMessageId: id.nullish() }),
+    z.object({ body: textBody, afterMessageId: id.nullish(), taskIds }),
   ),
   action('put', 'claim', 'Claim the thread', threads.claim),
   action('delete', 'claim', 'Release the thread', threads.release),
-  action('post', 'resolve', 'Mark the thread as dealt with', threads.resolve),
+  action('post', 'resolve', 'Close these tasks, or all', threads.resolve, z.object({ taskIds })),
   action('post', 'close', 'Close the thread as spam', threads.close),
-  action('post', 'enquiries', 'Start asking about another car', threads.startEnquiry),
-  action('post', 'draft', "Create a draft from the thread's facts", threads.draft),
+  action('post', 'enquiries', 'Start asking about another car', threads.startCar),
+  action('post', 'questions', 'Resume or end the questions', threads.steerQuestions, actionOf('resume', 'end')),
+  action('post', 'consent', 'End a pause, or record a STOP', threads.setConsent, actionOf('resume', 'stop')),
+  {
+    ...action('post', 'cars/:carId/drop', 'Give up a car that has no listing', threads.dropCar),
+    params: phoneParams.extend({ carId: id }),
+  },
+  action('post', 'draft', "Create a draft from a car's facts and pictures", threads.draft, z.object({ carId: id.nullish() })),
+  {
+    method: 'post',
+    path: '/staff/pictures/:id/file',
+    summary: "Say which car a seller's picture is of, or whether it is of the VIN",
+    params: idParams,
+    body: z.object({ carId: id.optional(), isVin: z.boolean().optional() }),
+    handler: threads.filePicture,
+  },
   {
     method: 'post',
     path: '/staff/listings/:id/pictures',

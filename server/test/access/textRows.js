@@ -49,6 +49,20 @@ export const TEXT_ROWS = {
   'PUT /staff/threads/:phone/claim': [STAFF, onThread()],
   'DELETE /staff/threads/:phone/claim': [STAFF, onThread()],
   'POST /staff/threads/:phone/resolve': [STAFF, onThread()],
+  'GET /staff/threads/:phone/messages': [STAFF, onThread()],
+  'POST /staff/threads/:phone/questions': [STAFF, onThread({ action: 'end' })],
+  'POST /staff/threads/:phone/consent': [STAFF, onThread({ action: 'stop' })],
+  'POST /staff/threads/:phone/cars/:carId/drop': [
+    STAFF,
+    async (scene) => {
+      const { phone, cars } = await newThread(scene);
+      return { phone, carId: cars[0].id };
+    },
+  ],
+  'POST /staff/pictures/:id/file': [
+    STAFF,
+    async (scene) => ({ id: (await newThread(scene)).pictures[0].id, body: { isVin: true } }),
+  ],
   'POST /staff/threads/:phone/close': [STAFF, onThread()],
   'POST /staff/threads/:phone/enquiries': [STAFF, onThread()],
   'POST /staff/threads/:phone/draft': [STAFF, onThread()],

@@ -13,13 +13,13 @@ describeOnBothDatabases('a fault', ({ start }) => {
   it("in one thread holds back nobody else's menu, and its own follows", async () => {
     const market = await start({ log });
     const scenes = [await menuSent(market), await menuSent(market)];
-    const setFacts = (facts) =>
+    const setCourse = (course) =>
       market.context.db
         .updateTable('threads')
-        .set({ facts })
+        .set({ course })
         .where('phone', '=', scenes[0].seller.phone)
         .execute();
-    await setFacts('not JSON');
+    await setCourse('not JSON');
     for (const { dealers, listing } of scenes) {
       market.clock.advance(MINUTE);
       await market.quote(dealers[0], listing, 20_000);
@@ -27,7 +27,7 @@ describeOnBothDatabases('a fault', ({ start }) => {
     await market.runJobs();
     assert.match((await scenes[1].seller.heard()).join(), /\$20,000/);
 
-    await setFacts('{}');
+    await setCourse('{}');
     market.clock.advance(MINUTE);
     await market.runJobs();
     assert.match((await scenes[0].seller.heard()).join(), /\$20,000/);

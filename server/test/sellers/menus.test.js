@@ -16,7 +16,7 @@ describeOnBothDatabases('menus', ({ start }) => {
 
   /** A menu sent at noon in Melbourne, on a day of its own. */
   function scene(values) {
-    market.clock.set(Date.parse('2027-05-01T12:00+10:00') + (day += 3) * 24 * HOUR);
+    market.clock.set(Date.parse('2027-03-01T12:00+11:00') + (day += 3) * 24 * HOUR);
     return menuSent(market, values);
   }
 
@@ -30,7 +30,7 @@ describeOnBothDatabases('menus', ({ start }) => {
     const { menu, dealers, listing, seller } = await scene({ make: 'Škoda', model: 'Octavia™' });
     assert.match(
       menu,
-      /Skoda Octavia .*\n2\) \$19,250 Sample Motors 2\n1\) \$18,000 Sample Motors 1/,
+      /Skoda Octavia .*\n2\) \$19,250 Sample Motors 2 \(highest\)\n1\) \$18,000 Sample Motors 1\nMore offers may come/,
     );
 
     await market.quote(dealers[0], listing, 19_500);
@@ -39,7 +39,25 @@ describeOnBothDatabases('menus', ({ start }) => {
     assert.deepEqual(await heardAfter(seller, 5 * MINUTE - 1), []);
     const [merged, another] = await heardAfter(seller, 1);
     assert.match(merged, /\n1\) \$20,000 .*\n2\) \$19,250 /);
+    assert.doesNotMatch(merged, /More offers may come/);
     assert.equal(another, undefined);
+  });
+
+  it('holds a change that does not better the top offer for six gaps, but not near closing', async () => {
+    const { dealers, listing, seller, closesAt } = await scene();
+    await market.quote(dealers[0], listing, 18_100);
+    assert.deepEqual(await heardAfter(seller, 30 * MINUTE - 1), []);
+    assert.match((await heardAfter(seller, 1)).join(), /\$18,100/);
+
+    await market.quote(dealers[0], listing, 18_200);
+    assert.deepEqual(await heardAfter(seller, 10 * MINUTE), []);
+    await market.quote(dealers[1], listing, 19_300);
+    assert.match((await heardAfter(seller)).join(), /\$19,300[^]*\$18,200/);
+
+    market.clock.set(closesAt - 3 * HOUR);
+    await seller.say('OFFERS');
+    await market.quote(dealers[0], listing, 18_300);
+    assert.match((await heardAfter(seller, 5 * MINUTE)).join(), /\$18,300/);
   });
 
   it('waits for morning, unless the seller texts', async () => {

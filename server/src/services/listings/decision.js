@@ -1,7 +1,9 @@
 // What staff weigh before they end a listing or dismiss a choice, and whether it has moved since.
 import { isThanks } from '@dealer-car-buying/rules/conversation';
+import { asksToWithdraw } from '@dealer-car-buying/rules/tasks';
 import * as SellerContact from '../../models/SellerContact.js';
 import * as SmsMessage from '../../models/SmsMessage.js';
+import * as Task from '../../models/Task.js';
 import * as Thread from '../../models/Thread.js';
 import { requireSeen } from '../../utils/errors.js';
 import { hashSecret } from '../../utils/secrets.js';
@@ -9,7 +11,7 @@ import { hashSecret } from '../../utils/secrets.js';
 const LATER_TEXTS_SHOWN = 5;
 
 /** What staff's listing shows of the conversation. `laterText` may take the choice back. */
-export async function viewConversation({ db }, { choiceMessageId }, phone) {
+export async function viewConversation({ db }, { id, choiceMessageId }, phone) {
   const thread = phone && (await Thread.find(db, phone));
   const choice = choiceMessageId && (await SmsMessage.find(db, choiceMessageId));
   const later = (choice ? await SmsMessage.listReceivedSince(db, choice) : [])
@@ -17,7 +19,7 @@ export async function viewConversation({ db }, { choiceMessageId }, phone) {
     .filter((body) => body && !isThanks(body));
   return {
     optedOut: Boolean(thread?.optedOut),
-    wantsToWithdraw: Boolean(thread?.wantsToWithdraw),
+    wantsToWithdraw: Boolean(thread) && asksToWithdraw(await Task.listOpen(db, phone), id),
     choiceText: choice?.body ?? null,
     laterText: later.slice(0, LATER_TEXTS_SHOWN).reverse().join('\n') || null,
   };

@@ -34,8 +34,8 @@ function readTyped(typed, now) {
   return { facts: withStoredFlags(facts.values), seller: seller.values };
 }
 
-/** Adds a draft of clean values, inside the caller's transaction. */
-export async function insertDraft(tx, member, { facts, seller }) {
+/** Adds a draft of clean values, inside the caller's transaction. `carId` is its texted car. */
+export async function insertDraft(tx, member, { facts, seller, carId }) {
   const listing = await Listing.insert(tx.db, {
     ...facts,
     ...locate({ ...facts, suburb: seller.suburb }),
@@ -45,8 +45,7 @@ export async function insertDraft(tx, member, { facts, seller }) {
   });
   await recordEvent(tx, member, 'created', { listingId: listing.id });
   if (Object.values(seller).some(Boolean)) await SellerContact.save(tx.db, listing.id, seller);
-  if (seller.phone)
-    await sellerPhoneChanged(tx, listing, { phone: seller.phone, previousPhone: null });
+  if (seller.phone) await sellerPhoneChanged(tx, listing, { carId });
   return listing;
 }
 
@@ -113,7 +112,6 @@ async function editSeller(tx, member, listing, seller) {
   });
   if (phoneChange)
     await sellerPhoneChanged(tx, edited, {
-      phone: phoneChange.to,
       previousPhone: phoneChange.from,
     });
 }

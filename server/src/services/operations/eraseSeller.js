@@ -12,7 +12,13 @@ import { recordEvent } from '../recordEvent.js';
 
 const ERASED = '(erased)';
 const BLOCKING_STATUSES = ['verified', 'open'];
-const WITH_REASONS = ['withdrawn', 'quote_withdrawn', 'fell_through', 'set_aside', 'request_resolved'];
+const WITH_REASONS = [
+  'withdrawn',
+  'quote_withdrawn',
+  'fell_through',
+  'set_aside',
+  'request_resolved',
+];
 const SELLERS_PER_RUN = 20;
 
 async function lockSeller(tx, phone) {
@@ -35,12 +41,13 @@ async function lockSeller(tx, phone) {
   return { listingIds, thread };
 }
 
-const withoutValues = ({ changes }) => ({
-  changes: changes.map(({ field, from, to }) => ({
-    field,
-    from: from && ERASED,
-    to: to && ERASED,
-  })),
+const withoutValue = ({ field, from, to }) => ({ field, from: from && ERASED, to: to && ERASED });
+const withoutValues = ({ changes }) => ({ changes: changes.map(withoutValue) });
+const withoutSellersWords = ({ changes, ...details }) => ({
+  ...details,
+  changes: changes.map((change) =>
+    change.field === 'sellerConditionWords' ? withoutValue(change) : change,
+  ),
 });
 const withoutReason = (details) => ({ ...details, reason: details.reason && ERASED });
 
@@ -52,6 +59,7 @@ async function eraseHistory({ db }, phone, ownIds) {
   for (const id of ownIds) {
     await Erasure.rewriteEvents(db, id, WITH_REASONS, withoutReason);
     await Erasure.rewriteEvents(db, id, ['note_added'], () => ({ note: ERASED }));
+    await Erasure.rewriteEvents(db, id, ['edited'], withoutSellersWords);
     await Erasure.replaceFallThroughReason(db, id, ERASED);
     await Erasure.removeDealersWords(db, id, ERASED);
   }

@@ -8,10 +8,11 @@ import * as SmsPicture from '../../models/SmsPicture.js';
 import { Refusal } from '../../utils/errors.js';
 import { takeDealersReply } from '../memberTexts/replies.js';
 import { timeOfWriting } from '../sms/gatewayClock.js';
+import { advance } from './course.js';
 import { withUploadedPictures } from './pictures.js';
 import { readTextsOf } from './readTexts.js';
 import { openTask } from './tasks.js';
-import { appendText, changeThread, startEnquiry } from './threads.js';
+import { appendText, changeThread } from './threads.js';
 
 /** For a caller that can be told. A gateway's text is cut short instead, since its sender cannot be. */
 export function requireReadableLength(body) {
@@ -38,7 +39,7 @@ async function append(tx, thread, text) {
   const problem = pictures.length > MAX_PICTURES_A_TEXT ? 'tooManyPictures' : text.problem;
   const isOnlyANotice = problem === 'mmsLost' && !body;
   // A phone that only staff have spoken for may be a stranger's, and is never really texted.
-  if (thread.practice && !tx.sms.isLocal) startEnquiry(tx, thread);
+  if (thread.practice && !tx.sms.isLocal) await advance(tx, thread, { type: 'endPractice' });
   thread.practice = Number(Boolean(author && (thread.practice || !thread.lastHeardAt)));
   const id = newId();
   await appendText(tx, thread, {

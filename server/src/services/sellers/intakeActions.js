@@ -1,16 +1,14 @@
 // What staff do to a thread. Each use case takes `(context, member, phone, input)`.
-import { readFields } from '@dealer-car-buying/rules/fields';
-import { LISTING_FIELDS, SELLER_FIELDS } from '@dealer-car-buying/rules/listingFields';
+import { MAX_UNFINISHED_CARS } from '@dealer-car-buying/rules/conversation';
+import { carWithId, isUnfinished } from '@dealer-car-buying/rules/course/cars';
 import * as SmsMessage from '../../models/SmsMessage.js';
 import * as Thread from '../../models/Thread.js';
 import { Refusal, found } from '../../utils/errors.js';
-import { insertDraft } from '../listings/editListing.js';
+import { advance, loadState } from './course.js';
 import { receiveText } from './inbox.js';
 import { isUnderWay } from './listingsOfSeller.js';
 import { drawPracticePictures } from './practice.js';
-import { askNext } from './questions.js';
-import { cancelTexts, giveNotice, queueText } from './queueTexts.js';
-import { changeThread, leaveQueue, startEnquiry, stopAsking, waitOnSeller } from './threads.js';
+import { changeThread } from './threads.js';
 
 const onThread = (change) => (context, member, phone, input) =>
   context.transact(async (tx) => {
@@ -18,8 +16,12 @@ const onThread = (change) => (context, member, phone, input) =>
     return changeThread(tx, phone, (thread) => change(tx, thread, { ...input, member }));
   });
 
-const listUnderWay = async (tx, { phone }) =>
-  (await Thread.listListings(tx.db, phone)).filter((listing) => isUnderWay(tx, listing));
+/** A use case that is one step. `eventOf(state, input, tx)` gives its event, or refuses. */
+const stepping = (eventOf) =>
+  onThread(async (tx, thread, input) => {
+    const state = await loadState(tx, thread);
+    await advance(tx, thread, await eventOf(state, input, tx), state);
+  });
 
 function requireTextable({ canText, optedOut }) {
   if (!canText) {
@@ -33,6 +35,11 @@ function requireTextable({ canText, optedOut }) {
   }
 }
 
+function requireAskable(thread) {
+  requireTextable(thread);
+  if (thread.paused) throw new Refusal('wrong_status', 'Automatic texts are paused. Resume them first');
+}
+
 async function requireUnchanged({ db }, { phone }, afterMessageId) {
   const seen = await SmsMessage.find(db, afterMessageId);
   if (seen?.phone !== phone || (await SmsMessage.findWrittenAfter(db, phone, seen.position))) {
@@ -40,15 +47,10 @@ async function requireUnchanged({ db }, { phone }, afterMessageId) {
   }
 }
 
-export const sendReply = onThread(async (tx, thread, { member, body, afterMessageId }) => {
+export const sendReply = stepping(async ({ thread }, { member, body, afterMessageId, taskIds }, tx) => {
   requireTextable(thread);
   if (afterMessageId) await requireUnchanged(tx, thread, afterMessageId);
-  Object.assign(thread, { closed: 0, activeAt: tx.clock.now() });
-  stopAsking(thread);
-  leaveQueue(thread);
-  waitOnSeller(tx, thread);
-  await giveNotice(tx, thread);
-  await queueText(tx, thread, { kind: 'staff', body, authorId: member.id });
+  return { type: 'staffReply', body, taskIds, authorId: member.id, member };
 });
 
 /** A claim tells colleagues who is on the thread. Anyone may take it over, or release it. */
@@ -60,41 +62,44 @@ export const releaseThread = onThread((_tx, thread) => {
   thread.claimedById = null;
 });
 
-const settle = (thread) =>
-  Object.assign(leaveQueue(thread), { wantsToWithdraw: 0, claimedById: null });
+export const resolveThread = stepping((_state, { member, taskIds }) => ({ type: 'resolve', taskIds, member }));
 
-export const resolveThread = onThread((_tx, thread) => settle(thread));
-
-export const closeThread = onThread(async (tx, thread) => {
-  if ((await listUnderWay(tx, thread)).length) {
+export const closeThread = stepping(({ listings }, { member }, tx) => {
+  if (listings.some((listing) => isUnderWay(tx, listing))) {
     throw new Refusal('wrong_status', 'This seller has a listing under way. Withdraw it first');
   }
-  stopAsking(settle(thread));
-  thread.closed = 1;
-  await cancelTexts(tx, thread, { kind: 'question' });
+  return { type: 'spam', member };
 });
 
-export const startAnotherEnquiry = onThread(async (tx, thread) => {
-  requireTextable(thread);
-  startEnquiry(tx, leaveQueue(thread));
-  thread.closed = 0;
-  await askNext(tx, thread);
+export const startAnotherCar = stepping(({ thread, cars }) => {
+  requireAskable(thread);
+  if (cars.filter(isUnfinished).length >= MAX_UNFINISHED_CARS) {
+    throw new Refusal('wrong_status', `This seller has ${MAX_UNFINISHED_CARS} unfinished cars. Finish or drop one first`);
+  }
+  return { type: 'anotherCar' };
 });
 
-/** Resolves to the enquiry's listing, which is made from its facts unless it is under way already. */
-export const draftFromThread = (context, member, phone) =>
-  context.transact(async (tx) => {
-    found(await Thread.find(tx.db, phone), 'Thread');
-    // Only locked and read here: `insertDraft` changes the thread itself.
-    const thread = await changeThread(tx, phone, (locked) => locked);
-    const current = (await listUnderWay(tx, thread)).find(({ id }) => id === thread.listingId);
-    if (current) return current;
-    const seller = { ...thread.facts, phone: thread.canText ? phone : null };
-    return insertDraft(tx, member, {
-      facts: readFields(LISTING_FIELDS, thread.facts, tx.clock.now()).values,
-      seller: readFields(SELLER_FIELDS, seller).values,
-    });
-  });
+export const dropCar = stepping((state, { member, carId }) => {
+  if (found(carWithId(state, carId), 'Car').listingId) {
+    throw new Refusal('wrong_status', 'This car has a listing. Withdraw that instead');
+  }
+  return { type: 'dropCar', carId, member };
+});
+
+export const steerQuestions = stepping(({ thread, cars }, { action }) => {
+  const mayBeAsked = (car) => isUnfinished(car) || (action === 'resume' && car.stage === 'over' && !car.listingId);
+  if (!cars.some(mayBeAsked)) throw new Refusal('edit_conflict', 'There is no car to ask about now');
+  if (action === 'resume') requireAskable(thread);
+  return { type: action === 'resume' ? 'resumeQuestions' : 'endQuestions' };
+});
+
+/** Staff can record a STOP on any thread, but only the seller can undo one. */
+export const setConsent = stepping(({ thread }, { member, action }) => {
+  if (action === 'resume' && !thread.paused) {
+    throw new Refusal('edit_conflict', 'This thread is no longer paused. Read it again');
+  }
+  return { type: action === 'resume' ? 'resumeTexts' : 'stopTexts', member };
+});
 
 /** Staff speak as a seller, to try the whole flow. */
 export async function sendPracticeText(context, member, phone, { body, withPictures }) {

@@ -1,7 +1,7 @@
 // Builds a listing's menu from the offers that stand, and sends menus and reminders when due.
 import { MENU_LIFE } from '@dealer-car-buying/rules/conversation';
 import { SECOND } from '@dealer-car-buying/rules/durations';
-import { menuDueAt } from '@dealer-car-buying/rules/menuTiming';
+import { menuDueAt, minorChangeDueAt } from '@dealer-car-buying/rules/menuTiming';
 import { menuTexts } from '@dealer-car-buying/rules/offerMenu';
 import { isQuotingOpen } from '@dealer-car-buying/rules/quotes';
 import { NEWS } from '@dealer-car-buying/rules/sellerWording';
@@ -10,7 +10,7 @@ import * as Quote from '../../models/Quote.js';
 import * as SmsMessage from '../../models/SmsMessage.js';
 import { lockListing } from '../listings/lockListing.js';
 import { queueText, sendNews } from './queueTexts.js';
-import { changeSellerThread, waitOnSeller } from './threads.js';
+import { changeSellerThread } from './threads.js';
 
 const BATCH_SIZE = 50;
 const OUTBOX_WAIT = 2 * SECOND;
@@ -26,15 +26,17 @@ const encodeOffers = (offers) =>
 export async function buildMenu(tx, thread, listing, isFullList) {
   const now = tx.clock.now();
   const offers = await listStandingOffers(tx, listing);
-  const hasOtherCars = (await SmsMessage.listSentMenus(tx.db, thread.phone)).some(
+  const sentMenus = await SmsMessage.listSentMenus(tx.db, thread.phone);
+  const isFirst = !sentMenus.some(({ listingId }) => listingId === listing.id);
+  const hasOtherCars = sentMenus.some(
     ({ listingId, sentAt }) => listingId !== listing.id && now - sentAt < MENU_LIFE,
   );
   const operator = tx.settings.OPERATOR_NAME;
-  const texts = menuTexts({ operator, listing, offers, hasOtherCars, isFullList });
+  const texts = menuTexts({ operator, listing, offers, hasOtherCars, isFullList, isFirst });
   return {
     texts: texts.map((text) => ({ body: text.body, offers: encodeOffers(text.offers) })),
     // A first offer goes out at once, however lately the seller was told that there are none.
-    sent: { dueAt: null, lastSentAt: offers.length ? now : null, lastOffers: encodeOffers(offers) },
+    sent: { dueAt: null, minorDueAt: null, lastSentAt: offers.length ? now : null, lastOffers: encodeOffers(offers) },
   };
 }
 
@@ -45,8 +47,7 @@ export async function sendMenu(tx, thread, listing, { isFullList = false } = {})
   await Menu.update(tx.db, listing.id, sent);
   for (const [index, text] of texts.entries()) {
     const page = isFullList ? index : null;
-    const values = { ...text, kind: 'menu', listingId: listing.id, page };
-    if ((await queueText(tx, thread, values)) && listing.quoteCount) waitOnSeller(tx, thread);
+    await queueText(tx, thread, { ...text, kind: 'menu', listingId: listing.id, page });
   }
 }
 
@@ -69,9 +70,25 @@ export async function tellOfferGone(tx, thread, listing, offerNumber) {
   }
 }
 
+/** Whether every offer that the seller has seen still stands, and none has passed the top one. */
+function isMinorChange(offers, lastOffers) {
+  const seen = JSON.parse(lastOffers);
+  const top = Math.max(...seen.map(([, amount]) => amount));
+  const stands = ([number]) => offers.some(({ offerNumber }) => offerNumber === number);
+  return seen.every(stands) && offers.every(({ amount }) => amount <= top);
+}
+
 async function sendMenuIfDue(tx, thread, listing, menu) {
-  if (encodeOffers(await listStandingOffers(tx, listing)) === menu.lastOffers) return;
+  const offers = await listStandingOffers(tx, listing);
+  if (encodeOffers(offers) === menu.lastOffers) return;
   const now = tx.clock.now();
+  const gap = tx.settings.SMS_MENU_GAP_SECONDS * SECOND;
+  const minorDueAt = minorChangeDueAt({ listing, lastSentAt: menu.lastSentAt, gap });
+  // It has a time of its own, which leaves `dueAt` free for a better offer to set.
+  if (minorDueAt > now && isMinorChange(offers, menu.lastOffers)) {
+    await Menu.update(tx.db, listing.id, { minorDueAt });
+    return;
+  }
   // A menu that is still in the outbox takes in the change when it is sent.
   const ownMenu = { kind: 'menu', listingId: listing.id };
   const dueAt = (await SmsMessage.findQueued(tx.db, thread.phone, ownMenu))
@@ -108,6 +125,10 @@ const whenDue = (time, act) => async (context) => {
   return due.length === BATCH_SIZE;
 };
 
-export const sendDueMenus = whenDue('dueAt', sendMenuIfDue);
+const sendChangedMenus = whenDue('dueAt', sendMenuIfDue);
+const sendMinorChanges = whenDue('minorDueAt', sendMenuIfDue);
+
+export const sendDueMenus = async (context) =>
+  [await sendChangedMenus(context), await sendMinorChanges(context)].includes(true);
 
 export const sendDueReminders = whenDue('remindAt', remind);

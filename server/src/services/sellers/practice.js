@@ -1,5 +1,6 @@
 // What a practice seller is given to play with: a phone, and pictures of a car.
 import { VIEWS, drawCar } from '../../demo/drawings/drawCar.js';
+import * as Car from '../../models/Car.js';
 import * as Thread from '../../models/Thread.js';
 import { samplePhone } from '../../utils/samplePhones.js';
 
@@ -12,7 +13,7 @@ export async function findPracticePhone({ db }) {
 
 /** Drawings of a sample car, with the plate and odometer that the thread has given so far. */
 export async function drawPracticePictures({ db }, phone) {
-  const { registration = 'SAMPLE', odometerKm = 0 } = (await Thread.find(db, phone))?.facts ?? {};
+  const { registration = 'SAMPLE', odometerKm = 0 } = (await Car.listOfPhone(db, phone)).at(-1)?.facts ?? {};
   const car = { bodyType: 'Sedan', colour: 'Blue', registration, odometerKm };
   return Promise.all(VIEWS.map((view) => drawCar({ ...car, view })));
 }

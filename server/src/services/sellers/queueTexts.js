@@ -1,15 +1,20 @@
 // Writes texts to the outbox, in the transaction of their cause and under their thread's lock.
-import { MAX_REPLIES_A_DAY } from '@dealer-car-buying/rules/conversation';
-import { DAY } from '@dealer-car-buying/rules/durations';
 import { REPLIES } from '@dealer-car-buying/rules/sellerWording';
 import * as SmsMessage from '../../models/SmsMessage.js';
-import { appendText, handToStaff } from './threads.js';
+import { appendText } from './threads.js';
 
-const noticeOf = ({ settings }) => REPLIES.notice(settings.OPERATOR_NAME);
+/** What sellers are told about the operator. */
+export const operatorOf = ({ settings }) => ({
+  name: settings.OPERATOR_NAME,
+  contact: settings.OPERATOR_CONTACT,
+  cost: settings.SELLER_COST,
+});
 
-/** Whether a text of this kind may go to the thread. Only its own confirmation follows a STOP. */
-export const mayText = (thread, kind) =>
-  Boolean(thread.canText) && (!thread.optedOut || kind === 'stopped');
+/** Whether a text of this kind may go. Only its own confirmation follows a STOP, and only staff's a pause. */
+export function mayText({ canText, optedOut, paused }, kind) {
+  if (!canText) return false;
+  return optedOut ? kind === 'stopped' : !paused || kind === 'staff';
+}
 
 /** `kind` is question, reply, stopped, news, menu or staff. Resolves to the text, or null. */
 export async function queueText(tx, thread, values) {
@@ -24,36 +29,16 @@ export async function queueText(tx, thread, values) {
   });
 }
 
-/** Counts an automatic reply against the day's limit, which stops two machines texting forever. */
-export function takeReplyAllowance(tx, thread) {
-  const now = tx.clock.now();
-  if (now - thread.repliesSince >= DAY) Object.assign(thread, { repliesSince: now, replyCount: 0 });
-  if (thread.replyCount >= MAX_REPLIES_A_DAY) {
-    handToStaff(tx, thread, 'tooManyReplies');
-    return false;
-  }
-  thread.replyCount += 1;
-  return true;
-}
-
-/** Answers a seller's text. An enquiry's first reply opens with the notice. */
-export async function reply(tx, thread, body, kind = 'reply') {
-  if (!mayText(thread, kind) || !takeReplyAllowance(tx, thread)) return;
-  const notice = thread.hasNotice ? '' : `${noticeOf(tx)}\n`;
-  thread.hasNotice = 1;
-  await queueText(tx, thread, { kind, body: notice + body });
-}
-
-/** Sends the notice by itself, if this enquiry has not had it. */
-export async function giveNotice(tx, thread, listingId = thread.listingId) {
+/** Sends the notice by itself, if the seller has not had it. */
+export async function giveNotice(tx, thread, listingId) {
   if (thread.hasNotice) return;
-  const body = noticeOf(tx);
+  const body = REPLIES.notice(operatorOf(tx));
   if (await queueText(tx, thread, { kind: 'news', body, listingId })) thread.hasNotice = 1;
 }
 
 /** A text never reached the seller. If it carried the notice, the next one must. */
 export function noteLostText(tx, thread, { body }) {
-  if (body.startsWith(noticeOf(tx))) thread.hasNotice = 0;
+  if (body.startsWith(REPLIES.notice(operatorOf(tx)))) thread.hasNotice = 0;
 }
 
 /** Cancels the thread's unsent texts that have the given column values. */

@@ -4,100 +4,46 @@ import { reminderAt } from '@dealer-car-buying/rules/menuTiming';
 import { NEWS } from '@dealer-car-buying/rules/sellerWording';
 import * as Menu from '../../models/Menu.js';
 import * as SellerContact from '../../models/SellerContact.js';
-import * as SmsPicture from '../../models/SmsPicture.js';
-import * as Thread from '../../models/Thread.js';
+import { advance } from './course.js';
 import { sendMenu, tellOfferGone } from './menus.js';
-import { cancelTexts, giveNotice, sendNews } from './queueTexts.js';
-import { sendStanding } from './standing.js';
-import {
-  changeSellerThread,
-  changeThread,
-  handToStaff,
-  leaveQueue,
-  makeSearchable,
-  startEnquiry,
-  stopAsking,
-  stopWaitingOnSeller,
-} from './threads.js';
+import { sendNews } from './queueTexts.js';
+import { changeSellerThread, changeThread, makeSearchable } from './threads.js';
 
-const SETTLED_BY_DRAFT = ['readyForDraft', 'unclear', 'anotherCar', 'pictures'];
-const SETTLED_BY_ENDING = ['choiceInDoubt', 'unclearChoice', 'wantsToWithdraw', 'optedOut'];
+const tell = (tx, listing, type) =>
+  changeSellerThread(tx, listing, (thread) => advance(tx, thread, { type, listing }));
 
-/** A thread shows only its most pressing reason, so settling that one can uncover another. */
-function leaveQueueIfSettled(tx, thread, reasons) {
-  if (!thread.question) stopWaitingOnSeller(thread);
-  if (!reasons.includes(thread.staffReason)) return;
-  leaveQueue(thread);
-  if (thread.wantsToWithdraw) handToStaff(tx, thread, 'wantsToWithdraw');
-  const isPastQuestions = !thread.isAsking || thread.question === 'photos';
-  if (isPastQuestions && !thread.listingId) handToStaff(tx, thread, 'readyForDraft');
-}
-
-async function tieEnquiryTo(tx, thread, listing) {
-  const isSameCar = thread.listingId
-    ? [listing.id, listing.relistedFromId].includes(thread.listingId)
-    : thread.facts.registration === listing.registration;
-  // A relisting must not take over the enquiry about another car.
-  if (listing.relistedFromId && !isSameCar && thread.activeAt) return;
-  if (thread.listingId && !isSameCar) startEnquiry(tx, thread);
-  Object.assign(thread, { listingId: listing.id, closed: 0, activeAt: tx.clock.now() });
-  stopAsking(thread);
-  leaveQueueIfSettled(tx, thread, SETTLED_BY_DRAFT);
-  await cancelTexts(tx, thread, { kind: 'question' });
-  await SmsPicture.tieToListing(tx.db, thread);
-}
-
-/** The listing's plate, VIN or seller's name may have changed. */
-export async function listingEdited(tx, listing) {
+/** Steps the seller's thread, and lets staff find it by the listing's plate, VIN and seller's name. */
+async function tellOfDetails(tx, event) {
+  const { listing } = event;
   const seller = await SellerContact.find(tx.db, listing.id);
   if (!seller?.phone) return;
-  await changeThread(tx, seller.phone, (thread) =>
-    makeSearchable(thread, seller.name, listing.registration, listing.vin),
-  );
-}
-
-/** The listing has a seller's phone for the first time, or a different one, or (null) none. */
-export async function sellerPhoneChanged(tx, listing, { phone, previousPhone }) {
-  if (previousPhone) {
-    await changeThread(tx, previousPhone, async (thread) => {
-      await cancelTexts(tx, thread, { listingId: listing.id });
-      leaveQueueIfSettled(tx, thread, SETTLED_BY_ENDING);
-    });
-  }
-  if (!phone) return;
-  await changeThread(tx, phone, async (thread) => {
-    await tieEnquiryTo(tx, thread, listing);
-    if (previousPhone) thread.hasNotice = 0;
-    await giveNotice(tx, thread, listing.id);
-    if (listing.status !== 'draft') await sendStanding(tx, thread, listing);
-    if (listing.quoteCount) await sendMenu(tx, thread, listing);
+  await changeThread(tx, seller.phone, async (thread) => {
+    await advance(tx, thread, event);
+    makeSearchable(thread, seller.name, listing.registration, listing.vin);
   });
-  await listingEdited(tx, listing);
 }
 
-async function settleEnded(tx, thread, listing) {
-  await cancelTexts(tx, thread, { listingId: listing.id, kind: 'menu' });
-  const listings = await Thread.listListings(tx.db, thread.phone);
-  // With another car still listed, the seller may have meant that one.
-  if (listings.some(({ status }) => !hasEnded(status))) return;
-  thread.wantsToWithdraw = 0;
-  leaveQueueIfSettled(tx, thread, SETTLED_BY_ENDING);
+export const listingEdited = (tx, listing) => tellOfDetails(tx, { type: 'listingEdited', listing });
+
+/**
+ * The listing has a seller's phone for the first time, or a different one, or none. `carId` is the
+ * texted car that it was made from, if it was.
+ */
+export async function sellerPhoneChanged(tx, listing, { previousPhone, carId }) {
+  if (previousPhone) {
+    await changeThread(tx, previousPhone, (thread) => advance(tx, thread, { type: 'unlisted', listing }));
+  }
+  await tellOfDetails(tx, { type: 'listed', listing, carId, isMoved: Boolean(previousPhone) });
 }
 
 /** The listing has a new status, or its deal has fallen through. */
 export async function tellSeller(tx, listing) {
-  const isEnding = hasEnded(listing.status);
-  const isLive = listing.status === 'open';
-  if (isEnding) await Menu.remove(tx.db, listing.id);
-  if (isLive) {
+  if (hasEnded(listing.status)) await Menu.remove(tx.db, listing.id);
+  if (listing.status === 'open') {
     const remindAt = reminderAt(listing, tx.settings.SMS_QUIET_HOURS);
     await Menu.insert(tx.db, { listingId: listing.id, remindAt });
   }
-  await changeSellerThread(tx, listing, async (thread) => {
-    if (isEnding) await settleEnded(tx, thread, listing);
-    if (isLive) leaveQueueIfSettled(tx, thread, ['pictures']);
-    await sendStanding(tx, thread, listing);
-  });
+  await tell(tx, listing, 'listingStatus');
 }
 
 /** A quote was made or raised. */
@@ -117,13 +63,8 @@ export const offerWithdrawn = (tx, listing, { offerNumber, wasChosen }) =>
     }
   });
 
-/** Staff dismissed the choice that `listing` still shows. The seller was told to expect word. */
-export const choiceDismissed = (tx, listing) =>
-  changeSellerThread(tx, listing, (thread) => {
-    leaveQueueIfSettled(tx, thread, ['choiceInDoubt']);
-    if (thread.optedOut) handToStaff(tx, thread, 'optedOut');
-    return sendNews(tx, thread, listing, NEWS.choiceDismissed(listing));
-  });
+/** Staff dismissed the choice that `listing` still shows. */
+export const choiceDismissed = (tx, listing) => tell(tx, listing, 'choiceDismissed');
 
 /** Staff tried to record an offer that no longer stands, so the seller needs the menu afresh. */
 export const resendMenu = (tx, listing) =>

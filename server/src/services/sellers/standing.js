@@ -2,10 +2,11 @@
 import { statusAt } from '@dealer-car-buying/rules/lifecycle';
 import { isQuotingOpen } from '@dealer-car-buying/rules/quotes';
 import { NEWS } from '@dealer-car-buying/rules/sellerWording';
+import { URGENCY } from '@dealer-car-buying/rules/textDelivery';
 import * as Deal from '../../models/Deal.js';
-import { sendNews } from './queueTexts.js';
+import { queueText } from './queueTexts.js';
 
-export async function describeStanding({ db, clock }, listing) {
+async function describeStanding({ db, clock }, listing) {
   const status = statusAt(listing, clock.now());
   if (status === 'open') {
     return isQuotingOpen(listing, clock.now()) ? NEWS.live(listing) : NEWS.choiceWaiting(listing);
@@ -15,5 +16,11 @@ export async function describeStanding({ db, clock }, listing) {
   return deal.fellThroughAt ? NEWS.fellThrough(listing) : NEWS.accepted(listing, deal);
 }
 
-export const sendStanding = async (tx, thread, listing) =>
-  sendNews(tx, thread, listing, await describeStanding(tx, listing));
+export async function sendStanding(tx, thread, listing) {
+  await queueText(tx, thread, {
+    kind: 'news',
+    body: await describeStanding(tx, listing),
+    listingId: listing.id,
+    urgency: listing.status === 'accepted' ? URGENCY.deal : URGENCY.news,
+  });
+}

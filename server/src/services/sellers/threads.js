@@ -1,5 +1,4 @@
 // Changes a thread under its lock, and the small steps that every such change is made of.
-import { morePressing } from '@dealer-car-buying/rules/conversation';
 import * as SellerContact from '../../models/SellerContact.js';
 import * as SmsMessage from '../../models/SmsMessage.js';
 import { searchKeyOf } from '../../models/StaffThread.js';
@@ -37,50 +36,17 @@ export function appendText(tx, thread, values) {
     lastDirection: values.direction,
     lastBody: previewOf(values.body),
   });
+  const awaitsAnswer = values.kind === 'staff' || (values.kind === 'menu' && values.offers !== '[]');
+  if (awaitsAnswer) thread.awaitedSince ??= now;
   return SmsMessage.insert(tx.db, {
     phone: thread.phone,
     position: thread.messageCount,
-    listingId: thread.listingId,
     at: now,
     storedAt: now,
     dueAt: now,
     ...values,
   });
 }
-
-/** Puts the thread in Needs reply. `reason` is a key of STAFF_REASONS. */
-export function handToStaff(tx, thread, reason) {
-  if (thread.queue !== 'reply') thread.waitingSince = tx.clock.now();
-  thread.queue = 'reply';
-  thread.staffReason = morePressing(thread.staffReason, reason);
-}
-
-/** Puts the thread in Waiting on seller, unless it is in a queue already. */
-export function waitOnSeller(tx, thread) {
-  if (!thread.queue) Object.assign(thread, { queue: 'waiting', waitingSince: tx.clock.now() });
-}
-
-export const leaveQueue = (thread) =>
-  Object.assign(thread, { queue: null, waitingSince: null, staffReason: null });
-
-export function stopWaitingOnSeller(thread) {
-  if (thread.queue === 'waiting') leaveQueue(thread);
-}
-
-export const stopAsking = (thread) =>
-  Object.assign(thread, { isAsking: 0, question: null, unclearCount: 0 });
-
-export const startEnquiry = (tx, thread) =>
-  Object.assign(thread, {
-    enquiry: thread.enquiry + 1,
-    listingId: null,
-    facts: {},
-    hasNotice: 0,
-    isAsking: 1,
-    question: null,
-    unclearCount: 0,
-    activeAt: tx.clock.now(),
-  });
 
 /** Lets staff find the thread by these names, plates and VINs, as well as by earlier ones. */
 export function makeSearchable(thread, ...terms) {

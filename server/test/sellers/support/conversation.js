@@ -1,5 +1,6 @@
 // Speaks as a seller, and reads what they were sent. All of it is sample data.
-import { samplePhone } from '../../support/market.js';
+import { createClient } from '../../support/client.js';
+import { WEBHOOK_SECRET, sampleJpeg, samplePhone } from '../../support/market.js';
 
 let serial = 5000;
 
@@ -9,6 +10,24 @@ export const threadPath = (phone, action = '') =>
 export const outboundOf = ({ messages }) => messages.filter(({ direction }) => direction === 'out');
 
 export const iso = (time) => new Date(time).toISOString();
+
+export const kindsOf = ({ tasks }) => tasks.map(({ kind }) => kind);
+
+export const SAMPLE_VIN = '6T1BF3FK40X123456';
+
+/** A plain seller's answer to each question, in the order in which they are asked. */
+export const PLAIN_ANSWERS = {
+  registration: 'ABC123',
+  state: 'VIC',
+  vehicle: '2019 Toyota Camry sedan',
+  odometerKm: '85000',
+  askingPrice: '21000',
+  condition: 'No',
+  vin: SAMPLE_VIN,
+  name: 'Sam Sample, Geelong',
+  photos: null,
+  confirm: 'YES',
+};
 
 export function sellerOf(market, phone = samplePhone(++serial)) {
   const seen = new Set();
@@ -33,7 +52,33 @@ export function sellerOf(market, phone = samplePhone(++serial)) {
   }
 
   const act = (action, body) => market.staff.post(threadPath(phone, action), body);
-  return { phone, thread, heard, say, act };
+
+  /** Sends a picture message of `files`, or of that many sample pictures, and resolves to the replies. */
+  async function show(files, body = '') {
+    const form = new FormData();
+    const fields = { id: crypto.randomUUID(), from: phone, body };
+    for (const [name, value] of Object.entries(fields)) form.append(name, value);
+    for (const bytes of files.length ? files : Array(files).fill(await sampleJpeg())) {
+      form.append('photo', new Blob([bytes]), 'car.jpg');
+    }
+    await createClient(market, WEBHOOK_SECRET).post('/sms/inbound', form);
+    return (await heard()).join('\n');
+  }
+
+  /** Gives plain answers until `question` stands or, without one, until the car is ready. */
+  async function answerUntil(question = null, answers = {}) {
+    let replies;
+    let standing = (await thread().catch(() => ({ question: 'registration' }))).question;
+    for (let left = 12; standing !== question; left -= 1) {
+      if (!left || !standing) throw new Error(`Never asked ${question}. Last: ${replies}`);
+      const answer = { ...PLAIN_ANSWERS, suburb: 'Geelong', ...answers }[standing];
+      replies = await (answer ? say(answer) : show(3));
+      standing = (await thread()).question;
+    }
+    return replies;
+  }
+
+  return { phone, thread, heard, say, show, answerUntil, act };
 }
 
 /** An open listing whose seller has been sent offer 1 at $18,000 and offer 2 at $19,250. */

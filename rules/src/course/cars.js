@@ -1,0 +1,98 @@
+// A thread's cars: their stages, their facts, and which of them is being asked about.
+import { FACT_LABELS } from '../carFacts.js';
+import { FRESH_START_AFTER } from '../conversation.js';
+import { PHOTO_COUNT } from '../limits.js';
+import { closeTasks, hasTask, ofCar, openTask } from './turn.js';
+
+const FLAGS = ['financeOwing', 'writtenOff'];
+
+export const isUnfinished = ({ stage }) => stage === 'asking' || stage === 'confirming';
+
+export const carWithId = ({ cars }, id) => cars.find((car) => car.id === id);
+
+export const listingOf = ({ listings }, car) => listings.find(({ id }) => id === car.listingId);
+
+export const carOfListing = ({ cars }, id) => cars.find(({ listingId }) => listingId === id);
+
+export const carsUnderWay = ({ cars }) => cars.filter(({ stage }) => stage !== 'over');
+
+/** The car being asked about: the one last spoken of, or else the oldest that is unfinished. */
+export function currentCar(state) {
+  const last = carWithId(state, state.thread.carId);
+  return last && isUnfinished(last) ? last : state.cars.find(isUnfinished);
+}
+
+/** The car that a thread goes by: the one being asked about, or else the latest. */
+export const leadingCar = (state) =>
+  currentCar(state) ?? carsUnderWay(state).at(-1) ?? state.cars.at(-1);
+
+/** The lapsed car that a text would take up again if it names no other. */
+export const lapsedCar = (state) =>
+  carsUnderWay(state).length ? undefined : state.cars.findLast(({ course }) => course.isLapsed);
+
+/** The cars that a text can be about. A sale counts for a while, since word about it is no new car. */
+export const carsInMind = (state) =>
+  state.cars.filter((car) => {
+    const { status, endedAt } = listingOf(state, car) ?? {};
+    const isJustSold = status === 'accepted' && state.now - endedAt < FRESH_START_AFTER;
+    return car.stage !== 'over' || car.course.isLapsed || isJustSold;
+  });
+
+/** The facts that a listing holds. It comes with its seller's `name` and `suburb`. */
+export function factsOfListing(listing) {
+  const held = { ...listing, conditionNote: listing.sellerConditionWords };
+  return Object.fromEntries(
+    Object.keys(FACT_LABELS)
+      .filter((name) => (held[name] ?? null) !== null)
+      .map((name) => [name, FLAGS.includes(name) ? Boolean(held[name]) : held[name]]),
+  );
+}
+
+/** What is known of a car. Once it has a listing, staff's word there stands over the seller's. */
+export function factsOf(state, car) {
+  const { name } = state.thread;
+  const listing = listingOf(state, car);
+  return { ...car.facts, ...(name && { name }), ...(listing && factsOfListing(listing)) };
+}
+
+/** `since` is when its wait began, and `course` what the questions have to remember about it. */
+export function addCar(turn) {
+  const car = {
+    id: turn.newIds.shift(),
+    stage: 'asking',
+    facts: {},
+    sources: {},
+    course: {},
+    listingId: null,
+    textedAt: turn.message && !turn.thread.practice ? turn.now : null,
+    since: turn.now,
+    dueAt: null,
+    pictureCount: 0,
+  };
+  turn.cars.push(car);
+  return car;
+}
+
+export function moveTo(turn, car, stage) {
+  if (car.stage === stage) return;
+  if (car.stage === 'ready') closeTasks(turn, ['readyForDraft'], ofCar(car));
+  Object.assign(car, { stage, since: turn.now });
+  car.course.isLapsed = false;
+  const { course } = turn.thread;
+  if (stage === 'over' && course.otherCar?.carId === car.id) course.otherCar = null;
+}
+
+export const lacksPictures = ({ pictureCount }) => pictureCount < PHOTO_COUNT.min;
+
+export function makeReady(turn, car) {
+  moveTo(turn, car, 'ready');
+  if (!hasTask(turn, 'readyForDraft', car)) openTask(turn, 'readyForDraft', car);
+  if (lacksPictures(car) && !hasTask(turn, 'needsPhotos', car)) openTask(turn, 'needsPhotos', car);
+}
+
+/** Gives up a car that has no listing. */
+export function drop(turn, car) {
+  moveTo(turn, car, 'over');
+  car.course.isLapsed = false;
+  closeTasks(turn, ['needsPhotos', 'vinPhoto'], ofCar(car));
+}

@@ -1,0 +1,81 @@
+// The questions in their order, and the one that stands.
+import { bodyTypesOf } from '../models.js';
+import { CONFIRM_AGAIN, QUESTIONS, QUESTIONS_AGAIN, aboutCar } from '../questionWording.js';
+import { carWithId, carsUnderWay, currentCar, factsOf, lacksPictures, moveTo } from './cars.js';
+
+/** Each question, with the facts that answer it. */
+export const QUESTION_FACTS = {
+  registration: ['registration'],
+  state: ['state'],
+  vehicle: ['year', 'make', 'model', 'bodyType'],
+  odometerKm: ['odometerKm'],
+  askingPrice: ['askingPrice'],
+  condition: ['financeOwing', 'writtenOff'],
+  vin: ['vin'],
+  name: ['name'],
+  suburb: ['suburb'],
+};
+
+export const questionOf = (fact) =>
+  Object.keys(QUESTION_FACTS).find((question) => QUESTION_FACTS[question].includes(fact));
+
+/** The car that the standing question is about. */
+export function askedCar(state) {
+  const { otherCar } = state.thread.course;
+  return otherCar ? carWithId(state, otherCar.carId) : currentCar(state);
+}
+
+export function nextQuestion(turn, car) {
+  if (turn.thread.course.otherCar) return 'whichCar';
+  const facts = factsOf(turn, car);
+  const { skipped = [], suburbCheck } = car.course;
+  const lacking = [
+    ...Object.keys(QUESTION_FACTS).filter((question) =>
+      QUESTION_FACTS[question].some((name) => facts[name] === undefined),
+    ),
+    suburbCheck === 'due' && 'suburb',
+    turn.pictures.way !== 'none' && lacksPictures(car) && 'photos',
+  ];
+  return lacking.find((question) => question && !skipped.includes(question)) ?? 'confirm';
+}
+
+function detailsFor(turn, car) {
+  const facts = factsOf(turn, car);
+  return {
+    facts,
+    pictures: turn.pictures,
+    pictureCount: car.pictureCount,
+    bodyTypes: facts.make && facts.model ? bodyTypesOf(facts.make, facts.model) : [],
+    doubtsSuburb: car.course.suburbCheck === 'due',
+    otherPlate: turn.thread.course.otherCar?.facts.registration,
+  };
+}
+
+/** Differs whenever an answer would mean something else. A YES counts only for the facts read back. */
+function gistOf(turn, car) {
+  const question = nextQuestion(turn, car);
+  const details = detailsFor(turn, car);
+  const gist = { confirm: details.facts, photos: null }[question];
+  return JSON.stringify([car.id, gist === undefined ? QUESTIONS[question](details) : gist]);
+}
+
+/** Whether what we would ask now is what we asked last. */
+export const isStillAsked = (turn, car) => turn.thread.course.asked === gistOf(turn, car);
+
+/** Makes the next question the standing one, and gives `{ words, isNew }`. */
+export function putQuestion(turn, car, form) {
+  const { thread } = turn;
+  const question = nextQuestion(turn, car);
+  const isNew = form === 'afresh' || !isStillAsked(turn, car);
+  if (isNew) Object.assign(thread.course, { asked: gistOf(turn, car), misses: 0 });
+  Object.assign(thread, { question, carId: car.id });
+  if (question !== 'whichCar') moveTo(turn, car, question === 'confirm' ? 'confirming' : 'asking');
+
+  const details = detailsFor(turn, car);
+  if (!isNew && form === 'again') return { words: QUESTIONS_AGAIN[question](details), isNew };
+  if (!isNew && question === 'confirm') return { words: CONFIRM_AGAIN, isNew };
+  const needsNaming =
+    carsUnderWay(turn).length > 1 && !['registration', 'confirm', 'whichCar'].includes(question);
+  const words = QUESTIONS[question](details);
+  return { words: needsNaming ? `${aboutCar(details.facts)} ${words}` : words, isNew };
+}

@@ -1,0 +1,49 @@
+// Puts a turn's lines and its question into one text.
+import { MAX_REPLIES_A_DAY } from '../conversation.js';
+import { DAY } from '../durations.js';
+import { REPLIES } from '../sellerWording.js';
+import { askedCar, putQuestion } from './questions.js';
+import { hasTask, openTask } from './turn.js';
+
+const isHeard = ({ thread }) => Boolean(thread.canText) && thread.consent === 'on';
+
+/** Counts an automatic reply against the day's limit, which stops two machines texting forever. */
+export function mayReply(turn) {
+  const { thread, now } = turn;
+  if (!isHeard(turn)) return false;
+  if (now - thread.repliesSince >= DAY) Object.assign(thread, { repliesSince: now, replyCount: 0 });
+  if (thread.replyCount >= MAX_REPLIES_A_DAY) {
+    if (!hasTask(turn, 'tooManyReplies')) openTask(turn, 'tooManyReplies');
+    return false;
+  }
+  thread.replyCount += 1;
+  return true;
+}
+
+export function composeReply(turn) {
+  const { thread } = turn;
+  const car = askedCar(turn);
+  if (!car) {
+    thread.question = null;
+    thread.course.isHeld = false;
+  }
+  const isSwitch = car && turn.form && car.id !== thread.carId;
+  if (isSwitch) car.course.isUnheardOf = true;
+  const question = car && turn.form && putQuestion(turn, car, turn.form);
+  // Even one that cannot be sent ends the old question, so that no answer is taken for it.
+  const effects = question?.isNew ? [{ type: 'newQuestion' }] : [];
+  const lines = [...turn.lines, question?.words].filter(Boolean);
+  if (lines.length && mayReply(turn)) {
+    if (!thread.hasNotice) lines.unshift(REPLIES.notice(turn.operator));
+    thread.hasNotice = 1;
+    const body = lines.join('\n');
+    effects.push({
+      type: 'text',
+      kind: question ? 'question' : 'reply',
+      body,
+      urgency: turn.urgency,
+    });
+  }
+  // It answers the seller's text, so it goes before any menu. A listing's news goes before a question.
+  turn.effects = turn.message ? [...effects, ...turn.effects] : [...turn.effects, ...effects];
+}

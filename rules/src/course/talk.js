@@ -1,0 +1,167 @@
+// An ordinary text: its facts are filed, its questions answered or passed on, and ours go on.
+import { MAX_REASKS, isQuestion, isThanks } from '../conversation.js';
+import { noted } from '../questionWording.js';
+import { ANSWERS, REPLIES } from '../sellerWording.js';
+import { currentCar, lacksPictures, makeReady } from './cars.js';
+import { resume } from './consent.js';
+import { forgetFacts, skip } from './facts.js';
+import { askedCar, isStillAsked } from './questions.js';
+import { ask, closeTasks, hasOpened, hasTask, isBeforeStaff, openTask, say } from './turn.js';
+import { fileText } from './whichCar.js';
+
+/** Each kind of concern that the reader reports, with its task and what the seller is told. */
+const CONCERNS = {
+  question: ['question', REPLIES.passedOn],
+  listingRequest: ['listingRequest', REPLIES.passedOn],
+  call: ['wantsCall', REPLIES.willCall],
+  secondThoughts: ['secondThoughts', REPLIES.secondThoughts],
+};
+
+const OPTIONAL_QUESTIONS = ['vin', 'photos'];
+// Anything longer is more than a try at the question, so answering that does not settle it.
+const WORDS_IN_A_TRY = 4;
+
+const isBrief = ({ message }) => message.body.trim().split(/\s+/).length <= WORDS_IN_A_TRY;
+const hasConcern = ({ reading }, kind) => reading.concerns.some((each) => each.kind === kind);
+
+/** Whether the text is only thanks or a greeting, and answers nothing that staff asked. */
+export function isCourtesy(turn) {
+  const { reading, message, staffAsked } = turn;
+  if (isQuestion(staffAsked)) return false;
+  const saysMore = reading.unread.length || reading.concerns.length || reading.answer === 'no';
+  return isThanks(message.body) || (reading.smallTalk && isBrief(turn) && !saysMore);
+}
+
+export function passOnConcerns(turn, car) {
+  for (const { kind, words } of turn.reading.concerns) {
+    openTask(turn, CONCERNS[kind][0], car, { note: words });
+  }
+}
+
+export function passOnUnread(turn, car, kind = 'message') {
+  const { unread } = turn.reading;
+  if (unread.length) openTask(turn, kind, car, { note: unread.join(' … ') });
+}
+
+/** Takes a YES, a NO or a SKIP for the standing question. */
+function takeAnswer(turn, car) {
+  const { reading, thread } = turn;
+  const { question } = thread;
+  if (!turn.sawQuestion || isQuestion(turn.staffAsked)) return;
+  if (turn.hasProgress || car !== currentCar(turn)) return;
+  if (OPTIONAL_QUESTIONS.includes(question)) {
+    if (reading.skip || reading.unsure || reading.answer === 'no') skip(turn, car, question);
+  } else if (question === 'suburb' && car.course.suburbCheck === 'due') {
+    if (reading.answer === 'no') forgetFacts(turn, car, ['suburb']);
+    else if (reading.answer === 'yes' || reading.facts.suburb) {
+      car.course.suburbCheck = 'done';
+      turn.hasProgress = true;
+    }
+  } else if (question === 'confirm' && reading.answer === 'yes') {
+    const hasDoubt = reading.unread.length || hasConcern(turn, 'secondThoughts');
+    if (hasDoubt || !isStillAsked(turn, car)) return;
+    makeReady(turn, car);
+    say(turn, lacksPictures(car) ? REPLIES.readyButPhotos() : REPLIES.ready());
+    turn.hasProgress = true;
+  }
+}
+
+function answerKnownQuestions(turn) {
+  const { asks, keyword } = turn.reading;
+  if (keyword === 'help') say(turn, REPLIES.help(turn.operator));
+  for (const topic of asks) say(turn, ANSWERS[topic](turn));
+  return keyword === 'help' || asks.length > 0;
+}
+
+/** Tells the seller that a person will read their text. Near an offer, also that none was accepted. */
+function acknowledge(turn) {
+  const { reading, menu } = turn;
+  const lines = reading.concerns.map(({ kind }) => CONCERNS[kind][1]());
+  if (turn.needsStaff) lines.push(REPLIES.passedOn());
+  const [line] = lines.filter((each) => each !== REPLIES.passedOn());
+  // Someone who is pulling out is not told how to accept.
+  const isNearOffer = menu.offers.length && !askedCar(turn) && !hasTask(turn, 'wantsToWithdraw');
+
+  if (line) say(turn, line);
+  else if (hasOpened(turn, 'choiceInDoubt')) say(turn, REPLIES.choiceInDoubt());
+  else if (isNearOffer && (lines.length || hasOpened(turn, 'unclearChoice'))) {
+    const words = REPLIES.unclearChoice(menu.cars.length > 1);
+    if (turn.lastSent !== words) say(turn, words);
+    else if (lines.length) say(turn, REPLIES.passedOn());
+  } else if (lines.length) say(turn, REPLIES.passedOn());
+}
+
+function miss(turn, car) {
+  const { course } = turn.thread;
+  course.misses = (course.misses ?? 0) + 1;
+  if (course.misses <= MAX_REASKS) return ask(turn, turn.isRepeat ? 'plain' : 'again');
+  if (!isBeforeStaff(turn)) openTask(turn, 'unclear', car);
+  if (!course.isHeld) say(turn, REPLIES.handedOver());
+  course.isHeld = true;
+}
+
+/** The text left the standing question as it was. */
+function askAgain(turn, car, isAnswered) {
+  const { reading, thread, staffAsked } = turn;
+  if (turn.added) say(turn, noted(turn.added));
+  if (turn.isQuestionLost) return ask(turn, 'afresh');
+  // It crossed with the question, which is still on its way.
+  if (!turn.sawQuestion && !turn.isRepeat) return undefined;
+  if (!turn.hasWords || (turn.pictureCount && !reading.unread.length)) {
+    // Pictures come one text at a time, and need no reply each.
+    const isAwaited = ['photos', 'confirm'].includes(thread.question);
+    if (!turn.hasBadPicture && (isAwaited || turn.lastSent.startsWith(REPLIES.thanksForPictures())))
+      return undefined;
+    say(turn, turn.hasBadPicture ? REPLIES.badPicture() : REPLIES.thanksForPictures());
+    return ask(turn);
+  }
+  if (reading.later) say(turn, REPLIES.noRush());
+  const isAside =
+    isAnswered || reading.later || reading.concerns.length || staffAsked || turn.hasProgress;
+  if (isAside || turn.needsStaff) return ask(turn);
+  if (!isCourtesy(turn)) return miss(turn, car);
+  return thread.course.isHeld || thread.question === 'photos' ? undefined : ask(turn);
+}
+
+function carryOn(turn, car, isAnswered) {
+  const asked = askedCar(turn);
+  const hasMoved = !turn.thread.question || !isStillAsked(turn, asked);
+  const isTry = !hasMoved && !turn.hasProgress && isBrief(turn) && !turn.staffAsked;
+  const hasEarlierTask = turn.isRepeat && !turn.hasProgress;
+  if (!hasEarlierTask) passOnUnread(turn, car, isTry ? 'unclear' : 'message');
+  if (hasConcern(turn, 'secondThoughts')) turn.thread.course.isHeld = true;
+  else if (hasMoved) ask(turn, 'afresh');
+  else askAgain(turn, asked, isAnswered);
+}
+
+/** No question stands, so whatever is more than thanks or a known question is for staff. */
+function passOn(turn, car, isAnswered) {
+  const { reading, menu } = turn;
+  const kind =
+    menu.offers.length && !hasTask(turn, 'wantsToWithdraw') ? 'unclearChoice' : 'message';
+  if (!turn.hasWords || isCourtesy(turn)) return;
+  if (hasOpened(turn, 'choiceInDoubt')) return;
+  if (reading.unread.length) passOnUnread(turn, car, kind);
+  else if (!isAnswered && !turn.hasProgress && !turn.pictureCount && !isBeforeStaff(turn)) {
+    openTask(turn, kind, car);
+  }
+}
+
+export function talk(turn) {
+  const { staffAsked, reading } = turn;
+  const car = fileText(turn);
+  if (car) takeAnswer(turn, car);
+  if (turn.hasProgress && !hasConcern(turn, 'secondThoughts')) {
+    resume(turn);
+    if (car) closeTasks(turn, ['unclear'], ({ carId }) => carId === car.id);
+  }
+  const isAnswered = answerKnownQuestions(turn);
+  passOnConcerns(turn, car);
+  if (askedCar(turn)) carryOn(turn, car, isAnswered);
+  else passOn(turn, car, isAnswered);
+
+  const deniesListing = reading.wrongFacts.length && car?.listingId;
+  if ((isQuestion(staffAsked) || deniesListing) && !isBeforeStaff(turn))
+    openTask(turn, 'message', car);
+  acknowledge(turn);
+}

@@ -1,0 +1,172 @@
+// Decides which car a text is about, and asks when a different plate could mean either of two things.
+import { FRESH_START_AFTER, MAX_UNFINISHED_CARS } from '../conversation.js';
+import { REPLIES } from '../sellerWording.js';
+import {
+  addCar,
+  carWithId,
+  carsInMind,
+  carsUnderWay,
+  currentCar,
+  factsOf,
+  isUnfinished,
+  lapsedCar,
+  listingOf,
+  moveTo,
+} from './cars.js';
+import { addPictures, forgetFacts, isDelayed, statementOf, takeFacts, takePictures } from './facts.js';
+import { closeTasks, openTask, say } from './turn.js';
+
+const plateOf = (turn, car) => factsOf(turn, car).registration;
+
+const holdsPlate = ({ message }, plate) =>
+  Boolean(plate) && message.body.toUpperCase().replace(/\W/g, '').includes(plate);
+
+const carWithPlate = (turn, plate) =>
+  plate && carsInMind(turn).findLast((car) => plateOf(turn, car) === plate);
+
+/** The car that the text names. While we ask what a car is, a model is the answer and no name. */
+export function namedCar(turn) {
+  const { reading, thread } = turn;
+  const car = carWithId(turn, reading.carId);
+  const isDescribing = reading.anotherCar || ['registration', 'vehicle'].includes(thread.question);
+  const isNamed = car && (!isDescribing || reading.withdraw || holdsPlate(turn, plateOf(turn, car)));
+  return isNamed ? car : carWithPlate(turn, reading.facts.registration);
+}
+
+/** The car that the text is about, if that is beyond doubt or the seller will be shown it. */
+export function carMeant(turn) {
+  const underWay = carsUnderWay(turn);
+  const last = carWithId(turn, turn.thread.carId);
+  const unnamed = underWay.length === 1 ? underWay[0] : last?.stage === 'ready' && last;
+  return namedCar(turn) || currentCar(turn) || unnamed || undefined;
+}
+
+/** Begins a car, or gives nothing if the seller has too many unfinished ones for texts to handle. */
+export function startCar(turn) {
+  if (turn.cars.filter(isUnfinished).length >= MAX_UNFINISHED_CARS) return undefined;
+  const hasOthers = carsUnderWay(turn).length > 0;
+  if (!hasOthers && turn.cars.length) turn.thread.hasNotice = 0;
+  if (hasOthers && turn.message) say(turn, REPLIES.anotherCar());
+  turn.hasProgress = true;
+  return addCar(turn);
+}
+
+function revive(turn, car) {
+  if (car?.course.isLapsed) moveTo(turn, car, 'asking');
+  return car;
+}
+
+const isNewSeller = (turn) =>
+  !carsUnderWay(turn).length &&
+  turn.cars.every(({ since }) => turn.now - since >= FRESH_START_AFTER);
+
+/** "The other car is ABC123" may be the very one that we have just asked about. */
+function isAlreadyBegun(turn, car) {
+  if (!car || !isUnfinished(car) || car.facts.registration) return false;
+  const { registration, make, bodyType } = turn.reading.facts;
+  return !car.facts.make || turn.isRepeat || Boolean(registration && !make && !bodyType);
+}
+
+function correctsPlate(turn) {
+  const { reading, thread } = turn;
+  const refusesReadBack = thread.question === 'confirm' && reading.answer === 'no';
+  return reading.how.registration === 'correction' || refusesReadBack || isDelayed(turn);
+}
+
+/** The car for a plate that is none of the thread's. Gives null when the seller has to say. */
+function carForNewPlate(turn, car) {
+  if (!car || car.stage === 'over') return startCar(turn);
+  if (!plateOf(turn, car) || correctsPlate(turn)) return car;
+  if (!listingOf(turn, car)?.verifiedAt) return null;
+  // Staff have checked that car's plate, so this is another, unless it is a slip in a reply to the menu.
+  const isSlip = turn.menu.offers.length && /\b(?:offer|option)\b/i.test(turn.message.body);
+  return isSlip ? undefined : startCar(turn);
+}
+
+function findCar(turn) {
+  const { reading } = turn;
+  const plate = reading.facts.registration;
+  const car = carMeant(turn);
+  if (reading.anotherCar && !namedCar(turn)) return isAlreadyBegun(turn, car) ? car : startCar(turn);
+  if (plate && !carWithPlate(turn, plate)) return carForNewPlate(turn, car);
+  return revive(turn, car ?? lapsedCar(turn)) ?? (isNewSeller(turn) ? startCar(turn) : undefined);
+}
+
+/** Keeps what the text brought apart from every car, until the seller says whose it is. */
+function setAside(turn, car) {
+  const { course } = turn.thread;
+  const kept = course.otherCar ?? { carId: car.id, pictures: { messageIds: [], count: 0 } };
+  const stated = statementOf(turn);
+  for (const part of ['facts', 'how', 'sources']) kept[part] = { ...kept[part], ...stated[part] };
+  if (stated.facts.suburb) Object.assign(kept, { place: stated.place, isKnownSuburb: stated.isKnownSuburb });
+  kept.pictures.messageIds.push(turn.message.id);
+  kept.pictures.count += turn.pictureCount;
+  course.otherCar = kept;
+  turn.arePicturesTaken = true;
+}
+
+/** Files what was set aside under `car`. */
+export function settleOtherCar(turn, car) {
+  const { otherCar } = turn.thread.course;
+  turn.thread.course.otherCar = null;
+  turn.thread.carId = car.id;
+  takeFacts(turn, car, otherCar);
+  addPictures(turn, car, otherCar.pictures);
+  closeTasks(turn, ['whichCar']);
+  turn.hasProgress = true;
+}
+
+function answerWhichCar(turn) {
+  const { reading, thread } = turn;
+  const first = carWithId(turn, thread.course.otherCar.carId);
+  const otherPlate = thread.course.otherCar.facts.registration;
+  const firstPlate = plateOf(turn, first);
+  setAside(turn, first);
+  const { facts } = thread.course.otherCar;
+  if (facts.registration === firstPlate) facts.registration = otherPlate;
+
+  const keepsFirst = holdsPlate(turn, firstPlate) && !holdsPlate(turn, otherPlate);
+  if (keepsFirst && !reading.anotherCar) delete facts.registration;
+  const isSame = keepsFirst || reading.sameCar || reading.how.registration === 'correction';
+  const car = reading.anotherCar ? startCar(turn) : isSame && first;
+  if (car) settleOtherCar(turn, car);
+  return car || first;
+}
+
+function addSecondCar(turn, facts) {
+  const car = carWithPlate(turn, facts.registration) || startCar(turn);
+  if (!car) return openTask(turn, 'message');
+  takeFacts(turn, car, statementOf({ ...turn, reading: { facts, how: {}, isKnownSuburb: true } }));
+}
+
+/** Files the text's facts and pictures, and gives the car that it is about, if any. */
+export function fileText(turn) {
+  const { reading, thread } = turn;
+  if (thread.course.otherCar) return answerWhichCar(turn);
+
+  const car = findCar(turn);
+  if (car === null) {
+    const first = carMeant(turn);
+    setAside(turn, first);
+    // Staff could otherwise go ahead with a plate that the seller is correcting.
+    if (!isUnfinished(first)) openTask(turn, 'whichCar', first);
+    turn.hasProgress = true;
+    return first;
+  }
+  const hasFacts = Object.keys(reading.facts).length > 0;
+  if (!car || (car.stage === 'over' && !car.listingId)) {
+    if (hasFacts || reading.anotherCar) openTask(turn, 'message');
+    takePictures(turn, car);
+    return car;
+  }
+
+  // Pictures that follow a change of car that the seller has not taken up could be of either.
+  const isEither = car.course.isUnheardOf && !hasFacts && !namedCar(turn) && thread.question !== 'photos';
+  if (!isEither) car.course.isUnheardOf = false;
+  thread.carId = car.id;
+  forgetFacts(turn, car, reading.wrongFacts.filter((name) => !(name in reading.facts)));
+  takeFacts(turn, car, statementOf(turn));
+  takePictures(turn, isEither ? undefined : car);
+  if (reading.otherFacts) addSecondCar(turn, reading.otherFacts);
+  return car;
+}
