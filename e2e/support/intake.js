@@ -31,3 +31,26 @@ export async function addColleague(server, displayName) {
   const { inviteCode } = await server.staff.post('/staff/members', { email, displayName });
   return server.activate(inviteCode);
 }
+
+/** Plays a plain seller from the rego to the YES, and resolves to how many texts that took. */
+export async function answerEveryQuestion(server, from) {
+  const answers = {
+    registration: 'ABC123',
+    state: 'VIC',
+    vehicle: '2019 Toyota Camry',
+    odometerKm: '85000',
+    askingPrice: '21k',
+    condition: 'No',
+    vin: '6T1BF3FK00X123456',
+    name: 'Priya Sample, Geelong',
+    confirm: 'YES',
+  };
+  let textCount = 0;
+  for (let question = 'registration'; question && textCount < 20; textCount++) {
+    if (question === 'photos') await textPictures(server, from, 3);
+    else await server.text(from, answers[question]);
+    await server.runJobs();
+    ({ question } = await server.thread(from));
+  }
+  return textCount;
+}

@@ -8,7 +8,7 @@ export const QUEUES = {
     whenEmpty: 'A seller who texts the number of an offer shows here.',
   },
   reply: {
-    label: 'Needs reply',
+    label: 'Needs you',
     tone: 'amber',
     whenEmpty: 'Threads that need a person show here.',
   },

@@ -1,73 +1,57 @@
-// Sellers' threads and what staff do to them, refreshed whenever the server says that something changed.
+// Sellers' threads and what staff do to them.
 import { ENDPOINTS } from '../config/endpoints';
 import { baseApi, pagedQuery } from './baseApi';
-import { serverEventReceived } from './events';
-import { startListening } from './listeners';
-
-// One text sets off several events: stored, answered, sent. They share one refresh.
-const EVENT_BURST_MS = 200;
-
-const THREAD_REQUESTS = {
-  claim: (phone) => ({ method: 'PUT', url: ENDPOINTS.threadClaim(phone) }),
-  release: (phone) => ({ method: 'DELETE', url: ENDPOINTS.threadClaim(phone) }),
-  resolve: (phone) => ({ method: 'POST', url: ENDPOINTS.threadResolve(phone) }),
-  close: (phone) => ({ method: 'POST', url: ENDPOINTS.threadClose(phone) }),
-  startEnquiry: (phone) => ({ method: 'POST', url: ENDPOINTS.threadEnquiries(phone) }),
-};
 
 /** Shows the thread that a change answers with, so that its buttons change with the reply. */
 async function showAnsweredThread(_change, { dispatch, queryFulfilled }) {
-  const answer = await queryFulfilled.catch(() => null);
-  if (!answer) return;
-  dispatch(intakeApi.util.updateQueryData('intakeThread', answer.data.phone, () => answer.data));
+  const { data } = await queryFulfilled.catch(() => ({}));
+  if (data?.messages)
+    dispatch(intakeApi.util.updateQueryData('intakeThread', data.phone, () => data));
 }
 
-const changingThread = (build, query) =>
-  build.mutation({ query, onQueryStarted: showAnsweredThread, invalidatesTags: ['Thread'] });
+/** An unknown outcome is kept on the device, where no seller's whole number may stay. */
+export const subjectOfThread = ({ phone }) => `thread:${phone.slice(-4)}`;
 
-const changingListing = (build, urlOf) =>
+const threadChange = (build, query) =>
   build.mutation({
-    query: (key) => ({ method: 'POST', url: urlOf(key) }),
+    query,
+    onQueryStarted: showAnsweredThread,
     invalidatesTags: ['Thread', 'StaffListing'],
   });
 
 export const intakeApi = baseApi
-  .enhanceEndpoints({ addTagTypes: ['Thread', 'StaffListing'] })
+  .enhanceEndpoints({ addTagTypes: ['Thread', 'StaffListing', 'Server'] })
   .injectEndpoints({
     endpoints: (build) => ({
       intakeStatus: build.query({ query: () => ENDPOINTS.staffStatus }),
+      serverState: build.query({ query: () => ENDPOINTS.server, providesTags: ['Server'] }),
+      releaseHold: build.mutation({
+        query: () => ({
+          method: 'POST',
+          url: ENDPOINTS.releaseHold,
+          action: { subject: 'server', what: 'the release' },
+        }),
+        invalidatesTags: ['Server'],
+      }),
+
       intakeThreads: pagedQuery(build, ENDPOINTS.threads, { providesTags: ['Thread'] }),
       intakeThread: build.query({ query: ENDPOINTS.thread, providesTags: ['Thread'] }),
+      olderTexts: build.query({
+        query: ({ phone, cursor }) => ({
+          url: ENDPOINTS.threadAction(phone, 'messages'),
+          params: { cursor },
+        }),
+        keepUnusedDataFor: 0,
+      }),
 
-      intakeAction: changingThread(build, ({ action, phone }) => THREAD_REQUESTS[action](phone)),
-      intakeReply: changingThread(build, ({ phone, ...data }) => ({
-        method: 'POST',
-        url: ENDPOINTS.threadMessages(phone),
-        data,
-      })),
-      intakePracticeText: changingThread(build, (data) => ({
+      changeThread: threadChange(build, (change) => ({ method: 'POST', ...change })),
+      intakePracticeText: threadChange(build, (data) => ({
         method: 'POST',
         url: ENDPOINTS.practiceTexts,
         data,
       })),
-
-      intakeDraft: changingListing(build, ENDPOINTS.threadDraft),
-      intakePictures: changingListing(build, (id) => ENDPOINTS.staffListingAction(id, 'pictures')),
-      intakeDismissChoice: changingListing(build, (id) =>
-        ENDPOINTS.staffListingAction(id, 'dismiss-choice'),
-      ),
     }),
   });
 
 export const { useIntakeStatusQuery, useIntakeThreadsInfiniteQuery, useIntakeThreadQuery } =
   intakeApi;
-
-startListening({
-  actionCreator: serverEventReceived,
-  async effect(_event, { dispatch, delay, subscribe, unsubscribe }) {
-    unsubscribe();
-    await delay(EVENT_BURST_MS);
-    subscribe();
-    dispatch(intakeApi.util.invalidateTags(['Thread']));
-  },
-});

@@ -1,23 +1,12 @@
 // What the screens work out from a seller's thread.
-import { formatDollars, formatKilometres, formatPhone } from '@dealer-car-buying/rules/formats';
-import { allows } from '@dealer-car-buying/rules/lifecycle';
+import { formatPhone } from '@dealer-car-buying/rules/formats';
 
-const FACTS = [
-  { key: 'registration', label: 'Registration' },
-  { key: 'state', label: 'State' },
-  { key: 'odometerKm', label: 'Odometer', format: formatKilometres },
-  { key: 'askingPrice', label: 'Asking price', format: formatDollars },
-  { key: 'name', label: 'Name' },
-  { key: 'suburb', label: 'Suburb' },
-];
-
-/** Each fact that the seller is asked for, as `{ key, label, text }`; `text` is null until it is read. */
-export const factRows = (facts) =>
-  FACTS.map(({ key, label, format = String }) => ({
-    key,
-    label,
-    text: facts[key] === undefined ? null : format(facts[key]),
-  }));
+const STAGE_PILLS = {
+  asking: { label: 'Being asked about' },
+  confirming: { label: 'Seller to confirm' },
+  ready: { label: 'Ready for a draft', tone: 'amber' },
+  over: { label: 'Not going ahead' },
+};
 
 export const sellerTitle = ({ sellerName, phone }) => sellerName ?? formatPhone(phone);
 
@@ -26,15 +15,31 @@ export const sellerSubtitle = ({ sellerName, phone }) => sellerName && formatPho
 
 export const canBeTexted = ({ canText, optedOut }) => canText && !optedOut;
 
-export const currentListing = ({ listings, currentListingId }) =>
-  listings.find(({ id }) => id === currentListingId);
+/** Where a car stands that has no listing yet. */
+export const stagePillOf = ({ stage, isLapsed }) =>
+  isLapsed ? { label: 'Seller went quiet' } : STAGE_PILLS[stage];
 
-/** How many of the seller's pictures one tap would add to the current listing. */
-export function picturesToAdd(thread) {
-  const listing = currentListing(thread);
-  if (!listing || !allows(listing.status, 'addPhoto')) return 0;
-  return thread.pictures.filter(({ listingId }) => listingId !== listing.id).length;
+/** The rego, unless the title is the rego already. */
+export const plateOf = ({ title, facts }) => facts.registration !== title && facts.registration;
+
+/** A name that tells two cars of one model apart. */
+export const carName = (car) => (plateOf(car) ? `${car.title} (${plateOf(car)})` : car.title);
+
+export const canDraft = ({ listingId, stage }) => !listingId && stage !== 'over';
+
+export const carOf = ({ cars }, { carId, listingId }) =>
+  cars.find((car) => car.id === carId || (listingId && car.listingId === listingId));
+
+/** The cars that are not over, or else the latest. */
+export function carsInPlay({ cars }) {
+  const unfinished = cars.filter(({ stage }) => stage !== 'over');
+  return unfinished.length ? unfinished : cars.slice(-1);
 }
+
+/** The car that staff most likely opened the thread for. */
+export const mostPressingCar = (thread) =>
+  [thread.choice, ...thread.tasks].map((need) => need && carOf(thread, need)).find(Boolean) ??
+  carsInPlay(thread).at(-1);
 
 const isByAPerson = ({ direction, authorName }) => direction === 'in' || Boolean(authorName);
 

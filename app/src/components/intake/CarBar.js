@@ -1,39 +1,43 @@
-// The car that a thread is about, with the next step: make its draft, or open its listing.
+// One of a thread's cars, with the next step: make its draft, or open its listing.
+import { formatFact } from '@dealer-car-buying/rules/carFacts';
 import { joinFacts } from '../../utils/joinFacts';
-import { currentListing, factRows } from '../../utils/threads';
+import { canDraft, plateOf, stagePillOf } from '../../utils/threads';
 import Button from '../controls/Button';
 import { STATUS_PILLS } from '../listings/ListingStatus';
 import PaneBar from './PaneBar';
 
-export default function CarBar({ thread, busy, onMakeDraft, onOpenListing }) {
-  const listing = currentListing(thread);
-  const read = Object.fromEntries(factRows(thread.facts).map(({ key, text }) => [key, text]));
+const figuresOf = ({ facts }) =>
+  ['odometerKm', 'askingPrice'].map((name) => name in facts && formatFact(name, facts[name]));
 
-  if (listing) {
-    const plate = listing.registration !== listing.title && listing.registration;
-    return (
-      <PaneBar title={listing.title} detail={joinFacts(STATUS_PILLS[listing.status].label, plate)}>
+export default function CarBar({ car, position, busy, onShow, onMakeDraft, onOpenListing }) {
+  const { label: stage } = STATUS_PILLS[car.listingStatus] ?? stagePillOf(car);
+  const meaning = `${position} ${car.id} ${car.listingId}`;
+
+  return (
+    <PaneBar
+      title={joinFacts(car.title, !plateOf(car) && car.facts.state)}
+      detail={joinFacts(stage, plateOf(car), ...(car.listingId ? [] : figuresOf(car)))}
+      onPress={onShow}
+    >
+      {car.listingId && (
         <Button
           compact
           variant="secondary"
           title="Open listing"
-          onPress={() => onOpenListing(listing.id)}
+          meaning={meaning}
+          onPress={onOpenListing}
         />
-      </PaneBar>
-    );
-  }
-  return (
-    <PaneBar
-      title={joinFacts(read.registration ?? 'No rego yet', read.state)}
-      detail={joinFacts(read.odometerKm, read.askingPrice, read.suburb)}
-    >
-      <Button
-        compact
-        variant={read.registration ? 'primary' : 'secondary'}
-        title="Make draft"
-        busy={busy}
-        onPress={onMakeDraft}
-      />
+      )}
+      {canDraft(car) && (
+        <Button
+          compact
+          variant={car.stage === 'ready' ? 'primary' : 'secondary'}
+          title="Make draft"
+          meaning={meaning}
+          busy={busy}
+          onPress={onMakeDraft}
+        />
+      )}
     </PaneBar>
   );
 }

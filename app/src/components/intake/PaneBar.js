@@ -1,20 +1,39 @@
 // A white strip atop a thread: a title over a grey line, then its buttons.
-import { StyleSheet, Text, View } from 'react-native';
-import { COLORS, SPACING, TEXT } from '../../constants/theme';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import { Pressable, StyleSheet, Text, View } from 'react-native';
+import { COLORS, LAYOUT, SPACING, STATES, TEXT } from '../../constants/theme';
 
-export default function PaneBar({ title, detail, children }) {
-  return (
-    <View style={styles.bar}>
-      <View style={styles.words}>
+/** With `onPress`, the words themselves open something. */
+export default function PaneBar({ title, detail, onPress, children }) {
+  const words = (
+    <>
+      <View style={styles.heading}>
         <Text numberOfLines={1} style={styles.title}>
           {title}
         </Text>
-        {detail ? (
-          <Text numberOfLines={1} style={TEXT.secondary}>
-            {detail}
-          </Text>
-        ) : null}
+        {onPress && <ChevronDown aria-hidden size={16} color={COLORS.slate} />}
       </View>
+      {detail ? (
+        <Text numberOfLines={1} style={TEXT.secondary}>
+          {detail}
+        </Text>
+      ) : null}
+    </>
+  );
+
+  return (
+    <View style={styles.bar}>
+      {onPress ? (
+        <Pressable
+          role="button"
+          onPress={onPress}
+          style={({ pressed }) => [styles.words, pressed && STATES.pressed]}
+        >
+          {words}
+        </Pressable>
+      ) : (
+        <View style={styles.words}>{words}</View>
+      )}
       {children}
     </View>
   );
@@ -33,6 +52,7 @@ const styles = StyleSheet.create({
     borderBottomColor: COLORS.border,
     backgroundColor: COLORS.card,
   },
-  words: { flex: 1 },
-  title: { ...TEXT.button, fontWeight: '700' },
+  words: { flex: 1, minHeight: LAYOUT.touchTarget, justifyContent: 'center' },
+  heading: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+  title: { ...TEXT.button, flexShrink: 1, fontWeight: '700' },
 });

@@ -4,13 +4,15 @@ import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { RADIUS, SPACING, STATES } from '../../constants/theme';
 import Button from '../controls/Button';
 import Photo from '../display/Photo';
+import Pill from '../display/Pill';
 import Dialog from '../feedback/Dialog';
 import Row from '../layout/Row';
 
 const THUMBNAIL_WIDTH = 80;
 const GAP = 6;
 
-export default function PictureGrid({ pictures }) {
+/** `toolsFor(picture, close)` gives what staff can do to the enlarged one. */
+export default function PictureGrid({ pictures, roomy = false, toolsFor }) {
   const [position, setPosition] = useState(null);
   const { width, height } = useWindowDimensions();
   const count = pictures.length;
@@ -26,8 +28,8 @@ export default function PictureGrid({ pictures }) {
   );
 
   return (
-    <View style={styles.grid}>
-      {pictures.map(({ id, cardUrl }, index) => (
+    <View style={[styles.grid, !roomy && styles.threeWide]}>
+      {pictures.map(({ id, cardUrl, isVin }, index) => (
         <Pressable
           key={id}
           role="button"
@@ -36,6 +38,7 @@ export default function PictureGrid({ pictures }) {
           style={({ pressed }) => pressed && STATES.pressed}
         >
           <Photo url={cardUrl} style={styles.thumbnail} />
+          {isVin ? <Pill label="VIN" style={styles.mark} /> : null}
         </Pressable>
       ))}
       {enlarged && (
@@ -52,6 +55,7 @@ export default function PictureGrid({ pictures }) {
             fit="contain"
             style={[styles.large, { height: Math.min(height * 0.6, width * 0.8) }]}
           />
+          {toolsFor?.(enlarged, () => setPosition(null))}
         </Dialog>
       )}
     </View>
@@ -60,12 +64,13 @@ export default function PictureGrid({ pictures }) {
 
 const styles = StyleSheet.create({
   grid: {
-    maxWidth: 3 * THUMBNAIL_WIDTH + 2 * GAP,
     flexDirection: 'row',
     flexWrap: 'wrap',
     gap: GAP,
     paddingVertical: SPACING.xs,
   },
+  threeWide: { maxWidth: 3 * THUMBNAIL_WIDTH + 2 * GAP },
+  mark: { position: 'absolute', top: 2, left: 2 },
   thumbnail: { width: THUMBNAIL_WIDTH, height: 64, borderRadius: RADIUS.control },
   large: { marginHorizontal: -SPACING.md, borderRadius: RADIUS.control },
 });

@@ -1,4 +1,4 @@
-// The four queues as count tiles. The chosen one is red.
+// The four queues as count tiles. The chosen one is blue.
 import { formatNumber } from '@dealer-car-buying/rules/formats';
 import CircleCheckBig from 'lucide-react-native/icons/circle-check-big';
 import Hourglass from 'lucide-react-native/icons/hourglass';
@@ -68,7 +68,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: 14,
     borderRadius: RADIUS.tile,
   },
-  chosen: { backgroundColor: COLORS.brand },
+  chosen: { backgroundColor: COLORS.chosen },
   stackedIcon: { position: 'absolute', top: 12, left: SPACING.sm },
   label: { ...TEXT.caption, ...ink, fontWeight: '600', marginTop: 2 },
   roomyLabel: { ...TEXT.label, ...ink, flex: 1 },

@@ -1,5 +1,6 @@
 // One text in a thread, with its pictures, who wrote it and how far it got.
 import { formatMoment } from '@dealer-car-buying/rules/formats';
+import { TEXT_STATUS_LABELS } from '@dealer-car-buying/rules/textDelivery';
 import Ban from 'lucide-react-native/icons/ban';
 import Check from 'lucide-react-native/icons/check';
 import CheckCheck from 'lucide-react-native/icons/check-check';
@@ -13,11 +14,14 @@ import Button from '../controls/Button';
 import PictureGrid from './PictureGrid';
 
 const PROGRESS = {
-  queued: { icon: Clock, label: 'Queued', color: COLORS.warning },
-  sent: { icon: Check, label: 'Sent', color: COLORS.textOnMuted },
-  delivered: { icon: CheckCheck, label: 'Delivered', color: COLORS.success },
-  failed: { icon: CircleAlert, label: 'Failed', color: COLORS.danger },
-  cancelled: { icon: Ban, label: 'Not sent', color: COLORS.textOnMuted },
+  queued: { icon: Clock, color: COLORS.warning },
+  sent: { icon: Check, color: COLORS.textOnMuted },
+  delivered: { icon: CheckCheck, color: COLORS.success },
+  failed: { icon: CircleAlert, color: COLORS.danger },
+  on_phone: { icon: Clock, color: COLORS.warning },
+  unknown: { icon: CircleAlert, color: COLORS.warning },
+  not_sent: { icon: Ban, color: COLORS.textOnMuted },
+  cancelled: { icon: Ban, color: COLORS.textOnMuted },
 };
 
 function writerOf({ direction, authorName, practice }) {
@@ -25,7 +29,7 @@ function writerOf({ direction, authorName, practice }) {
   return practice && `Practice text by ${authorName}`;
 }
 
-function TextBubble({ message, onReuse }) {
+function TextBubble({ message, onSendAgain }) {
   const { direction, body, pictures, authorName, status, at } = message;
   const outgoing = direction === 'out';
   const byStaff = outgoing && Boolean(authorName);
@@ -54,17 +58,12 @@ function TextBubble({ message, onReuse }) {
         {progress && (
           <View style={styles.progress}>
             <progress.icon aria-hidden size={13} color={progress.color} />
-            <Text style={[TEXT.pill, { color: progress.color }]}>{progress.label}</Text>
+            <Text style={[TEXT.pill, { color: progress.color }]}>{TEXT_STATUS_LABELS[status]}</Text>
           </View>
         )}
       </View>
-      {onReuse && (
-        <Button
-          compact
-          variant="link"
-          title="Put back in the reply box"
-          onPress={() => onReuse(message)}
-        />
+      {onSendAgain && (
+        <Button compact variant="link" title="Send again" onPress={() => onSendAgain(message)} />
       )}
     </View>
   );
@@ -86,7 +85,7 @@ const styles = StyleSheet.create({
   },
   seller: { borderBottomLeftRadius: 4, borderColor: COLORS.pale, backgroundColor: COLORS.card },
   automatic: { borderBottomRightRadius: 4, backgroundColor: COLORS.border },
-  staff: { backgroundColor: COLORS.brandTint },
+  staff: { backgroundColor: COLORS.chosenWash },
   practice: { borderStyle: 'dashed', borderColor: COLORS.fieldBorder },
   failed: { borderColor: COLORS.danger },
   automaticWords: { ...TEXT.secondary, color: COLORS.slate },

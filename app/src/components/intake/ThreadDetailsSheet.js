@@ -1,67 +1,52 @@
-// The rest of a thread: its facts, every listing of this seller, and the less common actions.
+// The rest of a thread: every car of this seller, and the less common actions.
 import { formatPhone } from '@dealer-car-buying/rules/formats';
 import Car from 'lucide-react-native/icons/car';
-import Check from 'lucide-react-native/icons/check';
 import CirclePlus from 'lucide-react-native/icons/circle-plus';
 import Copy from 'lucide-react-native/icons/copy';
+import MessageSquareOff from 'lucide-react-native/icons/message-square-off';
 import ShieldBan from 'lucide-react-native/icons/shield-ban';
 import { View } from 'react-native';
 import { copyText } from '../../services/clipboard';
-import { canBeTexted, sellerTitle } from '../../utils/threads';
+import { canBeTexted, plateOf, sellerTitle } from '../../utils/threads';
 import Sheet from '../feedback/Sheet';
-import ListingStatus from '../listings/ListingStatus';
-import FactList from './FactList';
+import CarStage from './CarStage';
 import OptionRow from './OptionRow';
 
-export default function ThreadDetailsSheet({
-  thread,
-  visible,
-  onClose,
-  onOpenListing,
-  onResolve,
-  onAsk,
-}) {
+export default function ThreadDetailsSheet({ thread, onClose, onShowCar, onAsk }) {
   const phone = formatPhone(thread.phone);
-  const closing = (act) => () => {
+  const asking = (name) => () => onAsk(name);
+
+  function copyPhone() {
     onClose();
-    act();
-  };
+    copyText(phone, 'Number');
+  }
 
   return (
-    <Sheet visible={visible} title={sellerTitle(thread)} onClose={onClose}>
-      <FactList facts={thread.facts} />
+    <Sheet visible title={sellerTitle(thread)} onClose={onClose}>
       <View>
-        {thread.listings.map(({ id, title, registration, status }) => (
+        {thread.cars.map((car) => (
           <OptionRow
-            key={id}
+            key={car.id}
             icon={Car}
-            title={title}
-            detail={registration !== title && registration}
-            aside={<ListingStatus listing={{ status }} />}
-            onPress={closing(() => onOpenListing(id))}
+            title={car.title}
+            detail={plateOf(car)}
+            aside={<CarStage car={car} />}
+            onPress={() => onShowCar(car)}
           />
         ))}
-        <OptionRow
-          icon={Copy}
-          title={`Copy ${phone}`}
-          onPress={closing(() => copyText(phone, 'Number'))}
-        />
-        {thread.queue === 'waiting' && (
-          <OptionRow icon={Check} title="Mark as dealt with" onPress={closing(onResolve)} />
-        )}
+        <OptionRow icon={Copy} title={`Copy ${phone}`} onPress={copyPhone} />
         {canBeTexted(thread) && (
-          <OptionRow
-            icon={CirclePlus}
-            title="Start a second car"
-            onPress={closing(() => onAsk('startEnquiry'))}
-          />
+          <>
+            <OptionRow icon={CirclePlus} title="Start a second car" onPress={asking('startCar')} />
+            <OptionRow
+              icon={MessageSquareOff}
+              title="Stop all texts"
+              onPress={asking('stopTexts')}
+            />
+          </>
         )}
         {!thread.closed && (
-          <OptionRow
-            icon={ShieldBan}
-            title="Close as spam"
-            onPress={closing(() => onAsk('close'))}
-          />
+          <OptionRow icon={ShieldBan} title="Close as spam" onPress={asking('close')} />
         )}
       </View>
     </Sheet>

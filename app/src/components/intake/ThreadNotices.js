@@ -1,59 +1,63 @@
-// What a thread asks of staff, each with its button. It gives way to the reply box on a small screen.
-import { formatCount } from '@dealer-car-buying/rules/formats';
-import Images from 'lucide-react-native/icons/images';
-import { ScrollView, StyleSheet } from 'react-native';
-import { COLORS } from '../../constants/theme';
-import { picturesToAdd } from '../../utils/threads';
+// What a thread asks of staff: a waiting choice, each open task, and texts or questions on hold.
+import { formatMoment } from '@dealer-car-buying/rules/formats';
+import { StyleSheet, View } from 'react-native';
+import { joinFacts } from '../../utils/joinFacts';
 import Banner from '../feedback/Banner';
-import ChoiceNotice from './ChoiceNotice';
+import Notice from './Notice';
+import TaskNotice from './TaskNotice';
 
-export default function ThreadNotices({
-  thread,
-  actions,
-  showsChoice,
-  onRecordChoice,
-  onDismissChoice,
-}) {
-  const { choice, wantsToWithdraw, staffReason } = thread;
-  const { run, pending } = actions;
-  const pictureCount = picturesToAdd(thread);
-  const button = (title, name) => ({ title, onPress: () => pending || run(name) });
+/** `choiceActions` is left out where the choice is already shown beside the thread. */
+export default function ThreadNotices({ thread, actions, cars, choiceActions, onAsk }) {
+  const { choice, tasks, paused, questionsHeld } = thread;
+  // A notice that comes or goes moves the others.
+  const meaning = [Boolean(choiceActions), thread.cars.length, ...tasks.map(({ id }) => id)].join();
+  const button = (title, name) => ({
+    title,
+    busy: actions.isBusy(name),
+    onPress: () => actions.run(name),
+  });
 
-  const notices = [
-    (wantsToWithdraw || staffReason) && (
-      <Banner
-        key="reason"
-        message={wantsToWithdraw ? 'The seller wants to withdraw' : staffReason}
-        detail={wantsToWithdraw && 'Confirm with them, then withdraw the listing.'}
-        action={button('Dealt with', 'resolve')}
-      />
-    ),
-    choice && showsChoice && (
-      <ChoiceNotice
-        key="choice"
-        choice={choice}
-        car={thread.listings.find(({ id }) => id === choice.listingId)?.title}
-        onRecord={onRecordChoice}
-        onDismiss={onDismissChoice}
-      />
-    ),
-    thread.closed && (
-      <Banner key="closed" tone="info" message="Closed as spam. It gets no automatic texts." />
-    ),
-    pictureCount > 0 && (
-      <Banner
-        key="pictures"
-        tone="info"
-        icon={Images}
-        message={`${formatCount(pictureCount, 'picture')} not on the listing`}
-        action={button(pending === 'addPictures' ? 'Adding…' : 'Add pictures', 'addPictures')}
-      />
-    ),
-  ].filter(Boolean);
-
-  return notices.length > 0 && <ScrollView style={styles.notices}>{notices}</ScrollView>;
+  return (
+    <>
+      {choice && choiceActions && (
+        <Notice
+          tone="success"
+          title={`The seller chose offer ${choice.offerNumber}`}
+          quote={choice.text}
+          about={joinFacts(
+            thread.listings.find(({ id }) => id === choice.listingId)?.title,
+            formatMoment(choice.at),
+          )}
+        >
+          <View style={styles.wholeLine}>{choiceActions}</View>
+        </Notice>
+      )}
+      {tasks.map((task) => (
+        <TaskNotice key={task.id} {...{ thread, task, actions, cars, onAsk, meaning }} />
+      ))}
+      {paused && !tasks.some(({ kind }) => kind === 'maybeStop') && (
+        <Notice
+          title="Automatic texts are paused"
+          meaning={meaning}
+          buttons={[
+            button('Resume texts', 'resumeTexts'),
+            { title: 'Stop texts', onPress: () => onAsk('stopTexts') },
+          ]}
+        />
+      )}
+      {questionsHeld && !paused && (
+        <Notice
+          tone="info"
+          title="Our questions are on hold"
+          meaning={meaning}
+          buttons={[button('Resume', 'resumeQuestions'), button('End', 'endQuestions')]}
+        />
+      )}
+      {thread.closed && (
+        <Banner tone="info" message="Closed as spam. It gets no automatic texts." />
+      )}
+    </>
+  );
 }
 
-const styles = StyleSheet.create({
-  notices: { flexGrow: 0, borderBottomWidth: 1, borderBottomColor: COLORS.border },
-});
+const styles = StyleSheet.create({ wholeLine: { width: '100%' } });

@@ -6,7 +6,7 @@ import { StyleSheet, Text, View } from 'react-native';
 import { QUEUES } from '../../constants/intake';
 import { COLORS, SPACING, TEXT } from '../../constants/theme';
 import { joinFacts } from '../../utils/joinFacts';
-import { sellerSubtitle, sellerTitle } from '../../utils/threads';
+import { carsInPlay, sellerSubtitle, sellerTitle } from '../../utils/threads';
 import Pill from '../display/Pill';
 import Card from '../layout/Card';
 
@@ -32,10 +32,14 @@ export default function ThreadRow({ thread, unsent, now, myId, selected = false,
   const needsUs = queue === 'choice' || queue === 'reply';
   const about = joinFacts(sellerSubtitle(thread), thread.registration);
   const preview = previewOf(thread, unsent);
+  const carCount = carsInPlay(thread).length;
   const pills = [
     queue && { label: QUEUES[queue].label, tone: QUEUES[queue].tone },
     thread.wantsToWithdraw && { label: 'Wants to withdraw', tone: 'red' },
     thread.optedOut && { label: 'Opted out', tone: 'red' },
+    thread.paused && { label: 'Texts paused', tone: 'amber' },
+    thread.tasks.length > 1 && { label: `${thread.tasks.length} tasks` },
+    carCount > 1 && { label: `${carCount} cars` },
     thread.closed && { label: 'Spam' },
     thread.practice && { label: 'Practice' },
     claimedBy && {
@@ -78,7 +82,7 @@ export default function ThreadRow({ thread, unsent, now, myId, selected = false,
 
 const styles = StyleSheet.create({
   card: { padding: 12, gap: 2, borderWidth: 1, borderColor: COLORS.clear },
-  selected: { borderColor: COLORS.brand, backgroundColor: COLORS.brandWash },
+  selected: { borderColor: COLORS.chosen, backgroundColor: COLORS.chosenWash },
   top: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   title: { ...TEXT.value, flex: 1 },
   bold: { fontWeight: '700' },

@@ -1,31 +1,47 @@
 // The reply being typed to a thread, and whether anyone has texted since it was begun.
+import { SAVED_REPLIES } from '@dealer-car-buying/rules/sellerWording';
 import { useDispatch, useSelector } from 'react-redux';
-import { intakeApi } from '../../store/intakeApi';
+import { ENDPOINTS } from '../../config/endpoints';
+import { intakeApi, subjectOfThread } from '../../store/intakeApi';
 import { replySent, replyTyped, selectUnsentReplies } from '../../store/unsentRepliesSlice';
 import { readingOf, textSince } from '../../utils/threads';
+import { useForm } from '../useForm';
+
+/** "We're looking into it" answers nothing, so the seller's question stays open. */
+const keepsTasks = (body) =>
+  SAVED_REPLIES.some((saved) => saved.keepsTasks && saved.body === body.trim());
 
 export function useReply(thread) {
   const { phone, lastMessageId } = thread;
   const dispatch = useDispatch();
   const unsent = useSelector((state) => selectUnsentReplies(state)[phone]);
-  const [post, { isLoading: sending, error, reset }] = intakeApi.useIntakeReplyMutation();
+  const [post] = intakeApi.useChangeThreadMutation();
+  const form = useForm({});
   const body = unsent?.body ?? '';
-  const overtakenBy = unsent && !sending ? textSince(thread, unsent.reading) : undefined;
+  const isUnsettled = form.busy || form.failure?.code === 'unknown_outcome';
+  const overtakenBy = unsent && !isUnsettled ? textSince(thread, unsent.reading) : undefined;
 
   async function sendAfter(afterMessageId) {
-    if (sending || !body.trim()) return;
-    const { data } = await post({ phone, body, afterMessageId });
-    if (data) dispatch(replySent({ phone, body, reading: readingOf(data) }));
+    if (!body.trim()) return;
+    let latest = thread;
+    const isSent = await form.submit(async () => {
+      latest = await post({
+        url: ENDPOINTS.threadAction(phone, 'messages'),
+        data: { body, afterMessageId, taskIds: keepsTasks(body) ? [] : undefined },
+        action: { subject: subjectOfThread(thread), what: 'your reply' },
+      }).unwrap();
+    });
+    if (isSent) dispatch(replySent({ phone, body, reading: readingOf(latest) }));
   }
 
   return {
     body,
-    sending,
+    sending: form.busy,
     overtakenBy,
     // A conflict shows as `overtakenBy` once the thread has been fetched again.
-    failure: overtakenBy && error?.code === 'edit_conflict' ? undefined : error,
+    failure: overtakenBy && form.failure?.code === 'edit_conflict' ? undefined : form.failure,
     type(typed) {
-      if (error) reset();
+      if (form.failure) form.reset({});
       dispatch(replyTyped({ phone, body: typed, reading: readingOf(thread) }));
     },
     send: () => sendAfter(unsent?.reading.lastMessageId),

@@ -1,50 +1,97 @@
 // One seller's thread and what staff can do to it. Key its component by the phone.
 import { useState } from 'react';
-import { useDispatch } from 'react-redux';
+import { ENDPOINTS } from '../../config/endpoints';
 import { SAFETY_POLL } from '../../constants/intake';
 import { showToast } from '../../services/toast';
-import { intakeApi, useIntakeThreadQuery } from '../../store/intakeApi';
+import { intakeApi, subjectOfThread, useIntakeThreadQuery } from '../../store/intakeApi';
+import { useForm } from '../useForm';
+import { useFreshWhileSeen } from '../useFreshWhileSeen';
 
-const { intakeAction, intakeDraft, intakePictures, intakeDismissChoice } = intakeApi.endpoints;
+const onThread =
+  (path, dataOf) =>
+  (target, { phone }) => ({
+    url: ENDPOINTS.threadAction(phone, path),
+    data: dataOf?.(target),
+  });
+const onText =
+  (path) =>
+  ({ messageId }) => ({ url: ENDPOINTS.textAction(messageId, path) });
+const choosing = (path, action) => onThread(path, () => ({ action }));
 
-const onThread = (action) => (thread) => intakeAction.initiate({ action, phone: thread.phone });
-
-/** `done` is said only where the screen would not show it by itself. */
+/**
+ * `request(target, thread)` builds the call for the car, task, text or picture that was pressed.
+ * `what` names it if its reply is lost. `done` is said only where the screen would not show it.
+ */
 const ACTIONS = {
-  claim: { start: onThread('claim') },
-  release: { start: onThread('release') },
-  resolve: { start: onThread('resolve'), done: 'Marked as dealt with' },
-  close: { start: onThread('close'), done: 'Closed as spam' },
-  startEnquiry: { start: onThread('startEnquiry'), done: 'Ready for another car' },
-  makeDraft: { start: ({ phone }) => intakeDraft.initiate(phone) },
+  claim: { request: onThread('claim'), method: 'PUT', what: 'your claim' },
+  release: { request: onThread('claim'), method: 'DELETE', what: 'releasing the thread' },
+  resolve: {
+    request: onThread('resolve', (tasks) => ({ taskIds: tasks.map(({ id }) => id) })),
+    what: 'marking it as dealt with',
+    done: 'Marked as dealt with',
+  },
+  close: { request: onThread('close'), what: 'closing it as spam', done: 'Closed as spam' },
+  startCar: {
+    request: onThread('enquiries'),
+    what: 'the second car',
+    done: 'Asking about another car',
+  },
+  resumeQuestions: { request: choosing('questions', 'resume'), what: 'resuming the questions' },
+  endQuestions: { request: choosing('questions', 'end'), what: 'ending the questions' },
+  resumeTexts: { request: choosing('consent', 'resume'), what: 'resuming texts' },
+  stopTexts: { request: choosing('consent', 'stop'), what: 'stopping texts' },
+  makeDraft: { request: onThread('draft', (car) => ({ carId: car?.id })), what: 'the draft' },
+  dropCar: {
+    request: (car, thread) => onThread(`cars/${car.id}/drop`)(car, thread),
+    what: 'dropping the car',
+    done: 'Car dropped',
+  },
   addPictures: {
-    start: ({ currentListingId }) => intakePictures.initiate(currentListingId),
+    request: ({ listingId }) => ({ url: ENDPOINTS.staffListingAction(listingId, 'pictures') }),
+    what: 'adding the pictures',
     done: 'Pictures added',
   },
-  dismissChoice: {
-    start: ({ choice }) => intakeDismissChoice.initiate(choice.listingId),
-    done: 'Choice dismissed',
+  filePicture: {
+    request: ({ id, ...data }) => ({ url: ENDPOINTS.filePicture(id), data }),
+    what: 'filing the picture',
+    done: 'Picture filed',
   },
+  sendAgain: { request: onText('send-again'), what: 'sending the text again' },
+  confirmText: { request: onText('confirm'), what: 'confirming the text' },
 };
 
 export function useThread(phone) {
-  const dispatch = useDispatch();
-  const { currentData: thread, error, refetch } = useIntakeThreadQuery(phone, SAFETY_POLL);
-  const [pending, setPending] = useState(null);
-  const [failure, setFailure] = useState(null);
+  const { currentData, error, refetch } = useIntakeThreadQuery(phone, SAFETY_POLL);
+  const [send] = intakeApi.useChangeThreadMutation();
+  const form = useForm({});
+  const [pressed, setPressed] = useState(null);
+  // An erased seller's thread must leave the screen, though the cache would keep showing it.
+  const thread = error?.code === 'not_found' ? undefined : currentData;
+  useFreshWhileSeen(refetch, (event) =>
+    event.topic === 'thread'
+      ? !event.phone || event.phone === phone
+      : Boolean(thread?.listings.some(({ id }) => id === event.listingId)),
+  );
 
-  /** Resolves to the server's answer, or to null with the refusal left in `failure`. */
-  async function run(name) {
-    const { start, done } = ACTIONS[name];
-    setPending(name);
-    setFailure(null);
-    const { data = null, error: refusal } = await dispatch(start(thread));
-    setPending(null);
-    if (refusal) setFailure(refusal);
-    else if (done) showToast(done);
-    return data;
+  /** Resolves to the server's answer, or to undefined if there was none or it was a refusal. */
+  async function run(name, target) {
+    const { request, method = 'POST', what, done } = ACTIONS[name];
+    const action = { subject: subjectOfThread(thread), what };
+    let answer;
+    const isSaved = await form.submit(async () => {
+      setPressed({ name, target });
+      answer = await send({ ...request(target, thread), method, action }).unwrap();
+    });
+    if (isSaved && done) showToast(done);
+    return answer;
   }
 
-  const clearFailure = () => setFailure(null);
-  return { thread, error, refetch, actions: { run, pending, failure, clearFailure } };
+  const actions = {
+    run,
+    isBusy: (name, target) =>
+      form.busy && pressed?.name === name && (!target || pressed.target?.id === target.id),
+    subject: thread && subjectOfThread(thread),
+    failure: form.failure,
+  };
+  return { thread, error, refetch, actions };
 }

@@ -5,6 +5,7 @@ import { SAFETY_POLL } from '../../constants/intake';
 import { useIntakeThreadsInfiniteQuery } from '../../store/intakeApi';
 import { selectUnsentReplies } from '../../store/unsentRepliesSlice';
 import { useDebounced } from '../useDebounced';
+import { useFreshWhileSeen } from '../useFreshWhileSeen';
 import { usePagedList } from '../usePagedList';
 
 export function useThreadQueue() {
@@ -23,6 +24,12 @@ export function useThreadQueue() {
     { queue: 'choice' },
     { ...SAFETY_POLL, skip: !pinsChoices },
   );
+  function refetch() {
+    query.refetch();
+    if (pinsChoices) choices.refetch();
+  }
+  useFreshWhileSeen(refetch, ({ topic }) => topic === 'thread');
+
   const pinned = (pinsChoices && choices.currentData?.pages[0].items) || [];
   const others = list.items.filter(({ phone }) => !pinned.some((top) => top.phone === phone));
 

@@ -8,11 +8,14 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Button from '../../components/controls/Button';
 import Banner from '../../components/feedback/Banner';
+import FailureBanner from '../../components/feedback/FailureBanner';
 import Sheet from '../../components/feedback/Sheet';
+import UnknownOutcomes from '../../components/feedback/UnknownOutcomes';
 import Conversation from '../../components/intake/Conversation';
 import OptionRow from '../../components/intake/OptionRow';
 import ReplyBox from '../../components/intake/ReplyBox';
 import { COLORS, SPACING } from '../../constants/theme';
+import { useOlderTexts } from '../../hooks/intake/useOlderTexts';
 import { useReply } from '../../hooks/intake/useReply';
 import { useStaffStatus } from '../../hooks/intake/useStaffStatus';
 import { useSession } from '../../hooks/useSession';
@@ -34,13 +37,17 @@ export default function ChatPane({ thread, actions }) {
   const { me } = useSession();
   const { canPractise } = useStaffStatus();
   const reply = useReply(thread);
+  const { messages, older } = useOlderTexts(thread);
   const [sheet, setSheet] = useState(null);
 
   const { claimedBy, optedOut } = thread;
   const mine = claimedBy?.id === me?.id;
   const canReply = canBeTexted(thread);
   const isHeld = canReply && Boolean(reply.overtakenBy);
+  const failure = reply.failure ?? actions.failure;
   const closeSheet = () => setSheet(null);
+
+  const sendAgain = ({ id }) => actions.run('sendAgain', { messageId: id });
 
   function insert({ body }) {
     reply.type([reply.body.trimEnd(), body].filter(Boolean).join(' '));
@@ -49,7 +56,11 @@ export default function ChatPane({ thread, actions }) {
 
   return (
     <>
-      <Conversation messages={thread.messages} onReuse={canReply ? insert : undefined} />
+      <Conversation
+        messages={messages}
+        older={older}
+        onSendAgain={canReply ? sendAgain : undefined}
+      />
       <View style={styles.foot}>
         {claimedBy && !mine && !isHeld && (
           <Banner
@@ -66,7 +77,8 @@ export default function ChatPane({ thread, actions }) {
             action={{ title: 'Send anyway', onPress: reply.sendAnyway }}
           />
         )}
-        {reply.failure && <Banner tone="error" message={reply.failure.message} />}
+        <UnknownOutcomes subject={actions.subject} except={failure} rounded={false} />
+        <FailureBanner error={failure} />
         {canReply ? (
           <ReplyBox
             body={reply.body}
@@ -91,7 +103,8 @@ export default function ChatPane({ thread, actions }) {
             <Tool
               icon={Hand}
               title={mine ? 'Release' : 'Claim'}
-              busy={['claim', 'release'].includes(actions.pending)}
+              meaning={String(mine)}
+              busy={actions.isBusy('claim') || actions.isBusy('release')}
               onPress={() => actions.run(mine ? 'release' : 'claim')}
             />
           )}

@@ -1,45 +1,53 @@
-// The open thread on a desk and, where there is room, its listing beside it.
+// The open thread on a desk and, where there is room, one of its cars beside it.
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import IconButton from '../../components/controls/IconButton';
-import FactsPanel from '../../components/intake/FactsPanel';
 import PaneBar from '../../components/intake/PaneBar';
 import Panel from '../../components/intake/Panel';
 import { useThread } from '../../hooks/intake/useThread';
-import { sellerSubtitle, sellerTitle } from '../../utils/threads';
-import ListingPane from '../listings/ListingPane';
+import { carOf, mostPressingCar, sellerSubtitle, sellerTitle } from '../../utils/threads';
+import CarPane from './CarPane';
 import ThreadPane from './ThreadPane';
 
-export default function DeskThread({ phone, withListing }) {
+/** A car stays until staff pick another, so that a new text never swaps the one they are working on. */
+function useShownCar(thread) {
+  const [carId, setCarId] = useState(null);
+  const car = thread && (carOf(thread, { carId }) ?? mostPressingCar(thread));
+  if (car && car.id !== carId) setCarId(car.id);
+  return { car, show: ({ id }) => setCarId(id) };
+}
+
+export default function DeskThread({ phone, withCar }) {
   const loaded = useThread(phone);
-  const [detailsOpen, setDetailsOpen] = useState(false);
   const { thread, actions } = loaded;
-  const listingId = thread?.choice?.listingId ?? thread?.currentListingId;
+  const shown = useShownCar(thread);
+  const [overlay, setOverlay] = useState(null);
 
   return (
     <>
       <Panel label="Thread">
         {thread && (
           <PaneBar title={sellerTitle(thread)} detail={sellerSubtitle(thread)}>
-            <IconButton icon={Ellipsis} label="More" onPress={() => setDetailsOpen(true)} />
+            <IconButton icon={Ellipsis} label="More" onPress={() => setOverlay({ name: 'more' })} />
           </PaneBar>
         )}
         <ThreadPane
           {...loaded}
-          besideListing={withListing}
-          detailsOpen={detailsOpen}
-          onDetails={setDetailsOpen}
+          beside={withCar ? shown : undefined}
+          overlay={overlay}
+          onOverlay={setOverlay}
         />
       </Panel>
-      {withListing && (
-        <Panel label="Listing" style={styles.listing}>
-          {listingId && <ListingPane key={listingId} id={listingId} narrow />}
-          {thread && !listingId && (
-            <FactsPanel
+      {withCar && (
+        <Panel label="Listing" style={styles.car}>
+          {thread && (
+            <CarPane
               thread={thread}
-              busy={actions.pending === 'makeDraft'}
-              onMakeDraft={() => actions.run('makeDraft')}
+              car={shown.car}
+              actions={actions}
+              onShow={shown.show}
+              onOverlay={setOverlay}
             />
           )}
         </Panel>
@@ -48,4 +56,4 @@ export default function DeskThread({ phone, withListing }) {
   );
 }
 
-const styles = StyleSheet.create({ listing: { flex: 0.9, maxWidth: 560 } });
+const styles = StyleSheet.create({ car: { flex: 0.9, maxWidth: 560 } });

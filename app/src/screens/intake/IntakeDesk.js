@@ -7,6 +7,7 @@ import EmptyState from '../../components/feedback/EmptyState';
 import OfflineBanner from '../../components/feedback/OfflineBanner';
 import Panel from '../../components/intake/Panel';
 import QueueTiles from '../../components/intake/QueueTiles';
+import RestoreHold from '../../components/intake/RestoreHold';
 import ServerWarnings from '../../components/intake/ServerWarnings';
 import Screen from '../../components/layout/Screen';
 import { SPACING } from '../../constants/theme';
@@ -14,6 +15,7 @@ import { useStaffStatus } from '../../hooks/intake/useStaffStatus';
 import { useThreadQueue } from '../../hooks/intake/useThreadQueue';
 import { useLayout } from '../../hooks/useLayout';
 import { useOffline } from '../../hooks/useOffline';
+import { useSession } from '../../hooks/useSession';
 import DeskThread from './DeskThread';
 import PracticeSheet from './PracticeSheet';
 import QueuePane from './QueuePane';
@@ -24,6 +26,7 @@ export default function IntakeDesk({ phone, onOpen }) {
   const { wide, contentWidth } = useLayout();
   const offline = useOffline();
   const status = useStaffStatus();
+  const { me } = useSession();
   const queue = useThreadQueue();
   const [practising, setPractising] = useState(false);
   const practice = status.canPractise && {
@@ -34,6 +37,14 @@ export default function IntakeDesk({ phone, onOpen }) {
 
   const tiles = (
     <QueueTiles roomy={wide} counts={queue.counts} value={queue.name} onChange={queue.choose} />
+  );
+  const warnings = (
+    <>
+      {status.hold && (
+        <RestoreHold hold={status.hold} onRelease={me?.isAdmin ? status.release : undefined} />
+      )}
+      <ServerWarnings status={status} />
+    </>
   );
   const queuePane = (
     <QueuePane
@@ -51,7 +62,7 @@ export default function IntakeDesk({ phone, onOpen }) {
       scroll={false}
       width="full"
       actions={[practice]}
-      banner={offline ? <OfflineBanner /> : <ServerWarnings status={status} oneLine={wide} />}
+      banner={offline ? <OfflineBanner /> : warnings}
     >
       {wide ? (
         <>
@@ -59,11 +70,7 @@ export default function IntakeDesk({ phone, onOpen }) {
           <View style={styles.panes}>
             <View style={styles.queue}>{queuePane}</View>
             {phone ? (
-              <DeskThread
-                key={phone}
-                phone={phone}
-                withListing={contentWidth >= THREE_PANES_FROM}
-              />
+              <DeskThread key={phone} phone={phone} withCar={contentWidth >= THREE_PANES_FROM} />
             ) : (
               <Panel label="Thread">
                 <EmptyState

@@ -1,50 +1,37 @@
-// A thread from top to bottom: its car, what it asks of staff, the texts and the reply box.
+// One seller's thread: their cars, what it asks of staff, the texts and the reply box.
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
-import { StyleSheet } from 'react-native';
-import Banner from '../../components/feedback/Banner';
-import ConfirmDialog from '../../components/feedback/ConfirmDialog';
+import { ScrollView, StyleSheet } from 'react-native';
+import Button from '../../components/controls/Button';
 import ErrorState from '../../components/feedback/ErrorState';
 import NotLoaded from '../../components/feedback/NotLoaded';
+import Sheet from '../../components/feedback/Sheet';
+import CarAnswers from '../../components/intake/CarAnswers';
 import CarBar from '../../components/intake/CarBar';
 import ThreadDetailsSheet from '../../components/intake/ThreadDetailsSheet';
 import ThreadNotices from '../../components/intake/ThreadNotices';
+import ThreadQuestion from '../../components/intake/ThreadQuestion';
 import { SPACING } from '../../constants/theme';
 import { useKeyboardOpen } from '../../hooks/useKeyboardOpen';
+import { carName, carOf, carsInPlay } from '../../utils/threads';
+import ChoiceActions from '../listings/ChoiceActions';
 import ChatPane from './ChatPane';
 
-const QUESTIONS = {
-  dismissChoice: {
-    title: 'Dismiss this choice?',
-    message: 'No offer is accepted. If quoting has already closed, the listing expires.',
-    confirmTitle: 'Dismiss choice',
-  },
-  startEnquiry: {
-    title: 'Start a second car?',
-    message: "The seller is asked for the other car's rego. Any listing of theirs carries on.",
-    confirmTitle: 'Start',
-  },
-  close: {
-    title: 'Close as spam?',
-    message: 'The thread leaves the queues and gets no automatic texts.',
-    confirmTitle: 'Close thread',
-    danger: true,
-  },
-};
-
+/**
+ * `overlay` is what is open over the thread: `{ name: 'more' }`, `{ name: 'car', target }` or a
+ * question. `beside` is given on a desk with a pane for one car: `{ car, show(car) }`.
+ */
 export default function ThreadPane({
   thread,
   error,
   refetch,
   actions,
-  besideListing = false,
-  detailsOpen,
-  onDetails,
+  beside,
+  overlay,
+  onOverlay,
 }) {
   const navigation = useNavigation();
   // The keyboard leaves a small phone room for the texts and the reply box only.
   const typing = useKeyboardOpen();
-  const [question, setQuestion] = useState(null);
 
   if (error?.code === 'not_found') {
     return <ErrorState title="There is no thread with this number" />;
@@ -52,70 +39,96 @@ export default function ThreadPane({
   if (!thread)
     return <NotLoaded error={error} onRetry={refetch} cardCount={2} style={styles.loading} />;
 
-  // The pane beside shows the car of a waiting choice, which need not be the one being asked about.
-  const isCarBeside =
-    besideListing && (!thread.choice || thread.choice.listingId === thread.currentListingId);
-  const openListing = (id) => navigation.navigate('ListingEditor', { id });
+  const open = (name, target) => onOverlay({ name, target });
+  const close = () => onOverlay(null);
+  const navigateTo = (id) => navigation.navigate('ListingEditor', { id });
+  const isBeside = (car) => Boolean(car) && car.id === beside?.car?.id;
+  const showBeside = (car) => {
+    close();
+    beside.show(car);
+  };
+  const cars = {
+    isBeside,
+    isShown: (car) => !beside || isBeside(car),
+    show: beside ? showBeside : (car) => open('car', car),
+    openListing: beside
+      ? showBeside
+      : (car) => {
+          close();
+          navigateTo(car.listingId);
+        },
+  };
 
-  async function makeDraft() {
-    const draft = await actions.run('makeDraft');
-    if (draft) openListing(draft.id);
+  async function makeDraft(car) {
+    const draft = await actions.run('makeDraft', car);
+    if (draft) navigateTo(draft.id);
   }
 
-  function recordChoice() {
-    const { listingId, offerNumber } = thread.choice;
-    navigation.navigate('RecordAcceptance', { id: listingId, offerNumber });
+  function drawOverlay({ name, target }) {
+    if (name === 'more') {
+      return (
+        <ThreadDetailsSheet thread={thread} onClose={close} onShowCar={cars.show} onAsk={open} />
+      );
+    }
+    if (name !== 'car') {
+      return (
+        <ThreadQuestion
+          question={overlay}
+          latest={thread.lastMessageId}
+          actions={actions}
+          onClose={close}
+        />
+      );
+    }
+    const car = carOf(thread, { carId: target.id });
+    const footer = car?.listingId && !beside && (
+      <Button variant="secondary" title="Open listing" onPress={() => cars.openListing(car)} />
+    );
+    return (
+      car && (
+        <Sheet visible title={carName(car)} footer={footer} onClose={close}>
+          <CarAnswers
+            thread={thread}
+            car={car}
+            actions={actions}
+            onDrop={() => open('dropCar', car)}
+          />
+        </Sheet>
+      )
+    );
   }
 
-  function confirm() {
-    setQuestion(null);
-    // A colleague may have dealt with the choice while the question was open.
-    if (question !== 'dismissChoice' || thread.choice) actions.run(question);
-  }
+  const { choice } = thread;
+  const choiceActions = choice && !isBeside(carOf(thread, choice)) && (
+    <ChoiceActions listingId={choice.listingId} />
+  );
 
   return (
     <>
-      {!isCarBeside && !typing && (
-        <CarBar
-          thread={thread}
-          busy={actions.pending === 'makeDraft'}
-          onMakeDraft={makeDraft}
-          onOpenListing={openListing}
-        />
-      )}
-      {actions.failure && (
-        <Banner
-          tone="error"
-          message={actions.failure.message}
-          action={{ title: 'OK', onPress: actions.clearFailure }}
-        />
-      )}
       {!typing && (
-        <ThreadNotices
-          thread={thread}
-          actions={actions}
-          showsChoice={!besideListing}
-          onRecordChoice={recordChoice}
-          onDismissChoice={() => setQuestion('dismissChoice')}
-        />
+        <ScrollView style={styles.needs}>
+          {!beside &&
+            carsInPlay(thread).map((car, position) => (
+              <CarBar
+                key={car.id}
+                car={car}
+                position={position}
+                busy={actions.isBusy('makeDraft', car)}
+                onShow={() => cars.show(car)}
+                onMakeDraft={() => makeDraft(car)}
+                onOpenListing={() => cars.openListing(car)}
+              />
+            ))}
+          <ThreadNotices {...{ thread, actions, cars, choiceActions }} onAsk={open} />
+        </ScrollView>
       )}
       <ChatPane thread={thread} actions={actions} />
-      <ThreadDetailsSheet
-        thread={thread}
-        visible={detailsOpen}
-        onClose={() => onDetails(false)}
-        onOpenListing={openListing}
-        onResolve={() => actions.run('resolve')}
-        onAsk={setQuestion}
-      />
-      <ConfirmDialog
-        {...QUESTIONS[question]}
-        visible={Boolean(question)}
-        onConfirm={confirm}
-        onCancel={() => setQuestion(null)}
-      />
+      {overlay && drawOverlay(overlay)}
     </>
   );
 }
 
-const styles = StyleSheet.create({ loading: { padding: SPACING.md } });
+const styles = StyleSheet.create({
+  loading: { padding: SPACING.md },
+  needs: { flexGrow: 0, maxHeight: '50%' },
+});

@@ -2,8 +2,11 @@
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import { useState } from 'react';
 import OfflineBanner from '../../components/feedback/OfflineBanner';
+import ServerWarnings from '../../components/intake/ServerWarnings';
 import Screen from '../../components/layout/Screen';
 import { useThread } from '../../hooks/intake/useThread';
+import { useStaffStatus } from '../../hooks/intake/useStaffStatus';
+import { useKeyboardOpen } from '../../hooks/useKeyboardOpen';
 import { useLayout } from '../../hooks/useLayout';
 import { useOffline } from '../../hooks/useOffline';
 import { sellerSubtitle, sellerTitle } from '../../utils/threads';
@@ -13,7 +16,9 @@ import ThreadPane from './ThreadPane';
 function ThreadAlone({ phone }) {
   const loaded = useThread(phone);
   const offline = useOffline();
-  const [detailsOpen, setDetailsOpen] = useState(false);
+  const status = useStaffStatus();
+  const typing = useKeyboardOpen();
+  const [overlay, setOverlay] = useState(null);
   const seller = loaded.thread ?? { phone };
 
   return (
@@ -22,12 +27,16 @@ function ThreadAlone({ phone }) {
       width="full"
       title={sellerTitle(seller)}
       subtitle={sellerSubtitle(seller)}
-      banner={offline && <OfflineBanner />}
+      banner={offline ? <OfflineBanner /> : !typing && <ServerWarnings status={status} brief />}
       actions={[
-        loaded.thread && { icon: Ellipsis, label: 'More', onPress: () => setDetailsOpen(true) },
+        loaded.thread && {
+          icon: Ellipsis,
+          label: 'More',
+          onPress: () => setOverlay({ name: 'more' }),
+        },
       ]}
     >
-      <ThreadPane {...loaded} detailsOpen={detailsOpen} onDetails={setDetailsOpen} />
+      <ThreadPane {...loaded} overlay={overlay} onOverlay={setOverlay} />
     </Screen>
   );
 }
