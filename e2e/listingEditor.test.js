@@ -48,9 +48,9 @@ describeInBrowser('Listing editor', ({ start, open }) => {
     for (const [label, typed] of Object.entries(AS_TYPED)) await field(page, label).fill(typed);
     await field(page, 'Body type').selectOption('Sedan');
     await field(page, 'State').selectOption('NT');
-    await shown(page, 'Matches 0 dealerships').waitFor();
+    await shown(page, 'Reaches 0 dealerships').waitFor();
     await field(page, 'State').selectOption('VIC');
-    await shown(page, 'Matches 1 dealership').waitFor();
+    await shown(page, 'Reaches 1 dealership').waitFor();
     await page.getByRole('link', { name: 'VIC rego check' }).waitFor();
     assert.equal(await field(page, 'Make').inputValue(), 'Volkswagen');
 
@@ -72,7 +72,9 @@ describeInBrowser('Listing editor', ({ start, open }) => {
     await press(page, 'Retry dropped.jpg');
     await shown(page, '3 added').waitFor();
     await press(page, 'Publish');
-    await shown(page, 'To correct one, withdraw the listing and relist it.').waitFor();
+    await shown(page, 'Not added yet: broken.heic').waitFor();
+    await press(page, 'Publish anyway');
+    await shown(page, 'To change one, press Correct or reprice.').waitFor();
     assert.equal(await field(page, 'Odometer').count(), 0);
     await assertAccessible(page);
 
@@ -194,10 +196,11 @@ describeInBrowser('Listing editor', ({ start, open }) => {
 
     await server.staff.patch(`/staff/listings/${draft.id}`, { registration: 'XYZ789' });
     await press(page, 'Verify');
-    await shown(page, 'Someone else has edited this listing').waitFor();
+    await shown(page, 'changed this listing. Check it before you go on').waitFor();
     assert.equal(await field(page, 'Registration').inputValue(), 'XYZ789');
     assert.equal((await reread(server, draft)).status, 'draft');
 
+    await press(page, 'I’ve read it');
     await press(page, 'Verify');
     await shown(page, /^Verified by /).waitFor();
     assert.equal((await reread(server, draft)).colour, 'Red');
@@ -212,7 +215,7 @@ describeInBrowser('Listing editor', ({ start, open }) => {
     await field(hers, 'Colour').fill('Red');
 
     await press(mine, 'Verify');
-    await shown(mine, 'Ready · Matches 0 dealerships').waitFor();
+    await shown(mine, 'Ready · Reaches 0 dealerships').waitFor();
     await press(mine, 'Publish');
     await press(mine, 'Publish anyway');
     await shown(hers, 'This listing was locked before your changes were saved').waitFor();

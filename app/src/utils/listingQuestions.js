@@ -9,7 +9,12 @@
 //   quote, choice, request                 what to show beside the words
 import { ATTENTION_LABELS } from '@dealer-car-buying/rules/attention';
 import { REQUEST_NOTE_FIELD } from '@dealer-car-buying/rules/dealerRequests';
-import { carTitle, formatCount, formatDollars } from '@dealer-car-buying/rules/formats';
+import {
+  carTitle,
+  formatCount,
+  formatDollars,
+  formatMoment,
+} from '@dealer-car-buying/rules/formats';
 import { allows, canRelist } from '@dealer-car-buying/rules/lifecycle';
 import { LISTING_FIELDS, REASON_FIELD } from '@dealer-car-buying/rules/listingFields';
 
@@ -30,9 +35,9 @@ function decisionFacts(listing) {
   return [
     nowIs(listing),
     choice ? `The seller has now chosen offer ${choice.offerNumber}` : 'No choice is waiting now',
-    choice?.laterText && `The seller texted “${choice.laterText.split('\n').at(-1)}”`,
+    choice?.laterText && `The seller has texted again: “${choice.laterText.split('\n').at(-1)}”`,
     sellerWantsToWithdraw ? 'The seller has asked to withdraw' : 'No wish to withdraw stands now',
-    edit && `${edit.actorName} made edit ${listing.editVersion} to this listing`,
+    edit && `${edit.actorName} edited this listing on ${formatMoment(edit.at)}`,
   ];
 }
 

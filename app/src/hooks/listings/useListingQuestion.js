@@ -41,6 +41,8 @@ export function useListingQuestion(id, live, onDone) {
     confirm,
     markRead,
     /** What is new since the question was last read, in sentences; null if nothing is. */
-    changes: hasChanged ? shown.facts.filter((fact) => fact && !read.facts.includes(fact)) : null,
+    changes: hasChanged
+      ? (shown.facts ?? []).filter((fact) => fact && !read.facts?.includes(fact))
+      : null,
   };
 }

@@ -9,7 +9,9 @@ import { useListingCounts } from './useListingCounts';
 export function useStaffListings() {
   const counts = useListingCounts();
   const attentionCount = counts.data?.attention;
-  const [opensOnAttention] = useState(attentionCount > 0);
+  // The first count settles which list opens, so that it never switches under the reader later.
+  const [opensOnAttention, setOpensOnAttention] = useState(null);
+  if (opensOnAttention === null && counts.data) setOpensOnAttention(attentionCount > 0);
   const [chosen, setChosen] = useState(null);
   const [search, setSearch] = useState('');
   const q = useDebounced(search.trim()) || undefined;

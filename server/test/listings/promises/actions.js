@@ -71,7 +71,20 @@ function nearClosing({ market, listing }) {
   return market.runJobs();
 }
 
-/** Each is `[weight, run]`, where `run` takes `{ market, dealer, listing, ledger, roll }`. */
+/** Does what Needs attention offers for the listing, or sets it aside. */
+async function attendTo(scene) {
+  const { attention, requests, askingPrice } = scene.listing;
+  const request = requests.find(({ resolvedAt }) => !resolvedAt);
+  if (request) return byStaff(scene, `requests/${request.id}/answer`);
+  if (scene.roll % 3 === 0) return byStaff(scene, 'set-aside');
+  const remedy = { unsold: 'relist', no_quotes: 'correct' }[attention];
+  if (!remedy) return attention && byStaff(scene, 'complete');
+  const terms = { askingPrice: askingPrice - 1000, publish: scene.roll % 3 === 1 };
+  const relisted = await byStaff(scene, remedy, terms);
+  return relisted && scene.addCar(relisted);
+}
+
+/** Each is `[weight, run]`, where `run` takes `{ market, dealer, listing, ledger, roll, addCar }`. */
 export const ACTIONS = {
   quote: [20, (scene) => quote(scene)],
   retriedQuote: [4, (scene) => quote(scene, 2)],
@@ -94,6 +107,7 @@ export const ACTIONS = {
   ],
   reportProblem: [2, reportProblem],
   nearClosing: [2, nearClosing],
+  attendTo: [8, attendTo],
   deactivate: [1, deactivate],
   wait: [3, ({ market, roll }) => market.clock.advance((roll % 30) * HOUR)],
   runJobs: [5, ({ market }) => market.runJobs()],

@@ -15,11 +15,12 @@ describeOnBothDatabases('raise against accept', ({ start }) => {
     const dealer = await market.addDealer();
     const publish = await createPublisher(market);
     let raisedCount = 0;
+    // The acceptance's head start in milliseconds. It moves towards whichever side lost last, so
+    // that on any machine the two keep meeting.
+    let lead = 0;
     for (let race = 0; race < RACE_COUNT; race++) {
       const listing = await publish();
       await market.quote(dealer, listing, 18_000);
-      // A head start of a few milliseconds, either way, varies where the two meet.
-      const lead = (race % 7) - 3;
       const [raise] = await Promise.all([
         sleep(Math.max(0, lead)).then(() =>
           dealer.request('put', dealerPath(listing, 'quote'), { amount: 19_000 }),
@@ -35,7 +36,10 @@ describeOnBothDatabases('raise against accept', ({ start }) => {
         isRaised ? [19_000, undefined] : [18_000, 'quoting_closed'],
       );
       if (isRaised) raisedCount++;
+      lead += isRaised ? 1 : -1;
     }
     test.diagnostic(`the raise came first in ${raisedCount} of ${RACE_COUNT} races`);
+    const fewerWins = Math.min(raisedCount, RACE_COUNT - raisedCount);
+    assert.ok(fewerWins >= RACE_COUNT / 4, 'one side nearly always won, so little was tested');
   });
 });

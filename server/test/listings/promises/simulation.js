@@ -1,4 +1,4 @@
-// A market that takes random steps on a fake clock and checks the three promises after each.
+// A market that takes random steps on a fake clock and checks its promises after each.
 import assert from 'node:assert/strict';
 import { openStream } from '../../support/stream.js';
 import { notificationsOf, setStatus, staffPath } from '../support.js';
@@ -6,6 +6,7 @@ import { ACTIONS, lookAround } from './actions.js';
 import { assertLedgerKept, assertOutcomeTold, assertSellerTold } from './nothingLost.js';
 import { assertOneOutcome } from './oneOutcome.js';
 import { assertOwnStars, assertSealed } from './sealed.js';
+import { assertSomebodysMove } from './somebodysMove.js';
 
 const DEALER_COUNT = 4;
 const OPEN_COUNT = 2;
@@ -22,6 +23,7 @@ export async function createSimulation(market) {
   /** Each is `{ listing, ledger }`: staff's latest view, and what was acknowledged. */
   const cars = [];
   const kindsChecked = new Set();
+  const reasonsSeen = new Set();
   let dealerCount = 0;
 
   const listen = (dealer) =>
@@ -47,6 +49,8 @@ export async function createSimulation(market) {
     await listen(dealer);
   }
 
+  const addCar = (listing) => cars.push({ listing, ledger: { quotes: [], deal: null, texts: [] } });
+
   const openCars = () => cars.filter(({ listing }) => listing.status === 'open');
 
   /** Keeps the market busy as dealerships leave and listings end. */
@@ -56,15 +60,23 @@ export async function createSimulation(market) {
       else if (dealers[at].inactive) await reinstate(dealers[at]);
     }
     while (openCars().length < OPEN_COUNT) {
-      const listing = await market.publish({ seller: { name: `Seller (${cars.length})` } });
-      cars.push({ listing, ledger: { quotes: [], deal: null, texts: [] } });
+      addCar(await market.publish({ seller: { name: `Seller (${cars.length})` } }));
     }
   }
 
-  async function checkCar(car) {
+  async function listNeedingAttention(cursor) {
+    const path = `/staff/listings?status=attention${cursor ? `&cursor=${cursor}` : ''}`;
+    const { items, nextCursor } = await market.staff.get(path);
+    for (const { attention } of items) reasonsSeen.add(attention);
+    return nextCursor ? [...items, ...(await listNeedingAttention(nextCursor))] : items;
+  }
+
+  async function checkCar(car, queued) {
     car.listing = await market.staff.get(staffPath(car.listing));
-    assertOneOutcome(car.listing);
     const thread = await market.thread(car.listing.seller.phone);
+    assertSomebodysMove(car.listing, thread, queued);
+    if (!car.listing.publishedAt) return;
+    assertOneOutcome(car.listing);
     assertLedgerKept(car.ledger, car.listing, thread);
     assertSellerTold(car.listing, thread);
   }
@@ -99,12 +111,14 @@ export async function createSimulation(market) {
   async function check(checked) {
     const fallen = cars.filter(({ listing }) => listing.deal?.fellThroughAt);
     const hiddenBefore = new Set(fallen.map(({ listing }) => listing.id));
-    await Promise.all(checked.map(checkCar));
+    const queued = await listNeedingAttention();
+    await Promise.all(checked.map((car) => checkCar(car, queued)));
     await Promise.all(dealers.map((dealer) => checkDealer(dealer, { checked, hiddenBefore })));
   }
 
   return {
     cars,
+    reasonsSeen,
     kindsChecked,
 
     /** Runs a step's actions on one listing, all at once. One step in four may be on an old one. */
@@ -117,6 +131,7 @@ export async function createSimulation(market) {
           const [, run] = ACTIONS[action.name];
           return run({
             market,
+            addCar,
             ...car,
             dealer: dealers[action.dealer % DEALER_COUNT],
             roll: action.roll,

@@ -40,6 +40,9 @@ describeOnBothDatabases('a simulated market', ({ start }) => {
     test.diagnostic(`${simulation.cars.length} listings, ${kinds.length} timeline entries`);
     for (const kind of ['raised', 'accepted', 'expired', 'withdrawn', 'quote_withdrawn'])
       assert.ok(kinds.includes(kind), `the run never reached "${kind}"`);
+    test.diagnostic(`attention was needed for: ${[...simulation.reasonsSeen].join(', ')}`);
+    for (const reason of ['no_quotes', 'seller_silent', 'unsold', 'handover_late'])
+      assert.ok(simulation.reasonsSeen.has(reason), `no listing ever needed "${reason}"`);
     for (const kind of ['new_listing', 'closing_soon', 'lost'])
       assert.ok(simulation.kindsChecked.has(kind), `no "${kind}" was checked for leaks`);
   });

@@ -1,5 +1,4 @@
 // A row of Needs attention: the car, which opens its listing, and what it needs.
-import { carTitle } from '@dealer-car-buying/rules/formats';
 import { Pressable, StyleSheet, Text, View } from 'react-native';
 import { SPACING, STATES, TEXT } from '../../../constants/theme';
 import { joinFacts } from '../../../utils/joinFacts';
@@ -16,7 +15,6 @@ export default function AttentionCard({ listing, position, isRoomy, onOpen, onRe
     <Card style={isRoomy && styles.row}>
       <Pressable
         role="button"
-        aria-label={`Open ${joinFacts(carTitle(listing), listing.registration)}`}
         onPress={onOpen}
         style={({ pressed }) => [
           styles.car,
