@@ -61,7 +61,7 @@ function rowsNamed(name) {
   if (COMPASS_POINTS.includes(rest.at(-1)))
     keys.push(rest.at(-1) + first + rest.slice(0, -1).join(''));
   if (/^pt\b/i.test(name)) keys.push(`point${rest.join('')}`);
-  if (key.length > 4) keys.push(key + key);
+  if (key.length > 4) keys.push(key + key, `${key}central`, `${key}city`);
   return keys.map((each) => byName().get(each)).find(Boolean);
 }
 

@@ -39,8 +39,8 @@ export const MODELS = {
     'Coupe, Convertible': 'Mustang/Stang', Coupe: 'Cougar, Probe', Convertible: 'Capri',
   },
   Mazda: {
-    'Hatch, Sedan': '2/Two, 3/Three, 323, 121, 626',
-    'Sedan, Wagon, Hatch': '6/Six',
+    'Hatch, Sedan': '2/Two/Mazda2, 3/Three/Mazda3, 323, 121, 626',
+    'Sedan, Wagon, Hatch': '6/Six/Mazda6',
     Sedan: '929, Millenia',
     SUV: 'CX-3, CX-30, CX-5, CX-60, CX-7, CX-70, CX-8, CX-80, CX-9, CX-90, MX-30, Tribute',
     Ute: 'BT-50, Bravo, B2500, B2600',

@@ -9,10 +9,10 @@ export const DATE = 'somedate';
 const PHONE = /(?:(?:\+?61 ?|\(?0)[2-478]\)?(?:[ .-]?\d){8}|1[38]00(?: ?\d){6})(?!\d)/;
 const ADDRESS = /(?:https?:|www\.)\S{1,200}|[\w.]{1,40}@\w{1,40}\.[\w.]{1,40}/;
 const DATE_OR_TIME =
-  /\d{1,2}(?:[/.-]\d{1,2}[/.-]\d{2,4}|\/(?:20\d\d|\d\d)|:\d\d)(?![\dk]|,\d)|\d\d?(?:[.:]?\d\d)? ?[ap]m\b/;
+  /\d{1,2}(?:[/.-]\d{1,2}[/.-]\d{2,4}|\/(?:20\d\d|\d\d?)|:\d\d)(?![\dk]|,\d)|\d\d?(?:[.:]?\d\d)? ?[ap]m\b/;
 // A comma or full stop between digits belongs to the number, unless a longer number starts there.
 const WORD =
-  /(?:[\p{L}\p{M}\d$]|(?<=[\p{L}\d])'(?=\p{L})|(?<=(?<!\d)\d{1,3}),(?=\d{1,3}(?!\d)|xxx)|(?<=\d)\.(?=\d{1,3}(?!\d))){1,60}|&/u;
+  /(?:[\p{L}\p{M}\d$]|(?<=[\p{L}\d])'(?=\p{L})|(?<=(?<!\d)\d{1,3}),(?=\d{1,3}(?!\d)|xxx)|(?<=(?<!\d)\d{1,2}),(?=\d{4}(?!\d))(?!19|20)|(?<=\d)\.(?=\d{1,3}(?!\d))){1,60}|&/u;
 const TOKEN = new RegExp(
   `(${PHONE.source}|${ADDRESS.source})|(${DATE_OR_TIME.source})|${WORD.source}`,
   'giu',

@@ -34,7 +34,7 @@ const DISAGREED = phrase(
 
 const SKIP = phrase(
   'doing without what we asked for',
-  `(?:(?:can|could) (?:i|we) (?:just )?|ill |lets )?(?:skip{1,3}|skp|skipp?ing|sikp)(?: it| that| this| the vin| vin| the photos| photos)?(?: one)?(?: for now)?, ^(?:pass|n a|na|next)$,
+  `(?:(?:can|could) (?:i|we) (?:just )?|ill |lets )?(?:skip{1,3}|skp|skipp?ing|sikp)(?: it| that| this| the vin| vin| the photos| photos)?(?: one)?(?: for now)?, ^(?:pass|n a|na|next|no|nah|nope)(?: sorry| mate| thanks)?(?![\\s\\S]{2}),
   (?:dont|do not|havent|didnt|not) (?:have|got)(?: it| that| one| them| any| the| a)?(?: vin| photos?| pics?| papers)?(?: number)?(?: on me| handy| with me| on hand| here)?(?: right now| atm| at the moment)?$,
   (?:cant|cannot|couldnt|can not|unable to) (?:find|see|read|locate|get to|send|do|take)(?: it| that| one| them| any| the)?(?: vin| photos?| pics?| pictures)?(?: number| anywhere)?, no (?:vin|photos|pics|pictures),
   (?:rather|prefer) not(?: to)?(?: say| give (?:it|that)(?: out)?)?`,
@@ -49,7 +49,7 @@ const UNSURE = phrase(
 );
 
 const I_WILL = anyOf(
-  `ill, i will, will, well, we will, i can, let me, lemme, gonna, (?:im )?going to, (?:i )?(?:need|have|got) to, gotta, about to`,
+  `ill, i will, will, well, we will, i can, ^can, (?<=atm |but )can, let me, lemme, gonna, (?:im )?going to, (?:i )?(?:need|have|got) to, gotta, about to`,
 );
 const LATER = phrase(
   'a promise to answer later',
@@ -57,7 +57,7 @@ const LATER = phrase(
   ${I_WILL}(?: have to| need to)?(?: just| go| go and| quickly| double| try and| try to){0,2} (?:check|look|have a (?:look|think|squiz)|find (?:it|out)|grab|get (?:it|them|some|that|those|back to (?:you|u|ya))|send|text|take (?:some|them|a few|photos|pics|a photo)|do (?:it|them|that)|let (?:you|u|ya) know|think(?: about it| it over)?|sleep on it|(?:ask|talk to|speak to|check with) (?:my|the) \\w{1,12}|dig it out),
   (?:sending|taking|getting|checking|grabbing)(?: them| it| some| photos| pics| those)?(?: through)? (?:now|shortly|soon), on (?:its|their|the) way, ^(?:later|tonight|tomorrow|checking)$,
   (?:im|i am|currently|still|^)(?: ?(?:at work|driving|not home|not at home|not (?:with|near) the car|out at the moment|in a meeting))(?: atm| right now| at the moment)?$,
-  when i(?:m| am| get)${fewWords(1)} (?:home|back)`,
+  not (?:at )?home, when i(?:m| am| get)${fewWords(1)} (?:home|back)`,
   ['Erm, one sec', 'will check tonight', 'sending now', 'im at work'],
 );
 
@@ -66,7 +66,7 @@ const ANOTHER_CAR = phrase(
   'word of another car to sell',
   `(?:(?:i|we|ive|weve) )?(?:also (?:have|got|selling|sell|(?:want|need|like|looking|wanting) to sell|wanna sell)|(?:have|got) also)(?= (?:an?|my|our|the|another|this) (?!(?:spare|set|full|tow|roof|new|dent|scratch|small|few|question|loan|service|photo|pic|bull|canopy|rwc|roadworthy|second key|second set|log)\\w{0,9}(?!\\S))|$),
   (?<!(?:bought|buying|getting|buy|get|for|need|in) (?:an? |my |the )?)(?:another|second|2nd|other|different|separate|extra) ${VEHICLE}(?<!other one|different one),
-  (?:two|2|both|three|3|a couple of) (?:cars|vehicles|utes), to sell (?:too|as well|also), (?:also|plus) (?:an?|my|our|the) (?:${VEHICLE}|(?:19|20)\\d\\d)`,
+  (?<!need |needs )(?:two|2|both|three|3|a couple of) (?:cars|vehicles|utes), to sell (?:too|as well|also), (?:also|plus) (?:an?|my|our|the) (?:${VEHICLE}|(?:19|20)\\d\\d)`,
   ['I also have a ute to sell', 'got another car', 'two cars'],
 );
 const WHICH_CAR = {
@@ -87,7 +87,7 @@ const SKIPPABLE = ['vin', 'photos'];
 /** `{ skip, unsure, later }` */
 export function readPuttingOff(message, { question }) {
   const isAboutVin = question === 'vin';
-  const skip = SKIPPABLE.includes(question) && message.take(SKIP, 'answer').length > 0;
+  const skip = SKIPPABLE.includes(question) && message.take(SKIP, 'later').length > 0;
   const unsure = message.take(UNSURE, 'unsure').length > 0;
   const later = message.take(LATER, 'later').length > 0;
   return { skip: skip || (isAboutVin && unsure), unsure, later };

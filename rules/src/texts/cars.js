@@ -74,8 +74,9 @@ function settle(message, findings) {
       ? all.filter(({ isImplied }) => !isImplied)
       : all;
     const [first, last] = [said[0], said.at(-1)];
-    if (said.every(({ value }) => value === first.value) || name === 'variant')
-      byName.set(name, first);
+    if (said.every(({ value }) => value === first.value)) byName.set(name, first);
+    else if (name === 'variant')
+      byName.set(name, { ...first, value: `${first.value} ${last.value}` });
     else if (isTakenBack(message, said.at(-2), last)) byName.set(name, last);
     else if (name === 'bodyType')
       byName.set(name, said.find(({ value }) => value === 'Cab Chassis') ?? first);
@@ -128,5 +129,7 @@ export function sortByCar(message, unsorted, scene, { anotherCar, anotherCarAt }
   if (!isNewCar) dropPassingMentions(message, first, scene);
   addBodyType(first, isNewCar ? {} : scene.facts);
   if (second) addBodyType(second, {});
+  const state = second?.get('state');
+  if (state && !first.has('state') && /\bboth\b/i.test(message.source)) first.set('state', state);
   return { first, second };
 }

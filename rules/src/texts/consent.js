@@ -31,7 +31,7 @@ const NO_TEXTS = phrase(
   un ?sub?scribe?(?: me)?, opt(?:ing)? ?(?:me )?out, leave (?:me|us) alone,
   (?:remove|delete|lose) (?:my|this) (?:phone |mobile )?(?:number|details)(?! (?:from|off|on) (?:the |my )?(?:listing|ad)),
   (?:take|remove|delete) (?:me|us|(?:my|this) (?:number|name|details)) (?:off|from|out of)(?: of)? (?:your|ur|the|this) (?:\\w{1,12} )?(?:list|lists|database|system|records|books),
-  ${FORBIDDING}(?: you| u)?(?: to| ever){0,2} ${TEXTING}(?: or \\w{1,12})?(?: me| us| this number|(?= again| any))(?: again| any ?more| any further| in future)?,
+  ${FORBIDDING}(?: you| u)?(?: to| ever){0,2} ${TEXTING}(?: or \\w{1,12})?(?: me(?! the)| us| this number|(?= again| any))(?: again| any ?more| any further| in future)?(?! the | those | these ),
   ${UNWANTED}(?: to (?:get|receive)| get| receive)?${WHICH} ${TEXTS},
   ${FORBIDDING}(?: to)? send(?: me| us)?(?:${WHICH} ${TEXTS}| anything else$| any ?more$),
   ${UNWANTED}(?: to)? (?:be (?:contacted|texted|messaged)|hear from (?:you|u))`,
@@ -57,7 +57,7 @@ const DENIED = phrase(
 const MAYBE_STOP = phrase(
   'a stop beside other words, or a sign that we have the wrong person',
   `^${LEAD_IN}(?:(?:please|pls|plz) )?${STOP_WORD}(?: it| this| that)?(?: please| pls| plz| now)?(?:$|(?= (?:i|im|ive|you|youre|or|wrong|not|dont|for|until|till?|wait|thats|its|sold)(?!\\S))),
-  (?:please|pls|plz|i said) stop$, (?<=(?:interested|number|sold|it|car|enough|thanks) )stop$,
+  (?:please|pls|plz|i said) stop$, take me off$, (?<=(?:interested|number|sold|it|car|enough|thanks) )stop$,
   wrong (?:number|person)$, too many ${TEXTS}, (?:fuck|piss|bugger) off, go away$, pause(?: the)?(?: ${TEXTS})?$`,
   ['Stop, wrong one', 'not interested stop', 'wrong number', 'too many texts'],
 );

@@ -13,11 +13,11 @@ export function anyOf(list) {
   return `(?:${alternatives.replace(/\s+/g, ' ')})`;
 }
 
-/** Up to `count` words of the same clause, each with its leading space. */
-export const anyWords = (count) => `(?: \\S{1,30}){0,${count}}`;
+/** Up to `count` words of the same clause, each with its leading space, but no figure or plate. */
+export const anyWords = (count) => `(?: [a-z]{1,30}(?!\\S)){0,${count}}`;
 
-/** The same, but no more words than it takes. */
-export const fewWords = (count) => `${anyWords(count)}?`;
+/** Words of any kind, and no more of them than it takes. */
+export const fewWords = (count) => `(?: \\S{1,30}){0,${count}}?`;
 
 /** A pattern of whole words. `^` and `$` are the ends of a clause, or of what is left of it. */
 export function phrase(name, alternatives, examples) {

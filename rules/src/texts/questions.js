@@ -8,8 +8,8 @@ const THIS = '(?:this|it|that|the service|your service|this service|all this)';
 const KNOWN_QUESTIONS = {
   worth: phrase(
     'what the car is worth',
-    `(?:what|whats|wats|how much)${fewWords(5)} worth(?: to you)?, (?:what|how much) (?:do|would|d) ${YOU} (?:reckon|think|suggest|recommend|offer|give|pay)${anyWords(5)},
-    (?:what|how much) (?:can|could|will|would|should) i (?:get|ask|expect|put|be asking)${anyWords(4)}, ${YOU} tell me$,
+    `(?:what|whats|wats|how much)${fewWords(5)} worth(?: to you)?, (?:what|how much) (?:do|would|d) ${YOU} (?:reckon|think|suggest|recommend|offer|give|pay)(?: me| for| its?| is| worth| i should ask){0,4},
+    (?:what|how much) (?:can|could|will|would|should) i (?:get|ask|expect|put|be asking)(?: for| it| to get){0,3}, ${YOU} tell me$,
     ${WHAT_IS} (?:a (?:fair|good|reasonable|realistic) (?:price|figure)|the (?:going rate|market value))${anyWords(3)}, what (?:do|are) they (?:go|going|sell|selling) for,
     (?:can|could) ${YOU} (?:value it|give me (?:an? )?(?:valuation|estimate|idea|ballpark)), make (?:me )?an offer`,
     ['no idea whats it worth?', 'what do you reckon', 'how much can I get for it'],
@@ -90,7 +90,7 @@ const OTHER_QUESTION = phrase(
   (?:can|could|do|will|would|should|did|are|r) ${YOU}|(?:can|could|do|should|will|am) (?:i|we)(?= \\w)|
   (?<!(?:that|it|which|price|rego|name) )(?:is|does|will|would) (?:that|this|it) (?:a|an|be|matter|affect|ok|okay|alright|going|gonna|still|make|count|possible)|
   (?<!(?:thats|is|its|of|know|sure|see|for) )(?:what|when|where|why|who|how|which)(?: much| long| many| soon| time| come)? (?:do|does|did|is|are|will|would|can|should|if|happens)|
-  ^(?:why|whats|whens|wheres|whos|how come|what about|any chance|any news|any updates?)|(?:wondering|wondered) (?:if|whether|what|how|when))${anyWords(30)}`,
+  ^(?:why|whats|whens|wheres|whos|how come|what about|any chance|any news|any updates?)|(?:wondering|wondered) (?:if|whether|what|how|when))${fewWords(40)}$`,
   ['is that a problem?', 'Does the engine just stop', '85000km do you pick it up'],
 );
 

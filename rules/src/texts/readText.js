@@ -8,10 +8,16 @@ import { readCondition } from './facts/condition.js';
 import { readFeatures } from './facts/features.js';
 import { readBareName, readIntroduction, readSignature, takeStaffNames } from './facts/name.js';
 import { readOdometerAndPrice, takeFigureOffers } from './facts/odometerAndPrice.js';
-import { readBarePlates, readLabelledPlates, readVin } from './facts/plate.js';
+import { readLabelledPlates, readPersonalPlate, readStandardPlates } from './facts/plate.js';
 import { readState } from './facts/state.js';
-import { readAskedSuburb, readOtherSuburb, takeLocale } from './facts/suburb.js';
+import {
+  readAskedSuburb,
+  readOtherSuburb,
+  readSuburbAfterName,
+  takeLocale,
+} from './facts/suburb.js';
 import { readVehicle } from './facts/vehicle.js';
+import { readVin } from './facts/vin.js';
 import { Message } from './Message.js';
 import { ownWordsOf } from './ownWords.js';
 import { readKnownQuestions, readOtherQuestions } from './questions.js';
@@ -69,18 +75,22 @@ function readFacts(message, scene, earlier) {
   const findings = [...earlier];
   const has = (name) => findings.some((each) => each.name === name);
   findings.push(...readVehicle(message, scene));
-  findings.push(...readBarePlates(message, scene, true));
+  findings.push(...readStandardPlates(message, scene));
   if (!has('suburb') && !scene.expects('suburb'))
     findings.push(...readOtherSuburb(message, scene, has('name')));
   findings.push(...readState(message, scene));
-  if (!has('registration')) findings.push(...readBarePlates(message, scene, false));
+  if (!has('registration')) findings.push(...readPersonalPlate(message, scene));
   findings.push(...readOdometerAndPrice(message, scene));
   const condition = readCondition(message, scene);
   findings.push(...condition.findings);
   const answer = readYesOrNo(message, scene);
   if (!has('name')) findings.push(...readBareName(message, scene));
   if (!has('suburb')) findings.push(...readOtherSuburb(message, scene, has('name')));
-  if (has('suburb')) takeLocale(message);
+  const name = findings.find((each) => each.name === 'name');
+  if (name && !has('suburb') && scene.asked.includes('suburb') && !scene.facts.suburb) {
+    findings.push(...readSuburbAfterName(message, scene, name));
+  }
+  if (has('suburb') || scene.asked.includes('suburb')) takeLocale(message);
   findings.push(...readFeatures(message, scene));
   return { findings, answer: condition.isClear ? 'no' : answer };
 }
@@ -131,7 +141,12 @@ function readMessage(message, setting) {
   const { findings: signed, signatureAt } = readSignature(message, scene);
   const body = message.source.slice(0, message.words[signatureAt]?.start);
   const chosen = !consent && !keyword && readChoice(body, scene);
-  if (chosen) return chosen;
+  if (chosen)
+    return {
+      ...chosen,
+      facts: Object.fromEntries(signed.map(({ name, value }) => [name, value])),
+      how: signed.length ? { name: 'labelled' } : {},
+    };
 
   const placed = readAskedSuburb(message, scene);
   const carId = readKnownCar(message, scene);

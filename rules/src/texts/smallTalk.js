@@ -1,7 +1,8 @@
 // Words that change nothing, and the verdict on whatever no part of the reader has claimed.
+import { findMake } from '../vehicles.js';
 import { CONTACT, DATE } from './Message.js';
 import { anyWords, phrase } from './phrases.js';
-import { isCarTalk, isGlue } from './words/everydayWords.js';
+import { isCarTalk, isEveryday, isGlue } from './words/everydayWords.js';
 
 const GREETING = phrase(
   'a greeting',
@@ -16,7 +17,7 @@ const THANKS = phrase(
 );
 const FILLER = phrase(
   'a word that only fills or softens',
-  `plea{1,3}se{1,3}, pls, plz, plse, kindly, mate, m8, legend$, champ, buddy, bud, bro, x{1,4}$, lol, lmao, a?(?:ha){2,6}h?, hehe,
+  `plea{1,3}se{1,3}, pls, plz, plse, kindly, mate, m8, legend$, champ, buddy, bud, bro, (?<!active |st |pro |model )x{1,4}$, lol, lmao, a?(?:ha){2,6}h?, hehe,
   u{1,4}h{0,2}m{1,4}, e{1,3}r{1,3}m{0,3}, h{1,2}m{1,5}, a{1,3}h{1,4}, u{1,2}h{1,3}, tbh, btw, fyi, no (?:worries|wuckas|probs?|rush|hurry), ^no (?:problem|dramas?)$`,
   ['erm', 'no worries mate', 'haha'],
 );
@@ -45,7 +46,7 @@ const PLEASANTRY = phrase(
   (?:i )?(?:saw|seen|heard|found|got) (?:your|ur|the|an?|this|about you|you)(?: guys)?(?: ads?| advert| sign| flyer| number| website| post| billboard)?(?: (?:on|from|in|at|off)${anyWords(2)})(?<=ad|advert|sign|flyer|number|website|post|billboard|you|guys|facebook|fb|radio|online|google|insta|instagram|tv|paper|friend),
   (?:a |my )?(?:friend|neighbour|brother|sister|son|daughter) (?:told me about|recommended|gave me|said to (?:text|try))(?: you| your number| this number)?,
   (?:hope|does|will) (?:that|this) (?:helps?|do|work), hope thats (?:ok|okay|alright|enough), (?:is|are) (?:that|these|those) (?:enough|all you need), did (?:you|u) get (?:them|those|the (?:photos|pics)),
-  let me know(?: if (?:you|u) need (?:anything|any|more)(?: else| more)?| how (?:you|it) go(?:es)?| what (?:you|u) think)?, look(?:ing)? forward to${anyWords(4)}, (?:talk|speak|chat) soon, will do, (?:much )?appreciated?(?: it)?, fingers crossed`,
+  let me know(?: if (?:you|u) need (?:anything|any|more)(?: else| more)?| how (?:you|it) go(?:es)?| what (?:you|u) think)?, look(?:ing)? forward to${anyWords(4)}, (?:talk|speak|chat) soon, will do(?! (?:it|them|that|some)), (?:much )?appreciated?(?: it)?, fingers crossed`,
   ['how are you', 'saw your ad on facebook', 'hope that helps', 'Will do'],
 );
 
@@ -81,19 +82,28 @@ export function takeCourtesy(message) {
   message.take(FILLER, 'smallTalk');
 }
 
+const FACT_ROLES = ['fact', 'plate', 'state', 'vehicle', 'make', 'name', 'place'];
+const isCount = (word) => /^(?:\d{1,2}|20[0-3]\d)$/.test(word) || word === DATE;
+
 /**
  * Whether a piece of a text needs nobody's eye. While we are asking about a car, the seller may praise
- * it and say why it is going. Later, anything beyond a courtesy may bear on the sale.
+ * it and say why it is going. Later, anything beyond a courtesy or a fact may bear on the sale.
  */
-export function isHarmless(message, piece, { isAsking }) {
+export function isHarmless(message, piece, { isAsking, question }) {
   const words = message.wordsIn(piece).map(({ plain }) => plain);
-  const isCount = (word) => /^(?:\d{1,2}|20[0-3]\d)$/.test(word) || word === DATE;
-  const isRemark = isAsking && words.some(isCarTalk);
-  const isBesideMore = message.words.length > words.length && words.length === 1;
+  const roles = message.wordsIn(message.clauseAround(piece)).map(({ role }) => role);
+  const isReservation =
+    question === 'confirm' && /\b(?:but|except|although)\b/i.test(message.source);
+  const mayRemark = (isAsking && !isReservation) || roles.some((role) => FACT_ROLES.includes(role));
+  const isRemark = mayRemark && words.some(isCarTalk);
+  // "Will send them tomorrow when it's light" only says more of the same.
+  const putsOff = isAsking && roles.includes('later') && words.length < 8;
+  const isSignature = words.length === 1 && message.words.length > 1;
   return words.every(
     (word) =>
       isGlue(word) ||
-      (isRemark && (isCarTalk(word) || isCount(word))) ||
-      (word === CONTACT && isBesideMore),
+      (isRemark && (isCarTalk(word) || isCount(word) || findMake(word))) ||
+      (putsOff && (isEveryday(word) || isCount(word))) ||
+      (word === CONTACT && isSignature),
   );
 }

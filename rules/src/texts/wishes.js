@@ -18,12 +18,12 @@ const CAR_IS =
 
 const WITHDRAW = phrase(
   'a wish to withdraw, or news that ends the sale',
-  `${SPEAKER}(?:${CANCEL}(?: ${EITHER}| everything| the whole thing)?(?: from sale)?|pull out|pull the pin|call it off)(?:${END}|(?= (?:i|im|ive|we|weve|as|sold|changed)(?!\\S))),
+  `${SPEAKER}(?:${CANCEL}(?: ${EITHER}| everything| the whole thing)?(?: from sale)?|pull out|pull the pin|call it off)(?: please| pls)?(?:${END}|(?= (?:i|im|ive|we|weve|as|sold|changed)(?!\\S))),
   (?:${CANCEL}|withdrawing|remove|delete|pull|end|stop|close|take down) ${THE_LISTING}, withdraw(?:ing)? ${THE_CAR},
   (?:take|pull) ${EITHER} (?:down|off)${END}, (?<=(?:sold|mind|selling|car|it) )${CANCEL}(?: it)?$,
   (?:take|remove|pull) ${EITHER} (?:off|from) (?:the |your )?(?:market|sale|site|website|list|listings?|books|system|app),
   ${SPEAKER}(?:sold ${THE_CAR}(?! for| new)|traded ${THE_CAR} in|found (?:a|another) buyer|sold (?:already|privately|elsewhere|yesterday|today)|(?<=already |just )sold$),
-  ${SPEAKER}${CAR_IS} sold(?! as| with| for| new| then), (?:not for sale|no longer (?:for sale|available))${END},
+  ${SPEAKER}${CAR_IS} sold(?! as| with| for| new| then), (?<!plates are )(?:not for sale|no longer (?:for sale|available))${END},
   ${SPEAKER}(?:keeping|(?<=to |ll |gonna |rather )keep|(?:hang|hold)(?:ing)? on ?to) ${THE_CAR}${END},
   ${SPEAKER}(?:not|no longer|dont|do not|wont be|against)(?: want| wish| going)?(?: to| wanna)? (?:sell(?:ing)?|go(?:ing)? ahead|proceed(?:ing)?)(?: ${THE_CAR}| with the sale)?${END}`,
   ['WITHDRAW', 'cancel the listing', "I've sold it privately", 'we decided to keep the car'],
@@ -32,7 +32,7 @@ const WITHDRAW = phrase(
 const UNSETTLED = phrase(
   'words that leave a withdrawal open, or make it a way of haggling',
   `if, unless, otherwise, or, might, maybe, thinking, later, when, before, nearly, almost, (?:can|could|do|should) (?:i|we),
-  how, what, why, did, (?:dont|do not|not to|never)$, (?:offer|option|number) \\d\\d?, another car, other (?:car|one), last year,
+  how, what, why, did, (?:dont|do not|not to|never)$, (?:offer|option|number) \\d\\d?, another (?:car|one), now (?:want|selling), ^\\d\\S{0,6}(?: please)?$, to \\d\\d?$, other (?:car|one), last year,
   (?:under|below|than|least|want|need|for) \\$?\\d\\S{0,9}, (?:facebook|marketplace|gumtree|carsales)$`,
   ['can I withdraw later', 'not selling for under 20k'],
 );

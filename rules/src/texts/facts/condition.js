@@ -27,7 +27,7 @@ const TOPICS = {
 // These are about the car only when we have asked about it.
 const VAGUE_FAULT = phrase(
   'a fault in general words',
-  `issues?, problems?, probs, dramas?, marks?, wrong, wear, worn, tears?, rips?, stains?, noises?, noisy, repairs?, repaired, defects?, slips, slipping, sticks, playing up, plays up, stuffed, cactus, dodgy, dead, bald, missing, hit, sagging`,
+  `issues?, problems?, probs, dramas?, marks?, wrong, wear, worn, tears?, rips?, stains?, noises?, noisy, repairs?, repaired, defects?, slips, slipping, sticks, playing up, plays up, stuffed, cactus, dodgy, dead, bald, missing, hit, sagging, getting low, on (?:the|their|its) way out, clunky, shot`,
   ['no issues', 'a few marks'],
 );
 const CAR_PART = phrase(
@@ -50,12 +50,12 @@ const DENIED_AFTER = phrase(
 );
 const PAID_OFF = phrase(
   'a loan that has ended',
-  `(?<!(?:not|isnt|nearly|almost|half|be|being|get|insurance|once|when|until) (?:fully |quite |yet |all )?)(?:(?:fully |all )?(?:paid|payed) (?:it |that |her )?(?:off|out|in full|for$|cash)|fully paid), (?:own|owned|bought)(?: it)? outright, clear title, unencumbered, ppsr (?:is )?clear`,
+  `(?<!(?:not|isnt|nearly|almost|half|be|being|get|insurance|once|when|until) (?:fully |quite |yet |all )?)(?:(?:fully |all )?(?:paid|payed) (?:it |that |her )?(?:off|out|in full|for$|cash)|fully paid), (?:own|owned|bought)(?: it)? outright, (?:clear|clean) title, unencumbered, ppsr (?:is )?clear`,
   ['all paid off', 'own it outright'],
 );
 const ALL_CLEAR = phrase(
   'nothing to report',
-  `^(?:(?:yeah|yep|oh|um) )?(?:no{1,4}|n|nah{1,3}|na|nope|nup|negative|never|nil|none|nothing|nothin|nada|zilch|zip|neither)(?: (?:to|of|on|for|at|and|no|all|the|that|those|them|these|three|3|above|any|like|else|counts|report|declare|major|really|i know of|im aware of)){0,6}(?:$|(?= (?:its?|shes|car|just|only|but|apart|except|other)(?!\\S))),
+  `^(?:(?:yeah|yep|oh|um|and) )?(?:no{1,4}|n|nah{1,3}|na|nope|nup|negative|never|nil|none|nothing|nothin|nada|zilch|zip|neither)(?: (?:to|of|on|for|at|and|no|none|nothing|never|all|the|that|those|them|these|three|3|above|any|like|else|counts|report|declare|major|really|i know of|im aware of)){0,6}(?:$|(?= (?:its?|shes|car|just|only|but|apart|except|other)(?!\\S))),
   (?:all|its|shes|is|everything|everythings|^)(?: ?(?:all |pretty |very |in )?(?:good|clear|fine|sweet|clean|perfect|mint|immaculate|great|excellent|spotless|pristine))(?: as)?(?: condition| cond| nick| order| shape)?, (?:as|like) new, not that i(?:m aware| know)(?: of)?, clean as a whistle, not at all`,
   ['no to all three', 'nah all good', 'mint condition'],
 );
@@ -108,6 +108,7 @@ function judge(message, mentions) {
     message.startsClause(mentions[0].from) &&
     /^(?:no|nope|none|nil|never|yes)$/.test(message.plainAt(mentions[0].to)) &&
     (mentions[1]?.from !== mentions[0].to + 1 ||
+      (message.startsClause(mentions[0].to + 1) && !message.startsClause(mentions[0].to)) ||
       /^(?:no|nope|none|nil|never|yes)$/.test(message.plainAt(mentions.at(-1).to)));
   mentions.forEach((mention, index) => {
     const [before, after] = [message.before(mention), message.after(mention)];
@@ -154,6 +155,14 @@ function takeNote(message, reported, scene, isAsked) {
         message.plainOf(piece),
       );
     if (holds || isAboutPart || goesOn) spans.push(piece);
+  }
+  // In "owe 12k so I need 15k", the last words lead up to the price.
+  for (const span of spans.filter(
+    ({ to }) => !message.startsClause(to) && message.words[to]?.role === 'fact',
+  )) {
+    const at = message.wordsIn(span).findLastIndex(({ plain }) => /^(?:so|but|and)$/.test(plain));
+    if (at > 0 && !reported.some(({ from }) => from > span.from + at && from < span.to))
+      span.to = span.from + at;
   }
   for (const span of spans) message.claim(span, 'fact');
   const words = spans.map((span) =>

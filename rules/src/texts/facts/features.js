@@ -100,6 +100,11 @@ export function readFeatures(message, { asked }) {
     return asked.includes('model') || isBesideName || message.wordsIn(piece).every(isFrame);
   };
   const meant = findings.filter(describesCar);
+  for (const { span } of meant.length ? findings : []) {
+    const denial = /\bnot(?: an?)?$/.exec(message.before(span));
+    if (denial)
+      message.claim({ from: span.from - denial[0].split(' ').length, to: span.to }, 'fact');
+  }
   for (const { span } of meant) message.claim(span, 'fact');
   return meant;
 }

@@ -1,13 +1,14 @@
 // Finds the figures in a text, each with its value and unit.
 import { phrase } from '../phrases.js';
-import { SPELT, valueOfSpelt } from './numberWords.js';
+import { SPELT, TENS, valueOfSpelt } from './numberWords.js';
 
-const DIGITS = '\\d{1,3}[ ,]?(?:xxx|ooo)|\\d{1,3} 000|\\d{1,3} \\d{3}(?! ?k\\b)|\\d[\\d.,]{0,11}';
+const DIGITS =
+  '\\d{1,3}[ ,]?(?:xxx|ooo)|\\d{1,3} 000|\\d{1,3} \\d{3}(?! ?k\\b| thou| grand)|\\d[\\d.,]{0,11}';
 const KM = 'kl?ms?|kls|kmz|kms{2}|ks|kays|[ck]licks|kilo ?m[a-z]{1,7}|kilos';
 
 const FIGURE = phrase(
   'a figure, with any unit',
-  `(?<sign>(?:aud? ?|a)?\\$ ?|aud ?)?(?:(?<spelt>${SPELT})|(?<digits>${DIGITS}))(?: odd)?(?: ?(?<scale>k|thousand|thous?|thou|grand|gs?))?(?: ?ish| odd)?(?: ?(?:(?<km>${KM})|(?<money>\\$(?! ?\\d)|dollars?|bucks|bux|aud)))?(?<offers>ono|neg)?`,
+  `(?<sign>(?:aud? ?|a)?\\$ ?|aud ?)?(?:(?<spelt>${SPELT}|(?:${TENS.join('|')}|ten|two|three)(?= to | or ))|(?<digits>${DIGITS}))(?: odd| ?ish)?(?: ?(?<scale>k|thousand|thous?|thou|grand|gs?))?(?: ?ish| odd)?(?: ?(?:(?<km>${KM})|(?<money>\\$(?! ?\\d)|dollars?|bucks|bux|aud)))?(?<offers>ono|neg)?`,
   ['$18,500ono', '85 000 kms', '142xxx', '18.5k', 'eighty five thousand', '12 grand'],
 );
 

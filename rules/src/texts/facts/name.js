@@ -16,8 +16,13 @@ const CARD_WORDS = wordSet(`${CONTACT} and of the ph m mob p e x xx`);
 
 const NAME_LABEL = phrase(
   'a label before a name',
-  `(?:(?:my|the|me|first|full) )?(?:name|names|nme|naem)(?: is| s| its)?(?: actually| spelt| spelled| should be| to)?, (?:(?:you can|just|people|everyone) )?calls? me, (?:i )?go by, (?:its |it is )?spelt`,
+  `(?:(?:my|the|me|first|full) )?(?:name|names|nme|naem)(?: is| s| its)?(?: actually| spelt| spelled| should be| to)?, (?:(?:you can|just) )?call me, (?:i )?go by, (?:its |it is )?spelt`,
   ['my name is', 'call me'],
+);
+const SURNAME_LABEL = phrase(
+  'a label before a surname',
+  `(?:my )?(?:surname|last name|family name)(?: is)?(?: actually| spelt| spelled)?`,
+  ['my surname is'],
 );
 const INTRODUCTION = phrase('words that may introduce a name', `im, i am, its, it is, this is`, [
   'this is',
@@ -38,12 +43,13 @@ export const isUnfamiliar = (plain) =>
   );
 
 export const canStartName = (plain) => GIVEN_NAMES.has(plain) || isUnfamiliar(plain);
+const isSurname = (plain) => SURNAMES.has(plain) || canStartName(plain);
 const isCapitalised = ({ typed }) => /^\p{Lu}/u.test(typed);
 
 /** "mary-jane o'brien" as "Mary-Jane O'Brien". Capitals chosen with care (MacLeod, AJ) are kept. */
 export const capitalise = (typed) =>
   typed.replace(/[^ ]{1,80}/g, (word) =>
-    /^\p{Lu}.{0,80}\p{Ll}|^[^AEIOU]{2}$/u.test(word) && word !== word.toLowerCase()
+    /^\p{Lu}.{0,80}\p{Ll}|^[A-Z][^AEIOUYLDGa-z]$/u.test(word)
       ? word
       : word.toLowerCase().replace(/(?<=^|-|^[od]'|^mc)\p{L}/gu, (letter) => letter.toUpperCase()),
   );
@@ -148,6 +154,20 @@ export function readSignature(message, { expects, facts, question, pending }) {
 /** "My name is Sam", "Sam here", "this is Sam". */
 export function readIntroduction(message, { expects, facts, mayCorrect }) {
   const isOpenToIt = expects('name') || !facts.name || mayCorrect;
+  const [surname] = message.find(SURNAME_LABEL);
+  if (
+    surname &&
+    facts.name &&
+    message.isOpen(surname.to) &&
+    isSurname(message.plainAt(surname.to))
+  ) {
+    message.claim(surname, 'name');
+    const [finding] = found(
+      message,
+      message.pieceAround({ from: surname.to, to: surname.to + 1 }, 1),
+    );
+    return [{ ...finding, value: `${facts.name.split(' ')[0]} ${finding.value}` }];
+  }
   for (const label of message.find(NAME_LABEL).slice(0, 3)) {
     const span = nameAt(message, label.to);
     if (
@@ -211,7 +231,9 @@ export function readBareName(message, { asked, about, wrong, facts, question }) 
   const isRespelt = (span) =>
     message
       .wordsIn(span)
-      .some(({ plain }) => held.some((word) => word === plain || isOneSlipFrom(plain, word)));
+      .some(({ plain }) =>
+        held.some((word) => plain.startsWith(word) || isOneSlipFrom(plain, word)),
+      );
   const span = isAsked
     ? (names.find(isGiven) ?? names[0])
     : names.find(

@@ -2,7 +2,7 @@
 
 const UNITS = `zero one two three four five six seven eight nine ten eleven twelve thirteen fourteen
   fifteen sixteen seventeen eighteen nineteen`.split(/\s+/);
-const TENS = 'twenty thirty forty fifty sixty seventy eighty ninety'.split(' ');
+export const TENS = 'twenty thirty forty fifty sixty seventy eighty ninety'.split(' ');
 
 /** The value of each number word below a hundred. */
 export const NUMBER_WORDS = new Map([
@@ -16,7 +16,7 @@ const SMALL = [...NUMBER_WORDS.keys()].join('|');
 
 /** The source of a pattern for two or more words that spell an amount. */
 export const SPELT =
-  `(?:${SMALL}|a(?= hundred| thousand| grand)|hundred|\\d{1,3}(?= (?:hundred|and a half|thousand (?:and )?\\w{1,5} hundred)))` +
+  `(?:${SMALL}|a(?= hundred| thousand| grand)|(?<!couple |few )hundred|\\d{1,3}(?= (?:hundred|and a half|thousand (?:and )?\\w{1,5} hundred)))` +
   `(?:(?: |(?<=hundred|thousand) and )(?:${SMALL}|hundred|thousand|thou|grand|k|and a half|\\d(?= hundred))\\b){1,12}`;
 
 /** The value of up to two words below a hundred, or NaN: "eighteen five" is no number. */

@@ -1,77 +1,83 @@
-// Reads number plates and VINs.
+// Reads number plates, and tells them from the badges, dates and figures that look like them.
 import { findBadge } from '../../models.js';
 import { CONTACT, DATE } from '../Message.js';
-import { anyOf, phrase, wordSet } from '../phrases.js';
+import { anyOf, fewWords, phrase, wordSet } from '../phrases.js';
 import { isEveryday } from '../words/everydayWords.js';
+import { isEngineBadge } from './badges.js';
 import { isStateWord } from './state.js';
-import { isCarWord, isEngineBadge } from './vehicle.js';
+import { isCarWord } from './vehicle.js';
 
 // The general issues of every state, past and present: A is a letter and N a digit.
-const STANDARD_SHAPES = wordSet(
-  'AANNAA AAANNA AAANNN NAANAA NNNAAA NNNAAN NAAANNN ANNNAAA ANNAA AANNNN NAANNN AAANNAA',
-);
-const LONGEST_PLATE_WORDS = 3;
-const VIN_LENGTH = 17;
+const STANDARD_SHAPES = wordSet(`AANNAA AAANNA AAANNN NAANAA NNNAAA NNNAAN NAAANNN ANNNAAA ANNAA
+  AANNNN NAANNN AAANNAA`);
+const LONGEST_PLATE = 9;
+const MOST_PLATES = 4;
+const MOST_WORDS_SEARCHED = 40;
 
 const MONTH = '(?:jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)';
-const DATE_OR_MEASURE = phrase(
+const MEASURE =
+  anyOf(`k, ks, kms?, klms?, kgs?, kw, kwh, hp, cc, ltr?, mths?, months?, m, yrs?, years?,
+  wks?, weeks?, days?, hrs, mins?, st, nd, rd, th, ono, neg, aud, ish, kph, mph, grand, wd, cyl, dr, door,
+  seats?, seater, odd, series`);
+const NOT_A_PLATE = phrase(
   'a date or a measure, which only looks like a plate',
-  `\\d{1,2}(?:st|nd|rd|th)?${MONTH}[a-z]{0,6}\\d{0,4}, ${MONTH}(?:\\d{1,2}|20\\d\\d), (?:march|april|june|july|sept)\\d{1,4},
-  \\d{1,7}${anyOf(`k, ks, kms?, klms?, kgs?, kw, kwh, hp, cc, ltr?, mths?, months?, m, yrs?, years?, wks?, weeks?, days?, hrs, mins?, st, nd, rd, th, ono, neg, aud, ish, kph, mph,
-  grand, wd, cyl, dr, door, seats?, seater, odd, series`)}, (?:aud|exp)\\d{1,6}, 2(?:day|moro|morrow|nite|night), 4sale, ${CONTACT}, ${DATE}`,
+  `\\d{1,2}(?:st|nd|rd|th)?${MONTH}[a-z]{0,6}\\d{0,4}, ${MONTH}(?:\\d{1,2}|20\\d\\d),
+  (?:march|april|june|july|sept)\\d{1,4}, \\d{1,7}${MEASURE}, (?:aud|exp)\\d{1,6},
+  2(?:day|moro|morrow|nite|night), 4sale, ${CONTACT}, ${DATE}`,
   ['14MAR', '120kms', '12months'],
 );
 const LABEL = phrase(
   'a label before a plate',
-  `(?:rego|reggo|regi?|regos|registration|rejo|plates?|numberplate)(?: number| no| num| plates?)?(?: (?:is|are|r|reads|says|was|its|should be|actually|to)){0,3}`,
-  ['rego is', 'number plate'],
+  `(?:(?:personali[sz]ed|custom|private|vanity|licen[cs]e|number) )?(?:rego|reggo|regi?|regos|registrati?on|rejo|
+  plates?|numberplate)(?: number| no| num| plates?)?(?: (?:is|iz|are|r|reads|says|its|should be|actually|to)){0,3}`,
+  ['rego is', 'personalised number plates'],
 );
 const DISOWNED = phrase(
-  'words that make a plate some other one',
-  `(?:not|isnt|wasnt|old (?:rego|plates?)(?: was| were| is)?|used to be|instead of)$`,
-  ['the plate isnt'],
+  'words that make a plate some other one, or a code',
+  `(?:not|isnt|wasnt|was|old (?:rego|plates?)(?: were| is)?|used to be|instead of|ignore|dont use|sold|code|
+  claim(?: no)?|ref|(?:heard|ad|you)${fewWords(1)} on)$`,
+  ['the plate isnt', 'heard you on'],
 );
-const VIN_LABEL = phrase('a label before a VIN', `(?:vin|chassis)(?: number| no)?(?: is)?`, [
-  'VIN is',
+const DISOWNED_AFTER = phrase('the same, after it', `^(?:was|is my (?:wifes|husbands|old)|promo)`, [
+  'was the old one',
 ]);
 
 const hasStandardShape = (plate) =>
   STANDARD_SHAPES.has(plate.replace(/[a-z]/g, 'A').replace(/\d/g, 'N'));
-const isShouted = (message, { typed }) =>
-  typed === typed.toUpperCase() && /[a-z]/.test(message.source);
 
-/** How sure it is that a span is a plate: 'standard', 'mixed' (letters and digits), 'odd' or null. */
+/** 'standard', 'wordy' (standard, but "due 153" has a word in it), 'mixed' (letters and digits), 'odd' or null. */
 function shapeOf(message, span) {
   const plate = message.plainOf(span, '');
-  if (!/^[a-z\d]{2,9}$/.test(plate) || DATE_OR_MEASURE.isIn(plate)) return null;
+  if (!/^[a-z\d]{2,9}$/.test(plate)) return null;
   const words = message.wordsIn(span);
-  const isWord = (word) => isEveryday(word.plain) || isStateWord(word.plain);
+  const isSplit = words.length > 1;
+  const isShouted = ({ typed }) =>
+    isSplit && typed === typed.toUpperCase() && /[a-z]/.test(message.source);
   const hasWord = words.some(
-    (word) => word.plain.length > 1 && isWord(word) && !isShouted(message, word),
+    (word) => word.plain.length > 1 && isEveryday(word.plain) && !isShouted(word),
   );
-  if (hasStandardShape(plate)) return hasWord || isStateWord(words[0].plain) ? 'wordy' : 'standard';
-  if (hasWord || words.some(({ plain }) => isStateWord(plain) || isCarWord(plain))) return null;
-  if (
-    words.some(({ plain }) => /^(?:19|20)\d\d$|^[ai]$/.test(plain) || DATE_OR_MEASURE.isIn(plain))
-  )
+  const holds = (test) => words.some(({ plain }) => test(plain));
+  if (hasStandardShape(plate)) {
+    const isMeasure = NOT_A_PLATE.isIn(plate) && /[a-z]/.test(message.typedOf(span));
+    if (isMeasure || /^\d{3}kms? /.test(message.plainOf(span))) return null;
+    return hasWord || isStateWord(words[0].plain) ? 'wordy' : 'standard';
+  }
+  if (hasWord || NOT_A_PLATE.isIn(plate) || words.length > 3) return null;
+  if (holds((plain) => isStateWord(plain) || isCarWord(plain) || NOT_A_PLATE.isIn(plain)))
     return null;
-  if (words.length > 1 && words.some(({ plain }) => hasStandardShape(plain))) return null;
-  return /\d/.test(plate) && /[a-z]/.test(plate) ? 'mixed' : 'odd';
+  if (holds((plain) => /^(?:19|20)\d\d$|^[ai]$/.test(plain) || hasStandardShape(plain)))
+    return null;
+  if (/\d/.test(plate) && /[a-z]/.test(plate)) return 'mixed';
+  // Two words with no digit are more likely a plate and a name than one plate.
+  return !isSplit || words.every(isShouted) || /^\d+$/.test(plate) ? 'odd' : null;
 }
 
 /** The best plate that starts at a word, trying each kind of shape in turn. */
 function plateAt(message, at, shapes) {
   const spans = message
-    .spansFrom(at, LONGEST_PLATE_WORDS)
+    .spansFrom(at, message.plainAt(at + 1).length === 1 ? LONGEST_PLATE : 3)
     .map((span) => ({ ...span, shape: shapeOf(message, span) }));
-  // Two words with no digit are more likely a plate and a name than one plate.
-  const fits = (span) =>
-    span.shape !== 'odd' ||
-    span.to - span.from === 1 ||
-    message.wordsIn(span).every((word) => isShouted(message, word));
-  return shapes
-    .map((shape) => spans.find((span) => span.shape === shape && fits(span)))
-    .find(Boolean);
+  return shapes.map((shape) => spans.find((span) => span.shape === shape)).find(Boolean);
 }
 
 function found(message, span) {
@@ -79,115 +85,112 @@ function found(message, span) {
   return { name: 'registration', value: message.plainOf(span, '').toUpperCase(), span };
 }
 
-/** "ABC 123 vic": a plate that is all of the text but for its state needs no label. */
-function wholeTextPlate(message, shapes) {
+/** In "ABC123 or ABC132", the seller does not know. */
+const isOneOfTwo = (message, { from, to }) =>
+  /^or(?: is it| maybe)? \S{0,6}\d/.test(message.after({ from, to })) ||
+  /\d\S{0,6} or(?: is it| maybe)?$/.test(message.before({ from, to }));
+
+function plateAfter(message, label, isExpected) {
+  if (/\bold$/.test(message.before(label, 1))) return null;
+  const at =
+    isStateWord(message.plainAt(label.to)) && !plateAt(message, label.to, ['wordy'])
+      ? label.to + 1
+      : label.to;
+  const span = plateAt(message, at, ['standard', 'wordy', 'mixed', 'odd']);
+  if (!span || isOneOfTwo(message, span) || /\d[/.]\d/.test(message.typedOf(span))) return null;
+  if (span.shape === 'wordy') return /^\d{3}\b/.test(message.after(span)) ? null : span;
+  if (span.shape !== 'odd')
+    return /^\d{3}xxx$/.test(message.plainOf(span)) && !isExpected ? null : span;
+  // "Rego ran out" has no plate, so a word of letters alone must end its clause or lead to the state.
+  const endsThere = !message.continues(span.to) || isStateWord(message.plainAt(span.to));
+  return isExpected && endsThere && message.plainOf(span, '').length > 2 ? span : null;
+}
+
+/** "RAV 444 vic": a plate that is all of the text but for its state needs no label. */
+function wholeTextPlate(message) {
   const others = message.words.flatMap(({ plain }, at) =>
     message.isOpen(at) && !isStateWord(plain) ? [at] : [],
   );
-  const span = others.length && plateAt(message, others[0], shapes);
+  const span = others.length && plateAt(message, others[0], ['standard', 'wordy']);
   return span && span.to > others.at(-1) ? [found(message, span)] : [];
 }
 
-/** Plates that follow a label. These are read before anything that their letters might spell. */
+/** These are read before anything that their letters might spell. */
 export function readLabelledPlates(message, { expects }) {
-  const labelled = message
+  const isExpected = expects('registration');
+  const plates = message
     .find(LABEL)
-    .slice(0, 4)
+    .slice(0, MOST_PLATES)
     .flatMap((label) => {
-      if (/\bold$/.test(message.before(label, 1))) return [];
-      const at = isStateWord(message.plainAt(label.to)) ? label.to + 1 : label.to;
-      const isSure = expects('registration') && !message.startsClause(at);
-      const span = plateAt(message, at, ['standard', 'wordy', 'mixed', ...(isSure ? ['odd'] : [])]);
-      const isFigure =
-        span &&
-        /^\d{1,5}$|^\d{3}xxx$/.test(message.plainOf(span, '')) &&
-        !/ (?:is|are)$/.test(label.plain);
-      if (
-        !span ||
-        isFigure ||
-        (span.shape === 'wordy' &&
-          message.continues(span.to) &&
-          /^\d{3}$/.test(message.plainAt(span.to)))
-      )
-        return [];
-      return [{ ...found(message, span), label }];
+      const span = plateAfter(message, label, isExpected);
+      if (span && !isStateWord(message.plainAt(label.to))) message.claim(label, 'plate');
+      return span ? [{ ...found(message, span), label }] : [];
     });
-  return labelled.length || !expects('registration')
-    ? labelled
-    : wholeTextPlate(message, ['standard', 'wordy']);
+  return plates.length || !isExpected ? plates : wholeTextPlate(message);
 }
 
-/** Plates with no label: a general issue anywhere, and any other as the answer to our question. */
-export function readBarePlates(message, { expects, asked, question }, hasPlate) {
+/** A general issue counts anywhere, unless it reads as a figure (142xxx) or a badge (TDI420). */
+export function readStandardPlates(message, { expects, question }) {
   const plates = [];
-  for (let at = 0; at < message.words.length && plates.length < 4; at += 1) {
-    if (!/\d/.test(message.plainAt(at) + message.plainAt(at + 1))) continue;
+  const isFigureAsked = ['odometerKm', 'askingPrice'].includes(question);
+  for (let at = 0; at < message.words.length && plates.length < MOST_PLATES; at += 1) {
+    if (!/\d/.test(message.plainAt(at) + message.plainAt(at + 1)) || message.plainAt(at).length > 7)
+      continue;
     const span = plateAt(message, at, ['standard']);
-    if (!span || DISOWNED.isIn(message.before(span, 3))) continue;
-    const plate = message.plainOf(span, '');
+    if (!span || isOneOfTwo(message, span)) continue;
+    if (DISOWNED.isIn(message.before(span, 3)) || DISOWNED_AFTER.isIn(message.after(span, 3)))
+      continue;
+    const plain = message.plainOf(span);
     const isFigure =
-      /^\d{3}(?:xxx|ooo)$/.test(plate) ||
-      (/^\d{3} \D|\D \d{3}$/.test(message.plainOf(span)) &&
-        ['odometerKm', 'askingPrice'].includes(question));
-    const isBadge = isEngineBadge(plate) || findBadge(plate);
-    if (expects('registration') || !(isFigure || isBadge)) plates.push(found(message, span));
+      /^\d{3} ?(?:xxx|ooo)$/.test(plain) || (isFigureAsked && /^\d{3} \D|\D \d{3}$/.test(plain));
+    const isBadge = isEngineBadge(plain) || findBadge(plain);
+    const followsMake = message.words[at - 1]?.role === 'make' && !message.startsClause(at);
+    const isSure = expects('registration') && !isBadge && !followsMake && !plain.endsWith('xxx');
+    if (
+      isSure ||
+      !(isFigure || isBadge || followsMake) ||
+      (followsMake && isStateWord(message.plainAt(span.to)))
+    )
+      plates.push(found(message, span));
   }
-  if (plates.length || hasPlate || !expects('registration')) return plates;
-
-  const isAlone = (span) =>
-    message.pieceAround(span).to === span.to && !message.continues(span.from);
-  const isBesideState = ({ from, to }) =>
-    [from - 1, to].some((at) => message.words[at]?.role === 'state');
-  const isWholeText = ({ from, to }) =>
-    message.pieces().length === 1 && message.words.length - (to - from) < 3;
-  const span = message.words
-    .slice(0, 40)
-    .map((_, at) => plateAt(message, at, ['mixed', 'odd']))
-    .find((each) => {
-      if (!each) return false;
-      const plate = message.plainOf(each, '');
-      if (each.shape === 'mixed')
-        return (
-          plate.length > 3 &&
-          (isBesideState(each) || isAlone(each) || /\bits$/.test(message.before(each)))
-        );
-      if (/^\d+$/.test(plate)) return plate.length === 6 && !plate.endsWith('00') && isAlone(each);
-      const isCapitals = message.typedOf(each) === message.typedOf(each).toUpperCase();
-      return (
-        asked.includes('registration') &&
-        isAlone(each) &&
-        (isBesideState(each) || (isCapitals && isWholeText(each)))
-      );
-    });
-  return span ? [found(message, span)] : [];
+  return plates;
 }
 
-/** A VIN has no I, O or Q, so those are slips for 1 and 0. One of the wrong length is asked for again. */
-export function readVin(message, { expects }) {
-  const starts = message
-    .find(VIN_LABEL)
-    .map(({ to }) => to)
-    .slice(0, 2);
-  const isCode = ({ plain }) => /\d/.test(plain) || !isEveryday(plain) || plain.length < 3;
-  for (let at = 0; at < message.words.length; at += 1) {
-    const maySpread =
-      starts.includes(at) || (expects('vin') && at < 12 && !isEveryday(message.plainAt(at)));
-    if (!maySpread && message.plainAt(at).length < VIN_LENGTH - 3) continue;
-    const spans = message
-      .spansFrom(at, maySpread ? VIN_LENGTH : 1)
-      .filter((span) => message.wordsIn(span).every(isCode));
-    const codeOf = (span) => message.plainOf(span, '');
-    const isLike = (span) =>
-      /^[a-z\d]{12,20}$/.test(codeOf(span)) && /\d\D{0,3}\d\D{0,3}\d/.test(codeOf(span));
-    const whole = spans.find(
-      (span) => isLike(span) && codeOf(span).length === VIN_LENGTH && /[a-z]/.test(codeOf(span)),
+/** A personalised plate with no label counts only as the answer to our question. */
+export function readPersonalPlate(message, { expects, asked }) {
+  if (!expects('registration')) return [];
+  const roleAt = (at) => message.words[at]?.role;
+  const isPlate = (span) => {
+    const plate = message.plainOf(span, '');
+    const isAlone = !message.continues(span.from) && !message.continues(span.to);
+    const isBesideState = roleAt(span.from - 1) === 'state' || roleAt(span.to) === 'state';
+    const isBesideCar = [span.from - 1, span.to].some((at) =>
+      ['make', 'vehicle'].includes(roleAt(at)),
     );
-    const span = whole ?? (maySpread && spans.find(isLike));
-    if (!span) continue;
-    message.claim(span, whole || !expects('vin') ? 'fact' : 'unclear');
-    if (!whole && !expects('vin')) message.release(span);
-    const value = codeOf(span).replace(/[oq]/g, '0').replace(/i/g, '1').toUpperCase();
-    return whole ? [{ name: 'vin', value, span }] : [];
-  }
-  return [];
+    if (
+      isCarWord(plate) ||
+      findBadge(plate) ||
+      isEngineBadge(plate) ||
+      (isBesideCar && !isBesideState) ||
+      message.isAsked(span)
+    )
+      return false;
+    if (span.shape === 'mixed')
+      return plate.length > 3 && (isBesideState || isAlone || /\bits$/.test(message.before(span)));
+    // The Northern Territory's older plates are six digits.
+    if (/^\d+$/.test(plate)) return plate.length === 6 && !plate.endsWith('00') && isAlone;
+    const isWholeText =
+      message.words.length - (span.to - span.from) < 2 && !/[a-z]/.test(message.typedOf(span));
+    return (
+      asked.includes('registration') &&
+      isAlone &&
+      plate.length > 2 &&
+      (isBesideState || isWholeText)
+    );
+  };
+  const span = message.words
+    .slice(0, MOST_WORDS_SEARCHED)
+    .map((_, at) => plateAt(message, at, ['mixed', 'odd']))
+    .find((each) => each && isPlate(each));
+  return span ? [found(message, span)] : [];
 }

@@ -27,14 +27,22 @@ const LABEL = phrase(
 );
 const LABEL_AFTER = phrase(
   'a label after the state',
-  `^(?:rego|regod|reg|registered|registration|plates?|plated)`,
+  `^(?:rego|regod|reg|registered|registration|plates?|plated|car$)`,
   ['plates'],
 );
 const ELSEWHERE = phrase(
-  'words that make a state somewhere else',
-  `(?:live|living|moved|moving|move|going|bought|was|not|im|am|based|located|to|holiday|work)${fewWords(2)}$`,
+  'words that make a state somewhere else, or a person',
+  `(?:live|living|moved|moving|move|going|bought|was|not|no longer|previously|based|located|holiday|work|
+  brother|sister|daughter|will be)${fewWords(3)}$, (?:to|thanks|cheers)$`,
   ['moving to', 'I live in'],
 );
+const NOT_A_STATE_AFTER = phrase(
+  'the same, after it',
+  `^(?:here|is my|dealers?|or|side|originally)`,
+  ['here'],
+);
+
+const MOST_STATES = 6;
 
 export const isStateWord = (plain) => ONLY_STATE.test(plain);
 
@@ -44,24 +52,41 @@ export const statesIn = (message) =>
     .find(STATE)
     .map((span) => ({ ...span, code: STATE_CODES.find((code) => span.groups[code]) }));
 
-export function readState(message, { expects, question }) {
-  const states = statesIn(message)
-    .slice(0, 6)
-    .map((span) => {
-      const isBesidePlate = [span.from - 1, span.to].some(
-        (at) => message.words[at]?.role === 'plate',
-      );
-      const before = message.before(span);
-      const isLabelled = LABEL.isIn(before) || LABEL_AFTER.isIn(message.after(span));
-      const isVerb = message.typedOf(span) === 'act' && message.continues(span.to);
-      const isAnswer = (expects('state') || question === 'confirm') && !isVerb;
-      const isElsewhere = ELSEWHERE.isIn(before) && !/\b(?:rego|regod|registered)\b/.test(before);
-      return { span, isSure: isLabelled || isBesidePlate, isAnswer, isElsewhere };
-    });
-  const here = states.filter(({ isElsewhere }) => !isElsewhere);
-  const sure = here.filter(({ isSure }) => isSure);
-  const meant = sure.length ? sure : here.filter(({ isAnswer }) => isAnswer);
-  for (const { span } of meant) message.claim(span, 'state');
-  for (const { span } of states) if (meant.length) message.claim(span, 'smallTalk');
-  return meant.map(({ span }) => ({ name: 'state', value: span.code, span }));
+/** 'sure' if a label or a plate is beside it, 'answer' if we asked, or else null. */
+function standingOf(message, span, { expects, question }) {
+  const before = message
+    .before(span)
+    .split(/\b(?:now|but) /)
+    .at(-1);
+  const after = message.after(span);
+  const isDenied =
+    /\bor$/.test(before) ||
+    /\b(?:was|not|no longer)\b/.test(before) ||
+    (message.words[span.from - 1]?.role === 'thanks' && span.plain === 'victoria');
+  const isLabelled = LABEL.isIn(before) || LABEL_AFTER.isIn(after);
+  if (
+    NOT_A_STATE_AFTER.isIn(after) ||
+    (ELSEWHERE.isIn(before) && (isDenied || !isLabelled)) ||
+    isDenied
+  )
+    return null;
+  const isBesidePlate = [span.from - 1, span.to].some((at) => message.words[at]?.role === 'plate');
+  if (isLabelled || isBesidePlate) return 'sure';
+  // In lower case and mid-sentence, these are more often "act", "was" and "it's a".
+  const isWord =
+    /^(?:act|wa|sa)$/.test(message.typedOf(span)) &&
+    after &&
+    !/\bin$/.test(before) &&
+    question !== 'state';
+  return (expects('state') || question === 'confirm') && !isWord ? 'answer' : null;
+}
+
+export function readState(message, scene) {
+  const states = statesIn(message).slice(0, MOST_STATES);
+  const standings = states.map((span) => standingOf(message, span, scene));
+  const best = standings.includes('sure') ? 'sure' : 'answer';
+  const meant = states.filter((_, index) => standings[index] === best);
+  for (const span of meant) message.claim(span, 'state');
+  for (const span of scene.isAsking ? states : []) message.claim(span, 'smallTalk');
+  return meant.map((span) => ({ name: 'state', value: span.code, span }));
 }

@@ -35,6 +35,13 @@ const NAME_LABEL = phrase(
   ['my name is'],
 );
 
+const STREET = phrase(
+  'a street address, or whose house it is',
+  `(?:unit )?\\d{1,4}[a-z]?(?: \\d{1,4})?(?: [a-z]{2,15}){1,2}? (?:st|street|rd|road|ave|avenue|dr|drive|ct|court|cres|crescent|pl|lane|pde|parade|way|cl|close|hwy),
+  at (?:my |our )?(?:mums|dads|parents|sisters|brothers|sons|daughters|mates|partners)(?: place| house)?`,
+  ['12 Smith St', 'at my mums place'],
+);
+
 /** A place's span, lengthened by the state and postcode that follow it. */
 function withStateAndPostcode(message, span, states) {
   const within = {};
@@ -87,13 +94,13 @@ function scoreOf(message, candidate, { facts, wantsName }) {
   if (NAME_LABEL.isIn(before) && to - from === 1 && wantsName && !isPinned) return 0;
 
   let score = 2 * (to - from) + from / 100;
-  if (isLedUpTo) score += 5;
+  if (isLedUpTo) score += /(?:near|of|around)$/.test(before) ? 0 : 5;
   if (isPinned) score += 5;
   if (isWholeClause) score += 3;
   if (isLast) score += 1;
   if (home) score += 2;
   if (population >= 1000) score += 1;
-  if (CAPITALS.has(typed)) score -= 2;
+  if (CAPITALS.has(typed)) score -= isLedUpTo ? 5 : 2;
   if (!wantsName || isLedUpTo) return score + 2;
 
   const hasOtherName = message.words.some(
@@ -101,7 +108,8 @@ function scoreOf(message, candidate, { facts, wantsName }) {
       clause !== message.words[from].clause &&
       (GIVEN_NAMES.has(plain) || (at < from && isUnfamiliar(plain))),
   );
-  if (GIVEN_NAMES.has(typed)) score -= hasOtherName ? 2 : 6;
+  const isBigSuburb = followsName && home && population > 5000 && !SURNAMES.has(typed);
+  if (GIVEN_NAMES.has(typed)) score -= hasOtherName || isBigSuburb ? 2 : 6;
   else if (followsName && to - from === 1) {
     // A word that is taken for a surname by mistake is put right when we ask for the suburb.
     const followsFullName = message.continues(from - 1) && canStartName(message.plainAt(from - 2));
@@ -130,7 +138,12 @@ function found(message, span, value, places, { facts }, isKnown = true) {
 
 const foundListed = (message, candidate, scene) => {
   const home = candidate.places.find(({ state }) => state === scene.facts.state);
-  return found(message, candidate, (home ?? candidate.places[0]).name, candidate.places, scene);
+  const { name } = home ?? candidate.places[0];
+  // The table has only Ballarat Central for someone who says Ballarat.
+  const value = / (?:central|city)$/.test(candidate.typed)
+    ? name
+    : name.replace(/ (?:Central|City)$/, '');
+  return found(message, candidate, value, candidate.places, scene);
 };
 
 const candidatesAt = (message, at, states) =>
@@ -145,6 +158,7 @@ export function readAskedSuburb(message, scene) {
   if (!scene.expects('suburb') || (wrong.length && !wrong.includes('suburb'))) return [];
   const wantsName = scene.expects('name') && !wrong.includes('suburb');
   const needsOnlyName = asked.includes('name') && facts.suburb && !mayCorrect;
+  message.take(STREET, 'smallTalk');
   const states = statesIn(message);
   const [best] = message.words
     .slice(0, MOST_WORDS_SEARCHED)
@@ -225,6 +239,19 @@ export function readOtherSuburb(message, scene, hasName) {
     if (unlisted.length) return unlisted;
   }
   return [];
+}
+
+const SMALLEST_MISSPELT_TOWN = 2000;
+
+/** In "john smith frankstn", the last word of what looks like a name is a misspelt suburb. */
+export function readSuburbAfterName(message, scene, name) {
+  const span = { from: name.span.to - 1, to: name.span.to };
+  const typed = message.plainOf(span);
+  if (span.from === name.span.from || SURNAMES.has(typed) || !isUnfamiliar(typed)) return [];
+  const meant = placeMisspeltAs(typed, scene.facts.state);
+  if (!(meant?.population >= SMALLEST_MISSPELT_TOWN)) return [];
+  name.value = capitalise(message.typedOf({ from: name.span.from, to: span.from }));
+  return found(message, span, meant.name, [meant], scene, false);
 }
 
 const LOCALE = phrase(

@@ -2,59 +2,69 @@
 import { wordSet } from '../phrases.js';
 
 export const GIVEN_NAMES = wordSet(`
-  aarav aaron abby abdul abdullah adam adelaide adnan adrian ahmad ahmed aidan aisha ajay akash
-  akira al alan alberta alex alexander alexandra ali alice alicia alison allan alma aman amanda
-  amandeep amber amelia amir amit amrit amy ana ananya andrea andrew andy ange angela angus anh
-  anil anita anjali ankit ann anna anne annie anthony april arash arjun art arthur ash asha
-  ashleigh ashley ashok augusta austin autumn avalon ayesha bailey bao barb barbara barry baz
-  bazza bec becky belinda bella ben benjamin bernie beth betty bev beverley bianca bilal bill
-  billy binh blair blake bo bob bobby brad bradley brady brenda brendan brett brian bridget brodie
-  bron bronwyn brooke bruce bryan buck caitlin callum cam cameron carina carl carla carlos carly
-  carmen carol caroline casey cass cassie cath catherine cathy cecilia charles charlie charlotte
-  chase chen cheryl chi chip chloe chris christine christopher chuck cindy claire clara clare
-  clarence clay cliff clint clyde cody col colin colleen con connor cooper cora corey courtney
-  craig dale dallas damien damo dan dani daniel danielle danny darcy darren darryl dave david davo
-  dawn daz dazza dean deb debbie deborah deepak denise dennis derek des di diana diane dianne dick
-  dimitri divya dom don donna dot doug douglas drew duc duncan dung dylan earl ed eddie eden edith
-  edward elaine eleanor elena eliza elizabeth ella ellen ellie elliot elliott elsie emily emma
-  eric erin ernie esther ethan eva evan eve faith farah farid fatima feng fiona flo florence flynn
-  fran frances francis frank franklin fraser fred gail gary gav gavin gaz gazza gemma gene geoff
-  george georgia gilbert gina giuseppe gladys glen glenda glenn gordon grace graeme graham grant
-  greg gurpreet gus guy hai hamid hamish hank hannah hao harjit harley harold harper harpreet
-  harrison harry harvey hassan hayden hayley hazel heath heather heidi helen henry herb hien hiro
-  hoa holly hong hope howard hugh hugo hui hung hunter huong hussein huy ian ibrahim ike imran
-  irene iris isaac isabella isla ivan ivy jack jackie jackson jacob jacqui jade jake james jamie
-  jan jane janet janine jarrod jas jase jasmine jason jasper jaspreet jay jayden jazz jean jed
-  jeff jen jennifer jenny jeremy jerome jess jesse jessica jett jewel jian jill jim jimmy jin jing
-  jo joan joanna joanne jodie joe joel john johnno jon jonathan jordan jose joseph josh joshua joy
+  aarav aaron abbie abby abdul abdullah adam adelaide adnan adrian ahmad ahmed aidan aimee aisha
+  ajay akash akira al alan alana alberta alex alexander alexandra ali alice alicia alison allan
+  alma alyssa aman amanda amandeep amber amelia amir amit amrit amy ana ananya andrea andrew andy
+  ange angela angus anh anil anita anjali ankit ann anna anne annette annie anthony april arash
+  arjun art arthur ash asha ashleigh ashley ashok augusta austin autumn avalon ayesha bailey bao
+  barb barbara barry baz bazza bec becky belinda bella ben benjamin bernadette bernie beryl beth
+  betty bev beverley bianca bilal bill billy binh blair blake bo bob bobby brad bradley brady
+  brenda brendan brett brian brianna bridget brittany brodie bron bronwyn brooke bruce bryan bryce
+  buck caitlin callum cam cameron carina carl carla carlos carly carmen carol caroline casey cass
+  cassie cath catherine cathy cecilia charles charlie charlotte chase chen cherie cheryl chi chip
+  chloe chris christina christine christopher christy chuck cindy claire clara clare clarence clay
+  cliff clint clinton clyde cody col colby colin colleen con connor cooper cora corey courtney
+  craig dale dallas damien damo dan dane dani daniel danielle danny darcy darrell darren darryl
+  dave david davo dawn daz dazza dean deanna deb debbie deborah declan deepak denise dennis derek
+  des di diana diane dianne dick dimitri divya dom dominic don donald donna donny doris dot doug
+  douglas drew duc duncan dung dwayne dylan earl ed eddie eden edith edna edward elaine eleanor
+  elena eli eliza elizabeth ella ellen ellie elliot elliott elsie emily emma eric erin ernie
+  esther ethan eva evan eve faith farah farid fatima felicity feng finn fiona flo florence flynn
+  fran frances francis frank franklin fraser fred gabby gabriel gabrielle gail gareth garry gary
+  gav gavin gaz gazza gemma gene geoff geoffrey george georgia gerard gerry gilbert gina giuseppe
+  gladys glen glenda glenn glenys gordon grace graeme graham grant greg gregory gurpreet gus guy
+  gwen hai hamid hamish hank hannah hao harjit harley harold harper harpreet harrison harry harvey
+  hassan hayden hayley hazel heath heather heidi helen henry herb hien hiro hoa holly hong hope
+  howard hugh hugo hui hung hunter huong hussein huy ian ibrahim ike imran irene iris isaac isabel
+  isabella isabelle isla ivan ivy jack jackie jacko jackson jacob jacqueline jacqui jade jake
+  james jamie jan jane janet janine jarrad jarred jarrod jas jase jasmine jason jasper jaspreet
+  jay jayden jazz jean jeanette jed jeff jeffrey jen jenna jenni jennifer jenny jeremy jerome jess
+  jesse jessica jett jewel jian jill jim jimmy jin jing jo joan joanna joanne jodi jodie joe joel
+  john johnno johnny jon jonathan jonno jono jordan jose joseph josephine josh joshua joy joyce
   jude judith judy jules julia julian julie jun june justin kamal karan karen karl kat kate kath
-  katherine kathy katie kay kayla kaz keith kel kelly ken kendall kerry kev kevin khalid khanh
-  kieran kim kingsley kiran kirsty kit kofi kris kristy kurt kyle kylie lachie lachlan lan lance
-  lara larry laura lauren lawrence leah leanne lee lei leigh leila len leo leon leonard les lesley
-  leslie lewis li liam libby lily lin lincoln linda ling linh lisa liz logan lois lola long lorna
-  lorraine lou louise luca lucas lucinda lucky lucy luke lyn lynne mac macca mack mackenzie maddie
-  maddy madison mai mal malcolm mandy manpreet marco marcus maree marg margaret maria marie mario
-  mark martin marty mary mason matilda matt matthew matty maureen max maxwell may meg megan mehmet
-  mei mel melanie melissa melody mercedes mia michael michelle mick mike miles milton min ming
-  minh miranda mitch mitchell mo mohamed mohammad mohammed molly monica morgan muhammad murray
-  mustafa myra nadia nam nancy naomi narelle nat natalie natasha nate nathan navdeep ned neha neil
-  nelson nev neville ngoc niamh nic nick nicole nigel nikhil nikki nikos nina nisha noah noel nora
+  katherine kathleen kathryn kathy katie kay kaye kayla kaz kazza keith kel kellie kelly ken
+  kendall kenneth kerrie kerry kev kevin khalid khanh kieran kim kingsley kiran kirsten kirsty kit
+  kofi kris kristen kristie kristy kurt kyle kylie kym lachie lachlan lachy lan lance lara larry
+  laura lauren lawrence leah leanne lee lei leigh leila len leo leon leonard leonie les lesley
+  leslie levi lewis li liam libby lily lin lincoln linda lindsay ling linh lisa liv liz lockie
+  logan lois lola long lorna lorraine lou louise luca lucas lucinda lucky lucy luke lyn lynda
+  lynette lynne mac macca mack mackenzie maddie maddy madison maggie mai mal malcolm mandy
+  manpreet marc marco marcus maree marg margaret maria marie marilyn mario marion mark marlene
+  martin marty mary mason mathew matilda matt matthew matty maureen maurice mavis max maxwell may
+  meg megan mehmet mei mel melanie melinda melissa melody mercedes meredith mia michael michele
+  michelle mick mikayla mike mikey miles milton min ming minh miranda mitch mitchell mo mohamed
+  mohammad mohammed molly monica morgan muhammad muriel murray mustafa myra nadia nam nancy naomi
+  narelle nat natalie natasha nate nath nathan navdeep neale ned neha neil nelson nev neville ngoc
+  niamh nic nicholas nick nicky nicole nigel nikhil nikita nikki nikos nina nisha noah noel nora
   norm norma oisin olga olive oliver olivia ollie omar opal oscar owen paige pam parker pat
-  patricia patrick paul paula pauline pearl penelope penny percy perry pete peter phil phillip
-  phoebe phuong ping pip pooja poppy preston priya priyanka quang quinn rach rachel rahul raj
-  rajesh ramona rani ravi ray rebecca reece reg regan reid renee rex reza rhonda rhys rich richard
-  rick ricky riley rita rob robbie robbo robert robyn rocky rod rodney roger rohan rohit roland
-  ron rosa rose rosemary ross rowan roy ruby russ russell rusty ruth ryan sachin sadie sage sal
-  sally salvatore sam samantha sandeep sandra sandy sanjay saoirse sara sarah scarlett scott sean
-  selina seymour shane shannon sharon shaun shaz shazza sheila shirley sidney sierra simon simone
-  simran sina siobhan sione sky skye son sonia sonny sophie spencer spiro stacey stan stanley stef
-  stella steph stephanie stephen steve steven stevo stewart stu stuart sue summer sunil sunny
-  suresh susan suzie sydney sylvia tam tammy tanya tara tariq tash taylor ted terry tess tex thanh
-  theo theresa thi thomas thu thuy tien tim tina toby todd tom tommy toni tony tracey tracy trang
-  travis trent trev trevor trish troy tuan tui tyler ursula val van vanessa vera vic vicki victor
-  victoria vijay vikram vince vincent vinh violet virginia viv vivian vu wade wal wallace wally
-  walter warren wayne wei wendy wes whitney will william willow win winston woody xin yan yang
-  yasmin yi ying yu yuki yusuf yvonne zac zach zainab zara zhang zoe
+  patricia patrick paul paula pauline pearl penelope penny percy perry pete peter phil philip
+  phillip phoebe phuong ping pip pooja poppy preston priya priyanka quang quinn rach rachael
+  rachel rahul raj rajesh ramona rani ravi ray raymond rebecca reece reg regan reid renee rex reza
+  rhonda rhys rich richard rick ricky riley rita rob robbie robbo robert robyn rochelle rocky rod
+  rodger rodney roger rohan rohit roland ron ronald rosa rose rosemary roslyn ross rowan roy ruby
+  russ russell rusty ruth ryan sachin sadie sage sal sally salvatore sam samantha sammy samuel
+  sandeep sandra sandy sanjay saoirse sara sarah scarlett scott sean selina seymour shane shannon
+  shano sharon sharyn shaun shayne shaz shazza sheila shelley sheree sheryl shirley sidney sierra
+  simon simone simran sina siobhan sione sky skye smithy son sonia sonny sonya sophia sophie
+  spencer spiro stacey stan stanley stef stella steph stephan stephanie stephen steve steven stevo
+  stewart stu stuart sue summer sunil sunny suresh susan susie suzanne suzie sydney sylvia tahlia
+  tam tamara tammy tanya tara tariq tash tayla taylor ted tegan teresa terry tess tex thanh thelma
+  theo theresa thi thomas thommo thu thuy tien tiffany tim timothy tina toby todd tom tommy toni
+  tony tracey tracie tracy trang travis trent trev trevor trina trish tristan troy trudy tuan tui
+  tyler tyson ursula val valerie van vanessa vera veronica vic vicki vicky victor victoria vijay
+  vikram vince vincent vinh violet virginia viv vivian vu wade wal wallace wally walter warren
+  wayne wayno wei wendy wes whitney will william willow win winston woody xavier xin yan yang
+  yasmin yi ying yu yuki yusuf yvonne zac zach zack zainab zane zara zhang zoe
 `);
 
 /** Surnames and their particles, above all those that are also places or everyday words. */

@@ -1,0 +1,52 @@
+// Reads the year in which a car was built.
+import { phrase } from '../phrases.js';
+
+const MOST_YEARS = 12;
+
+const YEAR = phrase('a year', `(?:my)?(?:19[5-9]|20[0-3])\\d, (?:my)?[0-29]\\d`, ['2016', '08']);
+const LABEL = phrase(
+  'a label before a year',
+  `(?:year|yr|built|build|made|manufactured|model)(?: is| in| date| its| should be| to| actually){0,3}(?: an?)?$,
+  (?:its|it is|is|cars)(?: actually)? an?$`,
+  ['year is', 'its a'],
+);
+const ANOTHER_DATE = phrase(
+  'words before a year that is not the build year',
+  `(?:since|until|till?|(?<!built |made |manufactured )in|from(?<!its from)|expires?|rego|due|bought|of|not|or|
+  [a-z]{3,7}(?:ber|ary)|march|april|may|june|july|august)$`,
+  ['had it since', 'rego until March'],
+);
+
+export const isYearAt = (message, at) => /^(?:19[5-9]|20[0-3])\d$/.test(message.plainAt(at));
+
+/** Read after the make and model, beside which even "08" is a year. */
+export function readYears(message, { expects, question }, namesCar) {
+  const isCarAt = (at) => ['make', 'vehicle'].includes(message.words[at]?.role);
+  const isExpected = expects('year') || question === 'confirm';
+
+  function isBuildYear(span, digits) {
+    const [before, after] = [message.before(span), message.after(span)];
+    const isFigure =
+      /^(?:or|to|k|kms?|ono|dollars|bucks|thousand|grand|months?|years?)\b|^\d{3}$/.test(after);
+    if (ANOTHER_DATE.isIn(before) || isFigure) return false;
+    const isLabelled = LABEL.isIn(before) || /^(?:model|build)\b/.test(after);
+    const isBesideCar = isCarAt(span.from - 1) || isCarAt(span.to);
+    if (digits.length === 4)
+      return isLabelled || isBesideCar || isExpected || (namesCar && digits % 50 > 0);
+    if (isCarAt(span.to) && !message.startsClause(span.to)) return true;
+    return (
+      isExpected &&
+      (after === 'model' || (!after && (isLabelled || isBesideCar || message.words.length === 1)))
+    );
+  }
+
+  return message
+    .find(YEAR)
+    .slice(0, MOST_YEARS)
+    .flatMap((span) => {
+      const digits = span.plain.replace('my', '');
+      if (!isBuildYear(span, digits)) return [];
+      message.claim(span, 'fact');
+      return [{ name: 'year', value: Number(digits.padStart(4, digits < 40 ? '20' : '19')), span }];
+    });
+}
