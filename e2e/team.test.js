@@ -10,7 +10,7 @@ describeInBrowser('the Team screen', ({ start, open }) => {
     const manager = await market.addManager(dealer, 'Kim Sample');
     await market.quote(manager, await market.publish(), 18_000);
     await market.quote(dealer, await market.publish({ model: 'Aurion' }), 9000);
-    const page = await open(market, { as: dealer, path: 'team' });
+    const page = await open(market, { as: dealer, path: 'settings/team' });
 
     async function setLimit(typed) {
       await page.getByLabel('Quote limit', { exact: true }).fill(typed);

@@ -29,14 +29,7 @@ export const readSearch = (typed) => ({
   code: spellingKey(typed).toUpperCase(),
 });
 
-/** What a dealer's search reads besides the car's name, and what becomes of the marks in it. */
-export const SEARCHED_DETAILS = ['suburb', 'bodyType', 'transmission', 'fuel'];
-export const DETAIL_MARKS = [
-  ["'", ''],
-  ['’', ''],
-  ['.', ''],
-  ['-', ' '],
-];
+const unhyphenatedWordsOf = (text) => wordsOf(text.replaceAll('-', ' '));
 
 /** "hatchback" and "cvt" are looked for under their listed names too. */
 const listedNamesOf = (word) =>
@@ -49,7 +42,7 @@ const listedNamesOf = (word) =>
  * the car. Failing that, the whole `code` may begin a word or be part of the rego.
  */
 export function readCarSearch(typed) {
-  const words = wordsOf(typed.replaceAll('-', ' '));
+  const words = unhyphenatedWordsOf(typed);
   const terms = words.map((word, index) => {
     // Joined to the word before it, so that "toyota land cruiser" finds a Landcruiser.
     const spellings = index ? [word, words[index - 1] + word] : [word];
@@ -60,11 +53,8 @@ export function readCarSearch(typed) {
 
 /** All the words of a car that a dealer's search reads, each after a space. */
 export function carWordsOf(card) {
-  const details = DETAIL_MARKS.reduce(
-    (text, [mark, replacement]) => text.replaceAll(mark, replacement),
-    SEARCHED_DETAILS.map((name) => card[name] ?? '').join(' '),
-  );
-  return `${card.searchText ?? searchTextOf(card)} ${details.toLowerCase()}`;
+  const details = [card.suburb, card.bodyType, card.transmission, card.fuel].join(' ');
+  return [card.searchText ?? searchTextOf(card), ...unhyphenatedWordsOf(details)].join(' ');
 }
 
 /** Makes the test of a car for a typed search. The server's SQL is built from the same reading. */

@@ -8,6 +8,9 @@ const SWEEP_MS = 20;
 // Longer than a proxy keeps an idle connection, so that it never reuses one that is closing.
 const KEEP_ALIVE_MS = 75_000;
 
+// Every open app connects again within a second or two of a restart.
+const BACKLOG = 4096;
+
 const LISTEN_PROBLEMS = {
   EADDRINUSE: 'another program is using that port. Stop it, or set PORT',
   EACCES: 'this user may not use that port. Set PORT to 1024 or more',
@@ -46,7 +49,7 @@ export async function listen(app, { HOST, PORT }) {
     connections.set(socket, null);
     socket.once('close', () => connections.delete(socket));
   });
-  await once(server.listen(PORT, HOST), 'listening').catch((error) => {
+  await once(server.listen(PORT, HOST, BACKLOG), 'listening').catch((error) => {
     const problem = LISTEN_PROBLEMS[error.code] ?? `${error.message}. Check HOST`;
     throw new OperatorError(`Cannot listen on ${HOST}:${PORT}: ${problem}.`);
   });

@@ -10,14 +10,14 @@ import { activate, checkLink } from '../services/accounts/invitations.js';
 import { editOwnAccount, viewOwnAccount } from '../services/accounts/ownAccount.js';
 import { changeOwnPassword, requestReset } from '../services/accounts/passwords.js';
 import { signIn, signOut } from '../services/accounts/sessions.js';
-import { countBadge } from '../services/caches/badges.js';
+import { recallBadge } from '../services/caches/badges.js';
 import { addressOf } from '../utils/addresses.js';
 
 const withAddress = ({ body, request }) => ({ ...body, address: addressOf(request) });
 
 const viewWithBadge = async (context, member) => ({
   ...(await viewOwnAccount(context, member)),
-  badge: await countBadge(context, member),
+  badge: await recallBadge(context, member),
   tokenHash: member.tokenHash,
 });
 

@@ -1,6 +1,6 @@
 // The three tabs, a listing's detail, and what a dealer does with a listing.
 import { sendCsv } from '../middleware/sendCsv.js';
-import { presentDealerListing, presentTab } from '../presenters/dealerPresenter.js';
+import { presentDealerListing, writeTab } from '../presenters/dealerPresenter.js';
 import { presentAllDeals, presentOwnDeals } from '../presenters/dealsPresenter.js';
 import * as views from '../services/listings/dealerViews.js';
 import * as marks from '../services/listings/markListing.js';
@@ -13,10 +13,10 @@ const replyWithListing = async (...view) =>
   presentDealerListing(await views.viewDealerListing(...view));
 
 export const listTab = async (context, { member, query }) =>
-  presentTab(await views.viewTab(context, member, query));
+  writeTab(await views.viewTab(context, member, query));
 
 export const listOpenQuotes = async (context, { member, params, query }) =>
-  presentTab(await views.viewOpenQuotesOf(context, member, params.id, query.cursor));
+  writeTab(await views.viewOpenQuotesOf(context, member, params.id, query.cursor));
 
 export const show = (context, { member, params }) => replyWithListing(context, member, params.id);
 

@@ -1,6 +1,6 @@
 // Writes server-sent events to one HTTP response.
 import { finished } from 'node:stream';
-import { presentHint, presentNotification } from '../presenters/notificationPresenter.js';
+import { writeHint, writeNotification } from '../presenters/notificationPresenter.js';
 
 const MAX_UNREAD_BYTES = 256 * 1024;
 
@@ -25,16 +25,15 @@ export function openEventChannel(response) {
     if (response.writableLength > MAX_UNREAD_BYTES) response.destroy();
   }
 
-  const send = (fields, data) => write(`${fields}data: ${JSON.stringify(data)}\n\n`);
+  const send = (fields, json) => write(`${fields}data: ${json}\n\n`);
   const idField = (id) => (id === undefined ? '' : `id: ${id}\n`);
 
   return {
     isOpen,
     ended: new Promise((resolve) => finished(response, () => resolve())),
     notify: (announcement, ...more) =>
-      send(idField(announcement.sequence), presentNotification(announcement, ...more)),
-    hint: (hint, ...more) =>
-      send(`${idField(hint.id)}event: refresh\n`, presentHint(hint, ...more)),
+      send(idField(announcement.sequence), writeNotification(announcement, ...more)),
+    hint: (hint, ...more) => send(`${idField(hint.id)}event: refresh\n`, writeHint(hint, ...more)),
     beat: () => write(':\n\n'),
     end() {
       write(':\n\n');

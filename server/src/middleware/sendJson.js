@@ -4,8 +4,9 @@ import { constants, gzipSync } from 'node:zlib';
 
 const MIN_GZIP_BYTES = 1024;
 
+/** `reply` is a value, or text that is JSON already. */
 export function sendJson(request, response, reply) {
-  const json = Buffer.from(JSON.stringify(reply));
+  const json = Buffer.from(typeof reply === 'string' ? reply : JSON.stringify(reply));
   const isGzipped = json.length >= MIN_GZIP_BYTES && request.acceptsEncodings('gzip');
   const body = isGzipped ? gzipSync(json, { level: constants.Z_BEST_SPEED }) : json;
   if (isGzipped) response.setHeader('Content-Encoding', 'gzip');

@@ -6,12 +6,12 @@ import {
 } from '@dealer-car-buying/rules/listingFields';
 import { sql } from 'kysely';
 import { compileOnce } from '../db/compileOnce.js';
+import { fitsSearch } from './ListingWords.js';
 import { withMarks } from './Marks.js';
 import { withFirstPhoto } from './Photo.js';
 import { withLatestRevision } from './QuoteRevision.js';
 import { linkBetween } from './Routing.js';
 import { fetchPage } from './paging.js';
-import { fitsCarSearch } from './searching.js';
 
 const CARD_COLUMNS = [
   ...['id', 'version', 'status', 'publishedAt', 'closesAt', 'expiresAt'],
@@ -19,14 +19,11 @@ const CARD_COLUMNS = [
   ...Object.keys({ ...VEHICLE_FIELDS, ...PRICING_FIELDS, ...CONDITION_FIELDS }),
 ].map((name) => `l.${name}`);
 
-const withPlace = (query) => query.leftJoin('sellerContacts as place', 'place.listingId', 'l.id');
-
 /** A card is what every routed dealership may know of a listing. */
 const cards = (db) =>
-  withPlace(withFirstPhoto(db.selectFrom('listings as l'))).select([
-    ...CARD_COLUMNS,
-    'place.suburb',
-  ]);
+  withFirstPhoto(db.selectFrom('listings as l'))
+    .leftJoin('sellerContacts as place', 'place.listingId', 'l.id')
+    .select([...CARD_COLUMNS, 'place.suburb']);
 
 export const listCards = (db, ids) => cards(db).where('l.id', 'in', ids).execute();
 
@@ -74,9 +71,7 @@ function narrowed(db, table, { dealershipId }, { q, starred }) {
     .$if(starred !== undefined, (all) =>
       all.where('own.listingId', starred ? 'in' : 'not in', stars),
     )
-    .$if(Boolean(q), (all) =>
-      withPlace(all.innerJoin('listings as l', 'l.id', 'own.listingId')).where(fitsCarSearch(q)),
-    );
+    .$if(Boolean(q), (all) => all.where(fitsSearch('own.listingId', q)));
 }
 
 const ofListing = (column) =>

@@ -45,10 +45,13 @@ export const silence = (db, sequence, memberIds) =>
     .where('memberId', 'in', memberIds)
     .execute();
 
+// Unless a mail or a text awaits it, a device need not say that it has shown a notification.
+const NEEDS_RECEIPT = sql`case when coalesce(n."mailDueAt", n."textDueAt") is null then 0 else 1 end`;
+
 export const listBetween = (db, after, through) =>
   db
-    .selectFrom('notifications')
-    .select(['memberId', 'sequence', 'isSilent'])
+    .selectFrom('notifications as n')
+    .select(['memberId', 'sequence', 'isSilent', NEEDS_RECEIPT.as('needsReceipt')])
     .where('sequence', '>', after)
     .where('sequence', '<=', through)
     .orderBy('sequence')
@@ -59,16 +62,16 @@ export async function listLatest(db, memberId, { after, through, limit }) {
   // One look-up per announcement. As a join it could read every member's notifications.
   const own = db
     .selectFrom('notifications as n')
-    .select('n.isSilent')
     .whereRef('n.sequence', '=', 'a.sequence')
     .where('n.memberId', '=', memberId);
   const latest = await db
     .selectFrom('announcements as a')
     .selectAll()
-    .select(own.as('isSilent'))
+    .select(own.select('n.isSilent').as('isSilent'))
+    .select(own.select(NEEDS_RECEIPT.as('needsReceipt')).as('needsReceipt'))
     .where('a.sequence', '>', after)
     .where('a.sequence', '<=', through)
-    .where(own, 'is not', null)
+    .where(own.select('n.sequence'), 'is not', null)
     .orderBy('a.sequence', 'desc')
     .limit(limit)
     .execute();

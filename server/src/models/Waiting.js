@@ -63,11 +63,12 @@ export async function listIds(db, viewer, { passed, starred }) {
     .selectFrom('stars')
     .select('listingId')
     .where('dealershipId', '=', viewer.dealershipId);
-  const rows = await waitingFor(db, viewer)
-    .select('r.listingId')
+  // Thousands of ids come back several times sooner as one text than as rows.
+  const { ids } = await waitingFor(db, viewer)
+    .select(sql`string_agg(cast(r."listingId" as text), ',')`.as('ids'))
     // The shortlist is the dealership's, so one member's pass does not take a car off it.
     .$if(passed || !starred, (all) => all.where('r.listingId', passed ? 'in' : 'not in', passes))
     .$if(starred !== undefined, (all) => all.where('r.listingId', starred ? 'in' : 'not in', stars))
-    .execute();
-  return rows.map(({ listingId }) => listingId);
+    .executeTakeFirst();
+  return ids?.split(',') ?? [];
 }

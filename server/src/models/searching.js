@@ -1,10 +1,5 @@
 // Conditions that match a typed search. No typed character reaches a pattern as a wildcard.
-import {
-  DETAIL_MARKS,
-  SEARCHED_DETAILS,
-  readCarSearch,
-  readSearch,
-} from '@dealer-car-buying/rules/search';
+import { readSearch } from '@dealer-car-buying/rules/search';
 import { sql } from 'kysely';
 import { isLike, selectLike } from '../db/textIndex.js';
 
@@ -29,25 +24,6 @@ export function carSearches(typed) {
     ...(words.length > 1 ? [beginning([code.toLowerCase()])] : []),
     containing('registration', code),
   ];
-}
-
-/** A dealer's search, on the listing aliased `l` and its seller's contact aliased `place`. */
-export function fitsCarSearch(typed) {
-  const { terms, code } = readCarSearch(typed);
-  if (!code) return sql`1 = 0`;
-  const columns = SEARCHED_DETAILS.map(
-    (name) => sql`coalesce(${sql.id(name === 'suburb' ? 'place' : 'l', name)}, '')`,
-  );
-  const details = DETAIL_MARKS.reduce(
-    (text, [mark, replacement]) => sql`replace(${text}, ${mark}, ${replacement})`,
-    sql.join(columns, sql` || ' ' || `),
-  );
-  const beginsAWord = (start) => sql`car.words like ${`% ${start}%`}`;
-  const fitsTerm = (starts) => sql`(${sql.join(starts.map(beginsAWord), sql` or `)})`;
-  // The limit makes both databases build the words once, and not for each comparison.
-  return sql`(l.registration like ${`%${code.toUpperCase()}%`} or exists (
-    select 1 from (select l."searchText" || ' ' || lower(${details}) as words limit 1) as car
-    where ${sql.join(terms.map(fitsTerm), sql` and `)} or ${beginsAWord(code)}))`;
 }
 
 // The coalesce keeps PostgreSQL from guessing that few rows fit, and reading all of them to sort.

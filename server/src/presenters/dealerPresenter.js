@@ -1,28 +1,48 @@
 // Everything that a dealer is sent about a listing. A field that is not named here is not sent.
 import { statusAt } from '@dealer-car-buying/rules/lifecycle';
-import { PRICING_FIELDS, VEHICLE_FIELDS } from '@dealer-car-buying/rules/listingFields';
 import { quoteStatusUnder } from '@dealer-car-buying/rules/quotes';
 import { pick } from '../utils/pick.js';
+import { encodeCursor } from '../utils/schemas.js';
 import {
   presentCondition,
   presentFirstPhoto,
-  presentPage,
   presentPhoto,
   presentRequest,
   presentRevision,
   toIso,
 } from './common.js';
 
-const FACTS = ['id', ...Object.keys({ ...VEHICLE_FIELDS, ...PRICING_FIELDS }), 'suburb'];
+/** The JSON of an object that has some fields, with further `fields`. */
+const joinJson = (json, fields) => `${json.slice(0, -1)},${JSON.stringify(fields).slice(1)}`;
 
 /** What is the same for every viewer. */
 const presentFacts = (card) => ({
-  ...pick(card, FACTS),
-  ...presentCondition(card),
+  id: card.id,
+  registration: card.registration,
+  state: card.state,
+  vin: card.vin,
+  year: card.year,
+  make: card.make,
+  model: card.model,
+  bodyType: card.bodyType,
+  odometerKm: card.odometerKm,
+  askingPrice: card.askingPrice,
+  variant: card.variant,
+  transmission: card.transmission,
+  fuel: card.fuel,
+  colour: card.colour,
+  keyCount: card.keyCount,
+  serviceHistory: card.serviceHistory,
+  regoExpiry: card.regoExpiry,
+  conditionNotes: card.conditionNotes,
+  ppsrResult: card.ppsrResult,
+  ppsrDate: card.ppsrDate,
+  suburb: card.suburb,
+  photoCount: card.photoCount,
   publishedAt: toIso(card.publishedAt),
   closesAt: toIso(card.closesAt),
-  photoCount: card.photoCount,
   photos: presentFirstPhoto(card),
+  ...presentCondition(card),
 });
 
 function presentLatest(requests, kind) {
@@ -70,18 +90,18 @@ function presentView(seen, now) {
   };
 }
 
-export const presentCard = (seen, now) => ({
-  ...presentFacts(seen.card),
-  ...presentView(seen, now),
-});
+/** A card as JSON. Its facts are written once, and last as long as the cached card that has them. */
+export function writeCard(seen, now) {
+  seen.card.factsJson ??= JSON.stringify(presentFacts(seen.card));
+  return joinJson(seen.card.factsJson, presentView(seen, now));
+}
 
-export const presentTab = ({ badge, summary, hiddenCount, now, ...page }) => ({
-  ...presentPage(page, (seen) => presentCard(seen, now)),
-  summary,
-  hiddenCount,
-  badge,
-  now: toIso(now),
-});
+export function writeTab({ rows, next, badge, summary, hiddenCount, now }) {
+  const items = rows.map((seen) => writeCard(seen, now));
+  const nextCursor = next && encodeCursor(next);
+  const rest = { nextCursor, summary, hiddenCount, badge, now: toIso(now) };
+  return joinJson(`{"items":[${items}]}`, rest);
+}
 
 /** A quote that was withdrawn and made afresh has a new offer number, which is never sent. */
 function presentHistory(revisions, { card, own }) {
@@ -99,7 +119,7 @@ const presentNote = (note) => ({
 });
 
 export function presentDealerListing({ photos, notes, revisions, badge, now, ...seen }) {
-  const card = presentCard(seen, now);
+  const card = { ...presentFacts(seen.card), ...presentView(seen, now) };
   return {
     ...card,
     photos: photos.map((photo) => presentPhoto(photo)),

@@ -1,24 +1,22 @@
-// What the event stream carries.
+// What the event stream carries, as JSON.
 import { pick } from '../utils/pick.js';
-import { presentCard } from './dealerPresenter.js';
+import { writeCard } from './dealerPresenter.js';
 
 const HINT_FIELDS = [
   ...['topic', 'listingId', 'phone'],
   ...['isRead', 'passed', 'isRaise', 'hasEnded', 'status', 'otherQuoteCount'],
 ];
 
-/** Only the event of a new car has one, and it is null if the car has since left New. */
-const presentNewCar = (seen) => seen && presentCard(seen, seen.now);
+/** Only the event of a new car has a `listing`, and it is null if the car has since left New. */
+function writeEvent(fields, newCar) {
+  if (!newCar) return JSON.stringify({ ...fields, listing: newCar });
+  return `${JSON.stringify(fields).slice(0, -1)},"listing":${writeCard(newCar, newCar.now)}}`;
+}
 
-export const presentNotification = (announcement, badge, newCar) => ({
-  ...pick(announcement, ['kind', 'listingId', 'title', 'body']),
-  badge,
-  listing: presentNewCar(newCar),
-});
+export function writeNotification({ kind, listingId, title, body, needsReceipt }, badge, newCar) {
+  const fields = { kind, listingId, title, body, needsReceipt: Boolean(needsReceipt), badge };
+  return writeEvent(fields, newCar);
+}
 
-export const presentHint = (hint, badge, newCar) => ({
-  kind: 'refresh',
-  ...pick(hint, HINT_FIELDS),
-  badge,
-  listing: presentNewCar(newCar),
-});
+export const writeHint = (hint, badge, newCar) =>
+  writeEvent({ kind: 'refresh', ...pick(hint, HINT_FIELDS), badge }, newCar);

@@ -47,6 +47,7 @@ describeOnBothDatabases('the event stream', ({ start }) => {
       listingId: listing.id,
       title: 'New: 2019 Toyota Camry',
       body: 'VIC · 85,000 km · asking $21,000',
+      needsReceipt: false,
       badge: 2,
     });
     assert.equal(card.id, listing.id);

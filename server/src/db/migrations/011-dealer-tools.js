@@ -1,8 +1,13 @@
 // A dealership's stars, notes and requests; a member's filter and limit; what a finished deal cost.
+import { carWordsOf } from '@dealer-car-buying/rules/search';
+import { sql } from 'kysely';
+import { isPostgres } from '../dialect.js';
 import { addColumns, createIndex, createTable } from '../schema.js';
 
 const LISTING = 'uuid not null references listings';
 const DEALERSHIP = 'uuid not null references dealerships';
+
+const BATCH_ROWS = 2000;
 
 const NEW_COLUMNS = {
   members: {
@@ -34,11 +39,47 @@ async function extendTables(db) {
   await createIndex(db, 'membersLimitingAlerts', 'members', ['dealershipId'], {
     where: '"filterLimitsAlerts" = 1',
   });
+  await createIndex(db, 'passes', 'listingReads', ['memberId', 'listingId', 'passedAt'], {
+    where: '"passedAt" is not null',
+  });
+  // With the status, a search of My Quotes need not read the quotes themselves.
+  await db.schema.dropIndex('quotesByDealership').execute();
+  await createIndex(db, 'quotesByDealership', 'quotes', [
+    'dealershipId',
+    'updatedAt',
+    'listingId',
+    'status',
+  ]);
   await createIndex(db, 'dealsByAge', 'deals', ['acceptedAt']);
+}
+
+async function createWords(db) {
+  // Without row ids, SQLite finds a row in one tree and not two.
+  const layout = sql.raw(isPostgres(db) ? '' : 'without rowid');
+  await sql`create table "listingWords" ("listingId" uuid primary key references listings,
+            words text not null, registration text) ${layout}`.execute(db);
+  const published = db
+    .selectFrom('listings as l')
+    .leftJoin('sellerContacts as place', 'place.listingId', 'l.id')
+    .select(['l.id', 'registration', 'searchText', 'suburb', 'bodyType', 'transmission', 'fuel'])
+    .where('publishedAt', 'is not', null)
+    .orderBy('l.id')
+    .limit(BATCH_ROWS);
+  let cars = await published.execute();
+  while (cars.length) {
+    const rows = cars.map((car) => ({
+      listingId: car.id,
+      words: carWordsOf(car),
+      registration: car.registration,
+    }));
+    await db.insertInto('listingWords').values(rows).execute();
+    cars = await published.where('l.id', '>', cars.at(-1).id).execute();
+  }
 }
 
 export async function up(db) {
   await extendTables(db);
+  await createWords(db);
 
   await createTable(db, 'marketChanges', {
     version: 'bigint primary key',

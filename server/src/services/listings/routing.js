@@ -4,6 +4,7 @@ import * as Announcement from '../../models/Announcement.js';
 import * as Badge from '../../models/Badge.js';
 import * as Dealership from '../../models/Dealership.js';
 import * as Listing from '../../models/Listing.js';
+import * as ListingWords from '../../models/ListingWords.js';
 import * as Routing from '../../models/Routing.js';
 import { found } from '../../utils/errors.js';
 import { idsOf } from '../../utils/idsOf.js';
@@ -22,6 +23,7 @@ export async function matchingDealershipIds({ db }, listing) {
 
 /** Routes a listing at publish, and gives the ids of the dealerships that it reached. */
 export async function routeListing(tx, listing) {
+  await ListingWords.save(tx.db, listing.id);
   await noteMarketChange(tx, listing, 1);
   const dealershipIds = await matchingDealershipIds(tx, listing);
   await Routing.insert(tx.db, [listing.id], dealershipIds);

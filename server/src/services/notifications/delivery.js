@@ -60,8 +60,8 @@ export async function deliverAnnouncements(context, streams, range) {
   ]);
   const bySequence = new Map(announcements.map((each) => [each.sequence, each]));
   const byMember = new Map(streams.map(({ member }) => [member.id, []]));
-  for (const { memberId, sequence, isSilent } of notifications) {
-    byMember.get(memberId)?.push({ ...bySequence.get(sequence), isSilent });
+  for (const { memberId, sequence, ...own } of notifications) {
+    byMember.get(memberId)?.push({ ...bySequence.get(sequence), ...own });
   }
 
   const pickedUpBy = [];

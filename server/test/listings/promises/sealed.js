@@ -12,7 +12,7 @@ const KNOWN_FIELDS = new Set(
    financeOwing writtenOff sellerConditionWords distanceKm hiddenCount month count total
    starred note noteCount notes withdrawn pricePaid stockNumber fields passId
    requests withdrawalRequest problem reason resolvedAt outcome answer
-   kind topic listingId title body listing isRead hasEnded`.split(/\s+/),
+   kind topic listingId title body listing isRead hasEnded needsReceipt`.split(/\s+/),
 );
 
 /** What a dealership writes in a note or a request, so that it can be traced. */
