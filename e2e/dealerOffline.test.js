@@ -56,7 +56,7 @@ describeInBrowser('A dealer offline', ({ start, open }) => {
     assert.ok(await button(page, 'Submit quote').isDisabled());
     await amountField(page).press('Enter');
 
-    const reloaded = page.waitForResponse('**/listings?tab=quoted');
+    const reloaded = page.waitForResponse('**/listings?tab=new');
     await page.context().setOffline(false);
     await reloaded;
     assert.equal(await amountField(page).inputValue(), '18,000');

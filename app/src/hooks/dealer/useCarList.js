@@ -1,9 +1,10 @@
 // One of the dealer's lists: its cars, how fresh they are, and how to load more.
 import { SECOND } from '@dealer-car-buying/rules/durations';
-import { useMemo, useState } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useMemo, useState } from 'react';
 import { shallowEqual, useDispatch, useSelector } from 'react-redux';
 import { probeServer } from '../../store/clientListener';
-import { catchUp } from '../../store/listings/followServer';
+import { catchUp, showTab } from '../../store/listings/followServer';
 import { listingsApi, NOT_ON_RECONNECT } from '../../store/listings/listingsApi';
 import {
   selectHiddenSince,
@@ -49,7 +50,7 @@ function useRows(view, lastPage) {
 export function useCarList(view) {
   const dispatch = useDispatch();
   const offline = useOffline();
-  const skip = useSelector(selectLink) === 'behind';
+  const skip = useSelector((state) => selectLink(state, view.tab)) === 'behind';
   const query = listingsApi.useCarsInfiniteQuery(view, {
     ...NOT_ON_RECONNECT,
     refetchOnMountOrArgChange: FRESH_FOR_MS / SECOND,
@@ -64,13 +65,14 @@ export function useCarList(view) {
     shallowEqual,
   );
   const [refreshing, setRefreshing] = useState(false);
+  useFocusEffect(useCallback(() => void dispatch(showTab(view.tab)), [dispatch, view.tab]));
 
   const loadMore = () => hasNextPage && !skip && !isFetching && !error && query.fetchNextPage();
 
   async function refresh() {
     setRefreshing(true);
     if (offline) await probeServer();
-    else await (skip ? dispatch(catchUp()) : query.refetch());
+    else await (skip ? dispatch(catchUp([view.tab])) : query.refetch());
     setRefreshing(false);
   }
 

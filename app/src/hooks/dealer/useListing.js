@@ -16,7 +16,7 @@ export function useListing(id) {
   const dispatch = useDispatch();
   const store = useStore();
   const offline = useOffline();
-  const isBehind = useSelector(selectLink) === 'behind';
+  const isBehind = useSelector((state) => selectLink(state, 'new')) === 'behind';
   const listing = useSelector((state) => selectCar(state, id));
   const selectRequest = useMemo(() => details.select(id), [id]);
   const error = useSelector((state) => selectRequest(state).error);

@@ -16,6 +16,7 @@ import {
 } from '../../store/listings/selectors';
 import { snapshotActions } from '../../store/listings/snapshotSlice';
 import { closeWindows, keepFirstPhoto, selectCarsToPicture } from '../../store/listings/upkeep';
+import { TABS } from '../../store/listings/views';
 import { useOffline } from '../useOffline';
 
 // The stream's greeting asks for a catch-up too, and takes this one's place if it comes in time.
@@ -27,7 +28,7 @@ function useCatchingUp(offline) {
   const dispatch = useDispatch();
 
   useEffect(() => {
-    if (offline) return void dispatch(snapshotActions.fellBehind());
+    if (offline) return void dispatch(snapshotActions.fellBehind(TABS));
     const noticeGap = () => dispatch(gapNoticed(WAIT_FOR_STREAM_MS));
     noticeGap();
     return watchForeground(noticeGap);
@@ -35,7 +36,7 @@ function useCatchingUp(offline) {
 }
 
 function useLoadedTab(view) {
-  const skip = useSelector(selectLink) !== 'live';
+  const skip = useSelector((state) => selectLink(state, view.tab)) !== 'live';
   const options = { ...NOT_ON_RECONNECT, refetchOnMountOrArgChange: false, skip };
   listingsApi.endpoints.cars.useInfiniteQuerySubscription(view, options);
 }

@@ -7,24 +7,37 @@ import { screensOutdated, serverEventReceived } from '../events';
 import { startListening } from '../listeners';
 import { selectMe } from '../sessionSlice';
 import { refreshMe } from '../sessionThunks';
-import { hearBadge, listingTag, nextTurn } from './hearing';
+import { hearBadge, listingTag, listTag, nextTurn } from './hearing';
 import { loadListing } from './listingsApi';
-import { selectCar } from './selectors';
+import { selectCar, selectLink, selectShownTab } from './selectors';
 import { snapshotActions } from './snapshotSlice';
+import { TABS } from './views';
 
 // Spreads out the phones that a restart or an outage dropped together.
-const JITTER_MS = 2 * SECOND;
+const JITTER_MS = SECOND;
+const HIDDEN_TABS_JITTER_MS = 30 * SECOND;
 // A stream that has been down sends many events in a row, which one reload answers.
 const BURST_MS = 50;
 const MOST_LOADED_SINGLY = 3;
 
 const isDealer = (state) => Boolean(selectMe(state)?.dealership);
+const canAsk = (state) => isDealer(state) && !selectOffline(state);
 
-/** Reloads the first page of each list that is in use, and the listing on screen. */
-export const catchUp = () => (dispatch) => {
+/** Reloads the first page of these tabs' lists. The listing on screen goes with New. */
+export const catchUp = (tabs) => (dispatch) => {
   const turn = nextTurn();
-  dispatch(baseApi.util.invalidateTags(['DealerList', 'DealerListing']));
-  dispatch(snapshotActions.caughtUp(turn));
+  const tags = [...tabs.map(listTag), tabs.includes('new') && 'DealerListing'];
+  dispatch(baseApi.util.invalidateTags(tags.filter(Boolean)));
+  dispatch(snapshotActions.caughtUp({ tabs, turn }));
+};
+
+const catchUpIfBehind = (tab) => (dispatch, getState) => {
+  if (selectLink(getState(), tab) === 'behind' && canAsk(getState())) dispatch(catchUp([tab]));
+};
+
+export const showTab = (tab) => (dispatch) => {
+  dispatch(snapshotActions.tabShown(tab));
+  dispatch(catchUpIfBehind(tab));
 };
 
 /** Asks for one catch-up, no sooner than the milliseconds given. A later call takes its place. */
@@ -97,7 +110,16 @@ startListening({
   async effect({ payload: leastMs }, { dispatch, getState, cancelActiveListeners, delay }) {
     cancelActiveListeners();
     await delay(leastMs + Math.random() * JITTER_MS);
-    if (isDealer(getState()) && !selectOffline(getState())) dispatch(catchUp());
+    const state = getState();
+    if (!canAsk(state)) return;
+    const canWait = (tab) =>
+      !['new', selectShownTab(state)].includes(tab) && selectLink(state, tab) !== 'starting';
+    const hidden = TABS.filter(canWait);
+    dispatch(snapshotActions.fellBehind(hidden));
+    dispatch(catchUp(TABS.filter((tab) => !canWait(tab))));
+    if (hidden.length === 0) return;
+    await delay(Math.random() * HIDDEN_TABS_JITTER_MS);
+    for (const tab of hidden) dispatch(catchUpIfBehind(tab));
   },
 });
 
@@ -105,7 +127,7 @@ startListening({
   actionCreator: screensOutdated,
   effect(_, { dispatch, getState }) {
     if (!isDealer(getState())) return;
-    dispatch(catchUp());
+    dispatch(catchUp(TABS));
     dispatch(refreshMe());
   },
 });

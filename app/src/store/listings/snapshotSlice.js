@@ -10,11 +10,12 @@ const initialState = {
   // the server's time that the lists and the badge were last worked out for.
   snapshot: { cars: {}, tabs: {}, unsentReads: [], asOf: 0 },
   turns: {},
-  caughtUpTurn: 0,
+  dealsAskedTurn: 0,
   // The cars whose read was sent in this run, which an earlier reply must not make unread again.
   opened: {},
-  // `starting`, then `live`. From losing the server until catching up with it, `behind`.
-  link: 'starting',
+  // Each tab is `starting`, then `live`. From a gap until it has been reloaded, it is `behind`.
+  links: { new: 'starting', quoted: 'starting', done: 'starting' },
+  shownTab: 'new',
   newChoices: {},
   // What was last in each car's quote field.
   typedAmounts: {},
@@ -63,9 +64,9 @@ function noteMissing({ snapshot: { cars, asOf }, turns }, { view, page, after, t
 }
 
 /** A seller stays on the device only if the server has given them again since the last gap. */
-function dropUnconfirmedSellers({ snapshot: { cars }, turns, caughtUpTurn }, { view, turn }) {
+function dropUnconfirmedSellers({ snapshot: { cars }, turns, dealsAskedTurn }, { view, turn }) {
   for (const car of Object.values(plain(cars))) {
-    const isConfirmed = turns[car.id] >= Math.min(turn, caughtUpTurn);
+    const isConfirmed = turns[car.id] >= Math.min(turn, dealsAskedTurn);
     if (car.seller && !isConfirmed) cars[car.id] = { ...missingFrom(view, car), seller: null };
   }
 }
@@ -108,12 +109,15 @@ export const snapshotSlice = createSlice({
     windowsClosed({ snapshot }, { payload: now }) {
       snapshot.asOf = now;
     },
-    fellBehind(state) {
-      state.link = 'behind';
+    fellBehind({ links }, { payload: tabs }) {
+      for (const tab of tabs) links[tab] = 'behind';
     },
-    caughtUp(state, { payload: turn }) {
-      state.link = 'live';
-      state.caughtUpTurn = turn;
+    caughtUp(state, { payload: { tabs, turn } }) {
+      for (const tab of tabs) state.links[tab] = 'live';
+      if (tabs.includes('done')) state.dealsAskedTurn = turn;
+    },
+    tabShown(state, { payload: tab }) {
+      state.shownTab = tab;
     },
     amountTyped({ typedAmounts }, { payload: { id, typed } }) {
       if (typed) typedAmounts[id] = typed;
