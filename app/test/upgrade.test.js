@@ -1,7 +1,7 @@
 // A phone that ran release 1.0.0 opens today's app with its sign-in and its unsent work.
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { configureStore } from '@reduxjs/toolkit';
-import { render, screen } from '@testing-library/react-native';
+import { render, screen, waitFor } from '@testing-library/react-native';
 import * as SecureStore from 'expo-secure-store';
 import { persistStore } from 'redux-persist';
 import App from '../App';
@@ -46,6 +46,24 @@ test('a dealer stays signed in, even with no network', async () => {
 
   await press('Settings');
   expect(await screen.findByText(dealer.email)).toBeOnTheScreen();
+});
+
+test('a dealer still has the cars that were kept, and a read still to be sent', async () => {
+  const dealer = await server.addDealer();
+  const { id } = await server.publish();
+  const { items, now } = await dealer.get('/listings?tab=new');
+  const { starred, note, distanceKm, ppsrResult, financeOwing, writtenOff, ...oldCard } = items[0];
+  const views = { '{"tab":"new"}': { ids: [id], nextCursor: null, updatedAt: now } };
+  const byId = { [id]: { ...oldCard, unread: false } };
+  await keepSignIn(dealer);
+  await keep('listings', { cache: { byId, views, unsentReads: [id], asOf: Date.parse(now) } });
+  await setAirplaneMode(true);
+  render(<App />);
+
+  expect(await screen.findByText('2019 Toyota Camry')).toBeOnTheScreen();
+  expect(await screen.findByText('Offline, showing last update')).toBeOnTheScreen();
+  await setAirplaneMode(false);
+  await waitFor(async () => expect((await dealer.get('/me')).badge).toBe(0));
 });
 
 test('staff find the reply and the listing that they were typing', async () => {

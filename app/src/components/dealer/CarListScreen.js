@@ -18,7 +18,7 @@ import { scrollIndexOf } from '../lists/VirtualList';
 import CarSkeletons from './CarSkeletons';
 import { TableHead, TableRow } from './CarTable';
 
-const NARROWEST_TILE = 280;
+const NARROWEST_TILE = 256;
 const TILES_FROM = 680;
 const TABLE_FROM = 1000;
 

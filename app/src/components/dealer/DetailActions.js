@@ -1,9 +1,10 @@
-// The buttons of a listing that has not been won: Quote, and beside it Pass or Next car.
+// The buttons of a listing that has not been won: Quote, and beside it Pass and Skip, or Next car.
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { StyleSheet, View } from 'react-native';
 import Button from '../controls/Button';
+import CaptionedButton from './CaptionedButton';
 
 /**
  * `onNext` is left out when there is no car to go on to. `isGuarded` says that this car took
@@ -43,6 +44,9 @@ export default function DetailActions({
         onPress={onQuote}
         style={styles.share}
       />
+      {canPass && onNext && (
+        <CaptionedButton icon={ArrowRight} caption="Skip" meaning={meaning} onPress={onNext} />
+      )}
       {leadsOn && (
         <Button
           icon={ArrowRight}

@@ -1,10 +1,8 @@
 // The whole of Listing detail, for a listing that has loaded: one column on a phone, two on a desk.
 import { carTitle } from '@dealer-car-buying/rules/formats';
-import SkipForward from 'lucide-react-native/icons/skip-forward';
-import Star from 'lucide-react-native/icons/star';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { COLORS, LAYOUT, SPACING } from '../../constants/theme';
+import { LAYOUT, SPACING } from '../../constants/theme';
 import { useQuotingOpen } from '../../hooks/dealer/useCountdown';
 import { useLayout } from '../../hooks/useLayout';
 import FailureBanner from '../feedback/FailureBanner';
@@ -21,34 +19,19 @@ import Notes from './Notes';
 import OutcomeBanner from './OutcomeBanner';
 import OwnQuote from './OwnQuote';
 import PhotoCarousel from './PhotoCarousel';
+import StarButton from './StarButton';
 import TwoColumns from './TwoColumns';
 import { subjectOf } from './wording';
 
-const FilledStar = (icon) => <Star {...icon} fill={COLORS.star} />;
-
-export default function ListingDetail({ listing, offline, error, onRetry, onStar, ...handlers }) {
+export default function ListingDetail({ listing, offline, error, onRetry, ...handlers }) {
   const twoColumns = useLayout().contentWidth >= LAYOUT.twoColumnsFrom;
   const isOpen = useQuotingOpen(listing);
   // The name of the form that is open over the listing.
   const [sheet, setSheet] = useState(null);
 
-  const headerActions = isOpen && [
-    {
-      icon: listing.starred ? FilledStar : Star,
-      label: listing.starred ? 'Unstar' : 'Star',
-      meaning: String(listing.starred),
-      disabled: offline,
-      onPress: onStar,
-    },
-    !listing.myQuote &&
-      handlers.onNext && {
-        icon: SkipForward,
-        label: 'Skip to the next car',
-        meaning: '',
-        onPress: handlers.onNext,
-      },
-  ];
-
+  const star = isOpen && (
+    <StarButton listing={listing} label={listing.starred ? 'Unstar' : 'Star'} offline={offline} />
+  );
   const actions = !listing.deal && (
     <View style={styles.actions}>
       <AfterFirstDraw>
@@ -67,7 +50,7 @@ export default function ListingDetail({ listing, offline, error, onRetry, onStar
     <>
       {!offline && <FailureBanner error={error} onRetry={onRetry} />}
       {ownQuoteLeads && ownQuote}
-      <ListingSummary listing={listing} isOpen={isOpen}>
+      <ListingSummary listing={listing} isOpen={isOpen} aside={star}>
         {twoColumns && actions}
       </ListingSummary>
       {!ownQuoteLeads && ownQuote}
@@ -97,7 +80,6 @@ export default function ListingDetail({ listing, offline, error, onRetry, onStar
     <Screen
       title={carTitle(listing)}
       width={twoColumns ? 'page' : 'form'}
-      actions={headerActions || []}
       banner={banner}
       footer={!twoColumns && actions}
       contentStyle={!twoColumns && styles.edgeToEdge}

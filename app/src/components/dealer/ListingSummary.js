@@ -5,7 +5,7 @@ import Gauge from 'lucide-react-native/icons/gauge';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Users from 'lucide-react-native/icons/users';
 import { StyleSheet, Text, View } from 'react-native';
-import { SPACING, TEXT } from '../../constants/theme';
+import { LAYOUT, SPACING, TEXT } from '../../constants/theme';
 import { joinFacts } from '../../utils/joinFacts';
 import IconRow from '../display/IconRow';
 import AfterFirstDraw from '../layout/AfterFirstDraw';
@@ -39,16 +39,21 @@ function KeyFacts({ listing, isOpen }) {
   );
 }
 
-export default function ListingSummary({ listing, isOpen, children }) {
+export default function ListingSummary({ listing, isOpen, aside, children }) {
   const { askingPrice, closesAt } = listing;
 
   return (
     <Card style={styles.card}>
-      <View style={styles.titles}>
-        <Text role="heading" aria-level={2} style={TEXT.heading}>
-          {carTitle(listing)}
-        </Text>
-        <Text style={TEXT.secondary}>{describeBuild(listing)}</Text>
+      <View style={styles.head}>
+        <View style={styles.titles}>
+          <Text role="heading" aria-level={2} style={TEXT.heading}>
+            {carTitle(listing)}
+          </Text>
+          <Text style={TEXT.secondary}>{describeBuild(listing)}</Text>
+        </View>
+        <View style={styles.aside}>
+          <AfterFirstDraw>{aside}</AfterFirstDraw>
+        </View>
       </View>
       <View style={styles.price}>
         <Figure label="Asking price" amount={askingPrice} textStyle={TEXT.display} />
@@ -69,7 +74,9 @@ export default function ListingSummary({ listing, isOpen, children }) {
 
 const styles = StyleSheet.create({
   card: { gap: 12 },
-  titles: { gap: 2 },
+  head: { flexDirection: 'row' },
+  titles: { flex: 1, gap: 2 },
+  aside: { width: LAYOUT.touchTarget, marginRight: -SPACING.xs },
   price: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between' },
   time: { alignSelf: 'center' },
   facts: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.md, rowGap: 6 },

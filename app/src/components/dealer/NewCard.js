@@ -1,22 +1,22 @@
 // A car that awaits a quote: bold with a dot until it has been read, with Star and Pass.
 import { carTitle, formatDollars } from '@dealer-car-buying/rules/formats';
 import EyeOff from 'lucide-react-native/icons/eye-off';
-import Star from 'lucide-react-native/icons/star';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { memo } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
-import { COLORS, SPACING, TEXT } from '../../constants/theme';
+import { SPACING, TEXT } from '../../constants/theme';
 import { useCarChanges } from '../../hooks/dealer/useCarChanges';
 import CaptionedButton from './CaptionedButton';
 import CarCard from './CarCard';
 import { ConditionFlags } from './Condition';
+import StarButton from './StarButton';
 import TimeLeft from './TimeLeft';
 
 const PASS = { caption: 'Pass', verb: 'Pass on', icon: EyeOff };
 const RESTORE = { caption: 'Restore', verb: 'Restore', icon: Undo2 };
 
 function NewCard({ listing, position, tile, offline, onOpen }) {
-  const { togglePass, toggleStar } = useCarChanges();
+  const { togglePass } = useCarChanges();
   const { id, unread, passed, starred, askingPrice, closesAt } = listing;
   const { verb, ...passLook } = passed ? RESTORE : PASS;
   // The next car slides under the finger when this one leaves.
@@ -24,14 +24,11 @@ function NewCard({ listing, position, tile, offline, onOpen }) {
 
   const buttons = (
     <>
-      <CaptionedButton
-        icon={Star}
-        caption="Star"
+      <StarButton
+        listing={listing}
         label={`${starred ? 'Unstar' : 'Star'} ${carTitle(listing)}`}
-        fill={starred ? COLORS.star : undefined}
-        disabled={offline}
-        meaning={`${meaning} ${starred}`}
-        onPress={() => toggleStar(listing)}
+        offline={offline}
+        meaning={meaning}
       />
       <CaptionedButton
         {...passLook}

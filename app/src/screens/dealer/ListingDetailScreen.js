@@ -9,7 +9,7 @@ import { useNextCar } from '../../hooks/dealer/useNextCar';
 function OneListing({ id, from, followsAnother, navigation }) {
   const { listing, offline, error, retry } = useListing(id);
   const nextId = useNextCar(id, from === 'shortlist');
-  const { togglePass, toggleStar } = useCarChanges();
+  const { togglePass } = useCarChanges();
   const goOn = nextId && (() => navigation.setParams({ id: nextId }));
 
   function passAndGoOn() {
@@ -31,7 +31,6 @@ function OneListing({ id, from, followsAnother, navigation }) {
       onRetry={retry}
       onQuote={() => navigation.navigate('QuoteEntry', { id })}
       isGuarded={followsAnother}
-      onStar={() => toggleStar(listing)}
       onToggle={passAndGoOn}
       onNext={goOn}
     />
