@@ -119,7 +119,7 @@ describeInBrowser("Intake's cars and tasks", ({ start, open }) => {
     await shown(page, '“1 please”').waitFor();
     await assertAccessible(page);
     await press(page, 'Dismiss choice');
-    await page.getByRole('dialog').getByRole('button', { name: 'Dismiss choice' }).click();
+    await press(page, 'Dismiss it');
     await shown(page, 'The seller chose offer 1').waitFor({ state: 'hidden' });
 
     await press(page, 'More');

@@ -8,6 +8,8 @@ import { useDebounced } from '../useDebounced';
 import { useFreshWhileSeen } from '../useFreshWhileSeen';
 import { usePagedList } from '../usePagedList';
 
+const isAboutThreads = ({ topic }) => topic === 'thread';
+
 export function useThreadQueue() {
   const [chosen, setChosen] = useState('all');
   const [search, setSearch] = useState('');
@@ -24,11 +26,8 @@ export function useThreadQueue() {
     { queue: 'choice' },
     { ...SAFETY_POLL, skip: !pinsChoices },
   );
-  function refetch() {
-    query.refetch();
-    if (pinsChoices) choices.refetch();
-  }
-  useFreshWhileSeen(refetch, ({ topic }) => topic === 'thread');
+  useFreshWhileSeen(query.refetch, isAboutThreads);
+  useFreshWhileSeen(choices.refetch, (event) => pinsChoices && isAboutThreads(event));
 
   const pinned = (pinsChoices && choices.currentData?.pages[0].items) || [];
   const others = list.items.filter(({ phone }) => !pinned.some((top) => top.phone === phone));

@@ -106,7 +106,7 @@ export default function ThreadPane({
   return (
     <>
       {!typing && (
-        <ScrollView style={styles.needs}>
+        <ScrollView tabIndex={0} style={styles.needs}>
           {!beside &&
             carsInPlay(thread).map((car, position) => (
               <CarBar
