@@ -17,6 +17,9 @@ const WATCH_TRAY_AND_VISIBILITY = `
 
 const LONGER_THAN_A_BURST_MS = 1500;
 
+// Only a server that could mail or text a notification asks for its receipt.
+const WITH_MAIL = { mailer: { send: async () => {}, close() {} } };
+
 const streamOpened = (page) => page.waitForResponse(/\/me\/notifications\?/);
 const acknowledged = (page) => page.waitForResponse(/\/me\/notifications\/seen/);
 const trayTitles = async (page, count) => {
@@ -34,7 +37,7 @@ describeInBrowser('push', ({ start, open }) => {
   }
 
   test('acceptance check 1: a matching car appears in New with a push, whose tap opens it', async () => {
-    const server = await start();
+    const server = await start(WITH_MAIL);
     const page = await listenAs(server, await server.addDealer());
 
     const [listing] = await Promise.all([server.publish(), acknowledged(page)]);
@@ -65,7 +68,7 @@ describeInBrowser('push', ({ start, open }) => {
   });
 
   test('a hidden tab shows a notification but acknowledges it only once it is in front', async () => {
-    const server = await start();
+    const server = await start(WITH_MAIL);
     const page = await listenAs(server, await server.addDealer());
     const calls = [];
     page.on('request', (request) => calls.push(request.url()));

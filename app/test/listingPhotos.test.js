@@ -1,5 +1,5 @@
 // Staff add photos from a phone, against the real server. The camera and the converter are stand-ins.
-import { render, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { ImageManipulator } from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
 import { Blob } from 'node:buffer';
@@ -103,7 +103,7 @@ test('a photo reaches its listing though Android killed the app behind the camer
   await screen.findByText('1 added');
   ImagePicker.requestCameraPermissionsAsync.mockResolvedValueOnce({ granted: true });
   ImagePicker.launchCameraAsync.mockClear().mockReturnValueOnce(new Promise(() => {}));
-  await press('Camera');
+  fireEvent.press(screen.getByRole('button', { name: 'Camera' }));
   await waitFor(() => expect(ImagePicker.launchCameraAsync).toHaveBeenCalled());
   screen.unmount();
 

@@ -16,6 +16,7 @@ export const resetTray = () =>
     tap: null,
     mutedChannels: [],
     hasPlaceOnIos: true,
+    onDying: null,
   });
 
 /** Taps a shown notification. With the app closed, that is the tap which launches it. */
@@ -26,6 +27,8 @@ export function tapNotification(request) {
 
 /** Android drops what is posted to a muted channel, with no error. The same identifier replaces. */
 function post(request) {
+  // With `onDying` set, the process is killed before the call gets through.
+  if (tray.onDying) return new Promise(() => tray.onDying());
   if (tray.mutedChannels.includes(request.trigger?.channelId)) return;
   const isReplaced = ({ identifier }) => identifier && identifier === request.identifier;
   tray.shown = [...tray.shown.filter((each) => !isReplaced(each)), request];

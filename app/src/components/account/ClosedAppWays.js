@@ -39,10 +39,7 @@ export default function ClosedAppWays({ me }) {
   const { mailConfigured } = useOperator();
 
   return (
-    <Card
-      title="While the app is closed"
-      subtitle="A text or email follows an alert that no device showed"
-    >
+    <Card title="While the app is closed" subtitle="How you hear of what you would miss">
       {!me.notificationsEnabled && (
         <Banner rounded message="None of these is used while Notify me is off" />
       )}

@@ -47,6 +47,10 @@ export default function TextsSheet({ texts, sendCode, confirm, choose, remove, o
   const [step, setStep] = useState(texts.pendingPhone ? 'code' : texts.phone ? 'choices' : 'phone');
   const { phone, code, choice, state } = form.values;
 
+  const sentTo = texts.pendingPhone ?? phone;
+  // Retry repeats the button that failed, which may not be the main one.
+  const [lastPressed, setLastPressed] = useState('main');
+
   const finishing = (send, check, message) => async () => {
     if (!(await form.submit(send, check))) return;
     showToast(message);
@@ -57,26 +61,36 @@ export default function TextsSheet({ texts, sendCode, confirm, choose, remove, o
     if (!(await form.submit(() => sendCode(number), check))) return;
     // The code is on its way, so closing now loses nothing: the sheet opens again at this step.
     form.reset({ ...form.values, code: '' });
+    if (step === 'code') showToast('A new code is on its way');
     setStep('code');
   }
 
-  const { submitTitle, onSubmit } = {
-    phone: { submitTitle: 'Text me a code', onSubmit: () => sendCodeTo(phone, checkPhone) },
-    code: {
-      submitTitle: 'Turn on texts',
-      onSubmit: finishing(() => confirm({ code, choice, state }), checkCode, 'Texts are on'),
-    },
-    choices: {
-      submitTitle: 'Save',
-      onSubmit: finishing(() => choose({ choice, state }), null, 'Saved'),
-    },
+  const [submitTitle, main] = {
+    phone: ['Text me a code', () => sendCodeTo(phone, checkPhone)],
+    code: [
+      'Turn on texts',
+      finishing(() => confirm({ code, choice, state }), checkCode, 'Texts are on'),
+    ],
+    choices: ['Save', finishing(() => choose({ choice, state }), null, 'Saved')],
   }[step];
+  const actions = {
+    main,
+    sendAgain: () => sendCodeTo(sentTo),
+    turnOff: finishing(remove, null, 'Texts are off'),
+  };
+  const pressing = (name) => () => {
+    setLastPressed(name);
+    actions[name]();
+  };
+  const onSubmit = pressing('main');
   const lesser = { compact: true, variant: 'secondary', disabled: form.busy, meaning: step };
-  const otherNumber = <Button {...lesser} title="Change number" onPress={() => setStep('phone')} />;
-  const sentTo = texts.pendingPhone ?? phone;
 
   return (
-    <FormSheet title="Texts" {...{ form, submitTitle, onSubmit, onClose }}>
+    <FormSheet
+      title="Texts"
+      {...{ form, submitTitle, onSubmit, onClose }}
+      onRetry={pressing(lastPressed)}
+    >
       {step === 'phone' && (
         <TextField
           autoFocus
@@ -89,35 +103,30 @@ export default function TextsSheet({ texts, sendCode, confirm, choose, remove, o
         />
       )}
       {step === 'code' && (
-        <>
-          <TextField
-            autoFocus
-            kind="number"
-            label="Code"
-            hint={`Texted to ${formatPhone(sentTo)}`}
-            autoComplete="one-time-code"
-            onSubmitEditing={onSubmit}
-            {...form.field('code')}
-          />
-          <Row>
-            <Button {...lesser} title="Send again" onPress={() => sendCodeTo(sentTo)} />
-            {otherNumber}
-          </Row>
-          <Choices form={form} texts={texts} />
-        </>
+        <TextField
+          autoFocus
+          kind="number"
+          label="Code"
+          hint={`Texted to ${formatPhone(sentTo)}`}
+          autoComplete="one-time-code"
+          onSubmitEditing={onSubmit}
+          {...form.field('code')}
+          error={form.errors.code ?? form.errors.phone}
+        />
       )}
-      {step === 'choices' && (
+      {step === 'choices' && <Text style={TEXT.value}>To {formatPhone(texts.phone ?? '')}</Text>}
+      {step !== 'phone' && (
         <>
-          <Text style={TEXT.value}>To {formatPhone(texts.phone ?? '')}</Text>
-          <Choices form={form} texts={texts} />
           <Row>
-            {otherNumber}
-            <Button
-              {...lesser}
-              title="Turn off"
-              onPress={finishing(remove, null, 'Texts are off')}
-            />
+            {step === 'code' && (
+              <Button {...lesser} title="Send again" onPress={pressing('sendAgain')} />
+            )}
+            <Button {...lesser} title="Change number" onPress={() => setStep('phone')} />
+            {texts.phone ? (
+              <Button {...lesser} title="Turn off" onPress={pressing('turnOff')} />
+            ) : null}
           </Row>
+          <Choices form={form} texts={texts} />
         </>
       )}
     </FormSheet>

@@ -14,6 +14,7 @@ export default function FormSheet({
   form,
   submitTitle,
   onSubmit,
+  onRetry = onSubmit,
   onClose,
   outcome,
   children,
@@ -44,7 +45,7 @@ export default function FormSheet({
       footer={!outcome && (isAsking ? question : button)}
     >
       {outcome ?? children}
-      <FailureBanner error={form.failure} onRetry={onSubmit} />
+      <FailureBanner error={form.failure} onRetry={onRetry} />
     </Sheet>
   );
 }

@@ -6,6 +6,8 @@ import { isInFront, watchBackground, watchForeground } from './foreground';
 import { findWhatTrayShows, showInTray, TRAY } from './notifier';
 
 const GATHER_MS = 250;
+// A new car reaches thousands of screens at once, and the server waits 30 s for their receipts.
+const RECEIPT_SPREAD_MS = 10_000;
 const MOST_IN_TRAY_AT_ONCE = 3;
 
 /** Resolves to those that were shown. A relayed one is shown by the tab that holds the stream. */
@@ -20,7 +22,10 @@ async function tryTray(notifications) {
 export function createAnnouncer({ acknowledge, onOpen }) {
   let arrived = [];
   let unshown = [];
-  let unacknowledged = [];
+  // Shown where nobody may be looking, and then seen but not yet reported to the server.
+  let unseen = [];
+  let seenIds = [];
+  let receiptTimer;
   let endGathering = () => {};
   let showing = Promise.resolve();
 
@@ -36,15 +41,26 @@ export function createAnnouncer({ acknowledge, onOpen }) {
     const [notification] = condense(unshown, 1);
     const action = notification.listingId && { title: 'Open', onPress: () => onOpen(notification) };
     showToast(notification.title, { action, tone: 'news' });
-    unacknowledged.push(...unshown);
+    unseen.push(...unshown);
     unshown = [];
   }
 
-  async function acknowledgeShown() {
-    const shown = unacknowledged.filter(({ id }) => id).slice(-MAX_SEEN_EVENTS);
-    if (!shown.length || !(isInFront() || TRAY.countsAsSeen)) return;
-    unacknowledged = [];
-    await acknowledge(shown.map(({ id }) => id)).catch(() => unacknowledged.unshift(...shown));
+  async function sendReceipt() {
+    clearTimeout(receiptTimer);
+    receiptTimer = undefined;
+    const ids = seenIds.slice(-MAX_SEEN_EVENTS);
+    seenIds = [];
+    if (ids.length) await acknowledge(ids).catch(() => seenIds.unshift(...ids));
+  }
+
+  function noteSeen() {
+    if (!isInFront() && !TRAY.countsAsSeen) return;
+    const awaited = unseen.filter(({ id, needsReceipt }) => id && needsReceipt !== false);
+    seenIds.push(...awaited.map(({ id }) => id));
+    unseen = [];
+    if (!seenIds.length) return;
+    if (isInFront()) receiptTimer ??= setTimeout(sendReceipt, Math.random() * RECEIPT_SPREAD_MS);
+    else sendReceipt();
   }
 
   /** What nobody can see yet stays for the next call. */
@@ -54,15 +70,20 @@ export function createAnnouncer({ acknowledge, onOpen }) {
       const notifications = arrived;
       arrived = [];
       const shown = await tryTray(notifications).catch(() => []);
-      unacknowledged.push(...shown);
+      unseen.push(...shown);
       unshown.push(...notifications.filter((each) => !shown.includes(each)));
     }
     if (unshown.length && isInFront()) toastUnshown();
-    acknowledgeShown();
+    noteSeen();
+  }
+
+  function hurry() {
+    endGathering();
+    sendReceipt();
   }
 
   const showInTurn = () => (showing = showing.then(show));
-  const watchers = [watchForeground(showInTurn), watchBackground(() => endGathering())];
+  const watchers = [watchForeground(showInTurn), watchBackground(hurry)];
 
   return {
     /**
@@ -74,7 +95,7 @@ export function createAnnouncer({ acknowledge, onOpen }) {
       return showInTurn();
     },
     /** Resolves when all that has arrived is shown and the server knows, as far as can be. */
-    finish: () => showing.then(acknowledgeShown),
+    finish: () => showing.then(sendReceipt),
     stop: () => watchers.forEach((stop) => stop()),
   };
 }

@@ -1,6 +1,6 @@
 // Dealers' alerts come from the number that sellers text, so their replies must be told apart.
 import { DAY, HOUR } from '@dealer-car-buying/rules/durations';
-import { readSellerText } from '@dealer-car-buying/rules/texts/readSellerText';
+import { readText } from '@dealer-car-buying/rules/texts/readText';
 import * as Allowance from '../../models/Allowance.js';
 import * as MemberMobile from '../../models/MemberMobile.js';
 import * as MemberText from '../../models/MemberText.js';
@@ -48,8 +48,7 @@ export async function takeDealersReply(tx, { phone, body }) {
   const thread = await Thread.find(tx.db, phone);
   const isSeller =
     /^\W*sell\b/i.test(body) || (thread && (!isConfirmed || (await isSelling(tx, thread))));
-  const { intent } = readSellerText(body);
-  const consent = ['stop', 'start'].includes(intent) ? intent : null;
+  const { consent } = readText(body);
   // Nobody reads these replies, so one that may mean STOP is taken to.
   const isAboutConsent = consent && !(consent === 'maybe' && isSeller);
   const confirmation = isAboutConsent && (await obey(tx, phone, consent));
