@@ -35,4 +35,8 @@ export function shownStatus({ direction, status, attempts, unconfirmed }) {
   return ['on_phone', 'unknown'].includes(unconfirmed) ? unconfirmed : 'sent';
 }
 
+/** Whether a text may have reached its phone, which can happen before the gateway answers us. */
+export const wentOut = ({ status, copies }) =>
+  status === 'sent' || status === 'delivered' || (status === 'queued' && copies > 0);
+
 export const canSendAgain = (status) => status === 'failed' || status === 'unknown';

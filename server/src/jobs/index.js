@@ -40,6 +40,7 @@ export const JOBS = [
     name: 'read picture messages',
     everyMs: SECOND,
     wakeOn: ['inbox'],
+    runsWhileHeld: true,
     run: readStoredPictureMessages,
   },
   {

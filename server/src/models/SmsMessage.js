@@ -7,7 +7,7 @@ import { raiseUrgency } from './Outbox.js';
 const SHOWN_COUNT = 100;
 
 const hasStatus = (status, table = 'm') => sql`${sql.ref(`${table}.status`)} = ${sql.lit(status)}`;
-// A text that the gateway has been given may reach its phone before the gateway answers us.
+// The rule of the same name, as a query.
 const wentOut = sql`(m.status in ('sent', 'delivered') or (m.status = 'queued' and m.copies > 0))`;
 
 const textsOf = (db, phone) => db.selectFrom('smsMessages as m').where('m.phone', '=', phone);

@@ -84,6 +84,15 @@ describeOnBothDatabases('the outbox', ({ start }) => {
     assert.equal((await seller.thread()).choice.offerNumber, 2);
   });
 
+  it('takes a bare answer to a question that the gateway has yet to answer for', async (t) => {
+    const { kannel, market, loseAnswers, wait } = await connect(t);
+    await kannel.deliver(market, SELLER, 'ABC123 VIC').then(wait);
+    loseAnswers();
+    await kannel.deliver(market, SELLER, '2019 Toyota Camry sedan').then(wait);
+    await kannel.deliver(market, SELLER, '85000');
+    assert.equal((await market.thread(SELLER)).facts.odometerKm, 85_000);
+  });
+
   it("sends a choice's confirmation first after an outage, and keeps each phone's order", async (t) => {
     const { kannel, market, wait } = await connect(t);
     const { seller } = await menuSent(market);

@@ -8,6 +8,7 @@ import {
 } from '@dealer-car-buying/rules/conversation';
 import { hear } from '@dealer-car-buying/rules/course/hear';
 import { SECOND } from '@dealer-car-buying/rules/durations';
+import { wentOut } from '@dealer-car-buying/rules/textDelivery';
 import * as SmsMessage from '../../models/SmsMessage.js';
 import * as StaffThread from '../../models/StaffThread.js';
 import { openIdsOf } from './listingsOfSeller.js';
@@ -16,8 +17,6 @@ import { listStandingOffers } from './menus.js';
 // A carrier that sends a text twice gives it two ids.
 const REPEAT_WITHIN = 30 * SECOND;
 const QUOTABLE_TEXTS = 6;
-
-const wentOut = ({ status }) => status === 'sent' || status === 'delivered';
 
 /** An open listing's standing offers, each with every amount at which `menus` showed it. */
 async function offersOf(tx, listing, menus) {
@@ -33,16 +32,22 @@ async function offersOf(tx, listing, menus) {
 
 /** After "How many keys?", a bare 2 is not offer 2, even if a menu has gone out in between. */
 function numberMayAnswerStaff(texts, message, lastMenu) {
-  const fromStaff = texts.filter((text) => text.kind === 'staff' && wentOut(text) && cameBefore(text, message));
+  const fromStaff = texts.filter(
+    (text) => text.kind === 'staff' && wentOut(text) && cameBefore(text, message),
+  );
   const heardAt = texts.find(({ status }) => status === 'received')?.position ?? 0;
   if (fromStaff.some(({ position, body }) => position > heardAt && asksForCount(body))) return true;
   const [last] = fromStaff;
-  return last?.position > lastMenu.position && asksQuestion(last.body) && !asksWhichOffer(last.body);
+  return (
+    last?.position > lastMenu.position && asksQuestion(last.body) && !asksWhichOffer(last.body)
+  );
 }
 
 async function recallMenus(tx, { listings }, message, texts) {
   const openIds = openIdsOf(listings);
-  const menus = (listings.length ? await SmsMessage.listSentMenus(tx.db, message.phone) : []).filter(
+  const menus = (
+    listings.length ? await SmsMessage.listSentMenus(tx.db, message.phone) : []
+  ).filter(
     (menu) =>
       cameBefore(menu, message) &&
       (message.at - menu.sentAt < MENU_LIFE || openIds.includes(menu.listingId)),
@@ -59,7 +64,9 @@ async function recallMenus(tx, { listings }, message, texts) {
     offers,
     carCount: listingIds.size,
     otherCars: cars.filter(({ id }) => !offers.some(({ listingId }) => listingId === id)),
-    unsentNumbers: standing.filter(({ amounts }) => !amounts.length).map(({ offerNumber }) => offerNumber),
+    unsentNumbers: standing
+      .filter(({ amounts }) => !amounts.length)
+      .map(({ offerNumber }) => offerNumber),
     takesBareNumber: !menus.length || !numberMayAnswerStaff(texts, message, menus.at(-1)),
   };
 }

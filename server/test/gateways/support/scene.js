@@ -1,6 +1,5 @@
 // What the gateways' tests share.
-import * as Task from '../../../src/models/Task.js';
-import { outboundOf } from '../../sellers/support/conversation.js';
+import { kindsOf, outboundOf } from '../../sellers/support/conversation.js';
 
 export const QUIET_LOG = { info() {}, warn() {}, error() {} };
 
@@ -11,6 +10,6 @@ export const watching = (market) => ({
     await market.runJobs();
   },
   statusesOf: async (phone) => outboundOf(await market.thread(phone)).map(({ status }) => status),
-  tasksOf: async (phone) => (await Task.listOpen(market.context.db, phone)).map(({ kind }) => kind),
+  tasksOf: async (phone) => kindsOf(await market.thread(phone)),
   warnings: async () => (await market.staff.get('/staff/status')).warnings.map(({ kind }) => kind),
 });
