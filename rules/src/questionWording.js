@@ -86,9 +86,16 @@ function condition({ facts }) {
   return `${capitalised(listOf(asks, 'or'))}? Tell us what, or reply NO if not.`;
 }
 
+function whichCar({ facts, otherCar }) {
+  const [ours, theirs] = [facts, otherCar].map(({ registration, make, model }) =>
+    otherCar.registration ? `rego ${registration}` : `the ${asGiven(`${make ?? ''} ${model}`)}`,
+  );
+  return `We have ${ours}. Is ${theirs} a correction, or a second car? Reply CORRECTION or SECOND CAR.`;
+}
+
 const VIEWS = 'the front, the back, a side, the inside and the odometer';
 
-/** Each takes `{ facts, pictureCount, pictures, bodyTypes, doubtsSuburb, otherPlate }`. */
+/** Each takes `{ facts, pictureCount, pictures, bodyTypes, doubtsSuburb, otherCar }`. */
 export const QUESTIONS = {
   registration: () => "What's the rego (number plate) and state of the car you want to sell?",
   state: () => 'Which state is it registered in?',
@@ -107,8 +114,7 @@ export const QUESTIONS = {
   photos: ({ pictures, pictureCount }) =>
     `Please text ${pictureCount ? `${PHOTO_COUNT.min - pictureCount} more, to make ` : ''}at least ${PHOTO_COUNT.min} photos to ${picturePlaceOf(pictures)}. Dealers want ${VIEWS}.`,
   confirm: readBack,
-  whichCar: ({ facts, otherPlate }) =>
-    `We have rego ${facts.registration}. Is ${otherPlate} a correction, or a second car? Reply CORRECTION or SECOND CAR.`,
+  whichCar,
 };
 
 /** Stands in for a read-back that the seller has already. */

@@ -16,7 +16,7 @@ export const TASK_KINDS = {
   listingRequest: 'Asked for a change to the listing',
   secondThoughts: 'Is having second thoughts',
   wantsCall: 'Would like a call',
-  whichCar: 'Sent a different rego, and has yet to say whether it is a second car',
+  whichCar: 'Sent a different rego or model, and has yet to say whether it is a second car',
   question: 'Asked a question',
   fragment: 'Part of a long text is missing',
   badPicture: 'Sent an attachment that could not be opened',

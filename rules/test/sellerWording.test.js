@@ -43,7 +43,7 @@ const ASKED = {
   pictureCount: 0,
   pictures: { way: 'here' },
   bodyTypes: [],
-  otherPlate: 'XYZ789',
+  otherCar: { registration: 'XYZ789' },
 };
 const DEAL = {
   offerNumber: 2,

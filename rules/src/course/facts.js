@@ -50,7 +50,7 @@ function newsIn(turn, known, { facts, how }) {
   return Object.fromEntries(Object.entries(facts).filter(isNews));
 }
 
-function repeatBack(turn, car, facts) {
+export function repeatBack(turn, car, facts) {
   say(turn, noted(facts, carsUnderWay(turn).length > 1 && factsOf(turn, car)));
 }
 

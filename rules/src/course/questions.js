@@ -47,7 +47,7 @@ function detailsFor(turn, car) {
     pictureCount: car.pictureCount,
     bodyTypes: facts.make && facts.model ? bodyTypesOf(facts.make, facts.model) : [],
     doubtsSuburb: car.course.suburbCheck === 'due',
-    otherPlate: turn.thread.course.otherCar?.facts.registration,
+    otherCar: turn.thread.course.otherCar?.facts,
   };
 }
 

@@ -1,10 +1,9 @@
 // An ordinary text: its facts are filed, its questions answered or passed on, and ours go on.
 import { MAX_REASKS, isQuestion, isThanks } from '../conversation.js';
-import { noted } from '../questionWording.js';
 import { ANSWERS, REPLIES } from '../sellerWording.js';
 import { currentCar, lacksPictures, makeReady } from './cars.js';
 import { resume } from './consent.js';
-import { forgetFacts, skip } from './facts.js';
+import { forgetFacts, repeatBack, skip } from './facts.js';
 import { askedCar, isStillAsked } from './questions.js';
 import { ask, closeTasks, hasOpened, hasTask, isBeforeStaff, openTask, say } from './turn.js';
 import { fileText } from './whichCar.js';
@@ -58,7 +57,7 @@ function takeAnswer(turn, car) {
       turn.hasProgress = true;
     }
   } else if (question === 'confirm' && reading.answer === 'yes') {
-    const hasDoubt = reading.unread.length || hasConcern(turn, 'secondThoughts');
+    const hasDoubt = reading.unread.length || reading.later || hasConcern(turn, 'secondThoughts');
     if (hasDoubt || !isStillAsked(turn, car)) return;
     makeReady(turn, car);
     say(turn, lacksPictures(car) ? REPLIES.readyButPhotos() : REPLIES.ready());
@@ -103,7 +102,7 @@ function miss(turn, car) {
 /** The text left the standing question as it was. */
 function askAgain(turn, car, isAnswered) {
   const { reading, thread, staffAsked } = turn;
-  if (turn.added) say(turn, noted(turn.added));
+  if (turn.added) repeatBack(turn, car, turn.added);
   if (turn.isQuestionLost) return ask(turn, 'afresh');
   // It crossed with the question, which is still on its way.
   if (!turn.sawQuestion && !turn.isRepeat) return undefined;
@@ -139,7 +138,9 @@ function passOn(turn, car, isAnswered) {
   const { reading, menu } = turn;
   const kind =
     menu.offers.length && !hasTask(turn, 'wantsToWithdraw') ? 'unclearChoice' : 'message';
-  if (!turn.hasWords || isCourtesy(turn)) return;
+  const confirmsAgain =
+    car?.stage === 'ready' && reading.answer === 'yes' && !reading.unread.length;
+  if (!turn.hasWords || isCourtesy(turn) || confirmsAgain) return;
   if (hasOpened(turn, 'choiceInDoubt')) return;
   if (reading.unread.length) passOnUnread(turn, car, kind);
   else if (!isAnswered && !turn.hasProgress && !turn.pictureCount && !isBeforeStaff(turn)) {
@@ -151,6 +152,9 @@ export function talk(turn) {
   const { staffAsked, reading } = turn;
   const car = fileText(turn);
   if (car) takeAnswer(turn, car);
+  // After a figure that we did not take, "sorry, 9000" corrects that one and no earlier answer.
+  if (car && !turn.hasProgress && !turn.isRepeat && /\d/.test(reading.unread.join()))
+    car.course.lastAnswered = null;
   if (turn.hasProgress && !hasConcern(turn, 'secondThoughts')) {
     resume(turn);
     if (car) closeTasks(turn, ['unclear'], ({ carId }) => carId === car.id);

@@ -1,4 +1,4 @@
-// Decides which car a text is about, and asks when a different plate could mean either of two things.
+// Decides which car a text is about, and asks when a different plate or model could mean either of two things.
 import { FRESH_START_AFTER, MAX_UNFINISHED_CARS } from '../conversation.js';
 import { REPLIES } from '../sellerWording.js';
 import {
@@ -13,7 +13,14 @@ import {
   listingOf,
   moveTo,
 } from './cars.js';
-import { addPictures, forgetFacts, isDelayed, statementOf, takeFacts, takePictures } from './facts.js';
+import {
+  addPictures,
+  forgetFacts,
+  isDelayed,
+  statementOf,
+  takeFacts,
+  takePictures,
+} from './facts.js';
 import { closeTasks, openTask, say } from './turn.js';
 
 const plateOf = (turn, car) => factsOf(turn, car).registration;
@@ -24,13 +31,24 @@ const holdsPlate = ({ message }, plate) =>
 const carWithPlate = (turn, plate) =>
   plate && carsInMind(turn).findLast((car) => plateOf(turn, car) === plate);
 
+/** "The first one", of two. */
+function carByOrder(turn) {
+  const underWay = carsUnderWay(turn);
+  if (underWay.length !== 2 || turn.reading.facts.registration) return undefined;
+  const [, which] =
+    /\bthe (first|second|other) (?:one|car)\b/.exec(turn.message.body.toLowerCase()) ?? [];
+  const other = underWay.find(({ id }) => id !== turn.thread.carId);
+  return { first: underWay[0], second: underWay[1], other }[which];
+}
+
 /** The car that the text names. While we ask what a car is, a model is the answer and no name. */
 export function namedCar(turn) {
   const { reading, thread } = turn;
   const car = carWithId(turn, reading.carId);
   const isDescribing = reading.anotherCar || ['registration', 'vehicle'].includes(thread.question);
-  const isNamed = car && (!isDescribing || reading.withdraw || holdsPlate(turn, plateOf(turn, car)));
-  return isNamed ? car : carWithPlate(turn, reading.facts.registration);
+  const isNamed =
+    car && (!isDescribing || reading.withdraw || holdsPlate(turn, plateOf(turn, car)));
+  return isNamed ? car : carWithPlate(turn, reading.facts.registration) || carByOrder(turn);
 }
 
 /** The car that the text is about, if that is beyond doubt or the seller will be shown it. */
@@ -67,28 +85,41 @@ function isAlreadyBegun(turn, car) {
   return !car.facts.make || turn.isRepeat || Boolean(registration && !make && !bodyType);
 }
 
-function correctsPlate(turn) {
+function corrects(turn, fact) {
   const { reading, thread } = turn;
   const refusesReadBack = thread.question === 'confirm' && reading.answer === 'no';
-  return reading.how.registration === 'correction' || refusesReadBack || isDelayed(turn);
+  return reading.how[fact] === 'correction' || refusesReadBack || isDelayed(turn);
 }
 
 /** The car for a plate that is none of the thread's. Gives null when the seller has to say. */
 function carForNewPlate(turn, car) {
   if (!car || car.stage === 'over') return startCar(turn);
-  if (!plateOf(turn, car) || correctsPlate(turn)) return car;
+  if (!plateOf(turn, car) || corrects(turn, 'registration')) return car;
   if (!listingOf(turn, car)?.verifiedAt) return null;
   // Staff have checked that car's plate, so this is another, unless it is a slip in a reply to the menu.
   const isSlip = turn.menu.offers.length && /\b(?:offer|option)\b/i.test(turn.message.body);
   return isSlip ? undefined : startCar(turn);
 }
 
+/** Another model, for a car whose own was settled, may be a second car just as another plate may. */
+function hasOtherModel(turn, car) {
+  const { model } = turn.reading.facts;
+  const isSettled =
+    car?.facts.model &&
+    !car.listingId &&
+    car.stage !== 'over' &&
+    turn.thread.question !== 'vehicle';
+  return isSettled && model && model !== car.facts.model && !corrects(turn, 'model');
+}
+
 function findCar(turn) {
   const { reading } = turn;
   const plate = reading.facts.registration;
   const car = carMeant(turn);
-  if (reading.anotherCar && !namedCar(turn)) return isAlreadyBegun(turn, car) ? car : startCar(turn);
+  if (reading.anotherCar && !namedCar(turn))
+    return isAlreadyBegun(turn, car) ? car : startCar(turn);
   if (plate && !carWithPlate(turn, plate)) return carForNewPlate(turn, car);
+  if (!plate && hasOtherModel(turn, car)) return null;
   return revive(turn, car ?? lapsedCar(turn)) ?? (isNewSeller(turn) ? startCar(turn) : undefined);
 }
 
@@ -98,7 +129,8 @@ function setAside(turn, car) {
   const kept = course.otherCar ?? { carId: car.id, pictures: { messageIds: [], count: 0 } };
   const stated = statementOf(turn);
   for (const part of ['facts', 'how', 'sources']) kept[part] = { ...kept[part], ...stated[part] };
-  if (stated.facts.suburb) Object.assign(kept, { place: stated.place, isKnownSuburb: stated.isKnownSuburb });
+  if (stated.facts.suburb)
+    Object.assign(kept, { place: stated.place, isKnownSuburb: stated.isKnownSuburb });
   kept.pictures.messageIds.push(turn.message.id);
   kept.pictures.count += turn.pictureCount;
   course.otherCar = kept;
@@ -123,9 +155,9 @@ function answerWhichCar(turn) {
   const firstPlate = plateOf(turn, first);
   setAside(turn, first);
   const { facts } = thread.course.otherCar;
-  if (facts.registration === firstPlate) facts.registration = otherPlate;
+  if (otherPlate && facts.registration === firstPlate) facts.registration = otherPlate;
 
-  const keepsFirst = holdsPlate(turn, firstPlate) && !holdsPlate(turn, otherPlate);
+  const keepsFirst = otherPlate && holdsPlate(turn, firstPlate) && !holdsPlate(turn, otherPlate);
   if (keepsFirst && !reading.anotherCar) delete facts.registration;
   const isSame = keepsFirst || reading.sameCar || reading.how.registration === 'correction';
   const car = reading.anotherCar ? startCar(turn) : isSame && first;
@@ -161,10 +193,15 @@ export function fileText(turn) {
   }
 
   // Pictures that follow a change of car that the seller has not taken up could be of either.
-  const isEither = car.course.isUnheardOf && !hasFacts && !namedCar(turn) && thread.question !== 'photos';
+  const isEither =
+    car.course.isUnheardOf && !hasFacts && !namedCar(turn) && thread.question !== 'photos';
   if (!isEither) car.course.isUnheardOf = false;
   thread.carId = car.id;
-  forgetFacts(turn, car, reading.wrongFacts.filter((name) => !(name in reading.facts)));
+  forgetFacts(
+    turn,
+    car,
+    reading.wrongFacts.filter((name) => !(name in reading.facts)),
+  );
   takeFacts(turn, car, statementOf(turn));
   takePictures(turn, isEither ? undefined : car);
   if (reading.otherFacts) addSecondCar(turn, reading.otherFacts);

@@ -16,7 +16,11 @@ const ANSWERS = [
   ['askingPrice', ['18k', 'oops I meant 19k'], { odometerKm: 85_000, askingPrice: 19_000 }],
   ['name', ['Erm, one sec', 'Sam'], { name: 'Sam', suburb: undefined }],
   ...['Guy', 'Hope', 'Van'].map((name) => ['name', [name], { name, bodyType: 'Sedan' }]),
-  ...['Broken Hill', 'Carrum Downs', 'Mount Victoria'].map((suburb) => ['name', ['Sam', suburb], { suburb, state: 'VIC' }]),
+  ...['Broken Hill', 'Carrum Downs', 'Mount Victoria'].map((suburb) => [
+    'name',
+    ['Sam', suburb],
+    { suburb, state: 'VIC' },
+  ]),
   ['name', ['Sam', 'St. Kilda'], { suburb: 'St Kilda' }],
 ];
 
@@ -45,7 +49,10 @@ describeOnBothDatabases('untidy answers', ({ start }) => {
 
   it('have each change repeated back', async () => {
     const seller = await asked('askingPrice');
-    assert.equal(await seller.say('sorry, 185000'), "Noted: 185,000 km.\nWhat's your asking price?");
+    assert.equal(
+      await seller.say('sorry, 185000'),
+      "Noted: 185,000 km.\nWhat's your asking price?",
+    );
   });
 
   it('are asked for again after filler', async () => {
@@ -61,34 +68,70 @@ describeOnBothDatabases('untidy answers', ({ start }) => {
 
   it('begin a second car when the seller says that they have one', async () => {
     const seller = sellerOf(market);
-    const reply = await seller.say('MID111 VIC', '2019 Camry', '85000', '18k', 'I also have a ute to sell, rego UTE222');
+    const reply = await seller.say(
+      'MID111 VIC',
+      '2019 Camry',
+      '85000',
+      '18k',
+      'I also have a ute to sell, rego UTE222',
+    );
     assert.match(reply, /separate car[^]*UTE222/);
-    assert.deepEqual(summaryOf(await seller.thread(), 'odometerKm', 'askingPrice'), [['MID111', 85_000, 18_000], ['UTE222', undefined, undefined]]);
-    const back = await seller.answerUntil('confirm', { vehicle: '2015 Toyota Hilux ute', odometerKm: '140000' }).then(() => seller.say('yes'));
+    assert.deepEqual(summaryOf(await seller.thread(), 'odometerKm', 'askingPrice'), [
+      ['MID111', 85_000, 18_000],
+      ['UTE222', undefined, undefined],
+    ]);
+    const back = await seller
+      .answerUntil('confirm', { vehicle: '2015 Toyota Hilux ute', odometerKm: '140000' })
+      .then(() => seller.say('yes'));
     assert.match(back, /About your 2019 Toyota Camry \(MID111\): Is there money owing/);
   });
 
   it('change nothing for a different plate until the seller says which car it is', async () => {
     for (const [answer, expected] of Object.entries({
       correction: [['XYZ789', 60_000]],
-      'second car': [['ABC123', 85_000], ['XYZ789', 60_000]],
+      'second car': [
+        ['ABC123', 85_000],
+        ['XYZ789', 60_000],
+      ],
     })) {
       const seller = await asked('askingPrice');
       await seller.show(3, 'rego XYZ789, 60000km');
       const waiting = await seller.thread();
-      assert.deepEqual([waiting.question, summaryOf(waiting, 'odometerKm'), waiting.pictures], ['whichCar', [['ABC123', 85_000]], []]);
+      assert.deepEqual(
+        [waiting.question, summaryOf(waiting, 'odometerKm'), waiting.pictures],
+        ['whichCar', [['ABC123', 85_000]], []],
+      );
       await seller.say(answer);
       const thread = await seller.thread();
-      assert.deepEqual([summaryOf(thread, 'odometerKm'), thread.cars.at(-1).pictures.length], [expected, 3]);
+      assert.deepEqual(
+        [summaryOf(thread, 'odometerKm'), thread.cars.at(-1).pictures.length],
+        [expected, 3],
+      );
     }
+  });
+
+  it('ask the same of a different model, and follow "the first one"', async () => {
+    const seller = await asked('askingPrice');
+    assert.match(await seller.say('2012 Toyota Hilux'), /Camry\. Is the Toyota HiLux a correction/);
+    await seller.say('second car', 'HIL123', 'the first one has done 80000km');
+    assert.deepEqual(summaryOf(await seller.thread(), 'model', 'odometerKm'), [
+      ['ABC123', 'Camry', 80_000],
+      ['HIL123', 'HiLux', undefined],
+    ]);
   });
 
   it("keep a second car's photos off the one that is live", async () => {
     const { listing, seller } = await menuSent(market, { registration: 'ONE111' });
     await seller.show(3, 'Rego TWO222 VIC, 60000km');
     const thread = await seller.thread();
-    assert.deepEqual(summaryOf(thread, 'odometerKm'), [['ONE111', 85_000], ['TWO222', 60_000]]);
-    assert.deepEqual(thread.cars.map(({ pictures }) => pictures.length), [0, 3]);
+    assert.deepEqual(summaryOf(thread, 'odometerKm'), [
+      ['ONE111', 85_000],
+      ['TWO222', 60_000],
+    ]);
+    assert.deepEqual(
+      thread.cars.map(({ pictures }) => pictures.length),
+      [0, 3],
+    );
     assert.equal((await market.staff.post(staffPath(listing, 'pictures'))).photos.length, 3);
   });
 
@@ -115,7 +158,10 @@ describeOnBothDatabases('untidy answers', ({ start }) => {
     await seller.act('enquiries');
     await seller.say('XYZ789');
     const thread = await seller.thread();
-    assert.deepEqual(summaryOf(thread, 'odometerKm'), [['ABC123', 85_000], ['XYZ789', undefined]]);
+    assert.deepEqual(summaryOf(thread, 'odometerKm'), [
+      ['ABC123', 85_000],
+      ['XYZ789', undefined],
+    ]);
     const draft = await seller.act('draft', { carId: thread.cars[0].id });
     assert.deepEqual([draft.registration, draft.photos.length], ['ABC123', 3]);
     assert.equal((await seller.thread()).question, 'state');
@@ -126,7 +172,10 @@ describeOnBothDatabases('untidy answers', ({ start }) => {
     const draft = await seller.act('draft');
     await seller.say('sorry it has done 95000km');
     const { tasks, facts } = await seller.thread();
-    assert.deepEqual([facts.odometerKm, tasks.map(({ change }) => change)], [85_000, [{ field: 'odometerKm', from: 85_000, to: 95_000 }]]);
+    assert.deepEqual(
+      [facts.odometerKm, tasks.map(({ change }) => change)],
+      [85_000, [{ field: 'odometerKm', from: 85_000, to: 95_000 }]],
+    );
     await market.staff.patch(staffPath(draft), { odometerKm: 95_000 });
     assert.deepEqual(kindsOf(await seller.thread()), []);
   });
