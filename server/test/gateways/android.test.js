@@ -94,7 +94,7 @@ describeOnBothDatabases('the Android gateway', ({ start }) => {
     assert.deepEqual((await statusesOf(SELLER)).slice(0, 2), ['failed', 'failed']);
 
     phone.fault = null;
-    await text(SELLER, 'anyone there').then(wait);
+    await text(SELLER, 'anyone there').then(() => wait(MINUTE));
     assert.match(phone.bodiesTo(SELLER).join(), /STOP.*which state/is);
   });
 

@@ -13,7 +13,7 @@ import { takePace } from '../sms/pace.js';
 import { findPlaceInLine } from '../sms/sentReports.js';
 import { buildMenu } from './menus.js';
 import { applyOutcome, recordOutcome } from './outcomes.js';
-import { mayText } from './queueTexts.js';
+import { mayText, withLostNotice } from './queueTexts.js';
 import { changeThread, previewOf } from './threads.js';
 
 const SENDS_AT_ONCE = 8;
@@ -59,7 +59,10 @@ async function claim(tx, { id, phone, kind, listingId }) {
       return void (await SmsMessage.update(tx.db, id, { dueAt: heldUntil, placeInLine }));
 
     const content =
-      mayText(thread, kind) && (listing ? await rebuildMenu(tx, thread, listing, message) : {});
+      mayText(thread, kind) &&
+      (listing
+        ? await rebuildMenu(tx, thread, listing, message)
+        : withLostNotice(tx, thread, message));
     if (!content) return void (await SmsMessage.update(tx.db, id, { status: 'cancelled' }));
     const share = message.urgency > URGENCY.answer ? 1 - KEPT_FOR_ANSWERS : 1;
     if (!(await takePace(tx, content.body ?? message.body, share))) throw new NoRoom();

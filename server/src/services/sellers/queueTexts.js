@@ -41,6 +41,14 @@ export function noteLostText(tx, thread, { body }) {
   if (body.startsWith(REPLIES.notice(operatorOf(tx)))) thread.hasNotice = 0;
 }
 
+/** What to change in a text as it goes, if the one that carried the notice was lost after it was queued. */
+export function withLostNotice(tx, thread, { kind, body }) {
+  if (thread.hasNotice || !['question', 'reply', 'news'].includes(kind)) return {};
+  thread.hasNotice = 1;
+  const notice = REPLIES.notice(operatorOf(tx));
+  return body.startsWith(notice) ? {} : { body: `${notice}\n${body}` };
+}
+
 /** Cancels the thread's unsent texts that have the given column values. */
 export async function cancelTexts(tx, thread, values) {
   const cancelled = await SmsMessage.cancelQueued(tx.db, thread.phone, values);
