@@ -149,11 +149,15 @@ describeInBrowser('administration', ({ start, open }) => {
     await page.getByLabel('Seller’s phone').fill('0491 570 156');
     await assertAccessible(page);
     await press(page, 'Erase seller');
-    await press(page, 'Erase');
-    await page.getByRole('alert').waitFor();
+    await shown(page, 'Sam Sample cannot be erased yet').waitFor();
+    await shown(page, 'The 2019 Toyota Camry is open').waitFor();
+    await press(page, 'Done');
     await server.staff.post(`/staff/listings/${listing.id}/withdraw`);
+    await press(page, 'Erase seller');
+    await shown(page, 'Erase Sam Sample?').waitFor();
+    await assertAccessible(page);
     await press(page, 'Erase');
-    await shown(page, /the seller of 1 listing/).waitFor();
+    await shown(page, 'The seller was erased').waitFor();
     assert.equal((await server.staff.get(`/staff/listings/${listing.id}`)).seller, null);
   });
 });

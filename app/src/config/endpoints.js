@@ -86,6 +86,6 @@ export const ENDPOINTS = {
   report: '/staff/report',
   allDealsCsv: '/staff/deals.csv',
   previewErasure: '/staff/sellers/erasure-preview',
-  findErased: '/staff/sellers/erased',
+  findErased: '/me/erased',
   eraseSeller: '/staff/sellers/erase',
 };

@@ -2,6 +2,7 @@
 import { can } from '@dealer-car-buying/rules/roles';
 import Building from 'lucide-react-native/icons/building';
 import Car from 'lucide-react-native/icons/car';
+import ChartColumn from 'lucide-react-native/icons/chart-column';
 import Handshake from 'lucide-react-native/icons/handshake';
 import Inbox from 'lucide-react-native/icons/inbox';
 import Tag from 'lucide-react-native/icons/tag';
@@ -15,6 +16,7 @@ import AuditTrailScreen from '../screens/admin/AuditTrailScreen';
 import DealershipScreen from '../screens/admin/DealershipScreen';
 import DealershipsScreen from '../screens/admin/DealershipsScreen';
 import ImportDealershipsScreen from '../screens/admin/ImportDealershipsScreen';
+import ReportScreen from '../screens/admin/ReportScreen';
 import StaffAccountsScreen from '../screens/admin/StaffAccountsScreen';
 import ActivateScreen from '../screens/auth/ActivateScreen';
 import FirstAdminScreen from '../screens/auth/FirstAdminScreen';
@@ -84,6 +86,14 @@ const TABS = [
     needs: 'runIntake',
     icon: Building,
     component: DealershipsScreen,
+  },
+  {
+    name: 'Report',
+    title: 'Report',
+    path: 'staff/report',
+    needs: 'administer',
+    icon: ChartColumn,
+    component: ReportScreen,
   },
   {
     name: 'StaffAccounts',

@@ -5,6 +5,7 @@ import { connectClient } from '../api/client';
 import { baseApi } from './baseApi';
 import { createClientListener } from './clientListener';
 import { connectionSlice } from './connectionSlice';
+import './forgetErased';
 import { listenerMiddleware } from './listeners';
 import { listingEditsSlice } from './listingEditsSlice';
 import './listings/followServer';
@@ -19,7 +20,9 @@ import { unsentRepliesSlice } from './unsentRepliesSlice';
 import './unsentWork';
 
 const createReducers = () => ({
-  session: keptOnDevice('session', sessionSlice.reducer, { whitelist: ['me', 'badge'] }),
+  session: keptOnDevice('session', sessionSlice.reducer, {
+    whitelist: ['me', 'badge', 'erasuresChecked'],
+  }),
   connection: keptOnDevice('connection', connectionSlice.reducer, { whitelist: ['clockOffsetMs'] }),
   outcomes: keptOnDevice('outcomes', wipedAtSignOut(outcomesSlice.reducer)),
   unsentReplies: wipedAtSignOut(unsentRepliesSlice.reducer),

@@ -44,9 +44,8 @@ export const {
   useResendInvitationsMutation,
   useEditDealershipMutation,
   useSetDealershipStatusMutation,
-  useEraseSellerMutation,
 } = baseApi
-  .enhanceEndpoints({ addTagTypes: ['Account', 'Dealership', 'StaffListing', 'Thread'] })
+  .enhanceEndpoints({ addTagTypes: ['Account', 'Dealership', 'StaffListing'] })
   .injectEndpoints({
     endpoints: (build) => ({
       dealerships: pagedQuery(build, ENDPOINTS.dealerships, { providesTags: ['Dealership'] }),
@@ -75,10 +74,6 @@ export const {
         ENDPOINTS.dealershipStatus,
         'the change of status',
       ),
-      eraseSeller: build.mutation({
-        query: (data) => ({ method: 'POST', url: ENDPOINTS.eraseSeller, data }),
-        invalidatesTags: ['StaffListing', 'Thread'],
-      }),
     }),
   });
 

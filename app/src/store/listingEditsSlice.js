@@ -2,7 +2,7 @@
 import { createSlice } from '@reduxjs/toolkit';
 import { unsentWorkRestored } from './events';
 
-const UNSAVED_LISTING = 'new';
+export const UNSAVED_LISTING = 'new';
 const NO_EDITS = {};
 
 const isEmpty = (edits) => Object.keys(edits).length === 0;

@@ -7,6 +7,7 @@ const initialState = {
   token: null,
   me: null,
   badge: 0,
+  erasuresChecked: 0,
   endedBecause: null,
   tokenUnreadable: false,
 };
@@ -36,6 +37,9 @@ export const sessionSlice = createSlice({
     meReceived(state, { payload: me }) {
       takeMe(state, me);
     },
+    erasuresChecked(state, { payload: erasureCount }) {
+      state.erasuresChecked = erasureCount;
+    },
     badgeChanged(state, { payload: badge }) {
       state.badge = badge;
     },
@@ -56,17 +60,25 @@ export const sessionSlice = createSlice({
     selectToken: (session) => session.token,
     selectMe: (session) => session.me,
     selectBadge: (session) => session.badge,
+    selectErasuresChecked: (session) => session.erasuresChecked,
     selectEndedBecause: (session) => session.endedBecause,
   },
 });
 
-export const { tokenRestored, tokenReadFailed, sessionStarted, meReceived, badgeChanged } =
-  sessionSlice.actions;
+export const {
+  tokenRestored,
+  tokenReadFailed,
+  sessionStarted,
+  meReceived,
+  erasuresChecked,
+  badgeChanged,
+} = sessionSlice.actions;
 export const {
   selectRestored,
   selectTokenUnreadable,
   selectToken,
   selectMe,
   selectBadge,
+  selectErasuresChecked,
   selectEndedBecause,
 } = sessionSlice.selectors;

@@ -79,6 +79,15 @@ export async function listCandidates(db, { state, bodyType }) {
   return rows.map(fromRow);
 }
 
+export async function listActiveProfiles(db) {
+  const rows = await db
+    .selectFrom('dealerships')
+    .select(['states', 'bodyTypes', 'makes'])
+    .where('status', '=', 'active')
+    .execute();
+  return rows.map(fromRow);
+}
+
 const NEVER_SIGNED_IN = sql`(d.status <> 'closed' and ${NOBODY_HAS_JOINED})`;
 
 export async function listPage(db, { q, status, neverSignedIn, cursor }) {

@@ -2,6 +2,7 @@
 import { sql } from 'kysely';
 import { v7 as newId } from 'uuid';
 import * as Counter from './Counter.js';
+import { isUnfinished } from './Deal.js';
 
 // The same words as in the index `phoneEdits`, so that the index is used.
 const IS_PHONE_EDIT = sql`kind = 'seller_edited' and details like '%"field":"phone"%'`;
@@ -20,6 +21,38 @@ export async function listListingIds(db, phone) {
     )
     .execute();
   return rows.map(({ listingId }) => listingId).sort();
+}
+
+/** These listings, each with its seller and with who, if anyone, awaits its handover. */
+export const listListings = async (db, ids) =>
+  ids.length
+    ? db
+        .selectFrom('listings as l')
+        .leftJoin('sellerContacts as seller', 'seller.listingId', 'l.id')
+        .leftJoin('deals as deal', (join) =>
+          join.onRef('deal.listingId', '=', 'l.id').on(isUnfinished),
+        )
+        .leftJoin('dealerships as d', 'd.id', 'deal.dealershipId')
+        .select(['l.id', 'l.status', 'l.year', 'l.make', 'l.model', 'l.registration'])
+        .select(['seller.name as sellerName', 'seller.phone as sellerPhone', 'd.name as awaitedBy'])
+        .where('l.id', 'in', ids)
+        .orderBy('l.id')
+        .execute()
+    : [];
+
+/** A thread's name and counts, and the facts of its cars that have no listing. */
+export async function describeThread(db, phone) {
+  const rowsOf = (table, column) => db.selectFrom(table).select(column).where('phone', '=', phone);
+  const thread = await rowsOf('threads', ['name', 'messageCount']).executeTakeFirst();
+  const cars = await rowsOf('cars', 'facts').where('listingId', 'is', null).orderBy('id').execute();
+  return {
+    name: thread?.name,
+    messageCount: thread?.messageCount ?? 0,
+    pictureCount: (await pictureIdsOf(db, phone).execute()).length,
+    cars: cars
+      .map(({ facts }) => JSON.parse(facts))
+      .filter(({ registration, make }) => registration ?? make),
+  };
 }
 
 /** The ids of the listings whose history says that they once had this phone. */
@@ -50,6 +83,16 @@ export async function removePictures(db, phone) {
 
 /** Resolves to how many texts went. An opt-out stays, on an otherwise empty thread. */
 export async function removeThread(db, { phone, canText, optedOut, consentAt, lastAt }) {
+  const firstTexts = db
+    .selectFrom('cars')
+    .select(['textedAt', 'listingId'])
+    .where('phone', '=', phone)
+    .where('textedAt', 'is not', null);
+  await db
+    .insertInto('erasedCars')
+    .columns(['textedAt', 'listingId'])
+    .expression(firstTexts)
+    .execute();
   await db.deleteFrom('cars').where('phone', '=', phone).execute();
   await db.deleteFrom('tasks').where('phone', '=', phone).execute();
   await db.deleteFrom('expectedMessages').where('phone', '=', phone).execute();
@@ -66,15 +109,6 @@ export async function removeThread(db, { phone, canText, optedOut, consentAt, la
 
 /** Resolves to the ids of the listings that lost their seller. */
 export async function removeContacts(db, phone) {
-  await db
-    .updateTable('listings')
-    .set({ postcode: null, latitude: null, longitude: null, sellerConditionWords: null })
-    .where(
-      'id',
-      'in',
-      db.selectFrom('sellerContacts').select('listingId').where('phone', '=', phone),
-    )
-    .execute();
   const rows = await db
     .deleteFrom('sellerContacts')
     .where('phone', '=', phone)
@@ -118,15 +152,16 @@ export async function removeDealersWords(db, listingId, erased) {
   }
 }
 
-/** Phones with something to erase, and with no text or listing activity since `time`. */
+/** Phones with something to erase, and with no handover awaited and no text or listing activity since `time`. */
 export function listDormant(db, time, limit) {
   const listings = db
     .selectFrom('sellerContacts as seller')
     .innerJoin('listings as l', 'l.id', 'seller.listingId')
     .select('l.id')
     .whereRef('seller.phone', '=', 't.phone');
+  const awaitsHandover = sql`exists (select 1 from deals deal where deal."listingId" = l.id and ${isUnfinished})`;
   const inUse = listings.where(
-    sql`(l.status in ('verified', 'open') or coalesce(l."endedAt", l."createdAt") >= ${time})`,
+    sql`(l.status in ('verified', 'open') or ${awaitsHandover} or coalesce(l."endedAt", l."createdAt") >= ${time})`,
   );
   return db
     .selectFrom('threads as t')

@@ -40,13 +40,22 @@ export const presentOperator = ({ settings, mailer, demoSignIns }, needsFirstAdm
   demoSignIns: demoSignIns ?? [],
 });
 
-export const presentMe = ({ member, dealership, badge, tokenHash, settings, now }) => ({
+export const presentMe = ({
+  member,
+  dealership,
+  badge,
+  tokenHash,
+  erasureCount,
+  settings,
+  now,
+}) => ({
   ...presentMember(member),
   dealership: dealership && pick(dealership, ['id', 'name', 'licenceNumber', 'status']),
   notificationsEnabled: Boolean(member.notificationsEnabled),
   filter: JSON.parse(member.filter),
   badge,
   signOutKey: tokenHash,
+  erasureCount,
   deletionAskedAt: toIso(member.deletionAskedAt),
   operator: presentContact(settings),
   now: toIso(now),

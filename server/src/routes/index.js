@@ -11,6 +11,7 @@ import { notificationRoutes } from './notificationRoutes.js';
 import { photoRoutes } from './photoRoutes.js';
 import { placeRoutes } from './placeRoutes.js';
 import { privacyRoutes } from './privacyRoutes.js';
+import { reportRoutes } from './reportRoutes.js';
 import { staffListingRoutes } from './staffListingRoutes.js';
 import { systemRoutes } from './systemRoutes.js';
 import { teamRoutes } from './teamRoutes.js';
@@ -32,5 +33,6 @@ export const ROUTES = [
   ...deliveryRoutes,
   ...gatewayRoutes,
   ...privacyRoutes,
+  ...reportRoutes,
   ...systemRoutes,
 ];

@@ -1,42 +1,35 @@
-// Erases what is held on a seller's phone number, when they ask for that.
-import { formatCount } from '@dealer-car-buying/rules/formats';
+// Finds what is held on a seller's phone number, when they ask for it to be erased.
 import { SELLER_FIELDS } from '@dealer-car-buying/rules/listingFields';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { SPACING } from '../../constants/theme';
 import { useForm } from '../../hooks/useForm';
-import { showToast } from '../../services/toast';
 import { checkWith } from '../../utils/fieldErrors';
 import Button from '../controls/Button';
-import ConfirmAction from '../feedback/ConfirmAction';
+import UnknownOutcomes from '../feedback/UnknownOutcomes';
 import TextField from '../forms/TextField';
 import Card from '../layout/Card';
+import ErasureDialog from './ErasureDialog';
 
-const PHONE_FIELD = { ...SELLER_FIELDS.phone, required: true };
+const check = checkWith({ phone: { ...SELLER_FIELDS.phone, required: true } });
 
-export default function EraseSellerCard({ onErase }) {
+export default function EraseSellerCard() {
   const form = useForm({ phone: '' });
   const [phone, setPhone] = useState(null);
+  const ask = () => form.submit((typed) => setPhone(typed.phone.trim()), check);
 
-  const ask = () =>
-    form.submit((typed) => setPhone(typed.phone.trim()), checkWith({ phone: PHONE_FIELD }));
-
-  async function erase() {
-    const { listingCount, messageCount } = await onErase({ phone });
-    form.reset({ phone: '' });
-    showToast(
-      listingCount + messageCount === 0
-        ? `Nothing was held on ${phone}`
-        : `Erased ${formatCount(messageCount, 'text')} and the seller of ${formatCount(listingCount, 'listing')}`,
-    );
+  function close({ isErased } = {}) {
+    if (isErased) form.reset({ phone: '' });
+    setPhone(null);
   }
 
   return (
     <Card
       title="Erase a seller"
-      subtitle="For a seller who asks for their personal details to be deleted."
+      subtitle="For a seller who asks for their personal details to be deleted. You are shown who it is first."
       style={styles.card}
     >
+      {!phone && <UnknownOutcomes subject="erasure" />}
       <TextField
         label="Seller’s phone"
         kind="phone"
@@ -44,15 +37,7 @@ export default function EraseSellerCard({ onErase }) {
         {...form.field('phone')}
       />
       <Button variant="danger" title="Erase seller" onPress={ask} />
-      {phone && (
-        <ConfirmAction
-          title={`Erase ${phone}?`}
-          message="Their name, phone number, texts and the pictures that they sent are deleted for good. Their cars’ quotes and deals stay on record."
-          confirmTitle="Erase"
-          action={erase}
-          onClose={() => setPhone(null)}
-        />
-      )}
+      {phone && <ErasureDialog phone={phone} onClose={close} />}
     </Card>
   );
 }

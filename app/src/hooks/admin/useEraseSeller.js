@@ -1,7 +1,13 @@
-// Gives the call that erases what is held on a seller's phone number.
-import { useEraseSellerMutation } from '../../store/dealershipsApi';
+// What is held on a seller's phone number, and the call that erases it.
+import { useEraseSellerMutation, useHoldingsQuery } from '../../store/oversightApi';
 
-export function useEraseSeller() {
+export function useEraseSeller(phone) {
+  const { data: holdings, error, refetch } = useHoldingsQuery(phone);
   const [erase] = useEraseSellerMutation();
-  return (values) => erase(values).unwrap();
+  return {
+    holdings,
+    error,
+    refetch,
+    erase: () => erase({ phone, version: holdings.version }).unwrap(),
+  };
 }

@@ -8,7 +8,6 @@ import Card from '../../components/layout/Card';
 import Screen from '../../components/layout/Screen';
 import { useDeletionRequests } from '../../hooks/account/useDeletion';
 import { useAdminActions, useStaffAccounts } from '../../hooks/account/useMembers';
-import { useEraseSeller } from '../../hooks/admin/useEraseSeller';
 import { useSession } from '../../hooks/useSession';
 
 const INVITATION = {
@@ -22,7 +21,6 @@ export default function StaffAccountsScreen({ navigation }) {
   const accounts = useStaffAccounts();
   const actions = useAdminActions();
   const deletions = useDeletionRequests();
-  const eraseSeller = useEraseSeller();
 
   return (
     <Screen>
@@ -43,7 +41,7 @@ export default function StaffAccountsScreen({ navigation }) {
           onPress={() => navigation.navigate('AuditTrail')}
         />
       </Card>
-      <EraseSellerCard onErase={eraseSeller} />
+      <EraseSellerCard />
     </Screen>
   );
 }

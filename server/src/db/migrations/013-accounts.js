@@ -1,9 +1,9 @@
 // Sign-ins that end when unused, licences that are compared however they are spaced, what became of
-// an invitation, and a history that keeps the names of its time.
+// an invitation, a history that keeps the names of its time, what an erasure leaves, and the report.
 import { PROFILE_FIELDS } from '@dealer-car-buying/rules/routing';
 import { spellingKey } from '@dealer-car-buying/rules/typed';
 import { sql } from 'kysely';
-import { addColumns, createIndex } from '../schema.js';
+import { addColumns, createIndex, createTable } from '../schema.js';
 
 const FLAG = 'smallint not null default 0';
 
@@ -84,9 +84,38 @@ async function upgradeEvents(db) {
   });
 }
 
+async function createErasureRecords(db) {
+  await addColumns(db, 'listings', { sellerErasedAt: 'bigint' });
+  await createTable(db, 'erasedPhones', { mark: 'text not null', at: 'bigint not null' });
+  await createIndex(db, 'erasedPhonesByMark', 'erasedPhones', ['mark']);
+  await createTable(db, 'erasedCars', { textedAt: 'bigint not null', listingId: 'uuid' });
+  await db.insertInto('counters').values({ name: 'erasures', value: 0 }).execute();
+}
+
+async function indexForReport(db) {
+  const texted = { where: '"textedAt" is not null' };
+  for (const table of ['cars', 'erasedCars']) {
+    await createIndex(db, `${table}ByFirstText`, table, ['textedAt'], texted);
+    await createIndex(db, `${table}FirstTexts`, table, ['listingId', 'textedAt'], texted);
+  }
+  await createIndex(
+    db,
+    'publishedListings',
+    'listings',
+    ['publishedAt', 'state', 'bodyType', 'lastOfferNumber', 'createdAt', 'relistedFromId', 'id'],
+    { where: '"publishedAt" is not null' },
+  );
+  await createIndex(db, 'dealAmounts', 'deals', ['acceptedAt', 'amount']);
+  await createIndex(db, 'completedDeals', 'deals', ['completedAt'], {
+    where: '"completedAt" is not null',
+  });
+}
+
 export async function up(db) {
   await upgradeSessions(db);
   await upgradeDealerships(db);
   await upgradeMembers(db);
   await upgradeEvents(db);
+  await createErasureRecords(db);
+  await indexForReport(db);
 }

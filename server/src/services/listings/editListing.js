@@ -11,7 +11,7 @@ import { searchTextOf } from '@dealer-car-buying/rules/search';
 import * as Deal from '../../models/Deal.js';
 import * as Listing from '../../models/Listing.js';
 import * as SellerContact from '../../models/SellerContact.js';
-import { refuseFields } from '../../utils/errors.js';
+import { Refusal, refuseFields } from '../../utils/errors.js';
 import { MOBILE_MESSAGE, toMobile } from '../../utils/phones.js';
 import { pick } from '../../utils/pick.js';
 import { withStoredFlags } from '../../utils/storedFlags.js';
@@ -136,6 +136,9 @@ export function editListing(context, member, id, typed) {
   const { facts, seller } = readTyped(typed, context.clock.now());
   return context.transact(async (tx) => {
     const listing = await lockListingFor(tx, id, 'editSeller', typed.editVersion);
+    if (listing.sellerErasedAt) {
+      throw new Refusal('wrong_status', 'This listing’s seller was erased, so it cannot be edited');
+    }
     const place = await placeAfter(tx, listing, facts, seller);
     const edited = await editFacts(tx, member, listing, facts);
     await editSeller(tx, member, edited, seller);

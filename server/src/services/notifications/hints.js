@@ -36,6 +36,7 @@ const HINTS = {
   marks: (_, { dealershipId, listingId }) => [[dealershipId, { topic: 'listing', listingId }]],
   account: (_, { memberId }) => [[memberId, { topic: 'account' }]],
   thread: (_, { phone }) => [[STAFF, { topic: 'thread', phone }]],
+  erasure: (_, { dealershipId = STAFF }) => [[dealershipId, { topic: 'erasure' }]],
   members: (_, { dealershipId }) => [STAFF, dealershipId].map((id) => [id, { topic: 'members' }]),
 };
 

@@ -1,17 +1,30 @@
 // Erases a seller's contact, texts and pictures. Their listings, the quotes and an opt-out stay.
 import { DAY } from '@dealer-car-buying/rules/durations';
+import * as Counter from '../../models/Counter.js';
+import * as Erased from '../../models/Erased.js';
 import * as Erasure from '../../models/Erasure.js';
+import * as Listing from '../../models/Listing.js';
+import * as Quote from '../../models/Quote.js';
 import * as SmsMessage from '../../models/SmsMessage.js';
 import * as Storage from '../../models/Storage.js';
 import * as Thread from '../../models/Thread.js';
-import { Refusal } from '../../utils/errors.js';
+import { Refusal, requireSeen } from '../../utils/errors.js';
+import { endListing } from '../listings/endListing.js';
 import { lockListing } from '../listings/lockListing.js';
 import { closeUpPhotos } from '../photos/listingPhotos.js';
 import { removePhotoFiles } from '../photos/photoFiles.js';
 import { recordEvent } from '../recordEvent.js';
+import { viewHoldings } from './sellerHoldings.js';
 
 const ERASED = '(erased)';
-const BLOCKING_STATUSES = ['verified', 'open'];
+// A listing's fields that place the seller, or are free text and so may name them.
+const PERSONAL_FIELDS = [
+  'conditionNotes',
+  'sellerConditionWords',
+  'postcode',
+  'latitude',
+  'longitude',
+];
 const WITH_REASONS = [
   'withdrawn',
   'quote_withdrawn',
@@ -21,32 +34,28 @@ const WITH_REASONS = [
 ];
 const SELLERS_PER_RUN = 20;
 
-async function lockSeller(tx, phone) {
+async function lockSeller(tx, phone, seenVersion) {
   const listingIds = await Erasure.listListingIds(tx.db, phone);
-  for (const id of listingIds) {
-    const { status, registration } = await lockListing(tx, id);
-    if (BLOCKING_STATUSES.includes(status)) {
-      throw new Refusal(
-        'wrong_status',
-        `This seller's listing of ${registration} is ${status}. Withdraw it, or wait for it to end`,
-      );
-    }
-  }
+  for (const id of listingIds) await lockListing(tx, id);
   const thread = await Thread.lock(tx.db, { phone, canText: 0, now: tx.clock.now() });
   const hasChanged = String(await Erasure.listListingIds(tx.db, phone)) !== String(listingIds);
   // An unread text may be a STOP, which has to outlive the erasure.
   if (hasChanged || (await SmsMessage.findNextUnread(tx.db, phone))) {
     throw new Refusal('edit_conflict', "This seller's records are changing. Try again shortly");
   }
+  const { cars, version } = await viewHoldings(tx, phone);
+  const obstacle = cars.find((car) => car.obstacle)?.obstacle;
+  if (obstacle) throw new Refusal('wrong_status', obstacle);
+  requireSeen(seenVersion, version, 'This seller has another text or car. Check before erasing');
   return { listingIds, thread };
 }
 
 const withoutValue = ({ field, from, to }) => ({ field, from: from && ERASED, to: to && ERASED });
 const withoutValues = ({ changes }) => ({ changes: changes.map(withoutValue) });
-const withoutSellersWords = ({ changes, ...details }) => ({
+const withoutPersonalValues = ({ changes, ...details }) => ({
   ...details,
   changes: changes.map((change) =>
-    change.field === 'sellerConditionWords' ? withoutValue(change) : change,
+    PERSONAL_FIELDS.includes(change.field) ? withoutValue(change) : change,
   ),
 });
 const withoutReason = (details) => ({ ...details, reason: details.reason && ERASED });
@@ -59,10 +68,35 @@ async function eraseHistory({ db }, phone, ownIds) {
   for (const id of ownIds) {
     await Erasure.rewriteEvents(db, id, WITH_REASONS, withoutReason);
     await Erasure.rewriteEvents(db, id, ['note_added'], () => ({ note: ERASED }));
-    await Erasure.rewriteEvents(db, id, ['edited'], withoutSellersWords);
+    await Erasure.rewriteEvents(db, id, ['edited'], withoutPersonalValues);
     await Erasure.replaceFallThroughReason(db, id, ERASED);
     await Erasure.removeDealersWords(db, id, ERASED);
   }
+}
+
+/** Leaves a listing with nothing of its seller's, and with nothing more for staff to do. */
+async function retireListing(tx, admin, id) {
+  const listing = await Listing.update(tx.db, id, {
+    ...Object.fromEntries(PERSONAL_FIELDS.map((field) => [field, null])),
+    sellerErasedAt: tx.clock.now(),
+    unsoldAt: null,
+  });
+  if (listing.status !== 'draft') return;
+  await recordEvent(tx, admin, 'withdrawn', { listingId: id, reason: 'The seller was erased' });
+  await endListing(tx, listing, { status: 'withdrawn' });
+}
+
+/** Screens reload, and devices that hold something of the seller's drop it. */
+async function tellDevices(tx, phone, listingIds) {
+  await Counter.advance(tx.db, 'erasures');
+  for (const listingId of listingIds) {
+    tx.signal({ topic: 'listing', listingId, hasEnded: true });
+    for (const { dealershipId } of await Quote.listOfListing(tx.db, listingId)) {
+      tx.signal({ topic: 'erasure', dealershipId });
+    }
+  }
+  tx.signal({ topic: 'thread', phone });
+  tx.signal({ topic: 'erasure' });
 }
 
 async function erase(tx, admin, { listingIds, thread }) {
@@ -72,11 +106,11 @@ async function erase(tx, admin, { listingIds, thread }) {
   const messageCount = await Erasure.removeThread(tx.db, thread);
   const ownIds = await Erasure.removeContacts(tx.db, phone);
   await eraseHistory(tx, phone, ownIds);
-  for (const listingId of listingIds) {
-    await closeUpPhotos(tx, listingId);
-    tx.signal({ topic: 'listing', listingId, hasEnded: true });
-  }
-  tx.signal({ topic: 'thread', phone });
+  for (const id of ownIds) await retireListing(tx, admin, id);
+  for (const id of listingIds) await closeUpPhotos(tx, id);
+  // Nobody is typing a listing for a seller who is erased for being long out of touch.
+  if (admin) await Erased.notePhone(tx.db, phone, tx.clock.now());
+  await tellDevices(tx, phone, listingIds);
   const counts = { listingCount: ownIds.length, messageCount };
   await recordEvent(tx, admin, 'seller_erased', counts);
   return counts;
@@ -93,9 +127,9 @@ export async function finishErasures(context) {
   }
 }
 
-export async function eraseSeller(context, admin, phone) {
+export async function eraseSeller(context, admin, { phone, version }) {
   const counts = await context.transact(async (tx) =>
-    erase(tx, admin, await lockSeller(tx, phone)),
+    erase(tx, admin, await lockSeller(tx, phone, version)),
   );
   await finishErasures(context).catch((error) =>
     context.log.error({ err: error }, 'an erasure was left for the job to finish'),

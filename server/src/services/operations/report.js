@@ -1,0 +1,108 @@
+// The operator's report for a range of days: how far cars got, and cars against dealerships.
+import { DAY } from '@dealer-car-buying/rules/durations';
+import { dayOf, startOfDay } from '@dealer-car-buying/rules/months';
+import { readRange, recentDays, shiftDay } from '@dealer-car-buying/rules/report';
+import { STATE_CODES } from '@dealer-car-buying/rules/states';
+import { BODY_TYPES } from '@dealer-car-buying/rules/vehicles';
+import * as Dealership from '../../models/Dealership.js';
+import * as Report from '../../models/Report.js';
+import { refuseFields } from '../../utils/errors.js';
+import { inSlices } from '../../utils/inSlices.js';
+
+// A long range is read in this many parts, with other requests between them.
+const MAX_PARTS = 200;
+
+function partsOf(from, until) {
+  const length = Math.max(DAY, Math.ceil((until - from) / MAX_PARTS));
+  return Array.from({ length: Math.ceil((until - from) / length) }, (_, index) => ({
+    from: from + index * length,
+    until: Math.min(from + (index + 1) * length, until),
+  }));
+}
+
+function medianOf(numbers) {
+  const sorted = Float64Array.from(numbers).sort();
+  const middle = (sorted.length - 1) / 2;
+  return sorted.length
+    ? Math.round((sorted[Math.floor(middle)] + sorted[Math.ceil(middle)]) / 2)
+    : null;
+}
+
+/** Adds one part of the range to `totals`, and its published cars to `cells` and `waits`. */
+async function addPart(db, times, { totals, cells, waits }) {
+  const accepted = await Report.sumAccepted(db, times);
+  totals.texted += await Report.countTexted(db, times);
+  totals.drafted += await Report.countDrafted(db, times);
+  totals.completed += await Report.countCompleted(db, times);
+  totals.accepted += accepted.count;
+  totals.acceptedValue += accepted.value;
+  for (const { state, bodyType, quoteCount, msToPublish } of await Report.listPublished(
+    db,
+    times,
+  )) {
+    const cell = cells[state][bodyType];
+    cell.cars += 1;
+    cell.quoted += Math.sign(quoteCount);
+    totals.quotes += quoteCount;
+    waits.push(Math.max(0, msToPublish));
+  }
+}
+
+const tableOf = (keys, valueOf) => Object.fromEntries(keys.map((key) => [key, valueOf(key)]));
+const sumOf = (rows, name) => rows.reduce((sum, row) => sum + row[name], 0);
+
+/** Cars against active dealerships. One that buys several kinds counts once in a row that sums them. */
+function compareSupply(cells, profiles) {
+  for (const { states, bodyTypes } of profiles) {
+    for (const state of states)
+      for (const bodyType of bodyTypes) cells[state][bodyType].dealerships += 1;
+  }
+  const byStateAndBodyType = Object.values(cells).flatMap(Object.values);
+  const summedBy = (name, listName, values) =>
+    values.map((value) => {
+      const rows = byStateAndBodyType.filter((row) => row[name] === value);
+      const dealerships = profiles.filter((profile) => profile[listName].includes(value)).length;
+      return {
+        [name]: value,
+        cars: sumOf(rows, 'cars'),
+        quoted: sumOf(rows, 'quoted'),
+        dealerships,
+      };
+    });
+  return {
+    byState: summedBy('state', 'states', STATE_CODES),
+    byBodyType: summedBy('bodyType', 'bodyTypes', BODY_TYPES),
+    byStateAndBodyType,
+  };
+}
+
+/** Both days are included. Left out, they are the 30 that end today. */
+export async function buildReport({ db, clock }, typed) {
+  const lastDay = readRange({ to: typed.to || undefined }).values.to ?? dayOf(clock.now());
+  const { values: days, errors } = readRange({
+    from: typed.from || recentDays(lastDay).from,
+    to: typed.to || lastDay,
+  });
+  refuseFields(errors);
+
+  const emptyCell = (state, bodyType) => ({ state, bodyType, cars: 0, quoted: 0, dealerships: 0 });
+  const cells = tableOf(STATE_CODES, (state) =>
+    tableOf(BODY_TYPES, (bodyType) => emptyCell(state, bodyType)),
+  );
+  const totals = { texted: 0, drafted: 0, accepted: 0, completed: 0, acceptedValue: 0, quotes: 0 };
+  const waits = [];
+  const parts = partsOf(startOfDay(days.from), startOfDay(shiftDay(days.to, 1)));
+  await inSlices(parts, 1, ([times]) => addPart(db, times, { totals, cells, waits }));
+
+  const supply = compareSupply(cells, await Dealership.listActiveProfiles(db));
+  const published = waits.length;
+  return {
+    ...days,
+    ...totals,
+    published,
+    quoted: sumOf(supply.byState, 'quoted'),
+    medianMsToPublish: medianOf(waits),
+    quotesPerCar: published ? Math.round((100 * totals.quotes) / published) / 100 : null,
+    ...supply,
+  };
+}
