@@ -73,7 +73,6 @@ const RUNS_ON_PHONES = {
 
 // One text that makes a pattern backtrack would hold up every other call to the server.
 const LINEAR_PATTERNS = {
-  ignores: ['rules/src/texts/{signature,facts/state}.js'],
   plugins: { regexp },
   rules: {
     'regexp/no-super-linear-backtracking': 'error',

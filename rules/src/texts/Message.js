@@ -32,16 +32,17 @@ export const wordsOf = (text) => Array.from(text.matchAll(TOKEN), plainOf);
 /** A span is `{ from, to }`: the words from one place up to, but without, another. */
 export class Message {
   #open = null;
+  #clauseStarts = [];
   #wordAtOffset = new Map();
 
   constructor(source) {
     this.source = source;
     this.words = [];
-    let clause = 0;
     let offset = 0;
     for (const match of source.matchAll(TOKEN)) {
       const gap = source.slice(this.words.at(-1)?.end ?? 0, match.index);
-      if (this.words.length && CLAUSE_END.test(gap)) clause += 1;
+      if (!this.words.length || CLAUSE_END.test(gap)) this.#clauseStarts.push(this.words.length);
+      const clause = this.#clauseStarts.length - 1;
       const [typed] = match;
       const plain = plainOf(match);
       const end = match.index + typed.length;
@@ -50,6 +51,7 @@ export class Message {
       offset += plain.length + 1;
     }
     this.#wordAtOffset.set(offset, this.words.length);
+    this.#clauseStarts.push(this.words.length);
   }
 
   plainAt(at) {
@@ -151,10 +153,8 @@ export class Message {
   }
 
   clauseAround({ from, to }) {
-    const clause = { from, to };
-    while (!this.startsClause(clause.from)) clause.from -= 1;
-    while (!this.startsClause(clause.to)) clause.to += 1;
-    return clause;
+    const [first, last] = [this.words[from], this.words[to - 1]];
+    return { from: this.#clauseStarts[first.clause], to: this.#clauseStarts[last.clause + 1] };
   }
 
   /** Whether a question mark ends the clause of a span. */

@@ -27,7 +27,7 @@ import { readConcerns, readKeyword, readWithdrawal } from './wishes.js';
 
 /** A longer text (ten SMS parts), or one of more words, goes to staff unread, which bounds the work. */
 export const LONGEST_TEXT = 1600;
-const MOST_WORDS = 300;
+export const MOST_WORDS = 160;
 
 // prettier-ignore
 const NO_SETTING = {

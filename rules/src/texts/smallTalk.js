@@ -91,6 +91,7 @@ const isCount = (word) => /^(?:\d{1,2}|20[0-3]\d)$/.test(word) || word === DATE;
  */
 export function isHarmless(message, piece, { isAsking, question }) {
   const words = message.wordsIn(piece).map(({ plain }) => plain);
+  if (words.every(isGlue)) return true;
   const roles = message.wordsIn(message.clauseAround(piece)).map(({ role }) => role);
   const isReservation =
     question === 'confirm' && /\b(?:but|except|although)\b/i.test(message.source);

@@ -8,24 +8,32 @@ const THE_CAR = '(?:it|her|(?:the|my|this|our)(?: (?:car|ute|van|vehicle|wagon)|
 const EITHER = `(?:${THE_CAR}|${THE_LISTING})`;
 const CANCEL =
   '(?:cancell?|cancle|cansel|withdraw|withdrawl?al|withdrawl|widthdraw|withdrawn|delist|unlist)';
-const END =
-  '(?: (?:any ?more|now|after all|instead|for now|anyway|at this (?:stage|time)|sorry|thanks|please|pls|mate)){0,3}$';
+const TRAILING =
+  '(?:any ?more|now|after all|instead|for now|anyway|at this|sorry|thanks|please|pls|mate)';
+const END = `(?= ${TRAILING}|$)`;
 const SPEAKER = `^(?:${anyOf(`sorry, hi, hey, please, pls, ok, yes, yeah, unfortunately, i, im, ive, ill, id, we, weve, were, well,
   am, are, have, will, would, just, already, actually, now, going to, gonna, decided(?: to)?, rather, (?:want|like|need|wish) to,
   wanna, can you, could you, changed (?:my|our) minds?`)} ){0,5}`;
 const CAR_IS =
   '(?:(?:the |my |our )?(?:cars?|utes?|van|vehicle)|its?|shes|is|has)(?: is| has| was| got| been| now| already| just){0,3}';
 
+const OWN_NEWS = anyOf(`
+  (?:${CANCEL}(?: ${EITHER}| everything| the whole thing)?(?: from sale)?|pull out|pull the pin|call it off)(?= ${TRAILING}| (?:i|im|ive|we|weve|as|sold|changed)(?!\\S)|$),
+  sold ${THE_CAR}(?! for| new), traded ${THE_CAR} in, found (?:a|another) buyer,
+  sold (?:already|privately|elsewhere|yesterday|today), (?<=already |just )sold$,
+  ${CAR_IS} sold(?! as| with| for| new| then),
+  (?:keeping|(?<=to |ll |gonna |rather )keep|(?:hang|hold)(?:ing)? on ?to) ${THE_CAR}${END},
+  (?:not|no longer|dont|do not|wont be|against)(?: want| wish| going)?(?: to| wanna)? (?:sell(?:ing)?|
+  go(?:ing)? ahead|proceed(?:ing)?)(?: ${THE_CAR}| with the sale)?${END}`);
+
 const WITHDRAW = phrase(
   'a wish to withdraw, or news that ends the sale',
-  `${SPEAKER}(?:${CANCEL}(?: ${EITHER}| everything| the whole thing)?(?: from sale)?|pull out|pull the pin|call it off)(?: please| pls)?(?:${END}|(?= (?:i|im|ive|we|weve|as|sold|changed)(?!\\S))),
-  (?:${CANCEL}|withdrawing|remove|delete|pull|end|stop|close|take down) ${THE_LISTING}, withdraw(?:ing)? ${THE_CAR},
-  (?:take|pull) ${EITHER} (?:down|off)${END}, (?<=(?:sold|mind|selling|car|it) )${CANCEL}(?: it)?$,
+  `${SPEAKER}${OWN_NEWS},
+  (?:${CANCEL}|withdrawing|remove|delete|pull|end|stop|close|take down) ${THE_LISTING},
+  withdraw(?:ing)? ${THE_CAR}, (?:take|pull) ${EITHER} (?:down|off)${END},
+  (?<=(?:sold|mind|selling|car|it) )${CANCEL}(?: it)?$,
   (?:take|remove|pull) ${EITHER} (?:off|from) (?:the |your )?(?:market|sale|site|website|list|listings?|books|system|app),
-  ${SPEAKER}(?:sold ${THE_CAR}(?! for| new)|traded ${THE_CAR} in|found (?:a|another) buyer|sold (?:already|privately|elsewhere|yesterday|today)|(?<=already |just )sold$),
-  ${SPEAKER}${CAR_IS} sold(?! as| with| for| new| then), (?<!plates are )(?:not for sale|no longer (?:for sale|available))${END},
-  ${SPEAKER}(?:keeping|(?<=to |ll |gonna |rather )keep|(?:hang|hold)(?:ing)? on ?to) ${THE_CAR}${END},
-  ${SPEAKER}(?:not|no longer|dont|do not|wont be|against)(?: want| wish| going)?(?: to| wanna)? (?:sell(?:ing)?|go(?:ing)? ahead|proceed(?:ing)?)(?: ${THE_CAR}| with the sale)?${END}`,
+  (?<!plates are )(?:not for sale|no longer (?:for sale|available))${END}`,
   ['WITHDRAW', 'cancel the listing', "I've sold it privately", 'we decided to keep the car'],
 );
 

@@ -1,7 +1,7 @@
 // Choosing an offer: withdrawn offers, several cars, and replies that came unasked.
 import assert from 'node:assert/strict';
 import { describe, it } from 'node:test';
-import { readSellerText } from '../../src/texts/readSellerText.js';
+import { readText } from '../../src/texts/readText.js';
 import { COROLLA, MENU } from './labelledTexts.js';
 
 const MAZDA = { registration: '1QZ4KD', year: 2019, make: 'Mazda', model: '3' };
@@ -17,7 +17,7 @@ const offerOn = (listingId, car, offerNumber, amount) => ({
 
 /** What a text does about the offers, in a word or two. */
 function outcomeOf(text, context) {
-  const reading = readSellerText(text, { question: 'offer', offers: MENU, ...context });
+  const reading = readText(text, { question: 'offer', offers: MENU, ...context });
   if (reading.choice) return `${reading.choice.listingId} ${reading.choice.offerNumber}`;
   if (reading.unavailableOffer) return `no offer ${reading.unavailableOffer}`;
   return reading.needsCar ? 'which car' : 'nothing';

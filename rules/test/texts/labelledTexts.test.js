@@ -1,20 +1,39 @@
-// Every text in fixtures/ is invented and model-labelled, with all that it states clearly.
-// An empty label means that nothing may be read. The reader has been tuned on these texts.
+// Every text in fixtures/ is invented and model-labelled, and the reader has been tuned on them.
+// An empty label means that nothing may be read.
 import assert from 'node:assert/strict';
 import { readdirSync } from 'node:fs';
 import { describe, it } from 'node:test';
-import { loadTexts, score } from './labelledTexts.js';
+import { isDeepStrictEqual } from 'node:util';
+import { gistOf, loadTexts, summaryOf } from './labelledTexts.js';
 
-const FIXTURES = new URL('fixtures/', import.meta.url);
+const FOLDERS = { alone: gistOf, midConversation: summaryOf };
 
-for (const file of readdirSync(FIXTURES)) {
-  describe(file, () => {
-    const { readable, wrong, missed } = score(loadTexts(new URL(file, FIXTURES)));
-
-    it('has no wrong reading', () => assert.deepEqual(wrong, []));
-
-    it('has at least 90% of its readable texts read in full', () => {
-      assert.ok(missed.length <= readable * 0.1, JSON.stringify(missed, null, 1));
-    });
+for (const [folder, read] of Object.entries(FOLDERS)) {
+  describe(folder, () => {
+    for (const file of readdirSync(new URL(`fixtures/${folder}`, import.meta.url))) {
+      it(file, () => {
+        const misread = loadTexts(`${folder}/${file}`)
+          .map((labelled) => ({ ...labelled, read: read(labelled) }))
+          .filter((each) => !isDeepStrictEqual(each.read, each.expect));
+        assert.deepEqual(misread, []);
+      });
+    }
   });
 }
+
+it('reads the samples, in which only the answer to each stage is labelled', () => {
+  const STAGES = {
+    opening: ['registration', 'state'],
+    odometer: ['odometerKm'],
+    price: ['askingPrice'],
+    menu: ['offer', 'offerNumber'],
+  };
+  for (const { stage, text, expect } of loadTexts('samples.jsonl')) {
+    const read = gistOf({ question: STAGES[stage][0], text });
+    const answer = Object.entries(read).filter(([name]) =>
+      [...STAGES[stage], 'intent'].includes(name),
+    );
+    const expected = expect.intent === 'cancel' ? { intent: 'withdraw' } : expect;
+    assert.deepEqual(Object.fromEntries(answer), expected, text);
+  }
+});

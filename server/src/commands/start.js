@@ -1,9 +1,16 @@
 // `dealer-car-buying start`: serves until the process is told to stop.
+import { setTimeout as pause } from 'node:timers/promises';
+import { stepsToPrepare } from '@dealer-car-buying/rules/texts/prepare';
 import { startServer } from '../../server.js';
 import { readSettings } from '../config/settings.js';
 import { createFirstAdminLink } from '../services/accounts/firstAdmin.js';
 import { listSetupWarnings } from '../services/sms/warnings.js';
 import { stopOnSignal } from './stopOnSignal.js';
+
+async function prepareReader() {
+  const steps = stepsToPrepare();
+  while (!steps.next().done) await pause(5, null, { ref: false });
+}
 
 export async function run() {
   const { context, stop } = await startServer(readSettings(process.env));
@@ -12,4 +19,5 @@ export async function run() {
   console.log(`Dealer Car Buying is at ${context.publicUrl}/app/`);
   for (const { message } of listSetupWarnings(context)) console.log(message);
   if (link) console.log(`Create the first admin here (works once, for 1 hour):\n${link}`);
+  void prepareReader();
 }

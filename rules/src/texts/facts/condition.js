@@ -64,6 +64,11 @@ const IN_DOUBT = phrase(
   `(?:if|whether|might|may|maybe|possibly|could)${fewWords(4)}$`,
   ['if it was ever'],
 );
+const ONLY_SPOKEN_OF = phrase(
+  'words that raise a subject without saying that it applies',
+  `(?:about|regarding|re|discuss|mean by|counts? as|offer|arrange)(?: the| my| a| any)?$`,
+  ['call me about the'],
+);
 const IN_TURN = phrase(
   'three answers in the order of our question',
   `(?<financeOwing>yes|yep|yeah|no|nope)\\s(?:and )?(?<writtenOff>yes|yep|yeah|no|nope)\\s(?:and )?(?<damage>yes|yep|yeah|no|nope)(?:$|(?<=yes|yep|yeah))`,
@@ -135,6 +140,11 @@ function judge(message, mentions) {
   });
 }
 
+/** "Finance?" asks, and "still owe 5k?" tells. */
+const isWholeQuestion = (message, mention) =>
+  message.isAsked(mention) &&
+  !/\d|\b(?:no|still|has|theres|small)\b/.test(message.plainOf(message.clauseAround(mention)));
+
 function claimDenial(message, mention) {
   const words = message.before(mention).match(DENIES.regexp)?.[0].split(' ').length ?? 0;
   const tail = message.after(mention).match(DENIED_AFTER.regexp)?.[0].split(' ').length ?? 0;
@@ -178,7 +188,10 @@ export function readCondition(message, scene) {
   const isAsked = scene.asked.includes('financeOwing');
   const [inTurn] = isAsked ? message.take(IN_TURN, 'fact') : [];
   const paidOff = message.take(PAID_OFF, 'fact');
-  const mentions = mentionsIn(message, isAsked || scene.about.includes('financeOwing'));
+  const mentions = mentionsIn(message, isAsked || scene.about.includes('financeOwing')).filter(
+    (mention) =>
+      !ONLY_SPOKEN_OF.isIn(message.before(mention)) && !isWholeQuestion(message, mention),
+  );
   judge(message, mentions);
   for (const mention of mentions) {
     const isPast =

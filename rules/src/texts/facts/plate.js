@@ -43,6 +43,8 @@ const DISOWNED_AFTER = phrase('the same, after it', `^(?:was|is my (?:wifes|husb
 ]);
 
 const hasStandardShape = (plate) =>
+  plate.length > 4 &&
+  plate.length < 8 &&
   STANDARD_SHAPES.has(plate.replace(/[a-z]/g, 'A').replace(/\d/g, 'N'));
 
 /** 'standard', 'wordy' (standard, but "due 153" has a word in it), 'mixed' (letters and digits), 'odd' or null. */
@@ -75,7 +77,8 @@ function shapeOf(message, span) {
 /** The best plate that starts at a word, trying each kind of shape in turn. */
 function plateAt(message, at, shapes) {
   const spans = message
-    .spansFrom(at, message.plainAt(at + 1).length === 1 ? LONGEST_PLATE : 3)
+    .spansFrom(at, at < 4 && message.plainAt(at + 1).length === 1 ? LONGEST_PLATE : 3)
+    .filter((span) => shapes.includes('odd') || hasStandardShape(message.plainOf(span, '')))
     .map((span) => ({ ...span, shape: shapeOf(message, span) }));
   return shapes.map((shape) => spans.find((span) => span.shape === shape)).find(Boolean);
 }

@@ -7,8 +7,8 @@ import { GIVEN_NAMES, SURNAMES } from '../words/names.js';
 import { canStartName, capitalise, isUnfamiliar } from './name.js';
 import { statesIn } from './state.js';
 
-const LONGEST_PLACE_WORDS = 6;
-const MOST_WORDS_SEARCHED = 40;
+const LONGEST_PLACE_WORDS = 5;
+const MOST_WORDS_SEARCHED = 30;
 const CAPITALS = wordSet(
   'sydney melbourne melb brisbane brissy brissie perth adelaide hobart darwin canberra',
 );
@@ -78,7 +78,7 @@ function scoreOf(message, candidate, { facts, wantsName }) {
   const before = message.before(candidate, 4);
   const isLedUpTo = LEAD_IN.isIn(before);
   const isLast =
-    !message.continues(end) || /^(?:thanks|cheers|mate|ta|area)$/.test(message.plainAt(end));
+    !message.continues(end) || /^(?:near|thanks|cheers|mate|ta|area)$/.test(message.plainAt(end));
   const isWholeClause = !before && isLast;
   const followsName = message.continues(from) && canStartName(message.plainAt(from - 1));
   const home = places.find(({ state }) => state === facts.state);
@@ -94,7 +94,7 @@ function scoreOf(message, candidate, { facts, wantsName }) {
   if (NAME_LABEL.isIn(before) && to - from === 1 && wantsName && !isPinned) return 0;
 
   let score = 2 * (to - from) + from / 100;
-  if (isLedUpTo) score += /(?:near|of|around)$/.test(before) ? 0 : 5;
+  if (isLedUpTo) score += /(?:near|of|around)$/.test(before) ? -2 : 5;
   if (isPinned) score += 5;
   if (isWholeClause) score += 3;
   if (isLast) score += 1;

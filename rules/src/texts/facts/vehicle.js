@@ -38,7 +38,8 @@ const LONGEST_NAME_WORDS = 4;
 const SHORTEST_MISSPELT = 5;
 const MOST_CARS = 4;
 
-const MOST_WORDS_MENDED = 30;
+const MOST_WORDS_SEARCHED = 100;
+const MOST_WORDS_MENDED = 20;
 
 const NOT_FOR_SALE = phrase(
   'words that make a car some other one',
@@ -77,8 +78,10 @@ function nameAt(message, at, lookUp, keys) {
   // People double the wrong letter: "Corrola", "Comodoor".
   const single = (word) => word.replace(/(.)\1/g, '$1');
   const isNear = (each) =>
-    isOneSlipFrom(typed, each) || (each[0] === typed[0] && single(each) === single(typed));
-  const key = keys.find((each) => each.length > 3 && isNear(each) && lookUp(each));
+    isOneSlipFrom(typed, each) || (each.at(-1) === typed.at(-1) && single(each) === single(typed));
+  const key = keys.find(
+    (each) => each.length > 3 && each[0] === typed[0] && isNear(each) && lookUp(each),
+  );
   return key ? { from: at, to: at + 1, key, value: lookUp(key) } : null;
 }
 
@@ -217,7 +220,8 @@ export function readVehicle(message, scene) {
   const findings = [];
   const has = (name) => findings.some((each) => each.name === name);
   let knownMake = isAsked ? facts.make : undefined;
-  for (let at = 0, count = 0; at < message.words.length && count < MOST_CARS; at += 1) {
+  const end = Math.min(message.words.length, MOST_WORDS_SEARCHED);
+  for (let at = 0, count = 0; at < end && count < MOST_CARS; at += 1) {
     const mendsSlips = at < MOST_WORDS_MENDED && (expects('model') || isYearAt(message, at - 1));
     const car = message.isOpen(at) && carAt(message, at, { isAsked, knownMake, mendsSlips });
     // "Finance with Toyota" says nothing of a car that we know already.

@@ -11,6 +11,19 @@ const isPartOfCode = ({ plain }) => plain.length < 2 || !isEveryday(plain);
 const isLikeVin = (code) => /^[a-z\d]{11,20}$/.test(code) && /\d\D{0,3}\d\D{0,3}\d/.test(code);
 const isVin = (code) => isLikeVin(code) && code.length === VIN_LENGTH && /[a-z]/.test(code);
 
+/** The codes that the words from `from` on can spell together, the longest first. */
+function codesFrom(message, from, mostWords) {
+  const codes = [];
+  let code = '';
+  for (let at = from; at < from + mostWords && code.length < VIN_LENGTH; at += 1) {
+    const goesOn = at === from ? message.isOpen(at) : message.continues(at);
+    if (!goesOn || !isPartOfCode(message.words[at])) break;
+    code += message.plainAt(at);
+    codes.unshift({ span: { from, to: at + 1 }, code });
+  }
+  return codes;
+}
+
 /** A VIN has no I, O or Q, so those are slips for 1 and 0. One of the wrong length is asked for again. */
 export function readVin(message, { expects, asked }) {
   const labelled = message
@@ -20,10 +33,7 @@ export function readVin(message, { expects, asked }) {
   for (let at = 0; at < message.words.length; at += 1) {
     const maySpread = labelled.includes(at) || (expects('vin') && at < 12);
     if (!maySpread && message.plainAt(at).length !== VIN_LENGTH) continue;
-    const codes = message
-      .spansFrom(at, maySpread ? VIN_LENGTH : 1)
-      .filter((span) => message.wordsIn(span).every(isPartOfCode))
-      .map((span) => ({ span, code: message.plainOf(span, '') }));
+    const codes = codesFrom(message, at, maySpread ? VIN_LENGTH : 1);
     const vin = codes.find(({ code }) => isVin(code));
     if (vin) {
       message.claim(vin.span, 'fact');
