@@ -139,6 +139,30 @@ describeInBrowser('running the business', ({ start, open }) => {
     await eventually(() => signedIn.refused('signed_out', 'get', '/me'));
   });
 
+  test("the report counts a range's cars, and saves the month's deals", async () => {
+    const server = await start();
+    const dealer = await server.addDealer();
+    const sold = await server.publish();
+    await server.publish({ state: 'WA' });
+    await server.quote(dealer, sold, 18_000);
+    await server.accept(sold, 1);
+    const page = await open(server, { as: server.staff });
+    const bar = (words) => page.getByRole('listitem').filter({ hasText: words }).waitFor();
+    await press(page, 'Report', 'tab');
+    await bar('Published2');
+    await page.getByRole('row', { name: 'WA 1 0 None' }).waitFor();
+    await assertAccessible(page);
+    assert.match(await download(page, 'Save deals as CSV'), /Sample Motors 1.*18000/);
+
+    await press(page, 'Other days', 'radio');
+    await page.getByLabel('Last day').fill('31/1/2020');
+    await press(page, 'Show');
+    await shown(page, 'The last day comes before the first').waitFor();
+    await page.getByLabel('First day').fill('1 Jan 2020');
+    await press(page, 'Show');
+    await bar('Published0');
+  });
+
   test("removing a dealership's only owner says what it leaves, and is in the audit trail", async () => {
     const server = await start();
     const dealer = await server.addDealer({ ownerName: 'Olive Sample' });

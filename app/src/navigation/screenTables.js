@@ -211,7 +211,7 @@ const DETAILS = [
     component: ImportDealershipsScreen,
   },
   {
-    name: 'AuditTrail',
+    name: 'Audit',
     title: 'Audit trail',
     path: 'staff/audit',
     needs: 'administer',

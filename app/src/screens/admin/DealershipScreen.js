@@ -16,7 +16,7 @@ export default function DealershipScreen({ navigation, route }) {
     <DealershipDetail
       key={id}
       id={id}
-      onOpenHistory={() => navigation.navigate('AuditTrail', { dealershipId: id })}
+      onOpenHistory={() => navigation.navigate('Audit', { dealershipId: id })}
       onOpenListing={(listingId) => navigation.navigate('ListingEditor', { id: listingId })}
     />
   );

@@ -38,7 +38,7 @@ export default function StaffAccountsScreen({ navigation }) {
           icon={ScrollText}
           title="Audit trail"
           detail="Who changed an account or a dealership, or erased a seller"
-          onPress={() => navigation.navigate('AuditTrail')}
+          onPress={() => navigation.navigate('Audit')}
         />
       </Card>
       <EraseSellerCard />
