@@ -22,7 +22,16 @@ const ofListing =
   ({ listingId }) =>
     listingId === id;
 
-/** The car that a new listing is of. A different plate is a different car. */
+const SLIPS_IN_A_PLATE = 2;
+
+/** Whether staff's plate could be the seller's with a slip put right, or either has none. */
+const couldBeSame = (texted, typed) =>
+  !texted ||
+  !typed ||
+  (texted.length === typed.length &&
+    [...texted].filter((mark, at) => mark !== typed[at]).length <= SLIPS_IN_A_PLATE);
+
+/** The car that a new listing is of. A plainly different plate is a different car. */
 function findListedCar(turn) {
   const { listing } = turn;
   const plate = listing.registration;
@@ -31,9 +40,9 @@ function findListedCar(turn) {
   );
   const samePlate = unlisted.findLast(({ facts }) => facts.registration === plate);
   const [only, second] = unlisted.filter(({ stage }) => stage !== 'over');
-  const isUnnamed = only && !second && !(plate && only.facts.registration);
+  const isOnlyOne = only && !second && couldBeSame(only.facts.registration, plate);
   const relisted = listing.relistedFromId && carOfListing(turn, listing.relistedFromId);
-  return samePlate ?? (relisted || (isUnnamed && !listing.relistedFromId ? only : addCar(turn)));
+  return samePlate ?? (relisted || (isOnlyOne && !listing.relistedFromId ? only : addCar(turn)));
 }
 
 /** A listing has this thread's phone for the first time. `carId` says which car it was made from. */

@@ -21,6 +21,7 @@ import {
   takeFacts,
   takePictures,
 } from './facts.js';
+import { QUESTION_FACTS } from './questions.js';
 import { closeTasks, openTask, say } from './turn.js';
 
 const plateOf = (turn, car) => factsOf(turn, car).registration;
@@ -101,6 +102,9 @@ function carForNewPlate(turn, car) {
   return isSlip ? undefined : startCar(turn);
 }
 
+const answersQuestion = ({ thread, reading }) =>
+  QUESTION_FACTS[thread.question]?.some((name) => name in reading.facts);
+
 /** Another model, for a car whose own was settled, may be a second car just as another plate may. */
 function hasOtherModel(turn, car) {
   const { model } = turn.reading.facts;
@@ -109,7 +113,13 @@ function hasOtherModel(turn, car) {
     !car.listingId &&
     car.stage !== 'over' &&
     turn.thread.question !== 'vehicle';
-  return isSettled && model && model !== car.facts.model && !corrects(turn, 'model');
+  return (
+    isSettled &&
+    model &&
+    model !== car.facts.model &&
+    !corrects(turn, 'model') &&
+    !answersQuestion(turn)
+  );
 }
 
 function findCar(turn) {
