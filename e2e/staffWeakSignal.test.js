@@ -19,18 +19,18 @@ async function loseNextReply(page, path) {
 }
 
 describeInBrowser('Staff on a weak signal', ({ start, open }) => {
-  test('a photo whose reply was lost is named beside Publish, and retried into one', async () => {
+  test('a photo whose reply was lost is not called a failure, and is added once', async () => {
     const server = await start();
     const draft = await server.addDraft({ photoCount: 0 });
     const page = await open(server, { as: server.staff, path: editorPath(draft) });
+    await page.route('**/settle', (route) => route.abort());
     await loseNextReply(page, '/photos');
     await chooseFiles(page, [await jpegFile('front.jpg', 60)]);
-    await shown(page, /Still needs.* · 1 photo not added/).waitFor();
+    await shown(page, "We can't tell yet whether the photo was saved").waitFor();
 
-    const retried = page.waitForResponse('**/photos');
-    await press(page, 'Retry front.jpg');
-    await retried;
-    await shown(page, /not added/).waitFor({ state: 'hidden' });
+    await page.unroute('**/settle');
+    await shown(page, /can't tell yet/).waitFor({ state: 'hidden' });
+    await shown(page, '1 added').waitFor();
     assert.equal((await reread(server, draft)).photos.length, 1);
   });
 

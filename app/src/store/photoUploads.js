@@ -5,6 +5,7 @@ import { REQUEST_TIMEOUT_MS } from '../config/server';
 import { askBeforeClosing } from '../services/closingQuestion';
 import { prepareUpload } from '../services/photoPicker';
 import { showToast } from '../services/toast';
+import { FAILURES } from '../utils/failures';
 import { sessionEnded } from './events';
 import { startListening } from './listeners';
 
@@ -38,6 +39,17 @@ export function dropUpload({ key }) {
   setUploads(uploads.filter((each) => each.key !== key));
 }
 
+async function noteFailure(upload, error, signal) {
+  update(upload, { error });
+  if (!error.settled) {
+    showToast(`${upload.name} was not added`, { tone: 'error' });
+  } else if (await error.settled) {
+    dropUpload(upload);
+  } else if (!signal.aborted) {
+    update(upload, { error: FAILURES.unreachable });
+  }
+}
+
 /** Calls `letNextGo` when the attempt ends or stalls, so that one bad photo holds up no others. */
 async function attemptUpload(upload, signal, letNextGo) {
   let stallTimer;
@@ -61,8 +73,7 @@ async function attemptUpload(upload, signal, letNextGo) {
     dropUpload(upload);
   } catch (error) {
     if (signal.aborted) return;
-    update(upload, { error });
-    showToast(`${upload.name} was not added`, { tone: 'error' });
+    noteFailure(upload, error, signal);
   } finally {
     clearTimeout(stallTimer);
     letNextGo();

@@ -98,6 +98,7 @@ export const uploadListingPhoto =
       url: ENDPOINTS.uploadPhoto(id),
       data,
       headers: { 'Content-Type': 'multipart/form-data', 'Idempotency-Key': retryKey },
+      action: { subject: `upload:${retryKey}`, what: 'the photo' },
       signal,
       timeout: UPLOAD_TIMEOUT_MS,
       onUploadProgress: ({ progress = 0 }) => onProgress(progress),

@@ -59,7 +59,8 @@ const sourcesAt = (now) => ({
   handover_late: [
     ofDeals(
       sql`(deal."acceptedAt" + ${sql.lit(HANDOVER_LATE_AFTER)})`,
-      sql`deal."acceptedAt" <= ${now - HANDOVER_LATE_AFTER}`,
+      sql`deal."acceptedAt" <= ${now - HANDOVER_LATE_AFTER}
+        and deal."dealershipId" not in ${INACTIVE_DEALERSHIPS}`,
     ),
   ],
   unfinished_draft: [

@@ -65,6 +65,8 @@ function Question({ listing, question, onDone, onClose }) {
   const live = { ...LISTING_QUESTIONS[question.name](listing, about), listing };
   const { shown, form, changes, confirm, markRead } = useListingQuestion(listing.id, live, onDone);
   const { title, message, quote, choice, request, obstacle } = shown;
+  const [isLeaving, setIsLeaving] = useState(false);
+  const hasTyped = Boolean(form.values.reason || form.values.answer);
 
   if (obstacle) {
     const close = <Button variant="secondary" title="Close" meaning="" onPress={onClose} />;
@@ -72,6 +74,20 @@ function Question({ listing, question, onDone, onClose }) {
       <Dialog visible title={title} onClose={onClose} footer={close}>
         <Banner rounded message={obstacle} detail="Nothing was changed from here." />
       </Dialog>
+    );
+  }
+
+  if (isLeaving) {
+    return (
+      <ConfirmDialog
+        visible
+        danger
+        title="Discard what you entered?"
+        cancelTitle="Keep editing"
+        confirmTitle="Discard"
+        onCancel={() => setIsLeaving(false)}
+        onConfirm={onClose}
+      />
     );
   }
 
@@ -84,7 +100,7 @@ function Question({ listing, question, onDone, onClose }) {
       meaning={JSON.stringify(shown.seen)}
       busy={form.busy}
       onConfirm={changes ? markRead : confirm}
-      onCancel={onClose}
+      onCancel={() => (hasTyped ? setIsLeaving(true) : onClose())}
     >
       {/* First, since on a small phone the dialog's foot scrolls out of sight. */}
       {changes ? (
@@ -93,6 +109,13 @@ function Question({ listing, question, onDone, onClose }) {
         <FailureBanner error={form.failure} onRetry={confirm} />
       )}
       {shown.isAcceptance && <AcceptanceWarnings listing={shown.listing} quote={quote} />}
+      {shown.canPublish && listing.sellerOptedOut && (
+        <Banner
+          rounded
+          message="The seller has opted out of texts"
+          detail="No offers would reach them."
+        />
+      )}
       {choice && (
         <Banner
           rounded

@@ -53,7 +53,7 @@ export async function up(db) {
     db,
     'unfinishedDealsByAge',
     'deals',
-    ['acceptedAt', 'listingId', 'completedAt', 'fellThroughAt'],
+    ['acceptedAt', 'listingId', 'dealershipId', 'completedAt', 'fellThroughAt'],
     { where: UNFINISHED },
   );
 

@@ -20,7 +20,7 @@ function describeReadiness(missing, matches) {
 }
 
 function describeUploads(uploads) {
-  const failedCount = uploads.filter(({ error }) => error).length;
+  const failedCount = uploads.filter(({ error }) => error && !error.settled).length;
   if (failedCount) return `${formatCount(failedCount, 'photo')} not added`;
   return uploads.length > 0 && `Sending ${formatCount(uploads.length, 'photo')}`;
 }

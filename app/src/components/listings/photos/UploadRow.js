@@ -29,7 +29,7 @@ export default function UploadRow({ upload, onRetry, onDismiss }) {
         </Text>
         {error ? (
           <Text role="alert" style={styles.error}>
-            Not added. {error.message}
+            {error.settled ? error.message : `Not added. ${error.message}`}
           </Text>
         ) : (
           <View
