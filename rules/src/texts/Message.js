@@ -17,7 +17,7 @@ const TOKEN = new RegExp(
   `(${PHONE.source}|${ADDRESS.source})|(${DATE_OR_TIME.source})|${WORD.source}`,
   'giu',
 );
-const CLAUSE_END = new RegExp(`[\\n.,;!?|()${UNKNOWN_EMOJI}]| -|- `);
+const CLAUSE_END = new RegExp(`[\\n.,;!?|()${UNKNOWN_EMOJI}]| [-/]|[-/] `);
 
 function plainOf([typed, contact, date]) {
   if (contact || date) return contact ? CONTACT : DATE;

@@ -21,7 +21,7 @@ const NO = phrase(
 const AGREED = phrase(
   'agreement with what we read back',
   `(?<!(?:not|isnt|arent|quite|is|the) )${ALL_IS}(?:correct|corect|confirm(?:ed)?|spot on|perfect|bang on|accurate|exactly$)(?! (?:the|my|it|price|rego|one|is)(?!\\S)),
-  (?:^|(?=all |thats |looks |sounds |everything))${ALL_IS}(?:good|right|fine|great|ok|okay|sweet|true|in order)(?: to (?:me|go))?(?:$|(?= (?:but|except|apart|go|lets|send)(?!\\S))),
+  (?:^|(?=all |thats |looks |sounds |everything))${ALL_IS}(?:good|gud|right|fine|great|ok|okay|sweet|true|in order)(?: to (?:me|go))?(?:$|(?= (?:but|except|apart|go|lets|send)(?!\\S))),
   ^(?:k|kk|okey|righto|cool|beauty|awesome|done|100|too easy|go for it|thats (?:it|the one|me|her)|you got it|no changes?|nothing to change)$,
   go ahead, lock it in, lets (?:do it|go), send it(?: through| off| out)?$, list it$, good to go`,
   ['all correct', 'looks good to me', 'spot on', 'ok'],
@@ -35,7 +35,7 @@ const DISAGREED = phrase(
 const SKIP = phrase(
   'doing without what we asked for',
   `(?:(?:can|could) (?:i|we) (?:just )?|ill |lets )?(?:skip{1,3}|skp|skipp?ing|sikp)(?: it| that| this| the vin| vin| the photos| photos)?(?: one)?(?: for now)?, ^(?:pass|n a|na|next|no|nah|nope)(?: sorry| mate| thanks)?(?![\\s\\S]{2}),
-  (?:dont|do not|havent|didnt|not) (?:have|got)(?: it| that| one| them| any| the| a)?(?: vin| photos?| pics?| papers)?(?: number)?(?: on me| handy| with me| on hand| here)?(?: right now| atm| at the moment)?$,
+  (?:dont|do not|havent|didnt|not) (?:have|got)(?: it| that| one| them| any| the| a)?(?: vin| photos?| pics?| papers)?(?: number)?(?: on me| handy| with me| on hand| here)?(?: right now| atm| at the moment)?(?:$|(?= sorry| mate| but| so)), not (?:with|on) me, not handy,
   (?:cant|cannot|couldnt|can not|unable to) (?:find|see|read|locate|get to|send|do|take)(?: it| that| one| them| any| the)?(?: vin| photos?| pics?| pictures)?(?: number| anywhere)?, no (?:vin|photos|pics|pictures),
   (?:rather|prefer) not(?: to)?(?: say| give (?:it|that)(?: out)?)?`,
   ['SKIP', 'dont have it on me', 'cant find it', 'can I skip that'],
@@ -43,7 +43,7 @@ const SKIP = phrase(
 
 const UNSURE = phrase(
   'not knowing',
-  `(?:(?:i|im|i am) )?(?:(?:have|got|ive) )?(?:no (?:idea|clue)|not (?:really |too |100 |exactly |quite )?(?:sure|certain)|unsure|dunno|idk|(?:dont|do not|wouldnt) (?:really )?know|(?:cant|dont) (?:remember|recall)|havent (?:a clue|decided|thought about it))(?: yet| exactly| really)?,
+  `(?:(?:i|im|i am) )?(?:(?:have|got|ive) )?(?:no (?:idea|clue)|not (?:really |too |100 |exactly |quite )?(?:sure|certain)|unsure|dunno|idk|(?:dont|do not|wouldnt) (?:really )?know|(?:cant|dont) (?:remember|recall)|(?:havent|wouldnt have) (?:a clue|decided|thought about it))(?: yet| exactly| really)?,
   open to offers, best offer, as much as (?:possible|i can(?: get)?), whatever${anyWords(5)}, ^(?:offers|heaps|lots|a lot|market (?:value|price))$`,
   ['no idea', "I don't know yet", 'as much as possible'],
 );
@@ -57,7 +57,7 @@ const LATER = phrase(
   ${I_WILL}(?: have to| need to)?(?: just| go| go and| quickly| double| try and| try to){0,2} (?:check|look|have a (?:look|think|squiz)|find (?:it|out)|grab|get (?:it|them|some|that|those|back to (?:you|u|ya))|send|text|take (?:some|them|a few|photos|pics|a photo)|do (?:it|them|that)|let (?:you|u|ya) know|think(?: about it| it over)?|sleep on it|(?:ask|talk to|speak to|check with) (?:my|the) \\w{1,12}|dig it out),
   (?:sending|taking|getting|checking|grabbing)(?: them| it| some| photos| pics| those)?(?: through)? (?:now|shortly|soon), on (?:its|their|the) way, ^(?:later|tonight|tomorrow|checking)$,
   (?:im|i am|currently|still|^)(?: ?(?:at work|driving|not home|not at home|not (?:with|near) the car|out at the moment|in a meeting))(?: atm| right now| at the moment)?$,
-  not (?:at )?home, when i(?:m| am| get)${fewWords(1)} (?:home|back)`,
+  not (?:at )?home, can i (?:send|do)(?: them| it| those)? (?:in the morning|tomorrow|later|tonight), when i(?:m| am| get)${fewWords(1)} (?:home|back)`,
   ['Erm, one sec', 'will check tonight', 'sending now', 'im at work'],
 );
 
@@ -66,7 +66,7 @@ const ANOTHER_CAR = phrase(
   'word of another car to sell',
   `(?:(?:i|we|ive|weve) )?(?:also (?:have|got|selling|sell|(?:want|need|like|looking|wanting) to sell|wanna sell)|(?:have|got) also)(?= (?:an?|my|our|the|another|this) (?!(?:spare|set|full|tow|roof|new|dent|scratch|small|few|question|loan|service|photo|pic|bull|canopy|rwc|roadworthy|second key|second set|log)\\w{0,9}(?!\\S))|$),
   (?<!(?:bought|buying|getting|buy|get|for|need|in) (?:an? |my |the )?)(?:another|second|2nd|other|different|separate|extra) ${VEHICLE}(?<!other one|different one),
-  (?<!need |needs )(?:two|2|both|three|3|a couple of) (?:cars|vehicles|utes), to sell (?:too|as well|also), (?:also|plus) (?:an?|my|our|the) (?:${VEHICLE}|(?:19|20)\\d\\d)`,
+  (?<!need |needs )(?:two|2|both|three|3|a couple of) (?:cars|vehicles|utes), to sell (?:too|as well|also), (?:i|we|ive|weve) (?:have|got|have got) an?(?=${fewWords(4)} (?:too|as well)$)(?! (?:spare|set|full|tow|roof|new|dent|scratch|small|few|question|loan|service|photo|pic|bull|canopy|rwc|roadworthy|log)), (?:also|plus) (?:an?|my|our|the) (?:${VEHICLE}|(?:19|20)\\d\\d)`,
   ['I also have a ute to sell', 'got another car', 'two cars'],
 );
 const WHICH_CAR = {

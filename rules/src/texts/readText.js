@@ -14,6 +14,7 @@ import {
   readAskedSuburb,
   readOtherSuburb,
   readSuburbAfterName,
+  readUnaskedNameAndSuburb,
   takeLocale,
 } from './facts/suburb.js';
 import { readVehicle } from './facts/vehicle.js';
@@ -85,6 +86,9 @@ function readFacts(message, scene, earlier) {
   findings.push(...condition.findings);
   const answer = readYesOrNo(message, scene);
   if (!has('name')) findings.push(...readBareName(message, scene));
+  if (!has('name') && !has('suburb') && !scene.facts.name && scene.isAsking && findings.length) {
+    findings.push(...readUnaskedNameAndSuburb(message, scene));
+  }
   if (!has('suburb')) findings.push(...readOtherSuburb(message, scene, has('name')));
   const name = findings.find((each) => each.name === 'name');
   if (name && !has('suburb') && scene.asked.includes('suburb') && !scene.facts.suburb) {

@@ -43,8 +43,10 @@ const PLEASANTRY = phrase(
   'a pleasantry, or an opening that asks nothing',
   `how (?:are|r) (?:you|u|ya)(?: going| today| doing)?, hows (?:it going|things|your day), how (?:ya|you) going, hope (?:youre|you are|all is) well, have a (?:good|great|nice|lovely) \\w{1,9},
   (?:can|could) (?:you|u)(?: guys)? help(?: me| us)?(?: out)?(?: with that)?, (?:are|r|would) (?:you|u)(?: guys)?(?: be)? interested(?: in)?, is this (?:the (?:right )?(?:number|place)|where i)(?: for| to)?, can i sell(?= (?:my|a|our) ),
-  (?:i )?(?:saw|seen|heard|found|got) (?:your|ur|the|an?|this|about you|you)(?: guys)?(?: ads?| advert| sign| flyer| number| website| post| billboard)?(?: (?:on|from|in|at|off)${anyWords(2)})(?<=ad|advert|sign|flyer|number|website|post|billboard|you|guys|facebook|fb|radio|online|google|insta|instagram|tv|paper|friend),
-  (?:a |my )?(?:friend|neighbour|brother|sister|son|daughter) (?:told me about|recommended|gave me|said to (?:text|try))(?: you| your number| this number)?,
+  (?:i )?(?:saw|seen|heard|found|got|gave me) (?:(?:your|ur|the|an?|this) (?:ads?|advert|sign|flyer|number|website|post|billboard)|about you(?: guys)?)(?: (?:on|from|in|at|off)(?: an?| my| the)? \\w{2,12})?,
+  (?:can|could|may) (?:i|we|you|u)(?: please| pls)? (?:get|have|give me|request|do)(?: me)? (?:an?|some) (?:quotes?|offers?|price)(?: on| for)?, (?:can|could) (?:you|u) (?:quote|sell)(?: me)?(?: on)?,
+  needs a (?:good )?(?:wash|clean), (?:did|have) (?:they|those|that|it|the (?:photos|pics)) (?:come|go|get|gone) through, not really$, (?:the )?rest (?:is )?(?:no|fine|good),
+  (?:a |my )?(?:friend|mate|neighbour|brother|sister|son|daughter)(?= gave me| told| recommended| said to)(?: told me about| recommended| gave me| said to (?:text|try))(?: you| your number| this number)?,
   (?:hope|does|will) (?:that|this) (?:helps?|do|work), hope thats (?:ok|okay|alright|enough), (?:is|are) (?:that|these|those) (?:enough|all you need), did (?:you|u) get (?:them|those|the (?:photos|pics)),
   let me know(?: if (?:you|u) need (?:anything|any|more)(?: else| more)?| how (?:you|it) go(?:es)?| what (?:you|u) think)?, look(?:ing)? forward to${anyWords(4)}, (?:talk|speak|chat) soon, will do(?! (?:it|them|that|some)), (?:much )?appreciated?(?: it)?, fingers crossed`,
   ['how are you', 'saw your ad on facebook', 'hope that helps', 'Will do'],
@@ -95,7 +97,9 @@ export function isHarmless(message, piece, { isAsking, question }) {
   const roles = message.wordsIn(message.clauseAround(piece)).map(({ role }) => role);
   const isReservation =
     question === 'confirm' && /\b(?:but|except|although)\b/i.test(message.source);
-  const mayRemark = (isAsking && !isReservation) || roles.some((role) => FACT_ROLES.includes(role));
+  const isBesideFact = roles.some((role) => FACT_ROLES.includes(role));
+  const hasFact = message.words.some(({ role }) => FACT_ROLES.includes(role));
+  const mayRemark = (isAsking && (hasFact || !isReservation)) || isBesideFact;
   const isRemark = mayRemark && words.some(isCarTalk);
   // "Will send them tomorrow when it's light" only says more of the same.
   const putsOff = isAsking && roles.includes('later') && words.length < 8;
@@ -103,6 +107,7 @@ export function isHarmless(message, piece, { isAsking, question }) {
   return words.every(
     (word) =>
       isGlue(word) ||
+      (isBesideFact && /^(?:no|nah|nope|nothing)$/.test(word)) ||
       (isRemark && (isCarTalk(word) || isCount(word) || findMake(word))) ||
       (putsOff && (isEveryday(word) || isCount(word))) ||
       (word === CONTACT && isSignature),

@@ -56,7 +56,7 @@ const PAID_OFF = phrase(
 const ALL_CLEAR = phrase(
   'nothing to report',
   `^(?:(?:yeah|yep|oh|um|and) )?(?:no{1,4}|n|nah{1,3}|na|nope|nup|negative|never|nil|none|nothing|nothin|nada|zilch|zip|neither)(?: (?:to|of|on|for|at|and|no|none|nothing|never|all|the|that|those|them|these|three|3|above|any|like|else|counts|report|declare|major|really|i know of|im aware of)){0,6}(?:$|(?= (?:its?|shes|car|just|only|but|apart|except|other)(?!\\S))),
-  (?:all|its|shes|is|everything|everythings|^)(?: ?(?:all |pretty |very |in )?(?:good|clear|fine|sweet|clean|perfect|mint|immaculate|great|excellent|spotless|pristine))(?: as)?(?: condition| cond| nick| order| shape)?, (?:as|like) new, not that i(?:m aware| know)(?: of)?, clean as a whistle, not at all`,
+  (?:all|its|shes|is|everything|everythings|^)(?: ?(?:all |pretty |very |in )?(?:good|clear|fine|sweet|clean|perfect|mint|immaculate|great|excellent|spotless|pristine))(?: as(?: a whistle| gold)?)?(?: condition| cond| nick| order| shape)?, (?:as|like) new, not that i(?:m aware| know)(?: of)?, not at all`,
   ['no to all three', 'nah all good', 'mint condition'],
 );
 const IN_DOUBT = phrase(
@@ -174,7 +174,11 @@ function takeNote(message, reported, scene, isAsked) {
     if (at > 0 && !reported.some(({ from }) => from > span.from + at && from < span.to))
       span.to = span.from + at;
   }
-  for (const span of spans) message.claim(span, 'fact');
+  for (const span of spans) {
+    while (span.to - span.from > 1 && /^(?:im|and|i|its)$/.test(message.plainAt(span.to - 1)))
+      span.to -= 1;
+    message.claim(span, 'fact');
+  }
   const words = spans.map((span) =>
     message.typedOf(span).replace(/^(?:(?:and|but|yes|yeah|yep|nah|no|nope|oh|also) ){1,3}/i, ''),
   );

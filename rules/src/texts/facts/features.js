@@ -1,7 +1,7 @@
 // Reads a car's body type, transmission, fuel and colour.
 import { findBodyType, findFuel, findTransmission } from '../../vehicles.js';
 import { phrase } from '../phrases.js';
-import { isGlue } from '../words/everydayWords.js';
+import { isCarTalk, isGlue } from '../words/everydayWords.js';
 
 const capitalised = (plain) => plain[0].toUpperCase() + plain.slice(1);
 
@@ -9,6 +9,7 @@ function bodyTypeOf(plain) {
   if (/tray|chassis/.test(plain)) return 'Cab Chassis';
   if (/cab(?!rio)|ute|pick|tub/.test(plain)) return 'Ute';
   if (/hatch|lift/.test(plain)) return 'Hatch';
+  if (/4|four/.test(plain)) return 'SUV';
   if (/wag/.test(plain)) return 'Wagon';
   if (/cabrio|soft|vert/.test(plain)) return 'Convertible';
   return findBodyType(plain) ?? (plain.startsWith('s') ? 'Sedan' : 'People Mover');
@@ -20,7 +21,7 @@ const FEATURES = {
     pattern: phrase(
       'a body type',
       `(?:${CAB} )?(?:cab chassis|tray ?(?:back|top)|tray)(?: ute)?, ${CAB}(?: ute)?, ute, utility, pick ?up(?= ute| truck|$)(?<!for pick ?up), sedan, seden, sadan, saloon, hatch(?: ?back)?, lift ?back,
-      (?:station |sports? ?)?wagg?on, suv, van, coupe, convertible, cabrio(?:let)?, soft ?top, roadster, people ?mover, light truck, bus`,
+      (?:station |sports? ?)?wagg?on, suv, van, coupe, convertible, cabrio(?:let)?, soft ?top, roadster, people ?mover, light truck, bus, ^(?:its an? )?(?:4wd|4x4|four wheel drive)$`,
       ['dual cab ute', 'hatchback', 'station wagon'],
     ),
     valueOf: bodyTypeOf,
@@ -36,12 +37,18 @@ const FEATURES = {
   fuel: {
     pattern: phrase(
       'a fuel',
-      `(?:turbo ?)?(?:diesel|deisel|desiel), plug in(?: hybrid)?, phev, (?:petrol )?hybrid, petrol, unleaded, lpg, electric(?! (?:windows?|seats?|brakes?|mirrors?|tailgate|sunroof|blue))`,
+      `(?:turbo ?)?(?:diesel|deisel|desiel), plug in(?: hybrid)?, phev, (?:petrol )?hybrid, petrol, unleaded, lpg, dedicated gas, electric(?! (?:windows?|seats?|brakes?|mirrors?|tailgate|sunroof|blue))`,
       ['turbo diesel', 'plug in hybrid'],
     ),
     valueOf: (plain) =>
       findFuel(plain) ??
-      findFuel(/plug/.test(plain) ? 'phev' : (/hybrid/.exec(plain)?.[0] ?? 'diesel')),
+      findFuel(
+        plain.endsWith('gas')
+          ? 'lpg'
+          : /plug/.test(plain)
+            ? 'phev'
+            : (/hybrid/.exec(plain)?.[0] ?? 'diesel'),
+      ),
   },
   colour: {
     pattern: phrase(
@@ -76,10 +83,11 @@ const ANY_FEATURE = new RegExp(
     .join('|')})$`,
 );
 export const isFeatureWord = (plain) =>
-  ANY_FEATURE.test(plain) || /^(?:dual|single|cab|station|speed)$/.test(plain);
+  ANY_FEATURE.test(plain) ||
+  /^(?:dual|duel|single|crew|twin|king|space|super|cab|station|speed)$/.test(plain);
 
 /** Each counts beside the car's name or in a clause that says no more, but not in "a dent on the hatch". */
-export function readFeatures(message, { asked }) {
+export function readFeatures(message, { asked, facts }) {
   const findings = Object.entries(FEATURES).flatMap(([name, { pattern, valueOf }]) =>
     message
       .find(pattern)
@@ -93,13 +101,19 @@ export function readFeatures(message, { asked }) {
       return false;
     const piece = message.pieceAround(span);
     const isFrame = ({ plain }, index) =>
-      isFeatureAt(piece.from + index) || isGlue(plain) || FRAME.has(plain);
+      isFeatureAt(piece.from + index) ||
+      isGlue(plain) ||
+      FRAME.has(plain) ||
+      (asked.includes('model') && (isCarTalk(plain) || /^\d$/.test(plain)));
     const isBesideName = [span.from - 1, span.to].some(
       (at) => message.words[at]?.role === 'vehicle',
     );
-    return asked.includes('model') || isBesideName || message.wordsIn(piece).every(isFrame);
+    return isBesideName || message.wordsIn(piece).every(isFrame);
   };
-  const meant = findings.filter(describesCar);
+  // A ute is a four-wheel drive too, so that says SUV only when the body is all that we asked for.
+  const isBodyAsked = asked.includes('bodyType') && facts.model && !facts.bodyType;
+  const isLoose = ({ value, span }) => value === 'SUV' && span.plain !== 'suv' && !isBodyAsked;
+  const meant = findings.filter((each) => describesCar(each) && !isLoose(each));
   for (const { span } of meant.length ? findings : []) {
     const denial = /\bnot(?: an?)?$/.exec(message.before(span));
     if (denial)

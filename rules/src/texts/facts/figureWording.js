@@ -1,6 +1,6 @@
 // The wording that makes a figure the odometer reading, the asking price or something else.
 import { AMOUNT, ODOMETER_KM } from '../../limits.js';
-import { anyOf, fewWords, phrase, wordSet } from '../phrases.js';
+import { anyOf, anyWords, fewWords, phrase, wordSet } from '../phrases.js';
 import { isEveryday } from '../words/everydayWords.js';
 
 const ROUGHLY = `(?: ${anyOf(`is, are, was, of, at, on, to, be, it, its, now, currently, only, just,
@@ -59,7 +59,7 @@ const ANY_LEAD_IN =
   wordSet(`a abot about abt aprox actually ah almost and approx approximately are around be bit
   bout currently exactly got guess has have honestly i im is it its ive just least like maybe more my nah
   nearly no now oh ok okay only or over pretty prob probably quite really reckon right roughly round say
-  should so somewhere sure tad than that thats the think today under wait we well yeah yep yes`);
+  should shy so somewhere sure tad than that thats the think today under wait we well yeah yep yes`);
 
 /** Whether nothing before a figure with no label gives it another meaning. A slip in spelling does not. */
 export const leadsUpTo = (name, before) =>
@@ -116,6 +116,11 @@ export const SOMETHING_ELSE_AFTER = phrase(
   for both|(?:cash )?plus a swap|(?:is|would be|be) (?:too|not|an? (?:joke|problem|rip|insult)|giving|my loan|the payout)|
   too|and something|matter|(?:no|nope|nah)(?: wait)?$|my arse|im not|000)`,
   ['miles', 'left on the loan', 'is too low'],
+);
+export const OPEN_LOAN = phrase(
+  'a clause that tells of a loan but not of its size',
+  `(?:still|have|has|got|theres|under|on|yes)(?: (?:an?|some|is|have|got|bit|of)){0,3} (?:owe|owing|loan|finance)${anyWords(4)}$`,
+  ['I still have a loan with ANZ'],
 );
 export const TAKEN_BACK = phrase(
   'a next clause that says the figure was something else',

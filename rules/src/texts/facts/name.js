@@ -55,7 +55,7 @@ export const capitalise = (typed) =>
   );
 
 /** The name that starts at a word, or null. An everyday word (Guy, Hope, Will) must be all of its clause. */
-function nameAt(message, from) {
+export function nameAt(message, from) {
   const first = TITLES.has(message.plainAt(from)) && message.continues(from + 1) ? from + 1 : from;
   const start = message.plainAt(first);
   if (!message.isOpen(first) || !(canStartName(start) || (first > from && SURNAMES.has(start))))
@@ -76,16 +76,23 @@ function nameAt(message, from) {
       !isStateWord(plain) &&
       (isLast
         ? plain.length !== 2 || isCapitalised(message.words[at]) || start !== 'will'
-        : !isEveryday(message.plainAt(at + 1)) || /^de[rn]?$/.test(message.plainAt(at + 1)))
+        : !isEveryday(message.plainAt(at + 1)) || SURNAMES.has(message.plainAt(at + 1)))
     );
   };
-  while (to - from < LONGEST_NAME_WORDS && message.continues(to) && goesOn(to)) to += 1;
+  while (
+    to - from < LONGEST_NAME_WORDS &&
+    message.continues(to) &&
+    !message.words[to].gap.includes('/') &&
+    goesOn(to)
+  )
+    to += 1;
   const endsThere =
-    !message.continues(to) || /^(?:and|from|in|here|at|im|of|speaking)$/.test(message.plainAt(to));
+    !message.continues(to) ||
+    /^(?:and|from|in|here|at|im|of|speaking|suburb|location)$/.test(message.plainAt(to));
   return endsThere || !isEveryday(start) ? { from, to, endsThere } : null;
 }
 
-function found(message, span) {
+export function foundName(message, span) {
   message.claim(span, 'name');
   return [{ name: 'name', value: capitalise(message.typedOf(span)), span }];
 }
@@ -144,7 +151,7 @@ export function readSignature(message, { expects, facts, question, pending }) {
     )
       continue;
     const isNews = !facts.name && pending !== 'staff' && at > 1;
-    const findings = isNews ? found(message, span) : [];
+    const findings = isNews ? foundName(message, span) : [];
     message.claim({ from: at, to: words.length }, 'smallTalk');
     return { findings, signatureAt: at };
   }
@@ -162,7 +169,7 @@ export function readIntroduction(message, { expects, facts, mayCorrect }) {
     isSurname(message.plainAt(surname.to))
   ) {
     message.claim(surname, 'name');
-    const [finding] = found(
+    const [finding] = foundName(
       message,
       message.pieceAround({ from: surname.to, to: surname.to + 1 }, 1),
     );
@@ -178,7 +185,7 @@ export function readIntroduction(message, { expects, facts, mayCorrect }) {
     )
       continue;
     message.claim(label, 'name');
-    return found(message, span);
+    return foundName(message, span);
   }
   const starts = [
     ...message
@@ -201,7 +208,7 @@ export function readIntroduction(message, { expects, facts, mayCorrect }) {
         !saysIts &&
         (isCapitalised(message.words[at]) || message.plainAt(span.to) === 'here'));
     if (!isSure || (saysIts && facts.name && !expects('name'))) continue;
-    if (isOpenToIt) return found(message, span);
+    if (isOpenToIt) return foundName(message, span);
     if (isOneOf([facts.name], plain)) message.claim(span, 'smallTalk');
   }
   return [];
@@ -239,5 +246,5 @@ export function readBareName(message, { asked, about, wrong, facts, question }) 
     : names.find(
         (each) => isRespelt(each) || (isGiven(each) && !isEveryday(message.plainAt(each.from))),
       );
-  return span ? found(message, span) : [];
+  return span ? foundName(message, span) : [];
 }

@@ -38,12 +38,13 @@ function surroundingsOf(message, figure, previous, next) {
   return {
     before: lead.split(/(?:^| )(?:but|so|and(?! after)|now) /).at(-1),
     after: message.plainOf({ from: figure.to, to }),
+    lastClause: from > 0 ? message.plainOf(message.clauseAround({ from: from - 1, to: from })) : '',
     nextClause: message.plainOf(message.pieceAround({ from: clauseEnd, to: clauseEnd + 1 }, 8)),
   };
 }
 
 /** The fact that a figure is by its own label or unit, 'history', 'other', or null if it is bare. */
-function kindOf({ unit, before, after, nextClause }) {
+function kindOf({ unit, before, after, lastClause, nextClause }, { question, mayCorrect }) {
   if (wording.FLOOR.isIn(before)) return 'askingPrice';
   const labelled = NAMES.find((name) => FIGURE_FACTS[name].label.isIn(before));
   const byUnit = NAMES.find((name) => FIGURE_FACTS[name].units.includes(unit));
@@ -65,6 +66,11 @@ function kindOf({ unit, before, after, nextClause }) {
   if ((wording.HISTORY.isIn(before) && !isOwn) || wording.HISTORY_AFTER.isIn(after))
     return 'history';
   if (!after && wording.TAKEN_BACK.isIn(nextClause)) return 'history';
+  // In "I have a loan, about $11,000", and in any account of damage, a sum is not the price.
+  const isOfCondition =
+    (question === 'condition' && !mayCorrect && lastClause + before + after) ||
+    (unit !== 'km' && wording.OPEN_LOAN.isIn(lastClause));
+  if (isOfCondition && !labelled && !labelledAfter) return 'other';
   return (unit === 'grand' && labelled) || (byUnit ?? labelled ?? labelledAfter ?? null);
 }
 
@@ -93,7 +99,7 @@ function handOnUnit(message, figure, next) {
   return isPrice ? { ...figure, unit: null, to: figure.to - 1 } : figure;
 }
 
-function judgedFiguresIn(message) {
+function judgedFiguresIn(message, scene) {
   const figures = figuresIn(message)
     .slice(0, MOST_FIGURES)
     .map((figure, index, all) => handOnUnit(message, figure, all[index + 1]));
@@ -101,7 +107,7 @@ function judgedFiguresIn(message) {
     const [previous, next] = [figures[index - 1], figures[index + 1]];
     const placed = { ...figure, ...surroundingsOf(message, figure, previous, next) };
     const isInRange = isRange(message, previous, figure) || isRange(message, figure, next);
-    return { ...placed, kind: isInRange ? 'range' : kindOf(placed) };
+    return { ...placed, kind: isInRange ? 'range' : kindOf(placed, scene) };
   });
 }
 
@@ -109,7 +115,7 @@ const fits = ({ value }, name) => NAMES.includes(name) && isWithin(value, FIGURE
 
 /** Findings of `odometerKm` and `askingPrice`. */
 export function readOdometerAndPrice(message, scene) {
-  const figures = judgedFiguresIn(message);
+  const figures = judgedFiguresIn(message, scene);
   const stated = figures.filter((figure) => fits(figure, figure.kind)).map(({ kind }) => kind);
   // Nothing is lost by passing over a figure while we have yet to ask for it.
   const willAsk = scene.isAsking && !scene.mayCorrect && NAMES.some((name) => !scene.facts[name]);

@@ -4,7 +4,7 @@ import { spellingKey } from '../../typed.js';
 import { phrase, wordSet } from '../phrases.js';
 import { isEveryday } from '../words/everydayWords.js';
 import { GIVEN_NAMES, SURNAMES } from '../words/names.js';
-import { canStartName, capitalise, isUnfamiliar } from './name.js';
+import { canStartName, capitalise, foundName, isUnfamiliar, nameAt } from './name.js';
 import { statesIn } from './state.js';
 
 const LONGEST_PLACE_WORDS = 5;
@@ -237,6 +237,30 @@ export function readOtherSuburb(message, scene, hasName) {
     const isLeftOver = isAsked && (hasName || !scene.asked.includes('name'));
     const unlisted = isLeftOver ? unlistedAt(message, at, states, scene) : [];
     if (unlisted.length) return unlisted;
+  }
+  return [];
+}
+
+/** "Dave, Fremantle" at the end of a text is a name and a suburb even before we ask. */
+export function readUnaskedNameAndSuburb(message, scene) {
+  const { words } = message;
+  const states = statesIn(message);
+  for (let at = Math.max(1, words.length - 8); at < words.length; at += 1) {
+    const [place] = candidatesAt(message, at, states);
+    const piece = place && message.isOpen(at - 1) && message.pieceAround({ from: at - 1, to: at });
+    if (
+      !piece ||
+      message.continues(place.end) ||
+      (SURNAMES.has(place.typed) && message.continues(at))
+    )
+      continue;
+    const name = { from: piece.from, to: at };
+    const isName =
+      GIVEN_NAMES.has(message.plainAt(name.from)) ||
+      (message.startsClause(at) && /^\p{Lu}/u.test(message.typedOf(name)));
+    if (isName && nameAt(message, name.from)?.to >= at && at - name.from < 4) {
+      return [...foundName(message, name), ...foundListed(message, place, scene)];
+    }
   }
   return [];
 }

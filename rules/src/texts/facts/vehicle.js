@@ -65,8 +65,9 @@ function nameAt(message, at, lookUp, keys) {
   for (const span of message.spansFrom(at, LONGEST_NAME_WORDS)) {
     const key = message.plainOf(span, '');
     const value = lookUp(key);
-    // In "Mazda 3 23 000" the digits are not one name.
-    if (value && !/\d \d{2}/.test(message.plainOf(span))) return { ...span, key, value };
+    // "Mazda 3 23 000" is no 323, and "11 grand is fair" no Grandis.
+    if (value && !/\d \d{2}| (?:is|a|an|on|to|it|in|at)$/.test(message.plainOf(span)))
+      return { ...span, key, value };
   }
   const typed = message.plainAt(at);
   const mayBeSlip =
@@ -222,7 +223,11 @@ export function readVehicle(message, scene) {
   let knownMake = isAsked ? facts.make : undefined;
   const end = Math.min(message.words.length, MOST_WORDS_SEARCHED);
   for (let at = 0, count = 0; at < end && count < MOST_CARS; at += 1) {
-    const mendsSlips = at < MOST_WORDS_MENDED && (expects('model') || isYearAt(message, at - 1));
+    const mendsSlips =
+      at < MOST_WORDS_MENDED &&
+      (isYearAt(message, at - 1) ||
+        (expects('model') &&
+          (message.words.length < 7 || isYearAt(message, at + 1) || isYearAt(message, at + 2))));
     const car = message.isOpen(at) && carAt(message, at, { isAsked, knownMake, mendsSlips });
     // "Finance with Toyota" says nothing of a car that we know already.
     if (!car || (!car.model && facts.make && !expects('model') && !scene.mayCorrect)) continue;

@@ -27,53 +27,54 @@ const CAR_TALK = wordSet(`
   battery bay beast beautiful beautifully because before believe belt best better between big
   bigger bike bloody bluetooth boat body book books boot bottom bought bout box brakes brand
   brisbane bub bucks built bull bullbar bump bus buy buying camera camper camping canberra canopy
-  car caravan care cared careful carplay carport cars carsales cash change changed chasin chasing
-  chassis cheap cheaper check checked chuck chuffed city clean cleaned clicked clicks clock close
-  clutch coast cold collecting color colour come comes comfortable comfy coming commute company
-  con cond condition control correct correction cos cost costs could counting country couple cover
-  coz cruise cruiser current cuz daily darwin dash dashcam deal dealer dealers dealership dec
-  december decent detailed details dinner dirty dog dogs dollars door doors dot double downsize
-  downsizing drawers dream drive driven driver drives driveway driving drop dual due during dust
-  dusty economical electric engine enquire enquiring enquiry especially estimate etc europe ev
-  ever every everything exact excuse extra extras facebook factory fair faithful family fast feb
-  february few figure finally find firm first fit fitted five flexible flog floggin flogging flyer
-  folks follow footy four freeway fresh fridge friend front fuel full fully fun fussy garage
-  garaged gathering gem genuine gets gettin getting gimme girl give glove glovebox gone google
-  gotta gps grabs grand grandkids grew growing guess guessing gumtree guy half handy happy hardly
-  hatch hate head heaps heard heated help heres hey high highway history hit hobart home hope
-  hopefully hopin hoping hot house ideal ideally immaculate inc included includes including info
-  inside interested interior interstate into ish jan january job jul july jun june keen kept key
-  keys kicking kids kilometer kilometers kilometre kilometres kilos kind kit klms km kms ks lady
-  last lately latest least leather less lift light lights line list listed listing little live
-  lives located log logbook logbooks london long looked lookin looking lots love loved lovely low
-  lower lowest luck lunch made mags main mainly maintained major make mar march mark market
-  marketplace mate mates mats max may maybe mechanic mechanically melbourne memory mentioned mid
-  mileage min mind mine minimum minor mint miss missus model moment month months moon more morning
-  most mostly motor move moved moving nav near nearest nearly neat need neg negotiable negotiate
-  negotiation new newer next nick normal nov november obo obviously oct october odd odo odometer
-  odometre offer offered offers offload oil old older online only ono open original other ours
-  outside over overall overseas owned package paid paint papers parked parts people per perth
-  petrol photo photos pic pick pics picture pictures pink place plate plates plenty plus pop
-  possible power precise price priced prise pristine prob probably proud purrs put queensland
-  quick quickly quiet quote quoted quotes rack racks radio rain raining raise rapt rarely rather
-  re read reading reads ready real realistic rear reason reasonable receipts recent recently
-  reckon recommended red redbook reg regarding regards regd region register registered
-  registration rego regular regularly reliable relocating replaced retire retired retirement
-  retiring reverse reversing rid ride rig rims road roadworthy roof room rough roughly round run
-  runner running runs rwc sad safety said sale same sat says school screen seat seater seats
-  second sedan seeing seem seems sel sell sellin selling selln sells send sending sensible sensors
-  sent sep sept september service serviced services servicing set settle seven shape shed shops
-  short shot shots showing shows side sign similar since sit sits sitting six slip small smaller
-  smooth snorkel solid something somewhere sorry sound space spare speedo spent spotless start
-  starting state stereo stick stock stoked strong stuff sunroof suv sydney system take taken tank
-  tech tell ten thereabouts thinking thought three thrilled through throw thru ticked tidy time
-  times timing tint tinted tires tonneau took top tops total touch tow towbar towing town tows
-  trade tradie travel travelled travelling tray treated trip trips truck truly try trying tub two
-  type tyres under undercover uni update upgrade upgraded upgrading upsizing upwards use used
-  using usual ute value valued van vehicle vicinity view vin wagon wana wanna want wanted wantin
-  wanting wants warranty wash washed weather website week weekends weeks went whatever wheel
-  wheels when where which while whip whole wife wifes wiggle willing winch windows wish within
-  wondering work works worth yard year years yesterday yet yr yrs
+  car caravan care cared careful carpark carparks carplay carport cars carsales cash cent change
+  changed chasin chasing chassis cheap cheaper check checked chuck chuffed city clean cleaned
+  clicked clicks clock close clutch coast cold collecting color colour come comes comfortable
+  comfy coming commute company con cond condition control correct correction cos cost costs could
+  counting country couple cover coz cruise cruiser current cuz daily dark darwin dash dashcam deal
+  dealer dealers dealership dec december decent detailed details dinner dirty dog dogs dollars
+  door doors dot double downsize downsizing drawers dream drive driven driver drives driveway
+  driving drop dual due during dust dusty economical electric engine enquire enquiring enquiry
+  especially estimate etc europe ev ever every everything exact excuse extra extras facebook
+  factory fair faithful family fast feb february few figure finally find firm first fit fitted
+  five flexible flog floggin flogging flyer folks follow footy four freeway fresh fridge friend
+  front fuel full fully fun fussy garage garaged gathering gem genuine gets gettin getting gimme
+  girl give glove glovebox gone google gotta gps grabs grand grandkids grew growing guess guessing
+  gumtree guy half handy happy hardly hatch hate head heaps heard heated help heres hey high
+  highway history hit hobart home hope hopefully hopin hoping hot house ideal ideally immaculate
+  inc included includes including info inside interested interior interstate into ish jan january
+  job jul july jun june keen kept key keys kicking kids kilometer kilometers kilometre kilometres
+  kilos kind kit klms km kms ks lady last lately latest least leather less lift light lights line
+  list listed listing little live lives located log logbook logbooks london long looked lookin
+  looking lots love loved lovely low lower lowest luck lunch made mags main mainly maintained
+  major make mar march mark market marketplace mate mates mats max may maybe mechanic mechanically
+  melbourne memory mentioned mid mileage min mind mine minimum minor mint miss missus model moment
+  month months moon more morning most mostly motor move moved moving nav near nearest nearly neat
+  need neg negotiable negotiate negotiation new newer next nick normal nov november obo obviously
+  oct october odd odo odometer odometre offer offered offers offload oil old older online only ono
+  open original other ours outside over overall overseas owned package paid paint papers parked
+  parts people per perth petrol photo photos pic pick pics picture pictures pink place plate
+  plates plenty plus pop possible power precise price priced prise pristine prob probably proud
+  purrs put queensland quick quickly quiet quote quoted quotes rack racks radio rain raining raise
+  rapt rarely rather re read reading reads ready real realistic rear reason reasonable receipts
+  recent recently reckon recommended red redbook reg regarding regards regd region register
+  registered registration rego regular regularly reliable relocating replaced retire retired
+  retirement retiring reverse reversing rid ride rig rims road roadworthy roof room rough roughly
+  round run runner running runs rwc sad safety said sale same sat says school screen seat seater
+  seats second sedan seeing seem seems sel sell sellin selling selln sells send sending sensible
+  sensors sent sep sept september service serviced services servicing set settle seven shape shed
+  shops short shot shots showing shows shy side sign similar since sit sits sitting six slip small
+  smaller smooth snorkel solid something somewhere sorry sound space spare speedo spelled spelling
+  spelt spent spotless start starting state stereo stick stock stoked strong stuff sunroof suv
+  sydney system take taken tank tech tell ten thereabouts thinking thought three thrilled through
+  throw thru ticked tidy time times timing tint tinted tiny tires tonneau took top tops total
+  touch tow towbar towing town tows trade tradie travel travelled travelling tray treated trip
+  trips truck truly try trying tub two type tyres under undercover uni update upgrade upgraded
+  upgrading upsizing upwards use used using usual ute value valued van vehicle vicinity view vin
+  wagon wana wanna want wanted wantin wanting wants warranty wash washed weather website week
+  weekends weeks went whatever wheel wheels when where which while whip whole wife wifes wiggle
+  willing winch windows wish within wondering work works worth yard year years yesterday yet yr
+  yrs
 `);
 
 const OTHERS = wordSet(`
@@ -86,61 +87,62 @@ const OTHERS = wordSet(`
   break breakfast breath bright bring bro broke broken brother bruh btw bud buddy bugger build bus
   business busy butt button buyer by cafe call called calm came cancel canceled cancelled cannot
   cant card carpark carry case cat catch cause cbd centre certain certainly champ chance charge
-  chase chat cheat cheers chief child choice choose church claim clarify class clear clever click
-  client clue coffee cold collect color colour comment complain complete computer concern
-  confidential confirm confuse confused consider contact continue cook correct couldnt count court
-  cousin crap crash crazy crikey cross cry ctp current custom customer cut dad damage damn danger
-  dark darl darling dat data date daughter dead dear death debt deceased decide decline definitely
-  deliver dentist depend deposit describe detail did didnt die diesel different difficult dinner
-  dis disclose discuss divorce doctor dodgy doesnt dog dollar dont double doubt down draw dress
-  drink drop drunk dry dude dumb dunno each early east eastern eat edit eek effort eight either
-  email empty end enjoy enter entire er error estate evening event everyone everywhere ex example
-  except expect expensive expire expired explain eye face fact faded fail fake fall false far fat
-  father fault favour fee feed feel ffs fight file fill final finance finish finishes fire
-  firstname fish fix flat floor fly follow food fool foot force forget forgot form forward freak
-  free fri friday friend fuck fucking fullname funeral funny further future fyi game garden gas
-  gday geez general gift gimme girlfriend glad god gold gonna goodbye gosh gotta grab ground group
-  grow gym hadnt haha hahaha hand handle hang happen hard hasnt havent havnt head health hear
-  heard heart heavy hehe held hell hello hers hes hi hide hire hiya hm hmm hmmm hola hold holiday
-  honest horrible hospital hot hour however hows hubby huge huh human hundred hungry hurry hurt
-  husband idea identify idiot idk ignore imagine important include information injury inner
-  inspect inspection instant instead insurance interest internet invalid irrelevant isnt issue iz
-  jeez jk join joke jump keep kid kidding kill kinda kiss kitchen knew knock kool lady land
-  language lapsed large late later laugh law lawyer lazy lead learn lease leave left legend legit
-  lemme lend lesson letter level licence license lie life link listen living lmao load loan local
-  locate location lock lol loose lose lost loud luck lunch luv mad mail major man manual many
-  marry mate matter meal mean meant meet meeting meh member mention mess message met metro middle
-  might mile million min minor minute miss missing missus mistake mix mm mmm mo mobile mon monday
-  money mood moron mother mouth movie msg mum music must myself na nah name named nan nanna nasty
-  naw nearby necessary need negative neighbour neither never nevermind nickname nine no nobody
-  noise none noon nope nor north northern nosy not note nothing notice nowhere np number nunya nup
-  nuts nvm office oi oke oki okies okk omg omw once oof ooh option order ouch outer owe own owner
-  page pain pair pal paper pardon parent park part partner party pass past pay payment peace
-  pending perhaps person personal personalised personalized pet pfft phone piece piss plain plan
-  play please pls plz pm point police poor pop possibly post postcode prefer prepare present press
-  previous print privacy private privately problem process promise promo proof proper provide
-  public pull purchase push question race radio raise ran random rate reach receive reception
-  record refuse regardless regards regional regret reject relax remember remote remove renew rent
-  repair repeat reply report request require rest result return reveal ride ring rip risk robot
-  rubbish rude rule rural rush safe sake saturday save saw scam scared score search sec secret
-  seem seller sense serious seriously several shall shame share shift shit shop shortly shot
-  shouldnt show shower shut sick sigh sign signal silly simple single sir sister site size skip
-  sleep slow smart smell smoke social sold somebody somehow someone sometime son sooner sort south
-  southern spam speak special spell spelled spelling spelt spend spoke stand standard stay step
-  stick stole stolen stop storage store story straight strange stranger street stress strewth
-  strife stuck study stupid suburb suburbs suck suggest suit summer sunday supply support suppose
-  surname surprise swap switch ta table talk taught tax tba tbc tbh tea teach team tell
-  tentatively term terrible test text thank thanks thankyou thanx theyre thief thousand throw
-  thursday thx tick ticket tight til till tiny tipper tired title toilet told tomorrow tomoz
-  tonight tonite tool totally tough track traffic trailer train transfer transit trouble truck
-  true trust truth ttyl tuesday turn tv twice txt ty typo ugh ugly uh um umm unable uncle
-  undecided understand unfortunately unhappy uni unit unknown unless unreadable unregistered
-  unsure until update upset upstairs urgent urgently useless usually vague valid vanity various
-  via visit voice wait wake walk wall warm warn wasnt waste wat watch water wear weather wedding
-  wednesday weird wen wer werent west western wet whatever whats whatsapp whenever wheres wherever
-  whether who whoa whoever whos whose why whys wide widow wife win window wish withheld without
-  woah woke woman women wonder wont woops word workshop worries worry worse worst wot wouldnt
-  write wrong wrote wtf x xx xxx yah yard yas yea yeh yell yer yikes yo youll yous youse yup zero
+  chase chat cheat cheers chief child choice choose christmas church claim clarify class clear
+  clever click client clue coffee cold collect color colour comment complain complete computer
+  concern confidential confirm confuse confused consider contact continue cook correct couldnt
+  count court cousin crap crash crazy crikey cross cry ctp current custom customer cut dad damage
+  damn danger dark darl darling dat data date daughter dead dear death debt deceased decide
+  decline definitely deliver dentist depend deposit describe detail did didnt die diesel different
+  difficult dinner dis disclose discuss divorce doctor dodgy doesnt dog dollar dont double doubt
+  down draw dress drink drop drunk dry dude dumb dunno each early east easter eastern eat edit eek
+  effort eight either email empty end enjoy enter entire er error estate evening event everyone
+  everywhere ex example except expect expensive expire expired explain eye face fact faded fail
+  fake fall false far fat father fault favour fee feed feel ffs fight file fill final finance
+  finish finishes fire firstname fish fix flat floor fly folder follow food fool foot force forget
+  forgot form forward freak free fri friday friend fuck fucking fullname funeral funny further
+  future fyi game garden gas gday geez general gift gimme girlfriend glad god gold gonna goodbye
+  gosh gotta grab ground group grow gym hadnt haha hahaha hand handle hang happen hard hasnt
+  havent havnt head health hear heard heart heavy hehe held hell hello hers hes hi hide hire hiya
+  hm hmm hmmm hola hold holiday honest horrible hospital hot hour however hows hubby huge huh
+  human hundred hungry hurry hurt husband idea identify idiot idk ignore imagine important include
+  information injury inner inspect inspection instant instead insurance interest internet invalid
+  irrelevant isnt issue iz jeez jk join joke jump keep kid kidding kill kinda kiss kitchen knew
+  knock kool lady land language lapsed large late later laugh law lawyer lazy lead learn lease
+  leave left legend legit lemme lend lesson letter level licence license lie life link listen
+  living lmao load loan local locate location lock lol loose lose lost loud luck lunch luv mad
+  mail major man manual many marry mate matter meal mean meant meet meeting meh member mention
+  mess message met metro middle might mile million min minor minute miss missing missus mistake
+  mix mm mmm mo mobile mon monday money mood moron mother mouth movie msg mum music must myself na
+  nah name named nan nanna nasty naw nearby necessary need negative neighbour neither never
+  nevermind nickname nine no nobody noise none noon nope nor north northern nosy not note nothing
+  notice nowhere np number nunya nup nuts nvm office oi oke oki okies okk omg omw once oof ooh
+  option order ouch outer owe own owner page pain pair pal paper pardon parent park part partner
+  party pass past pay payment peace pending perhaps person personal personalised personalized pet
+  pfft phone piece piss plain plan play please pls plz pm point police poor pop possibly post
+  postcode prefer prepare present press previous print privacy private privately problem process
+  promise promo proof proper provide public pull purchase push question race radio raise ran
+  random rate reach receive reception record refuse regardless regards regional regret reject
+  relax remember remote remove renew rent repair repeat reply report request require rest result
+  return reveal ride ring rip risk robot rubbish rude rule rural rush safe sake saturday save saw
+  scam scared score search sec secret seem seller sense serious seriously several shall shame
+  share shift shit shop shortly shot shouldnt show shower shut sick sigh sign signal silly simple
+  single sir sister site size skip sleep slow smart smell smoke social sold somebody somehow
+  someone sometime son sooner sort south southern spam speak special spell spelled spelling spelt
+  spend spoke stand standard stay step stick stole stolen stop storage store story straight
+  strange stranger street stress strewth strife stuck study stupid suburb suburbs suck suggest
+  suit summer sunday supply support suppose surname surprise swap switch ta table talk taught tax
+  tba tbc tbh tea teach team tell tentatively term terrible test text thank thanks thankyou thanx
+  theyre thief thousand throw thursday thx tick ticket tight til till tiny tipper tired title
+  toilet told tomorrow tomoz tonight tonite tool totally tough track traffic trailer train
+  transfer transit trouble truck true trust truth ttyl tuesday turn tv twice txt ty typo ugh ugly
+  uh um umm unable uncle undecided understand unfortunately unhappy uni unit unknown unless
+  unreadable unregistered unsure until update upset upstairs urgent urgently useless usually vague
+  valid vanity various via visit voice wait wake walk wall warm warn wasnt waste wat watch water
+  wear weather wedding wednesday weird wen wer werent west western wet whatever whats whatsapp
+  whenever wheres wherever whether who whoa whoever whos whose why whys wide widow wife win window
+  wish withheld without woah woke woman women wonder wont woops word workshop worries worry worse
+  worst wot wouldnt write wrong wrote wtf x xmas xx xxx yah yard yas yea yeh yell yer yikes yo
+  youll yous youse yup zero
 `);
 
 // Endings that make an English word, and that names and places rarely have.
