@@ -118,6 +118,15 @@ const ACTIONS = {
     isSaved: ({ passed }) => passed,
     shows: 'Your filter hides no cars',
   },
+  'bringing the cars back': {
+    given: filtered,
+    onList: true,
+    url: '**/pass-rest/*',
+    prepare: (page) => press(page, 'Pass the rest'),
+    button: 'Undo',
+    isSaved: ({ passed }) => !passed,
+    shows: 'Your filter hides 1 car',
+  },
 };
 
 describeInBrowser('A dealer whose network is cut', ({ start, open }) => {

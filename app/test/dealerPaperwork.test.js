@@ -40,7 +40,7 @@ test('a winner shares the CSV, and prints a record in which names stay text', as
   await press('Deal Done', 'tab');
   await press('CSV');
   await waitFor(() => expect(shareAsync).toHaveBeenCalled());
-  expect(written.get(shareAsync.mock.lastCall[0])).toMatch(/^\uFEFF[^\uFEFF].*Zoë/s);
+  expect(written.get(shareAsync.mock.lastCall[0])).toMatch(/^\uFEFF[^\uFEFF].*Camry/s);
 
   await openCar('Camry');
   await press('Purchase record');

@@ -5,7 +5,7 @@ import Pill from '../display/Pill';
 
 const QUOTE_TONES = { open: 'green', lost: 'grey', expired: 'grey', withdrawn: 'amber' };
 
-export function dealStatusOf({ completedAt, fellThroughAt, problem }) {
+function dealStatusOf({ completedAt, fellThroughAt, problem }) {
   if (fellThroughAt) return { label: 'Fell through', tone: 'red' };
   if (problem && !problem.outcome) return { label: 'Problem reported', tone: 'amber' };
   return completedAt ? { label: 'Completed', tone: 'green' } : { label: 'To do', tone: 'blue' };

@@ -1,19 +1,27 @@
 // The member's filter on New: saving it, and passing on every car that it hides.
+import { MINUTE } from '@dealer-car-buying/rules/durations';
 import { formatCount } from '@dealer-car-buying/rules/formats';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useSelector, useStore } from 'react-redux';
 import { showToast } from '../../services/toast';
 import { selectSavedFilter } from '../../store/listings/selectors';
 import { meReceived, selectBadge, selectMe } from '../../store/sessionSlice';
 import { toastRefusal, useCarChanges } from './useCarChanges';
 
+const UNDO_OFFERED_FOR_MS = MINUTE;
+
 export function useSavedFilter() {
   const store = useStore();
   const { send } = useCarChanges();
   const filter = useSelector(selectSavedFilter);
-  // The last { passId, count }, which can be undone for as long as the filter stays as it is.
+  // The { passId, count } that can be undone.
   const [passed, setPassed] = useState(null);
   const [busy, setBusy] = useState(false);
+
+  useEffect(() => {
+    const timer = passed && setTimeout(() => setPassed(null), UNDO_OFFERED_FOR_MS);
+    return () => clearTimeout(timer);
+  }, [passed]);
 
   async function whileBusy(work) {
     setBusy(true);
@@ -32,10 +40,17 @@ export function useSavedFilter() {
       setPassed(null);
     },
     passRest: (publishedBy) =>
-      whileBusy(async () => setPassed(await send('passRest', { publishedBy }))),
+      whileBusy(async () => {
+        const reply = await send('passRest', { publishedBy });
+        if (reply.count > 0) setPassed(reply);
+        else showToast('Nothing to pass on. Starred cars are kept.');
+      }),
     undoPassRest: () =>
       whileBusy(async () => {
-        const { count } = await send('undoPassRest', passed.passId);
+        const { count } = await send('undoPassRest', passed.passId).catch((failure) => {
+          failure.settled?.then((isSaved) => isSaved && setPassed(null));
+          throw failure;
+        });
         setPassed(null);
         showToast(`Brought back ${formatCount(count, 'car')}`);
       }),
