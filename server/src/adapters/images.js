@@ -1,6 +1,7 @@
 // Turns a picture into upright JPEGs with no metadata. A tiny file can ask for gigabytes, so none is
 // opened in the server's process: a few decoder processes take them in turn.
 import pLimit from 'p-limit';
+import { OutageError } from '../utils/outages.js';
 import { startDecoder } from './decoder/startDecoder.js';
 
 const DECODERS = 2;
@@ -9,8 +10,10 @@ const DECODERS = 2;
 export function createImages(limits) {
   const inTurn = pLimit(DECODERS);
   const decoders = new Set();
+  let isClosed = false;
 
   function findDecoder() {
+    if (isClosed) throw new OutageError('The server is stopping');
     const idle = [...decoders].find((decoder) => decoder.isIdle());
     if (idle) return idle;
     const decoder = startDecoder(limits);
@@ -26,7 +29,7 @@ export function createImages(limits) {
     /** Resolves to a JPEG that is small enough to keep in the database until its sizes are made. */
     shrink: run('shrink'),
     async close() {
-      inTurn.clearQueue();
+      isClosed = true;
       await Promise.all([...decoders].map((decoder) => decoder.stop()));
     },
   };

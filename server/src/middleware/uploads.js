@@ -59,7 +59,8 @@ function spooling(read) {
 }
 
 function refusalFor(error) {
-  if (isOutage(error)) return error;
+  // A full disk is our fault, and a sender who hangs up is not.
+  if (isOutage(error) && error.code !== 'ECONNRESET') return error;
   if (error.code === 'LIMIT_FILE_SIZE') {
     return new Refusal('too_large', `A photo can be at most ${MAX_PHOTO_BYTES / MB} MB`);
   }
