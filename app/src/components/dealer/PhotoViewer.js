@@ -1,4 +1,5 @@
 // A listing's photos over the whole screen, where they can be zoomed.
+import { StatusBar } from 'expo-status-bar';
 import X from 'lucide-react-native/icons/x';
 import ZoomIn from 'lucide-react-native/icons/zoom-in';
 import ZoomOut from 'lucide-react-native/icons/zoom-out';
@@ -25,6 +26,7 @@ export default function PhotoViewer({ onClose, onIndex, ...stage }) {
 
   return (
     <Modal statusBarTranslucent aria-label="Photos" onRequestClose={onClose}>
+      <StatusBar style="light" />
       <View style={[styles.backdrop, { paddingTop: top, paddingBottom: bottom }]}>
         <PhotoStage
           {...stage}
