@@ -80,6 +80,27 @@ const LINEAR_PATTERNS = {
   },
 };
 
+// A remembered badge is true only while every write that can change it advances a version.
+const CACHE_BOUNDARY = {
+  files: ['server/src/**'],
+  ignores: ['server/src/services/caches/**', 'server/src/models/{ListingRead,Routing}.js'],
+  rules: {
+    'no-restricted-syntax': [
+      'error',
+      {
+        selector:
+          'CallExpression[callee.property.name=/^(insertInto|updateTable|deleteFrom)$/] > Literal[value=/^(routings|listingReads)/]',
+        message: 'Write this table through its model, which keeps badges true.',
+      },
+      {
+        selector:
+          'MemberExpression[property.name=caches], ObjectPattern > Property[key.name=caches]',
+        message: 'Go through services/caches, which checks each entry against its version.',
+      },
+    ],
+  },
+};
+
 export default defineConfig([
   globalIgnores(['app/dist', 'app/.expo', 'app/android', 'app/ios', 'data']),
   js.configs.recommended,
@@ -103,6 +124,7 @@ export default defineConfig([
   { files: ['app/test/**', 'app/jest*'], languageOptions: { globals: globals.jest } },
   RUNS_ON_PHONES,
   LINEAR_PATTERNS,
+  CACHE_BOUNDARY,
   forbidPackages(['server/src/{services,controllers,presenters,jobs}/**'], ['express', 'kysely']),
   forbidPackages(
     ['app/src/{screens,components}/**'],

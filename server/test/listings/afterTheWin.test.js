@@ -35,6 +35,8 @@ describeOnBothDatabases('seeing a deal through', ({ start }) => {
     await dealer.post(dealerPath(listing, 'notes'), { body: 'Sam is on 0491 570 006' });
     await market.staff.post('/staff/sellers/erase', { phone: listing.seller.phone });
     assert.doesNotMatch(JSON.stringify(await dealer.get(dealerPath(listing))), /Sam/);
+    const search = async (q) => (await dealer.get(`/listings?tab=done&q=${q}`)).items.length;
+    assert.deepEqual([await search('camry'), await search('geelong')], [1, 0]);
   });
 
   it('lets a dealer ask to withdraw the quote that they saw, which binds meanwhile', async () => {

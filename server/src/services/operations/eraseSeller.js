@@ -5,6 +5,7 @@ import * as Erased from '../../models/Erased.js';
 import * as Erasure from '../../models/Erasure.js';
 import * as Listing from '../../models/Listing.js';
 import * as Quote from '../../models/Quote.js';
+import * as ListingWords from '../../models/ListingWords.js';
 import * as SmsMessage from '../../models/SmsMessage.js';
 import * as Storage from '../../models/Storage.js';
 import * as Thread from '../../models/Thread.js';
@@ -107,6 +108,7 @@ async function erase(tx, admin, { listingIds, thread }) {
   const ownIds = await Erasure.removeContacts(tx.db, phone);
   await eraseHistory(tx, phone, ownIds);
   for (const id of ownIds) await retireListing(tx, admin, id);
+  for (const id of ownIds) await ListingWords.save(tx.db, id);
   for (const id of listingIds) await closeUpPhotos(tx, id);
   // Nobody is typing a listing for a seller who is erased for being long out of touch.
   if (admin) await Erased.notePhone(tx.db, phone, tx.clock.now());
