@@ -226,12 +226,12 @@ describeInBrowser('Intake', ({ start, open }) => {
 
     await replyBox(page).fill('Are you there?');
     await press(page, 'Send');
-    const sendAgain = chat(page).getByRole('button', { name: 'Send again' });
-    await sendAgain.nth(1).waitFor();
+    const sendAgain = chat(page).getByText('Are you there?').locator('../..').getByRole('button');
+    await sendAgain.waitFor();
     await inChat(page, 'Not delivered');
     await assertAccessible(page);
     gatewayStatus = 503;
-    await sendAgain.nth(1).click();
+    await sendAgain.click();
     await inChat(page, 'Waiting to send');
     assert.deepEqual(await staffTexts(server, SELLER), ['Are you there?', 'Are you there?']);
 

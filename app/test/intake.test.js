@@ -20,7 +20,7 @@ test('staff open a thread, claim it, send a saved reply and make its draft', asy
 
   expect(await screen.findByText(/No text leaves this server/)).toBeOnTheScreen();
   await press(/0491 570 156/);
-  expect(await screen.findByText('85,000 km')).toBeOnTheScreen();
+  expect(await screen.findByText(/Being asked about · 85,000 km/)).toBeOnTheScreen();
   await press('Claim');
   await screen.findByRole('button', { name: 'Release' });
 
