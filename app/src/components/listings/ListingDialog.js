@@ -147,10 +147,10 @@ function Question({ listing, question, onDone, onClose }) {
  * With `isOnScreen` it opens at once on the listing that the screen behind it shows.
  */
 export default function ListingDialog({ id, question, isOnScreen = false, onDone, onClose }) {
-  const { listing, error, refetch, isFetching } = useStaffListing(id);
+  const { listing, error, refetch, loadedAt } = useStaffListing(id);
   // A copy from an earlier visit may lack the very thing that is being asked about.
-  const [isReady, setIsReady] = useState(isOnScreen);
-  if (!isReady && listing && !isFetching && !error) setIsReady(true);
+  const [openedAt] = useState(Date.now);
+  const isReady = listing && (isOnScreen || loadedAt >= openedAt);
 
   function finish(answered) {
     onClose();
