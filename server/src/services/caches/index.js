@@ -1,5 +1,5 @@
 // All that a process remembers about the market. Each entry is checked against a version from the
-// database before it is used, so none is ever stale, on any process, and any may be lost.
+// database before it is sent, so none is ever stale, on any process, and any may be lost.
 import { LRUCache } from 'lru-cache';
 
 export const createCaches = () => ({
