@@ -11,18 +11,20 @@ import { isUnfinished } from './Deal.js';
 // Far past any real time, so that one number sorts by reason and then by the longest wait.
 const RANK_STEP = 100_000_000_000_000;
 
-const ofListings = (since, where) => ({ from: sql`listings l`, id: sql`l.id`, since, where });
+const ofListings = (since, where) => ({ table: 'listings', alias: 'l', key: 'id', since, where });
 
 const ofDeals = (since, where) => ({
-  from: sql`deals deal`,
-  id: sql`deal."listingId"`,
+  table: 'deals',
+  alias: 'deal',
+  key: 'listingId',
   since,
   where: sql`${isUnfinished} and ${where}`,
 });
 
 const ofRequests = (kind) => ({
-  from: sql`"dealerRequests" r`,
-  id: sql`r."listingId"`,
+  table: 'dealerRequests',
+  alias: 'r',
+  key: 'listingId',
   since: sql`r."createdAt"`,
   where: sql`r."resolvedAt" is null and r.kind = ${sql.lit(kind)}`,
 });
@@ -54,7 +56,10 @@ const sourcesAt = (now) => ({
   no_quotes: [lateInWindow('no_quotes', now, sql`l."quoteCount" = 0`)],
   unsold: [
     ofListings(sql`l."unsoldAt"`, sql`l."unsoldAt" is not null and ${CAN_BE_RELISTED}`),
-    ofListings(sql`l."expiresAt"`, sql`l.status = 'open' and l."expiresAt" <= ${now}`),
+    ofListings(
+      sql`l."expiresAt"`,
+      sql`l.status = 'open' and l."closesAt" <= ${now} and l."expiresAt" <= ${now}`,
+    ),
   ],
   handover_late: [
     ofDeals(
@@ -71,20 +76,28 @@ const sourcesAt = (now) => ({
   ],
 });
 
-const isSetAside = (reason, { id, since }, now) =>
+const isSetAside = (reason, listingId, since, now) =>
   sql`exists (select 1 from "setAside" aside
-    where aside."listingId" = ${id} and aside.reason = ${sql.lit(reason)}
+    where aside."listingId" = ${listingId} and aside.reason = ${sql.lit(reason)}
     and (aside.until is null or (aside.until > ${now} and aside.at >= ${since})))`;
+
+// The limit is never reached. It makes the database fetch these few rows first, by their ids.
+const rowsOf = ({ table, key }, listingIds) =>
+  listingIds
+    ? sql`(select * from ${sql.table(table)}
+        where ${sql.ref(key)} in (${sql.join(listingIds)}) limit 1000000)`
+    : sql.table(table);
 
 /** A row of `listingId` and `position` for every reason that holds, of all listings or of some. */
 function reasonsAt(now, listingIds) {
   const selects = Object.entries(sourcesAt(now)).flatMap(([reason, sources]) =>
     sources.map((source) => {
+      const { alias, key, since, where } = source;
+      const listingId = sql.ref(`${alias}.${key}`);
       const rank = sql.lit(ATTENTION_REASONS.indexOf(reason) * RANK_STEP);
-      const isWanted = listingIds ? sql`${source.id} in (${sql.join(listingIds)})` : sql`true`;
-      return sql`select ${source.id} as "listingId", ${source.since} + ${rank} as position
-        from ${source.from}
-        where ${isWanted} and ${source.where} and not ${isSetAside(reason, source, now)}`;
+      return sql`select ${listingId} as "listingId", ${since} + ${rank} as position
+        from ${rowsOf(source, listingIds)} as ${sql.table(alias)}
+        where ${where} and not ${isSetAside(reason, listingId, since, now)}`;
     }),
   );
   return sql`(${sql.join(selects, sql` union all `)})`.as('reasons');

@@ -34,11 +34,12 @@ export async function up(db) {
   await createIndex(db, 'unsoldListings', 'listings', ['unsoldAt', 'id', 'vin'], {
     where: '"unsoldAt" is not null',
   });
+  // These indexes hold every column that Needs attention reads, or SQLite would pass them over.
   await createIndex(
     db,
     'openListingsByWindow',
     'listings',
-    ['closesAt', 'publishedAt', 'quoteCount', 'choiceAt', 'id', 'status'],
+    ['status', 'closesAt', 'publishedAt', 'quoteCount', 'choiceAt', 'expiresAt', 'id'],
     { where: `status = 'open'` },
   );
 
@@ -54,6 +55,14 @@ export async function up(db) {
     'unfinishedDealsByAge',
     'deals',
     ['acceptedAt', 'listingId', 'dealershipId', 'completedAt', 'fellThroughAt'],
+    { where: UNFINISHED },
+  );
+  await db.schema.dropIndex('unfinishedDeals').execute();
+  await createIndex(
+    db,
+    'unfinishedDeals',
+    'deals',
+    ['dealershipId', 'listingId', 'acceptedAt', 'completedAt', 'fellThroughAt'],
     { where: UNFINISHED },
   );
 
