@@ -13,9 +13,14 @@ function toCell(value) {
   return /[",;\t\r\n]/.test(text) ? `"${text.replaceAll('"', '""')}"` : text;
 }
 
-/** `columns` maps each heading to a function that gives a row's number, text or null. */
-export function toCsv(columns, rows) {
+const toLine = (cells) => `${cells.map(toCell).join(',')}\r\n`;
+
+/** Rows alone, to follow what `toCsv` gave for the same columns. */
+export function toCsvRows(columns, rows) {
   const readers = Object.values(columns);
-  const lines = [Object.keys(columns), ...rows.map((row) => readers.map((read) => read(row)))];
-  return BYTE_ORDER_MARK + lines.map((cells) => `${cells.map(toCell).join(',')}\r\n`).join('');
+  return rows.map((row) => toLine(readers.map((read) => read(row)))).join('');
 }
+
+/** `columns` maps each heading to a function that gives a row's number, text or null. */
+export const toCsv = (columns, rows) =>
+  BYTE_ORDER_MARK + toLine(Object.keys(columns)) + toCsvRows(columns, rows);

@@ -1,4 +1,5 @@
 // The three tabs, a listing's detail, and what a dealer does with a listing.
+import { monthOf } from '@dealer-car-buying/rules/months';
 import { sendCsv } from '../middleware/sendCsv.js';
 import { presentDealerListing, writeTab } from '../presenters/dealerPresenter.js';
 import { presentAllDeals, presentOwnDeals } from '../presenters/dealsPresenter.js';
@@ -68,12 +69,16 @@ const onDeal =
 export const complete = onDeal(completeDeal);
 export const report = onDeal(reportProblem);
 
-const exporting =
-  (present) =>
-  async (context, { member, query, response }) => {
-    const { month, deals } = await views.listDealsToExport(context, member, query);
-    sendCsv(response, month ? `deals-${month}.csv` : 'deals.csv', present(deals));
-  };
+export async function exportOwnDeals(context, { member, query: { month }, response }) {
+  const csv = presentOwnDeals(await views.listOwnDeals(context, member, month));
+  sendCsv(response, month ? `deals-${month}.csv` : 'deals.csv', csv);
+}
 
-export const exportOwnDeals = exporting(presentOwnDeals);
-export const exportAllDeals = exporting(presentAllDeals);
+export async function exportAllDeals(context, { query, response }) {
+  const month = query.month ?? monthOf(context.clock.now());
+  sendCsv(
+    response,
+    `deals-${month}.csv`,
+    await presentAllDeals(views.listAllDeals(context, month)),
+  );
+}

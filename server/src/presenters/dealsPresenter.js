@@ -1,5 +1,5 @@
 // Deals as a spreadsheet, for a dealership's books and for the operator's.
-import { toCsv } from '@dealer-car-buying/rules/csv';
+import { toCsv, toCsvRows } from '@dealer-car-buying/rules/csv';
 import { dayOf } from '@dealer-car-buying/rules/months';
 
 const field = (name) => (deal) => deal[name];
@@ -10,7 +10,7 @@ function statusOf({ fellThroughAt, completedAt }) {
   return completedAt ? 'Completed' : 'To complete';
 }
 
-const DEALER_COLUMNS = {
+const DEAL_COLUMNS = {
   Won: day('acceptedAt'),
   Status: statusOf,
   Registration: field('registration'),
@@ -25,16 +25,21 @@ const DEALER_COLUMNS = {
   'Accepted quote': field('amount'),
   'Price paid': field('pricePaid'),
   'Stock number': field('stockNumber'),
-  'Quoted by': field('memberName'),
   Completed: day('completedAt'),
 };
+
+const DEALER_COLUMNS = { ...DEAL_COLUMNS, 'Quoted by': field('memberName') };
 
 const STAFF_COLUMNS = {
   Dealership: field('dealershipName'),
   Licence: field('licenceNumber'),
-  ...DEALER_COLUMNS,
+  ...DEAL_COLUMNS,
 };
 
 export const presentOwnDeals = (deals) => toCsv(DEALER_COLUMNS, deals);
 
-export const presentAllDeals = (deals) => toCsv(STAFF_COLUMNS, deals);
+export async function presentAllDeals(batches) {
+  let csv = toCsv(STAFF_COLUMNS, []);
+  for await (const deals of batches) csv += toCsvRows(STAFF_COLUMNS, deals);
+  return csv;
+}

@@ -1,5 +1,7 @@
 // Gathers what a dealership's member sees: the three tabs, a listing's detail and the deals' export.
 // A listing is seen as `{ card, own, distanceKm, requests? }`, where `own` is what is the viewer's.
+import { setImmediate as yieldToRequests } from 'node:timers/promises';
+import { DAY } from '@dealer-car-buying/rules/durations';
 import { boundsOfMonth, monthOf } from '@dealer-car-buying/rules/months';
 import * as DealExport from '../../models/DealExport.js';
 import * as DealerListing from '../../models/DealerListing.js';
@@ -88,9 +90,16 @@ export async function viewDealerListing(context, member, listingId, { hasMovedBa
   return { card, own: card, distanceKm, photos, notes, revisions, requests, badge, now };
 }
 
-/** A dealership's deals, of a month or of all time. Staff get everyone's, a month at a time. */
-export async function listDealsToExport({ db, clock }, { dealershipId }, query) {
-  const month = query.month ?? (dealershipId ? undefined : monthOf(clock.now()));
-  const period = month && boundsOfMonth(month);
-  return { month, deals: await DealExport.list(db, { dealershipId, period }) };
+const ALL_TIME = { from: 0, until: Number.MAX_SAFE_INTEGER };
+
+export const listOwnDeals = ({ db }, { dealershipId }, month) =>
+  DealExport.listOwn(db, dealershipId, month ? boundsOfMonth(month) : ALL_TIME);
+
+/** Every dealership's deals of a month, a day at a time, so that other requests get a turn. */
+export async function* listAllDeals({ db }, month) {
+  const { from, until } = boundsOfMonth(month);
+  for (let start = from; start < until; start += DAY) {
+    yield DealExport.listAll(db, { from: start, until: Math.min(start + DAY, until) });
+    await yieldToRequests();
+  }
 }
