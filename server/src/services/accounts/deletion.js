@@ -35,7 +35,9 @@ export async function listDeletionRequests(context) {
     members.map(async (member) => ({
       member,
       leavesNoOwner:
-        member.status !== 'removed' && (await effectsOfRemoving(context, member)).leavesNoOwner,
+        member.role === 'owner' &&
+        member.status === 'active' &&
+        (await effectsOfRemoving(context, member)).leavesNoOwner,
     })),
   );
 }
