@@ -30,7 +30,7 @@ describeInBrowser('erasing a seller', ({ start, open }) => {
     await replyBox(desk).fill('Thanks Zebedee');
     await assertStores(desk, /Thanks Zebedee/);
     const away = await open(server, { as: server.staff, path: `staff/listing/${draft.id}` });
-    await away.getByLabel('Seller name').fill('Zebedee Quillfeather');
+    await away.getByRole('textbox', { name: 'Seller name' }).fill('Zebedee Quillfeather');
     await assertStores(away, /Quillfeather/);
     await away.goto('about:blank');
 
@@ -58,8 +58,8 @@ describeInBrowser('erasing a seller', ({ start, open }) => {
     await replyBox(desk).fill('Still wanted');
     await assertStores(desk, /Still wanted/);
     await desk.goto(`${server.url}/app/staff/listing`);
-    await desk.getByLabel('Seller name').fill('Zebedee');
-    await desk.getByLabel('Seller phone').fill('0491 570 156');
+    await desk.getByRole('textbox', { name: 'Seller name' }).fill('Zebedee');
+    await desk.getByRole('textbox', { name: 'Seller phone' }).fill('0491 570 156');
     await assertStores(desk, /0491 570 156/);
 
     for (const page of [desk, winner]) await page.context().setOffline(true);

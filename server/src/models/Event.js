@@ -24,7 +24,8 @@ export const listOfListing = async (db, listingId) =>
 /** A page of the events that belong to no listing, newest first. */
 export async function listAuditPage(db, { kinds, dealershipId, cursor }) {
   const query = withDealership(db)
-    .where(sql`e."listingId" is null`)
+    // In the words of the index `auditTrail`. Given "is null", SQLite takes another and sorts.
+    .where(sql`not (e."listingId" is not null)`)
     .$if(Boolean(kinds), (all) => all.where('e.kind', 'in', kinds))
     .$if(Boolean(dealershipId), (all) => all.where('e.dealershipId', '=', dealershipId));
   const { rows, next } = await fetchPage(query, { by: 'e.at', key: 'e.id' }, cursor);

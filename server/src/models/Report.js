@@ -27,9 +27,17 @@ const firstTextIn = (table) => sql`(select "textedAt" from ${sql.table(table)}
 // A relisting, and a listing that no text of the seller's began, start with their draft.
 const STARTED_AT = sql`coalesce(${firstTextIn('cars')}, ${firstTextIn('erasedCars')}, "createdAt")`;
 
-/** Every first quote takes an offer number, so the last one counts a listing's quotes. */
-export const listPublished = (db, times) =>
-  within(db, 'listings', 'publishedAt', times)
-    .select(['state', 'bodyType', 'lastOfferNumber as quoteCount'])
-    .select(sql`"publishedAt" - ${STARTED_AT}`.as('msToPublish'))
+/**
+ * The published cars of each state and body type. Every first quote takes an offer number, so the
+ * last one counts a listing's quotes. A row for each car would cost more than the rest together, so
+ * their times to publish come as one list.
+ */
+export async function sumPublished(db, times) {
+  const rows = await within(db, 'listings', 'publishedAt', times)
+    .select(['state', 'bodyType', sql`count(nullif("lastOfferNumber", 0))`.as('quoted')])
+    .select(sql`sum("lastOfferNumber")`.as('quotes'))
+    .select(sql`string_agg(cast("publishedAt" - ${STARTED_AT} as text), ',')`.as('waits'))
+    .groupBy(['state', 'bodyType'])
     .execute();
+  return rows.map((row) => ({ ...row, waits: JSON.parse(`[${row.waits}]`) }));
+}

@@ -27,6 +27,6 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   label: { ...TEXT.label, minWidth: 88 },
   track: { flex: 1, borderRadius: SPACING.xs, overflow: 'hidden', backgroundColor: COLORS.muted },
-  bar: { height: 20, backgroundColor: COLORS.brand },
+  bar: { height: 20, backgroundColor: COLORS.accent },
   count: { ...TEXT.value, minWidth: 64, textAlign: 'right' },
 });

@@ -22,7 +22,7 @@ function Holdings({ phone, cars, messageCount, pictureCount }) {
       <Text style={TEXT.secondary}>{joinFacts(formatPhone(phone), ...counts)}</Text>
       {cars.map(({ title, registration, status, obstacle }, index) =>
         obstacle ? (
-          <Banner key={index} rounded tone="error" message={obstacle} />
+          <Banner key={index} rounded tone="error" message={obstacle} detail={registration} />
         ) : (
           <Text key={index} style={TEXT.value}>
             {joinFacts(title, registration !== title && registration, status ?? 'not listed')}

@@ -80,7 +80,7 @@ async function upgradeEvents(db) {
 
   // It carries what the trail is filtered by, so that a filter need not read the events themselves.
   await createIndex(db, 'auditTrail', 'events', ['at', 'id', 'kind', 'dealershipId'], {
-    where: '"listingId" is null',
+    where: 'not ("listingId" is not null)',
   });
 }
 

@@ -36,15 +36,12 @@ async function addPart(db, times, { totals, cells, waits }) {
   totals.completed += await Report.countCompleted(db, times);
   totals.accepted += accepted.count;
   totals.acceptedValue += accepted.value;
-  for (const { state, bodyType, quoteCount, msToPublish } of await Report.listPublished(
-    db,
-    times,
-  )) {
-    const cell = cells[state][bodyType];
-    cell.cars += 1;
-    cell.quoted += Math.sign(quoteCount);
-    totals.quotes += quoteCount;
-    waits.push(Math.max(0, msToPublish));
+  for (const published of await Report.sumPublished(db, times)) {
+    const cell = cells[published.state][published.bodyType];
+    cell.cars += published.waits.length;
+    cell.quoted += published.quoted;
+    totals.quotes += published.quotes;
+    for (const wait of published.waits) waits.push(Math.max(0, wait));
   }
 }
 
