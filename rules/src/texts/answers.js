@@ -23,7 +23,7 @@ const AGREED = phrase(
   `(?<!(?:not|isnt|arent|quite|is|the) )${ALL_IS}(?:correct|corect|confirm(?:ed)?|spot on|perfect|bang on|accurate|exactly$)(?! (?:the|my|it|price|rego|one|is)(?!\\S)),
   (?:^|(?=all |thats |looks |sounds |everything))${ALL_IS}(?:good|gud|right|fine|great|ok|okay|sweet|true|in order)(?: to (?:me|go))?(?:$|(?= (?:but|except|apart|go|lets|send)(?!\\S))),
   ^(?:k|kk|okey|righto|cool|beauty|awesome|done|100|too easy|go for it|thats (?:it|the one|me|her)|you got it|no changes?|nothing to change)$,
-  go ahead, lock it in, lets (?:do it|go), send it(?: through| off| out)?$, list it$, good to go`,
+  otherwise yes, go ahead, lock it in, lets (?:do it|go), send it(?: through| off| out)?$, list it$, good to go`,
   ['all correct', 'looks good to me', 'spot on', 'ok'],
 );
 const DISAGREED = phrase(
@@ -65,7 +65,7 @@ const VEHICLE = '(?:car|ute|van|vehicle|wagon|suv|4wd|4x4|hatch|sedan|truck|one)
 const ANOTHER_CAR = phrase(
   'word of another car to sell',
   `(?:(?:i|we|ive|weve) )?(?:also (?:have|got|selling|sell|(?:want|need|like|looking|wanting) to sell|wanna sell)|(?:have|got) also)(?= (?:an?|my|our|the|another|this) (?!(?:spare|set|full|tow|roof|new|dent|scratch|small|few|question|loan|service|photo|pic|bull|canopy|rwc|roadworthy|second key|second set|log)\\w{0,9}(?!\\S))|$),
-  (?<!(?:bought|buying|getting|buy|get|for|need|in) (?:an? |my |the )?)(?:another|second|2nd|other|different|separate|extra) ${VEHICLE}(?<!other one|different one),
+  (?<!(?:bought|buying|getting|buy|get|for|need|in) (?:an? |my |the )?)(?:another|second|2nd|other|different|separate|extra) ${VEHICLE}(?<!different one)(?<!other one(?! is| has))(?! (?:was|is) wrong),
   (?<!need |needs )(?:two|2|both|three|3|a couple of) (?:cars|vehicles|utes), to sell (?:too|as well|also), (?:i|we|ive|weve) (?:have|got|have got) an?(?=${fewWords(4)} (?:too|as well)$)(?! (?:spare|set|full|tow|roof|new|dent|scratch|small|few|question|loan|service|photo|pic|bull|canopy|rwc|roadworthy|log)), (?:also|plus) (?:an?|my|our|the) (?:${VEHICLE}|(?:19|20)\\d\\d)`,
   ['I also have a ute to sell', 'got another car', 'two cars'],
 );

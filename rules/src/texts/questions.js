@@ -90,7 +90,7 @@ const OTHER_QUESTION = phrase(
   (?:can|could|do|will|would|should|did|are|r) ${YOU}|(?:can|could|do|should|will|am) (?:i|we)(?= \\w)|
   (?<!(?:that|it|which|price|rego|name) )(?:is|does|will|would) (?:that|this|it) (?:a|an|be|matter|affect|ok|okay|alright|going|gonna|still|make|count|possible)|
   (?<!(?:thats|is|its|of|know|sure|see|for) )(?:what|when|where|why|who|how|which)(?: much| long| many| soon| time| come)? (?:do|does|did|is|are|will|would|can|should|if|happens)|
-  ^(?:why|whats|whens|wheres|whos|how come|what about|any chance|any news|any updates?)|(?:wondering|wondered) (?:if|whether|what|how|when))${fewWords(40)}$`,
+  ^(?:does|would|will) an?(?= )|^(?:why|whats|whens|wheres|whos|how come|what about|any chance|any news|any updates?)|(?:wondering|wondered) (?:if|whether|what|how|when))${fewWords(40)}$`,
   ['is that a problem?', 'Does the engine just stop', '85000km do you pick it up'],
 );
 

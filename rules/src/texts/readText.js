@@ -85,7 +85,7 @@ function readFacts(message, scene, earlier) {
   const condition = readCondition(message, scene);
   findings.push(...condition.findings);
   const answer = readYesOrNo(message, scene);
-  if (!has('name')) findings.push(...readBareName(message, scene));
+  if (!has('name')) findings.push(...readBareName(message, scene, has('suburb')));
   if (!has('name') && !has('suburb') && !scene.facts.name && scene.isAsking && findings.length) {
     findings.push(...readUnaskedNameAndSuburb(message, scene));
   }
@@ -139,7 +139,9 @@ function readMessage(message, setting) {
   const consent = readConsent(message);
   const keyword = readKeyword(message);
   takeExcuses(message);
-  const isAsking = ![null, 'offer'].includes(setting.question) && setting.pending !== 'staff';
+  const isOpening = !setting.question && !setting.cars.length && !setting.offers.length;
+  const hasCarQuestion = ![null, 'offer'].includes(setting.question);
+  const isAsking = (isOpening || hasCarQuestion) && setting.pending !== 'staff';
   const scene = { ...setting, isAsking, ...readCorrection(message, setting) };
   takeStaffNames(message, scene);
   const { findings: signed, signatureAt } = readSignature(message, scene);

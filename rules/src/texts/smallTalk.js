@@ -18,7 +18,7 @@ const THANKS = phrase(
 const FILLER = phrase(
   'a word that only fills or softens',
   `plea{1,3}se{1,3}, pls, plz, plse, kindly, mate, m8, legend$, champ, buddy, bud, bro, (?<!active |st |pro |model )x{1,4}$, lol, lmao, a?(?:ha){2,6}h?, hehe,
-  u{1,4}h{0,2}m{1,4}, e{1,3}r{1,3}m{0,3}, h{1,2}m{1,5}, a{1,3}h{1,4}, u{1,2}h{1,3}, tbh, btw, fyi, no (?:worries|wuckas|probs?|rush|hurry), ^no (?:problem|dramas?)$`,
+  u{1,4}h{0,2}m{1,4}, e{1,3}r{1,3}m{0,3}, h{1,2}m{1,5}, a{1,3}h{1,4}, u{1,2}h{1,3}, tbh, btw, fyi, no (?:worries|wuckas|probs?|rush|hurry), ^no (?:problem|drama)$`,
   ['erm', 'no worries mate', 'haha'],
 );
 
@@ -58,9 +58,11 @@ const REMARK = phrase(
   (?:dont|do not|no longer|doesnt|hardly|barely|never) (?:really )?(?:need|use|drive|uses|drives|needs)(?: it| her| the car| a car| two cars)?(?: any ?more| much| now)?$, no longer (?:needed|required),
   need (?:something|a) (?:bigger|smaller|cheaper|newer)(?: car| one)?, (?:need|want)s? (?:it gone|to (?:sell|go|get rid of|offload|upgrade|downsize)), non smok(?:er|ing), never (?:been )?(?:smoked in|off ?road|towed|thrashed|on the beach), no (?:pets|smoking|low ?ballers?|time ?wasters?|swaps?|tyre kickers),
   (?:rego|registered|regod|reg) (?:is )?(?:paid |good |valid )?(?:until|till?|to|through)(?: the)?(?: end of| next| mid)? \\S{1,12}(?: (?:20)?\\d\\d)?, stop start, not (?:bad|much|many|a lot|fussed|in a (?:rush|hurry)),
-  (?:kids?|son|daughter|wife|husband|hubby|missus|partner)(?: has| have| is| are)? (?:moved out|left home|grown up|(?:wants?|says|reckons)(?! to keep)), (?:had|having) (?:a|another) (?:baby|kid|bub), baby on the way`,
+  (?:kids?|son|daughter|wife|husband|hubby|missus|partner)(?: has| have| is| are)? (?:moved out|left home|grown up|(?:wants?|says|reckons)(?! to keep)), (?:had|having) (?:a|another) (?:baby|kid|bub), (?:got|getting|have) an? (?:new|work|company|bigger) (?:car|one|ute|van|vehicle), lost my licen[cs]e, baby on the way`,
   ['one careful owner', 'never missed a beat', 'rego until March 2027'],
 );
+
+const NO_DRAMAS = phrase('no dramas, unless we asked about faults', `no dramas`, ['no dramas']);
 
 const SEEKS_APPROVAL = phrase(
   'a tag that asks whether an answer will do',
@@ -73,6 +75,7 @@ export const takeExcuses = (message) => message.take(EXCUSE, 'smallTalk');
 export function takeSmallTalk(message, { isAsking, question }) {
   message.take(PLEASANTRY, 'smallTalk');
   if (isAsking) message.take(REMARK, 'smallTalk');
+  if (question !== 'condition') message.take(NO_DRAMAS, 'smallTalk');
   if (['odometerKm', 'askingPrice', 'photos'].includes(question)) {
     message.take(SEEKS_APPROVAL, 'smallTalk');
   }

@@ -19,7 +19,7 @@ const TOPICS = {
     'damage or a fault',
     `damaged?, damages, dents?, dented, dints?, dings?, dinged, scratch(?:es|ed|s)?(?! that), scrapes?, scraped, scuffs?, scuffed, chips, chipped, (?:stone )?chip, crack(?:s|ed)?, rust(?:y|ed|ing)?, hail, faults?, faulty,
     accidents?, prangs?, pranged, bingles?, crash(?:es|ed)?, smash(?:ed)?, rear ended, leak(?:s|ing|y)?, broken, busted, blown, faded, fading, peeling, torn, ripped, rattles?, overheat(?:s|ing)?, flood(?:ed)?,
-    (?:engine|warning|airbag|abs) light, (?:doesnt|dont|does not|not|wont|isnt|stopped) (?:work|working|start|starting|run|running|open|close|lock|cold), (?:gutter|kerb|curb) rash, wear and tear, resprayed, (?:blows|burns|uses) (?:a bit of |some )?(?:smoke|oil),
+    (?:engine|warning|airbag|abs) light, (?:doesnt|dont|does not|not|wont|isnt|stopped) (?:work|working|start|starting|run|running|open|close|lock|cold), (?:gutter|kerb|curb) rash, wear and tear, resprayed, (?:small|little|few|minor) marks?, (?:blows|burns|uses) (?:a bit of |some )?(?:smoke|oil),
     needs? (?:a |an |some |new |a new |two |2 |4 ){0,2}(?:tyres?|tires?|brakes|clutch|battery|windscreen|regas|re gas|work|repairs?|respray|fixing|replacing|attention|tlc)`,
     ['small dent', 'aircon doesnt work', 'needs new tyres'],
   ),
@@ -56,7 +56,7 @@ const PAID_OFF = phrase(
 const ALL_CLEAR = phrase(
   'nothing to report',
   `^(?:(?:yeah|yep|oh|um|and) )?(?:no{1,4}|n|nah{1,3}|na|nope|nup|negative|never|nil|none|nothing|nothin|nada|zilch|zip|neither)(?: (?:to|of|on|for|at|and|no|none|nothing|never|all|the|that|those|them|these|three|3|above|any|like|else|counts|report|declare|major|really|i know of|im aware of)){0,6}(?:$|(?= (?:its?|shes|car|just|only|but|apart|except|other)(?!\\S))),
-  (?:all|its|shes|is|everything|everythings|^)(?: ?(?:all |pretty |very |in )?(?:good|clear|fine|sweet|clean|perfect|mint|immaculate|great|excellent|spotless|pristine))(?: as(?: a whistle| gold)?)?(?: condition| cond| nick| order| shape)?, (?:as|like) new, not that i(?:m aware| know)(?: of)?, not at all`,
+  (?:all|its|shes|is|everything|everythings|^)(?: ?(?:all |pretty |very |in )?(?:good|clear|fine|sweet|clean|perfect|mint|immaculate|great|excellent|spotless|pristine))(?: as(?: a whistle| gold)?)?(?: condition| cond| nick| order| shape)?, (?:as|like) new, not that i(?:m aware| know)(?: of)?, not at all, ^no way$, not to my knowledge`,
   ['no to all three', 'nah all good', 'mint condition'],
 );
 const IN_DOUBT = phrase(
@@ -180,7 +180,12 @@ function takeNote(message, reported, scene, isAsked) {
     message.claim(span, 'fact');
   }
   const words = spans.map((span) =>
-    message.typedOf(span).replace(/^(?:(?:and|but|yes|yeah|yep|nah|no|nope|oh|also) ){1,3}/i, ''),
+    message
+      .typedOf(span)
+      .replace(
+        /^(?:(?:and|but|yes|yeah|yep|nah|nope|oh|also|firm|ono|neg|no(?= just| only| but)) ){1,3}/i,
+        '',
+      ),
   );
   return spans.length
     ? [{ name: 'conditionNote', value: words.join(', ').slice(0, MAX_NOTE_LENGTH), span: spans[0] }]

@@ -129,6 +129,11 @@ export const TAKEN_BACK = phrase(
   ['thats when the belt was done', 'what a joke'],
 );
 
+export const FAMILY_SAYS = phrase(
+  "a figure from the seller's household, which stands if they give no other",
+  `(?:my |the )?(?:wife|husband|hubby|missus|partner|son|daughter|dad) (?:thinks|reckons|says|said|wants|suggested)`,
+  ['my husband thinks'],
+);
 export const OFFERS_A_FIGURE = phrase(
   'a question that puts a figure forward',
   `(?:how|what) (?:about|bout)(?= \\$?\\d), would you believe,

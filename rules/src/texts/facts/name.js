@@ -206,7 +206,7 @@ export function readIntroduction(message, { expects, facts, mayCorrect }) {
       GIVEN_NAMES.has(plain) ||
       (span.endsThere &&
         !saysIts &&
-        (isCapitalised(message.words[at]) || message.plainAt(span.to) === 'here'));
+        (isCapitalised(message.words[at]) || /^(?:here|from|in)$/.test(message.plainAt(span.to))));
     if (!isSure || (saysIts && facts.name && !expects('name'))) continue;
     if (isOpenToIt) return foundName(message, span);
     if (isOneOf([facts.name], plain)) message.claim(span, 'smallTalk');
@@ -215,9 +215,10 @@ export function readIntroduction(message, { expects, facts, mayCorrect }) {
 }
 
 /** The name as an answer, or as a correction that differs from the one we hold by a slip. */
-export function readBareName(message, { asked, about, wrong, facts, question }) {
+export function readBareName(message, { asked, about, wrong, facts, question }, hasSuburb) {
   const isAsked = asked.includes('name') || wrong.includes('name');
-  if (!isAsked && !about.includes('name') && question !== 'confirm') return [];
+  const isOffered = hasSuburb && !facts.name;
+  if (!isAsked && !isOffered && !about.includes('name') && question !== 'confirm') return [];
   const names = message
     .pieces()
     .slice(0, 8)

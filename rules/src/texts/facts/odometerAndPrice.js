@@ -8,6 +8,8 @@ const NAMES = Object.keys(FIGURE_FACTS);
 const MOST_FIGURES = 12;
 /** A figure within this factor of one that we hold can be a correction of it. */
 const NEAR = 1.6;
+/** Above this, a price that equals the odometer reading is that reading sent twice. */
+const LIKELY_PRICES = 50_000;
 
 /** So that "how about 18k?" is not set aside as a question. */
 export const takeFigureOffers = (message) => message.take(wording.OFFERS_A_FIGURE, 'answer');
@@ -84,6 +86,8 @@ function meaningOfBare({ value, mayBeYear, before }, scene, stated) {
   const corrected = open.find((name) => about.includes(name));
   if (mayBeYear) return answered === 'askingPrice' && !corrects && !(value % 50) ? answered : null;
   if (corrected && (corrects || !answered || isNear(value, facts[corrected]))) return corrected;
+  if (answered === 'askingPrice' && value === facts.odometerKm && value > LIKELY_PRICES)
+    return 'odometerKm';
   if (answered || !mayCorrect || wrong.length) return answered;
   const near = open.filter((name) => isNear(value, facts[name]));
   // A reading that is out by a digit is far from the old one, but farther still from any price.
@@ -100,6 +104,8 @@ function handOnUnit(message, figure, next) {
 }
 
 function judgedFiguresIn(message, scene) {
+  const isAsked = NAMES.some((name) => scene.asked.includes(name));
+  if (isAsked && figuresIn(message).length === 1) message.take(wording.FAMILY_SAYS, 'answer');
   const figures = figuresIn(message)
     .slice(0, MOST_FIGURES)
     .map((figure, index, all) => handOnUnit(message, figure, all[index + 1]));
@@ -118,7 +124,11 @@ export function readOdometerAndPrice(message, scene) {
   const figures = judgedFiguresIn(message, scene);
   const stated = figures.filter((figure) => fits(figure, figure.kind)).map(({ kind }) => kind);
   // Nothing is lost by passing over a figure while we have yet to ask for it.
-  const willAsk = scene.isAsking && !scene.mayCorrect && NAMES.some((name) => !scene.facts[name]);
+  const willAsk =
+    scene.isAsking &&
+    (scene.question || message.words.length > 2) &&
+    !scene.mayCorrect &&
+    NAMES.some((name) => !scene.facts[name]);
 
   // "Make that 19" is in thousands if that brings it near the figure that it corrects.
   const isShortForm = (figure) =>
@@ -140,7 +150,7 @@ export function readOdometerAndPrice(message, scene) {
     }
     const isAlone = !figure.before && !figure.after;
     if (kind === 'history' && scene.isAsking) message.claim(figure, 'smallTalk');
-    else if (willAsk && kind !== 'other' && (isAlone || !(value < 20)))
+    else if (willAsk && kind !== 'other' && (isAlone || kind === 'range' || !(value < 20)))
       message.claim(figure, 'unclear');
     return [];
   });

@@ -113,7 +113,8 @@ function scoreOf(message, candidate, { facts, wantsName }) {
   else if (followsName && to - from === 1) {
     // A word that is taken for a surname by mistake is put right when we ask for the suburb.
     const followsFullName = message.continues(from - 1) && canStartName(message.plainAt(from - 2));
-    if (!followsFullName && (SURNAMES.has(typed) || population < 200)) score -= 3;
+    if (followsFullName) score += SURNAMES.has(typed) ? 0 : 2;
+    else if (SURNAMES.has(typed) || population < 200) score -= 3;
   }
   return score;
 }
@@ -280,7 +281,7 @@ export function readSuburbAfterName(message, scene, name) {
 
 const LOCALE = phrase(
   'the district or postcode that follows a suburb',
-  `(?:near|in|outside(?: of)?|(?:just )?(?:north|south|east|west|out) of|on the) (?!the )[a-z]{3,20}(?: coast| peninsula)?$, (?:post ?code (?:is )?)?\\d{4}$, ^(?:${[...CAPITALS].join('|')})$, (?:suburb|area|name)(?: is)?$`,
+  `(?:near|in|outside(?: of)?|(?:just )?(?:north|south|east|west|out) of|on the) (?!the )[a-z]{3,20}(?: coast| peninsula)?$, (?:post ?code (?:is )?)?\\d{4}$, ^(?:${[...CAPITALS].join('|')})$, (?:is my )?(?:suburb|area|(?:full )?name)(?: is)?$`,
   ['near Geelong', 'postcode 3199'],
 );
 

@@ -6,16 +6,16 @@ const GLUE = wordSet(`
   a about actually after again ah all along already alright alrighty also am an and anyhow anyway
   anyways apart apologies approx are around as at atm aw awesome back be beaut beauty been being
   bit both brilliant but by bye can champion cheers cool copy course currently day do does done
-  easy eh else enough even exactly excellent except fab fair fantastic fellas fine folks for from
-  get go goes going good goodo got gotcha great guess guys ha had has have he her here heres him
-  his honestly how i id if ill im in indeed is it itll its ive just k kk know let lets like look
-  looks lot love lovely madam me mister much my nice night noted now of off oh ok okay okey okie
-  on one ones oops or otherwise our out perfect pretty quite r really reckon right righto righty
-  ripper roger say see she shes should sir so some soon sorry sorted sounds soz sry still such
-  super sure sweet than that thats the their them then there theres these they thing things think
-  this tho those though to today too u understood up ur us very wait was way we weekend welcome
-  well were weve what whoops will with wonderful would wow x ya yay yea yeah yeh yep yes you your
-  youre yours yup
+  down easy eh ello else enough even exactly excellent except fab fair fantastic fellas fine folks
+  for from get go goes going good goodo got gotcha great guess guys ha had has have he her here
+  heres him his honestly how i id if ill im in indeed is it itll its ive just k kk know let lets
+  like look looks lot love lovely madam me mister much my nice night noted now of off oh ok okay
+  okey okie on one ones oops or otherwise our out perfect pretty quite r really reckon right
+  righto righty ripper roger say see she shes should sir so some soon sorry sorted sounds soz sry
+  still such super sure sweet than that thats the their them then there theres these they thing
+  things think this tho those though to today too u understood up ur us very wait was way we
+  weekend welcome well were weve what whoops will with wonderful would wow x ya yay yea yeah yeh
+  yep yes you your youre yours yup
 `);
 
 /** With these, sellers frame an answer, praise the car and say why it is going. */
@@ -26,55 +26,55 @@ const CAR_TALK = wordSet(`
   aug august average away awd awning baby back bali ballpark bang bar barely bars based basically
   battery bay beast beautiful beautifully because before believe belt best better between big
   bigger bike bloody bluetooth boat body book books boot bottom bought bout box brakes brand
-  brisbane bub bucks built bull bullbar bump bus buy buying camera camper camping canberra canopy
-  car caravan care cared careful carpark carparks carplay carport cars carsales cash cent change
-  changed chasin chasing chassis cheap cheaper check checked chuck chuffed city clean cleaned
-  clicked clicks clock close clutch coast cold collecting color colour come comes comfortable
-  comfy coming commute company con cond condition control correct correction cos cost costs could
-  counting country couple cover coz cruise cruiser current cuz daily dark darwin dash dashcam deal
-  dealer dealers dealership dec december decent detailed details dinner dirty dog dogs dollars
-  door doors dot double downsize downsizing drawers dream drive driven driver drives driveway
-  driving drop dual due during dust dusty economical electric engine enquire enquiring enquiry
-  especially estimate etc europe ev ever every everything exact excuse extra extras facebook
-  factory fair faithful family fast feb february few figure finally find firm first fit fitted
-  five flexible flog floggin flogging flyer folks follow footy four freeway fresh fridge friend
-  front fuel full fully fun fussy garage garaged gathering gem genuine gets gettin getting gimme
-  girl give glove glovebox gone google gotta gps grabs grand grandkids grew growing guess guessing
-  gumtree guy half handy happy hardly hatch hate head heaps heard heated help heres hey high
-  highway history hit hobart home hope hopefully hopin hoping hot house ideal ideally immaculate
-  inc included includes including info inside interested interior interstate into ish jan january
-  job jul july jun june keen kept key keys kicking kids kilometer kilometers kilometre kilometres
-  kilos kind kit klms km kms ks lady last lately latest least leather less lift light lights line
-  list listed listing little live lives located log logbook logbooks london long looked lookin
-  looking lots love loved lovely low lower lowest luck lunch made mags main mainly maintained
-  major make mar march mark market marketplace mate mates mats max may maybe mechanic mechanically
-  melbourne memory mentioned mid mileage min mind mine minimum minor mint miss missus model moment
-  month months moon more morning most mostly motor move moved moving nav near nearest nearly neat
-  need neg negotiable negotiate negotiation new newer next nick normal nov november obo obviously
-  oct october odd odo odometer odometre offer offered offers offload oil old older online only ono
-  open original other ours outside over overall overseas owned package paid paint papers parked
-  parts people per perth petrol photo photos pic pick pics picture pictures pink place plate
-  plates plenty plus pop possible power precise price priced prise pristine prob probably proud
-  purrs put queensland quick quickly quiet quote quoted quotes rack racks radio rain raining raise
-  rapt rarely rather re read reading reads ready real realistic rear reason reasonable receipts
-  recent recently reckon recommended red redbook reg regarding regards regd region register
-  registered registration rego regular regularly reliable relocating replaced retire retired
-  retirement retiring reverse reversing rid ride rig rims road roadworthy roof room rough roughly
-  round run runner running runs rwc sad safety said sale same sat says school screen seat seater
-  seats second sedan seeing seem seems sel sell sellin selling selln sells send sending sensible
-  sensors sent sep sept september service serviced services servicing set settle seven shape shed
-  shops short shot shots showing shows shy side sign similar since sit sits sitting six slip small
-  smaller smooth snorkel solid something somewhere sorry sound space spare speedo spelled spelling
-  spelt spent spotless start starting state stereo stick stock stoked strong stuff sunroof suv
-  sydney system take taken tank tech tell ten thereabouts thinking thought three thrilled through
-  throw thru ticked tidy time times timing tint tinted tiny tires tonneau took top tops total
-  touch tow towbar towing town tows trade tradie travel travelled travelling tray treated trip
-  trips truck truly try trying tub two type tyres under undercover uni update upgrade upgraded
-  upgrading upsizing upwards use used using usual ute value valued van vehicle vicinity view vin
-  wagon wana wanna want wanted wantin wanting wants warranty wash washed weather website week
-  weekends weeks went whatever wheel wheels when where which while whip whole wife wifes wiggle
-  willing winch windows wish within wondering work works worth yard year years yesterday yet yr
-  yrs
+  brisbane bub bucks bugger built bull bullbar bump bus buy buying camera camper camping canberra
+  canopy car caravan care cared careful carpark carparks carplay carport cars carsales cash cent
+  change changed chasin chasing chassis cheap cheaper check checked chuck chuffed city clean
+  cleaned clicked clicks clock close clutch coast cold collecting color colour come comes
+  comfortable comfy coming commute company con cond condition control correct correction cos cost
+  costs could counting country couple cover coz cruise cruiser current cuz daily dark darwin dash
+  dashcam deal dealer dealers dealership dec december decent detailed details dinner dirty dog
+  dogs dollars door doors dot double downsize downsizing drawers dream drive driven driver drives
+  driveway driving drop dual due during dust dusty economical electric engine enquire enquiring
+  enquiry especially estimate etc europe ev ever every everything exact excuse extra extras
+  facebook factory fair faithful family fast feb february few figure finally find firm first fit
+  fitted five flexible flog floggin flogging flyer folks follow footy four freeway fresh fridge
+  friend front fuel full fully fun fussy garage garaged gathering gem genuine gets gettin getting
+  gimme girl give glove glovebox gone google gotta gps grabs grand grandkids grew growing guess
+  guessing gumtree guy half handy happy hardly hatch hate head heaps heard heated help heres hey
+  high highway history hit hobart home hope hopefully hopin hoping hot house ideal ideally
+  immaculate inc included includes including info inside interested interior interstate into ish
+  jan january job jul july jun june keen kept key keys kicking kids kilometer kilometers kilometre
+  kilometres kilos kind kit klms km kms ks lady last late lately latest least leather less lift
+  light lights line list listed listing little live lives located log logbook logbooks london long
+  looked lookin looking lots love loved lovely low lower lowest luck lunch made mags main mainly
+  maintained major make mar march mark market marketplace mate mates mats max may maybe mechanic
+  mechanically melbourne memory mentioned mid mileage min mind mine minimum minor mint miss missus
+  model moment month months moon more morning most mostly motor move moved moving nav near nearest
+  nearly neat need neg negotiable negotiate negotiation neighbour new newer next nick normal nov
+  november obo obviously oct october odd odo odometer odometre offer offered offers offload oil
+  old older online only ono open original other ours outside over overall overseas owned package
+  paid paint papers parked parts people per perth petrol photo photos pic pick pics picture
+  pictures pink place plate plates plenty plus pop possible power precise price priced prise
+  pristine prob probably proud purrs put queensland quick quickly quiet quote quoted quotes rack
+  racks radio rain raining raise rapt rarely rather re read reading reads ready real realistic
+  rear reason reasonable receipts recent recently reckon recommended red redbook reg regarding
+  regards regd region register registered registration rego regular regularly reliable relocating
+  replaced retire retired retirement retiring reverse reversing rid ride rig rims road roadworthy
+  roof room rough roughly round run runner running runs rwc sad safety said sale same sat says
+  school screen seat seater seats second sedan seeing seem seems sel sell sellin selling selln
+  sells send sending sensible sensors sent sep sept september service serviced services servicing
+  set settle seven shape shed shops short shot shots showing shows shy side sign similar since sit
+  sits sitting six slip small smaller smooth snorkel solid something somewhere sorry sound space
+  spare speedo spelled spelling spelt spent spotless start starting state stereo stick stock
+  stoked strong stuff sunroof suv sydney system take taken tank tech tell ten thereabouts thinking
+  thought three thrilled through throw thru ticked tidy time times timing tint tinted tiny tires
+  tonneau took top tops total touch tow towbar towing town tows trade tradie travel travelled
+  travelling tray treated trip trips truck truly try trying tub two type tyres under undercover
+  uni update upgrade upgraded upgrading upsizing upwards use used using usual ute value valued van
+  vehicle vicinity view vin wagon wana wanna want wanted wantin wanting wants warranty wash washed
+  weather website week weekends weeks went whatever wheel wheels when where which while whip whole
+  wife wifes wiggle willing winch windows wish within wondering work works worth yard year years
+  yesterday yet yr yrs
 `);
 
 const OTHERS = wordSet(`

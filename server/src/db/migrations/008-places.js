@@ -8,7 +8,10 @@ export async function up(db) {
   for (const [name, type] of Object.entries(COLUMNS)) {
     await db.schema.alterTable('listings').addColumn(name, type).execute();
   }
+  await locateStoredListings(db);
+}
 
+export async function locateStoredListings(db) {
   // Without it, each suburb below would read every seller.
   await createIndex(db, 'sellersBySuburb', 'sellerContacts', ['suburb', 'listingId']);
   const stored = await db
