@@ -5,14 +5,15 @@ import * as Waiting from '../../models/Waiting.js';
 import { recallBadges } from '../caches/badges.js';
 import { recallCards } from '../caches/cards.js';
 import { distanceFrom, savedFilterOf } from './filters.js';
-import { inSlices, keepAllowed } from './listeners.js';
+import { inSlices } from '../../utils/inSlices.js';
+import { keepAllowed, STREAMS_PER_SLICE } from './listeners.js';
 import { notePickedUp } from './fallback.js';
 
 const MAX_CATCH_UP = 100;
 
 /** Calls `write(streams, badges)` for each slice of the streams that still have access. */
 export const writeToStreams = (context, streams, write) =>
-  inSlices(streams, async (slice) => {
+  inSlices(streams, STREAMS_PER_SLICE, async (slice) => {
     const allowed = await keepAllowed(context, slice);
     const members = allowed.map(({ member }) => member);
     if (allowed.length) await write(allowed, await recallBadges(context, members));

@@ -1,17 +1,8 @@
 // The open event streams of one process, and whether each may still be written to.
-import { setImmediate as yieldToRequests } from 'node:timers/promises';
 import { hasAccess } from '@dealer-car-buying/rules/roles';
 import * as Session from '../../models/Session.js';
 
-const STREAMS_PER_SLICE = 100;
-
-/** SQLite answers without yielding, so work on many streams goes in slices with requests between. */
-export async function inSlices(streams, work) {
-  for (let start = 0; start < streams.length; start += STREAMS_PER_SLICE) {
-    await work(streams.slice(start, start + STREAMS_PER_SLICE));
-    await yieldToRequests();
-  }
-}
+export const STREAMS_PER_SLICE = 100;
 
 /** Those of the streams whose push token another member has since claimed. */
 export async function listTakenOver({ db }, streams) {

@@ -3,10 +3,11 @@
 import { SECOND } from '@dealer-car-buying/rules/durations';
 import * as Announcement from '../../models/Announcement.js';
 import { Refusal } from '../../utils/errors.js';
+import { inSlices } from '../../utils/inSlices.js';
 import { createWakeLoop } from '../../utils/wakeLoop.js';
 import { deliverAnnouncements, welcome } from './delivery.js';
 import { HINTED_TOPICS, deliverHints } from './hints.js';
-import { inSlices, keepAllowed, listTakenOver } from './listeners.js';
+import { keepAllowed, listTakenOver, STREAMS_PER_SLICE } from './listeners.js';
 
 export const MAX_STREAMS_PER_MEMBER = 25;
 
@@ -45,7 +46,7 @@ export function createStreamHub(context) {
     try {
       const toRecheck = [...doubted];
       doubted.clear();
-      await inSlices(toRecheck, (slice) => keepAllowed(context, slice));
+      await inSlices(toRecheck, STREAMS_PER_SLICE, (slice) => keepAllowed(context, slice));
       await deliverNews();
       await welcome(context, joining, cursor);
       for (const stream of joining) stream.isLive = true;
