@@ -6,9 +6,10 @@ import { readConsent } from './consent.js';
 import { readCorrection, takeCorrectionWords } from './corrections.js';
 import { readCondition } from './facts/condition.js';
 import { readFeatures } from './facts/features.js';
-import { readBareName, readIntroduction, readSignature, takeStaffNames } from './facts/name.js';
+import { readBareName, readIntroduction } from './facts/name.js';
 import { readOdometerAndPrice, takeFigureOffers } from './facts/odometerAndPrice.js';
 import { readLabelledPlates, readPersonalPlate, readStandardPlates } from './facts/plate.js';
+import { readSignature, takeStaffNames } from './facts/signature.js';
 import { readState } from './facts/state.js';
 import {
   readAskedSuburb,
@@ -147,12 +148,8 @@ function readMessage(message, setting) {
   const { findings: signed, signatureAt } = readSignature(message, scene);
   const body = message.source.slice(0, message.words[signatureAt]?.start);
   const chosen = !consent && !keyword && readChoice(body, scene);
-  if (chosen)
-    return {
-      ...chosen,
-      facts: Object.fromEntries(signed.map(({ name, value }) => [name, value])),
-      how: signed.length ? { name: 'labelled' } : {},
-    };
+  if (chosen && !signed.length) return chosen;
+  if (chosen) return { ...chosen, facts: { name: signed[0].value }, how: { name: 'labelled' } };
 
   const placed = readAskedSuburb(message, scene);
   const carId = readKnownCar(message, scene);

@@ -1,7 +1,6 @@
-// Reads the seller's name, from an introduction, a signature or the answer to our question.
-import { findBadge } from '../../models.js';
+// Reads the seller's name, from an introduction or the answer to our question.
 import { isOneSlipFrom } from '../../typed.js';
-import { CONTACT, wordsOf } from '../Message.js';
+import { CONTACT, DATE, wordsOf } from '../Message.js';
 import { phrase, wordSet } from '../phrases.js';
 import { isEveryday } from '../words/everydayWords.js';
 import { GIVEN_NAMES, SURNAMES } from '../words/names.js';
@@ -11,8 +10,7 @@ import { isCarWord } from './vehicle.js';
 
 const LONGEST_NAME_WORDS = 5;
 const TITLES = wordSet('mr mrs ms miss dr');
-const SIGN_OFFS = wordSet('thanks thankyou you thx ta cheers regards rgds sincerely from');
-const CARD_WORDS = wordSet(`${CONTACT} and of the ph m mob p e x xx`);
+const AFTER_A_NAME = wordSet('and from in here at im of speaking suburb location');
 
 const NAME_LABEL = phrase(
   'a label before a name',
@@ -39,12 +37,12 @@ export const isUnfamiliar = (plain) =>
     isCarWord(plain) ||
     isStateWord(plain) ||
     isFeatureWord(plain) ||
-    plain === 'somedate'
+    plain === DATE
   );
 
 export const canStartName = (plain) => GIVEN_NAMES.has(plain) || isUnfamiliar(plain);
 const isSurname = (plain) => SURNAMES.has(plain) || canStartName(plain);
-const isCapitalised = ({ typed }) => /^\p{Lu}/u.test(typed);
+export const isCapitalised = ({ typed }) => /^\p{Lu}/u.test(typed);
 
 /** "mary-jane o'brien" as "Mary-Jane O'Brien". Capitals chosen with care (MacLeod, AJ) are kept. */
 export const capitalise = (typed) =>
@@ -54,41 +52,32 @@ export const capitalise = (typed) =>
       : word.toLowerCase().replace(/(?<=^|-|^[od]'|^mc)\p{L}/gu, (letter) => letter.toUpperCase()),
   );
 
+const endsName = (message, at) => !message.continues(at) || AFTER_A_NAME.has(message.plainAt(at));
+
+/** Whether a word after the first is still part of the name. */
+function continuesName(message, at) {
+  const plain = message.plainAt(at);
+  if (!message.continues(at) || message.words[at].gap.includes('/') || isStateWord(plain))
+    return false;
+  if (isUnfamiliar(plain) || (GIVEN_NAMES.has(plain) && !isEveryday(plain))) return true;
+  const isInitial = /^[b-hj-tv-z]$/.test(plain);
+  if (!SURNAMES.has(plain) && !GIVEN_NAMES.has(plain) && !isInitial) return false;
+  // Do is a surname, but "will do" is a promise.
+  if (endsName(message, at + 1))
+    return message.typedOf({ from: at - 1, to: at + 1 }).slice(1) !== 'ill do';
+  const next = message.plainAt(at + 1);
+  return !isEveryday(next) || SURNAMES.has(next);
+}
+
 /** The name that starts at a word, or null. An everyday word (Guy, Hope, Will) must be all of its clause. */
 export function nameAt(message, from) {
-  const first = TITLES.has(message.plainAt(from)) && message.continues(from + 1) ? from + 1 : from;
+  const hasTitle = TITLES.has(message.plainAt(from)) && message.continues(from + 1);
+  const first = hasTitle ? from + 1 : from;
   const start = message.plainAt(first);
-  if (!message.isOpen(first) || !(canStartName(start) || (first > from && SURNAMES.has(start))))
-    return null;
+  if (!message.isOpen(first) || !(hasTitle ? isSurname(start) : canStartName(start))) return null;
   let to = first + 1;
-  const goesOn = (at) => {
-    const plain = message.plainAt(at);
-    if (
-      isUnfamiliar(plain) ||
-      (GIVEN_NAMES.has(plain) && !isEveryday(plain) && !isStateWord(plain))
-    )
-      return true;
-    const isPart = SURNAMES.has(plain) || GIVEN_NAMES.has(plain) || /^[b-hj-tv-z]$/.test(plain);
-    const isLast =
-      !message.continues(at + 1) || /^(?:and|from|in|here)$/.test(message.plainAt(at + 1));
-    return (
-      isPart &&
-      !isStateWord(plain) &&
-      (isLast
-        ? plain.length !== 2 || isCapitalised(message.words[at]) || start !== 'will'
-        : !isEveryday(message.plainAt(at + 1)) || SURNAMES.has(message.plainAt(at + 1)))
-    );
-  };
-  while (
-    to - from < LONGEST_NAME_WORDS &&
-    message.continues(to) &&
-    !message.words[to].gap.includes('/') &&
-    goesOn(to)
-  )
-    to += 1;
-  const endsThere =
-    !message.continues(to) ||
-    /^(?:and|from|in|here|at|im|of|speaking|suburb|location)$/.test(message.plainAt(to));
+  while (to - from < LONGEST_NAME_WORDS && continuesName(message, to)) to += 1;
+  const endsThere = endsName(message, to);
   return endsThere || !isEveryday(start) ? { from, to, endsThere } : null;
 }
 
@@ -97,66 +86,7 @@ export function foundName(message, span) {
   return [{ name: 'name', value: capitalise(message.typedOf(span)), span }];
 }
 
-const isOneOf = (names, plain) => names.some((name) => wordsOf(name).includes(plain));
-
-/** "Hi Amy" and "thanks Amy" speak to one of our staff. */
-export function takeStaffNames(message, { staffNames, asked }) {
-  message.words.forEach(({ plain }, at) => {
-    const isAddress =
-      /^(?:hi|hey|hello|morning|thanks|you|cheers|ta|thx|ok|worries)$/.test(
-        message.plainAt(at - 1),
-      ) && message.plainAt(at + 1) !== 'here';
-    const isWholeText =
-      message.words.length === 2 && GIVEN_NAMES.has(plain) && message.plainAt(0) !== 'ok';
-    const isStaff =
-      isOneOf(staffNames, plain) &&
-      (isAddress ||
-        (!asked.includes('name') &&
-          !/^(?:is|im|its|am)$/.test(message.plainAt(at - 1)) &&
-          message.plainAt(at + 1) !== 'here' &&
-          !isEveryday(plain)));
-    if (isStaff || (isAddress && isWholeText)) message.claim({ from: at, to: at + 1 }, 'smallTalk');
-  });
-}
-
-/** Claims a signature with any business card after it. Gives its span, and its findings. */
-export function readSignature(message, { expects, facts, question, pending }) {
-  const { words } = message;
-  if (expects('name') || expects('suburb')) return { findings: [] };
-  for (let at = Math.max(1, words.length - 14); at < words.length; at += 1) {
-    const { plain } = words[at];
-    const isSignedOff =
-      SIGN_OFFS.has(message.plainAt(at - 1)) &&
-      (message.plainAt(at - 1) !== 'you' || message.plainAt(at - 2) === 'thank') &&
-      (message.plainAt(at - 1) !== 'from' || message.startsClause(at - 1));
-    const span = (isSignedOff || message.startsClause(at)) && nameAt(message, at);
-    if (!span || isStateWord(plain) || (!isSignedOff && (findBadge(plain) || isCarWord(plain))))
-      continue;
-    const card = words.slice(span.to);
-    const hasContact = card.some((word) => word.plain === CONTACT);
-    const isCard = card.every(
-      (word) =>
-        CARD_WORDS.has(word.plain) ||
-        (hasContact && isCapitalised(word) && !/\d/.test(word.plain) && !isStateWord(word.plain)),
-    );
-    const isOwn = isOneOf([facts.name ?? ''], plain);
-    const isGiven =
-      GIVEN_NAMES.has(plain) &&
-      (isSignedOff || (isCapitalised(words[at]) && !isEveryday(plain) && question !== 'confirm'));
-    if (
-      !isCard ||
-      (!(isOwn && (isSignedOff || question !== 'confirm')) &&
-        !isGiven &&
-        !(isCapitalised(words[at]) && (hasContact || isSignedOff)))
-    )
-      continue;
-    const isNews = !facts.name && pending !== 'staff' && at > 1;
-    const findings = isNews ? foundName(message, span) : [];
-    message.claim({ from: at, to: words.length }, 'smallTalk');
-    return { findings, signatureAt: at };
-  }
-  return { findings: [] };
-}
+export const isOneOf = (names, plain) => names.some((name) => wordsOf(name).includes(plain));
 
 /** "My name is Sam", "Sam here", "this is Sam". */
 export function readIntroduction(message, { expects, facts, mayCorrect }) {

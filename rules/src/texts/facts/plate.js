@@ -136,9 +136,10 @@ export function readLabelledPlates(message, { expects }) {
 export function readStandardPlates(message, { expects, question }) {
   const plates = [];
   const isFigureAsked = ['odometerKm', 'askingPrice'].includes(question);
-  for (let at = 0; at < message.words.length && plates.length < MOST_PLATES; at += 1) {
+  for (let at = 0, tries = 0; at < message.words.length && tries < MOST_WORDS_SEARCHED; at += 1) {
     if (!/\d/.test(message.plainAt(at) + message.plainAt(at + 1)) || message.plainAt(at).length > 7)
       continue;
+    tries += 1;
     const span = plateAt(message, at, ['standard']);
     if (!span || isOneOfTwo(message, span)) continue;
     if (DISOWNED.isIn(message.before(span, 3)) || DISOWNED_AFTER.isIn(message.after(span, 3)))

@@ -1,40 +1,27 @@
 // Reads the suburb, which sellers give before, after or without their name.
-import { placeMisspeltAs, placesNamed } from '../../places.js';
+import { placeMisspeltAs } from '../../places.js';
 import { spellingKey } from '../../typed.js';
-import { phrase, wordSet } from '../phrases.js';
+import { phrase } from '../phrases.js';
 import { isEveryday } from '../words/everydayWords.js';
 import { GIVEN_NAMES, SURNAMES } from '../words/names.js';
-import { canStartName, capitalise, foundName, isUnfamiliar, nameAt } from './name.js';
+import { capitalise, foundName, isUnfamiliar, nameAt } from './name.js';
+import {
+  CAPITALS,
+  LEAD_IN,
+  PREFIXES,
+  SUFFIXES,
+  candidatesAt,
+  scoreOf,
+  withStateAndPostcode,
+} from './placeCandidates.js';
 import { statesIn } from './state.js';
 
-const LONGEST_PLACE_WORDS = 5;
 const MOST_WORDS_SEARCHED = 30;
-const CAPITALS = wordSet(
-  'sydney melbourne melb brisbane brissy brissie perth adelaide hobart darwin canberra',
-);
-const PREFIXES = wordSet(
-  'north south east west upper lower mount mt port point lake western northern gold central',
-);
-const SUFFIXES =
-  wordSet(`north south east west heights park lakes waters coast hills hill rise central
-  beach downs gardens grove springs vale valley creek bay ridge plains village fields views`);
-
-const LEAD_IN = phrase(
-  'words that lead up to a place',
-  `(?:in|from|frm|at|near|of|out|around|located|based|live|living|suburb|suburbs|town|location|area)(?: is| its| should be| to)?(?: actually)?(?: the| sunny)?$`,
-  ['im in', 'suburb is'],
-);
 const SAYS_WHERE = phrase(
   'words that say, unasked, where the car or its seller is',
   `(?:im|i am|we are|were|live|living|lives|located|based|its|cars|car is|it is|kept|garaged|parked|pick ?up)(?: out| up| down| over| here| now| actually)? (?:in|at|from), located, location(?: is)?, (?<label>suburb(?: is| should be)?(?: actually)?), ^(?:from|in)`,
   ['car is in', 'suburb is'],
 );
-const NAME_LABEL = phrase(
-  'a label that makes the next word a name',
-  `(?:name|names|name is|im|i am|this is|mr|mrs|ms)$`,
-  ['my name is'],
-);
-
 const STREET = phrase(
   'a street address, or whose house it is',
   `(?:unit )?\\d{1,4}[a-z]?(?: \\d{1,4})?(?: [a-z]{2,15}){1,2}? (?:st|street|rd|road|ave|avenue|dr|drive|ct|court|cres|crescent|pl|lane|pde|parade|way|cl|close|hwy),
@@ -42,83 +29,7 @@ const STREET = phrase(
   ['12 Smith St', 'at my mums place'],
 );
 
-/** A place's span, lengthened by the state and postcode that follow it. */
-function withStateAndPostcode(message, span, states) {
-  const within = {};
-  let { to } = span;
-  for (let step = 0; step < 3; step += 1) {
-    const state = states.find(({ from }) => from === to);
-    if (state) [within.state, to] = [state.code, state.to];
-    else if (message.isOpen(to) && /^\d{4}$/.test(message.plainAt(to)))
-      [within.postcode, to] = [message.plainAt(to), to + 1];
-    else if (message.isOpen(to) && CAPITALS.has(message.plainAt(to))) to += 1;
-  }
-  return { within, to };
-}
-
-function candidateOf(message, span, states) {
-  const typed = message.plainOf(span);
-  const all = placesNamed(typed);
-  const isPart =
-    (message.continues(span.to) && SUFFIXES.has(message.plainAt(span.to))) ||
-    (message.continues(span.from) && PREFIXES.has(message.plainAt(span.from - 1)));
-  if (!all.length || isPart) return null;
-  const { within, to } = withStateAndPostcode(message, span, states);
-  const inState = all.filter(({ state }) => !within.state || state === within.state);
-  const atPostcode = inState.filter(({ postcode }) => postcode === within.postcode);
-  const places = atPostcode.length ? atPostcode : inState;
-  return places.length
-    ? { ...span, end: to, typed, places, isPinned: Boolean(within.state || atPostcode.length) }
-    : null;
-}
-
-/** How likely it is that these words are the suburb, and not the seller's name or a plain word. */
-function scoreOf(message, candidate, { facts, wantsName }) {
-  const { from, to, end, typed, places, isPinned } = candidate;
-  const before = message.before(candidate, 4);
-  const isLedUpTo = LEAD_IN.isIn(before);
-  const isLast =
-    !message.continues(end) || /^(?:near|thanks|cheers|mate|ta|area)$/.test(message.plainAt(end));
-  const isWholeClause = !before && isLast;
-  const followsName = message.continues(from) && canStartName(message.plainAt(from - 1));
-  const home = places.find(({ state }) => state === facts.state);
-  const { population } = home ?? places[0];
-  const isWordy = message.wordsIn(candidate).every(({ plain }) => isEveryday(plain));
-  if (
-    isWordy &&
-    !isPinned &&
-    !isWholeClause &&
-    !(isLast && (isLedUpTo || followsName || /^its$/.test(before)))
-  )
-    return 0;
-  if (NAME_LABEL.isIn(before) && to - from === 1 && wantsName && !isPinned) return 0;
-
-  let score = 2 * (to - from) + from / 100;
-  if (isLedUpTo) score += /(?:near|of|around)$/.test(before) ? -2 : 5;
-  if (isPinned) score += 5;
-  if (isWholeClause) score += 3;
-  if (isLast) score += 1;
-  if (home) score += 2;
-  if (population >= 1000) score += 1;
-  if (CAPITALS.has(typed)) score -= isLedUpTo ? 5 : 2;
-  if (!wantsName || isLedUpTo) return score + 2;
-
-  const hasOtherName = message.words.some(
-    ({ plain, clause }, at) =>
-      clause !== message.words[from].clause &&
-      (GIVEN_NAMES.has(plain) || (at < from && isUnfamiliar(plain))),
-  );
-  const isBigSuburb = followsName && home && population > 5000 && !SURNAMES.has(typed);
-  if (GIVEN_NAMES.has(typed)) score -= hasOtherName || isBigSuburb ? 2 : 6;
-  else if (followsName && to - from === 1) {
-    // A word that is taken for a surname by mistake is put right when we ask for the suburb.
-    const followsFullName = message.continues(from - 1) && canStartName(message.plainAt(from - 2));
-    if (followsFullName) score += SURNAMES.has(typed) ? 0 : 2;
-    else if (SURNAMES.has(typed) || population < 200) score -= 3;
-  }
-  return score;
-}
-
+/** The least score at which a place is taken as the answer. */
 const LIKELY = 4;
 
 function found(message, span, value, places, { facts }, isKnown = true) {
@@ -146,12 +57,6 @@ const foundListed = (message, candidate, scene) => {
     : name.replace(/ (?:Central|City)$/, '');
   return found(message, candidate, value, candidate.places, scene);
 };
-
-const candidatesAt = (message, at, states) =>
-  message
-    .spansFrom(at, LONGEST_PLACE_WORDS)
-    .map((span) => candidateOf(message, span, states))
-    .filter(Boolean);
 
 /** The listed place that answers our question. It is read first, since it may hold any word at all. */
 export function readAskedSuburb(message, scene) {
