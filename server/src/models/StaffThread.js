@@ -7,16 +7,6 @@ import { anyOf, conditionsOn, containing, lookUp, phoneDigitsOf } from './search
 
 const TEXTS_A_PAGE = 100;
 
-/** Narrows a query of threads to a queue, and gives it with that queue's order. */
-function narrowTo(threads, queue, now) {
-  const key = 't.phone';
-  if (queue === 'all') return [threads, { by: 't.lastAt', key }];
-  return [
-    threads.innerJoin(ThreadQueue.membersOf(queue, now).as('queued'), 'queued.phone', key),
-    { by: 'queued.since', key, direction: 'asc' },
-  ];
-}
-
 /** A name, plate or VIN as searches compare it: letters and digits only, so never a wildcard. */
 export const searchKeyOf = (text) =>
   text
@@ -47,9 +37,28 @@ const selectThreads = (db) =>
 export const find = async (db, phone) =>
   toThread(await selectThreads(db).where('t.phone', '=', phone).executeTakeFirst());
 
-export async function listPage(db, { queue, q, cursor }, now) {
-  const threads = q ? selectThreads(db).where(await matchesSearch(db, q)) : selectThreads(db);
-  const { rows, next } = await fetchPage(...narrowTo(threads, queue, now), cursor);
+/** A queue's page is found first, so that only its own threads are read. */
+async function fetchQueued(db, { queue, cursor }, matches, now) {
+  const queued = db
+    .selectFrom(ThreadQueue.membersOf(queue, now).as('queued'))
+    .$if(Boolean(matches), (all) =>
+      all.innerJoin('threads as t', 't.phone', 'queued.phone').where(matches),
+    );
+  const order = { by: 'queued.since', key: 'queued.phone', direction: 'asc' };
+  const { rows, next } = await fetchPage(queued, order, cursor);
+  const phones = rows.map(({ sortKey }) => sortKey);
+  const threads = phones.length
+    ? await selectThreads(db).where('t.phone', 'in', phones).execute()
+    : [];
+  return { rows: threads.sort((a, b) => phones.indexOf(a.phone) - phones.indexOf(b.phone)), next };
+}
+
+export async function listPage(db, filter, now) {
+  const matches = filter.q && (await matchesSearch(db, filter.q));
+  const threads = matches ? selectThreads(db).where(matches) : selectThreads(db);
+  const { rows, next } = await (filter.queue === 'all'
+    ? fetchPage(threads, { by: 't.lastAt', key: 't.phone' }, filter.cursor)
+    : fetchQueued(db, filter, matches, now));
   return { rows: rows.map(toThread), next };
 }
 
@@ -76,4 +85,6 @@ export async function listTexts(db, phone, [before] = []) {
 
 /** The words of these texts, as `{ id, body }`. */
 export const listBodies = async (db, ids) =>
-  ids.length ? db.selectFrom('smsMessages').select(['id', 'body']).where('id', 'in', ids).execute() : [];
+  ids.length
+    ? db.selectFrom('smsMessages').select(['id', 'body']).where('id', 'in', ids).execute()
+    : [];

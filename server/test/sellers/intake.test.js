@@ -63,6 +63,9 @@ describeOnBothDatabases('Intake', ({ start }) => {
     );
     assert.deepEqual(await phonesIn(desk, 'queue=choice'), [chooser.phone]);
     assert.deepEqual(await phonesIn(desk, 'queue=reply'), ['Bank']);
+    assert.deepEqual(await phonesIn(desk, 'queue=reply&q=nobody'), []);
+    const { phone } = waiting[3];
+    assert.deepEqual(await phonesIn(desk, `queue=waiting&q=${phone.slice(3)}`), [phone]);
     assert.equal((await phonesIn(desk, ''))[0], 'Bank');
   });
 
