@@ -4,6 +4,7 @@ import * as Listing from '../../models/Listing.js';
 import * as Photo from '../../models/Photo.js';
 import { Refusal, found, requireSeen } from '../../utils/errors.js';
 import { idsOf } from '../../utils/idsOf.js';
+import { recallCardPhoto } from '../caches/photos.js';
 import { lockListing, lockListingFor } from '../listings/lockListing.js';
 import { requireRouted } from '../listings/routing.js';
 import { recordEvent } from '../recordEvent.js';
@@ -86,5 +87,8 @@ export const orderPhotos = (context, _member, listingId, { photoIds, seenPhotoId
 export async function readPhoto(context, member, { id, photoId, size }) {
   if (member.dealershipId) await requireRouted(context, member, id);
   const { storageKey } = found(await Photo.find(context.db, id, photoId), 'Photo');
-  return readPhotoFile(context, storageKey, size);
+  const read = () => readPhotoFile(context, storageKey, size);
+  return member.dealershipId && size === 'card'
+    ? recallCardPhoto(context, storageKey, read)
+    : read();
 }
