@@ -44,7 +44,7 @@ const NARROWED = phrase(
   at (?:night|work|somedate|\\d{1,2}), so (?:late|early|much|many|often), after, before, during, until, till?,
   while, unless, if(?! (?:you|u) (?:stopped|dont mind|can|could|would)), about, except, only, instead, every, same,
   (?:call|ring|email|phone) (?:me|us), my (?:wife|husband|partner|mum|dad|son|daughter|work|other),
-  i meant?, on weekends?, twice, when, how, accept, (?:offer|option) \\d{1,2}`,
+  i meant?, from (?!you|u$|ur|this)\\w{1,12}, on weekends?, twice, when, how, accept, (?:offer|option) \\d{1,2}`,
   ['no more texts tonight', 'stop texting me at work', 'how do I opt out'],
 );
 

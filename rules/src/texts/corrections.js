@@ -88,7 +88,9 @@ const takeCalledWrong = (message) =>
  */
 export function readCorrection(message, { question, lastAnswered, facts, pending }) {
   const hasStar = /(?:^|\s)\*[\w$]|\w\*(?:\s|$)/.test(message.source);
-  const hasCue = message.has(CORRECTS) || hasStar;
+  const cues = message.find(CORRECTS);
+  const hasCue = cues.length > 0 || hasStar;
+  const onlyApologises = !hasStar && cues.every(({ plain }) => /^s[or]/.test(plain));
   const isDoubtful = message.has(MAY_CORRECT);
   const wrong = [...new Set([...takeDenied(message, facts), ...takeCalledWrong(message)])];
   const corrects = hasCue || wrong.length > 0;
@@ -97,7 +99,7 @@ export function readCorrection(message, { question, lastAnswered, facts, pending
   const last = (corrects || isDoubtful) && question !== 'confirm' ? factsAskedBy(lastAnswered) : [];
   const about = wrong.length ? wrong.flatMap(factsAskedBy) : last;
   const expects = (name) => asked.includes(name) || about.includes(name);
-  return { asked, wrong, about, corrects, mayCorrect, expects };
+  return { asked, wrong, about, corrects, mayCorrect, expects, onlyApologises };
 }
 
 export const takeCorrectionWords = (message) => message.take(CORRECTS, 'correction');

@@ -160,7 +160,11 @@ function readMessage(message, setting) {
   ];
   const whichCar = readWhichCar(message, scene);
   const requests = readRequests(message, scene);
-  const { findings, answer } = readFacts(message, scene, [...signed, ...placed, ...labelled]);
+  const { findings, answer } = readFacts(message, { ...scene, isUnsure: requests.unsure }, [
+    ...signed,
+    ...placed,
+    ...labelled,
+  ]);
   const { first, second } = sortByCar(message, findings, scene, whichCar);
   const { questions, unread } = readRest(message, scene);
   const anotherCar = whichCar.anotherCar && !second;

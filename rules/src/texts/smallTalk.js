@@ -33,7 +33,7 @@ export const withoutCourtesy = (plain) =>
 
 const EXCUSE = phrase(
   'an apology for being slow',
-  `(?:(?:so )?(?:sorry|soz|sry|apologies)(?: mate| guys)?\\s)?(?:(?:for|about|4) (?:the |my )?(?:late|slow|delayed|delay|wait)(?: reply| response| getting back)?|late reply|to (?:bother|keep) (?:you|u)(?: waiting)?|
+  `(?:(?:so )?(?:sorry|soz|sry|apologies)(?: mate| guys)?\\s)?(?:(?:for|about|4) (?:the |my )?(?:being )?(?:late|slow|delayed|delay|wait)(?: reply| response| getting back)?|late reply|to be a (?:pain|pest|bother)|to (?:bother|keep) (?:you|u)(?: waiting)?|
   (?:i )?(?:was|been|ive been|got|had) (?:just )?(?:at work|working|driving|busy|asleep|away|flat out|caught up|sidetracked|distracted|in a meeting|on the phone|at the shops|sick|crook)|
   (?:i )?(?:only )?(?:just )?(?:saw|seen|seeing|missed) (?:this|your (?:text|message|msg))|(?:it )?took (?:me )?(?:so long|a while)|(?:my )?(?:phone|battery) (?:died|was (?:flat|dead)|went flat)|(?:i )?forgot to (?:reply|answer)|im back|back now)`,
   ['sorry was at work', 'Sorry for the late reply', 'sorry, just saw this'],

@@ -55,8 +55,8 @@ const PAID_OFF = phrase(
 );
 const ALL_CLEAR = phrase(
   'nothing to report',
-  `^(?:(?:yeah|yep|oh|um|and) )?(?:no{1,4}|n|nah{1,3}|na|nope|nup|negative|never|nil|none|nothing|nothin|nada|zilch|zip|neither)(?: (?:to|of|on|for|at|and|no|none|nothing|never|all|the|that|those|them|these|three|3|above|any|like|else|counts|report|declare|major|really|i know of|im aware of)){0,6}(?:$|(?= (?:its?|shes|car|just|only|but|apart|except|other)(?!\\S))),
-  (?:all|its|shes|is|everything|everythings|^)(?: ?(?:all |pretty |very |in )?(?:good|clear|fine|sweet|clean|perfect|mint|immaculate|great|excellent|spotless|pristine))(?: as(?: a whistle| gold)?)?(?: condition| cond| nick| order| shape)?, (?:as|like) new, not that i(?:m aware| know)(?: of)?, not at all, ^no way$, not to my knowledge`,
+  `^(?:(?:yeah|yep|oh|um|and) )?(?:no{1,4}|n|nah{1,3}|na|nope|nup|negative|never|nil|none|nothing|nothin|nada|zilch|zip|neither)(?: (?:sir|to|of|on|for|at|and|no|none|nothing|never|all|the|that|those|them|these|three|3|above|any|like|else|counts|report|declare|major|really|i know of|im aware of)){0,6}(?:$|(?= (?:its?|shes|car|just|only|but|apart|except|other)(?!\\S))),
+  (?:all|its|shes|is|everything|everythings|^)(?: ?(?:all |pretty |very |in )?(?:good|clear|fine|sweet|clean|perfect|mint|immaculate|great|excellent|spotless|pristine))(?: as(?: a whistle| gold)?)?(?: condition| cond| nick| order| shape)?, (?:as|like) new, not that i(?:m aware| know)(?: of)?, not at all, ^no (?:way|it (?:doesnt|hasnt|isnt)|there isnt)$, not to my knowledge`,
   ['no to all three', 'nah all good', 'mint condition'],
 );
 const IN_DOUBT = phrase(

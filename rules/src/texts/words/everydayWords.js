@@ -34,14 +34,14 @@ const CAR_TALK = wordSet(`
   costs could counting country couple cover coz cruise cruiser current cuz daily dark darwin dash
   dashcam deal dealer dealers dealership dec december decent detailed details dinner dirty dog
   dogs dollars door doors dot double downsize downsizing drawers dream drive driven driver drives
-  driveway driving drop dual due during dust dusty economical electric engine enquire enquiring
-  enquiry especially estimate etc europe ev ever every everything exact excuse extra extras
-  facebook factory fair faithful family fast feb february few figure finally find firm first fit
-  fitted five flexible flog floggin flogging flyer folks follow footy four freeway fresh fridge
-  friend front fuel full fully fun fussy garage garaged gathering gem genuine gets gettin getting
-  gimme girl give glove glovebox gone google gotta gps grabs grand grandkids grew growing guess
-  guessing gumtree guy half handy happy hardly hatch hate head heaps heard heated help heres hey
-  high highway history hit hobart home hope hopefully hopin hoping hot house ideal ideally
+  driveway driving drop drove dual due during dust dusty economical electric engine enquire
+  enquiring enquiry especially estimate etc europe ev ever every everything exact excuse extra
+  extras facebook factory fair faithful family fast feb february few figure finally find firm
+  first fit fitted five flexible flog floggin flogging flyer folks follow footy four freeway fresh
+  fridge friend front fuel full fully fun fussy garage garaged gathering gem genuine gets gettin
+  getting gimme girl give glove glovebox gone google gotta gps grabs grand grandkids grew growing
+  guess guessing gumtree guy half handy happy hardly hatch hate head heaps heard heated help heres
+  hey high highway history hit hobart home hope hopefully hopin hoping hot house ideal ideally
   immaculate inc included includes including info inside interested interior interstate into ish
   jan january job jul july jun june keen kept key keys kicking kids kilometer kilometers kilometre
   kilometres kilos kind kit klms km kms ks lady last late lately latest least leather less lift
