@@ -1,10 +1,11 @@
 // Tells the name that signs a text from the name of a staff member whom it greets or thanks.
 import { findBadge } from '../../models.js';
+import { placesNamed } from '../../places.js';
 import { CONTACT } from '../Message.js';
 import { wordSet } from '../phrases.js';
 import { isEveryday } from '../words/everydayWords.js';
 import { GIVEN_NAMES } from '../words/names.js';
-import { foundName, isCapitalised, isOneOf, nameAt } from './name.js';
+import { canStartName, foundName, isCapitalised, isOneOf, nameAt } from './name.js';
 import { isStateWord } from './state.js';
 import { isCarWord } from './vehicle.js';
 
@@ -60,6 +61,8 @@ function signerAt(message, at, { facts, question }) {
   if (isSignedOff) return isOwn || GIVEN_NAMES.has(plain) || isCapitalised(word) ? span : null;
   // At the read-back, a name by itself is a correction.
   if (findBadge(plain) || isCarWord(plain) || (question === 'confirm' && !hasContact)) return null;
+  // In "Bill, Elizabeth" the second is a suburb.
+  if (canStartName(message.plainAt(at - 1)) && placesNamed(plain).length) return null;
   const isLikelyName = hasContact || (GIVEN_NAMES.has(plain) && !isEveryday(plain));
   return isOwn || (isCapitalised(word) && isLikelyName) ? span : null;
 }
