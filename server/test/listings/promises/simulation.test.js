@@ -15,11 +15,23 @@ const name = fc.oneof(
   ...Object.entries(ACTIONS).map(([key, [weight]]) => ({ arbitrary: fc.constant(key), weight })),
 );
 const actions = fc.array(fc.record({ name, dealer: roll, roll }), { minLength: 1, maxLength: 4 });
-const STEPS = fc.sample(fc.record({ roll, actions }), {
+const RANDOM_STEPS = fc.sample(fc.record({ roll, actions }), {
   seed: SEED,
   numRuns: STEP_COUNT,
   unbiased: true,
 });
+
+// Races decide whether a random step brings a reminder, so every run ends with one on a fresh car.
+const stepOf = (...names) => ({
+  roll: 1,
+  actions: names.map((each) => ({ name: each, dealer: 0, roll: 29 })),
+});
+const STEPS = [
+  ...RANDOM_STEPS,
+  stepOf('wait', 'wait', 'wait'),
+  stepOf('quote', 'star'),
+  stepOf('nearClosing'),
+];
 
 describeOnBothDatabases('a simulated market', ({ start }) => {
   it(`stays sealed, loses nothing and ends each listing once (seed ${SEED})`, async (test) => {
