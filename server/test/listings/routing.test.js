@@ -26,7 +26,7 @@ describeOnBothDatabases('routing', ({ start }) => {
       others.push(await market.addDealer(profile));
 
     const preview = '/staff/routing-preview?state=vic&bodyType=sedan&make=TOYOTA';
-    assert.deepEqual(await market.staff.get(preview), { count: 2 });
+    assert.deepEqual(await market.staff.get(preview), { count: 2, canSee: 2 });
     const listing = await market.publish();
     assert.equal(listing.routedCount, 2);
     for (const member of matching) {
@@ -133,6 +133,10 @@ describeOnBothDatabases('routing', ({ start }) => {
     const now = '2027-03-01T01:00:00.000Z';
     const card = {
       ...basics,
+      ...details,
+      financeOwing: null,
+      writtenOff: null,
+      sellerConditionWords: null,
       id: listing.id,
       status: 'open',
       registration: listing.registration,
@@ -150,6 +154,10 @@ describeOnBothDatabases('routing', ({ start }) => {
       awaitingOutcome: false,
       unread: true,
       passed: false,
+      starred: false,
+      note: null,
+      noteCount: 0,
+      distanceKm: null,
       otherQuoteCount: 1,
       photoCount: 3,
       photos: [{ ...listing.photos[0], url: listing.photos[0].cardUrl }],
@@ -160,20 +168,23 @@ describeOnBothDatabases('routing', ({ start }) => {
     assert.deepEqual(await dealer.get('/listings?tab=new'), {
       items: [card],
       nextCursor: null,
+      hiddenCount: 0,
       badge: 1,
       now,
     });
 
-    const myQuote = { amount: 18_000, status: 'active', updatedAt: now };
+    const entered = { amount: 18_000, memberName: dealer.me.displayName };
+    const myQuote = { ...entered, status: 'active', updatedAt: now, withdrawalRequest: null };
     assert.deepEqual(await market.quote(dealer, listing, 18_000), {
       ...card,
-      ...details,
       unread: false,
       photos: listing.photos,
       myQuote: {
         ...myQuote,
-        revisions: [{ amount: 18_000, memberName: dealer.me.displayName, at: now }],
+        revisions: [{ ...entered, at: now, kind: 'quoted', withdrawn: false }],
       },
+      notes: [],
+      requests: [],
       badge: 0,
       now,
     });
