@@ -165,8 +165,9 @@ describeInBrowser('Following listings through', ({ start, open }) => {
     await server.quote(bayside, listing, 18_500);
     await server.quote(bayside, other, 9200);
     await shown(page, '$9,200').waitFor();
+    // The listing on screen may load more than once, as its seller is texted too.
     assert.deepEqual(
-      paths.filter((path) => path.startsWith('/staff/')),
+      [...new Set(paths.filter((path) => path.startsWith('/staff/')))],
       [`/staff/listings/${other.id}`],
     );
 

@@ -264,6 +264,7 @@ describeOnBothDatabases('needs attention', ({ start }) => {
     assert.doesNotMatch(JSON.stringify(await first.get(dealerPath(listing))), /Works nights/);
 
     await staff.post(staffPath(other, 'withdraw'));
+    await staff.post(staffPath(listing, 'complete'));
     await staff.post('/staff/sellers/erase', { phone });
     assert.doesNotMatch(await everything(), /Works nights|spare key/);
   });
