@@ -13,7 +13,6 @@ import FilterSheet from '../../components/dealer/FilterSheet';
 import FilterStrip from '../../components/dealer/FilterStrip';
 import ListTools, { ChoiceTool, NoMatch, Tool } from '../../components/dealer/ListTools';
 import NewCard from '../../components/dealer/NewCard';
-import Rehearsal from '../../components/dealer/Rehearsal';
 import EmptyState from '../../components/feedback/EmptyState';
 import UnknownOutcomes from '../../components/feedback/UnknownOutcomes';
 import { useArrivals } from '../../hooks/dealer/useArrivals';
@@ -101,7 +100,6 @@ export default function NewScreen({ navigation }) {
       {...arrivals.listProps}
     >
       <ArrivalsPill count={arrivals.count} onPress={arrivals.reveal} />
-      <Rehearsal listing={cars.list.items[0]} />
       {isFiltering && (
         <FilterSheet
           filter={view.filter}
