@@ -8,6 +8,18 @@ const within = (db, table, column, { from, until }) =>
 
 const countOf = async (query) => (await query.select(COUNT).executeTakeFirst()).count;
 
+/** When the first car was texted about or drafted, or Infinity if none has been. */
+export async function findFirstTime(db) {
+  const columns = { cars: 'textedAt', erasedCars: 'textedAt', listings: 'createdAt' };
+  let first = Infinity;
+  for (const [table, column] of Object.entries(columns)) {
+    const earliest = db.selectFrom(table).select(db.fn.min(column).as('at'));
+    const { at } = await earliest.where(column, 'is not', null).executeTakeFirst();
+    first = Math.min(first, at ?? Infinity);
+  }
+  return first;
+}
+
 export const countTexted = async (db, times) =>
   (await countOf(within(db, 'cars', 'textedAt', times))) +
   (await countOf(within(db, 'erasedCars', 'textedAt', times)));

@@ -16,9 +16,9 @@ const send = (admin, text, query = '') =>
   admin.post(`/staff/dealerships/import${query}`, new Blob([text], { type: 'text/csv' }));
 const listed = async ({ staff }) => (await staff.get('/staff/dealerships')).items;
 const read = (file) => readDealershipFile(Buffer.from(file));
-const valuesIn = (file) => read(file).map(({ values, problem }) => problem || values);
+const valuesIn = async (file) => (await read(file)).map(({ values, problem }) => problem || values);
 
-it('reads a file alike however a spreadsheet saved it', () => {
+it('reads a file alike however a spreadsheet saved it', async () => {
   const separatedBy = (delimiter) =>
     FILE.replace('Ute; Cab/Chassis', '"$&"').replace(/,(?! )/g, delimiter);
   const files = {
@@ -26,6 +26,7 @@ it('reads a file alike however a spreadsheet saved it', () => {
     'old Mac': FILE.replaceAll('\n', '\r'),
     semicolons: `sep=;\n${separatedBy(';')}`,
     'Unicode text': Buffer.from(`\uFEFF${separatedBy('\t')}`, 'utf16le'),
+    'Unicode, big end first': Buffer.from(`\uFEFF${FILE}`, 'utf16le').swap16(),
     'a title and empty rows': `Dealers, March,,\n,,,\n\n${FILE}\n,,,,,,,\n`,
     'other headings': FILE.replace('name,licence,phone', ' Dealership ,License No.,PHONE (main)'),
     'a column of notes': FILE.replace(/^/gm, 'note,'),
@@ -33,19 +34,22 @@ it('reads a file alike however a spreadsheet saved it', () => {
     'a phone that lost its 0': FILE.replace('0491', '491'),
   };
   for (const [name, file] of Object.entries(files)) {
-    assert.deepEqual(valuesIn(file), valuesIn(FILE), name);
+    assert.deepEqual(await valuesIn(file), await valuesIn(FILE), name);
   }
+  const accented = FILE.replace('’', "'");
+  assert.deepEqual(await valuesIn(Buffer.from(accented, 'latin1')), await valuesIn(accented));
 });
 
-it('names the cause of what cannot be read', () => {
-  assert.throws(() => read(''), /No row has the headings/);
-  assert.throws(() => read(FILE.replace('licence', 'ABN')), /No column is headed licence/);
-  assert.throws(() => read(FILE.replace('phone', 'email')), /Two columns hold "owner email"/);
-  assert.throws(() => read(`${FILE}\n"Open,1`), /Line 4 opens a quote/);
-  assert.throws(() => read(FILE + `\n${COUNTRY}`.repeat(4999)), /at most 5,000/);
-  assert.match(valuesIn(Buffer.from(FILE, 'latin1'))[0], /CSV UTF-8/);
-  assert.match(valuesIn(FILE.replace('"VW, Merc"', 'VW, Merc'))[0], /more cells/);
-  assert.match(valuesIn(FILE.replace('MD 2', '1.23457E+11'))[1], /rounded the licence/);
+it('names the cause of what cannot be read', async () => {
+  await assert.rejects(read(''), /No row has the headings/);
+  await assert.rejects(read(FILE.replace('licence', 'ABN')), /No column is headed licence/);
+  await assert.rejects(read(FILE.replace('phone', 'email')), /Two columns hold "owner email"/);
+  await assert.rejects(read(`${FILE}\n"Open,1`), /Line 4 opens a quote/);
+  await assert.rejects(read(FILE + `\n${COUNTRY}`.repeat(4999)), /at most 5,000/);
+  const ofTwoEncodings = Buffer.concat([Buffer.from(FILE), Buffer.from('é', 'latin1')]);
+  assert.match((await valuesIn(ofTwoEncodings))[0], /CSV UTF-8/);
+  assert.match((await valuesIn(FILE.replace('"VW, Merc"', 'VW, Merc')))[0], /more cells/);
+  assert.match((await valuesIn(FILE.replace('MD 2', '1.23457E+11')))[1], /rounded the licence/);
 });
 
 describeOnBothDatabases('importing dealerships', ({ start }) => {

@@ -2,15 +2,12 @@
 import { licenceKeyOf } from '@dealer-car-buying/rules/dealerships';
 import * as Dealership from '../../models/Dealership.js';
 import * as Member from '../../models/Member.js';
-import { inSlices } from '../../utils/inSlices.js';
+import { inShortSlices } from '../../utils/inSlices.js';
 import { lockAccounts } from '../accounts/access.js';
 import { holdsEmail } from '../accounts/invitations.js';
 import { routeOpenListings } from '../listings/routing.js';
 import { addDealership } from './dealerships.js';
 import { readDealershipFile } from './readDealershipFile.js';
-
-// Few enough that a quote never waits long behind one transaction of an import.
-const ROWS_PER_SLICE = 10;
 
 /** Marks each row that repeats the licence or the owner of a good row above it. */
 function markRepeats(rows) {
@@ -65,11 +62,11 @@ async function saveRows(tx, admin, rows) {
 
 /** Resolves to the rows. One that was saved has its `dealership` and `invitation`. */
 export async function importDealerships(context, admin, bytes, { preview }) {
-  const rows = readDealershipFile(bytes);
+  const rows = await readDealershipFile(bytes);
   markRepeats(rows);
   const outcomes = rows.filter(({ problem }) => problem);
   const good = rows.filter(({ problem }) => !problem);
-  await inSlices(good, ROWS_PER_SLICE, async (slice) => {
+  await inShortSlices(good, async (slice) => {
     const save = (tx) => saveRows(tx, admin, slice);
     outcomes.push(...(await (preview ? checkRows(context, slice) : context.transact(save))));
   });

@@ -5,12 +5,17 @@ import { formatNumber } from '@dealer-car-buying/rules/formats';
 import { PROFILE_FIELDS } from '@dealer-car-buying/rules/routing';
 import { spellingLookup, tidyLine } from '@dealer-car-buying/rules/typed';
 import { CsvError, parse } from 'csv-parse/sync';
+import { ensureString } from 'ensure-string';
 import { Refusal } from '../../utils/errors.js';
+import { inShortSlices } from '../../utils/inSlices.js';
 
 const MAX_ROWS = 5000;
 const MAX_ROWS_ABOVE_HEADINGS = 30;
 const DELIMITERS = [',', ';', '\t', '|'];
 const SAVE_AS = 'Save the sheet as "CSV UTF-8" and choose it again';
+
+// What a wrong encoding leaves: a lost or control character, a split accent, or a Mac's apostrophe.
+const GARBLED = /[\uFFFDÕ]|[^\P{Cc}\s]|[ÂÃ][\xA0-\xBF]|â€/u;
 
 const FIELD_NAMES = Object.keys(IMPORT_COLUMNS);
 const findColumn = spellingLookup(
@@ -20,17 +25,17 @@ const findColumn = spellingLookup(
 const fieldOf = (heading) => findColumn(heading.replace(/\([^()]*\)/g, ''));
 const headingOf = (name) => IMPORT_COLUMNS[name].headings[0];
 
-function parseRows(bytes, delimiter, options) {
+function parseRows(text, delimiter, options) {
   const leniently = { relax_column_count: true, relax_quotes: true, ltrim: true };
   const lineEnds = { record_delimiter: ['\r\n', '\n', '\r'] };
-  return parse(bytes, { bom: true, delimiter, ...leniently, ...lineEnds, ...options });
+  return parse(text, { delimiter, ...leniently, ...lineEnds, ...options });
 }
 
 /** The row near the top, and the delimiter, that give the most headings that we know. */
-function findHeadings(bytes) {
+function findHeadings(text) {
   const top = { to: MAX_ROWS_ABOVE_HEADINGS + 1, skip_records_with_error: true };
   const [best] = DELIMITERS.flatMap((delimiter) =>
-    parseRows(bytes, delimiter, top).map((cells, index) => {
+    parseRows(text, delimiter, top).map((cells, index) => {
       const fields = cells.map(fieldOf);
       return { delimiter, index, fields, known: fields.filter(Boolean) };
     }),
@@ -56,7 +61,7 @@ const unwrap = (cell) => cell.trim().replace(/^="(.*)"$|^'(?=[\d+])/, '$1');
 
 /** What a spreadsheet, or a quote or comma out of place, has done to a row. */
 function findDamage(cells, typed, fields) {
-  if (Object.values(typed).some((cell) => cell.includes('\uFFFD'))) {
+  if (Object.values(typed).some((cell) => GARBLED.test(cell))) {
     return `A character could not be read. ${SAVE_AS}`;
   }
   if (cells.slice(fields.length).some((cell) => !isBlank(cell))) {
@@ -81,23 +86,25 @@ function readRow({ cells, line }, fields) {
   return { line, name: values.name ?? tidyLine(typed.name).slice(0, 80), values, problem };
 }
 
-function readRows(bytes) {
-  const { delimiter, index, fields } = findHeadings(bytes);
+async function readRows(text) {
+  const { delimiter, index, fields } = findHeadings(text);
   const isHeadings = (cells) => fields.every((name, at) => name === fieldOf(cells[at] ?? ''));
-  const rows = parseRows(bytes, delimiter)
+  const rows = parseRows(text, delimiter)
     .map((cells, at) => ({ cells, line: at + 1 }))
     .slice(index + 1)
     .filter(({ cells }) => !cells.every(isBlank) && !isHeadings(cells));
   if (rows.length > MAX_ROWS) {
     throw new Refusal('too_large', `A file can hold at most ${formatNumber(MAX_ROWS)} dealerships`);
   }
-  return rows.map((row) => readRow(row, fields));
+  const read = [];
+  await inShortSlices(rows, (slice) => read.push(...slice.map((row) => readRow(row, fields))));
+  return read;
 }
 
-/** Gives `{ line, name, values, problem }` for each row, numbered as a spreadsheet shows it. */
-export function readDealershipFile(bytes) {
+/** Resolves to `{ line, name, values, problem }` for each row, numbered as a spreadsheet shows it. */
+export async function readDealershipFile(bytes) {
   try {
-    return readRows(bytes);
+    return await readRows(ensureString(bytes));
   } catch (error) {
     if (!(error instanceof CsvError)) throw error;
     throw new Refusal('invalid', `Line ${error.records + 1} opens a quote that is never closed`);

@@ -1,11 +1,9 @@
 // Invites again, all together, the owners of the active dealerships where nobody has ever signed in.
 import * as Member from '../../models/Member.js';
 import { requireSeen } from '../../utils/errors.js';
-import { inSlices } from '../../utils/inSlices.js';
+import { inShortSlices } from '../../utils/inSlices.js';
 import { lockAccounts } from '../accounts/access.js';
 import { sendInvitation } from '../accounts/invitations.js';
-
-const OWNERS_PER_SLICE = 20;
 
 export const countAwaitedOwners = ({ db }) => Member.countAwaitedOwners(db);
 
@@ -14,7 +12,7 @@ export async function resendInvitations(context, admin, seenCount) {
   const awaited = await Member.listAwaitedOwners(context.db);
   requireSeen(seenCount, awaited.length, 'The list of owners has changed. Check it and try again');
   const invitations = [];
-  await inSlices(awaited, OWNERS_PER_SLICE, async (slice) => {
+  await inShortSlices(awaited, async (slice) => {
     const sent = await context.transact(async (tx) => {
       await lockAccounts(tx, admin);
       const ids = slice.map(({ id }) => id);

@@ -88,7 +88,11 @@ export async function buildReport({ db, clock }, typed) {
   );
   const totals = { texted: 0, drafted: 0, accepted: 0, completed: 0, acceptedValue: 0, quotes: 0 };
   const waits = [];
-  const parts = partsOf(startOfDay(days.from), startOfDay(shiftDay(days.to, 1)));
+  // Without its empty ends, a range of many years cannot crowd the cars into a few long parts.
+  const parts = partsOf(
+    Math.max(startOfDay(days.from), await Report.findFirstTime(db)),
+    Math.min(startOfDay(shiftDay(days.to, 1)), clock.now() + DAY),
+  );
   await inSlices(parts, 1, ([times]) => addPart(db, times, { totals, cells, waits }));
 
   const supply = compareSupply(cells, await Dealership.listActiveProfiles(db));
