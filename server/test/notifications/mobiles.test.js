@@ -122,6 +122,40 @@ describeOnBothDatabases("dealers' mobiles", ({ start }) => {
     assert.equal((await market.thread(MOBILE)).messages.length, messages.length);
   });
 
+  it('takes a dealer’s own words for a car to sell, but not a question about a seller', async () => {
+    const market = await startWithTexts(start);
+    await market.addTextedDealer();
+    await market.text(MOBILE, 'Will he sell for less?');
+    assert.equal(await threadCount(market), 0);
+    await market.text(MOBILE, 'Hi, I want to sell my ute, rego ABC123');
+    assert.equal((await market.thread(MOBILE)).facts.registration, 'ABC123');
+  });
+
+  it('lets START undo a STOP for a dealer who once sold, however much later', async () => {
+    const market = await startWithTexts(start);
+    const dealer = await market.addTextedDealer();
+    await market.text(MOBILE, 'SELL ABC123');
+    await market.text(MOBILE, 'STOP');
+    await market.textsAfter(8 * DAY);
+    await market.text(MOBILE, 'START');
+    assert.equal((await market.thread(MOBILE)).optedOut, false);
+    assert.equal((await askCode(dealer)).body.stopped, false);
+  });
+
+  it('texts a mobile that two members share once, and still when one of them leaves', async () => {
+    const market = await startWithTexts(start);
+    const owner = await market.addTextedDealer();
+    const manager = await market.addManager(owner);
+    await askCode(manager);
+    await confirm(manager, codeInText((await market.textsAfter())[0]));
+    await market.win(owner);
+    assert.equal((await market.textsAfter(WAIT)).length, 1);
+
+    await market.win(owner);
+    await owner.delete('/me/texts');
+    assert.equal((await market.textsAfter(WAIT)).length, 1);
+  });
+
   it("never swallows a seller's choice because a dealer entered their number", async () => {
     const market = await startWithTexts(start);
     const { dealers, seller } = await menuSent(market);

@@ -1,8 +1,10 @@
 // Texts to dealers are written in the transaction of their cause, and sent when no seller's is waiting.
 import { MINUTE, SECOND } from '@dealer-car-buying/rules/durations';
+import * as Allowance from '../../models/Allowance.js';
 import * as Member from '../../models/Member.js';
 import * as MemberMobile from '../../models/MemberMobile.js';
 import * as MemberText from '../../models/MemberText.js';
+import { hashSecret } from '../../utils/secrets.js';
 import { wantsNotifications } from '../mail/outbox.js';
 import { sendWhenIdle } from '../sms/sendWhenIdle.js';
 
@@ -16,6 +18,13 @@ export async function queueMemberText(tx, { lifetime, ...text }) {
   const now = tx.clock.now();
   await MemberText.insert(tx.db, { ...text, dueAt: now, expiresAt: now + lifetime });
   tx.signal({ topic: 'memberTexts' });
+}
+
+/** Members may share a mobile, such as the yard's, which then gets each alert once. */
+export async function queueAlert(tx, alert) {
+  const key = `same alert:${hashSecret(`${alert.phone} ${alert.body}`)}`;
+  const isFirst = await Allowance.take(tx.db, { key, max: 1, windowMs: MINUTE }, tx.clock.now());
+  if (isFirst) await queueMemberText(tx, alert);
 }
 
 async function isStillWanted({ db, clock }, { memberId, phone, expiresAt }) {

@@ -11,6 +11,8 @@ import { resumedText, stoppedText, unreadReplyText } from './textWording.js';
 
 const CONVERSATION_LASTS = 7 * DAY;
 const ON_SALE = ['draft', 'verified', 'open'];
+// Not just any "sell": "will he sell for less?" is a reply to an alert.
+const OFFERS_A_CAR = /^\W*sell(?:ing)?\b|\bsell(?:ing)? (?:my|our)\b/i;
 
 /** A dealer may sell a car of their own, and then nothing that they text may be swallowed. */
 async function isSelling({ db, clock }, thread) {
@@ -47,13 +49,14 @@ export async function takeDealersReply(tx, { phone, body }) {
   // Any member can have a code sent to any number, so that alone never outweighs a thread.
   const thread = await Thread.find(tx.db, phone);
   const isSeller =
-    /^\W*sell\b/i.test(body) || (thread && (!isConfirmed || (await isSelling(tx, thread))));
+    OFFERS_A_CAR.test(body) || (thread && (!isConfirmed || (await isSelling(tx, thread))));
   const { consent } = readText(body);
   // Nobody reads these replies, so one that may mean STOP is taken to.
   const isAboutConsent = consent && !(consent === 'maybe' && isSeller);
   const confirmation = isAboutConsent && (await obey(tx, phone, consent));
-  // STOP covers every text from us, so a past seller's thread hears it too, and confirms it.
-  if (isSeller || (thread && consent === 'stop') || !(isDealers || consent)) return false;
+  // STOP and START cover every text from us, so a past seller's thread hears them too, and confirms.
+  const changesThread = thread && consent === (thread.optedOut ? 'start' : 'stop');
+  if (isSeller || changesThread || !(isDealers || consent)) return false;
 
   if (confirmation) await answer(tx, phone, confirmation, 5);
   else if (!consent && !isStopped) await answer(tx, phone, unreadReplyText(tx), 1);

@@ -6,7 +6,7 @@ import { nextWakingTime } from '@dealer-car-buying/rules/menuTiming';
 import * as MemberMobile from '../../models/MemberMobile.js';
 import { notificationMail } from '../mail/mailWording.js';
 import { queueMail } from '../mail/outbox.js';
-import { queueMemberText } from '../memberTexts/outbox.js';
+import { queueAlert } from '../memberTexts/outbox.js';
 import { notificationText } from '../memberTexts/textWording.js';
 import { isHiddenBy, savedFilterOf } from './filters.js';
 
@@ -52,7 +52,7 @@ export const BY_TEXT = {
         { key: `texts a day:${member.id}`, max: dailyCap, windowMs: DAY },
       ],
       queue: ({ notifications, noun }) =>
-        queueMemberText(tx, {
+        queueAlert(tx, {
           memberId: member.id,
           phone: mobile.phone,
           body: notificationText(tx, notifications, noun),
