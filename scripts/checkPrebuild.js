@@ -135,10 +135,17 @@ async function checkPrebuild(scratch, withFirebase) {
     rmSync(join(app, 'google-services.json'));
     assert.throws(() => run('expo', 'prebuild', '--no-install'), /Missing: .*google-services.json/);
   } else {
+    const refusal = /needs EXPO_PUBLIC_API_URL to be the https address/;
     // As Gradle bundles a release.
     const words = 'export:embed --platform android --dev false --entry-file index.js'.split(' ');
-    const bundle = () => run('expo', ...words, '--bundle-output', join(app, 'bundle.js'));
-    assert.throws(bundle, /needs EXPO_PUBLIC_API_URL to be the https address/);
+    assert.throws(() => run('expo', ...words, '--bundle-output', join(app, 'bundle.js')), refusal);
+    // `expo run` bundles in its own process, and cannot get that far without a phone.
+    const inProcess = `require('./metro.config').transformer.getTransformOptions([], { dev: false, platform: 'ios' })`;
+    const options = { cwd: app, env, stdio: 'pipe' };
+    assert.throws(
+      () => execFileSync('node', ['-e', inProcess, 'expo', 'run:ios'], options),
+      refusal,
+    );
   }
   console.log(`Prebuild ${withFirebase ? 'with' : 'without'} Firebase's files: passed`);
 }
