@@ -1,5 +1,6 @@
 // What the app does when the phone's own parts mislead it or fail, and when it is too old.
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { Dimensions, StatusBar } from 'react-native';
 import App from '../App';
 import { launchAs, openCar, setAirplaneMode, stored } from './support/dealer';
 import { eventually, setAppState } from './support/lifecycle';
@@ -77,4 +78,15 @@ test('an app that is too old is told to update, and the update finds everything 
   setSentVersion(null);
   render(<App />);
   await expectReplyKept();
+});
+
+test("the status bar is light over a phone's red header, and dark over a tablet's white one", async () => {
+  const phone = Dimensions.get('window');
+  const resize = (width) => act(() => Dimensions.set({ window: { ...phone, width } }));
+  const barStyle = () => screen.UNSAFE_getAllByType(StatusBar).at(-1).props.barStyle;
+  await launchAs(await server.addDealer());
+  expect(barStyle()).toBe('light-content');
+  resize(1024);
+  expect(barStyle()).toBe('dark-content');
+  resize(phone.width);
 });

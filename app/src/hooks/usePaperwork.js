@@ -12,10 +12,14 @@ const report = ({ code, message }) => code !== 'cancelled' && showToast(message,
 export function usePaperwork() {
   const [saving, setSaving] = useState(false);
 
-  async function downloadCsv({ url, params, name }) {
+  /** `onFetched` is for closing a sheet, which on iOS would cover the system's share sheet. */
+  async function downloadCsv({ url, params, name, onFetched }) {
     setSaving(true);
     await request({ url, params })
-      .then((text) => saveCsv(name, UTF8_MARK + text))
+      .then((text) => {
+        onFetched?.();
+        return saveCsv(name, UTF8_MARK + text);
+      })
       .catch(report);
     setSaving(false);
   }

@@ -86,12 +86,17 @@ async function readWorkOf(memberId) {
   return work;
 }
 
+/** Under this are the banners that each member has answered, so that none is offered twice. */
+export const FLAG_PREFIX = 'answered/';
+
+const outlastsSignOut = (key) => isSignOutKey(key) || key.startsWith(FLAG_PREFIX);
+
 /** Empties the device's storage as a session ends. Only signing out takes the unsent work too. */
 export const clearStorage = ({ isSignOut }) =>
   inTurn(async () => {
     await removeWhere(
       AsyncStorage,
-      (key) => !isSignOutKey(key) && (isSignOut || !isUnsentKey(key)),
+      (key) => !outlastsSignOut(key) && (isSignOut || !isUnsentKey(key)),
     );
     // No owner is left once any tab has signed out.
     if (!(await AsyncStorage.getItem(OWNER_KEY))) await removeWhere(tabStorage, isUnsentKey);

@@ -46,6 +46,10 @@ jest.mock('../../src/config/serverUrl', () => require('./serverAddress').address
 
 // Hermes's Intl differs between phones, so the app must run without any.
 delete global.Intl;
+// Node has these, and Hermes does not or may not.
+delete Array.prototype.toSorted;
+delete Object.groupBy;
+delete Map.groupBy;
 
 installLifecycle();
 

@@ -1,20 +1,13 @@
 // What a dialog and a sheet share: a titled, scrolling panel over a scrim, clear of the keyboard.
 import X from 'lucide-react-native/icons/x';
 import { useLayoutEffect } from 'react';
-import {
-  KeyboardAvoidingView,
-  Modal,
-  Pressable,
-  ScrollView,
-  StyleSheet,
-  Text,
-  View,
-} from 'react-native';
+import { KeyboardAvoidingView, Pressable, ScrollView, StyleSheet, Text, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { COLORS, SHADOWS, SPACING, TEXT } from '../../constants/theme';
 import { useTapGuard } from '../../hooks/useTapGuard';
 import { putKeyboardAway } from '../../services/keyboard';
 import IconButton from '../controls/IconButton';
+import Layer from './Layer';
 
 export default function Overlay({
   visible,
@@ -35,7 +28,7 @@ export default function Overlay({
   if (!visible) return null;
 
   return (
-    <Modal transparent statusBarTranslucent aria-label={title} onRequestClose={onClose}>
+    <Layer label={title} onClose={onClose}>
       <KeyboardAvoidingView behavior="padding" style={[styles.scrim, { paddingTop: top }]}>
         <View style={[styles.fill, scrimStyle]}>
           <View style={[styles.panel, panelStyle]}>
@@ -58,7 +51,7 @@ export default function Overlay({
           />
         </View>
       </KeyboardAvoidingView>
-    </Modal>
+    </Layer>
   );
 }
 

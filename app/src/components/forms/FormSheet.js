@@ -8,7 +8,7 @@ import FailureBanner from '../feedback/FailureBanner';
 import Sheet from '../feedback/Sheet';
 import Row from '../layout/Row';
 
-/** An `outcome` takes the form's place, as iOS may not open a second sheet while one is closing. */
+/** An `outcome` takes the form's place in the same sheet. */
 export default function FormSheet({
   title,
   form,

@@ -1,8 +1,11 @@
-// A flag that is kept on the device until sign-out. It is null until it has been read.
+// A member's flag on this device, which outlasts signing out. It is null until it has been read.
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { useEffect, useState } from 'react';
+import { FLAG_PREFIX } from '../../store/unsentWork';
+import { useSession } from '../useSession';
 
-export function useRemembered(key) {
+export function useRemembered(name) {
+  const key = `${FLAG_PREFIX}${useSession().me?.id}/${name}`;
   const [isSet, setIsSet] = useState(null);
 
   useEffect(() => {

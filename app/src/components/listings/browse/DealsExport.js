@@ -19,14 +19,13 @@ export default function DealsExport({ onClose }) {
     shiftMonth(thisMonth, -back),
   ).map((value) => ({ value, label: formatMonth(value) }));
 
-  async function save() {
-    await downloadCsv({
+  const save = () =>
+    downloadCsv({
       url: ENDPOINTS.staffDealsCsv,
       params: { month },
       name: `deals-${month}.csv`,
+      onFetched: onClose,
     });
-    onClose();
-  }
 
   const button = <Button title="Save CSV" busy={saving} meaning="" onPress={save} />;
   return (
