@@ -11,13 +11,15 @@ const RETRY_AFTER = 10 * SECOND;
  */
 async function runJob(context, { name, run, runsWhileHeld }) {
   const { failuresByJob } = context.serverState;
+  const startedAt = context.clock.now();
   try {
     if (!runsWhileHeld && (await isHeld(context))) return false;
     const hasMore = await run(context);
-    failuresByJob.delete(name);
+    if (startedAt >= failuresByJob.get(name)?.retryAt) failuresByJob.delete(name);
     return hasMore;
   } catch (error) {
-    failuresByJob.set(name, (failuresByJob.get(name) ?? 0) + 1);
+    const count = (failuresByJob.get(name)?.count ?? 0) + 1;
+    failuresByJob.set(name, { count, retryAt: error.retryAt ?? 0 });
     throw error;
   }
 }

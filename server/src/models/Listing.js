@@ -79,15 +79,10 @@ export const listDueToExpire = (db, now, limit) =>
 export const leavingNewIds = (db) =>
   db.selectFrom('listings').select('id').where('leavingNew', '=', sql.lit(1));
 
-export const findLeavingNew = (db) => leavingNewIds(db).limit(1).executeTakeFirst();
+export const listLeavingNew = (db, limit) => leavingNewIds(db).limit(limit).execute();
 
-export const findDueToForget = (db, now) =>
-  db
-    .selectFrom('listings')
-    .select('id')
-    .where('forgetRoutingAt', '<=', now)
-    .limit(1)
-    .executeTakeFirst();
+export const listDueToForget = (db, now, limit) =>
+  db.selectFrom('listings').select('id').where('forgetRoutingAt', '<=', now).limit(limit).execute();
 
 const addOffer = compileOnce((db, { id }) =>
   db

@@ -67,3 +67,7 @@ export async function moveDue(db, due, memberId, notifications, time) {
     .where('sequence', 'in', sequences)
     .execute();
 }
+
+/** Makes all that wait for a member wait until `time` at least. */
+export const postpone = (db, due, memberId, time) =>
+  setDue(db, due, time).where('memberId', '=', memberId).where(due, '<', time).execute();

@@ -7,8 +7,8 @@ export const insert = (db, email) =>
     .onConflict((conflict) => conflict.doNothing())
     .execute();
 
-export const findAny = (db) =>
-  db.selectFrom('resetRequests').select('email').limit(1).executeTakeFirst();
+export const listSome = (db, limit) =>
+  db.selectFrom('resetRequests').select('email').limit(limit).execute();
 
 /** Resolves to the request, unless another process took it first. */
 export const take = (db, email) =>

@@ -29,6 +29,14 @@ export async function place(db, restoredAt) {
 
 export const find = (db) => db.selectFrom('restoreHolds').selectAll().executeTakeFirst();
 
+/** Finds the hold, and keeps a release waiting until the caller's transaction ends. */
+export const findAndKeep = (db) =>
+  db
+    .updateTable('restoreHolds')
+    .set({ restoredAt: sql`"restoredAt"` })
+    .returningAll()
+    .executeTakeFirst();
+
 const countOf = (db, table, condition) =>
   db.selectFrom(table).select(db.fn.countAll().as('count')).where(condition);
 
@@ -46,11 +54,13 @@ export const countWaiting = (db, now) =>
 /** Resolves to whether there was a hold to lift. */
 export async function lift(db) {
   const { numDeletedRows } = await db.deleteFrom('restoreHolds').executeTakeFirst();
+  // Reading them by an update locks them, so that no choice comes or goes before the new expiry.
   const held = await db
-    .selectFrom('listings')
-    .select(['id', 'closesAt', 'choiceAt'])
+    .updateTable('listings')
+    .set({ version: sql`version + 1` })
     .where(isOpen)
     .where('expiresAt', '=', HELD_EXPIRY)
+    .returning(['id', 'closesAt', 'choiceAt'])
     .execute();
   for (const listing of held) {
     const expiresAt = expiryOf(listing);

@@ -1,18 +1,22 @@
 // Works through a job's items so that one that fails holds up none of the others.
 import { setImmediate as yieldToRequests } from 'node:timers/promises';
 
-/** Resolves to the results of `work`. If any item failed, it rejects once all have had their turn. */
-export async function workThrough(items, work) {
+/**
+ * Resolves to the results of `work`. If any item failed, it rejects once all have had their turn.
+ * `putOff(item)` sends one that failed to the back of the line, and resolves to when it is next due.
+ * The error carries that time as `retryAt`, since a clean run before then proves nothing.
+ */
+export async function workThrough(items, work, putOff = () => undefined) {
   const results = [];
-  const failures = [];
+  let failure;
   for (const item of items) {
     try {
       results.push(await work(item));
     } catch (error) {
-      failures.push(error);
+      failure = Object.assign(error, { retryAt: (await putOff(item)) ?? error.retryAt });
     }
     await yieldToRequests();
   }
-  if (failures.length) throw failures[0];
+  if (failure) throw failure;
   return results;
 }

@@ -39,6 +39,11 @@ async function holdsUntilReleased(t, postgres) {
   const dealer = await before.addDealer();
   const [sold, unsold] = [await before.publish(), await before.publish()];
   await before.quote(dealer, sold, 18_000);
+  await before.runJobs();
+  await before.quote(dealer, unsold, 17_000);
+  await before.staff.post(`/staff/threads/${encodeURIComponent(unsold.seller.phone)}/messages`, {
+    body: 'Still in the outbox',
+  });
   const { inviteCode } = await dealer.post('/dealership/members', { email: 'new@example.com' });
   const folder = await scratchFolder(t);
   await succeed(['backup', folder], original);
@@ -50,12 +55,19 @@ async function holdsUntilReleased(t, postgres) {
   await createClient(market, dealer.token).refused('signed_out', 'get', '/me');
   await assert.rejects(market.activate(inviteCode), /bad_code/);
 
+  // Neither a choice that comes and goes, nor being published after the restore, escapes the hold.
+  await market.text(sold.seller.phone, 'offer 1');
+  assert.equal((await market.thread(sold.seller.phone)).choice.offerNumber, 1);
+  await market.staff.post(`/staff/listings/${sold.id}/dismiss-choice`);
+  const later = await market.publish({ vin: '6T1BF3FK00X999999', registration: 'NEW123' });
+
   market.clock.advance(3 * DAY);
   await market.runJobs();
   assert.deepEqual([sent, mailbox.take()], [[], []]);
-  assert.deepEqual([await statusOf(sold), await statusOf(unsold)], ['open', 'open']);
+  const statuses = () => Promise.all([sold, unsold, later].map(statusOf));
+  assert.deepEqual(await statuses(), ['open', 'open', 'open']);
   const { hold } = await market.staff.get('/staff/server');
-  assert.deepEqual([hold.openListings, hold.closedListings], [2, 2]);
+  assert.deepEqual([hold.openListings, hold.closedListings], [3, 3]);
   assert.ok(hold.waitingTexts > 0);
   assert.equal(hold.lastActivityAt, new Date(before.clock.now()).toISOString());
 
@@ -64,7 +76,7 @@ async function holdsUntilReleased(t, postgres) {
   assert.equal((await market.staff.post('/staff/server/release')).hold, null);
   market.clock.advance(MINUTE);
   await market.runJobs();
-  assert.deepEqual([await statusOf(sold), await statusOf(unsold)], ['accepted', 'expired']);
+  assert.deepEqual(await statuses(), ['accepted', 'expired', 'expired']);
   assert.ok(sent.some(({ phone }) => phone === sold.seller.phone));
   assert.equal(sent.filter(({ phone }) => phone === unsold.seller.phone).length, 1);
 }

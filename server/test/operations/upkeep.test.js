@@ -32,6 +32,11 @@ it('expires the other listings when one cannot be, and warns staff until it can'
   assert.match((await warningsOf(market))[0].message, /keeps failing to expire listings/);
   assert.deepEqual((await market.nobody.get('/health')).failingJobs, ['expire listings']);
 
+  const { dealership } = await market.addDealer();
+  const suspension = { status: 'suspended' };
+  const path = `/staff/dealerships/${dealership.id}/status`;
+  assert.equal((await market.staff.put(path, suspension)).status, 'suspended');
+
   await sql`drop trigger broken`.execute(market.context.db);
   await market.runJobs();
   assert.deepEqual(await warningsOf(market), []);

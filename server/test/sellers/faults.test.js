@@ -24,12 +24,22 @@ describeOnBothDatabases('a fault', ({ start }) => {
       market.clock.advance(MINUTE);
       await market.quote(dealers[0], listing, 20_000);
     }
+    await assert.rejects(market.runJobs(), SyntaxError);
     await market.runJobs();
     assert.match((await scenes[1].seller.heard()).join(), /\$20,000/);
+
+    // Staff are warned, although the runs between its tries go well.
+    for (let count = 0; count < 2; count++) {
+      market.clock.advance(MINUTE);
+      await assert.rejects(market.runJobs(), SyntaxError);
+      await market.runJobs();
+    }
+    assert.deepEqual((await market.nobody.get('/health')).failingJobs, ['send menus']);
 
     await setCourse('{}');
     market.clock.advance(MINUTE);
     await market.runJobs();
+    assert.deepEqual(await market.nobody.get('/health'), { status: 'ok' });
     assert.match((await scenes[0].seller.heard()).join(), /\$20,000/);
   });
 

@@ -4,12 +4,14 @@ import * as AccessCode from '../../models/AccessCode.js';
 import * as Member from '../../models/Member.js';
 import * as ResetRequest from '../../models/ResetRequest.js';
 import { refuseFields } from '../../utils/errors.js';
+import { workThrough } from '../../utils/workThrough.js';
 import { endSessions, lockAccounts } from './access.js';
 import { recordAccountEvent } from './accountEvents.js';
 import { countAttempt, limitOn } from './attempts.js';
 import { issueCode } from './codes.js';
 import { isPasswordCurrent, tryPassword } from './tryPassword.js';
 
+const REQUESTS_PER_RUN = 20;
 const WRONG_PASSWORD = { currentPassword: 'That is not your current password' };
 
 /** Whoever knew the old password, or holds a reset link, is shut out. */
@@ -40,14 +42,15 @@ export async function requestReset(context, { email, address }) {
   if (context.mailer) await ResetRequest.insert(context.db, email);
 }
 
+async function answer(tx, email) {
+  await lockAccounts(tx);
+  if (!(await ResetRequest.take(tx.db, email))) return;
+  const member = await Member.findActiveByEmail(tx.db, email);
+  if (hasAccess(member)) await issueCode(tx, null, 'reset', member);
+}
+
 export async function answerResetRequest(context) {
-  const request = await ResetRequest.findAny(context.db);
-  if (!request) return false;
-  await context.transact(async (tx) => {
-    await lockAccounts(tx);
-    if (!(await ResetRequest.take(tx.db, request.email))) return;
-    const member = await Member.findActiveByEmail(tx.db, request.email);
-    if (hasAccess(member)) await issueCode(tx, null, 'reset', member);
-  });
-  return true;
+  const requests = await ResetRequest.listSome(context.db, REQUESTS_PER_RUN);
+  await workThrough(requests, ({ email }) => context.transact((tx) => answer(tx, email)));
+  return requests.length > 0;
 }

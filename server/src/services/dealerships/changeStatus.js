@@ -8,9 +8,20 @@ import { routeOpenListings } from '../listings/routing.js';
 import { withdrawQuotesOf } from '../quotes/withdrawQuote.js';
 import { changesBetween, recordEvent } from '../recordEvent.js';
 
+/**
+ * A quote that has already expired must stay so, even if the expiry job is behind. A listing that
+ * cannot expire is that job's to report, and must not keep staff from suspending anyone.
+ */
+async function catchUpOnExpiry(context) {
+  try {
+    while (await expireDueListings(context));
+  } catch (error) {
+    context.log.warn({ err: error }, 'a listing did not expire before a change of status');
+  }
+}
+
 export async function changeDealershipStatus(context, member, id, status, seenStatus) {
-  // A quote that has already expired must stay so, even if the expiry job is behind.
-  while (await expireDueListings(context));
+  await catchUpOnExpiry(context);
   await context.transact(async (tx) => {
     const before = found(await Dealership.lock(tx.db, id), 'Dealership');
     if (before.status === status) return;

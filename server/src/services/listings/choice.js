@@ -1,15 +1,19 @@
 // The offer that a seller has chosen by text. It waits on the listing until staff act on it.
-import { expiryOf } from '@dealer-car-buying/rules/lifecycle';
+import { expiryOf, HELD_EXPIRY } from '@dealer-car-buying/rules/lifecycle';
 import * as Listing from '../../models/Listing.js';
 import { announceToStaff } from '../notifications/announce.js';
 import { recordEvent } from '../recordEvent.js';
 
+/** A restore's hold outlasts any choice that comes or goes. */
+const expiryWith = ({ closesAt, expiresAt }, choiceAt) =>
+  expiresAt === HELD_EXPIRY ? expiresAt : expiryOf({ closesAt, choiceAt });
+
 /** The values that clear a listing's waiting choice. */
-export const withoutChoice = ({ closesAt }) => ({
+export const withoutChoice = (listing) => ({
   choiceOfferNumber: null,
   choiceAt: null,
   choiceMessageId: null,
-  expiresAt: closesAt,
+  expiresAt: expiryWith(listing, null),
 });
 
 /** Holds a choice on a listing that the caller has locked, in place of any earlier one. */
@@ -18,7 +22,7 @@ export async function holdChoice(tx, listing, { offerNumber, at, messageId }) {
     choiceOfferNumber: offerNumber,
     choiceAt: at,
     choiceMessageId: messageId,
-    expiresAt: expiryOf({ closesAt: listing.closesAt, choiceAt: at }),
+    expiresAt: expiryWith(listing, at),
   });
   await recordEvent(tx, null, 'choice_received', { listingId: listing.id, offerNumber });
   await announceToStaff(tx, 'choice_waiting', listing);

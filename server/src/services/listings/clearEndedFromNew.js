@@ -2,17 +2,20 @@
 // that no acceptance has to wait for a thousand rows to change.
 import * as Listing from '../../models/Listing.js';
 import * as Routing from '../../models/Routing.js';
+import { workThrough } from '../../utils/workThrough.js';
 import { lockListing } from './lockListing.js';
 
-const BATCH_SIZE = 100;
+const LISTINGS_PER_RUN = 20;
+const ROUTINGS_PER_STEP = 100;
+
+async function clearSome(tx, id) {
+  await lockListing(tx, id);
+  const clearedCount = await Routing.stopWaitingOfSome(tx.db, id, ROUTINGS_PER_STEP);
+  if (clearedCount < ROUTINGS_PER_STEP) await Listing.update(tx.db, id, { leavingNew: 0 });
+}
 
 export async function clearEndedFromNew(context) {
-  const listing = await Listing.findLeavingNew(context.db);
-  if (!listing) return false;
-  await context.transact(async (tx) => {
-    await lockListing(tx, listing.id);
-    const clearedCount = await Routing.stopWaitingOfSome(tx.db, listing.id, BATCH_SIZE);
-    if (clearedCount < BATCH_SIZE) await Listing.update(tx.db, listing.id, { leavingNew: 0 });
-  });
-  return true;
+  const ended = await Listing.listLeavingNew(context.db, LISTINGS_PER_RUN);
+  await workThrough(ended, ({ id }) => context.transact((tx) => clearSome(tx, id)));
+  return ended.length > 0;
 }

@@ -3,16 +3,20 @@ import * as Listing from '../../models/Listing.js';
 import * as ListingRead from '../../models/ListingRead.js';
 import * as Reach from '../../models/Reach.js';
 import * as Routing from '../../models/Routing.js';
+import { workThrough } from '../../utils/workThrough.js';
+
+const BATCH_SIZE = 50;
+
+async function forget({ db }, id) {
+  if (!(await Listing.lock(db, id)).forgetRoutingAt) return;
+  const finalReach = JSON.stringify(await Reach.measure(db, id));
+  await Listing.update(db, id, { forgetRoutingAt: null, finalReach });
+  await Routing.removeOfListing(db, id);
+  await ListingRead.removeOfListing(db, id);
+}
 
 export async function forgetOldRoutings(context) {
-  const listing = await Listing.findDueToForget(context.db, context.clock.now());
-  if (!listing) return false;
-  await context.transact(async ({ db }) => {
-    if (!(await Listing.lock(db, listing.id)).forgetRoutingAt) return;
-    const finalReach = JSON.stringify(await Reach.measure(db, listing.id));
-    await Listing.update(db, listing.id, { forgetRoutingAt: null, finalReach });
-    await Routing.removeOfListing(db, listing.id);
-    await ListingRead.removeOfListing(db, listing.id);
-  });
-  return true;
+  const due = await Listing.listDueToForget(context.db, context.clock.now(), BATCH_SIZE);
+  await workThrough(due, ({ id }) => context.transact((tx) => forget(tx, id)));
+  return due.length > 0;
 }

@@ -1,9 +1,11 @@
 // Opens a verified listing for quotes.
 import { DAY, SECOND } from '@dealer-car-buying/rules/durations';
+import { HELD_EXPIRY } from '@dealer-car-buying/rules/lifecycle';
 import { findSellerLeaks } from '@dealer-car-buying/rules/listingFields';
 import { publishChecklist } from '@dealer-car-buying/rules/publishing';
 import * as Listing from '../../models/Listing.js';
 import * as Reach from '../../models/Reach.js';
+import * as RestoreHold from '../../models/RestoreHold.js';
 import * as SellerContact from '../../models/SellerContact.js';
 import { Refusal } from '../../utils/errors.js';
 import { announceToDealerships } from '../notifications/announce.js';
@@ -38,7 +40,7 @@ export async function openForQuotes(tx, member, verified) {
     status: 'open',
     publishedAt,
     closesAt,
-    expiresAt: closesAt,
+    expiresAt: (await RestoreHold.findAndKeep(tx.db)) ? HELD_EXPIRY : closesAt,
     forgetRoutingAt: closesAt + ROUTING_KEPT,
   });
   await tellSeller(tx, listing);

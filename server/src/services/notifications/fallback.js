@@ -7,12 +7,14 @@ import * as Badge from '../../models/Badge.js';
 import * as Counter from '../../models/Counter.js';
 import * as Member from '../../models/Member.js';
 import * as Missed from '../../models/MissedNotification.js';
+import { workThrough } from '../../utils/workThrough.js';
 import { wantsNotifications } from '../mail/outbox.js';
 import { BY_MAIL, BY_TEXT } from './fallbackWays.js';
 
 const PICK_UP_WAIT = 30 * SECOND;
 const STALE_AFTER = DAY;
 const MEMBERS_PER_RUN = 20;
+const RETRY_AFTER = 30 * SECOND;
 
 /** When a notification written now is to go each way, and under which choices it is texted. */
 export function planFallback(context, kind) {
@@ -64,6 +66,8 @@ async function takeOrWait({ db, clock }, limits) {
 }
 
 async function sendToMember(tx, way, memberId) {
+  // Processes take turns, so that two of them never send the same notification.
+  await Counter.advance(tx.db, 'mailings');
   const due = await Missed.listDue(tx.db, way.due, memberId, tx.clock.now());
   if (!due.length) return;
   const member = await Member.find(tx.db, memberId);
@@ -89,13 +93,16 @@ const sendingMissed = (way) => async (context) => {
   if (!way.isOn(context)) return false;
   const now = context.clock.now();
   const memberIds = await Missed.listMembersDue(context.db, way.due, now, MEMBERS_PER_RUN);
-  if (!memberIds.length) return false;
-  await context.transact(async (tx) => {
-    // Processes take turns, so that two of them never send the same notification.
-    await Counter.advance(tx.db, 'mailings');
-    for (const memberId of memberIds) await sendToMember(tx, way, memberId);
-  });
-  return true;
+  await workThrough(
+    memberIds,
+    (memberId) => context.transact((tx) => sendToMember(tx, way, memberId)),
+    async (memberId) => {
+      const retryAt = context.clock.now() + RETRY_AFTER;
+      await Missed.postpone(context.db, way.due, memberId, retryAt);
+      return retryAt;
+    },
+  );
+  return memberIds.length > 0;
 };
 
 export const mailMissedNotifications = sendingMissed(BY_MAIL);

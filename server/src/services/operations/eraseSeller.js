@@ -10,6 +10,7 @@ import * as SmsMessage from '../../models/SmsMessage.js';
 import * as Storage from '../../models/Storage.js';
 import * as Thread from '../../models/Thread.js';
 import { Refusal, requireSeen } from '../../utils/errors.js';
+import { workThrough } from '../../utils/workThrough.js';
 import { endListing } from '../listings/endListing.js';
 import { lockListing } from '../listings/lockListing.js';
 import { closeUpPhotos } from '../photos/listingPhotos.js';
@@ -123,10 +124,10 @@ export async function finishErasures(context) {
   const unfinished = await Erasure.listUnfinished(context.db);
   if (!unfinished.length) return;
   const isJournalEmpty = await Storage.dropDeletedContent(context.db);
-  for (const { id, storageKeys } of unfinished) {
+  await workThrough(unfinished, async ({ id, storageKeys }) => {
     for (const key of storageKeys) await removePhotoFiles(context, key);
     if (isJournalEmpty) await Erasure.finish(context.db, id);
-  }
+  });
 }
 
 export async function eraseSeller(context, admin, { phone, version }) {
@@ -139,23 +140,27 @@ export async function eraseSeller(context, admin, { phone, version }) {
   return counts;
 }
 
+/** Resolves to false for a seller who has been in touch, or has a car in play, after all. */
+async function eraseIfDormant(context, phone, since) {
+  try {
+    await context.transact(async (tx) => {
+      const seller = await lockSeller(tx, phone);
+      if (seller.thread.lastAt >= since) throw new Refusal('edit_conflict');
+      await erase(tx, null, seller);
+    });
+    return true;
+  } catch (error) {
+    if (error instanceof Refusal) return false;
+    throw error;
+  }
+}
+
 /** Erases sellers who have been out of touch for SELLER_RETENTION_DAYS, if that is set. */
 export async function eraseDormantSellers(context) {
   const days = context.settings.SELLER_RETENTION_DAYS;
   if (!days) return false;
   const since = context.clock.now() - days * DAY;
-  let hasErased = false;
-  for (const { phone } of await Erasure.listDormant(context.db, since, SELLERS_PER_RUN)) {
-    try {
-      await context.transact(async (tx) => {
-        const seller = await lockSeller(tx, phone);
-        if (seller.thread.lastAt >= since) throw new Refusal('edit_conflict');
-        await erase(tx, null, seller);
-      });
-      hasErased = true;
-    } catch (error) {
-      if (!(error instanceof Refusal)) throw error;
-    }
-  }
-  return hasErased;
+  const dormant = await Erasure.listDormant(context.db, since, SELLERS_PER_RUN);
+  const erased = await workThrough(dormant, ({ phone }) => eraseIfDormant(context, phone, since));
+  return erased.includes(true);
 }

@@ -12,7 +12,7 @@ export const createServerState = () => ({
 
 export const listFailingJobs = ({ serverState }) =>
   [...serverState.failuresByJob]
-    .filter(([, count]) => count >= FAILURES_TO_WARN)
+    .filter(([, { count }]) => count >= FAILURES_TO_WARN)
     .map(([job]) => job);
 
 const PROXY_WARNING =

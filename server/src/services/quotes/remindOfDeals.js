@@ -1,5 +1,6 @@
 // Reminds a dealership, once, of a deal that it has not finished.
 import * as Deal from '../../models/Deal.js';
+import { workThrough } from '../../utils/workThrough.js';
 import { lockListing } from '../listings/lockListing.js';
 import { announceToDealerships } from '../notifications/announce.js';
 import { recordEvent } from '../recordEvent.js';
@@ -18,6 +19,6 @@ async function remind(tx, listingId) {
 
 export async function remindOfDeals(context) {
   const due = await Deal.listDueForReminder(context.db, context.clock.now(), BATCH_SIZE);
-  for (const { listingId } of due) await context.transact((tx) => remind(tx, listingId));
+  await workThrough(due, ({ listingId }) => context.transact((tx) => remind(tx, listingId)));
   return due.length === BATCH_SIZE;
 }

@@ -26,14 +26,14 @@ async function runTimer(tx, { id, phone, listingId }) {
 
 export async function runCarTimers(context) {
   const due = await Car.listDue(context.db, context.clock.now(), BATCH_SIZE);
-  await workThrough(due, (car) =>
-    context
-      .transact((tx) => runTimer(tx, car))
-      .catch(async (error) => {
-        // It goes to the back of the line, so that other sellers do not wait on it.
-        await Car.postpone(context.db, car.id, context.clock.now() + RETRY_AFTER);
-        throw error;
-      }),
+  await workThrough(
+    due,
+    (car) => context.transact((tx) => runTimer(tx, car)),
+    async ({ id }) => {
+      const retryAt = context.clock.now() + RETRY_AFTER;
+      await Car.postpone(context.db, id, retryAt);
+      return retryAt;
+    },
   );
   return due.length > 0;
 }

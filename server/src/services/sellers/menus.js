@@ -8,6 +8,7 @@ import { NEWS } from '@dealer-car-buying/rules/sellerWording';
 import * as Menu from '../../models/Menu.js';
 import * as Quote from '../../models/Quote.js';
 import * as SmsMessage from '../../models/SmsMessage.js';
+import { workThrough } from '../../utils/workThrough.js';
 import { lockListing } from '../listings/lockListing.js';
 import { queueText, sendNews } from './queueTexts.js';
 import { changeSellerThread } from './threads.js';
@@ -36,7 +37,12 @@ export async function buildMenu(tx, thread, listing, isFullList) {
   return {
     texts: texts.map((text) => ({ body: text.body, offers: encodeOffers(text.offers) })),
     // A first offer goes out at once, however lately the seller was told that there are none.
-    sent: { dueAt: null, minorDueAt: null, lastSentAt: offers.length ? now : null, lastOffers: encodeOffers(offers) },
+    sent: {
+      dueAt: null,
+      minorDueAt: null,
+      lastSentAt: offers.length ? now : null,
+      lastOffers: encodeOffers(offers),
+    },
   };
 }
 
@@ -113,15 +119,15 @@ async function actIfDue(tx, listingId, time, act) {
 
 const whenDue = (time, act) => async (context) => {
   const due = await Menu.listDue(context.db, time, context.clock.now(), BATCH_SIZE);
-  for (const { listingId } of due) {
-    try {
-      await context.transact((tx) => actIfDue(tx, listingId, time, act));
-    } catch (error) {
-      // It goes to the back of the line, so that other sellers do not wait on it.
-      context.log.error({ listingId, err: error }, 'a menu or reminder will be tried again');
-      await Menu.update(context.db, listingId, { [time]: context.clock.now() + RETRY_AFTER });
-    }
-  }
+  await workThrough(
+    due,
+    ({ listingId }) => context.transact((tx) => actIfDue(tx, listingId, time, act)),
+    async ({ listingId }) => {
+      const retryAt = context.clock.now() + RETRY_AFTER;
+      await Menu.update(context.db, listingId, { [time]: retryAt });
+      return retryAt;
+    },
+  );
   return due.length === BATCH_SIZE;
 };
 
@@ -129,6 +135,6 @@ const sendChangedMenus = whenDue('dueAt', sendMenuIfDue);
 const sendMinorChanges = whenDue('minorDueAt', sendMenuIfDue);
 
 export const sendDueMenus = async (context) =>
-  [await sendChangedMenus(context), await sendMinorChanges(context)].includes(true);
+  (await workThrough([sendChangedMenus, sendMinorChanges], (send) => send(context))).includes(true);
 
 export const sendDueReminders = whenDue('remindAt', remind);
