@@ -35,10 +35,28 @@ export const mentionsVin = (text) => /\bvin\b/i.test(text);
 
 export const asksWhichOffer = (text) => /\bwhich offer\b/i.test(text) && !asksForCount(text);
 
-/** What a text from staff leaves standing: `withdrawal`, `vin`, another `question`, or a `remark`. */
-export function topicOfStaffText(text) {
+/** How staff put the conversation's own questions. */
+const SAME_QUESTION = {
+  registration:
+    /\bwhat(?: is|['’]s) (?:the|your) (?:car['’]s )?(?:rego|registration|number plate|plate)\b/i,
+  state: /\b(?:which|what) state is\b/i,
+  vehicle: /\bmake,? (?:and )?model\b/i,
+  odometerKm: /\bodometer\b|\bhow many (?:kms?|ks|kilometres) (?:has it done|are on)\b/i,
+  askingPrice:
+    /\basking price\b|\bwhat price\b|\bhow much (?:do you want|are you (?:after|asking))\b/i,
+  name: /\bwhat(?: is|['’]s) your name\b/i,
+  suburb: /\b(?:which|what) suburb\b/i,
+};
+
+/**
+ * What a text from staff asks about: `withdrawal`, `vin` or another `question`. It is a `remark` if it
+ * asks nothing, or only puts the conversation's current `question` again, whose answer then counts.
+ */
+export function topicOfStaffText(text, question) {
+  const asksToConfirm = asksQuestion(text) || /\b(?:please confirm|reply yes)\b/i.test(text);
+  if (asksToConfirm && /\bwithdraw/i.test(text)) return 'withdrawal';
   if (!asksQuestion(text)) return 'remark';
-  if (/\bwithdraw/i.test(text)) return 'withdrawal';
+  if (SAME_QUESTION[question]?.test(text) && text.split('?').length <= 2) return 'remark';
   return mentionsVin(text) ? 'vin' : 'question';
 }
 

@@ -5,7 +5,6 @@ import { MAX_NAME_LENGTH, PHOTO_COUNT } from './limits.js';
 import { STATES } from './states.js';
 
 export const DEFAULT_OPERATOR_NAME = 'Dealer Car Buying';
-export const DEFAULT_SELLER_COST = "It's free for sellers.";
 export const MAX_SELLER_COST_LENGTH = 60;
 
 export const nameOf = (name, fallback) => toGsm(name ?? '').slice(0, MAX_NAME_LENGTH) || fallback;
@@ -25,10 +24,13 @@ const NOTICE_PARTS = 2;
 
 const sentenceOf = (words) => toGsm(words).replace(/[^.!?]$/, '$&.');
 
-/** `operator` is `{ name, contact, cost }`. A contact too long for two parts is left to HELP. */
+/**
+ * `operator` is `{ name, contact, cost }`, and only they can say what it costs. A contact too long for
+ * two parts is left to HELP.
+ */
 function noticeOf({ name, contact, cost }) {
   const withPerson = (person) =>
-    `Hi, this is ${operatorOf(name)}. No obligation. ${sentenceOf(cost)} Your car's details go to licensed dealers, your name and number only to the dealer you choose. ${person} Reply STOP to opt out.`;
+    `Hi, this is ${operatorOf(name)}. No obligation. ${cost ? sentenceOf(cost) : 'Ask us about any fees.'} Your car's details go to licensed dealers, your name and number only to the dealer you choose. ${person} Reply STOP to opt out.`;
   const full = withPerson(personOf(contact));
   return full.length < NOTICE_PARTS * PART_LENGTH ? full : withPerson('For a person, text HELP.');
 }
@@ -38,7 +40,10 @@ const personOf = (contact) =>
 
 /** Answers to the questions that sellers often ask. Each takes `{ operator, pictures }`. */
 export const ANSWERS = {
-  cost: ({ operator }) => sentenceOf(operator.cost),
+  cost: ({ operator: { cost } }) =>
+    cost
+      ? sentenceOf(cost)
+      : "There's no obligation. We've asked our team to text you about any fees.",
   how: () =>
     'We check your car and show it to licensed dealers. We text you their offers, and you choose one or none.',
   legit: ({ operator }) =>
@@ -186,5 +191,9 @@ export const SAVED_REPLIES = [
     body: 'Just to be sure: to accept an offer, please reply with the word OFFER and its number.',
   },
   { label: 'Confirm withdrawal', body: 'Just to be sure: do you want us to withdraw your car?' },
-  { label: 'Looking into it', body: "Thanks, we're looking into it and will text you shortly.", keepsTasks: true },
+  {
+    label: 'Looking into it',
+    body: "Thanks, we're looking into it and will text you shortly.",
+    keepsTasks: true,
+  },
 ];

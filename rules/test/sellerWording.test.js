@@ -9,7 +9,6 @@ import { FULL_LIST_PARTS, MENU_PARTS, menuTexts } from '../src/offerMenu.js';
 import { QUESTIONS, QUESTIONS_AGAIN, noted, nudge } from '../src/questionWording.js';
 import {
   ANSWERS,
-  DEFAULT_SELLER_COST,
   MAX_SELLER_COST_LENGTH,
   NEWS,
   REPLIES,
@@ -86,7 +85,7 @@ function everyText(operator, car, deal) {
     ...plainReplies
   } = REPLIES;
   const { choiceWithdrawn, offerGone, accepted, ...news } = NEWS;
-  const about = { name: operator, contact: deal.dealershipName, cost: DEFAULT_SELLER_COST };
+  const about = { name: operator, contact: deal.dealershipName };
   return [
     ...Object.values(plainReplies).map((wording) => wording(operator)),
     ...Object.values(news).map((wording) => wording(car, deal)),

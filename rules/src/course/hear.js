@@ -1,8 +1,12 @@
-// Has a text read against what stands: a question, a menu, something that staff asked, or nothing.
+// Has a text read as a reply to what the seller was last asked: a question, a menu, or nothing.
 import { isQuestion } from '../conversation.js';
 import { readText } from '../texts/readText.js';
 import { carsInMind, carsUnderWay, factsOf, lapsedCar } from './cars.js';
 import { askedCar } from './questions.js';
+
+// Few private cars cost this much, and most have gone this far.
+const LEAST_UNASKED_KM = 60_000;
+const QUESTIONS_BEFORE_FIGURES = ['state', 'vehicle'];
 
 // Unasked, a word or a number by itself is not taken for a personalised plate.
 const isPlainlyPlate = (plate) => /\d\D|\D\d/.test(plate ?? '');
@@ -10,56 +14,88 @@ const isPlainlyPlate = (plate) => /\d\D|\D\d/.test(plate ?? '');
 const isMenuReply = ({ choice, needsCar, unavailableOffer }) =>
   Boolean(choice || needsCar || unavailableOffer);
 
-/** Gives the reader's reading of `text`. */
-export function hear(state, text, { menu, sawQuestion, ourTexts, staffNames }) {
-  const { thread, listings } = state;
-  const asked = askedCar(state);
-  const car = asked ?? lapsedCar(state);
-  const standing = asked ? thread.question : car?.course.question;
-  const isStaffAsking = isQuestion(thread.course.staffAsked);
-  const doubtsSuburb = standing === 'suburb' && car.course.suburbCheck === 'due';
+const hasFacts = ({ facts }) => Object.keys(facts).length > 0;
+
+/** Whoever is thanked in a reply to staff is one of them, whatever name their account has. */
+const namesThankedIn = (text) =>
+  /\b(?:thanks|thank you|cheers|ta) ([a-z]{2,20})[.!]?$/i.exec(text.trim())?.slice(1) ?? [];
+
+/** Gives `readAs(question, more)`, which reads the text as if that question had been asked. */
+function readerOf(state, text, car, { menu, ourTexts, staffNames, question }) {
+  const { thread } = state;
   const spokenOf =
     car ?? state.cars.find(({ id, stage }) => id === thread.carId && stage === 'ready');
+  const doubtsSuburb = question === 'suburb' && car.course.suburbCheck === 'due';
+  const setting = {
+    lastAnswered: spokenOf?.course.lastAnswered,
+    facts: spokenOf ? factsOf(state, spokenOf) : { ...(thread.name && { name: thread.name }) },
+    cars: carsInMind(state).map((each) => ({ ...factsOf(state, each), id: each.id })),
+    offers: menu.offers,
+    otherCars: menu.otherCars,
+    carCount: menu.carCount,
+    ourTexts,
+    staffNames: [...staffNames, ...(thread.course.staffAsked ? namesThankedIn(text) : [])],
+    pending: isQuestion(thread.course.staffAsked) ? 'staff' : doubtsSuburb ? 'suburb' : null,
+  };
+  return (asked, more) => readText(text, { ...setting, question: asked, ...more });
+}
 
-  const readAs = (question, more) =>
-    readText(text, {
-      question,
-      lastAnswered: spokenOf?.course.lastAnswered,
-      facts: spokenOf ? factsOf(state, spokenOf) : { ...(thread.name && { name: thread.name }) },
-      cars: carsInMind(state).map((each) => ({ ...factsOf(state, each), id: each.id })),
-      offers: menu.offers,
-      otherCars: menu.otherCars,
-      carCount: menu.carCount,
-      ourTexts,
-      staffNames,
-      pending: isStaffAsking ? 'staff' : doubtsSuburb ? 'suburb' : null,
-      ...more,
-    });
+/** A number for a menu is judged by what staff asked since that menu, which is not always their last text. */
+const readAsMenuReply = (readAs, { takesBareNumber }, carCount) =>
+  takesBareNumber ? readAs('offer', { carCount, pending: null }) : readAs(null, { carCount });
 
-  // A number for a menu is judged by what staff asked since that menu, which is not always their last text.
-  const readAsMenuReply = (carCount) =>
-    readAs(menu.takesBareNumber ? 'offer' : null, {
-      carCount,
-      ...(menu.takesBareNumber && { pending: null }),
-    });
+/**
+ * A seller who runs ahead sends the kilometres and then the price. Each is taken only where its size
+ * leaves little doubt, and is repeated back.
+ */
+function readFigureAhead(readAs, { facts }, menu) {
+  const name = ['odometerKm', 'askingPrice'].find((each) => facts[each] === undefined);
+  if (!name) return undefined;
+  const reading = readAs(name);
+  const figure = reading.facts[name];
+  const fits =
+    name === 'odometerKm'
+      ? figure >= LEAST_UNASKED_KM
+      : figure < LEAST_UNASKED_KM && !menu.offers.length;
+  return fits && !reading.unread.length ? reading : undefined;
+}
 
-  const { awaited } = thread.course;
-  if (awaited?.about === 'dealerCall' && readAs(null).answer) return readAs(null);
+function hearAnswer({ thread }, text, car, readAs, { menu, question, sawQuestion }) {
+  const reading = readAs(sawQuestion ? question : null);
+  if (isMenuReply(reading)) return reading;
+  const mayRunAhead = sawQuestion && QUESTIONS_BEFORE_FIGURES.includes(question);
+  const figure = mayRunAhead && !hasFacts(reading) && readFigureAhead(readAs, car, menu);
+  if (figure) return figure;
 
-  if (standing) {
-    const reading = readAs(sawQuestion ? standing : null);
-    const isOfferNumber = standing !== 'whichCar' && /^\d\d?$/.test(text.trim());
-    const mayBeForMenu = isOfferNumber || reading.unread.length || awaited?.about === 'offerCar';
-    if (!menu.offers.length || !mayBeForMenu || isMenuReply(reading)) return reading;
-    // While we ask about another car, a bare number could be for that one.
-    const asMenuReply = readAsMenuReply(menu.carCount + 1);
-    return isMenuReply(asMenuReply) ? asMenuReply : reading;
-  }
+  const isOfferNumber = question !== 'whichCar' && /^\d\d?$/.test(text.trim());
+  const mayBeForMenu =
+    isOfferNumber || reading.unread.length || thread.course.awaited?.about === 'offerCar';
+  if (!menu.offers.length || !mayBeForMenu) return reading;
+  // A number could be about the car that we are asking about, unless a menu has come since.
+  const isForMenuAlone = menu.isLatest && !hasFacts(reading);
+  const asMenuReply = readAsMenuReply(readAs, menu, menu.carCount + (isForMenuAlone ? 0 : 1));
+  return isMenuReply(asMenuReply) ? asMenuReply : reading;
+}
 
-  const hasMenu = menu.cars.length > 0 || listings.some(({ status }) => status === 'open');
-  const reading = hasMenu ? readAsMenuReply(menu.carCount) : readAs(null);
+function hearUnasked(state, readAs, { menu }) {
+  const hasMenu = menu.cars.length > 0 || state.listings.some(({ status }) => status === 'open');
+  const reading = hasMenu ? readAsMenuReply(readAs, menu, menu.carCount) : readAs(null);
   if (isMenuReply(reading) || !reading.unread.length || reading.carId) return reading;
   const asPlate = readAs('registration');
   const isWhole = !carsUnderWay(state).length || !asPlate.unread.length;
   return isPlainlyPlate(asPlate.facts.registration) && isWhole ? asPlate : reading;
+}
+
+/** Gives the reader's reading of `text`. `recalled` is what the seller had been sent by then. */
+export function hear(state, text, recalled) {
+  const { thread } = state;
+  const asked = askedCar(state);
+  const car = asked ?? lapsedCar(state);
+  const heard = { ...recalled, question: asked ? thread.question : car?.course.question };
+  const readAs = readerOf(state, text, car, heard);
+
+  if (thread.course.awaited?.about === 'dealerCall' && readAs(null).answer) return readAs(null);
+  return heard.question
+    ? hearAnswer(state, text, car, readAs, heard)
+    : hearUnasked(state, readAs, heard);
 }

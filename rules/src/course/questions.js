@@ -1,4 +1,4 @@
-// The questions in their order, and the one that stands.
+// The questions in their order, and which of them is being asked.
 import { bodyTypesOf } from '../models.js';
 import { CONFIRM_AGAIN, QUESTIONS, QUESTIONS_AGAIN, aboutCar } from '../questionWording.js';
 import { carWithId, carsUnderWay, currentCar, factsOf, lacksPictures, moveTo } from './cars.js';
@@ -19,7 +19,7 @@ export const QUESTION_FACTS = {
 export const questionOf = (fact) =>
   Object.keys(QUESTION_FACTS).find((question) => QUESTION_FACTS[question].includes(fact));
 
-/** The car that the standing question is about. */
+/** The car that the current question is about. */
 export function askedCar(state) {
   const { otherCar } = state.thread.course;
   return otherCar ? carWithId(state, otherCar.carId) : currentCar(state);
@@ -62,7 +62,7 @@ function gistOf(turn, car) {
 /** Whether what we would ask now is what we asked last. */
 export const isStillAsked = (turn, car) => turn.thread.course.asked === gistOf(turn, car);
 
-/** Makes the next question the standing one, and gives `{ words, isNew }`. */
+/** Makes the next question the current one, and gives `{ words, isNew }`. */
 export function putQuestion(turn, car, form) {
   const { thread } = turn;
   const question = nextQuestion(turn, car);

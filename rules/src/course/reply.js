@@ -34,9 +34,12 @@ export function composeReply(turn) {
   const effects = question?.isNew ? [{ type: 'newQuestion' }] : [];
   const lines = [...turn.lines, question?.words].filter(Boolean);
   if (lines.length && mayReply(turn)) {
-    if (!thread.hasNotice) lines.unshift(REPLIES.notice(turn.operator));
+    const notice = thread.hasNotice ? '' : REPLIES.notice(turn.operator);
     thread.hasNotice = 1;
-    const body = lines.join('\n');
+    // The notice itself answers a first question about the cost.
+    const body = [notice, ...lines.filter((line) => !notice.includes(line))]
+      .filter(Boolean)
+      .join('\n');
     effects.push({
       type: 'text',
       kind: question ? 'question' : 'reply',

@@ -32,8 +32,8 @@ export function sendReply(turn) {
   if (taskIds) turn.tasks = turn.tasks.filter(({ id }) => !taskIds.includes(id));
   else closeTasks(turn, ANSWERED_BY_REPLY);
   thread.closed = 0;
-  const topic = topicOfStaffText(body);
-  // "No rush" after a question leaves the question standing.
+  const topic = topicOfStaffText(body, thread.question);
+  // "No rush" after a question does not take the question back.
   const staffAsked = topic === 'remark' ? (thread.course.staffAsked ?? topic) : topic;
   Object.assign(thread.course, { staffAsked, isHeld: true, awaited: null });
   for (const car of turn.cars.filter(isUnfinished)) car.since = turn.now;

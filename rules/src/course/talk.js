@@ -42,7 +42,7 @@ export function passOnUnread(turn, car, kind = 'message') {
   if (unread.length) openTask(turn, kind, car, { note: unread.join(' … ') });
 }
 
-/** Takes a YES, a NO or a SKIP for the standing question. */
+/** Takes a YES, a NO or a SKIP for the current question. */
 function takeAnswer(turn, car) {
   const { reading, thread } = turn;
   const { question } = thread;
@@ -65,10 +65,11 @@ function takeAnswer(turn, car) {
   }
 }
 
-function answerKnownQuestions(turn) {
+function answerKnownQuestions(turn, car) {
   const { asks, keyword } = turn.reading;
   if (keyword === 'help') say(turn, REPLIES.help(turn.operator));
   for (const topic of asks) say(turn, ANSWERS[topic](turn));
+  if (asks.includes('cost') && !turn.operator.cost) openTask(turn, 'question', car);
   return keyword === 'help' || asks.length > 0;
 }
 
@@ -93,13 +94,17 @@ function acknowledge(turn) {
 function miss(turn, car) {
   const { course } = turn.thread;
   course.misses = (course.misses ?? 0) + 1;
-  if (course.misses <= MAX_REASKS) return ask(turn, turn.isRepeat ? 'plain' : 'again');
-  if (!isBeforeStaff(turn)) openTask(turn, 'unclear', car);
+  const isLastTry = course.misses > MAX_REASKS;
+  // A figure always says something, even when nobody asked for it.
+  const hasFigure =
+    /\d/.test(turn.message.body) && !Object.keys(turn.reading.facts).length && !turn.isRepeat;
+  if ((isLastTry || hasFigure) && !isBeforeStaff(turn)) openTask(turn, 'unclear', car);
+  if (!isLastTry) return ask(turn, turn.isRepeat ? 'plain' : 'again');
   if (!course.isHeld) say(turn, REPLIES.handedOver());
   course.isHeld = true;
 }
 
-/** The text left the standing question as it was. */
+/** The text left the current question as it was. */
 function askAgain(turn, car, isAnswered) {
   const { reading, thread, staffAsked } = turn;
   if (turn.added) repeatBack(turn, car, turn.added);
@@ -133,7 +138,7 @@ function carryOn(turn, car, isAnswered) {
   else askAgain(turn, asked, isAnswered);
 }
 
-/** No question stands, so whatever is more than thanks or a known question is for staff. */
+/** No question is being asked, so whatever is more than thanks or a known question is for staff. */
 function passOn(turn, car, isAnswered) {
   const { reading, menu } = turn;
   const kind =
@@ -159,7 +164,7 @@ export function talk(turn) {
     resume(turn);
     if (car) closeTasks(turn, ['unclear'], ({ carId }) => carId === car.id);
   }
-  const isAnswered = answerKnownQuestions(turn);
+  const isAnswered = answerKnownQuestions(turn, car);
   passOnConcerns(turn, car);
   if (askedCar(turn)) carryOn(turn, car, isAnswered);
   else passOn(turn, car, isAnswered);

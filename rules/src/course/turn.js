@@ -1,11 +1,17 @@
-// What a row of the course can do. A `turn` is a copy of the state, joined with the event.
+// What a row of the course can do. A `turn` is a copy of the state, joined with the event, on which
+// rows also leave these notes for the rest of the step:
+//   lines, form, urgency   the reply so far, how to put the question after it, and how soon to send it
+//   hasProgress            the text moved a car on, so it is no miss
+//   added                  facts that it gave unasked, to repeat back
+//   needsStaff             the seller should be told that a person will read it
+//   staffAsked, awaited    what `thread.course` held of these before this text used them up
 
 /** Adds a line to the turn's one reply. */
 export function say(turn, line) {
   if (!turn.lines.includes(line)) turn.lines.push(line);
 }
 
-/** Has the reply end with the standing question: `plain`, or `again` after a text that missed it. */
+/** Has the reply end with the current question: `plain`, or `again` after a text that missed it. */
 export function ask(turn, form = 'plain') {
   turn.thread.course.isHeld = false;
   turn.form = form;

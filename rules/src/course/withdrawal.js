@@ -6,7 +6,10 @@ import { namedCar } from './whichCar.js';
 
 export const wantsToWithdraw = (turn) =>
   turn.reading.withdraw ||
-  (turn.awaited?.about === 'withdrawalCar' && Boolean(namedCar(turn)) && !turn.reading.unread.length && turn.reading.answer !== 'no');
+  (turn.awaited?.about === 'withdrawalCar' &&
+    Boolean(namedCar(turn)) &&
+    !turn.reading.unread.length &&
+    turn.reading.answer !== 'no');
 
 export function withdraw(turn) {
   const underWay = carsUnderWay(turn);
@@ -31,10 +34,16 @@ export function withdraw(turn) {
   }
 }
 
+export const answersStaffOnWithdrawal = ({ staffAsked }) => staffAsked === 'withdrawal';
+
 /** Staff asked whether to withdraw, so the answer is theirs to read, whatever it says. */
 export function passOnWithdrawalAnswer(turn) {
   const wish = turn.tasks.findLast(({ kind }) => kind === 'wantsToWithdraw');
   const underWay = carsUnderWay(turn);
   const wished = turn.cars.find(({ id }) => id === wish?.carId);
-  openTask(turn, 'withdrawalAnswer', namedCar(turn) ?? wished ?? (underWay.length === 1 ? underWay[0] : undefined));
+  openTask(
+    turn,
+    'withdrawalAnswer',
+    namedCar(turn) ?? wished ?? (underWay.length === 1 ? underWay[0] : undefined),
+  );
 }

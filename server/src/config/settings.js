@@ -4,7 +4,6 @@ import path from 'node:path';
 import { EMAIL_FIELD, NEW_PASSWORD_FIELD } from '@dealer-car-buying/rules/accounts';
 import {
   DEFAULT_OPERATOR_NAME,
-  DEFAULT_SELLER_COST,
   MAX_SELLER_COST_LENGTH,
 } from '@dealer-car-buying/rules/sellerWording';
 import { z } from 'zod';
@@ -103,7 +102,7 @@ const SETTINGS = z.object({
   IOS_APP_URL: webPage.optional(),
   ANDROID_APP_URL: webPage.optional(),
   MIN_APP_VERSION: appVersion.default('1.0.0'),
-  SELLER_COST: z.string().max(MAX_SELLER_COST_LENGTH).default(DEFAULT_SELLER_COST),
+  SELLER_COST: z.string().max(MAX_SELLER_COST_LENGTH).optional(),
   QUOTE_WINDOW_SECONDS: wholeNumber(1, 30 * 86_400).default(172_800),
 
   ...GATEWAY_SETTINGS,

@@ -1,13 +1,16 @@
 // Untidy answers put no wrong fact on a car, and one car's facts never reach another.
 import assert from 'node:assert/strict';
 import { before, it } from 'node:test';
-import { DAY } from '@dealer-car-buying/rules/durations';
+import { DAY, MINUTE } from '@dealer-car-buying/rules/durations';
 import { staffPath } from '../listings/support.js';
 import { describeOnBothDatabases } from '../support/databases.js';
 import { kindsOf, menuSent, sellerOf } from './support/conversation.js';
 
-/** The question that stands, the texts that follow, and the facts that they must leave. */
+/** The question that is being asked, the texts that follow, and the facts that they must leave. */
 const ANSWERS = [
+  ['vehicle', ['85000', 'sorry, 185000'], { odometerKm: 185_000, askingPrice: undefined }],
+  ['vehicle', ['85000', '18k', 'oops I meant 19k'], { odometerKm: 85_000, askingPrice: 19_000 }],
+  ['vehicle', ['18000', '2019 Camry'], { odometerKm: undefined, askingPrice: undefined }],
   ['odometerKm', ['142xxx'], { registration: 'ABC123', odometerKm: 142_000 }],
   ['odometerKm', ['85000 km, 2016 Amarok TDI420'], { registration: 'ABC123', odometerKm: 85_000 }],
   ['odometerKm', ['just over 120000'], { odometerKm: 120_000 }],
@@ -64,6 +67,40 @@ describeOnBothDatabases('untidy answers', ({ start }) => {
     await seller.act('messages', { body: 'Amy here. Please send the photos in daylight.' });
     await seller.say('Will do, thanks Amy');
     assert.equal((await seller.thread()).sellerName, 'Dave');
+  });
+
+  it('take no suburb from thanks to staff, under whatever name', async () => {
+    const seller = await asked('suburb', { name: 'Dave' });
+    await seller.act('messages', { body: 'Please send the photos in daylight.' });
+    await seller.say('Will do, thanks Amy');
+    const { facts, question } = await seller.thread();
+    assert.deepEqual([facts.name, facts.suburb, question], ['Dave', undefined, 'suburb']);
+  });
+
+  it('count when staff have put our question in their own words, and not another', async () => {
+    const seller = await asked('odometerKm');
+    await seller.act('messages', { body: 'How many kms since its last service?' });
+    await seller.say('5000');
+    assert.equal((await seller.thread()).facts.odometerKm, undefined);
+    await seller.act('messages', { body: 'Thanks. How many kms has it done?' });
+    assert.match(await seller.say('85000'), /What's your asking price/);
+    assert.deepEqual(kindsOf(await seller.thread()), []);
+  });
+
+  it('show staff a figure that nobody asked for', async () => {
+    const seller = await asked('name');
+    await seller.say('95000');
+    assert.deepEqual(kindsOf(await seller.thread()), ['unclear']);
+  });
+
+  it('are a choice on the first car only if its menu came after our question about the second', async () => {
+    const { seller, listing, dealers } = await menuSent(market);
+    assert.match(await seller.say('TWO222 VIC', '2'), /Which car/);
+    await seller.say('2018 Ford Ranger ute', '50000', '30000');
+    await market.quote(dealers[0], listing, 20_000);
+    market.clock.advance(5 * MINUTE);
+    await market.runJobs();
+    assert.match(await seller.say('1'), /You chose offer 1/);
   });
 
   it('begin a second car when the seller says that they have one', async () => {

@@ -32,6 +32,13 @@ describeOnBothDatabases('the questions', ({ start }) => {
     return seller;
   }
 
+  it("give the operator's own words on cost, once in a text", async () => {
+    const seller = sellerOf(market);
+    assert.equal((await seller.say('do you charge a fee?')).split('We charge $0').length, 2);
+    assert.match(await seller.say('so is it free?'), /^We charge \$0\.\nWhat's the rego/);
+    assert.equal((await seller.thread()).needsStaff, false);
+  });
+
   it('take ten plain texts, which staff publish with nothing typed', async () => {
     const seller = sellerOf(market);
     assert.match(await seller.say('ABC123'), NOTICE);

@@ -27,27 +27,44 @@ describeOnBothDatabases('tasks and consent', ({ start }) => {
 
   it('answers a known question, and repeats ours', async () => {
     const seller = await asked('odometerKm');
-    assert.match(await seller.say('do you charge a fee?'), /free for sellers\.\nHow many kilometres/);
+    assert.match(await seller.say('how does this work?'), /one or none\.\nHow many kilometres/);
     assert.equal((await seller.thread()).needsStaff, false);
+  });
+
+  it('leaves a question about fees to staff while the operator has named none', async () => {
+    const seller = sellerOf(market);
+    const reply = await seller.say('do you charge a fee?');
+    assert.match(reply, /asked our team to text you about any fees\.\nWhat's the rego/);
+    assert.doesNotMatch(reply, /free/i);
+    assert.deepEqual(kindsOf(await seller.thread()), ['question']);
   });
 
   it('takes an answer and the wish for a call that came with it', async () => {
     const seller = await asked('odometerKm');
-    assert.match(await seller.say('95000kms. Can someone call me?'), /to call you\.\n.*asking price/);
+    assert.match(
+      await seller.say('95000kms. Can someone call me?'),
+      /to call you\.\n.*asking price/,
+    );
     const thread = await seller.thread();
     assert.deepEqual([thread.facts.odometerKm, kindsOf(thread)], [95_000, ['wantsCall']]);
   });
 
   it('stops asking a seller who has changed their mind, and tells staff', async () => {
     const seller = await asked('odometerKm');
-    assert.doesNotMatch(await seller.say('Changed my mind, not interested'), /^$|kilometres|didn't get/);
+    assert.doesNotMatch(
+      await seller.say('Changed my mind, not interested'),
+      /^$|kilometres|didn't get/,
+    );
     const { tasks, optedOut } = await seller.thread();
     assert.deepEqual([tasks[0].text, optedOut], ['Changed my mind, not interested', false]);
   });
 
   it('puts a wish to withdraw on the car that it names', async () => {
     const { seller, scenes } = await twoCars();
-    assert.match(await seller.say("I've sold the Camry privately. WITHDRAW ONE555"), /Camry \(ONE555\)/);
+    assert.match(
+      await seller.say("I've sold the Camry privately. WITHDRAW ONE555"),
+      /Camry \(ONE555\)/,
+    );
     assert.deepEqual(await wishesOf(scenes), [true, false]);
   });
 
@@ -77,11 +94,16 @@ describeOnBothDatabases('tasks and consent', ({ start }) => {
   it('keeps a ready car in a queue through an answer, Dealt with and an unfinished draft', async () => {
     const seller = await asked();
     await seller.say('Can I keep my plates?');
-    assert.deepEqual(kindsOf(await seller.act('messages', { body: 'Yes, you can.' })), ['readyForDraft']);
+    assert.deepEqual(kindsOf(await seller.act('messages', { body: 'Yes, you can.' })), [
+      'readyForDraft',
+    ]);
     assert.equal((await seller.act('resolve')).queue, 'reply');
     await seller.act('draft');
     const { items } = await market.staff.get('/staff/threads?queue=reply');
-    assert.equal(items.find(({ phone }) => phone === seller.phone).staffReason, 'Draft not yet published');
+    assert.equal(
+      items.find(({ phone }) => phone === seller.phone).staffReason,
+      'Draft not yet published',
+    );
   });
 
   it('closes only the tasks that staff were shown', async () => {
@@ -102,7 +124,11 @@ describeOnBothDatabases('tasks and consent', ({ start }) => {
     assert.equal(tasks.find(({ kind }) => kind === 'withdrawalAnswer').text, 'No, keep it');
   });
 
-  for (const text of ['can you take my name off the listing?', 'Does the engine just stop', 'Stop, wrong one']) {
+  for (const text of [
+    'can you take my name off the listing?',
+    'Does the engine just stop',
+    'Stop, wrong one',
+  ]) {
     it(`is not opted out by "${text}"`, async () => {
       const { seller } = await menuSent(market);
       await seller.say(text);
@@ -134,7 +160,10 @@ describeOnBothDatabases('tasks and consent', ({ start }) => {
     assert.equal(await scene.seller.say('no more texts tonight'), '');
     await market.quote(scene.dealers[0], scene.listing, 20_000);
     await market.runJobs();
-    assert.deepEqual([await scene.seller.heard(), (await scene.seller.thread()).paused], [[], true]);
+    assert.deepEqual(
+      [await scene.seller.heard(), (await scene.seller.thread()).paused],
+      [[], true],
+    );
     return scene;
   }
 
@@ -143,7 +172,9 @@ describeOnBothDatabases('tasks and consent', ({ start }) => {
     assert.equal((await seller.act('resolve')).queue, 'reply');
     await seller.act('consent', { action: 'resume' });
     assert.match((await seller.heard()).join(), /\$20,000/);
-    await market.staff.refused('edit_conflict', 'post', threadPath(seller.phone, 'consent'), { action: 'resume' });
+    await market.staff.refused('edit_conflict', 'post', threadPath(seller.phone, 'consent'), {
+      action: 'resume',
+    });
   });
 
   it("ends a pause at the seller's choice or clear answer", async () => {

@@ -11,7 +11,7 @@ import { holdChoice } from '../listings/choice.js';
 import { pictureWay } from '../sms/pictureWay.js';
 import { sendMenu } from './menus.js';
 import { cancelTexts, giveNotice, operatorOf, queueText } from './queueTexts.js';
-import { sendStanding } from './standing.js';
+import { sendSaleNews } from './saleNews.js';
 import { makeSearchable } from './threads.js';
 
 const consentOf = ({ optedOut, paused }) => (optedOut ? 'stopped' : paused ? 'paused' : 'on');
@@ -67,7 +67,7 @@ const EFFECTS = {
     }),
   notice: (tx, thread, { listingId }) => giveNotice(tx, thread, listingId),
   newQuestion: (_tx, thread) => (thread.questionPosition = thread.messageCount + 1),
-  news: (tx, thread, _effect, listing) => sendStanding(tx, thread, listing),
+  news: (tx, thread, _effect, listing) => sendSaleNews(tx, thread, listing),
   menu: (tx, thread, { isFullList }, listing) => sendMenu(tx, thread, listing, { isFullList }),
   cancelTexts: (tx, thread, { type, ...matching }) => cancelTexts(tx, thread, matching),
   filePictures: (tx, _thread, { messageIds, carId, isVin }) =>

@@ -67,6 +67,8 @@ async function recallMenus(tx, { listings }, message, texts) {
     unsentNumbers: standing
       .filter(({ amounts }) => !amounts.length)
       .map(({ offerNumber }) => offerNumber),
+    isLatest:
+      menus.at(-1)?.position > (texts.find(({ kind }) => kind === 'question')?.position ?? 0),
     takesBareNumber: !menus.length || !numberMayAnswerStaff(texts, message, menus.at(-1)),
   };
 }
@@ -78,7 +80,7 @@ function repeatsLastText(texts, message) {
   return isCopy(last, message) && !isCopy(earlier, last);
 }
 
-/** What `step` needs to know of a text: its `reading`, and what stood when it was written. */
+/** What `step` needs to know of a text: its `reading`, and what had been sent when it was written. */
 export async function understand(tx, state, message, hasPictures) {
   const { rows: texts } = await StaffThread.listTexts(tx.db, message.phone);
   const ours = texts.filter((text) => wentOut(text) || text.status === 'queued');

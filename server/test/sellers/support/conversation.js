@@ -65,15 +65,15 @@ export function sellerOf(market, phone = samplePhone(++serial)) {
     return (await heard()).join('\n');
   }
 
-  /** Gives plain answers until `question` stands or, without one, until the car is ready. */
+  /** Gives plain answers until `question` is asked or, without one, until the car is ready. */
   async function answerUntil(question = null, answers = {}) {
     let replies;
-    let standing = (await thread().catch(() => ({ question: 'registration' }))).question;
-    for (let left = 12; standing !== question; left -= 1) {
-      if (!left || !standing) throw new Error(`Never asked ${question}. Last: ${replies}`);
-      const answer = { ...PLAIN_ANSWERS, suburb: 'Geelong', ...answers }[standing];
+    let asked = (await thread().catch(() => ({ question: 'registration' }))).question;
+    for (let left = 12; asked !== question; left -= 1) {
+      if (!left || !asked) throw new Error(`Never asked ${question}. Last: ${replies}`);
+      const answer = { ...PLAIN_ANSWERS, suburb: 'Geelong', ...answers }[asked];
       replies = await (answer ? say(answer) : show(3));
-      standing = (await thread()).question;
+      asked = (await thread()).question;
     }
     return replies;
   }

@@ -8,7 +8,7 @@ import { iso, kindsOf, menuSent, sellerOf } from './support/conversation.js';
 
 const NOT_TAKEN = /haven't taken it as accepting an offer.*the word OFFER/;
 
-describeOnBothDatabases('where a sale stands', ({ start }) => {
+describeOnBothDatabases('how far a sale has got', ({ start }) => {
   let market;
   before(async () => void (market = await start()));
 

@@ -1,4 +1,4 @@
-// Tells a seller where a listing stands now.
+// Tells a seller how far the sale of a listing has got.
 import { statusAt } from '@dealer-car-buying/rules/lifecycle';
 import { isQuotingOpen } from '@dealer-car-buying/rules/quotes';
 import { NEWS } from '@dealer-car-buying/rules/sellerWording';
@@ -6,7 +6,7 @@ import { URGENCY } from '@dealer-car-buying/rules/textDelivery';
 import * as Deal from '../../models/Deal.js';
 import { queueText } from './queueTexts.js';
 
-async function describeStanding({ db, clock }, listing) {
+async function describeSale({ db, clock }, listing) {
   const status = statusAt(listing, clock.now());
   if (status === 'open') {
     return isQuotingOpen(listing, clock.now()) ? NEWS.live(listing) : NEWS.choiceWaiting(listing);
@@ -16,10 +16,10 @@ async function describeStanding({ db, clock }, listing) {
   return deal.fellThroughAt ? NEWS.fellThrough(listing) : NEWS.accepted(listing, deal);
 }
 
-export async function sendStanding(tx, thread, listing) {
+export async function sendSaleNews(tx, thread, listing) {
   await queueText(tx, thread, {
     kind: 'news',
-    body: await describeStanding(tx, listing),
+    body: await describeSale(tx, listing),
     listingId: listing.id,
     urgency: listing.status === 'accepted' ? URGENCY.deal : URGENCY.news,
   });
