@@ -20,11 +20,18 @@ const openOn = (turn, kind, listing) =>
 export function menuReplyOf(turn) {
   const { reading, awaited, menu } = turn;
   const listingId = carWithId(turn, reading.carId)?.listingId;
-  const namesOnlyCar = listingId && !reading.choice && !reading.withdraw && !reading.unread.length && !reading.concerns.length;
+  const namesOnlyCar =
+    listingId &&
+    !reading.choice &&
+    !reading.withdraw &&
+    !reading.unread.length &&
+    !reading.concerns.length;
   if (awaited?.about !== 'offerCar' || !awaited.offerNumber || !namesOnlyCar) return reading;
   const { offerNumber } = awaited;
   const choice = { listingId, offerNumber };
-  const wasShown = menu.offers.some((offer) => offer.listingId === listingId && offer.offerNumber === offerNumber);
+  const wasShown = menu.offers.some(
+    (offer) => offer.listingId === listingId && offer.offerNumber === offerNumber,
+  );
   return wasShown ? { choice } : { unavailableOffer: offerNumber };
 }
 
@@ -37,8 +44,10 @@ export function answersMenu(turn) {
 function mayUndoChoice(turn) {
   const { reading, pictureCount } = turn;
   if (reading.withdraw || ['stop', 'maybe'].includes(reading.consent)) return true;
-  if (!turn.hasWords || reading.consent || reading.keyword || menuReplyOf(turn).choice) return false;
-  const isAnswer = Object.keys(reading.facts).length || reading.skip || reading.answer === 'yes' || pictureCount;
+  if (!turn.hasWords || reading.consent || reading.keyword || menuReplyOf(turn).choice)
+    return false;
+  const isAnswer =
+    Object.keys(reading.facts).length || reading.skip || reading.answer === 'yes' || pictureCount;
   return !(askedCar(turn) && isAnswer) && !isCourtesy(turn);
 }
 
@@ -58,22 +67,31 @@ function refuseAsLate(turn, chosen) {
 
 function takeChoice(turn, { listingId, offerNumber }) {
   const { message, menu, now } = turn;
-  const offer = menu.offers.find((each) => each.listingId === listingId && each.offerNumber === offerNumber);
+  const offer = menu.offers.find(
+    (each) => each.listingId === listingId && each.offerNumber === offerNumber,
+  );
   const listing = offer.car;
-  const isInTime = message.at < listing.closesAt && now < expiryOf({ ...listing, choiceAt: message.at });
+  const isInTime =
+    message.at < listing.closesAt && now < expiryOf({ ...listing, choiceAt: message.at });
   turn.listingId = listingId;
   resume(turn, listingId);
 
   // Gateways' retries reorder texts, and the one written last is the seller's word.
   if (isWaiting(turn, listing) && listing.choiceOfferNumber === offerNumber) {
-    if (isInTime && message.at > listing.choiceAt) cause(turn, 'renewChoice', { listingId, at: message.at });
+    if (isInTime && message.at > listing.choiceAt)
+      cause(turn, 'renewChoice', { listingId, at: message.at });
     return say(turn, REPLIES.chosen(listing, offer));
   }
   if (!isInTime) return refuseAsLate(turn, isWaiting(turn, listing) && listing);
   if (writtenBy(message) < listing.choiceAt) return undefined;
   if (isDelayed(turn)) openOn(turn, 'choiceInDoubt', listing);
 
-  cause(turn, 'text', { kind: 'news', body: REPLIES.chosen(listing, offer), listingId, urgency: 'deal' });
+  cause(turn, 'text', {
+    kind: 'news',
+    body: REPLIES.chosen(listing, offer),
+    listingId,
+    urgency: 'deal',
+  });
   cause(turn, 'holdChoice', { listingId, offerNumber, at: message.at, messageId: message.id });
 }
 
@@ -95,7 +113,10 @@ export function answerMenuReply(turn) {
   if (!open.length) {
     // A number after the sale is no late choice, but it is something that staff should see.
     if (menu.cars[0]?.status === 'accepted') return openOn(turn, 'message', menu.cars[0]);
-    return refuseAsLate(turn, listings.find((listing) => isWaiting(turn, listing)));
+    return refuseAsLate(
+      turn,
+      listings.find((listing) => isWaiting(turn, listing)),
+    );
   }
   if (turn.thread.consent !== 'on') return openTask(turn, 'unclearChoice');
   if (needsCar) return askWhichCar(turn);

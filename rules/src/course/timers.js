@@ -39,7 +39,8 @@ const TIMERS = [
     due: (_turn, car) => car.course.tellVerifiedAt,
     then(turn, car) {
       car.course.tellVerifiedAt = null;
-      if (listingOf(turn, car)?.status === 'verified') cause(turn, 'news', { listingId: car.listingId });
+      if (listingOf(turn, car)?.status === 'verified')
+        cause(turn, 'news', { listingId: car.listingId });
     },
   },
   {

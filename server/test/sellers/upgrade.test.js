@@ -8,7 +8,12 @@ import { sqliteFileIn } from '../../src/db/connect.js';
 import { copyDatabase } from '../../src/db/copyDatabase.js';
 import { reachDatabase } from '../../src/db/openDatabase.js';
 import { staffPath } from '../listings/support.js';
-import { scratchInstall, scratchPostgres, scratchServer, withPostgres } from '../operations/support/scratch.js';
+import {
+  scratchInstall,
+  scratchPostgres,
+  scratchServer,
+  withPostgres,
+} from '../operations/support/scratch.js';
 import { samplePhone } from '../support/market.js';
 import { kindsOf, sellerOf } from './support/conversation.js';
 
@@ -42,9 +47,15 @@ const THREADS = {
   },
   async 'an open car, then a second: TWO333 → NSW → a picture'(seller, thread) {
     assert.deepEqual(platesOf(thread), ['ONE333 drafted', 'TWO333 asking']);
-    assert.deepEqual(thread.cars.map(({ pictures }) => pictures.length), [0, 1]);
+    assert.deepEqual(
+      thread.cars.map(({ pictures }) => pictures.length),
+      [0, 1],
+    );
     await seller.say('60000');
-    assert.deepEqual((await seller.thread()).cars.map(({ facts }) => facts.odometerKm), [85_000, 60_000]);
+    assert.deepEqual(
+      (await seller.thread()).cars.map(({ facts }) => facts.odometerKm),
+      [85_000, 60_000],
+    );
   },
   async 'a menu: 2 → actually hang on'(seller, thread, market) {
     assert.deepEqual([thread.choice.offerNumber, kindsOf(thread)], [2, ['choiceInDoubt']]);
@@ -53,7 +64,10 @@ const THREADS = {
   },
   async 'a menu: WITHDRAW → STOP'(seller, thread, market) {
     assert.deepEqual([thread.optedOut, thread.wantsToWithdraw], [true, true]);
-    assert.equal((await market.staff.get(staffPath(thread.listings[0]))).sellerWantsToWithdraw, true);
+    assert.equal(
+      (await market.staff.get(staffPath(thread.listings[0]))).sellerWantsToWithdraw,
+      true,
+    );
     assert.equal(await seller.say('hello?'), '');
   },
   async 'a menu: STOP → START'(seller, { optedOut, needsStaff }) {
@@ -61,7 +75,10 @@ const THREADS = {
     assert.match(await seller.say('1'), /You chose offer 1/);
   },
   'a draft with two pictures not yet added'(_seller, thread) {
-    assert.deepEqual([platesOf(thread), thread.queue, thread.pictures.length], [['DFT777 drafted'], 'reply', 2]);
+    assert.deepEqual(
+      [platesOf(thread), thread.queue, thread.pictures.length],
+      [['DFT777 drafted'], 'reply', 2],
+    );
   },
   async 'HLD888 VIC, then a question from staff'(seller, { questionsHeld }, market) {
     assert.equal(questionsHeld, true);
@@ -72,7 +89,10 @@ const THREADS = {
 };
 
 describe('the threads of release 1.0.0', () => {
-  for (const [name, install, options] of [['SQLite', unpack, {}], ['PostgreSQL', inPostgres, withPostgres]]) {
+  for (const [name, install, options] of [
+    ['SQLite', unpack, {}],
+    ['PostgreSQL', inPostgres, withPostgres],
+  ]) {
     it(`carry on in ${name}`, options, async (t) => {
       const market = await scratchServer(t, await install(t));
       await market.runJobs();

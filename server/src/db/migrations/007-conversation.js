@@ -72,7 +72,9 @@ async function addNewColumns(db) {
     // Since when a menu or a text from staff has gone unanswered.
     awaitedSince: 'bigint',
   });
-  await createIndex(db, 'pausedThreads', 'threads', ['phone', 'consentAt'], { where: 'paused = 1' });
+  await createIndex(db, 'pausedThreads', 'threads', ['phone', 'consentAt'], {
+    where: 'paused = 1',
+  });
   await createIndex(db, 'awaitedThreads', 'threads', ['awaitedSince', 'phone'], {
     where: '"awaitedSince" is not null',
   });
@@ -101,7 +103,9 @@ async function moveListedCars(db) {
     from "sellerContacts" seller
     join listings l on l.id = seller."listingId"
     join threads t on t.phone = seller.phone
-    where not exists (select 1 from listings later where later."relistedFromId" = l.id)`.execute(db);
+    where not exists (select 1 from listings later where later."relistedFromId" = l.id)`.execute(
+    db,
+  );
   await sql`
     update "smsPictures" set "carId" =
       (select id from cars where id = "smsPictures"."listingId" and phone = "smsPictures".phone)
@@ -186,7 +190,8 @@ async function concernsOf(db, thread, kind, car) {
 /** The stored reason becomes a task, and so does what it was hiding. */
 async function moveReasons(db, thread, car) {
   const { phone, staffReason } = thread;
-  const isOutdated = (staffReason === 'optedOut' && !thread.optedOut) || (staffReason === 'readyForDraft' && !car);
+  const isOutdated =
+    (staffReason === 'optedOut' && !thread.optedOut) || (staffReason === 'readyForDraft' && !car);
   const kinds = new Set([
     !isOutdated && (staffReason === 'anotherCar' ? 'message' : staffReason),
     thread.wantsToWithdraw && 'wantsToWithdraw',
@@ -213,7 +218,11 @@ async function moveThreads(db) {
       .orderBy('phone')
       .limit(BATCH_SIZE)
       .execute();
-  for (let batch = await batchAfter(''); batch.length; batch = await batchAfter(batch.at(-1).phone)) {
+  for (
+    let batch = await batchAfter('');
+    batch.length;
+    batch = await batchAfter(batch.at(-1).phone)
+  ) {
     for (const thread of batch) await moveReasons(db, thread, await moveEnquiry(db, thread));
   }
 }

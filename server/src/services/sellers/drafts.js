@@ -31,13 +31,22 @@ const listLacking = async ({ db }, car, listingId) =>
  */
 async function withPictures(context, { car, listingId }, work) {
   const copies = [];
-  for (const { id, storageKey, width, height } of (await listLacking(context, car, listingId)).slice(0, PHOTO_COUNT.max)) {
-    copies.push({ pictureId: id, storageKey: await copyPhotoFiles(context, storageKey), width, height });
+  for (const { id, storageKey, width, height } of (
+    await listLacking(context, car, listingId)
+  ).slice(0, PHOTO_COUNT.max)) {
+    copies.push({
+      pictureId: id,
+      storageKey: await copyPhotoFiles(context, storageKey),
+      width,
+      height,
+    });
   }
   let attached = [];
   const removeUnused = () =>
     Promise.all(
-      copies.filter((copy) => !attached.includes(copy)).map(({ storageKey }) => removePhotoFiles(context, storageKey)),
+      copies
+        .filter((copy) => !attached.includes(copy))
+        .map(({ storageKey }) => removePhotoFiles(context, storageKey)),
     );
 
   /** Resolves to whether the listing now has them all. */
@@ -108,12 +117,14 @@ export async function addPictures(context, member, listingId) {
   const { db, clock } = context;
   requireAllowed(found(await Listing.find(db, listingId), 'Listing'), 'addPhoto', clock.now());
   const phone = (await SellerContact.find(db, listingId))?.phone;
-  const car = phone && (await Car.listOfPhone(db, phone)).find((each) => each.listingId === listingId);
+  const car =
+    phone && (await Car.listOfPhone(db, phone)).find((each) => each.listingId === listingId);
   if (!car) return;
   await withPictures(context, { car, listingId }, async (tx, attach) => {
     const listing = await lockListingFor(tx, listingId, 'addPhoto');
     await changeThread(tx, phone, async (thread) => {
-      if (await attach(member, listing)) await advance(tx, thread, { type: 'picturesAdded', listing });
+      if (await attach(member, listing))
+        await advance(tx, thread, { type: 'picturesAdded', listing });
     });
   });
 }

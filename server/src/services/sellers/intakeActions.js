@@ -37,7 +37,8 @@ function requireTextable({ canText, optedOut }) {
 
 function requireAskable(thread) {
   requireTextable(thread);
-  if (thread.paused) throw new Refusal('wrong_status', 'Automatic texts are paused. Resume them first');
+  if (thread.paused)
+    throw new Refusal('wrong_status', 'Automatic texts are paused. Resume them first');
 }
 
 async function requireUnchanged({ db }, { phone }, afterMessageId) {
@@ -47,11 +48,13 @@ async function requireUnchanged({ db }, { phone }, afterMessageId) {
   }
 }
 
-export const sendReply = stepping(async ({ thread }, { member, body, afterMessageId, taskIds }, tx) => {
-  requireTextable(thread);
-  if (afterMessageId) await requireUnchanged(tx, thread, afterMessageId);
-  return { type: 'staffReply', body, taskIds, authorId: member.id, member };
-});
+export const sendReply = stepping(
+  async ({ thread }, { member, body, afterMessageId, taskIds }, tx) => {
+    requireTextable(thread);
+    if (afterMessageId) await requireUnchanged(tx, thread, afterMessageId);
+    return { type: 'staffReply', body, taskIds, authorId: member.id, member };
+  },
+);
 
 /** A claim tells colleagues who is on the thread. Anyone may take it over, or release it. */
 export const claimThread = onThread((_tx, thread, { member }) => {
@@ -62,7 +65,11 @@ export const releaseThread = onThread((_tx, thread) => {
   thread.claimedById = null;
 });
 
-export const resolveThread = stepping((_state, { member, taskIds }) => ({ type: 'resolve', taskIds, member }));
+export const resolveThread = stepping((_state, { member, taskIds }) => ({
+  type: 'resolve',
+  taskIds,
+  member,
+}));
 
 export const closeThread = stepping(({ listings }, { member }, tx) => {
   if (listings.some((listing) => isUnderWay(tx, listing))) {
@@ -74,7 +81,10 @@ export const closeThread = stepping(({ listings }, { member }, tx) => {
 export const startAnotherCar = stepping(({ thread, cars }) => {
   requireAskable(thread);
   if (cars.filter(isUnfinished).length >= MAX_UNFINISHED_CARS) {
-    throw new Refusal('wrong_status', `This seller has ${MAX_UNFINISHED_CARS} unfinished cars. Finish or drop one first`);
+    throw new Refusal(
+      'wrong_status',
+      `This seller has ${MAX_UNFINISHED_CARS} unfinished cars. Finish or drop one first`,
+    );
   }
   return { type: 'anotherCar' };
 });
@@ -87,8 +97,10 @@ export const dropCar = stepping((state, { member, carId }) => {
 });
 
 export const steerQuestions = stepping(({ thread, cars }, { action }) => {
-  const mayBeAsked = (car) => isUnfinished(car) || (action === 'resume' && car.stage === 'over' && !car.listingId);
-  if (!cars.some(mayBeAsked)) throw new Refusal('edit_conflict', 'There is no car to ask about now');
+  const mayBeAsked = (car) =>
+    isUnfinished(car) || (action === 'resume' && car.stage === 'over' && !car.listingId);
+  if (!cars.some(mayBeAsked))
+    throw new Refusal('edit_conflict', 'There is no car to ask about now');
   if (action === 'resume') requireAskable(thread);
   return { type: action === 'resume' ? 'resumeQuestions' : 'endQuestions' };
 });

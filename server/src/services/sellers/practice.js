@@ -13,7 +13,8 @@ export async function findPracticePhone({ db }) {
 
 /** Drawings of a sample car, with the plate and odometer that the thread has given so far. */
 export async function drawPracticePictures({ db }, phone) {
-  const { registration = 'SAMPLE', odometerKm = 0 } = (await Car.listOfPhone(db, phone)).at(-1)?.facts ?? {};
+  const { registration = 'SAMPLE', odometerKm = 0 } =
+    (await Car.listOfPhone(db, phone)).at(-1)?.facts ?? {};
   const car = { bodyType: 'Sedan', colour: 'Blue', registration, odometerKm };
   return Promise.all(VIEWS.map((view) => drawCar({ ...car, view })));
 }

@@ -31,7 +31,9 @@ export const listingEdited = (tx, listing) => tellOfDetails(tx, { type: 'listing
  */
 export async function sellerPhoneChanged(tx, listing, { previousPhone, carId }) {
   if (previousPhone) {
-    await changeThread(tx, previousPhone, (thread) => advance(tx, thread, { type: 'unlisted', listing }));
+    await changeThread(tx, previousPhone, (thread) =>
+      advance(tx, thread, { type: 'unlisted', listing }),
+    );
   }
   await tellOfDetails(tx, { type: 'listed', listing, carId, isMoved: Boolean(previousPhone) });
 }

@@ -36,7 +36,8 @@ export function appendText(tx, thread, values) {
     lastDirection: values.direction,
     lastBody: previewOf(values.body),
   });
-  const awaitsAnswer = values.kind === 'staff' || (values.kind === 'menu' && values.offers !== '[]');
+  const awaitsAnswer =
+    values.kind === 'staff' || (values.kind === 'menu' && values.offers !== '[]');
   if (awaitsAnswer) thread.awaitedSince ??= now;
   return SmsMessage.insert(tx.db, {
     phone: thread.phone,

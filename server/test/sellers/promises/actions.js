@@ -36,7 +36,9 @@ async function answer({ random, seller }) {
     return { text: '' };
   }
   const body = random.oneOf(PHRASINGS[question](car.truth, seller.name));
-  return question === 'registration' ? mention(seller, car, body) : text(seller, body, { isAnswer: true });
+  return question === 'registration'
+    ? mention(seller, car, body)
+    : text(seller, body, { isAnswer: true });
 }
 
 /** A wrong figure, which half the time the very next text puts right. */
@@ -47,7 +49,8 @@ async function mistype(scene) {
   const car = ownCar(seller, askedCar(seller));
   const slip = car.truth[name] + random.between(1, 9);
   car.slips.push(slip);
-  if (random.chance(0.5)) seller.correction = `${random.oneOf(['sorry,', 'oops I meant'])} ${car.truth[name]}`;
+  if (random.chance(0.5))
+    seller.correction = `${random.oneOf(['sorry,', 'oops I meant'])} ${car.truth[name]}`;
   return text(seller, `${slip}`, { isAnswer: true });
 }
 
@@ -56,7 +59,10 @@ function mentionSecondCar(scene) {
   const [first, second] = seller.cars;
   if (!first.isMentioned || !second || second.isMentioned) return answer(scene);
   const { registration, odometerKm } = second.truth;
-  const ways = [`I also have another car to sell, rego ${registration}`, `rego ${registration}, ${odometerKm}km`];
+  const ways = [
+    `I also have another car to sell, rego ${registration}`,
+    `rego ${registration}, ${odometerKm}km`,
+  ];
   return mention(seller, second, random.oneOf(ways));
 }
 
@@ -66,20 +72,24 @@ async function setConsent({ seller, random }) {
   return text(seller, seller.hasStopped ? random.oneOf(stops) : 'START', { remedy: 'consent' });
 }
 
-const wait = (time) => async ({ market }) => {
-  market.clock.advance(time);
-  await market.runJobs();
-  return { waited: time };
-};
+const wait =
+  (time) =>
+  async ({ market }) => {
+    market.clock.advance(time);
+    await market.runJobs();
+    return { waited: time };
+  };
 
 /** Staff are refused some things, such as texting a seller who has opted out. */
-const byStaff = (action, bodyOf, more) => async ({ market, seller, random }) => {
-  if (!seller.seen) return {};
-  const body = bodyOf(seller, random);
-  const { status } = await market.staff.request('post', threadPath(seller.phone, action), body);
-  if (status !== 200 && status !== 409) throw new Error(`${action} got ${status}`);
-  return { shownIds: body?.taskIds, ...more };
-};
+const byStaff =
+  (action, bodyOf, more) =>
+  async ({ market, seller, random }) => {
+    if (!seller.seen) return {};
+    const body = bodyOf(seller, random);
+    const { status } = await market.staff.request('post', threadPath(seller.phone, action), body);
+    if (status !== 200 && status !== 409) throw new Error(`${action} got ${status}`);
+    return { shownIds: body?.taskIds, ...more };
+  };
 
 async function list({ market, seller }) {
   const car = seller.seen?.cars.find(({ stage }) => stage === 'ready');
@@ -96,18 +106,45 @@ export const ACTIONS = {
   answer: [44, answer],
   mistype: [14, mistype],
   mentionSecondCar: [5, mentionSecondCar],
-  askKnown: [3, ({ seller, random }) => text(seller, random.oneOf(['do you charge a fee?', 'how does this work?']), { isAnswer: true })],
+  askKnown: [
+    3,
+    ({ seller, random }) =>
+      text(seller, random.oneOf(['do you charge a fee?', 'how does this work?']), {
+        isAnswer: true,
+      }),
+  ],
   sayMore: [6, ({ seller, random }) => text(seller, random.oneOf(FOR_STAFF), { isForStaff: true })],
   dither: [3, ({ seller, random }) => text(seller, random.oneOf(['Erm, one sec', 'thanks']))],
-  react: [2, ({ seller }) => text(seller, `Aimé “${seller.seen?.messages.findLast(({ direction }) => direction === 'out')?.body ?? 'Hi'}”`)],
+  react: [
+    2,
+    ({ seller }) =>
+      text(
+        seller,
+        `Aimé “${seller.seen?.messages.findLast(({ direction }) => direction === 'out')?.body ?? 'Hi'}”`,
+      ),
+  ],
   maybeStop: [1, ({ seller }) => text(seller, 'no more texts tonight', { isForStaff: true })],
   setConsent: [1, setConsent],
   goQuiet: [1, wait(DAY + HOUR)],
   disappear: [0.3, wait(8 * DAY)],
 
-  reply: [3, byStaff('messages', (_seller, random) => ({ body: random.oneOf(['Amy here, no rush.', 'Does it have two keys?']) }), { remedy: 'reply' })],
+  reply: [
+    3,
+    byStaff(
+      'messages',
+      (_seller, random) => ({
+        body: random.oneOf(['Amy here, no rush.', 'Does it have two keys?']),
+      }),
+      { remedy: 'reply' },
+    ),
+  ],
   // Staff's screen is one step behind.
-  resolve: [3, byStaff('resolve', ({ seenBefore }) => ({ taskIds: seenBefore?.tasks.map(({ id }) => id) ?? [] }))],
+  resolve: [
+    3,
+    byStaff('resolve', ({ seenBefore }) => ({
+      taskIds: seenBefore?.tasks.map(({ id }) => id) ?? [],
+    })),
+  ],
   resumeQuestions: [1, byStaff('questions', () => ({ action: 'resume' }))],
   list: [5, list],
 };
@@ -118,6 +155,7 @@ export function reflexOf(seller, random, last) {
   seller.correction = null;
   if (correction) return () => text(seller, correction, { isAnswer: true });
   // The carrier delivers the last text again, under a new id.
-  if (last.isAnswer && !last.isRepeat && random.chance(0.06)) return () => text(seller, last.text, { isRepeat: true });
+  if (last.isAnswer && !last.isRepeat && random.chance(0.06))
+    return () => text(seller, last.text, { isRepeat: true });
   return seller.hasStopped && random.chance(0.3) ? setConsent : undefined;
 }

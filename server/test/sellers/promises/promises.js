@@ -13,7 +13,10 @@ const REMEDIES = {
 };
 
 const isUnfinished = ({ stage }) => stage === 'asking' || stage === 'confirming';
-const isNewIn = (list) => ({ id }) => !list.some((old) => old.id === id);
+const isNewIn =
+  (list) =>
+  ({ id }) =>
+    !list.some((old) => old.id === id);
 
 const newTexts = (before, after, direction) =>
   after.messages.filter(isNewIn(before.messages)).filter((text) => text.direction === direction);
@@ -40,21 +43,35 @@ function checkCar(seller, car, old, replies) {
   for (const [name, value] of Object.entries({ ...truth, name: seller.name })) {
     const held = car.facts[name];
     const mayBeLacking = !isConfirmed || name === 'vin';
-    const isAllowed = held === value || (held === undefined && mayBeLacking) || (!isConfirmed && slips.includes(held));
-    assert.ok(isAllowed, `${truth.registration} is ${car.stage} with ${name} ${held}, not ${value}`);
+    const isAllowed =
+      held === value ||
+      (held === undefined && mayBeLacking) ||
+      (!isConfirmed && slips.includes(held));
+    assert.ok(
+      isAllowed,
+      `${truth.registration} is ${car.stage} with ${name} ${held}, not ${value}`,
+    );
     if (replies !== null && ![undefined, held].includes(old?.facts[name])) {
-      assert.ok(replies.includes(formatFact(name, held)), `a change of ${name} was not repeated back`);
+      assert.ok(
+        replies.includes(formatFact(name, held)),
+        `a change of ${name} was not repeated back`,
+      );
     }
   }
   for (const { width } of car.pictures) assert.equal(width, pictureWidth, "another car's picture");
 }
 
 function noFactChangesUnseen({ seller, before, after, act }) {
-  const replies = isSilenced(after) ? null : newTexts(before, after, 'out').map(({ body }) => body).join();
+  const replies = isSilenced(after)
+    ? null
+    : newTexts(before, after, 'out')
+        .map(({ body }) => body)
+        .join();
   for (const car of after.cars) {
     const old = before.cars.find(({ id }) => id === car.id);
     checkCar(seller, car, old, replies);
-    if (car.stage === 'ready' && old?.stage !== 'ready') assert.equal(act.text, 'YES', 'a car is ready unconfirmed');
+    if (car.stage === 'ready' && old?.stage !== 'ready')
+      assert.equal(act.text, 'YES', 'a car is ready unconfirmed');
   }
   const plates = after.cars.map(({ facts }) => facts.registration).filter(Boolean);
   assert.equal(new Set(plates).size, plates.length, 'one car became two');
@@ -77,9 +94,22 @@ function onlyTheSellerSilencesUs({ seller, before, after }) {
   assert.equal(after.optedOut, seller.hasStopped, 'consent is not what the seller asked for');
   const sent = newTexts(before, after, 'out');
   if (after.optedOut) {
-    assert.deepEqual(sent.map(({ body }) => /opted out/.test(body)), before.optedOut ? [] : [true], 'a text followed STOP');
+    assert.deepEqual(
+      sent.map(({ body }) => /opted out/.test(body)),
+      before.optedOut ? [] : [true],
+      'a text followed STOP',
+    );
   }
-  if (after.paused) assert.ok(sent.every(({ authorName }) => authorName), 'a text broke a pause');
+  if (after.paused)
+    assert.ok(
+      sent.every(({ authorName }) => authorName),
+      'a text broke a pause',
+    );
 }
 
-export const PROMISES = [nothingGoesUnheard, noFactChangesUnseen, itIsSomebodysMove, onlyTheSellerSilencesUs];
+export const PROMISES = [
+  nothingGoesUnheard,
+  noFactChangesUnseen,
+  itIsSomebodysMove,
+  onlyTheSellerSilencesUs,
+];

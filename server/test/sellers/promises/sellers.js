@@ -70,7 +70,9 @@ export const FIGURES = {
 /** The seller goes by the text that they were sent, never by what the server holds. */
 export function answerReadBack({ seen }, { truth }) {
   const readBack = seen.messages.findLast(({ body }) => body.includes('Please check:'))?.body ?? '';
-  const wrong = Object.entries(FIGURES).find(([name, { shown }]) => !readBack.includes(shown(truth[name])));
+  const wrong = Object.entries(FIGURES).find(
+    ([name, { shown }]) => !readBack.includes(shown(truth[name])),
+  );
   return wrong ? wrong[1].corrected(truth[wrong[0]]) : 'YES';
 }
 

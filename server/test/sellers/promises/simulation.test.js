@@ -22,7 +22,8 @@ const ACTION_NAMES = weighted(
 const transcriptOf = ({ messages }) =>
   messages.map(({ direction, body }) => `${direction === 'in' ? '>' : '<'} ${body}`).join('\n');
 
-const isDone = ({ cars, seen }) => seen?.cars.filter(({ listingId }) => listingId).length === cars.length;
+const isDone = ({ cars, seen }) =>
+  seen?.cars.filter(({ listingId }) => listingId).length === cars.length;
 
 async function check(seller, act) {
   if (!seller.seen && act.text === undefined) return;
@@ -65,6 +66,9 @@ describeOnBothDatabases('simulated sellers', ({ start }) => {
     const cars = finished.flatMap((seller) => seller.cars);
     test.diagnostic(`${finished.length} sellers finished, with ${cars.length} cars`);
     assert.ok(cars.length > finished.length, 'no seller finished two cars');
-    assert.ok(cars.some(({ slips }) => slips.length), 'no finished car had a slip');
+    assert.ok(
+      cars.some(({ slips }) => slips.length),
+      'no finished car had a slip',
+    );
   });
 });
