@@ -22,7 +22,7 @@ const AGREED = phrase(
   'agreement with what we read back',
   `(?<!(?:not|isnt|arent|quite|is|the) )${ALL_IS}(?:correct|corect|confirm(?:ed)?|spot on|perfect|bang on|accurate|exactly$)(?! (?:the|my|it|price|rego|one|is)(?!\\S)),
   (?:^|(?=all |thats |looks |sounds |everything))${ALL_IS}(?:good|gud|right|fine|great|ok|okay|sweet|true|in order)(?: to (?:me|go))?(?:$|(?= (?:but|except|apart|go|lets|send)(?!\\S))),
-  ^(?:k|kk|okey|righto|cool|beauty|awesome|done|100|too easy|go for it|thats (?:it|the one|me|her)|you got it|no changes?|nothing to change)$,
+  ^(?:k|kk|okey|righto|cool|beauty|awesome|done|100|too easy|go for it|thats (?:it|the one|me|her)|you got it|sweet as|thatll do|shell be right)$, no changes?, nothing to change,
   otherwise yes, go ahead, lock it in, lets (?:do it|go), send it(?: through| off| out)?$, list it$, good to go`,
   ['all correct', 'looks good to me', 'spot on', 'ok'],
 );
@@ -37,6 +37,7 @@ const SKIP = phrase(
   `(?:(?:can|could) (?:i|we) (?:just )?|ill |lets )?(?:skip{1,3}|skp|skipp?ing|sikp)(?: it| that| this| the vin| vin| the photos| photos)?(?: one)?(?: for now)?, ^(?:pass|n a|na|next|no|nah|nope)(?: sorry| mate| thanks)?(?![\\s\\S]{2}),
   (?:dont|do not|havent|didnt|not) (?:have|got)(?: it| that| one| them| any| the| a)?(?: vin| photos?| pics?| papers)?(?: number)?(?: on me| handy| with me| on hand| here)?(?: right now| atm| at the moment)?(?:$|(?= sorry| mate| but| so)), not (?:with|on) me, not handy,
   (?:cant|cannot|couldnt|can not|unable to) (?:find|see|read|locate|get to|send|do|take)(?: it| that| one| them| any| the)?(?: vin| photos?| pics?| pictures)?(?: number| anywhere)?, no (?:vin|photos|pics|pictures),
+  (?:only (?:got|has) an?|short|just an?) chassis(?: number| no)?, too hard, not comfortable(?: giving (?:it|that)(?: out)?)?, ^(?:i )?cant(?= my |$), ^no more$,
   (?:rather|prefer) not(?: to)?(?: say| give (?:it|that)(?: out)?)?`,
   ['SKIP', 'dont have it on me', 'cant find it', 'can I skip that'],
 );
@@ -53,7 +54,7 @@ const I_WILL = anyOf(
 );
 const LATER = phrase(
   'a promise to answer later',
-  `(?:(?:just|give me|gimme|wait) )?(?:one|1|a|two|2|a few|a couple(?: of)?|five|5|ten|10) (?:secs?|seconds?|mins?|minutes?|moments?|mo|ticks?|jiffy), (?:hang|hold) on(?! ?to)(?: a (?:sec|min|tick|minute))?, brb, bear with me, stand ?by, ^wait$,
+  `(?:(?:just|give me|gimme|wait) )?(?:one|1|a|two|2|a few|a couple(?: of)?|five|5|ten|10) (?:secs?|seconds?|mins?|minutes?|moments?|mo|ticks?|jiffy), (?:hang|hold) on(?! ?to)(?: a (?:sec|min|tick|minute))?, brb, bear with me, leave it with me, give me (?:5|10|five|ten)$, stand ?by, ^wait$,
   ${I_WILL}(?: have to| need to)?(?: just| go| go and| quickly| double| try and| try to){0,2} (?:check|look|have a (?:look|think|squiz)|find (?:it|out)|grab|get (?:it|them|some|that|those|back to (?:you|u|ya))|send|text|take (?:some|them|a few|photos|pics|a photo)|do (?:it|them|that)|let (?:you|u|ya) know|think(?: about it| it over)?|sleep on it|(?:ask|talk to|speak to|check with) (?:my|the) \\w{1,12}|dig it out),
   (?:sending|taking|getting|checking|grabbing)(?: them| it| some| photos| pics| those)?(?: through)? (?:now|shortly|soon), on (?:its|their|the) way, ^(?:later|tonight|tomorrow|checking)$,
   (?:im|i am|currently|still|^)(?: ?(?:at work|driving|not home|not at home|not (?:with|near) the car|out at the moment|in a meeting))(?: atm| right now| at the moment)?$,
@@ -66,7 +67,7 @@ const ANOTHER_CAR = phrase(
   'word of another car to sell',
   `(?:(?:i|we|ive|weve) )?(?:also (?:have|got|selling|sell|(?:want|need|like|looking|wanting) to sell|wanna sell)|(?:have|got) also)(?= (?:an?|my|our|the|another|this) (?!(?:spare|set|full|tow|roof|new|dent|scratch|small|few|question|loan|service|photo|pic|bull|canopy|rwc|roadworthy|second key|second set|log)\\w{0,9}(?!\\S))|$),
   (?<!(?:bought|buying|getting|buy|get|for|need|in) (?:an? |my |the )?)(?:another|second|2nd|other|different|separate|extra) ${VEHICLE}(?<!different one)(?<!other one(?! is| has))(?! (?:was|is) wrong),
-  (?<!need |needs )(?:two|2|both|three|3|a couple of) (?:cars|vehicles|utes), to sell (?:too|as well|also), (?:i|we|ive|weve) (?:have|got|have got) an?(?=${fewWords(4)} (?:too|as well)$)(?! (?:spare|set|full|tow|roof|new|dent|scratch|small|few|question|loan|service|photo|pic|bull|canopy|rwc|roadworthy|log)), (?:also|plus) (?:an?|my|our|the) (?:${VEHICLE}|(?:19|20)\\d\\d)`,
+  (?<!need |needs )(?:two|2|both|three|3|a couple of) (?:cars|vehicles|utes), to sell (?:too|as well|also), can i (?:do|sell|list|add) another(?: one| car)?, ^(?:and |heres |got )?another(?: one)?$, (?:i|we|ive|weve) (?:have|got|have got) an?(?=${fewWords(4)} (?:too|as well)$)(?! (?:spare|set|full|tow|roof|new|dent|scratch|small|few|question|loan|service|photo|pic|bull|canopy|rwc|roadworthy|log)), (?:also|plus) (?:an?|my|our|the) (?:${VEHICLE}|(?:19|20)\\d\\d)`,
   ['I also have a ute to sell', 'got another car', 'two cars'],
 );
 const WHICH_CAR = {

@@ -85,14 +85,15 @@ function settle(message, findings) {
   return byName;
 }
 
-/** People call an SUV a wagon, and need not name the body of a model that has only one. */
-function addBodyType(byName, known) {
+/** People call an SUV a wagon (which stands if they insist), and need not name the body of a model that has only one. */
+function addBodyType(byName, known, isInsisted = false) {
   const model = byName.get('model');
   const valueOf = (name) => byName.get(name)?.value ?? known[name];
   const bodyTypes = valueOf('model') ? bodyTypesOf(valueOf('make'), valueOf('model')) : [];
   const said = byName.get('bodyType');
   const isLoose =
     said &&
+    !isInsisted &&
     !bodyTypes.includes(said.value) &&
     { Wagon: 'SUV', Hatch: 'SUV', Van: 'People Mover' }[said.value];
   if (isLoose && bodyTypes.includes(isLoose)) said.value = isLoose;
@@ -127,7 +128,7 @@ export function sortByCar(message, unsorted, scene, { anotherCar, anotherCarAt }
   const second = at === undefined ? null : settle(message, findings.filter(isSecond));
   const isNewCar = anotherCar && !second;
   if (!isNewCar) dropPassingMentions(message, first, scene);
-  addBodyType(first, isNewCar ? {} : scene.facts);
+  addBodyType(first, isNewCar ? {} : scene.facts, scene.question === 'confirm');
   if (second) addBodyType(second, {});
   const state = second?.get('state');
   if (state && !first.has('state') && /\bboth\b/i.test(message.source)) first.set('state', state);

@@ -14,14 +14,22 @@ const LEAD_IN = `(?:${anyOf(`ok, okay, yes, yeah, no, nah, oh, just, now, i said
   (?:can|could|would|will) (?:you|u), (?:you|u) can, i (?:want|need|wish|would like) to, id like to`)} ){0,3}`;
 const STOP_WORD = '(?:sto{1,6}p{1,6}|stpo|sotp|stopall)';
 
-// Carriers treat each of the first six as STOP when it is the whole text, so we must agree with them.
+// Carriers treat each of the first three as STOP when it is the whole text, so we must agree with them.
 const ONLY_STOP = phrase(
   'a text that says stop and no more',
-  `^(?:cancel|end|quit|no more|remove|enough)$,
+  `^(?:cancel|end|quit)$,
   ^${LEAD_IN}(?:${STOP_WORD}(?: stop){0,5}(?: it| all| this| that| these| them| everything| sending)?|
   unsub|remove me|take me off|go away|(?:fuck|piss|bugger|f) off|quit it)(?: now| asap| already)?$`,
   ['STOP', 'quit', 'just stop it', 'can you stop now'],
 );
+
+const ENOUGH = phrase(
+  'a text that says stop, unless it answers us',
+  `^(?:no more|remove|enough)$`,
+  ['no more'],
+);
+/** "No more" and "enough?" are about the faults or the photos that we have just asked for. */
+const ASKS_FOR_MORE = ['condition', 'photos', 'confirm'];
 
 const NO_TEXTS = phrase(
   'a request for no more texts',
@@ -58,7 +66,7 @@ const MAYBE_STOP = phrase(
   'a stop beside other words, or a sign that we have the wrong person',
   `^${LEAD_IN}(?:(?:please|pls|plz) )?${STOP_WORD}(?: it| this| that)?(?: please| pls| plz| now)?(?:$|(?= (?:i|im|ive|you|youre|or|wrong|not|dont|for|until|till?|wait|thats|its|sold)(?!\\S))),
   (?:please|pls|plz|i said) stop$, take me off$, (?<=(?:interested|number|sold|it|car|enough|thanks) )stop$,
-  wrong (?:number|person)$, too many ${TEXTS}, (?:fuck|piss|bugger) off, go away$, pause(?: the)?(?: ${TEXTS})?$`,
+  (?<!(?:gave|sent|typed|put|wrote|read)(?: you| u| in)? the )wrong number$(?!\\s(?:its |sorry )?\\$?\\d), wrong person$, too many ${TEXTS}, (?:fuck|piss|bugger) off, go away$, pause(?: the)?(?: ${TEXTS})?$`,
   ['Stop, wrong one', 'not interested stop', 'wrong number', 'too many texts'],
 );
 
@@ -69,14 +77,16 @@ const ONLY_START = phrase(
 );
 
 /** 'stop', 'maybe', 'start' or null. */
-export function readConsent(message) {
+export function readConsent(message, { question }) {
   const all = { from: 0, to: message.words.length };
   const whole = message.plainOf(all);
   const said = withoutCourtesy(whole);
   // "Cancel?" asks something, and "cancel please" is about the listing.
   const isAboutListing = said === 'cancel' && (said !== whole || message.source.includes('?'));
+  const isEnough = ENOUGH.isIn(said) && !ASKS_FOR_MORE.includes(question);
   const only =
-    (ONLY_STOP.isIn(said) && !isAboutListing && 'stop') || (ONLY_START.isIn(said) && 'start');
+    (((ONLY_STOP.isIn(said) && !isAboutListing) || isEnough) && 'stop') ||
+    (ONLY_START.isIn(said) && 'start');
   if (only) {
     message.claim(all, 'consent');
     return only;

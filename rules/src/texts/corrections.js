@@ -20,7 +20,8 @@ export function factsAskedBy(question) {
 const CORRECTS = phrase(
   'a correction',
   `sorry, soz, sry, sory, w?h?oo{1,3}ps(?:ie)?, (?:i )?(?:meant|ment|mean)(?: to (?:say|type|write|put))?, correction, typo, my (?:bad|mistake), (?:i )?(?:mistyped|misread|stuffed (?:that |it )?up),
-  make (?:that|it), scra(?:tch|p) that, (?:that )?should (?:be|say|read|have been|of been), (?:change|update|correct|fix) (?:that|it)(?: to)?, fat fingers?, auto ?correct, (?:i )?(?:missed|left (?:off|out)|forgot) an? (?:\\d|one|zero|digit|number)`,
+  make (?:that|it), scra(?:tch|p) that, (?:that )?should (?:be|say|read|have been|of been), (?:change|update|correct|fix) (?:that|it)(?: to)?, fat fingers?, 
+  (?:wait no|no wait|(?:(?:i )?(?:gave|sent|typed|put)(?: you| u| in)? the )?wrong (?:number|figure))(?=\\s(?:sorry\\s)?(?:its )?\\$?\\d), auto ?correct, (?:i )?(?:missed|left (?:off|out)|forgot) an? (?:\\d|one|zero|digit|number)`,
   ['oops I meant 19k', 'sorry, 185000', 'make that 19'],
 );
 const MAY_CORRECT = phrase(

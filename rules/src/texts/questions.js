@@ -28,7 +28,7 @@ const KNOWN_QUESTIONS = {
     `how(?: does| do|s| will| would)?(?: all)? (?:${THIS}|the process)(?: all| thing| whole thing)? works?(?: exactly)?, ${WHAT_IS} (?:the )?(?:process|next steps?|next|deal|go)(?: here)?,
     what happens (?:next|now|then|from here|after (?:this|that)), (?:what|wat) (?:else )?(?:do|d) (?:${YOU}|i) (?:need|do)(?: to (?:do|know|send))?(?: from me| next| now)?$, ^(?:now what|what now|what next)$,
     how do i (?:sell|start|get started|go about)(?: it| my car| selling)?, how long (?:does|will) ${THIS} (?:all |usually )?take,
-    (?:do|would) ${YOU} (?:buy|take) (?:used )?(?:cars|utes|vans|suvs|4wds)$, how long (?:until|till?|before) i (?:get|hear)${anyWords(3)}, when (?:will|do) i (?:hear(?: back)?|get (?:the |some |an |any )?offers?)`,
+    (?:do|would) ${YOU} (?:buy|take) (?:used )?(?:cars|utes|vans|suvs|4wds|evs|electric cars|hybrids|diesels)$, how long (?:until|till?|before) i (?:get|hear)${anyWords(3)}, when (?:will|do) i (?:hear(?: back)?|get (?:the |some |an |any )?offers?)`,
     ['how does this work?', 'what happens next'],
   ),
   legit: phrase(
@@ -76,7 +76,7 @@ const KNOWN_QUESTIONS = {
 const ABOUT_OUR_QUESTION = phrase(
   'a question about what we asked for',
   `(?:where|how) (?:do|would|can|will|abouts do) i (?:find|get|look for|look|see)(?: that| it| this| one)?$, (?:whats|what is|wheres|where is) (?:that|it|this)$,
-  (?:dont know|dunno|not sure|no idea) (?:what|where) (?:that|it) is, how many(?: do ${YOU} (?:need|want))?$, ^(?:of what|what of)$`,
+  (?:dont know|dunno|not sure|no idea) (?:what|where) (?:that|it) is, how many(?: do ${YOU} (?:need|want))?$, ^(?:of what|what of)$, ^(?:i )?(?:dont|do not) understand$`,
   ['where do I find that?', 'whats that'],
 );
 const KNOWN_BY_QUESTION = { vin: 'whereVin', photos: 'photosHow' };

@@ -137,7 +137,7 @@ function readRest(message, scene) {
 }
 
 function readMessage(message, setting) {
-  const consent = readConsent(message);
+  const consent = readConsent(message, setting);
   const keyword = readKeyword(message);
   takeExcuses(message);
   const isOpening = !setting.question && !setting.cars.length && !setting.offers.length;

@@ -1,12 +1,13 @@
 // Words that change nothing, and the verdict on whatever no part of the reader has claimed.
+import { findBadge, modelOfKey } from '../models.js';
 import { findMake } from '../vehicles.js';
-import { CONTACT, DATE } from './Message.js';
+import { CONTACT, DATE, wordsOf } from './Message.js';
 import { anyWords, phrase } from './phrases.js';
 import { isCarTalk, isEveryday, isGlue } from './words/everydayWords.js';
 
 const GREETING = phrase(
   'a greeting',
-  `(?:hi{1,3}|hello|hey{1,3}|helo|hiya|heya|howdy|yo|oi|dear|gday|g day|gidday)(?: there| guys| team| again| all)?, (?:good |^)(?:morning|afternoon|evening|arvo)`,
+  `(?:hi{1,3}|hello|hey{1,3}|helo|hiya|heya|howdy|yo|oi|dear|gday|g day|gidday|hullo|h?allo|howya|howzit|sup|kia ora|talofa|namaste|salaa?m|bonjour|ciao)(?: there| guys| team| again| all| friend| brother)?, (?:good |^)(?:morning|afternoon|evening|arvo)`,
   ['hi there', "G'day", 'good morning'],
 );
 const THANKS = phrase(
@@ -17,7 +18,7 @@ const THANKS = phrase(
 );
 const FILLER = phrase(
   'a word that only fills or softens',
-  `plea{1,3}se{1,3}, pls, plz, plse, kindly, mate, m8, legend$, champ, buddy, bud, bro, (?<!active |st |pro |model )x{1,4}$, lol, lmao, a?(?:ha){2,6}h?, hehe,
+  `plea{1,3}se{1,3}, pls, plz, plse, kindly, mate, m8, legend$, champ, buddy, bud, bro, bruh, bruv, dude, darl(?:ing)?, luv, (?<=\\w )(?:love|dear|sir|madam|po|lah)$, ^(?:si|ja|oui)(?= yes| no| correct), full stop, (?<!active |st |pro |model )x{1,4}$, lol, lmao, a?(?:ha){2,6}h?, hehe,
   u{1,4}h{0,2}m{1,4}, e{1,3}r{1,3}m{0,3}, h{1,2}m{1,5}, a{1,3}h{1,4}, u{1,2}h{1,3}, tbh, btw, fyi, no (?:worries|wuckas|probs?|rush|hurry), ^no (?:problem|drama)$`,
   ['erm', 'no worries mate', 'haha'],
 );
@@ -33,22 +34,23 @@ export const withoutCourtesy = (plain) =>
 
 const EXCUSE = phrase(
   'an apology for being slow',
-  `(?:(?:so )?(?:sorry|soz|sry|apologies)(?: mate| guys)?\\s)?(?:(?:for|about|4) (?:the |my )?(?:being )?(?:late|slow|delayed|delay|wait)(?: reply| response| getting back)?|late reply|to be a (?:pain|pest|bother)|to (?:bother|keep) (?:you|u)(?: waiting)?|
-  (?:i )?(?:was|been|ive been|got|had) (?:just )?(?:at work|working|driving|busy|asleep|away|flat out|caught up|sidetracked|distracted|in a meeting|on the phone|at the shops|sick|crook)|
-  (?:i )?(?:only )?(?:just )?(?:saw|seen|seeing|missed) (?:this|your (?:text|message|msg))|(?:it )?took (?:me )?(?:so long|a while)|(?:my )?(?:phone|battery) (?:died|was (?:flat|dead)|went flat)|(?:i )?forgot to (?:reply|answer)|im back|back now)`,
+  `(?:(?:so )?(?:sorry|soz|sry|apologies)(?: mate| guys)?\\s)?(?:(?:for|about|4) (?:the |my )?(?:being )?(?:late|slow|delayed|delay|wait)(?: reply| response| getting back)?|late reply|to be a (?:pain|pest|bother)|to (?:bother|keep) (?:you|u)(?: waiting)?|(?<=sorry )(?:for )?my (?:bad |poor )?(?:english|spelling|typing)|
+  (?:i )?(?:was|been|ive been|got|had) (?:just )?(?:at work|working(?: non stop)?|driving|busy|asleep|away|flat out|caught up|sidetracked|distracted|in a meeting|on the phone|at the shops|sick|crook)|
+  (?:i )?(?:only )?(?:just )?(?:saw|seen|seeing|missed|getting to) (?:this|your (?:text|message|msg))|(?:it )?took (?:me )?(?:so long|a while)|(?:my )?(?:phone|battery) (?:died|was (?:flat|dead)|went flat)|(?:i )?forgot to (?:reply|answer)|im back|back now)`,
   ['sorry was at work', 'Sorry for the late reply', 'sorry, just saw this'],
 );
 
 const PLEASANTRY = phrase(
   'a pleasantry, or an opening that asks nothing',
   `how (?:are|r) (?:you|u|ya)(?: going| today| doing)?, hows (?:it going|things|your day), how (?:ya|you) going, hope (?:youre|you are|all is) well, have a (?:good|great|nice|lovely) \\w{1,9},
-  (?:can|could) (?:you|u)(?: guys)? help(?: me| us)?(?: out)?(?: with that)?, (?:are|r|would) (?:you|u)(?: guys)?(?: be)? interested(?: in)?, is this (?:the (?:right )?(?:number|place)|where i)(?: for| to)?, can i sell(?= (?:my|a|our) ),
+  (?:can|could) (?:you|u)(?: guys)? help(?: me| us)?(?: out)?(?: with that)?, (?:are|r|would) (?:you|u)(?: guys)?(?: be)? interested(?: in)?, is this (?:the (?:right )?(?:number|place)|where i)(?: for| to)?, is this the car (?:buying|selling) \\w{1,9}, can i sell(?= (?:my|a|our) ),
   (?:i )?(?:saw|seen|heard|found|got|gave me) (?:(?:your|ur|the|an?|this) (?:ads?|advert|sign|flyer|number|website|post|billboard)|about you(?: guys)?)(?: (?:on|from|in|at|off)(?: an?| my| the)? \\w{2,12})?,
   (?:can|could|may) (?:i|we|you|u)(?: please| pls)? (?:get|have|give me|request|do)(?: me)? (?:an?|some) (?:quotes?|offers?|price)(?: on| for)?, (?:can|could) (?:you|u) (?:quote|sell)(?: me)?(?: on)?,
   needs a (?:good )?(?:wash|clean), (?:did|have) (?:they|those|that|it|the (?:photos|pics)) (?:come|go|get|gone) through, not really$, (?:the )?rest (?:is )?(?:no|fine|good),
-  (?:a |my )?(?:friend|mate|neighbour|brother|sister|son|daughter)(?= gave me| told| recommended| said to)(?: told me about| recommended| gave me| said to (?:text|try))(?: you| your number| this number)?,
+  (?:a |my )?(?:friend|mate|neighbour|brother|sister|son|daughter)(?= gave me| told| recommended| used| said to)(?: told me about| recommended| used| gave me| said to (?:text|try))(?: you| your number| this number)?,
   (?:hope|does|will) (?:that|this) (?:helps?|do|work), hope thats (?:ok|okay|alright|enough), (?:is|are) (?:that|these|those) (?:enough|all you need), did (?:you|u) get (?:them|those|the (?:photos|pics)),
-  let me know(?: if (?:you|u) need (?:anything|any|more)(?: else| more)?| how (?:you|it) go(?:es)?| what (?:you|u) think)?, look(?:ing)? forward to${anyWords(4)}, (?:talk|speak|chat) soon, will do(?! (?:it|them|that|some)), (?:much )?appreciated?(?: it)?, fingers crossed`,
+  let me know(?: if (?:you|u) need (?:anything|any|more)(?: else| more)?| how (?:you|it) go(?:es)?| what (?:you|u) think)?, look(?:ing)? forward to${anyWords(4)}, (?:talk|speak|chat) soon, will do(?! (?:it|them|that|some)), (?:much )?appreciated?(?: it)?, fingers crossed,
+  never (?:sold a car|done this)(?: before)?, (?:my )?\\w{3,13} took (?:these|them|the (?:photos|pics)), (?:ignore|excuse|dont mind) the (?:dog|cat|kids|mess|dirt|dust)`,
   ['how are you', 'saw your ad on facebook', 'hope that helps', 'Will do'],
 );
 
@@ -57,8 +59,10 @@ const REMARK = phrase(
   `(?:one|1|2|two|single|first|second|2nd|only|original|sole)(?: careful| lady| previous| elderly){0,2} owners?, never (?:missed|misses|skipped|skips) a beat, (?:hasnt|has not|not) missed a beat, never let (?:me|us) down,
   (?:dont|do not|no longer|doesnt|hardly|barely|never) (?:really )?(?:need|use|drive|uses|drives|needs)(?: it| her| the car| a car| two cars)?(?: any ?more| much| now)?$, no longer (?:needed|required),
   need (?:something|a) (?:bigger|smaller|cheaper|newer)(?: car| one)?, (?:need|want)s? (?:it gone|to (?:sell|go|get rid of|offload|upgrade|downsize)), non smok(?:er|ing), never (?:been )?(?:smoked in|off ?road|towed|thrashed|on the beach), no (?:pets|smoking|low ?ballers?|time ?wasters?|swaps?|tyre kickers),
-  (?:rego|registered|regod|reg) (?:is )?(?:paid |good |valid )?(?:until|till?|to|through)(?: the)?(?: end of| next| mid)? \\S{1,12}(?: (?:20)?\\d\\d)?, stop start, not (?:bad|much|many|a lot|fussed|in a (?:rush|hurry)),
-  (?:kids?|son|daughter|wife|husband|hubby|missus|partner)(?: has| have| is| are)? (?:moved out|left home|grown up|(?:wants?|says|reckons)(?! to keep)), (?:had|having) (?:a|another) (?:baby|kid|bub), (?:got|getting|have) an? (?:new|work|company|bigger) (?:car|one|ute|van|vehicle), lost my licen[cs]e, baby on the way`,
+  (?:rego|registered|regod|reg) (?:is )?(?:paid |good |valid )?(?:until|till?|to|through)(?: the)?(?: end of| next| mid)? \\S{1,12}(?: (?:20)?\\d\\d)?, (?:mostly )?stop start(?: driving| traffic)?, not (?:bad|much|many|a lot|fussed|in a (?:rush|hurry)|a (?:cent|dollar) less), serious (?:offers|buyers) only, goes hard, inc(?:l|luding)? gst,
+  (?:kids?|son|daughter|wife|husband|hubby|missus|partner)(?: has| have| is| are)? (?:moved out|left home|grown up|(?:wants?|says|reckons)(?! to keep)), (?:had|having) (?:a|another) (?:baby|kid|bub), (?:got|getting|have) an? (?:new|work|company|bigger) (?:car|one|ute|van|vehicle), lost my licen[cs]e, baby on the way,
+  (?:time to |to )?part(?:ing)? with, dispose(?: of)?(?= (?:my|our|the) ), passing on(?= (?:my|our) ), (?:leave|leaving) (?:australia|the (?:country|state|territory)), (?:kids|children) (?:have )?(?:left|gone|grown), (?:dont|do not) need (?:the|a|such a) (?:big|second) car,
+  (?:no longer|cant|dont) drive(?: any ?more)?$, (?:stop|stopped|give up|giving up|given up) (?:driving|caravanning|towing|travelling), what dealers (?:would|will) (?:pay|offer|give), high \\d0s`,
   ['one careful owner', 'never missed a beat', 'rego until March 2027'],
 );
 
@@ -90,12 +94,24 @@ export function takeCourtesy(message) {
 const FACT_ROLES = ['fact', 'plate', 'state', 'vehicle', 'make', 'name', 'place'];
 const isCount = (word) => /^(?:\d{1,2}|20[0-3]\d)$/.test(word) || word === DATE;
 
+const SERIES_CODE = /^(?:[a-z]{1,2}\d{1,3}[a-z]?|\d{2,3}(?:t|i|d|gt|l))$/;
+
+/** A model or series that was too doubtful to take as a fact: "golf", "e46", "fg". */
+const isCarName = (word) =>
+  !isEveryday(word) &&
+  !/^\d+$/.test(word) &&
+  Boolean(modelOfKey(word) || findBadge(word) || SERIES_CODE.test(word));
+
 /**
  * Whether a piece of a text needs nobody's eye. While we are asking about a car, the seller may praise
  * it and say why it is going. Later, anything beyond a courtesy or a fact may bear on the sale.
  */
-export function isHarmless(message, piece, { isAsking, question }) {
-  const words = message.wordsIn(piece).map(({ plain }) => plain);
+export function isHarmless(message, piece, { isAsking, question, facts }) {
+  const repeated = isAsking ? wordsOf(`${facts.name ?? ''} ${facts.suburb ?? ''}`) : [];
+  const words = message
+    .wordsIn(piece)
+    .map(({ plain }) => plain)
+    .filter((word) => !repeated.includes(word));
   if (words.every(isGlue)) return true;
   const roles = message.wordsIn(message.clauseAround(piece)).map(({ role }) => role);
   const isReservation =
@@ -103,7 +119,10 @@ export function isHarmless(message, piece, { isAsking, question }) {
   const isBesideFact = roles.some((role) => FACT_ROLES.includes(role));
   const hasFact = message.words.some(({ role }) => FACT_ROLES.includes(role));
   const mayRemark = (isAsking && (hasFact || !isReservation)) || isBesideFact;
-  const isRemark = mayRemark && words.some(isCarTalk);
+  // One word where we asked for a name may be one that we took for a plain word.
+  const mayBeName = question === 'name' && !roles.includes('name') && roles.length === 1;
+  const isOfCar = (word) => isCarTalk(word) || (isAsking && !facts.odometerKm && isCarName(word));
+  const isRemark = mayRemark && !mayBeName && words.some(isOfCar);
   // "Will send them tomorrow when it's light" only says more of the same.
   const putsOff = isAsking && roles.includes('later') && words.length < 8;
   const isSignature = words.length === 1 && message.words.length > 1;
@@ -111,7 +130,7 @@ export function isHarmless(message, piece, { isAsking, question }) {
     (word) =>
       isGlue(word) ||
       (isBesideFact && /^(?:no|nah|nope|nothing)$/.test(word)) ||
-      (isRemark && (isCarTalk(word) || isCount(word) || findMake(word))) ||
+      (isRemark && (isOfCar(word) || isCount(word) || findMake(word))) ||
       (putsOff && (isEveryday(word) || isCount(word))) ||
       (word === CONTACT && isSignature),
   );

@@ -24,6 +24,12 @@ export const asOnBadge = (message, span) =>
         : word[0].toUpperCase() + word.slice(1).toLowerCase(),
     );
 
+const withMakersCase = (badge) =>
+  badge
+    .replace(/(?<=\d)I$/, 'i')
+    .replace(/^([XS])DRIVE/i, (_, letter) => `${letter.toLowerCase()}Drive`)
+    .replace('Tfsi', 'TFSI');
+
 /** The span of the longest badge that starts at a word. */
 export const badgeAt = (message, at) =>
   message
@@ -37,9 +43,7 @@ export function badgesFrom(message, from, isUnlisted = () => false) {
   while (names.length < MOST_BADGES && message.isOpen(to)) {
     const span = badgeAt(message, to) ?? (isUnlisted(to) && { from: to, to: to + 1 });
     if (!span) break;
-    names.push(
-      findBadge(message.plainOf(span, '')) ?? asOnBadge(message, span).replace(/(?<=\d)I$/, 'i'),
-    );
+    names.push(findBadge(message.plainOf(span, '')) ?? withMakersCase(asOnBadge(message, span)));
     to = span.to;
   }
   return { from, to, names };

@@ -6,20 +6,20 @@ import { isHarmless } from '../smallTalk.js';
 const TOPICS = {
   financeOwing: phrase(
     'money owing',
-    `(?<!(?:home|house|student|need|get|getting|new) )(?:money |finance |loan )?(?:owe|owes|owed|owing|oweing|owin|owning|financed?|finace|finanace|fianance|loans?|debts?|lease|leased|novated|payout|repayments?|payments left|encumb[a-z]{3,7}|outstanding(?! condition)|money (?:on|against) it),
+    `(?<!(?:home|house|student|need|get|getting|new) )(?:money |finance |loan )?(?:owe|owes|owed|owing|oweing|owin|owning|financed?|finace|finanace|fianance|loans?|debts?|lease|leased|novated|payout|repayments?|payments left|encumb[a-z]{3,7}|outstanding(?! condition)|money (?:on|against) it|chattel mortgage|salary (?:sacrifice|packag)[a-z]{0,3}|caveat|pawned), (?:bank|company) (?:still )?owns, (?:be|being|get|getting) (?:fully )?paid (?:off|out), paid (?:off|out) (?:next|soon|when|once),
     (?:still )?paying (?:it|her|the car|this) off, still paying, (?:left|still|more) to pay, (?:not|isnt|nearly|almost|half) (?:fully |quite |yet |all )?paid (?:it )?(?:off|out), (?:with|to) the bank, (?<=(?:\\d|k|grand) )(?:left|to go|remaining)(?! (?:hand|side|front|rear))`,
     ['still owe 5k', 'under finance', 'paying it off'],
   ),
   writtenOff: phrase(
     'a write-off',
-    `(?:(?:repairable|stat|statutory|economic|hail|insurance) )?(?:(?:written|writen|write|wrote|writ|right|ritten|wrtten) ?(?:it )?offs?|writeoffs?), wovr, wovi, totall?ed`,
+    `(?:(?:repairable|stat|statutory|economic|hail|insurance) )?(?:(?:written|writen|write|wrote|writ|right|ritten|wrtten) ?(?:it )?offs?|writeoffs?), wovr, wovi, totall?ed, (?:bought|buy) it back (?:from|off) (?:the )?insur[a-z]{2,4}, insurance paid (?:it|her) out`,
     ['repairable write-off', 'written off'],
   ),
   damage: phrase(
     'damage or a fault',
     `damaged?, damages, dents?, dented, dints?, dings?, dinged, scratch(?:es|ed|s)?(?! that), scrapes?, scraped, scuffs?, scuffed, chips, chipped, (?:stone )?chip, crack(?:s|ed)?, rust(?:y|ed|ing)?, hail, faults?, faulty,
-    accidents?, prangs?, pranged, bingles?, crash(?:es|ed)?, smash(?:ed)?, rear ended, leak(?:s|ing|y)?, broken, busted, blown, faded, fading, peeling, torn, ripped, rattles?, overheat(?:s|ing)?, flood(?:ed)?,
-    (?:engine|warning|airbag|abs) light, (?:doesnt|dont|does not|not|wont|isnt|stopped) (?:work|working|start|starting|run|running|open|close|lock|cold), (?:gutter|kerb|curb) rash, wear and tear, resprayed, (?:small|little|few|minor) marks?, (?:blows|burns|uses) (?:a bit of |some )?(?:smoke|oil),
+    accidents?, prangs?, pranged, bingles?, crash(?:es|ed)?, smash(?:ed)?, rear ended, leak(?:s|ing|y)?, broken, busted, blown, faded, fading, peeling, torn, ripped, rattles?, overheat(?:s|ing)?, flood(?:ed|s)?, seized, pinstripes,
+    (?:engine|warning|airbag|abs) light, (?:doesnt|dont|does not|not|wont|isnt|stopped) (?:always )?(?:work|working|start|starting|run|running|open|close|lock|cold), (?:doesnt|wont) (?:go|drive)$, (?:gutter|kerb|curb) rash, wear and tear, resprayed, (?:small|little|few|minor) marks?, (?:blows|burns|uses) (?:a bit of |a little |some )?(?:smoke|oil),
     needs? (?:a |an |some |new |a new |two |2 |4 ){0,2}(?:tyres?|tires?|brakes|clutch|battery|windscreen|regas|re gas|work|repairs?|respray|fixing|replacing|attention|tlc)`,
     ['small dent', 'aircon doesnt work', 'needs new tyres'],
   ),
@@ -32,7 +32,7 @@ const VAGUE_FAULT = phrase(
 );
 const CAR_PART = phrase(
   'a part of a car',
-  `air ?con, ac, a c, battery, bonnet, boot, brakes?, bumper, bar, clutch, dash, doors?, engine, exhaust, gearbox, guard, (?:head|tail) ?lights?, lights?, mirror, motor, paint, panels?, radio, roof, seats?, sensors?, suspension, tailgate, transmission, tyres?, windows?, windscreen, wheels?, rims?, lining, locks?, key`,
+  `air ?con, airbags?, gasket, turbo, radiator, alternator, diff, dpf, dsg, cvt, injectors?, steering, sunroof, speedo, timing (?:belt|chain), ac, a c, battery, bonnet, boot, brakes?, bumper, bar, clutch, dash, doors?, engine, exhaust, gearbox, guard, (?:head|tail) ?lights?, lights?, mirror, motor, paint, panels?, radio, roof, seats?, sensors?, suspension, tailgate, transmission, tyres?, windows?, windscreen, wheels?, rims?, lining, locks?, key`,
   ['rear window'],
 );
 const FILLS = anyOf(
@@ -40,23 +40,23 @@ const FILLS = anyOf(
 );
 const DENIES = phrase(
   'a denial before a fault',
-  `(?:no|not|never|nver|nil|zero|0|none|nothing|nothin|without|free (?:of|from)|clear of|dont|doesnt|hasnt|havent|isnt|wasnt|aint|neither|nor|no longer)(?: ${FILLS}){0,5}$`,
+  `(?:no|not|never|nver|nil|zero|0|none|nothing|nothin|nowt|without|free (?:of|from)|clear of|dont|doesnt|hasnt|havent|isnt|wasnt|aint|neither|nor|no longer)(?: ${FILLS}){0,5}$`,
   ['never been in an', 'not a', 'nothing'],
 );
 const DENIED_AFTER = phrase(
   'a denial after a fault',
-  `^(?:free|(?:is |are )?(?:nothing|nil|none|zero|\\$?0)(?: on it)?$|(?:is |was |has been |all )?(?:clear|cleared|finished|done)$)`,
+  `^(?:free|(?:is |are )?(?:nothing|nil|none|zero|\\$?0)(?: on it)?$|anything(?: on it)?|(?:is |was |has been |all )?(?:clear|cleared|finished|done)$)`,
   ['free', 'nothing on it'],
 );
 const PAID_OFF = phrase(
   'a loan that has ended',
-  `(?<!(?:not|isnt|nearly|almost|half|be|being|get|insurance|once|when|until) (?:fully |quite |yet |all )?)(?:(?:fully |all )?(?:paid|payed) (?:it |that |her )?(?:off|out|in full|for$|cash)|fully paid), (?:own|owned|bought)(?: it)? outright, (?:clear|clean) title, unencumbered, ppsr (?:is )?clear`,
+  `(?<!(?:not|isnt|nearly|almost|half|be|being|get|insurance|once|when|until) (?:fully |quite |yet |all )?)(?:(?:fully |all )?(?:paid|payed) (?:it |that |her )?(?:off|out|in full|for$|cash)(?! (?:next|soon|when|once))|fully paid), (?:own|owned|bought)(?: it)? outright, (?:clear|clean) title, unencumbered, ppsr (?:is )?clear`,
   ['all paid off', 'own it outright'],
 );
 const ALL_CLEAR = phrase(
   'nothing to report',
-  `^(?:(?:yeah|yep|oh|um|and) )?(?:no{1,4}|n|nah{1,3}|na|nope|nup|negative|never|nil|none|nothing|nothin|nada|zilch|zip|neither)(?: (?:sir|to|of|on|for|at|and|no|none|nothing|never|all|the|that|those|them|these|three|3|above|any|like|else|counts|report|declare|major|really|i know of|im aware of)){0,6}(?:$|(?= (?:its?|shes|car|just|only|but|apart|except|other)(?!\\S))),
-  (?:all|its|shes|is|everything|everythings|^)(?: ?(?:all |pretty |very |in )?(?:good|clear|fine|sweet|clean|perfect|mint|immaculate|great|excellent|spotless|pristine))(?: as(?: a whistle| gold)?)?(?: condition| cond| nick| order| shape)?, (?:as|like) new, not that i(?:m aware| know)(?: of)?, not at all, ^no (?:way|it (?:doesnt|hasnt|isnt)|there isnt)$, not to my knowledge`,
+  `^(?:(?:yeah|yep|oh|um|and) )?(?:no{1,4}|n|nah{1,3}|na|nope|nup|negative|never|nil|none|nothing|nothin|nada|zilch|zip|neither)(?: (?:sir|to|of|on|for|at|and|no|none|nothing|never|all|the|that|those|them|these|three|3|above|any|like|else|counts|report|declare|to speak of|major|really|i know of|im aware of)){0,6}(?:$|(?= (?:its?|shes|car|just|only|but|apart|except|other)(?!\\S))),
+  (?:all|its|shes|is|everything|everythings|^)(?: ?(?:all |pretty |very |in )?(?:good|clear|fine|sweet|clean|perfect|mint|immaculate|great|excellent|spotless|pristine))(?: as(?: a whistle| gold)?)?(?: condition| cond| nick| order| shape)?, (?:as|like) new, not that i(?:m aware| know)(?: of)?, not at all, ^no (?:way|it (?:doesnt|hasnt|isnt)|there isnt)$, not to my knowledge, (?:i )?dont think so`,
   ['no to all three', 'nah all good', 'mint condition'],
 );
 const IN_DOUBT = phrase(
@@ -183,7 +183,7 @@ function takeNote(message, reported, scene, isAsked) {
     message
       .typedOf(span)
       .replace(
-        /^(?:(?:and|but|yes|yeah|yep|nah|nope|oh|also|firm|ono|neg|no(?= just| only| but)) ){1,3}/i,
+        /^(?:(?:and|but|yes|yeah|yep|nah|nope|oh|also|actually|correct|apart from|firm|ono|neg|no(?= just| only| but)) ){1,3}/i,
         '',
       ),
   );

@@ -10,11 +10,11 @@ import { isCarWord } from './vehicle.js';
 
 const LONGEST_NAME_WORDS = 5;
 const TITLES = wordSet('mr mrs ms miss dr');
-const AFTER_A_NAME = wordSet('and from in here at im of speaking suburb location');
+const AFTER_A_NAME = wordSet('and from in here at im of speaking suburb location living staying');
 
 const NAME_LABEL = phrase(
   'a label before a name',
-  `(?:(?:my|the|me|first|full) )?(?:name|names|nme|naem)(?: is| s| its)?(?: actually| spelt| spelled| should be| to)?, (?:(?:you can|just) )?call me, (?:i )?go by, (?:its |it is )?spelt`,
+  `(?<!(?:her|his|their|wifes|husbands|owners) )(?:(?:my|the|me|first|full) )?(?:name|names|nme|naem)(?: is| s| its)?(?: actually| spelt| spelled| should be| to)?, (?:(?:you can|just) )?call me, (?:i )?go by, (?:its |it is )?spelt`,
   ['my name is', 'call me'],
 );
 const SURNAME_LABEL = phrase(
@@ -22,9 +22,11 @@ const SURNAME_LABEL = phrase(
   `(?:my )?(?:surname|last name|family name)(?: is)?(?: actually| spelt| spelled)?`,
   ['my surname is'],
 );
-const INTRODUCTION = phrase('words that may introduce a name', `im, i am, its, it is, this is`, [
-  'this is',
-]);
+const INTRODUCTION = phrase(
+  'words that may introduce a name',
+  `im, i am, its, it is, this is, myself`,
+  ['this is'],
+);
 
 /** Whether a word has no meaning that we know of, and is spelt as a name could be. */
 export const isUnfamiliar = (plain) =>
@@ -88,8 +90,17 @@ export function foundName(message, span) {
 
 export const isOneOf = (names, plain) => names.some((name) => wordsOf(name).includes(plain));
 
+/** Victoria and Kai, where we asked for a name, are no state and no misspelt Kia. */
+function readNamesake(message) {
+  const plain = message.plainAt(0);
+  const isNamesake = GIVEN_NAMES.has(plain) && (isStateWord(plain) || isCarWord(plain));
+  if (!isNamesake || !message.isOpen(0)) return [];
+  const to = continuesName(message, 1) ? 2 : 1;
+  return endsName(message, to) ? foundName(message, { from: 0, to }) : [];
+}
+
 /** "My name is Sam", "Sam here", "this is Sam". */
-export function readIntroduction(message, { expects, facts, mayCorrect }) {
+export function readIntroduction(message, { asked, expects, facts, mayCorrect }) {
   const isOpenToIt = expects('name') || !facts.name || mayCorrect;
   const [surname] = message.find(SURNAME_LABEL);
   if (
@@ -141,7 +152,7 @@ export function readIntroduction(message, { expects, facts, mayCorrect }) {
     if (isOpenToIt) return foundName(message, span);
     if (isOneOf([facts.name], plain)) message.claim(span, 'smallTalk');
   }
-  return [];
+  return asked.includes('name') && !mayCorrect ? readNamesake(message) : [];
 }
 
 /** The name as an answer, or as a correction that differs from the one we hold by a slip. */

@@ -38,7 +38,7 @@ function surroundingsOf(message, figure, previous, next) {
   const to = leadsToNext ? figure.to : Math.min(piece.to, next?.from ?? Infinity);
   const { to: clauseEnd } = message.clauseAround(figure);
   return {
-    before: lead.split(/(?:^| )(?:but|so|and(?! after)|now) /).at(-1),
+    before: lead.split(/(?:^| )(?:(?<!anything )but$|(?:but|so|and(?! after)|now) )/).at(-1),
     after: message.plainOf({ from: figure.to, to }),
     lastClause: from > 0 ? message.plainOf(message.clauseAround({ from: from - 1, to: from })) : '',
     nextClause: message.plainOf(message.pieceAround({ from: clauseEnd, to: clauseEnd + 1 }, 8)),
@@ -131,7 +131,7 @@ export function readOdometerAndPrice(message, scene) {
   // Nothing is lost by passing over a figure while we have yet to ask for it.
   const willAsk =
     scene.isAsking &&
-    (scene.question || message.words.length > 2) &&
+    (message.words.length > 2 || ![null, 'vehicle'].includes(scene.question)) &&
     !scene.mayCorrect &&
     NAMES.some((name) => !scene.facts[name]);
 

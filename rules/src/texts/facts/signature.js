@@ -16,19 +16,27 @@ const SIGN_OFFS = wordSet('thanks thankyou thx ta cheers regards rgds sincerely'
 const CARD_WORDS = wordSet(`${CONTACT} and of the ph m mob p e x xx`);
 
 /** "Hi Amy" and "thanks Amy" speak to one of our staff. */
-export function takeStaffNames(message, { staffNames, asked }) {
+export function takeStaffNames(message, { staffNames, asked, ourTexts, facts }) {
   message.words.forEach(({ plain }, at) => {
     const before = message.plainAt(at - 1);
     if (INTRODUCTIONS.has(before) || message.plainAt(at + 1) === 'here') return;
     const isAddress = ADDRESSES.has(before);
     const isStaff =
       isOneOf(staffNames, plain) && (isAddress || !(asked.includes('name') || isEveryday(plain)));
+    // Staff may sign a text with another name than their account's.
+    const hasSignedOurs =
+      isAddress &&
+      GIVEN_NAMES.has(plain) &&
+      !isEveryday(plain) &&
+      !isOneOf([facts.name ?? ''], plain) &&
+      ((asked.includes('suburb') && !asked.includes('name')) || isOneOf(ourTexts, plain));
     const isOnlyGreeting =
       isAddress &&
       message.words.length === 2 &&
       !message.startsClause(at) &&
       GIVEN_NAMES.has(plain);
-    if (isStaff || isOnlyGreeting) message.claim({ from: at, to: at + 1 }, 'smallTalk');
+    if (isStaff || hasSignedOurs || isOnlyGreeting)
+      message.claim({ from: at, to: at + 1 }, 'smallTalk');
   });
 }
 

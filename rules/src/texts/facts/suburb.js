@@ -19,7 +19,7 @@ import { statesIn } from './state.js';
 const MOST_WORDS_SEARCHED = 30;
 const SAYS_WHERE = phrase(
   'words that say, unasked, where the car or its seller is',
-  `(?:im|i am|we are|were|live|living|lives|located|based|its|cars|car is|it is|kept|garaged|parked|pick ?up)(?: out| up| down| over| here| now| actually)? (?:in|at|from), located, location(?: is)?, (?<label>suburb(?: is| should be)?(?: actually)?), ^(?:from|in)`,
+  `(?:im|i am|we are|were|live|living|lives|staying|located|based|its|cars|car is|it is|kept|garaged|parked|pick ?up)(?: out| up| down| over| here| now| actually)? (?:in|at|from), located, location(?: is)?, (?<label>suburb(?: is| should be)?(?: actually)?), ^(?:from|in)`,
   ['car is in', 'suburb is'],
 );
 const STREET = phrase(

@@ -7,8 +7,9 @@ import { isEveryday } from '../words/everydayWords.js';
 import { GIVEN_NAMES } from '../words/names.js';
 import { asOnBadge, badgeAt, badgesFrom } from './badges.js';
 import { isFeatureWord } from './features.js';
+import { NUMBER_WORDS } from './numberWords.js';
 import { isStateWord } from './state.js';
-import { isYearAt, readYears } from './year.js';
+import { isYearAt, readSpokenYears, readYears } from './year.js';
 
 // prettier-ignore
 const NICKNAMES = {
@@ -113,6 +114,8 @@ function unlistedModelAt(message, at) {
 
 /** A name such as Focus or Golf needs a year beside it, "my" before it, or our question. */
 function isMeantAsCar(message, { from, to, key }, isAsked) {
+  // Mazda has a Two and a Three, but "two keys" and "three door" are neither.
+  if (NUMBER_WORDS.has(key)) return isAsked && message.words.length === 1;
   if (!isDoubtful(key) || isYearAt(message, from - 1) || isYearAt(message, to)) return true;
   if (key.length < 3 || /^(?:up|note|carry|daily)$/.test(key))
     return isAsked && message.words.length < 3;
@@ -218,7 +221,7 @@ function readLoneVariant(message) {
 export function readVehicle(message, scene) {
   const { expects, asked, facts, question } = scene;
   const isAsked = expects('model') || question === 'confirm';
-  const findings = [];
+  const findings = isAsked ? readSpokenYears(message) : [];
   const has = (name) => findings.some((each) => each.name === name);
   let knownMake = isAsked ? facts.make : undefined;
   const end = Math.min(message.words.length, MOST_WORDS_SEARCHED);

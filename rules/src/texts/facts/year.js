@@ -1,5 +1,6 @@
 // Reads the year in which a car was built.
 import { phrase } from '../phrases.js';
+import { NUMBER_WORDS, valueOfSpelt } from './numberWords.js';
 
 const MOST_YEARS = 12;
 
@@ -12,10 +13,24 @@ const LABEL = phrase(
 );
 const ANOTHER_DATE = phrase(
   'words before a year that is not the build year',
-  `(?:since|until|till?|(?<!built |made |manufactured )in|from(?<!its from)|expires?|rego|due|bought|of|not|or|
+  `(?:since|until|till?|(?<!built |made |manufactured |new )in|from(?<!its from)|expires?|rego|due|bought|of|not|or|
   [a-z]{3,7}(?:ber|ary)|march|april|may|june|july|august)$`,
   ['had it since', 'rego until March'],
 );
+
+const SMALL = `(?:${[...NUMBER_WORDS.keys()].join('|')})`;
+const SPOKEN_YEAR = phrase(
+  'a year as dictation spells it',
+  `(?<century>two thousand(?: and)?|twenty(?= (?:ten|eleven|twelve|twenty|[a-z]{3,5}teen)\\b)|nineteen(?= [a-z]{3,5}ty\\b)) (?<rest>${SMALL}(?:(?<=ty) ${SMALL})?)(?! (?:hundred|thousand|grand|k)\\b)`,
+  ['two thousand and four', 'twenty sixteen', 'nineteen ninety eight'],
+);
+
+export const readSpokenYears = (message) =>
+  message.take(SPOKEN_YEAR, 'fact').map((span) => ({
+    name: 'year',
+    value: (span.groups.century === 'nineteen' ? 1900 : 2000) + valueOfSpelt(span.groups.rest),
+    span,
+  }));
 
 export const isYearAt = (message, at) => /^(?:19[5-9]|20[0-3])\d$/.test(message.plainAt(at));
 

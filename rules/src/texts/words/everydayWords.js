@@ -22,59 +22,62 @@ const GLUE = wordSet(`
 const CAR_TALK = wordSet(`
   4wd 4x4 able abot absolutely abt ac accessories actual ad adelaide adult advertise afternoon age
   ages ago aim aiming air aircon alloy alloys almost always amazing android angles any anymore
-  anything apple appreciate approximately apr april aprox arb asap ask askin asking askng attached
-  aug august average away awd awning baby back bali ballpark bang bar barely bars based basically
-  battery bay beast beautiful beautifully because before believe belt best better between big
-  bigger bike bloody bluetooth boat body book books boot bottom bought bout box brakes brand
-  brisbane bub bucks bugger built bull bullbar bump bus buy buying camera camper camping canberra
-  canopy car caravan care cared careful carpark carparks carplay carport cars carsales cash cent
-  change changed chasin chasing chassis cheap cheaper check checked chuck chuffed city clean
-  cleaned clicked clicks clock close clutch coast cold collecting color colour come comes
-  comfortable comfy coming commute company con cond condition control correct correction cos cost
-  costs could counting country couple cover coz cruise cruiser current cuz daily dark darwin dash
-  dashcam deal dealer dealers dealership dec december decent detailed details dinner dirty dog
-  dogs dollars door doors dot double downsize downsizing drawers dream drive driven driver drives
-  driveway driving drop drove dual due during dust dusty economical electric engine enquire
-  enquiring enquiry especially estimate etc europe ev ever every everything exact excuse extra
-  extras facebook factory fair faithful family fast feb february few figure finally find firm
-  first fit fitted five flexible flog floggin flogging flyer folks follow footy four freeway fresh
+  anything apple appraisal appreciate approximately apr april aprox arb asap ask askin asking
+  askng attached aug august average away awd awning baby back bali ballpark bang bar barely bars
+  based basically battery bay beast beautiful beautifully because before believe beloved belt best
+  better between big bigger bike bloody bluetooth boat body book books boot bottom bought bout box
+  brakes brand brisbane bub bucks bugger built bull bullbar bump bus buy buying camera camper
+  camping canada canberra canopy car caravan caravanning care cared careful carpark carparks
+  carplay carport cars carsales cash cent change changed chasin chasing chassis cheap cheaper
+  check checked china chuck chuffed city clean cleaned clicked clicks clock close clutch coast
+  cold collecting color colour come comes comfortable comfy coming commute company con cond
+  condition control correct correction cos cost costs could counting country couple cover coz
+  cruise cruiser current custom cuz daily dark darwin dash dashcam deal dealer dealers dealership
+  dec december decent detailed details dial dinner dirty dog dogs dollars door doors dot double
+  downsize downsizing drawers dream drive driven driver drives driveway driving drop drove dual
+  due during dust dusty economical electric emigrating engine england enquire enquiring enquiry
+  especially estimate etc europe ev ever every everything exact excuse expecting extra extras
+  facebook factory fair faithful family farm fast feb february few figure finally find firm first
+  fit fitted five flat flexible flog floggin flogging flyer folks follow footy four freeway fresh
   fridge friend front fuel full fully fun fussy garage garaged gathering gem genuine gets gettin
   getting gimme girl give glove glovebox gone google gotta gps grabs grand grandkids grew growing
   guess guessing gumtree guy half handy happy hardly hatch hate head heaps heard heated help heres
-  hey high highway history hit hobart home hope hopefully hopin hoping hot house ideal ideally
-  immaculate inc included includes including info inside interested interior interstate into ish
-  jan january job jul july jun june keen kept key keys kicking kids kilometer kilometers kilometre
-  kilometres kilos kind kit klms km kms ks lady last late lately latest least leather less lift
-  light lights line list listed listing little live lives located log logbook logbooks london long
-  looked lookin looking lots love loved lovely low lower lowest luck lunch made mags main mainly
-  maintained major make mar march mark market marketplace mate mates mats max may maybe mechanic
-  mechanically melbourne memory mentioned mid mileage min mind mine minimum minor mint miss missus
-  model moment month months moon more morning most mostly motor move moved moving nav near nearest
-  nearly neat need neg negotiable negotiate negotiation neighbour new newer next nick normal nov
-  november obo obviously oct october odd odo odometer odometre offer offered offers offload oil
-  old older online only ono open original other ours outside over overall overseas owned package
-  paid paint papers parked parts people per perth petrol photo photos pic pick pics picture
-  pictures pink place plate plates plenty plus pop possible power precise price priced prise
-  pristine prob probably proud purrs put queensland quick quickly quiet quote quoted quotes rack
-  racks radio rain raining raise rapt rarely rather re read reading reads ready real realistic
-  rear reason reasonable receipts recent recently reckon recommended red redbook reg regarding
-  regards regd region register registered registration rego regular regularly reliable relocating
-  replaced retire retired retirement retiring reverse reversing rid ride rig rims road roadworthy
-  roof room rough roughly round run runner running runs rwc sad safety said sale same sat says
-  school screen seat seater seats second sedan seeing seem seems sel sell sellin selling selln
-  sells send sending sensible sensors sent sep sept september service serviced services servicing
-  set settle seven shape shed shops short shot shots showing shows shy side sign similar since sit
-  sits sitting six slip small smaller smooth snorkel solid something somewhere sorry sound space
-  spare speedo spelled spelling spelt spent spotless start starting state stereo stick stock
-  stoked strong stuff sunroof suv sydney system take taken tank tech tell ten thereabouts thinking
-  thought three thrilled through throw thru ticked tidy time times timing tint tinted tiny tires
-  tonneau took top tops total touch tow towbar towing town tows trade tradie travel travelled
-  travelling tray treated trip trips truck truly try trying tub two type tyres under undercover
-  uni update upgrade upgraded upgrading upsizing upwards use used using usual ute value valued van
-  vehicle vicinity view vin wagon wana wanna want wanted wantin wanting wants warranty wash washed
-  weather website week weekends weeks went whatever wheel wheels when where which while whip whole
-  wife wifes wiggle willing winch windows wish within wondering work works worth yard year years
-  yesterday yet yr yrs
+  hey high highway history hit hobart home hope hopefully hopin hoping hot house idea ideal
+  ideally immaculate inc included includes including india info inside interested interior
+  interstate into ireland ish jan january job jul july jun june keen kept key keys kicking kids
+  kilometer kilometers kilometre kilometres kilos kind kit klms km kms ks lady last late lately
+  latest least leather leaving less lift light lights lil line list listed listing little live
+  lives located log logbook logbooks london long looked lookin looking lots love loved lovely low
+  lower lowest luck lunch made mags main mainly maintained major make mar march mark market
+  marketplace mate mates mats max may maybe mechanic mechanically melbourne memory mentioned mid
+  migrating mileage min mind mine minimum minor mint miss missus model moment month months moon
+  more morning most mostly motor move moved moving myself nav near nearest nearly neat need neg
+  negotiable negotiate negotiation neighbour new newer next nick normal nov november nz obo
+  obviously oct october odd odo odometer odometre offer offered offers offload oil old older
+  online only ono open original other ours outgrown outside over overall overseas owned package
+  paid paint papers parked parts people per personalised perth petrol photo photos pic pick pics
+  picture pictures pink place plate plates plenty plus pop possible power precise price priced
+  pride prise pristine prob probably proud purrs put queensland quick quickly quiet quote quoted
+  quotes rack racks radio rain raining raise rapt rarely rather re read reading reads ready real
+  realistic rear reason reasonable receipts recent recently reckon recommended red redbook reg
+  regarding regards regd region register registered registration rego regular regularly reliable
+  relocating replaced retire retired retirement retiring reverse reversing rid ride rig rims road
+  roadworthy roof room rough roughly round run runabout runner running runs rwc sad safety said
+  sale same sat says school screen seat seater seats second sedan seeing seem seems sel sell
+  sellin selling selln sells send sending sensible sensors sent sep sept september series service
+  serviced services servicing set settle seven shape shed shops short shot shots showing shows shy
+  side sign similar since sit sits sitting six slip small smaller smooth snorkel solid something
+  somewhere sorry sound space spare speedo spelled spelling spelt spent spot spotless stage start
+  starting state staying steering stereo stick stock stoked strong stuff sunroof surplus suv sweet
+  sydney system take taken tank tech tell ten thereabouts thinking thought three thrilled through
+  throw thru ticked tidy time times timing tint tinted tiny tires tonneau took top tops total
+  touch tow towbar towing town tows trade tradie travel travelled travelling tray treated trip
+  trips truck truly trusty try trying tub turbo twins two type tyres uk under undercover uni
+  unused update upgrade upgraded upgrading upsizing upwards usa use used using usual ute valuation
+  value valued van vehicle vicinity view vin wagon wana wanna want wanted wantin wanting wants
+  warranty wash washed weather website week weekends weeks went whatever wheel wheels when where
+  which while whip whole wife wifes wiggle willing winch windows wish within wondering work
+  workhorse works worth yard year years yesterday yet yr yrs zealand
 `);
 
 const OTHERS = wordSet(`
@@ -100,7 +103,7 @@ const OTHERS = wordSet(`
   fake fall false far fat father fault favour fee feed feel ffs fight file fill final finance
   finish finishes fire firstname fish fix flat floor fly folder follow food fool foot force forget
   forgot form forward freak free fri friday friend fuck fucking fullname funeral funny further
-  future fyi game garden gas gday geez general gift gimme girlfriend glad god gold gonna goodbye
+  future fyi game garden gas gday glasses geez general gift gimme girlfriend glad god gold gonna goodbye
   gosh gotta grab ground group grow gym hadnt haha hahaha hand handle hang happen hard hasnt
   havent havnt head health hear heard heart heavy hehe held hell hello hers hes hi hide hire hiya
   hm hmm hmmm hola hold holiday honest horrible hospital hot hour however hows hubby huge huh

@@ -11,60 +11,61 @@ export const GIVEN_NAMES = wordSet(`
   betty bev beverley bianca bilal bill billy binh blair blake bo bob bobby brad bradley brady
   brenda brendan brett brian brianna bridget brittany brodie bron bronwyn brooke bruce bryan bryce
   buck caitlin callum cam cameron carina carl carla carlos carly carmen carol caroline casey cass
-  cassie cath catherine cathy cecilia charles charlie charlotte chase chen cherie cheryl chi chip
-  chloe chris christina christine christopher christy chuck cindy claire clara clare clarence clay
-  cliff clint clinton clyde cody col colby colin colleen con connor cooper cora corey courtney
-  craig dale dallas damien damo dan dane dani daniel danielle danny darcy darrell darren darryl
-  dave david davo dawn daz dazza dean deanna deb debbie deborah declan deepak denise dennis derek
-  des di diana diane dianne dick dimitri divya dom dominic don donald donna donny doris dot doug
-  douglas drew duc duncan dung dwayne dylan earl ed eddie eden edith edna edward elaine eleanor
-  elena eli eliza elizabeth ella ellen ellie elliot elliott elsie emily emma eric erin ernie
-  esther ethan eva evan eve faith farah farid fatima felicity feng finn fiona flo florence flynn
-  fran frances francis frank franklin fraser fred gabby gabriel gabrielle gail gareth garry gary
-  gav gavin gaz gazza gemma gene geoff geoffrey george georgia gerard gerry gilbert gina giuseppe
-  gladys glen glenda glenn glenys gordon grace graeme graham grant greg gregory gurpreet gus guy
-  gwen hai hamid hamish hank hannah hao harjit harley harold harper harpreet harrison harry harvey
-  hassan hayden hayley hazel heath heather heidi helen henry herb hien hiro hoa holly hong hope
-  howard hugh hugo hui hung hunter huong hussein huy ian ibrahim ike imran irene iris isaac isabel
-  isabella isabelle isla ivan ivy jack jackie jacko jackson jacob jacqueline jacqui jade jake
-  james jamie jan jane janet janine jarrad jarred jarrod jas jase jasmine jason jasper jaspreet
-  jay jayden jazz jean jeanette jed jeff jeffrey jen jenna jenni jennifer jenny jeremy jerome jess
-  jesse jessica jett jewel jian jill jim jimmy jin jing jo joan joanna joanne jodi jodie joe joel
-  john johnno johnny jon jonathan jonno jono jordan jose joseph josephine josh joshua joy joyce
-  jude judith judy jules julia julian julie jun june justin kamal karan karen karl kat kate kath
-  katherine kathleen kathryn kathy katie kay kaye kayla kaz kazza keith kel kellie kelly ken
-  kendall kenneth kerrie kerry kev kevin khalid khanh kieran kim kingsley kiran kirsten kirsty kit
-  kofi kris kristen kristie kristy kurt kyle kylie kym lachie lachlan lachy lan lance lara larry
-  laura lauren lawrence leah leanne lee lei leigh leila len leo leon leonard leonie les lesley
-  leslie levi lewis li liam libby lily lin lincoln linda lindsay ling linh lisa liv liz lockie
-  logan lois lola long lorna lorraine lou louise luca lucas lucinda lucky lucy luke lyn lynda
-  lynette lynne mac macca mack mackenzie maddie maddy madison maggie mai mal malcolm mandy
-  manpreet marc marco marcus maree marg margaret maria marie marilyn mario marion mark marlene
-  martin marty mary mason mathew matilda matt matthew matty maureen maurice mavis max maxwell may
-  meg megan mehmet mei mel melanie melinda melissa melody mercedes meredith mia michael michele
-  michelle mick mikayla mike mikey miles milton min ming minh miranda mitch mitchell mo mohamed
-  mohammad mohammed molly monica morgan muhammad muriel murray mustafa myra nadia nam nancy naomi
-  narelle nat natalie natasha nate nath nathan navdeep neale ned neha neil nelson nev neville ngoc
-  niamh nic nicholas nick nicky nicole nigel nikhil nikita nikki nikos nina nisha noah noel nora
-  norm norma oisin olga olive oliver olivia ollie omar opal oscar owen paige pam parker pat
-  patricia patrick paul paula pauline pearl penelope penny percy perry pete peter phil philip
-  phillip phoebe phuong ping pip pooja poppy preston priya priyanka quang quinn rach rachael
-  rachel rahul raj rajesh ramona rani ravi ray raymond rebecca reece reg regan reid renee rex reza
-  rhonda rhys rich richard rick ricky riley rita rob robbie robbo robert robyn rochelle rocky rod
-  rodger rodney roger rohan rohit roland ron ronald rosa rose rosemary roslyn ross rowan roy ruby
-  russ russell rusty ruth ryan sachin sadie sage sal sally salvatore sam samantha sammy samuel
-  sandeep sandra sandy sanjay saoirse sara sarah scarlett scott sean selina seymour shane shannon
-  shano sharon sharyn shaun shayne shaz shazza sheila shelley sheree sheryl shirley sidney sierra
-  simon simone simran sina siobhan sione sky skye smithy son sonia sonny sonya sophia sophie
-  spencer spiro stacey stan stanley stef stella steph stephan stephanie stephen steve steven stevo
-  stewart stu stuart sue summer sunil sunny suresh susan susie suzanne suzie sydney sylvia tahlia
-  tam tamara tammy tanya tara tariq tash tayla taylor ted tegan teresa terry tess tex thanh thelma
-  theo theresa thi thomas thommo thu thuy tien tiffany tim timothy tina toby todd tom tommy toni
-  tony tracey tracie tracy trang travis trent trev trevor trina trish tristan troy trudy tuan tui
-  tyler tyson ursula val valerie van vanessa vera veronica vic vicki vicky victor victoria vijay
-  vikram vince vincent vinh violet virginia viv vivian vu wade wal wallace wally walter warren
-  wayne wayno wei wendy wes whitney will william willow win winston woody xavier xin yan yang
-  yasmin yi ying yu yuki yusuf yvonne zac zach zack zainab zane zara zhang zoe
+  cassie cath catherine cathy cecilia chance charles charlie charlotte chase chen cherie cheryl
+  chi chip chloe chris christina christine christopher christy chuck cindy claire clara clare
+  clarence clay cliff clint clinton clyde cody col colby colin colleen con connor cooper cora
+  corey courtney craig dale dallas damien damo dan dane dani daniel danielle danny darcy darrell
+  darren darryl dave david davo dawn daz dazza dean deanna deb debbie deborah declan deepak denise
+  dennis derek des di diana diane dianne dick dimitri divya dom dominic don donald donna donny
+  doris dot doug douglas drew duc duncan dung dusty dwayne dylan earl ed eddie eden edith edna
+  edward elaine eleanor elena eli eliza elizabeth ella ellen ellie elliot elliott elsie emily emma
+  eric erin ernie esther ethan eva evan eve faith farah farid fatima felicity feng finn fiona flo
+  florence flynn fran frances francis frank franklin fraser fred gabby gabriel gabrielle gail
+  gareth garry gary gav gavin gaz gazza gemma gene geoff geoffrey george georgia gerard gerry gift
+  gilbert gina giuseppe gladys glen glenda glenn glenys gordon grace graeme graham grant greg
+  gregory gurpreet gus guy gwen hai hamid hamish hank hannah hao happy harjit harley harold harper
+  harpreet harrison harry harvey hassan hayden hayley hazel heath heather heidi helen henry herb
+  hien hiro hoa holden holly hong hope howard hugh hugo hui hung hunter huong hussein huy ian
+  ibrahim ike imran india irene iris isaac isabel isabella isabelle isla ivan ivy jack jackie
+  jacko jackson jacob jacqueline jacqui jade jake james jamie jan jane janet janine jarrad jarred
+  jarrod jas jase jasmine jason jasper jaspreet jay jayden jazz jean jeanette jed jeff jeffrey jen
+  jenna jenni jennifer jenny jeremy jerome jess jesse jessica jett jewel jian jill jim jimmy jin
+  jing jo joan joanna joanne jodi jodie joe joel john johnno johnny jon jonathan jonno jono jordan
+  jose joseph josephine josh joshua joy joyce jude judith judy jules julia julian julie jun june
+  justin kai kamal karan karen karl kat kate kath katherine kathleen kathryn kathy katie kay kaye
+  kayla kaz kazza keith kel kellie kelly ken kendall kenneth kerrie kerry kev kevin khalid khanh
+  kieran kim kingsley kiran kirsten kirsty kit kofi kris kristen kristie kristy kurt kyle kylie
+  kym lachie lachlan lachy lan lance lara larry laura lauren lawrence leah leanne lee lei leigh
+  leila len leo leon leonard leonie les lesley leslie levi lewis li liam libby lily lin lincoln
+  linda lindsay ling linh lisa liv liz lockie logan lois lola long lorna lorraine lou louise luca
+  lucas lucinda lucky lucy luke lyn lynda lynette lynne mac macca mack mackenzie maddie maddy
+  madison maggie mai mal malcolm mandy manpreet marc marco marcus maree marg margaret maria marie
+  marilyn mario marion mark marlene martin marty mary mason mathew matilda matt matthew matty
+  maureen maurice mavis max maxwell may meg megan mehmet mei mel melanie melinda melissa melody
+  mercedes meredith mia michael michele michelle mick mikayla mike mikey miles milton min ming
+  minh miranda mitch mitchell mo mohamed mohammad mohammed molly monica morgan muhammad muriel
+  murray mustafa myra nadia nam nancy naomi narelle nat natalie natasha nate nath nathan navdeep
+  neale ned neha neil nelson nev neville ngoc niamh nic nicholas nick nicky nicole nigel nikhil
+  nikita nikki nikos nina nisha noah noel nora norm norma oisin olga olive oliver olivia ollie
+  omar opal oscar owen paige pam parker pat patricia patrick paul paula pauline pearl penelope
+  penny percy perry pete peter phil philip phillip phoebe phuong ping pip pooja poppy preston
+  priya priyanka quang quinn rach rachael rachel rahul raj rajesh ramona rani ravi ray raymond
+  rebecca reece reg regan reid renee rex reza rhonda rhys rich richard rick ricky riley rita rob
+  robbie robbo robert robyn rochelle rocky rod rodger rodney roger rohan rohit roland ron ronald
+  rosa rose rosemary roslyn ross rowan roy ruby russ russell rusty ruth ryan sachin sadie sage sal
+  sally salvatore sam samantha sammy samuel sandeep sandra sandy sanjay saoirse sara sarah
+  scarlett scott sean selina seymour shane shannon shano sharon sharyn shaun shayne shaz shazza
+  sheila shelley sheree sheryl shirley sidney sierra simon simone simran sina siobhan sione sky
+  skye smithy son sonia sonny sonya sophia sophie spencer spiro stacey stan stanley stef stella
+  steph stephan stephanie stephen steve steven stevo stewart stu stuart sue summer sunil sunny
+  suresh susan susie suzanne suzie sydney sylvia tahlia tam tamara tammy tanya tara tariq tash
+  tayla taylor ted tegan teresa terry tess tex thanh thelma theo theresa thi thomas thommo thu
+  thuy tien tiffany tim timothy tina toby todd tom tommy toni tony tracey tracie tracy trang
+  travis trent trev trevor trina trish tristan troy trudy tuan tui tyler tyson ursula val valerie
+  van vanessa vera veronica vic vicki vicky victor victoria vijay vikram vince vincent vinh violet
+  virginia viv vivian vu wade wal wallace wally walter warren wayne wayno wei wendy wes whitney
+  will william willow win winston woody xavier xin yan yang yasmin yi ying yu yuki yusuf yvonne
+  zac zach zack zainab zane zara zhang zoe
 `);
 
 /** Surnames and their particles, above all those that are also places or everyday words. */
