@@ -23,6 +23,9 @@ const PHONE_FIELD = {
   },
 };
 
+/** A stored phone as it can be dialled, or nothing for one such as "call reception". */
+export const diallablePhoneOf = (stored) => PHONE_FIELD.read(stored ?? '').value;
+
 export const DEALERSHIP_FIELDS = {
   name: { ...textField('Dealership name'), required: true },
   licenceNumber: {

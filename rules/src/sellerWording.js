@@ -1,4 +1,5 @@
 // What sellers are texted, in plain Australian English and GSM-7. The questions are in questionWording.js.
+import { diallablePhoneOf } from './dealerships.js';
 import { carTitle, formatDollars, formatMoment, formatPhone } from './formats.js';
 import { PART_LENGTH, toGsm } from './gsm.js';
 import { MAX_NAME_LENGTH, PHOTO_COUNT } from './limits.js';
@@ -127,7 +128,7 @@ export const NEWS = {
       : `Reminder: your ${carOf(listing)} has no offers so far. Dealers have until ${closingOf(listing)}.`,
   accepted: (listing, deal) => {
     const licence = nameOf(deal.dealershipLicenceNumber, 'on request');
-    const phone = nameOf(formatPhone(deal.dealershipPhone ?? ''), '');
+    const phone = nameOf(formatPhone(diallablePhoneOf(deal.dealershipPhone) ?? ''), '');
     return `Confirmed: you accepted ${formatDollars(deal.amount)} for your ${carOf(listing)} from ${dealerOf(deal)} (licence ${licence}${phone && `, phone ${phone}`}). They have your name and number and will call about the handover. ${NEXT_STEPS}`;
   },
   expired: (listing) =>

@@ -198,3 +198,9 @@ describe('the menu', () => {
     });
   });
 });
+
+it("gives a seller the dealership's stored phone only if it can be dialled", () => {
+  const textWith = (dealershipPhone) => NEWS.accepted(CAR, { ...DEAL, dealershipPhone });
+  assert.match(textWith('(03) 5550 1234'), /LMCT 1001, phone \(03\) 5550 1234\)/);
+  assert.equal(textWith('call reception'), textWith(null));
+});
