@@ -29,5 +29,5 @@ const isImage = ({ contentType }) => Number(/^image\//i.test(contentType));
 /** The attachments that are not a message's layout or words, with those that claim to be pictures first. */
 export const picturesAmong = (attachments) =>
   attachments
-    .filter(({ contentType }) => !/^(?:application\/smil|text\/plain)/i.test(contentType))
+    .filter(({ contentType }) => !/^(?:application\/smil|text\/(?:plain|html))/i.test(contentType))
     .sort((a, b) => isImage(b) - isImage(a));

@@ -43,7 +43,8 @@ export const inbound = {
         id: gatewayId,
         from: sender,
         body: z.string().default(''),
-        sentAt: time.nullish(),
+        // A form has no null, and leaves the field blank.
+        sentAt: z.preprocess((typed) => (typed === '' ? null : typed), time.nullish()).optional(),
       }),
       handler: receive,
     },

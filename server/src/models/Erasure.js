@@ -76,9 +76,9 @@ export async function removePictures(db, phone) {
   const pictures = await db
     .deleteFrom('smsPictures')
     .where('phone', '=', phone)
-    .returning('storageKey')
+    .returning(['storageKey', 'rawKey'])
     .execute();
-  return [...photos, ...pictures];
+  return [...photos, ...pictures, ...pictures.map(({ rawKey }) => ({ storageKey: rawKey }))];
 }
 
 /** Resolves to how many texts went. An opt-out stays, on an otherwise empty thread. */

@@ -33,6 +33,13 @@ export const update = (db, id, values) =>
 export const findByGatewayId = (db, phone, gatewayId) =>
   textsOf(db, phone).select('m.id').where('m.gatewayId', '=', gatewayId).executeTakeFirst();
 
+export const findLastStamped = (db, phone) =>
+  firstOf(latestOf(db, phone).where('m.stampedAt', 'is not', null));
+
+/** The gateway's ids of a phone's texts that it stamped with this time. */
+export const listGatewayIdsAt = (db, phone, stampedAt) =>
+  textsOf(db, phone).select('m.gatewayId').where('m.stampedAt', '=', stampedAt).execute();
+
 /** The last text that a person, seller or staff, added after `position`. */
 export const findWrittenAfter = (db, phone, position) =>
   firstOf(

@@ -16,7 +16,7 @@ export const listRawIds = (db, messageId) =>
     .execute();
 
 export const findRaw = (db, id) =>
-  db.selectFrom('smsPictures').select('raw').where('id', '=', id).executeTakeFirst();
+  db.selectFrom('smsPictures').select(['raw', 'rawKey']).where('id', '=', id).executeTakeFirst();
 
 /** Swaps a picture's raw bytes for its stored files, unless another process already has. */
 export const replaceRaw = (db, id, stored) =>
@@ -28,6 +28,10 @@ export const replaceRaw = (db, id, stored) =>
     .returning('id')
     .executeTakeFirst();
 
-/** Gives up on a text's pictures that have yet to be opened. */
 export const dropRaw = (db, messageId) =>
-  db.updateTable('smsPictures').set({ raw: null }).where('messageId', '=', messageId).execute();
+  db
+    .updateTable('smsPictures')
+    .set({ raw: null })
+    .where('messageId', '=', messageId)
+    .returning('rawKey')
+    .execute();

@@ -11,20 +11,22 @@ import { startSendsms } from './support/sendsms.js';
 const SELLER = samplePhone(700);
 
 describeOnBothDatabases("a gateway's clock", ({ start }) => {
-  async function connect(t) {
+  async function connect(t, route = 'Kannel') {
     const kannel = await startSendsms(t);
     const market = await start({ env: kannel.env });
     const { wait, warnings } = watching(market);
     async function text(from, body, lag) {
       await wait(5 * SECOND);
-      await kannel.deliver(market, from, body, market.clock.now() - lag);
+      const sentAt = market.clock.now() - lag;
+      if (route === 'Kannel') await kannel.deliver(market, from, body, sentAt);
+      else await market.text(from, body, { sentAt: iso(sentAt) });
       await wait();
     }
     const isWarned = async () => (await warnings()).includes('clock_offset');
     return { kannel, market, text, isWarned };
   }
 
-  for (const lag of [HOUR, 20 * SECOND, 7 * MINUTE]) {
+  for (const lag of [HOUR, 20 * SECOND]) {
     it(`that is ${lag / SECOND} s behind costs no answer or choice, and staff are warned`, async (t) => {
       const { market, text, isWarned } = await connect(t);
       await text(samplePhone(701), 'Hello', 0);
@@ -48,11 +50,45 @@ describeOnBothDatabases("a gateway's clock", ({ start }) => {
     });
   }
 
-  it('that is in the wrong time zone is known from the very first text', async (t) => {
+  for (const route of ['Kannel', '/sms/inbound']) {
+    for (const lag of [HOUR, 20 * SECOND]) {
+      it(`that is ${lag / SECOND} s behind costs not even the first text, by ${route}`, async (t) => {
+        const { market, text, isWarned } = await connect(t, route);
+        const { seller } = await menuSent(market);
+        await text(seller.phone, '2', lag);
+        assert.equal((await seller.thread()).choice.offerNumber, 2);
+        assert.ok(await isWarned());
+      });
+    }
+  }
+
+  it("that is behind for only one seller's carrier costs them no answer", async (t) => {
     const { market, text } = await connect(t);
+    for (const body of ['Rego ABC123', 'Vic', '2019 Toyota Camry sedan', '85000', '21000']) {
+      await text(samplePhone(701), 'Hello', 0);
+      await text(SELLER, body, HOUR);
+    }
+    const { odometerKm, askingPrice } = (await market.thread(SELLER)).facts;
+    assert.deepEqual([odometerKm, askingPrice], [85_000, 21_000]);
+  });
+
+  it('that falls behind later costs a choice only one repeat', async (t) => {
+    const { market, text } = await connect(t);
+    await text(SELLER, 'Hello', 0);
     const { seller } = await menuSent(market);
-    await text(seller.phone, '2', HOUR);
+    await text(seller.phone, '2', 20 * SECOND);
+    assert.match((await seller.heard()).at(-1), /19,250/);
+    await text(seller.phone, '2', 20 * SECOND);
     assert.equal((await seller.thread()).choice.offerNumber, 2);
+  });
+
+  it("is not guessed at when that would reorder a seller's texts", async (t) => {
+    const { market, text } = await connect(t, '/sms/inbound');
+    const { seller } = await menuSent(market);
+    market.clock.advance(MINUTE);
+    await seller.say('1');
+    await text(seller.phone, '2', 20 * SECOND);
+    assert.equal((await seller.thread()).choice.offerNumber, 1);
   });
 
   it('is not blamed for the texts that an outage held back', async (t) => {

@@ -35,6 +35,7 @@ describeOnBothDatabases('MM7', ({ start }) => {
     const message = { from: `${phone}/TYPE=PLMN`, sentAt: iso(market.clock.now()), parts };
     const { text, headers } = await deliver({ ...message, transactionId: 'a<b' });
     await deliver({ ...message, transactionId: 'a retry' });
+    await deliver({ ...message, transactionId: 'a<b', sentAt: iso(market.clock.now() + 5000) });
 
     assert.match(headers.get('content-type'), /^text\/xml/);
     const answer = new DOMParser().parseFromString(text, 'text/xml');
@@ -81,6 +82,42 @@ describeOnBothDatabases('MM7', ({ start }) => {
     assert.deepEqual([reply.status, JSON.parse(reply.text).code], [413, 'too_large']);
   });
 
+  describe('with heavy pictures', () => {
+    const parts = [picture(Buffer.concat([JPEG], 1024 ** 2)), picture(JPEG)];
+
+    it('keeps them out of the database, and leaves no file but their sizes', async (t) => {
+      const from = samplePhone(++serial);
+      const { db, photoStore } = market.context;
+      const put = t.mock.method(photoStore, 'put');
+      const request = deliverReq({ from, parts });
+      for (let tries = 0; tries < 2; tries++) await postMm7(market, WEBHOOK_SECRET, request);
+      const rows = await db
+        .selectFrom('smsPictures')
+        .select('raw')
+        .where('phone', '=', from)
+        .execute();
+      assert.deepEqual(
+        rows.map(({ raw }) => raw?.length ?? 0),
+        [0, 0],
+      );
+
+      await market.runJobs();
+      assert.equal((await inboundOf(from))[0].pictures.length, 2);
+      const files = put.mock.calls.map(({ arguments: [key] }) => photoStore.get(key));
+      assert.equal((await Promise.all(files)).filter(Boolean).length, 4);
+    });
+
+    it('loses none while the photo store is down', async (t) => {
+      const from = samplePhone(++serial);
+      const put = t.mock.method(market.context.photoStore, 'put', async () => {
+        if (put.mock.callCount()) put.mock.restore();
+        throw new Error('The photo store is down');
+      });
+      await deliver({ from, parts });
+      assert.equal((await inboundOf(from))[0].pictures.length, 2);
+    });
+  });
+
   it('challenges a wrong password', async () => {
     const { status, headers } = await postMm7(
       market,
@@ -108,13 +145,18 @@ describe('the MM7 parser', () => {
     const shapes = [
       { type: 'text/xml', body: Buffer.from(xml) },
       deliverReq({ xml: prefixed }),
-      deliverReq({ xml: xml.replace(`<Number>${from}</Number>`, '0491570006') }),
+      ...[
+        '0491570006',
+        `<Number>tel:${from}</Number>`,
+        `<RFC2822Address>${from.slice(1)}@mms.example.com</RFC2822Address>`,
+        `<RFC2822Address>Sam &lt;${from}/TYPE=PLMN@mms.example.com></RFC2822Address>`,
+      ].map((sender) => deliverReq({ xml: xml.replace(`<Number>${from}</Number>`, sender) })),
+      multipart('related', [words('ABC123'), { type: 'text/xml', body: xml }]),
       deliverReq({
-        xml: xml.replace(
-          /<Number>(\+\d+)<\/Number>/,
-          '<RFC2822Address>$1/TYPE=PLMN@mms.example.com</RFC2822Address>',
-        ),
+        from,
+        parts: [multipart('alternative', [words('ABC123'), { type: 'text/html', body: '<p>' }])],
       }),
+      deliverReq({ from, parts: [{ ...words('ABC123'), encoding: 'quoted-printable' }] }),
       deliverReq({ from, subject: 'NoSubject', parts: [words('ABC123')] }),
       deliverReq({ from, subject: 'ABC...', parts: [words('ABC123')], sentAt: 'yesterday' }),
       deliverReq({ from, parts: [{ type: 'text/plain; charset=UTF-16', body: utf16 }] }),
@@ -127,6 +169,13 @@ describe('the MM7 parser', () => {
       const { text } = await read(shape);
       assert.deepEqual([text.phone, text.body, text.pictures], [from, 'ABC123', []]);
     }
+  });
+
+  it('takes a picture that has no content type', async () => {
+    const { type, body } = deliverReq({ from, parts: [picture(JPEG, 'base64')] });
+    const untyped = String(body).replace('Content-Type: image/jpeg', 'Content-Location: a.jpg');
+    const { text } = await readRequest(type, Buffer.from(untyped));
+    assert.deepEqual([text.body, text.pictures], ['', [JPEG]]);
   });
 
   it('refuses entities, endless parts and endless nesting', async () => {

@@ -103,7 +103,8 @@ describe('the server', () => {
   async function textPictures(pictures, body = 'ABC123') {
     const [from, form] = [samplePhone(++serial), new FormData()];
     for (const bytes of pictures) form.append('photo', new Blob([bytes]), 'IMG_0001');
-    for (const [name, value] of Object.entries({ id: '1', from, body })) form.append(name, value);
+    for (const [name, value] of Object.entries({ id: '1', from, body, sentAt: '' }))
+      form.append(name, value);
     await createClient(market, WEBHOOK_SECRET).post('/sms/inbound', form);
     return market.thread(from);
   }

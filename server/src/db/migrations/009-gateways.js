@@ -10,7 +10,11 @@ async function extendTexts(db) {
     unconfirmed: 'text',
     // How many texts to the same phone the gateway may have been holding when it got this one.
     placeInLine: 'integer not null default 0',
+    // An inbound text's time as its gateway gave it, before any correction.
+    stampedAt: 'bigint',
   });
+  // Where the photo store holds a picture that was too heavy to wait in `raw`.
+  await addColumns(db, 'smsPictures', { rawKey: 'text' });
   await createIndex(db, 'queuedByUrgency', 'smsMessages', ['urgency', 'dueAt', 'id'], {
     where: `status = 'queued'`,
   });

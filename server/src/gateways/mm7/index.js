@@ -6,6 +6,9 @@ import { guard } from '../../middleware/webhooks.js';
 import { receiveTextForLater } from '../../services/sellers/inbox.js';
 import { isSameSecret } from '../../utils/signatures.js';
 
+// A carrier's retry may be a new transaction, which still has the message's time.
+const BY_MM7 = { source: 'mm7', isPictureMessage: true, mayChangeId: true };
+
 function hasSecretAsPassword(request, secret) {
   const [, encoded = ''] = /^Basic +(\S+)$/i.exec(request.headers.authorization ?? '') ?? [];
   const credentials = Buffer.from(encoded, 'base64').toString();
@@ -16,7 +19,7 @@ async function receive(context, { request, response }) {
   // Loaded on first use, which keeps the MIME and XML libraries out of the server's start.
   const { readRequest } = await import('./readRequest.js');
   const { text, answer } = await readRequest(request.get('content-type'), request.body);
-  if (text) await receiveTextForLater(context, { ...text, source: 'mm7', isPictureMessage: true });
+  if (text) await receiveTextForLater(context, { ...text, ...BY_MM7 });
   response.type('text/xml').send(answer);
 }
 

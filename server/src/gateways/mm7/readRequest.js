@@ -7,9 +7,13 @@ import { gatewayId, picturesAmong, timeIfReadable, wordsOf } from '../fields.js'
 import { splitParts } from './splitParts.js';
 
 const SOAP = 'http://schemas.xmlsoap.org/soap/envelope/';
+const SOAP_TYPES = ['text/xml', 'application/xml', 'application/soap+xml'];
 const MAX_ENVELOPE_BYTES = 64 * 1024;
 // We send no picture messages, so the two reports on them are only acknowledged.
 const REQUESTS = ['DeliverReq', 'DeliveryReportReq', 'ReadReplyReq'];
+
+// A number may be dressed as `tel:+61…`, `+61…/TYPE=PLMN` or `Sam <61…@mms.example.com>`.
+const NUMBER_IN_ADDRESS = /(?:^|<)(?:tel:)?(\+?\d{3,15})(?:\/TYPE=PLMN)?(?:@[\w.-]+)?>?$/i;
 
 const malformed = (why) => new Refusal('invalid', `That is not an MM7 request: ${why}`);
 
@@ -42,7 +46,10 @@ async function split(contentType, body) {
   try {
     const start = new MIMEType(contentType).params.get('start')?.replace(/^<|>$/g, '');
     const parts = await splitParts(contentType, body);
-    const envelope = parts.find(({ id }) => id === start) ?? parts[0];
+    const envelope =
+      parts.find(({ id }) => id === start) ??
+      parts.find((part) => SOAP_TYPES.includes(part.contentType)) ??
+      parts[0];
     return {
       document: parseEnvelope(envelope),
       content: parts.filter((part) => part !== envelope),
@@ -55,7 +62,7 @@ async function split(contentType, body) {
 function readSender(request) {
   const element = find(request, 'Sender');
   const address = textIn(element, 'Number') ?? element?.textContent.trim() ?? '';
-  const { data } = sender.safeParse(address.replace(/\/TYPE=PLMN(?:@.*)?$/i, ''));
+  const { data } = sender.safeParse(NUMBER_IN_ADDRESS.exec(address)?.[1] ?? address);
   if (!data) throw malformed('it names no sender');
   return data;
 }
@@ -65,8 +72,7 @@ function readText(request, transactionId, content) {
   const body = wordsOf(textIn(request, 'Subject'), words.join('\n'));
   const pictures = picturesAmong(content).map(({ bytes }) => bytes);
   const sentAt = timeIfReadable.parse(textIn(request, 'TimeStamp'));
-  // A retry may be a new transaction. It still has the message's own id, or its time.
-  const id = gatewayId.safeParse(textIn(request, 'LinkedID')).data ?? sentAt ?? transactionId;
+  const id = gatewayId.safeParse(textIn(request, 'LinkedID')).data ?? transactionId;
   const problem = !body && !pictures.length && 'mmsLost';
   return { phone: readSender(request), gatewayId: `mm7:${id}`, body, sentAt, pictures, problem };
 }

@@ -1,4 +1,5 @@
 // Splits a MIME body into its decoded parts, however they are nested.
+import { isUtf8 } from 'node:buffer';
 import { Readable } from 'node:stream';
 import { setImmediate as yieldToRequests } from 'node:timers/promises';
 import mailsplit from '@zone-eu/mailsplit';
@@ -21,7 +22,10 @@ async function decode([node, chunks]) {
   const decoded = Readable.from(piecesOf(...chunks)).pipe(node.getDecoder());
   const bytes = Buffer.concat(await decoded.toArray());
   const id = node.headers.getFirst('content-id').replace(/^<|>$/g, '');
-  return { contentType: contentType || 'text/plain', charset, id, bytes };
+  // MIME takes a part with no type for words, but it may be a picture that has only a location.
+  const isUntypedFile = !node.headers.hasHeader('content-type') && !isUtf8(bytes);
+  const type = isUntypedFile ? 'application/octet-stream' : contentType || 'text/plain';
+  return { contentType: type, charset, id, bytes };
 }
 
 /** Resolves to `{ contentType, charset, id, bytes }` for each part that is not itself a multipart. */

@@ -14,6 +14,13 @@ export async function storePhotoFiles({ images, photoStore }, picture) {
   return { storageKey, width, height };
 }
 
+/** Stores an unopened picture as a large file alone, and resolves to its storage key. */
+export async function storeRawPicture({ photoStore }, bytes) {
+  const storageKey = randomUUID();
+  await photoStore.put(fileKey(storageKey, 'large'), bytes);
+  return storageKey;
+}
+
 export const fileKeysOf = (storageKey) => SIZES.map((size) => fileKey(storageKey, size));
 
 /** Copies a photo's files, and resolves to the copy's storage key. */

@@ -9,10 +9,12 @@ import { Refusal } from '../../utils/errors.js';
 import { takeDealersReply } from '../memberTexts/replies.js';
 import { timeOfWriting } from '../sms/gatewayClock.js';
 import { advance } from './course.js';
-import { withUploadedPictures } from './pictures.js';
+import { withRawPictures, withUploadedPictures } from './pictures.js';
 import { readTextsOf } from './readTexts.js';
 import { openTask } from './tasks.js';
 import { appendText, changeThread } from './threads.js';
+
+const DIGEST_LENGTH = 16;
 
 /** For a caller that can be told. A gateway's text is cut short instead, since its sender cannot be. */
 export function requireReadableLength(body) {
@@ -31,10 +33,19 @@ export function storableBody(body) {
 function identityOf({ gatewayId, body, pictures = [], isPictureMessage }) {
   if (!gatewayId || !(isPictureMessage || pictures.length)) return gatewayId;
   const digest = [body, ...pictures].reduce((all, part) => all.update(part), createHash('sha256'));
-  return `${gatewayId}:${digest.digest('base64url').slice(0, 16)}`;
+  return `${gatewayId}:${digest.digest('base64url').slice(0, DIGEST_LENGTH)}`;
 }
 
-async function append(tx, thread, text) {
+async function isRepeat({ db }, { phone, gatewayId, sentAt, mayChangeId }) {
+  if (!gatewayId) return false;
+  if (await SmsMessage.findByGatewayId(db, phone, gatewayId)) return true;
+  if (!mayChangeId || !sentAt) return false;
+  const digest = gatewayId.slice(-DIGEST_LENGTH);
+  const ofSameTime = await SmsMessage.listGatewayIdsAt(db, phone, sentAt);
+  return ofSameTime.some((other) => other.gatewayId?.endsWith(digest));
+}
+
+async function append(tx, thread, text, pictureRows) {
   const { phone, body, pictures = [], author, isFragment } = text;
   const problem = pictures.length > MAX_PICTURES_A_TEXT ? 'tooManyPictures' : text.problem;
   const isOnlyANotice = problem === 'mmsLost' && !body;
@@ -48,15 +59,14 @@ async function append(tx, thread, text) {
     kind: isOnlyANotice ? 'notice' : isFragment ? 'fragment' : 'text',
     status: isOnlyANotice ? 'received' : 'unread',
     body: storableBody(body),
-    at: await timeOfWriting(tx, thread, { ...text, id }),
+    at: await timeOfWriting(tx, thread, text),
+    stampedAt: text.source && text.sentAt,
     gatewayId: text.gatewayId,
     attempts: text.attempts ?? 0,
     authorId: author?.id,
     practice: Number(Boolean(author)),
   });
-  for (const raw of pictures.slice(0, MAX_PICTURES_A_TEXT)) {
-    await SmsPicture.insert(tx.db, { phone, messageId: id, raw });
-  }
+  for (const row of pictureRows) await SmsPicture.insert(tx.db, { ...row, phone, messageId: id });
   if (problem) await openTask(tx, thread, { kind: problem, messageId: id });
   return id;
 }
@@ -64,20 +74,21 @@ async function append(tx, thread, text) {
 /**
  * Stores a text unless it is a repeat, and resolves to its id. It is `{ phone, body }`, with any of
  * `gatewayId`, `pictures` (their bytes), `sentAt` and the `source` whose clock gave that, `isFragment`,
- * `isPictureMessage`, `problem` (a kind of task to open) and `author`, which marks staff's practice text.
+ * `isPictureMessage`, `mayChangeId` (on a retry), `problem` (a kind of task to open) and `author`,
+ * which marks staff's practice text.
  */
-export function storeText(context, text) {
-  const { phone } = text;
-  const gatewayId = identityOf(text);
-  return context.transact(async (tx) => {
-    // A text that is not a seller's is taken here, before it can start a thread.
-    if (!text.author && (await takeDealersReply(tx, text))) return undefined;
-    return changeThread(tx, phone, async (thread) => {
-      if (gatewayId && (await SmsMessage.findByGatewayId(tx.db, phone, gatewayId)))
-        return undefined;
-      return append(tx, thread, { ...text, gatewayId });
-    });
-  });
+export function storeText(context, given) {
+  const text = { ...given, gatewayId: identityOf(given) };
+  const pictures = text.pictures?.slice(0, MAX_PICTURES_A_TEXT) ?? [];
+  return withRawPictures(context, pictures, (pictureRows) =>
+    context.transact(async (tx) => {
+      // A text that is not a seller's is taken here, before it can start a thread.
+      if (!text.author && (await takeDealersReply(tx, given))) return undefined;
+      return changeThread(tx, text.phone, async (thread) =>
+        (await isRepeat(tx, text)) ? undefined : append(tx, thread, text, pictureRows),
+      );
+    }),
+  );
 }
 
 /**

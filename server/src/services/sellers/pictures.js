@@ -4,9 +4,14 @@ import pLimit from 'p-limit';
 import * as CarPicture from '../../models/CarPicture.js';
 import * as SmsPicture from '../../models/SmsPicture.js';
 import { Refusal, found } from '../../utils/errors.js';
-import { readPhotoFile, removePhotoFiles, storePhotoFiles } from '../photos/photoFiles.js';
+import {
+  readPhotoFile,
+  removePhotoFiles,
+  storePhotoFiles,
+  storeRawPicture,
+} from '../photos/photoFiles.js';
 
-// A picture above this is shrunk before it is stored, since writing it would stall the database.
+// Writing more than this would stall the database.
 const MAX_RAW_BYTES = 1024 ** 2;
 
 // Pictures are brought into memory only a few at a time, however many texts are waiting.
@@ -30,12 +35,47 @@ export const withUploadedPictures = ({ images }, uploads, store) =>
     return store(pictures);
   });
 
+/** A file that cannot be removed now must not hold up its text. Erasure still finds it by its row. */
+async function removeRawFiles(context, rows) {
+  for (const { rawKey } of rows.filter((row) => row.rawKey)) {
+    await removePhotoFiles(context, rawKey).catch((error) =>
+      context.log.warn({ rawKey, err: error }, 'a texted picture was left in the photo store'),
+    );
+  }
+}
+
+/**
+ * Runs `store` with a row for each picture, and resolves to its result, which is empty if it kept
+ * none. Heavy pictures wait in the photo store, unless that is down.
+ */
+export async function withRawPictures(context, pictures, store) {
+  const isHeavy = pictures.reduce((sum, { length }) => sum + length, 0) > MAX_RAW_BYTES;
+  const toRow = async (raw) => {
+    const rawKey = isHeavy && (await storeRawPicture(context, raw).catch(() => null));
+    return rawKey ? { rawKey, raw: Buffer.alloc(0) } : { raw };
+  };
+  const rows = await Promise.all(pictures.map(toRow));
+  let stored;
+  try {
+    stored = await store(rows);
+    return stored;
+  } finally {
+    if (!stored) await removeRawFiles(context, rows);
+  }
+}
+
 async function convert(context, id) {
-  const { raw } = (await SmsPicture.findRaw(context.db, id)) ?? {};
-  if (!raw) return;
-  const stored = await storePhotoFiles(context, raw).catch(ifBadPicture(null));
+  const row = await SmsPicture.findRaw(context.db, id);
+  if (!row?.raw) return;
+  const open = async () =>
+    storePhotoFiles(
+      context,
+      row.rawKey ? await readPhotoFile(context, row.rawKey, 'large') : row.raw,
+    );
+  const stored = await open().catch(ifBadPicture(null));
   const isOurs = await SmsPicture.replaceRaw(context.db, id, stored);
   if (stored && !isOurs) await removePhotoFiles(context, stored.storageKey);
+  await removeRawFiles(context, [row]);
 }
 
 /** Converts a text's raw pictures. One that is no picture is left with no storage key. */
@@ -44,6 +84,10 @@ export async function convertPictures(context, messageId) {
     await convertingInTurn(() => convert(context, id));
   }
 }
+
+/** Gives up on a text's pictures that have yet to be opened. */
+export const abandonPictures = async (context, messageId) =>
+  removeRawFiles(context, await SmsPicture.dropRaw(context.db, messageId));
 
 export async function readPicture(context, id, size) {
   const { storageKey } = found(await CarPicture.find(context.db, id), 'Picture');

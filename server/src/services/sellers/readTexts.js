@@ -3,14 +3,13 @@ import { SECOND } from '@dealer-car-buying/rules/durations';
 import { URGENCY } from '@dealer-car-buying/rules/textDelivery';
 import * as Outbox from '../../models/Outbox.js';
 import * as SmsMessage from '../../models/SmsMessage.js';
-import * as SmsPicture from '../../models/SmsPicture.js';
 import * as Thread from '../../models/Thread.js';
 import { backOff } from '../../utils/backOff.js';
 import { workThrough } from '../../utils/workThrough.js';
 import { lockListing } from '../listings/lockListing.js';
 import { converse } from './converse.js';
 import { openIdsOf } from './listingsOfSeller.js';
-import { convertPictures } from './pictures.js';
+import { abandonPictures, convertPictures } from './pictures.js';
 import { openTask } from './tasks.js';
 import { changeThread } from './threads.js';
 
@@ -41,16 +40,14 @@ const markRead = (context, { id, phone }, settle) =>
   });
 
 async function read(context, message, attempts) {
+  // In the end the words are read without the pictures, since they may say STOP.
+  await (attempts < MAX_ATTEMPTS ? convertPictures : abandonPictures)(context, message.id);
   // A text that keeps failing goes to staff unread, so that it does not block those behind it.
   if (attempts > MAX_ATTEMPTS) {
     return markRead(context, message, async (tx, thread) => {
-      await SmsPicture.dropRaw(tx.db, message.id);
       await openTask(tx, thread, { kind: 'unreadText', messageId: message.id });
     });
   }
-  // In the end the words are read without the pictures, since they may say STOP.
-  if (attempts < MAX_ATTEMPTS) await convertPictures(context, message.id);
-  else await SmsPicture.dropRaw(context.db, message.id);
   return markRead(context, message, async (...turn) => ({ listingId: await converse(...turn) }));
 }
 

@@ -1,5 +1,5 @@
 // Turns a gateway's timestamps into our own time.
-import { learnOffset } from '@dealer-car-buying/rules/clockOffset';
+import { learnOffset, precisionAt } from '@dealer-car-buying/rules/clockOffset';
 import { DAY, SECOND } from '@dealer-car-buying/rules/durations';
 import * as GatewayNote from '../../models/GatewayNote.js';
 import * as SmsMessage from '../../models/SmsMessage.js';
@@ -12,14 +12,18 @@ async function wasHeldByOutage(tx, writtenAt) {
   return outage?.from <= writtenAt && writtenAt <= outage.to;
 }
 
-/** Whether the text with this id is on the thread, and we have texted since. */
-async function isAnswered({ db }, thread, messageId) {
-  const message = messageId && (await SmsMessage.find(db, messageId));
-  return message?.phone === thread.phone && thread.lastDirection === 'out';
+/**
+ * The seller's last stamped text, if we have replied to it or it was itself taken as prompt. Each
+ * seller is judged by their own, since their carriers' clocks may differ.
+ */
+async function findWitness({ db }, thread) {
+  const last = await SmsMessage.findLastStamped(db, thread.phone);
+  if (!last || (thread.lastDirection !== 'out' && last.storedAt - last.at >= SECOND)) return null;
+  return { lag: last.storedAt - last.stampedAt, since: last.storedAt };
 }
 
-/** When a text that `source` stamped `sentAt` was written. It will be stored under `id`. */
-export async function timeOfWriting(tx, thread, { id, source, sentAt }) {
+/** When a text that `source` stamped `sentAt` was written. */
+export async function timeOfWriting(tx, thread, { source, sentAt }) {
   const now = tx.clock.now();
   if (!sentAt || !source) return Math.min(sentAt ?? now, now);
   const known = await GatewayNote.read(tx.db, NOTE_PREFIX + source);
@@ -27,16 +31,22 @@ export async function timeOfWriting(tx, thread, { id, source, sentAt }) {
   const lag = now - sentAt;
   const isPrompt = lag < (known.offset ?? 0) + SECOND;
   if (isPrompt || !(await wasHeldByOutage(tx, sentAt + (known.offset ?? 0)))) {
-    const answersUs = !isPrompt && (await isAnswered(tx, thread, known.messageId));
-    // A caller of the plain webhook gives any time that it likes.
-    learnt = learnOffset(known, { lag, now, answersUs, mayBeTimeZone: source !== 'inbound' });
+    learnt = learnOffset(known, {
+      lag,
+      now,
+      witness: !isPrompt && (await findWitness(tx, thread)),
+      looksLikeReply:
+        thread.lastDirection === 'out' && thread.lastHeardAt < sentAt && sentAt < thread.lastAt,
+      // A caller of the plain webhook gives any time that it likes.
+      isFromCarrier: source !== 'inbound',
+    });
     if (learnt.run || known.run || learnt.offset !== 0 || known.offset !== 0) {
-      await GatewayNote.write(tx.db, NOTE_PREFIX + source, { ...learnt, messageId: id, at: now });
+      await GatewayNote.write(tx.db, NOTE_PREFIX + source, { ...learnt, at: now });
     }
   }
   if (!learnt.offset) return Math.min(sentAt, now);
-  // The offset is only as exact as the stamps, so a text within a second of it was written just now.
-  return lag < learnt.offset + SECOND ? now : sentAt + learnt.offset;
+  // The offset is only as exact as the stamps, so a text that close to it was written just now.
+  return lag < learnt.offset + precisionAt(learnt.offset) ? now : sentAt + learnt.offset;
 }
 
 /** The most that any gateway in recent use is behind. */

@@ -26,6 +26,7 @@ export function envelope({ from, subject, sentAt, transactionId = randomUUID(), 
 
 const ENCODERS = {
   binary: (bytes) => bytes,
+  'quoted-printable': (bytes) => bytes.toString('hex').toUpperCase().replace(/../g, '=$&=\r\n'),
   base64: (bytes) => bytes.toString('base64').replace(/.{76}/g, '$&\r\n'),
 };
 
