@@ -23,7 +23,19 @@ import {
 } from '../utils/schemas.js';
 import { routesWith } from './mountRoutes.js';
 
-const month = z.string().regex(MONTH_PATTERN, 'A month is written as 2027-03').optional();
+/** An optional word in any case, with any spaces round it. A blank one counts as left out. */
+const loosely = (schema, tidy = (word) => word) =>
+  z
+    .preprocess(
+      (typed) =>
+        typeof typed === 'string' ? tidy(typed.trim().toLowerCase()) || undefined : typed,
+      schema.optional(),
+    )
+    .optional();
+
+const month = loosely(z.string().regex(MONTH_PATTERN, 'A month is written as 2027-03'), (typed) =>
+  typed.replace(/[-/.](\d\d?)$/, (_, number) => `-${number.padStart(2, '0')}`),
+);
 const bodyTypes = z.union([z.string(), z.array(z.string()).max(50), z.null()]).optional();
 const note = fromField(REQUEST_NOTE_FIELD).optional();
 
@@ -33,15 +45,14 @@ const { bodyTypes: _, ...FILTER_LIMITS } = shapeOf(FILTER_FIELDS, () => typedVal
 const tabQuery = z.object({
   tab: z.enum(['new', 'quoted', 'done']).default('new'),
   q: searchText,
-  sort: z.enum(Object.keys(NEW_SORT_VALUES)).default('newest'),
-  passed: z.stringbool().optional(),
-  starred: z
-    .stringbool()
-    .transform((isOn) => isOn || undefined)
-    .optional(),
+  sort: loosely(z.enum(Object.keys(NEW_SORT_VALUES)).meta({ default: 'newest' })).transform(
+    (sort) => sort ?? 'newest',
+  ),
+  passed: loosely(z.stringbool()),
+  starred: loosely(z.stringbool().transform((isOn) => isOn || undefined)),
   ...FILTER_LIMITS,
   bodyType: bodyTypes,
-  status: z.enum(Object.keys(STANDING_LABELS)).optional(),
+  status: loosely(z.enum(Object.keys(STANDING_LABELS))),
   month,
   cursor: cursorOf(),
 });
@@ -70,7 +81,7 @@ const listRoutes = [
     method: 'post',
     path: '/listings/pass-rest',
     summary: 'Pass on the cars that the saved filter hides, but for starred ones',
-    body: z.object({ publishedBy }),
+    body: z.object({ publishedBy, passId: id.optional() }),
     handler: dealer.passTheRest,
   },
   {

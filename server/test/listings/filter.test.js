@@ -127,6 +127,14 @@ describeOnBothDatabases("New's filter", ({ start }) => {
     assert.deepEqual(idsOf(items.filter(({ unread }) => !unread)), [middling.id]);
     assert.equal(items.length, 5);
     assert.equal((await undo()).count, 0);
+
+    const passId = crypto.randomUUID();
+    await dealer.post('/listings/pass-rest', { publishedBy: now, passId });
+    assert.deepEqual(
+      await listed(dealer, 'passed=+TRUE&sort=&starred=&month=2027/3'),
+      idsOf([nowhere, middling]),
+    );
+    assert.equal((await dealer.delete(`/listings/pass-rest/${passId}`)).count, 2);
   });
 
   it('limits alerts only when asked to, and still brings the card and the badge', async () => {

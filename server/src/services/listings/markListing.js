@@ -23,7 +23,7 @@ export async function markListing(context, member, listingId, passed) {
 }
 
 /** Passes on what the saved filter hides, but for starred cars and any published after it was seen. */
-export async function passTheRest(context, member, { publishedBy = Infinity }) {
+export async function passTheRest(context, member, { publishedBy = Infinity, passId = newId() }) {
   const viewer = viewerOf(context, member);
   const filter = savedFilterOf(member);
   const list = { starred: false, distanceOf: distanceFrom(filter) };
@@ -31,7 +31,6 @@ export async function passTheRest(context, member, { publishedBy = Infinity }) {
   const ids = hidden
     .filter(({ card }) => card.publishedAt <= publishedBy)
     .map(({ card }) => card.id);
-  const passId = newId();
   await context.transact(async (tx) => {
     await ListingRead.passAll(tx.db, viewer, ids, passId);
     tx.signal({ topic: 'read', memberId: member.id });
