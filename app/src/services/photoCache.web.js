@@ -29,13 +29,17 @@ async function download(path, token, { signal }) {
   if (held.size > MOST_IN_MEMORY) forget(held.keys().next().value);
 }
 
-/** A failed download leaves the stand-in showing, and is tried again at the next mount. */
-function downloadOnce(path, token) {
+/**
+ * The photo may have arrived between a card's drawing and its effect. A failed download leaves the
+ * stand-in showing, and is tried again at the next mount.
+ */
+async function downloadOnce(path, token) {
+  if (held.has(path)) return;
   if (!downloads.has(path)) {
     const done = () => downloads.delete(path);
     downloads.set(path, download(path, token, session).then(done, done));
   }
-  return downloads.get(path);
+  await downloads.get(path);
 }
 
 export const SOURCE_IS_LOADED = true;
@@ -69,6 +73,6 @@ async function putOnDisk(path, { signal }) {
 /** Downloads a photo before it is first shown, and keeps it over a reload. */
 export async function keepPhoto(path, token) {
   const askedIn = session;
-  if (!held.has(path)) await downloadOnce(path, token);
+  await downloadOnce(path, token);
   await putOnDisk(path, askedIn).catch(() => {});
 }
