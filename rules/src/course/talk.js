@@ -21,6 +21,7 @@ const OPTIONAL_QUESTIONS = ['vin', 'photos'];
 const WORDS_IN_A_TRY = 4;
 
 const isBrief = ({ message }) => message.body.trim().split(/\s+/).length <= WORDS_IN_A_TRY;
+const holdsDigit = ({ message }) => /\d/.test(message.body);
 const hasConcern = ({ reading }, kind) => reading.concerns.some((each) => each.kind === kind);
 
 /** Whether the text is only thanks or a greeting, and answers nothing that staff asked. */
@@ -86,7 +87,8 @@ function acknowledge(turn) {
   else if (hasOpened(turn, 'choiceInDoubt')) say(turn, REPLIES.choiceInDoubt());
   else if (isNearOffer && (lines.length || hasOpened(turn, 'unclearChoice'))) {
     const words = REPLIES.unclearChoice(menu.cars.length > 1);
-    if (turn.lastSent !== words) say(turn, words);
+    // It is said once, but again to anyone who may think that they have named an offer.
+    if (turn.lastSent !== words || holdsDigit(turn)) say(turn, words);
     else if (lines.length) say(turn, REPLIES.passedOn());
   } else if (lines.length) say(turn, REPLIES.passedOn());
 }
@@ -96,8 +98,7 @@ function miss(turn, car) {
   course.misses = (course.misses ?? 0) + 1;
   const isLastTry = course.misses > MAX_REASKS;
   // A figure always says something, even when nobody asked for it.
-  const hasFigure =
-    /\d/.test(turn.message.body) && !Object.keys(turn.reading.facts).length && !turn.isRepeat;
+  const hasFigure = holdsDigit(turn) && !Object.keys(turn.reading.facts).length && !turn.isRepeat;
   if ((isLastTry || hasFigure) && !isBeforeStaff(turn)) openTask(turn, 'unclear', car);
   if (!isLastTry) return ask(turn, turn.isRepeat ? 'plain' : 'again');
   if (!course.isHeld) say(turn, REPLIES.handedOver());

@@ -197,7 +197,10 @@ export function fileText(turn) {
   }
   const hasFacts = Object.keys(reading.facts).length > 0;
   if (!car || (car.stage === 'over' && !car.listingId)) {
-    if (hasFacts || reading.anotherCar) openTask(turn, 'message');
+    if (hasFacts || reading.anotherCar) {
+      openTask(turn, 'message');
+      turn.needsStaff = true;
+    }
     takePictures(turn, car);
     return car;
   }

@@ -43,11 +43,10 @@ describeOnBothDatabases('how far a sale has got', ({ start }) => {
     assert.match(await seller.say('START'), /you accepted \$19,250/);
   });
 
-  it('says that nothing was accepted once after each menu, and for a mistyped rego', async () => {
+  it('says that nothing was accepted once, and again for a mistyped rego', async () => {
     const scene = await menuSent(market);
     assert.match(await scene.seller.say('can they pick it up?'), NOT_TAKEN);
     assert.equal(await scene.seller.say('I work weekdays'), '');
-    await raise(scene, 18_100);
     assert.match(await scene.seller.say('offer 2 for rego XYZ789'), NOT_TAKEN);
   });
 
