@@ -87,6 +87,7 @@ const moveCover = ({ colleague }) => answer(colleague, pressing('Move photo 2 ea
 /**
  * `meanwhile` makes the screen stale, `stopped` is what it then says, and `read` is the press that
  * lets it go on. An action with no `read` has been overtaken, and starts afresh on a new scene.
+ * `harmless` makes the screen stale in a way that must not stop the action.
  * `event` is what the timeline must then hold once.
  */
 const ACTIONS = {
@@ -222,11 +223,19 @@ const ACTIONS = {
     stopped: 'This listing has moved on',
     event: 'set_aside',
   },
-  // A note depends on nothing else, so a stale screen cannot spoil it.
+  // A note depends on nothing else, so on a stale screen it is taken, beside the colleague's.
   'Add a note': {
     scene: 'quoted',
     begin: (page) => field(page, 'Note').fill('Works nights'),
     ...pressing('Add note'),
+    async harmless({ colleague }) {
+      await field(colleague, 'Note').fill('Has a dog');
+      await answer(colleague, pressing('Add note'));
+    },
+    async check(_server, { page }) {
+      await shown(page, 'Has a dog').waitFor();
+      assert.equal(await field(page, 'Note').inputValue(), '');
+    },
     seen: 'Works nights',
     event: 'note_added',
   },
@@ -237,7 +246,7 @@ const eventsOf = async (server, listing, kind) =>
 
 describeInBrowser('Staff’s actions in two browsers', ({ start, open }) => {
   for (const [name, action] of Object.entries(ACTIONS)) {
-    test(`${name}: stopped on a stale screen, and done once when its reply is lost`, async () => {
+    test(`${name}: safe on a stale screen, and done once when its reply is lost`, async () => {
       const server = await start();
       const page = await open(server, { viewport: DESK });
       await deafen(page);
@@ -255,6 +264,7 @@ describeInBrowser('Staff’s actions in two browsers', ({ start, open }) => {
       }
 
       let scene = await begin();
+      await action.harmless?.({ colleague });
       if (action.meanwhile) {
         await action.meanwhile({ ...scene, server, colleague });
         const { timeline, photos } = await reread(server, scene.listing);
@@ -277,7 +287,7 @@ describeInBrowser('Staff’s actions in two browsers', ({ start, open }) => {
         await Promise.all([page, colleague].map((each) => shown(each, action.seen).waitFor()));
       if (action.event)
         assert.equal(await eventsOf(server, scene.listing, action.event), before + 1);
-      await action.check?.(server, scene);
+      await action.check?.(server, { ...scene, page });
     });
   }
 });

@@ -41,10 +41,17 @@ describeInBrowser('Following listings through', ({ start, open }) => {
     await press(page, 'Listings, 4 needing attention', 'tab');
     await shown(page, '“Meant 9,500”').waitFor();
     await assertAccessible(page);
+    await press(page, 'Set aside');
+    await press(page, 'Set it aside');
+    await countIs(3);
+    await press(page, 'All', 'radio');
+    await press(page, /Yaris/);
     await press(page, 'Withdraw quote');
     await field(page, 'Reason').fill('They asked');
     await press(inDialog(page), 'Withdraw');
-    await countIs(3);
+    await inDialog(page).waitFor({ state: 'hidden' });
+    await press(page, 'Back');
+    await press(page, /^Needs attention/, 'radio');
 
     await press(page, 'Relist');
     await field(page, 'Asking price').fill('19k');

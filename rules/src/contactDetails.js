@@ -13,6 +13,12 @@ const without = (text, pattern, applies = () => true) =>
   );
 
 const YEAR = String.raw`(?:19|20)\d\d`;
+// Toyota's part numbers look like 04465-33471 and Holden's like 92068246, so the label decides.
+const PART_LABEL = String.raw`\b(?:parts?|p/n|oem|genuine|kit|pads|filter|invoice|receipt|serial|engine)`;
+const PART_NUMBER = new RegExp(
+  String.raw`${PART_LABEL}(?: (?:no|number))?[.:]? #?(?:\d{5}-\d{5}|[1-9]\d{7})\b`,
+  'gi',
+);
 const DATES_AND_FIGURES = [
   String.raw`[0-3]?\d[/.-][01]?\d[/.-](?:19|20)?\d\d`,
   String.raw`${YEAR}-[01]\d-[0-3]\d`,
@@ -29,6 +35,9 @@ const WHOLE_PHONE =
 const QUANTITY = new RegExp(String.raw`\b${YEAR}\b|\$ ?\d+|\b\d{1,6} ?(?:kms?|cc|kg|rpm)\b`, 'gi');
 const ROUND_RANGE =
   /(?<!\b(?:call|ring|phone|ph|tel)(?: on)?[:.]? ?)\b(\d{3}[05])[ -](\d{3}[05])\b/gi;
+const QUOTED_RANGE =
+  /\b(?:quoted?|est|estimated?|costs?|between)(?: (?:at|of|about|around))?[:.]? (\d{4}) ?- ?(\d{4})\b/gi;
+const isRising = (low, high) => low < high;
 const LOCAL_PHONE = /(?<!\d)[2-9]\d{3}[ .-]?\d{4}(?!\d)/;
 
 const LOOKALIKE_WORD = /\b[\doil]{1,12}\b/gi;
@@ -43,7 +52,7 @@ function findPhoneInDigits(text) {
   const matchIn = (candidate) => WHOLE_PHONE.exec(without(candidate, HARMLESS));
   const local = () => {
     const rest = without(without(asDigits(text), HARMLESS), QUANTITY);
-    return LOCAL_PHONE.exec(without(rest, ROUND_RANGE, (low, high) => low < high));
+    return LOCAL_PHONE.exec(without(rest, ROUND_RANGE, isRising));
   };
   const match = matchIn(text) ?? matchIn(asDigits(text)) ?? local();
   return match && text.slice(match.index, match.index + match[0].length);
@@ -54,12 +63,43 @@ const SPELT_PHONE = new RegExp(
   String.raw`\b(?:zero|oh)(?:[ ,.-]{1,2}(?:${DIGIT_WORD}|\d)\b){7,14}`,
   'i',
 );
-const EMAIL =
-  /[\w.+-]{1,64} ?@ ?[a-z][a-z\d-]{0,62}(?:\.[a-z]{2,12}){1,3}|[\w.+-]{1,64}@[a-z]{3,63}|[\w.+-]{1,64} [([]?at[)\]]? [a-z\d-]{1,63}(?: [([]?dot[)\]]? |\.)(?:com|net|org)\b/i;
-const LINK = /\b(?:https?:\/\/|www\.)\S{1,200}|\b[a-z\d-]{1,63}\.(?:com|net|org)\b(?:\.au)?/i;
+// Exactly ten digits, of which some are spelt out or have a filler between them.
+const FILLER = '(?:[ ,.-]{0,2}|x| (?:then|dash) )';
+const MIXED_PHONE = new RegExp(
+  String.raw`\b(?:zero|oh|0)${FILLER}(?:four|4)(?:${FILLER}(?:${DIGIT_WORD}|\d)){8}\b`,
+  'i',
+);
+
+function findPhone(written) {
+  const text = without(without(written, PART_NUMBER), QUOTED_RANGE, isRising);
+  const inWords = () => SPELT_PHONE.exec(text) ?? MIXED_PHONE.exec(without(text, HARMLESS));
+  return findPhoneInDigits(text) ?? inWords()?.[0];
+}
+
+const MAILBOX = String.raw`[\w.+-]{1,64}`;
+const AT = String.raw`(?: ?@ ?| at | ?[([]at[)\]] ?)`;
+const DOT = String.raw`(?:\.| \. | dot | ?[([]dot[)\]] ?)`;
+// "Serviced @ Toyota.New tyres" has the shape of an address, so a spaced one needs a real ending.
+const EMAIL = new RegExp(
+  [
+    String.raw`${MAILBOX}${AT}[a-z\d-]{1,63}${DOT}(?:com|net|org|edu|gov)\b(?:${DOT}au\b)?`,
+    String.raw`${MAILBOX}${AT}(?:gmail|hotmail|outlook|yahoo|bigpond|icloud)\b`,
+    String.raw`${MAILBOX}@[a-z][a-z\d-]{0,62}(?:\.[a-z]{2,12}){1,3}`,
+    String.raw`${MAILBOX}@[a-z]{3,63}`,
+  ].join('|'),
+  'i',
+);
+const LINK = new RegExp(
+  [
+    String.raw`\b(?:https?://|www\.|(?:bit\.ly|(?:wa|m|t)\.me)/)\S{1,200}`,
+    String.raw`\b[a-z\d-]{1,63}\.(?:com|net|org)\b(?:\.au)?`,
+    String.raw`\b(?:insta|instagram|facebook|fb|snapchat|tiktok):? ?@[\w.]{1,40}`,
+  ].join('|'),
+  'i',
+);
 
 const FINDERS = {
-  'a phone number': (text) => findPhoneInDigits(text) ?? SPELT_PHONE.exec(text)?.[0],
+  'a phone number': findPhone,
   'an email address': (text) => EMAIL.exec(text)?.[0],
   'a web address': (text) => LINK.exec(text)?.[0],
 };
@@ -77,7 +117,8 @@ const ALSO_ABOUT_CARS = new Set(
   `mark marks will may june april august bill bell key keys rust dent hood wood light long short
    new young good best park lane hill street day king chip rod jack max van ray cam bar battery
    black white brown green grey gray blue gold silver pearl ford holden mercedes cooper morris
-   austin harley bentley martin sydney victoria adelaide seller owner sample test the`.split(/\s+/),
+   austin harley bentley martin sydney victoria adelaide seller owner sample test the
+   rusty dusty sandy misty matt rose ruby amber jade ash clay rich miles wade drew`.split(/\s+/),
 );
 const LEADS_TO_PERSON = new Set(
   'call ring text phone contact email ask seller owner mr mrs ms miss dr'.split(' '),
@@ -96,16 +137,21 @@ const wordsOf = (typed) =>
  * do. With `alone`, so does one part that reads as a person's name.
  */
 export function findSellerName(typed, sellerName, { alone = true } = {}) {
-  const parts = new Set(wordsOf(sellerName ?? '').map(({ key }) => key));
+  const keys = wordsOf(sellerName ?? '').map(({ key }) => key);
+  const [givenName] = keys;
+  const joinedName = keys.length > 1 && keys.join('');
+  const parts = new Set([...keys, joinedName]);
   const words = wordsOf(typed);
   const isPart = (at) => parts.has(words[at]?.key);
-  const startsWholeName = (at) => isPart(at + 1) && words[at].key !== words[at + 1].key;
+  const startsWholeName = (at) =>
+    words[at].key === joinedName || (isPart(at + 1) && words[at].key !== words[at + 1].key);
   const meansPerson = (at) => {
     const { key, isCapitalised } = words[at];
     const lead = words[at - 1]?.key === 'for' ? words[at - 2]?.key : words[at - 1]?.key;
+    // Surnames are often plain words, such as Power or Glass, so one counts only with its capital.
     return LEADS_TO_PERSON.has(lead)
       ? key.length > 1
-      : key.length > 2 && isCapitalised && !ALSO_ABOUT_CARS.has(key);
+      : key.length > 2 && (isCapitalised || key === givenName) && !ALSO_ABOUT_CARS.has(key);
   };
 
   const first = words.findIndex(

@@ -86,19 +86,34 @@ describe('findContactDetail', () => {
       'zelda @ example.com.au',
       'zelda at example dot com',
       'zelda@gmail',
+      '0491 five seven zero 006',
+      'oh four 91 570 00six',
+      '0491x570x006',
+      '0491 then 570 then 006',
+      'zelda(at)example(dot)com',
+      'zs99 [at] gmail',
+      'zs99 @ example . com',
+      'wa.me/zelda',
       'www.example.com/ad',
       'example.com.au',
     ];
     for (const words of hidden)
       assert.equal(findContactDetail(`Two keys. Try ${words} after 5`)?.words, words);
     assert.equal(findContactDetail('call 9500 9600').words, '9500 9600');
+    for (const lead of ['part', 'quoted', 'part 04465-33471,'])
+      assert.equal(findContactDetail(`${lead} 0491570006`).words, '0491570006');
   });
 
-  it('takes a range of prices, and the shorthand of a service book', () => {
+  it('takes a range of prices, part numbers and the shorthand of a service book', () => {
     const notes = [
       'Quoted 2500-3000 for repair',
       '2500 – 3000 to fix',
       'tyres 4500 5000',
+      'Quoted 2499-3199 for repair',
+      'Brake pads 04465-33471 fitted',
+      'OEM part no. 92068246, invoice 20240312',
+      'Serviced @ dealer.New tyres',
+      'Serviced 04.03.2024 two keys one spare',
       'Oil 5W30, 3.0L V6',
       'serviced @ 90000',
       'timing belt@100k',
@@ -121,6 +136,8 @@ describe('findSellerName', () => {
       ['Call Zelda Sample after 5', 'Zelda Sample', 'Zelda Sample'],
       ['SAMPLE, zelda has the keys', 'Zelda Sample', 'SAMPLE, zelda'],
       ['Zelda says that it runs well', 'Zelda Sample', 'Zelda'],
+      ['zelda is home after 5', 'Zelda Sample', 'zelda'],
+      ['Look up ZeldaSample', 'Zelda Sample', 'ZeldaSample'],
       ['ask for mark', 'Mark Brown', 'mark'],
       ['Zoe’s first car', 'Zoë O’Neil', 'Zoe'],
     ];
@@ -131,6 +148,7 @@ describe('findSellerName', () => {
     for (const text of ['Small mark on the door', 'Mark on bonnet. Brown leather', 'Marked seats'])
       assert.equal(findSellerName(text, 'Mark Brown'), undefined, text);
     assert.equal(findSellerName('Zelda', 'Zelda Sample', { alone: false }), undefined);
+    assert.equal(findSellerName('rusty sills, new power steering', 'Rusty Power'), undefined);
     assert.equal(findSellerName('Call Zelda', null), undefined);
   });
 });

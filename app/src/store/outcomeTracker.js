@@ -23,17 +23,20 @@ export function createOutcomeTracker({ dispatch, getState }) {
   }
 
   /** Keeps asking the server. Gives the failure that a form shows meanwhile. */
-  function findOut(action) {
+  function findOut(action, { wasCalledOff = false } = {}) {
     const { id, what } = action;
     let timer, resolveSettled;
     const settled = new Promise((resolve) => (resolveSettled = resolve));
 
     async function askNow() {
+      // The server would take an action that it has since forgotten for one that never came.
+      if (Date.now() - action.sentAt > ACTION_MEMORY) dispatch(actionForgotten(id));
       if (!isUnknown(id)) return undefined;
       const url = ENDPOINTS.settleAction(id);
       const reply = await request({ method: 'POST', url }).catch(() => null);
       clearTimeout(timer);
       if (!reply) timer = setTimeout(askNow, ASK_EVERY_MS);
+      else if (wasCalledOff && !reply.saved) dispatch(actionForgotten(id));
       else if (isUnknown(id)) announce(action, reply.saved);
       if (reply) resolveSettled(reply.saved);
       return reply?.saved;
@@ -55,7 +58,9 @@ export function createOutcomeTracker({ dispatch, getState }) {
         dispatch(actionForgotten(action.id));
         return reply;
       } catch (failure) {
-        if (leavesOutcomeUnknown(failure)) throw findOut(action);
+        // Whoever called an action off need only hear of it if it was saved all the same.
+        const wasCalledOff = failure.code === 'cancelled';
+        if (leavesOutcomeUnknown(failure)) throw findOut(action, { wasCalledOff });
         dispatch(actionForgotten(action.id));
         throw failure;
       }

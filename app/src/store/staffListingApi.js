@@ -6,6 +6,7 @@ import { serverEventReceived } from './events';
 import { startListening } from './listeners';
 
 const UPLOAD_TIMEOUT_MS = 90_000;
+const RECOUNT_GAP_MS = 2000;
 
 const tagOf = (id) => ({ type: 'StaffListing', id });
 const LIST = tagOf('list');
@@ -120,10 +121,17 @@ export async function fetchListingRecord(id) {
   return { listing, texts };
 }
 
-// The navigation always shows a count, which no raise or text changes. Screens reload their own data.
+// The navigation always shows a count, which no raise or text changes. A busy market costs
+// one recount in each gap, and one's own actions recount at once. Screens reload their own data.
 startListening({
-  actionCreator: serverEventReceived,
-  effect: ({ payload: { topic, isRaise } }, { dispatch }) => {
-    if (topic !== 'thread' && !isRaise) dispatch(baseApi.util.invalidateTags([COUNTS]));
+  predicate: (action) =>
+    serverEventReceived.match(action) &&
+    action.payload.topic !== 'thread' &&
+    !action.payload.isRaise,
+  async effect(_event, { dispatch, delay, subscribe, unsubscribe }) {
+    unsubscribe();
+    await delay(RECOUNT_GAP_MS);
+    subscribe();
+    dispatch(baseApi.util.invalidateTags([COUNTS]));
   },
 });

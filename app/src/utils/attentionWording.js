@@ -20,15 +20,16 @@ export function describeRequest({ kind, reason, amount, note, memberName }) {
   return `${memberName} ${subject}.${note ? ` “${note}”` : ''}`;
 }
 
+export const isOpen = (request) => !request.resolvedAt;
+
 const ofRequests = (kind, remediesFor) => (listing) =>
   listing.requests
-    .filter((request) => request.kind === kind && !request.resolvedAt)
+    .filter((request) => request.kind === kind && isOpen(request))
     .map((request) => ({
       key: request.id,
       dealership: request,
       words: describeRequest(request),
       remedies: remediesFor(request),
-      isAnswerable: true,
     }));
 
 const WORDING = {
@@ -70,16 +71,18 @@ const WORDING = {
 };
 
 /** Each thing that the listing needs, as `{ key, reason, words, dealership?, remedies }`. */
-export const needsOf = (listing) =>
-  [...new Set(listing.attentionReasons.map(({ reason }) => reason))].flatMap((reason) =>
-    [WORDING[reason](listing)].flat().map(({ isAnswerable, remedies, ...need }) => ({
+export function needsOf(listing) {
+  const holding = listing.attentionReasons.map(({ reason }) => reason);
+  // A dealership still awaits an answer to a request that was set aside, so the listing keeps it.
+  return [...new Set([...holding, 'withdrawal_asked', 'problem'])].flatMap((reason) =>
+    [WORDING[reason](listing)].flat().map(({ remedies, ...need }) => ({
       key: reason,
       reason,
       ...need,
-      // A dealership that has asked something gets an answer, so its request is not set aside.
       remedies: [
         ...remedies.filter((remedy) => remedy !== THREAD || listing.seller?.phone),
-        ...(isAnswerable ? [] : [asks('Set aside', 'setAside', { attention: reason })]),
+        ...(holding.includes(reason) ? [asks('Set aside', 'setAside', { attention: reason })] : []),
       ],
     })),
   );
+}

@@ -17,6 +17,7 @@ import {
 } from '@dealer-car-buying/rules/formats';
 import { allows, canRelist } from '@dealer-car-buying/rules/lifecycle';
 import { LISTING_FIELDS, REASON_FIELD } from '@dealer-car-buying/rules/listingFields';
+import { describeRequest, isOpen } from './attentionWording';
 
 const OPTIONAL_REASON = { ...REASON_FIELD, label: 'Reason (optional)', required: false };
 const asksReason = (reason) => ({ fields: { reason }, initial: { reason: '' } });
@@ -204,7 +205,7 @@ export const LISTING_QUESTIONS = {
     };
   },
 
-  setAside: ({ attentionReasons }, { attention }) => ({
+  setAside: ({ attentionReasons, requests }, { attention }) => ({
     title: `Set “${ATTENTION_LABELS[attention]}” aside?`,
     message:
       attention === 'unsold'
@@ -216,7 +217,8 @@ export const LISTING_QUESTIONS = {
     what: 'setting it aside',
     doneMessage: 'Set aside',
     ...asksReason(OPTIONAL_REASON),
-    seen: { attention },
+    seen: { attention, lastRequestId: requests.findLast(isOpen)?.id },
+    facts: requests.filter(isOpen).map(describeRequest),
     obstacle: unless(
       attentionReasons.some(({ reason }) => reason === attention),
       'This listing has moved on, and no longer needs that',

@@ -140,7 +140,7 @@ export const listOpenRequests = async (db, listingIds) =>
         .select(['d.name as dealershipName', 'd.status as dealershipStatus'])
         .where('r.listingId', 'in', listingIds)
         .where('r.resolvedAt', 'is', null)
-        .orderBy('r.createdAt')
+        .orderBy('r.id')
         .execute()
     : [];
 

@@ -151,7 +151,11 @@ export const staffListingRoutes = routesWith({ access: 'runIntake' }, [
     'set-aside',
     'Take the listing off Needs attention',
     listings.putAside,
-    z.object({ attention: z.enum(ATTENTION_REASONS).optional(), reason: optionalReason }),
+    z.object({
+      attention: z.enum(ATTENTION_REASONS).optional(),
+      lastRequestId: id.optional(),
+      reason: optionalReason,
+    }),
   ),
   {
     ...action(

@@ -192,6 +192,29 @@ describeOnBothDatabases('needs attention', ({ start }) => {
     assert.deepEqual(await endings(third), [['withdrawn', null]]);
   });
 
+  it('sets aside only the requests that were seen, and keeps them open to an answer', async () => {
+    const market = await start();
+    const { staff, clock } = market;
+    const { first, second, listing } = await twoOffers(market);
+    async function ask(dealer) {
+      clock.advance(1);
+      await dealer.post(dealerPath(listing, 'withdrawal-request'), { note: 'A slip' });
+      return (await staff.get(staffPath(listing))).requests.at(-1).id;
+    }
+    const path = staffPath(listing, 'set-aside');
+
+    const seen = { lastRequestId: await ask(first) };
+    await staff.post(path, seen);
+    assert.deepEqual(await needing(market), {});
+    const lastRequestId = await ask(second);
+    await staff.refused('edit_conflict', 'post', path, seen);
+    assert.deepEqual(await needing(market), { [listing.id]: 'withdrawal_asked' });
+    await staff.post(path, { lastRequestId });
+    assert.deepEqual(await needing(market), {});
+    await staff.post(staffPath(listing, `requests/${lastRequestId}/answer`));
+    assert.equal((await second.get(dealerPath(listing))).requests[0].outcome, 'declined');
+  });
+
   it('pages and searches the list, the most pressing and longest waiting first', async () => {
     const market = await start();
     const drafts = [];

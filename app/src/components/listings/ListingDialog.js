@@ -4,6 +4,7 @@ import { StyleSheet, Text, View } from 'react-native';
 import { COLORS, RADIUS, TEXT } from '../../constants/theme';
 import { useListingQuestion } from '../../hooks/listings/useListingQuestion';
 import { useStaffListing } from '../../hooks/listings/useStaffListing';
+import { useTapGuard } from '../../hooks/useTapGuard';
 import { describeRequest } from '../../utils/attentionWording';
 import { LISTING_QUESTIONS } from '../../utils/listingQuestions';
 import Button from '../controls/Button';
@@ -67,6 +68,9 @@ function Question({ listing, question, onDone, onClose }) {
   const { title, message, quote, choice, request, obstacle } = shown;
   const [isLeaving, setIsLeaving] = useState(false);
   const hasTyped = Boolean(form.values.reason || form.values.answer);
+  const meaning = JSON.stringify(shown.seen);
+  // Enter in a field confirms too, and a second press of it must not answer an unread question.
+  const isUnread = useTapGuard(meaning ?? '') || Boolean(changes);
 
   if (obstacle) {
     const close = <Button variant="secondary" title="Close" meaning="" onPress={onClose} />;
@@ -97,7 +101,7 @@ function Question({ listing, question, onDone, onClose }) {
       title={title}
       danger={!changes && (shown.danger ?? true)}
       confirmTitle={changes ? 'I’ve read it' : shown.confirmTitle}
-      meaning={JSON.stringify(shown.seen)}
+      meaning={meaning}
       busy={form.busy}
       onConfirm={changes ? markRead : confirm}
       onCancel={() => (hasTyped ? setIsLeaving(true) : onClose())}
@@ -136,7 +140,7 @@ function Question({ listing, question, onDone, onClose }) {
         </View>
       )}
       <Text style={TEXT.body}>{message}</Text>
-      <Answers shown={shown} form={form} onSubmit={changes ? undefined : confirm} />
+      <Answers shown={shown} form={form} onSubmit={isUnread ? undefined : confirm} />
     </ConfirmDialog>
   );
 }

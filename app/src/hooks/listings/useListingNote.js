@@ -15,11 +15,15 @@ export function useListingNote(id) {
   const typed = useSelector((state) => selectEdits(state, id)[key]?.typed ?? '');
 
   async function save() {
-    const send = () => act('notes', 'your note', { note: typed });
+    const clear = () => dispatch(editsSaved({ id, savedId: id, sent: [{ key, typed }] }));
+    // The outcome may be learnt after this screen has gone, and a saved note must not wait to be sent.
+    const send = () =>
+      act('notes', 'your note', { note: typed }).then(clear, (refusal) => {
+        refusal.settled?.then((isSaved) => isSaved && clear());
+        throw refusal;
+      });
     const validate = () => ({ note: readField(STAFF_NOTE_FIELD, typed).error });
-    if (await sending.submit(send, validate)) {
-      dispatch(editsSaved({ id, savedId: id, sent: [{ key, typed }] }));
-    }
+    await sending.submit(send, validate);
   }
 
   function onChange(text) {

@@ -28,6 +28,7 @@ import PhotosSection from '../../components/listings/photos/PhotosSection';
 import { COLORS, SPACING } from '../../constants/theme';
 import { useListingEditor } from '../../hooks/listings/useListingEditor';
 import { useListingPhotos } from '../../hooks/listings/useListingPhotos';
+import { needsOf } from '../../utils/attentionWording';
 import { useReadiness } from '../../hooks/listings/useReadiness';
 import { useLayout } from '../../hooks/useLayout';
 
@@ -106,7 +107,7 @@ export default function ListingWorkspace({ id, narrow, onCreated }) {
           <ChoiceCard listing={listing} onAsk={setQuestion} />
         )}
         {summaryLeads && summary}
-        {listing?.attention && !isDraft && (
+        {listing && !isDraft && needsOf(listing).length > 0 && (
           <Card style={styles.needs}>
             <AttentionNeeds
               listing={listing}

@@ -2,7 +2,7 @@
 import { SET_ASIDE_FOR } from '@dealer-car-buying/rules/attention';
 import * as Attention from '../../models/Attention.js';
 import * as Listing from '../../models/Listing.js';
-import { Refusal } from '../../utils/errors.js';
+import { Refusal, requireSeen } from '../../utils/errors.js';
 import { recordEvent } from '../recordEvent.js';
 import { expireIfDue } from './expireListings.js';
 import { lockListing } from './lockListing.js';
@@ -13,8 +13,11 @@ export const addNote = (context, member, listingId, { note }) =>
     await recordEvent(tx, member, 'note_added', { listingId, note });
   });
 
-/** `attention` is the reason that staff saw. Left out, it is the listing's most pressing one. */
-export const setAside = (context, member, listingId, { attention: seen, reason }) =>
+/**
+ * `attention` is the reason that staff saw. Left out, it is the listing's most pressing one.
+ * `lastRequestId` is the newest open request from a dealer that they saw.
+ */
+export const setAside = (context, member, listingId, { attention: seen, lastRequestId, reason }) =>
   context.transact(async (tx) => {
     await expireIfDue(tx, listingId);
     const at = tx.clock.now();
@@ -28,6 +31,8 @@ export const setAside = (context, member, listingId, { attention: seen, reason }
         'This listing has moved on, and no longer needs that',
       );
     }
+    const requests = await Attention.listOpenRequests(tx.db, [listingId]);
+    requireSeen(lastRequestId, requests.at(-1)?.id, 'What dealers ask has changed. Read it first');
     const isForGood = attention === 'unsold';
     if (isForGood) await Listing.update(tx.db, listingId, { unsoldAt: null });
     const until = isForGood ? null : at + SET_ASIDE_FOR;
