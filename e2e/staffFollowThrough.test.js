@@ -14,6 +14,7 @@ import {
   editorPath,
   field,
   inDialog,
+  menuGone,
   quotedListing,
   reread,
   textChoice,
@@ -159,7 +160,12 @@ describeInBrowser('Following listings through', ({ start, open }) => {
     const { bayside, listing } = await quotedListing(server);
     const other = await server.publish({ model: 'Aurion' });
     await server.quote(bayside, other, 9000);
-    const page = await openListings(open, server, DESK);
+    // Once both first menus have gone, the gap holds back any other text.
+    await menuGone(server, listing, '$18,000');
+    await menuGone(server, other, '$9,000');
+    const page = await open(server, { as: server.staff, viewport: DESK });
+    await page.getByRole('heading', { name: 'Intake' }).waitFor();
+    await press(page, 'Listings', 'tab');
     await shown(page, 'top $18,000').waitFor();
     await press(page, /Aurion/);
     await shown(page, '$9,000').waitFor();
@@ -172,9 +178,8 @@ describeInBrowser('Following listings through', ({ start, open }) => {
     await server.quote(bayside, listing, 18_500);
     await server.quote(bayside, other, 9200);
     await shown(page, '$9,200').waitFor();
-    // The listing on screen may load more than once, as its seller is texted too.
     assert.deepEqual(
-      [...new Set(paths.filter((path) => path.startsWith('/staff/')))],
+      paths.filter((path) => path.startsWith('/staff/')),
       [`/staff/listings/${other.id}`],
     );
 

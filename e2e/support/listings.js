@@ -47,11 +47,16 @@ export async function quotedListing(server) {
   return { bayside, westgate, listing };
 }
 
-/** A seller can only choose an offer that a menu has shown them. */
-export async function textChoice(server, { seller: { phone } }, amount, words) {
+/** Resolves once a menu with this amount has gone to the listing's seller. */
+export async function menuGone(server, { seller: { phone } }, amount) {
   const isSentMenu = ({ body, status }) => body.includes(amount) && status !== 'queued';
   while (!(await server.thread(phone)).messages.some(isSentMenu)) await server.runJobs();
-  await server.text(phone, words);
+}
+
+/** A seller can only choose an offer that a menu has shown them. */
+export async function textChoice(server, listing, amount, words) {
+  await menuGone(server, listing, amount);
+  await server.text(listing.seller.phone, words);
 }
 
 export const withClosedPill = (scope, name) =>

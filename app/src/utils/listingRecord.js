@@ -41,14 +41,16 @@ function describeText({ direction, phone, status, authorName, body }) {
   return lines(heading, body ? `“${body}”` : 'Pictures only');
 }
 
-// Notes are for colleagues, and this page may be handed to a seller or a dealer.
+// These are for colleagues, and this page may be handed to a seller or a dealer.
+const INTERNAL_KINDS = ['note_added', 'set_aside'];
+
 const historyOf = ({ timeline }, texts) =>
   [
     ...texts
       .filter(({ direction }) => direction === 'in')
       .map((text) => [text.at, describeText(text)]),
     ...timeline
-      .filter(({ kind }) => kind !== 'note_added')
+      .filter(({ kind }) => !INTERNAL_KINDS.includes(kind))
       .map((entry) => [entry.at, describeEntry(entry)]),
     ...texts
       .filter(({ direction }) => direction === 'out')

@@ -114,7 +114,10 @@ async function actIfDue(tx, listingId, time, act) {
   if (!menu?.[time] || menu[time] > tx.clock.now()) return;
   await Menu.update(tx.db, listingId, { [time]: null });
   if (!isQuotingOpen(listing, tx.clock.now())) return;
-  await changeSellerThread(tx, listing, (thread) => act(tx, thread, listing, menu));
+  // Most raises only put the next menu off, which must not make every Intake screen reload.
+  await changeSellerThread(tx, listing, (thread) => act(tx, thread, listing, menu), {
+    onlyTexts: true,
+  });
 }
 
 const whenDue = (time, act) => async (context) => {

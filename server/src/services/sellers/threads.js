@@ -9,20 +9,25 @@ import { toMobile } from '../../utils/phones.js';
 const MAX_SEARCH_TEXT = 500;
 const PREVIEW_LENGTH = 200;
 
-/** Locks a phone's thread, lets `change` alter it in place, saves it and tells staff's screens. */
-export async function changeThread(tx, phone, change) {
+/**
+ * Locks a phone's thread, lets `change` alter it in place, saves it and tells staff's screens.
+ * With `onlyTexts`, the change does nothing but perhaps add texts, and they are told only if it did.
+ */
+export async function changeThread(tx, phone, change, { onlyTexts = false } = {}) {
   const canText = Number(toMobile(phone) === phone);
   const thread = await Thread.lock(tx.db, { phone, canText, now: tx.clock.now() });
+  const { messageCount } = thread;
   const result = await change(thread);
+  if (onlyTexts && thread.messageCount === messageCount) return result;
   await Thread.save(tx.db, thread);
   tx.signal({ topic: 'thread', phone });
   return result;
 }
 
 /** Runs `change(thread)` on the thread of the listing's seller, if it has one. */
-export async function changeSellerThread(tx, listing, change) {
+export async function changeSellerThread(tx, listing, change, options) {
   const seller = await SellerContact.find(tx.db, listing.id);
-  return seller?.phone ? changeThread(tx, seller.phone, change) : undefined;
+  return seller?.phone ? changeThread(tx, seller.phone, change, options) : undefined;
 }
 
 export const previewOf = (body) => body.slice(0, PREVIEW_LENGTH).toWellFormed();
