@@ -9,6 +9,7 @@ import {
   describeInBrowser,
   press,
   shown,
+  signIn,
 } from './support/browser.js';
 
 const MOBILE = '+61491578957';
@@ -77,6 +78,14 @@ describeInBrowser('phones', ({ start, open }) => {
     await press(page, 'Text me a code');
     const code = codeInText(await until(() => sms.takeFor(MOBILE)[0], 'the code'));
 
+    await press(page, 'Send again');
+    const refusal = await shown(page, 'No more codes').boundingBox();
+    const submit = await page.getByRole('button', { name: 'Turn on texts' }).boundingBox();
+    assert.ok(
+      refusal.y + refusal.height <= submit.y,
+      'the refusal is not hidden behind the footer',
+    );
+
     // A phone may reload the page while its owner reads the text.
     await page.reload();
     await press(page, /^Texts Off/);
@@ -98,6 +107,12 @@ describeInBrowser('phones', ({ start, open }) => {
 
     await press(page, 'Done');
     await shown(page, 'No new cars').waitFor();
+    await press(page, 'Settings');
+    await press(page, 'Sign out');
+    await signIn(page, dealer.email);
+    await shown(page, 'No new cars').waitFor();
+    await press(page, 'Settings');
+    await shown(page, 'Off. Add your mobile').waitFor();
     assert.equal(await page.getByText(OFFER).count(), 0);
   });
 

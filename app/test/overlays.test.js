@@ -5,6 +5,9 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import Dialog from '../src/components/feedback/Dialog';
 import Sheet from '../src/components/feedback/Sheet';
 
+// The tap guard's timer would otherwise fire outside a test.
+jest.useFakeTimers();
+
 const draw = (overlays) => <SafeAreaProvider>{overlays}</SafeAreaProvider>;
 
 test('a sheet puts away the keyboard as it opens, and not again while it is typed in', () => {

@@ -122,7 +122,7 @@ describeOnBothDatabases("dealers' mobiles", ({ start }) => {
     assert.equal((await market.thread(MOBILE)).messages.length, messages.length);
   });
 
-  it('takes a dealer’s own words for a car to sell, but not a question about a seller', async () => {
+  it('starts an enquiry from "sell my", but not from a question about a seller', async () => {
     const market = await startWithTexts(start);
     await market.addTextedDealer();
     await market.text(MOBILE, 'Will he sell for less?');
@@ -142,12 +142,10 @@ describeOnBothDatabases("dealers' mobiles", ({ start }) => {
     assert.equal((await askCode(dealer)).body.stopped, false);
   });
 
-  it('texts a mobile that two members share once, and still when one of them leaves', async () => {
+  it('texts a mobile that two members share once, and still when one turns texts off', async () => {
     const market = await startWithTexts(start);
     const owner = await market.addTextedDealer();
-    const manager = await market.addManager(owner);
-    await askCode(manager);
-    await confirm(manager, codeInText((await market.textsAfter())[0]));
+    await market.confirmMobile(await market.addManager(owner));
     await market.win(owner);
     assert.equal((await market.textsAfter(WAIT)).length, 1);
 

@@ -135,4 +135,19 @@ describeOnBothDatabases('texts to dealers', ({ start }) => {
       assert.doesNotMatch((await market.textsAfter(HOUR / 2)).join(), /You won/);
     });
   }
+
+  it("drops a removed member's waiting text, and takes their mobile for a seller's", async () => {
+    const market = await startWithTexts(start);
+    const owner = await market.addDealer();
+    const manager = await market.addManager(owner);
+    await market.confirmMobile(manager);
+    await market.win(owner);
+    market.sms.isDown = true;
+    await market.textsAfter(WAIT);
+    await owner.delete(`/dealership/members/${manager.me.id}`);
+    market.sms.isDown = false;
+    assert.deepEqual(await market.textsAfter(HOUR / 2), []);
+    await market.text(MOBILE, 'Rego ABC123');
+    assert.equal((await market.thread(MOBILE)).facts.registration, 'ABC123');
+  });
 });

@@ -16,13 +16,14 @@ export async function startWithTexts(start, env) {
     return sms.takeFor(phone);
   }
 
-  async function addTextedDealer(choices, phone = MOBILE) {
-    const dealer = await market.addDealer();
+  async function confirmMobile(dealer, choices, phone = MOBILE) {
     await dealer.post('/me/texts/code', { phone });
     const [text] = await textsAfter(0, phone);
     await dealer.post('/me/texts/confirm', { code: codeInText(text), ...choices });
     return dealer;
   }
+
+  const addTextedDealer = async (...given) => confirmMobile(await market.addDealer(), ...given);
 
   async function win(dealer) {
     const listing = await market.publish({ model: 'Prius' });
@@ -30,5 +31,5 @@ export async function startWithTexts(start, env) {
     return market.accept(listing, 1);
   }
 
-  return Object.assign(market, { sms, textsAfter, addTextedDealer, win });
+  return Object.assign(market, { sms, textsAfter, confirmMobile, addTextedDealer, win });
 }

@@ -33,8 +33,12 @@ export default function FormSheet({
       </Row>
     </>
   );
-  const button = (
-    <Button title={submitTitle} meaning={submitTitle} busy={form.busy} onPress={onSubmit} />
+  // In the footer, since on a small phone the end of the form is scrolled out of sight.
+  const submission = (
+    <>
+      <FailureBanner error={form.failure} onRetry={onRetry} />
+      <Button title={submitTitle} meaning={submitTitle} busy={form.busy} onPress={onSubmit} />
+    </>
   );
 
   return (
@@ -42,10 +46,9 @@ export default function FormSheet({
       visible
       title={title}
       onClose={close}
-      footer={!outcome && (isAsking ? question : button)}
+      footer={!outcome && (isAsking ? question : submission)}
     >
       {outcome ?? children}
-      <FailureBanner error={form.failure} onRetry={onRetry} />
     </Sheet>
   );
 }
