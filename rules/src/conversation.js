@@ -16,6 +16,8 @@ export const VERIFIED_NEWS_WAIT = 10 * MINUTE;
 export const DEALER_CALL_WAIT = DAY;
 /** After this much silence, a seller with no car under way is greeted as a new one. */
 export const FRESH_START_AFTER = 30 * DAY;
+/** Pictures that came this long before word of another car could be of it. */
+export const PICTURES_AHEAD = 30 * MINUTE;
 /** For this long after a menu, a bare number could be meant for it. */
 export const MENU_LIFE = 7 * DAY;
 

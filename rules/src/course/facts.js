@@ -1,5 +1,5 @@
 // Files a text's facts and pictures under a car. No change goes unseen.
-import { mentionsVin, writtenBy } from '../conversation.js';
+import { PICTURES_AHEAD, mentionsVin, writtenBy } from '../conversation.js';
 import { MAX_NOTE_LENGTH, PHOTO_COUNT } from '../limits.js';
 import { noted } from '../questionWording.js';
 import { carsUnderWay, factsOf, isUnfinished, lacksPictures, moveTo } from './cars.js';
@@ -134,6 +134,18 @@ export function addPictures(turn, car, { messageIds, count }) {
   car.pictureCount += count;
   if (!lacksPictures(car)) closeTasks(turn, ['needsPhotos'], ofCar(car));
   if (car.listingId || car.stage === 'over') openTask(turn, 'pictures', car);
+}
+
+/** Pictures can arrive just before the rego of the car that they show, so staff are asked whose they are. */
+export function doubtLatestPictures(turn) {
+  const isDoubted = ({ kind, carId, messageId, openedAt }) =>
+    kind === 'pictures' && carId && messageId && turn.now - openedAt < PICTURES_AHEAD;
+  const doubted = turn.tasks.filter(isDoubted);
+  closeTasks(turn, ['pictures'], isDoubted);
+  for (const { messageId } of doubted) {
+    cause(turn, 'filePictures', { messageIds: [messageId], carId: null, isVin: false });
+    openTask(turn, 'pictures', undefined, { messageId });
+  }
 }
 
 /** Files the text's pictures. With no `car`, staff are asked whose they are. */

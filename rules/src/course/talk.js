@@ -81,7 +81,8 @@ function acknowledge(turn) {
   if (turn.needsStaff) lines.push(REPLIES.passedOn());
   const [line] = lines.filter((each) => each !== REPLIES.passedOn());
   // Someone who is pulling out is not told how to accept.
-  const isNearOffer = menu.offers.length && !askedCar(turn) && !hasTask(turn, 'wantsToWithdraw');
+  const isOfMenu = !askedCar(turn) || hasOpened(turn, 'unclearChoice');
+  const isNearOffer = menu.offers.length && isOfMenu && !hasTask(turn, 'wantsToWithdraw');
 
   if (line) say(turn, line);
   else if (hasOpened(turn, 'choiceInDoubt')) say(turn, REPLIES.choiceInDoubt());
@@ -133,7 +134,13 @@ function carryOn(turn, car, isAnswered) {
   const hasMoved = !turn.thread.question || !isStillAsked(turn, asked);
   const isTry = !hasMoved && !turn.hasProgress && isBrief(turn) && !turn.staffAsked;
   const hasEarlierTask = turn.isRepeat && !turn.hasProgress;
-  if (!hasEarlierTask) passOnUnread(turn, car, isTry ? 'unclear' : 'message');
+  // "I accept" is about the car that has offers, and no answer about this one may close its task.
+  const mayAccept =
+    turn.menu.offers.length && /\b(?:accept|offer)\b/i.test(turn.reading.unread.join());
+  if (mayAccept) {
+    passOnUnread(turn, undefined, 'unclearChoice');
+    turn.needsStaff = true;
+  } else if (!hasEarlierTask) passOnUnread(turn, car, isTry ? 'unclear' : 'message');
   if (hasConcern(turn, 'secondThoughts')) turn.thread.course.isHeld = true;
   else if (hasMoved) ask(turn, 'afresh');
   else askAgain(turn, asked, isAnswered);

@@ -21,10 +21,15 @@ export function ask(turn, form = 'plain') {
 export const cause = (turn, type, details) => void turn.effects.push({ type, ...details });
 
 /** Opens a task about the turn's text, unless the same one is open. */
-export function openTask(turn, kind, car, { note = null, change = null, listingId } = {}) {
+export function openTask(
+  turn,
+  kind,
+  car,
+  { note = null, change = null, listingId, messageId } = {},
+) {
   const task = {
     kind,
-    messageId: turn.message?.id ?? null,
+    messageId: messageId ?? turn.message?.id ?? null,
     carId: car?.id ?? null,
     listingId: listingId ?? car?.listingId ?? null,
     note,

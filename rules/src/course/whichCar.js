@@ -15,6 +15,7 @@ import {
 } from './cars.js';
 import {
   addPictures,
+  doubtLatestPictures,
   forgetFacts,
   isDelayed,
   statementOf,
@@ -66,6 +67,7 @@ export function startCar(turn) {
   const hasOthers = carsUnderWay(turn).length > 0;
   if (!hasOthers && turn.cars.length) turn.thread.hasNotice = 0;
   if (hasOthers && turn.message) say(turn, REPLIES.anotherCar());
+  doubtLatestPictures(turn);
   turn.hasProgress = true;
   return addCar(turn);
 }

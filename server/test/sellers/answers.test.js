@@ -172,6 +172,36 @@ describeOnBothDatabases('untidy answers', ({ start }) => {
     assert.equal((await market.staff.post(staffPath(listing, 'pictures'))).photos.length, 3);
   });
 
+  it('leave it to staff whose photos came just before the rego of a second car', async () => {
+    const { seller, listing } = await menuSent(market);
+    await seller.show(3);
+    await seller.say('TWO222 VIC');
+    const { cars, tasks, messages } = await seller.thread();
+    assert.deepEqual(
+      cars.map(({ pictures }) => pictures.length),
+      [0, 0],
+    );
+    assert.deepEqual(
+      tasks.map(({ kind, carId }) => [kind, carId]),
+      [['pictures', null]],
+    );
+    await market.staff.post(staffPath(listing, 'pictures'));
+    assert.equal((await market.staff.get(staffPath(listing))).photos.length, listing.photos.length);
+
+    for (const { id } of messages.flatMap(({ pictures }) => pictures)) {
+      await market.staff.post(`/staff/pictures/${id}/file`, { carId: cars[1].id });
+    }
+    const filed = await seller.thread();
+    assert.deepEqual([filed.cars[1].pictures.length, filed.tasks], [3, []]);
+  });
+
+  it('do not settle an "I accept" that came among them', async () => {
+    const { seller } = await menuSent(market);
+    assert.match(await seller.say('TWO222 VIC', 'I accept'), /haven't taken it as accepting/);
+    await seller.say('2018 Ford Ranger ute');
+    assert.deepEqual(kindsOf(await seller.thread()), ['unclearChoice']);
+  });
+
   it("take a second car's price for a price, though it is an offer on the first", async () => {
     const { seller } = await menuSent(market);
     await seller.say('I have another car, rego TWO222');
