@@ -22,7 +22,7 @@ const AGREED = phrase(
   'agreement with what we read back',
   `(?<!(?:not|isnt|arent|quite|is|the) )${ALL_IS}(?:correct|corect|confirm(?:ed)?|spot on|perfect|bang on|accurate|exactly$)(?! (?:the|my|it|price|rego|one|is)(?!\\S)),
   (?:^|(?=all |thats |looks |sounds |everything))${ALL_IS}(?:good|gud|right|fine|great|ok|okay|sweet|true|in order)(?: to (?:me|go))?(?:$|(?= (?:but|except|apart|go|lets|send)(?!\\S))),
-  ^(?:k|kk|okey|righto|cool|beauty|awesome|done|100|too easy|go for it|thats (?:it|the one|me|her)|you got it|sweet as|thatll do|shell be right)$, no changes?, nothing to change,
+  ^(?:k|kk|okey|righto|cool|beauty|awesome|bingo|(?:you )?nailed it|ok(?:ay)? good|exactly right|all is well|done|100|too easy|go for it|thats (?:it|the one|me|her)|you got it|sweet as|thatll do|shell be right)$, no changes?, nothing to change,
   otherwise yes, go ahead, lock it in, lets (?:do it|go), send it(?: through| off| out)?$, list it$, good to go`,
   ['all correct', 'looks good to me', 'spot on', 'ok'],
 );
@@ -54,8 +54,8 @@ const I_WILL = anyOf(
 );
 const LATER = phrase(
   'a promise to answer later',
-  `(?:(?:just|give me|gimme|wait) )?(?:one|1|a|two|2|a few|a couple(?: of)?|five|5|ten|10) (?:secs?|seconds?|mins?|minutes?|moments?|mo|ticks?|jiffy), (?:hang|hold) on(?! ?to)(?: a (?:sec|min|tick|minute))?, brb, bear with me, leave it with me, give me (?:5|10|five|ten)$, stand ?by, ^wait$,
-  ${I_WILL}(?: have to| need to)?(?: just| go| go and| quickly| double| try and| try to){0,2} (?:check|look|have a (?:look|think|squiz)|find (?:it|out)|grab|get (?:it|them|some|that|those|back to (?:you|u|ya))|send|text|take (?:some|them|a few|photos|pics|a photo)|do (?:it|them|that)|let (?:you|u|ya) know|think(?: about it| it over)?|sleep on it|(?:ask|talk to|speak to|check with) (?:my|the) \\w{1,12}|dig it out),
+  `(?:(?:just|give me|gimme|wait) )?(?:one|1|a|two|2|a few|a couple(?: of)?|five|5|ten|10) (?:secs?|seconds?|mins?|minutes?|moments?|mo|ticks?(?! over| under)|jiffy), (?:hang|hold) on(?! ?to)(?: a (?:sec|min|tick|minute))?, brb, bear with me, leave it with me, give me (?:5|10|five|ten)$, stand ?by, ^wait$,
+  ${I_WILL}(?: have to| need to)?(?: just| go| go and| quickly| double| try and| try to){0,2} (?:check|look|have a (?:look|think|squiz)|find (?:it|out)|grab|get (?:it|them|some|that|those|back to (?:you|u|ya))|send|text|take (?:some|them|a few|photos|pics|a photo)|do (?:it|them|that)|let (?:you|u|ya) know|think(?: about it| it over)?|sleep on it|(?:ask|talk to|speak to|check with) (?:my|the) \\w{1,12}|dig (?:it )?out),
   (?:sending|taking|getting|checking|grabbing)(?: them| it| some| photos| pics| those)?(?: through)? (?:now|shortly|soon), on (?:its|their|the) way, ^(?:later|tonight|tomorrow|checking)$,
   (?:im|i am|currently|still|^)(?: ?(?:at work|driving|not home|not at home|not (?:with|near) the car|out at the moment|in a meeting))(?: atm| right now| at the moment)?$,
   not (?:at )?home, can i (?:send|do)(?: them| it| those)? (?:in the morning|tomorrow|later|tonight), when i(?:m| am| get)${fewWords(1)} (?:home|back)`,

@@ -11,7 +11,8 @@ const KNOWN_QUESTIONS = {
     `(?:what|whats|wats|how much)${fewWords(5)} worth(?: to you)?, (?:what|how much) (?:do|would|d) ${YOU} (?:reckon|think|suggest|recommend|offer|give|pay)(?: me| for| its?| is| worth| i should ask){0,4},
     (?:what|how much) (?:can|could|will|would|should) i (?:get|ask|expect|put|be asking)(?: for| it| to get){0,3}, ${YOU} tell me$,
     ${WHAT_IS} (?:a (?:fair|good|reasonable|realistic) (?:price|figure)|the (?:going rate|market value))${anyWords(3)}, what (?:do|are) they (?:go|going|sell|selling) for,
-    (?:can|could) ${YOU} (?:value it|give me (?:an? )?(?:valuation|estimate|idea|ballpark)), make (?:me )?an offer`,
+    (?:can|could) ${YOU} (?:value it|give me (?:an? )?(?:valuation|estimate|idea|ballpark)), make (?:me )?an offer,
+    (?:what|wat)(?: are| r)? ${YOU} paying?(?= for), is (?:that|this) too (?:much|high|low)$`,
     ['no idea whats it worth?', 'what do you reckon', 'how much can I get for it'],
   ),
   cost: phrase(
@@ -27,7 +28,7 @@ const KNOWN_QUESTIONS = {
     'how it works',
     `how(?: does| do|s| will| would)?(?: all)? (?:${THIS}|the process)(?: all| thing| whole thing)? works?(?: exactly)?, ${WHAT_IS} (?:the )?(?:process|next steps?|next|deal|go)(?: here)?,
     what happens (?:next|now|then|from here|after (?:this|that)), (?:what|wat) (?:else )?(?:do|d) (?:${YOU}|i) (?:need|do)(?: to (?:do|know|send))?(?: from me| next| now)?$, ^(?:now what|what now|what next)$,
-    how do i (?:sell|start|get started|go about)(?: it| my car| selling)?, how long (?:does|will) ${THIS} (?:all |usually )?take,
+    (?:(?:can|could) ${YOU} tell me )?how (?:do i|i|to) (?:sell|start|get started|go about)(?: it| selling)?(?: my car)?, how long (?:does|will) ${THIS} (?:all |usually )?take,
     (?:do|would) ${YOU} (?:buy|take) (?:used )?(?:cars|utes|vans|suvs|4wds|evs|electric cars|hybrids|diesels)$, how long (?:until|till?|before) i (?:get|hear)${anyWords(3)}, when (?:will|do) i (?:hear(?: back)?|get (?:the |some |an |any )?offers?)`,
     ['how does this work?', 'what happens next'],
   ),

@@ -18,7 +18,7 @@ const THANKS = phrase(
 );
 const FILLER = phrase(
   'a word that only fills or softens',
-  `plea{1,3}se{1,3}, pls, plz, plse, kindly, mate, m8, legend$, champ, buddy, bud, bro, bruh, bruv, dude, darl(?:ing)?, luv, (?<=\\w )(?:love|dear|sir|madam|po|lah)$, ^(?:si|ja|oui)(?= yes| no| correct), full stop, (?<!active |st |pro |model )x{1,4}$, lol, lmao, a?(?:ha){2,6}h?, hehe,
+  `plea{1,3}se{1,3}, pls, plz, plse, kindly, mate, m8, legend$, champ, buddy, bud, bro, bruh, bruv, dude, darl(?:ing)?, luv, (?<=\\w )(?:love|dear|sir|madam|lah)$, (?<=(?:hi|yes|no|none|thanks) )po, touch wood, thank (?:god|goodness), ^(?:si|ja|oui)(?= yes| no| correct), full stop, (?<!active |st |pro |model )x{1,4}$, lol, lmao, a?(?:ha){2,6}h?, hehe,
   u{1,4}h{0,2}m{1,4}, e{1,3}r{1,3}m{0,3}, h{1,2}m{1,5}, a{1,3}h{1,4}, u{1,2}h{1,3}, tbh, btw, fyi, no (?:worries|wuckas|probs?|rush|hurry), ^no (?:problem|drama)$`,
   ['erm', 'no worries mate', 'haha'],
 );
@@ -43,20 +43,20 @@ const EXCUSE = phrase(
 const PLEASANTRY = phrase(
   'a pleasantry, or an opening that asks nothing',
   `how (?:are|r) (?:you|u|ya)(?: going| today| doing)?, hows (?:it going|things|your day), how (?:ya|you) going, hope (?:youre|you are|all is) well, have a (?:good|great|nice|lovely) \\w{1,9},
-  (?:can|could) (?:you|u)(?: guys)? help(?: me| us)?(?: out)?(?: with that)?, (?:are|r|would) (?:you|u)(?: guys)?(?: be)? interested(?: in)?, is this (?:the (?:right )?(?:number|place)|where i)(?: for| to)?, is this the car (?:buying|selling) \\w{1,9}, can i sell(?= (?:my|a|our) ),
+  (?:can|could) (?:you|u)(?: guys)? help(?: me| us)?(?: out)?(?: with that)?, (?:are|r|would|(?:just )?wondering if) (?:you|u|youd|youre)(?: guys| would| are)?(?: be)? interested(?: in)?, (?:are|r) (?:you|u)(?: guys)?(?: still)? buying(?: cars)?$, is any ?(?:one|body) there, is this (?:the (?:right )?(?:number|place)|where i)(?: for| to)?, is this the car (?:buying|selling) \\w{1,9}, can i sell(?= (?:my|a|our) ),
   (?:i )?(?:saw|seen|heard|found|got|gave me) (?:(?:your|ur|the|an?|this) (?:ads?|advert|sign|flyer|number|website|post|billboard)|about you(?: guys)?)(?: (?:on|from|in|at|off)(?: an?| my| the)? \\w{2,12})?,
   (?:can|could|may) (?:i|we|you|u)(?: please| pls)? (?:get|have|give me|request|do)(?: me)? (?:an?|some) (?:quotes?|offers?|price)(?: on| for)?, (?:can|could) (?:you|u) (?:quote|sell)(?: me)?(?: on)?,
   needs a (?:good )?(?:wash|clean), (?:did|have) (?:they|those|that|it|the (?:photos|pics)) (?:come|go|get|gone) through, not really$, (?:the )?rest (?:is )?(?:no|fine|good),
-  (?:a |my )?(?:friend|mate|neighbour|brother|sister|son|daughter)(?= gave me| told| recommended| used| said to)(?: told me about| recommended| used| gave me| said to (?:text|try))(?: you| your number| this number)?,
+  (?:a |my )?(?:friend|mate|neighbour|brother|sister|son|daughter)(?: [a-z]{2,12})??(?= gave me| told| recommended| used| said to)(?: told me about| recommended| used| gave me| said to (?:text|try))(?: you| your number| this number)?, (?:ive been|i was) told(?= (?:you|u) (?:buy|get|sell)),
   (?:hope|does|will) (?:that|this) (?:helps?|do|work), hope thats (?:ok|okay|alright|enough), (?:is|are) (?:that|these|those) (?:enough|all you need), did (?:you|u) get (?:them|those|the (?:photos|pics)),
-  let me know(?: if (?:you|u) need (?:anything|any|more)(?: else| more)?| how (?:you|it) go(?:es)?| what (?:you|u) think)?, look(?:ing)? forward to${anyWords(4)}, (?:talk|speak|chat) soon, will do(?! (?:it|them|that|some)), (?:much )?appreciated?(?: it)?, fingers crossed,
+  let me know(?: if (?:you|u) need (?:anything|any|more)(?: else| more)?| if they (?:came|come) through| how (?:you|it) go(?:es)?| what (?:you|u) think)?, look(?:ing)? forward to${anyWords(4)}, (?:talk|speak|chat) soon, will do(?! (?:it|them|that|some)), (?:much )?appreciated?(?: it)?, fingers crossed,
   never (?:sold a car|done this)(?: before)?, (?:my )?\\w{3,13} took (?:these|them|the (?:photos|pics)), (?:ignore|excuse|dont mind) the (?:dog|cat|kids|mess|dirt|dust)`,
   ['how are you', 'saw your ad on facebook', 'hope that helps', 'Will do'],
 );
 
 const REMARK = phrase(
   'a remark on the car, or on why it is for sale',
-  `(?:one|1|2|two|single|first|second|2nd|only|original|sole)(?: careful| lady| previous| elderly){0,2} owners?, never (?:missed|misses|skipped|skips) a beat, (?:hasnt|has not|not) missed a beat, never let (?:me|us) down,
+  `(?:one|1|2|two|single|first|second|2nd|only|original|sole)(?: careful| lady| previous| elderly){0,2} owners?, never (?:missed|misses|skipped|skips) a beat, (?:hasnt|has not|not) missed a beat, never let (?:me|us) down, pride and joy, nothing (?:fancy|special|flash), \\d\\d? months? (?:of )?rego(?: left)?, ex (?:uber|demo|fleet|government|govt),
   (?:dont|do not|no longer|doesnt|hardly|barely|never) (?:really )?(?:need|use|drive|uses|drives|needs)(?: it| her| the car| a car| two cars)?(?: any ?more| much| now)?$, no longer (?:needed|required),
   need (?:something|a) (?:bigger|smaller|cheaper|newer)(?: car| one)?, (?:need|want)s? (?:it gone|to (?:sell|go|get rid of|offload|upgrade|downsize)), non smok(?:er|ing), never (?:been )?(?:smoked in|off ?road|towed|thrashed|on the beach), no (?:pets|smoking|low ?ballers?|time ?wasters?|swaps?|tyre kickers),
   (?:rego|registered|regod|reg) (?:is )?(?:paid |good |valid )?(?:until|till?|to|through)(?: the)?(?: end of| next| mid)? \\S{1,12}(?: (?:20)?\\d\\d)?, (?:mostly )?stop start(?: driving| traffic)?, not (?:bad|much|many|a lot|fussed|in a (?:rush|hurry)|a (?:cent|dollar) less), serious (?:offers|buyers) only, goes hard, inc(?:l|luding)? gst,

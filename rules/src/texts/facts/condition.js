@@ -6,7 +6,7 @@ import { isHarmless } from '../smallTalk.js';
 const TOPICS = {
   financeOwing: phrase(
     'money owing',
-    `(?<!(?:home|house|student|need|get|getting|new) )(?:money |finance |loan )?(?:owe|owes|owed|owing|oweing|owin|owning|financed?|finace|finanace|fianance|loans?|debts?|lease|leased|novated|payout|repayments?|payments left|encumb[a-z]{3,7}|outstanding(?! condition)|money (?:on|against) it|chattel mortgage|salary (?:sacrifice|packag)[a-z]{0,3}|caveat|pawned), (?:bank|company) (?:still )?owns, (?:be|being|get|getting) (?:fully )?paid (?:off|out), paid (?:off|out) (?:next|soon|when|once),
+    `(?<!(?:home|house|student|need|get|getting|new) )(?:money |finance |loan )?(?:owe|owes(?! me| us)|owed|owing|oweing|owin|owning|financed?|finace|finanace|fianance|loans?|debts?|lease|leased|novated|payout|repayments?|payments left|encumb[a-z]{3,7}|outstanding(?! condition)|money (?:on|against) it|chattel mortgage|salary (?:sacrifice|packag)[a-z]{0,3}|caveat|pawned), (?:bank|company) (?:still )?owns, (?:be|being|get|getting) (?:fully )?paid (?:off|out), paid (?:off|out) (?:next|soon|when|once),
     (?:still )?paying (?:it|her|the car|this) off, still paying, (?:left|still|more) to pay, (?:not|isnt|nearly|almost|half) (?:fully |quite |yet |all )?paid (?:it )?(?:off|out), (?:with|to) the bank, (?<=(?:\\d|k|grand) )(?:left|to go|remaining)(?! (?:hand|side|front|rear))`,
     ['still owe 5k', 'under finance', 'paying it off'],
   ),
@@ -18,7 +18,7 @@ const TOPICS = {
   damage: phrase(
     'damage or a fault',
     `damaged?, damages, dents?, dented, dints?, dings?, dinged, scratch(?:es|ed|s)?(?! that), scrapes?, scraped, scuffs?, scuffed, chips, chipped, (?:stone )?chip, crack(?:s|ed)?, rust(?:y|ed|ing)?, hail, faults?, faulty,
-    accidents?, prangs?, pranged, bingles?, crash(?:es|ed)?, smash(?:ed)?, rear ended, leak(?:s|ing|y)?, broken, busted, blown, faded, fading, peeling, torn, ripped, rattles?, overheat(?:s|ing)?, flood(?:ed|s)?, seized, pinstripes,
+    accidents?, prangs?, pranged, bingles?, crash(?:es|ed)?, smash(?:ed)?, rear ended, (?:backed|reversed|ran) into, leak(?:s|ing|y)?, broken, busted, blown, faded, fading, peeling, torn, ripped, rattles?, overheat(?:s|ing)?, flood(?:ed|s)?, seized, pinstripes,
     (?:engine|warning|airbag|abs) light, (?:doesnt|dont|does not|not|wont|isnt|stopped) (?:always )?(?:work|working|start|starting|run|running|open|close|lock|cold), (?:doesnt|wont) (?:go|drive)$, (?:gutter|kerb|curb) rash, wear and tear, resprayed, (?:small|little|few|minor) marks?, (?:blows|burns|uses) (?:a bit of |a little |some )?(?:smoke|oil),
     needs? (?:a |an |some |new |a new |two |2 |4 ){0,2}(?:tyres?|tires?|brakes|clutch|battery|windscreen|regas|re gas|work|repairs?|respray|fixing|replacing|attention|tlc)`,
     ['small dent', 'aircon doesnt work', 'needs new tyres'],
@@ -55,7 +55,7 @@ const PAID_OFF = phrase(
 );
 const ALL_CLEAR = phrase(
   'nothing to report',
-  `^(?:(?:yeah|yep|oh|um|and) )?(?:no{1,4}|n|nah{1,3}|na|nope|nup|negative|never|nil|none|nothing|nothin|nada|zilch|zip|neither)(?: (?:sir|to|of|on|for|at|and|no|none|nothing|never|all|the|that|those|them|these|three|3|above|any|like|else|counts|report|declare|to speak of|major|really|i know of|im aware of)){0,6}(?:$|(?= (?:its?|shes|car|just|only|but|apart|except|other)(?!\\S))),
+  `^(?:(?:yeah|yep|oh|um|and) )?(?:no{1,4}|n|nah{1,3}|na|nope|nup|negative|never|nil|none|nothing|nothin|nada|zilch|zip|neither)(?: (?:sir|to|of|on|for|at|and|no|none|nothing|never|all|the|that|those|them|these|three|3|everything|above|any|like|else|counts|report|declare|to speak of|major|really|i know of|im aware of)){0,6}(?:$|(?= (?:its?|shes|car|just|only|but|apart|except|other)(?!\\S))),
   (?:all|its|shes|is|everything|everythings|^)(?: ?(?:all |pretty |very |in )?(?:good|clear|fine|sweet|clean|perfect|mint|immaculate|great|excellent|spotless|pristine))(?: as(?: a whistle| gold)?)?(?: condition| cond| nick| order| shape)?, (?:as|like) new, not that i(?:m aware| know)(?: of)?, not at all, ^no (?:way|it (?:doesnt|hasnt|isnt)|there isnt)$, not to my knowledge, (?:i )?dont think so`,
   ['no to all three', 'nah all good', 'mint condition'],
 );
@@ -175,7 +175,10 @@ function takeNote(message, reported, scene, isAsked) {
       span.to = span.from + at;
   }
   for (const span of spans) {
-    while (span.to - span.from > 1 && /^(?:im|and|i|its)$/.test(message.plainAt(span.to - 1)))
+    while (
+      span.to - span.from > 1 &&
+      /^(?:im|and|i|its|otherwise)$/.test(message.plainAt(span.to - 1))
+    )
       span.to -= 1;
     message.claim(span, 'fact');
   }

@@ -14,7 +14,7 @@ const AFTER_A_NAME = wordSet('and from in here at im of speaking suburb location
 
 const NAME_LABEL = phrase(
   'a label before a name',
-  `(?<!(?:her|his|their|wifes|husbands|owners) )(?:(?:my|the|me|first|full) )?(?:name|names|nme|naem)(?: is| s| its)?(?: actually| spelt| spelled| should be| to)?, (?:(?:you can|just) )?call me, (?:i )?go by, (?:its |it is )?spelt`,
+  `(?<!(?:her|his|their|wifes|husbands|owners) )(?:(?:my|the|me|first|full) )?(?:name|names|nme|naem)(?: is| s| its)?(?: actually| spelt| spelled| should be| to)?, (?:(?:you can|just) )?call me, ^(?:everyone|they|people) calls? me, (?:i )?go by, (?:its |it is )?spelt`,
   ['my name is', 'call me'],
 );
 const SURNAME_LABEL = phrase(
@@ -136,6 +136,7 @@ export function readIntroduction(message, { asked, expects, facts, mayCorrect })
     ...message.words.flatMap(({ plain }, at) =>
       plain === 'here' && message.continues(at) ? [at - 2, at - 1] : [],
     ),
+    ...(GIVEN_NAMES.has(message.plainAt(0)) && message.plainAt(1) === 'from' ? [0] : []),
   ];
   for (const at of starts.slice(0, 8)) {
     const span = nameAt(message, at);

@@ -43,7 +43,8 @@ export function withStateAndPostcode(message, span, states) {
 
 function candidateOf(message, span, states) {
   const typed = message.plainOf(span);
-  const all = placesNamed(typed);
+  // The table's spelling ignores other scripts, in which a word is the seller's name.
+  const all = /^[a-z\d ]+$/.test(typed) ? placesNamed(typed) : [];
   const isPart =
     (message.continues(span.to) && SUFFIXES.has(message.plainAt(span.to))) ||
     (message.continues(span.from) && PREFIXES.has(message.plainAt(span.from - 1)));

@@ -117,6 +117,7 @@ function isMeantAsCar(message, { from, to, key }, isAsked) {
   // Mazda has a Two and a Three, but "two keys" and "three door" are neither.
   if (NUMBER_WORDS.has(key)) return isAsked && message.words.length === 1;
   if (!isDoubtful(key) || isYearAt(message, from - 1) || isYearAt(message, to)) return true;
+  if (key === 'mg') return isAsked || /^(?:my|our|an)$/.test(message.plainAt(from - 1));
   if (key.length < 3 || /^(?:up|note|carry|daily)$/.test(key))
     return isAsked && message.words.length < 3;
   return isAsked || (!isEveryday(key) && /^(?:my|our|a)$/.test(message.plainAt(from - 1)));
@@ -217,6 +218,15 @@ function readLoneVariant(message) {
   return [{ name: 'variant', value: span.names.join(' '), span }];
 }
 
+/** In "Falcon G6E" and "a HiLux with a Ranger tub", the second model is no second car. */
+function isAside(message, car, first) {
+  const between = message.words.slice(first.span.to, car.from + 1);
+  const isSetApart = ({ plain, gap }) =>
+    /^(?:and|plus|also|or|other|second|no|actually|wait)$/.test(plain) || /[\n.;]/.test(gap);
+  const hasFigure = between.slice(0, -1).some(({ plain }) => /\d{2}/.test(plain));
+  return !between.some(isSetApart) && !hasFigure && !isYearAt(message, car.to);
+}
+
 /** Findings of `year`, `make`, `model` and `variant`. */
 export function readVehicle(message, scene) {
   const { expects, asked, facts, question } = scene;
@@ -228,6 +238,7 @@ export function readVehicle(message, scene) {
   for (let at = 0, count = 0; at < end && count < MOST_CARS; at += 1) {
     const mendsSlips =
       at < MOST_WORDS_MENDED &&
+      !has('model') &&
       (isYearAt(message, at - 1) ||
         (expects('model') &&
           (message.words.length < 7 || isYearAt(message, at + 1) || isYearAt(message, at + 2))));
@@ -235,9 +246,14 @@ export function readVehicle(message, scene) {
     // "Finance with Toyota" says nothing of a car that we know already.
     if (!car || (!car.model && facts.make && !expects('model') && !scene.mayCorrect)) continue;
     count += 1;
+    const first = findings.findLast(({ name }) => name === 'model');
     if (NOT_FOR_SALE.isIn(message.before(car))) {
       const from = isYearAt(message, at - 1) ? at - 1 : at;
       message.claim({ from, to: car.to }, 'smallTalk');
+    } else if (car.model && first && !scene.corrects && isAside(message, car, first)) {
+      if (car.from !== first.span.to || car.make) continue;
+      message.claim(car, 'vehicle');
+      findings.push({ name: 'variant', value: car.model.value.model, span: car });
     } else {
       findings.push(...findingsOf(message, car, asked.includes('model')));
       knownMake = car.make?.value ?? knownMake;
