@@ -31,8 +31,13 @@ const IMPORT_ZONES = [
     models: [...HTTP_LAYERS, 'presenters', 'jobs', 'adapters', 'services'],
     db: [...HTTP_LAYERS, 'presenters', 'jobs', 'adapters', 'services', 'models'],
     adapters: [...HTTP_LAYERS, 'presenters', 'jobs', 'services', 'models', 'db'],
+    tuning: [...HTTP_LAYERS, 'presenters', 'jobs', 'adapters', 'services', 'db'],
     utils: [...HTTP_LAYERS, 'presenters', 'jobs', 'adapters', 'services', 'models', 'db'],
   }),
+  {
+    target: ['routes', 'presenters', 'models', 'db'].map((layer) => `./server/src/${layer}`),
+    from: './server/src/tuning/caches',
+  },
   ...zones('./app/src', {
     screens: ['navigation', 'store', 'api'],
     components: [...VIEW_LAYERS, 'store', 'api'],
@@ -80,10 +85,11 @@ const LINEAR_PATTERNS = {
   },
 };
 
-// A remembered badge is true only while every write that can change it advances a version.
-const CACHE_BOUNDARY = {
+// What exists only for speed stays in tuning/. A remembered badge is true only while every write
+// that can change it advances a version.
+const TUNING_BOUNDARY = {
   files: ['server/src/**'],
-  ignores: ['server/src/services/caches/**', 'server/src/models/{ListingRead,Routing}.js'],
+  ignores: ['server/src/tuning/**', 'server/src/models/{ListingRead,Routing}.js'],
   rules: {
     'no-restricted-syntax': [
       'error',
@@ -95,7 +101,11 @@ const CACHE_BOUNDARY = {
       {
         selector:
           'MemberExpression[property.name=caches], ObjectPattern > Property[key.name=caches]',
-        message: 'Go through services/caches, which checks each entry against its version.',
+        message: 'Go through tuning/caches, which checks each entry against its version.',
+      },
+      {
+        selector: 'MemberExpression[property.name=/^(getExecutor|setPrototypeOf)$/]',
+        message: "Code that reaches into a library's workings belongs in tuning/.",
       },
     ],
   },
@@ -124,7 +134,7 @@ export default defineConfig([
   { files: ['app/test/**', 'app/jest*'], languageOptions: { globals: globals.jest } },
   RUNS_ON_PHONES,
   LINEAR_PATTERNS,
-  CACHE_BOUNDARY,
+  TUNING_BOUNDARY,
   forbidPackages(['server/src/{services,controllers,presenters,jobs}/**'], ['express', 'kysely']),
   forbidPackages(
     ['app/src/{screens,components}/**'],

@@ -10,7 +10,7 @@ import { openDatabase } from './db/openDatabase.js';
 import { openSignals } from './db/signals.js';
 import { transact } from './db/transact.js';
 import { connectGateway } from './gateways/index.js';
-import { createCaches } from './services/caches/index.js';
+import { createCaches } from './tuning/caches/index.js';
 import { createStreamHub } from './services/notifications/streamHub.js';
 import { createRequestRates } from './services/operations/requestRates.js';
 import { createServerState } from './services/operations/serverState.js';

@@ -10,7 +10,7 @@ import { activate, checkLink } from '../services/accounts/invitations.js';
 import { editOwnAccount, viewOwnAccount } from '../services/accounts/ownAccount.js';
 import { changeOwnPassword, requestReset } from '../services/accounts/passwords.js';
 import { signIn, signOut } from '../services/accounts/sessions.js';
-import { recallBadge } from '../services/caches/badges.js';
+import { recallBadge } from '../tuning/caches/badges.js';
 import { addressOf } from '../utils/addresses.js';
 
 const withAddress = ({ body, request }) => ({ ...body, address: addressOf(request) });

@@ -1,7 +1,7 @@
 // PostgreSQL through a pool, shared by any number of server processes.
 import { PostgresDialect } from 'kysely';
 import pg from 'pg';
-import { statementNameOf } from './compileOnce.js';
+import { statementNameOf } from '../tuning/compileOnce.js';
 
 // Times and counts are bigints, all well within a JavaScript number.
 pg.types.setTypeParser(pg.types.builtins.INT8, Number);

@@ -1,7 +1,7 @@
 // The badge: how many waiting cars a member has not read. Two versions say whether a count still
 // holds: the market's, which a car advances by opening or ending, and the dealership's own.
 import { sql } from 'kysely';
-import { compileOnce } from '../db/compileOnce.js';
+import { compileOnce } from '../tuning/compileOnce.js';
 import { waitingFor } from './Waiting.js';
 
 /** How far back, in versions, the market's changes are kept. */

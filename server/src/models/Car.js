@@ -1,6 +1,6 @@
 // The cars that a seller has texted about. A row changes only under its thread's lock.
 import { sql } from 'kysely';
-import { compileOnce } from '../db/compileOnce.js';
+import { compileOnce } from '../tuning/compileOnce.js';
 
 const JSON_COLUMNS = ['facts', 'sources', 'course'];
 
@@ -17,7 +17,9 @@ const selectCars = (db) =>
     .selectAll()
     .select(
       sql`(select count(*) from "smsPictures" p
-           where p.phone = cars.phone and p."carId" = cars.id and p."isVin" = 0 and p."storageKey" is not null)`.as('pictureCount'),
+           where p.phone = cars.phone and p."carId" = cars.id and p."isVin" = 0 and p."storageKey" is not null)`.as(
+        'pictureCount',
+      ),
     )
     .orderBy('id');
 

@@ -1,6 +1,6 @@
 // Named counters. Advancing one also locks it until the transaction ends.
 import { sql } from 'kysely';
-import { compileOnce } from '../db/compileOnce.js';
+import { compileOnce } from '../tuning/compileOnce.js';
 
 export async function advance(db, name, step = 1) {
   const { value } = await db

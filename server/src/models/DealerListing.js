@@ -5,7 +5,7 @@ import {
   VEHICLE_FIELDS,
 } from '@dealer-car-buying/rules/listingFields';
 import { sql } from 'kysely';
-import { compileOnce } from '../db/compileOnce.js';
+import { compileOnce } from '../tuning/compileOnce.js';
 import { fitsSearch } from './ListingWords.js';
 import { withMarks } from './Marks.js';
 import { withFirstPhoto } from './Photo.js';

@@ -3,7 +3,7 @@ import { licenceKeyOf } from '@dealer-car-buying/rules/dealerships';
 import { spellingKey } from '@dealer-car-buying/rules/typed';
 import { sql } from 'kysely';
 import { v7 as newId } from 'uuid';
-import { compileOnce } from '../db/compileOnce.js';
+import { compileOnce } from '../tuning/compileOnce.js';
 import { NOBODY_HAS_JOINED } from './Member.js';
 import { fetchPage } from './paging.js';
 import { holdsText } from './searching.js';

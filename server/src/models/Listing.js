@@ -1,7 +1,7 @@
 // Listings, as the use cases that change them see them.
 import { sql } from 'kysely';
 import { v7 as newId } from 'uuid';
-import { compileOnce } from '../db/compileOnce.js';
+import { compileOnce } from '../tuning/compileOnce.js';
 import { isUniqueViolation } from '../db/dialect.js';
 
 const isOpen = sql`status = 'open'`;

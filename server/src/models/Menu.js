@@ -1,5 +1,5 @@
 // When an open listing's menu and reminder are due. A row changes only under its listing's lock.
-import { compileOnce } from '../db/compileOnce.js';
+import { compileOnce } from '../tuning/compileOnce.js';
 
 export const insert = (db, values) => db.insertInto('menus').values(values).execute();
 

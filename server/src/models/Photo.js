@@ -1,6 +1,6 @@
 // A listing's photos, in the order that dealers see them.
 import { v7 as newId } from 'uuid';
-import { compileOnce } from '../db/compileOnce.js';
+import { compileOnce } from '../tuning/compileOnce.js';
 
 export const insert = (db, values) =>
   db

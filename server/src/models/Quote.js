@@ -1,6 +1,6 @@
 // Quotes: one row per dealership per listing, holding its current amount.
 import { v7 as newId } from 'uuid';
-import { compileOnce } from '../db/compileOnce.js';
+import { compileOnce } from '../tuning/compileOnce.js';
 
 const colleaguesWhoQuoted = (db, memberId) =>
   db

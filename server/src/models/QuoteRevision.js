@@ -1,6 +1,6 @@
 // Every amount that a quote has stood at, and who entered it, by their name at the time.
 import { v7 as newId } from 'uuid';
-import { compileOnce } from '../db/compileOnce.js';
+import { compileOnce } from '../tuning/compileOnce.js';
 
 const insertOne = compileOnce(
   (db, { id, quoteId, offerNumber, amount, memberId, memberName, at, idempotencyKey }) =>

@@ -1,6 +1,6 @@
 // Which dealerships each listing went to.
 import { sql } from 'kysely';
-import { compileOnce } from '../db/compileOnce.js';
+import { compileOnce } from '../tuning/compileOnce.js';
 import { noteDealershipChange } from './Badge.js';
 
 /** Routes each of the listings to each of the dealerships that does not have it yet. */

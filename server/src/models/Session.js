@@ -1,5 +1,5 @@
 // Signed-in devices, each known by the hash of its token, and each with at most one push token.
-import { compileOnce } from '../db/compileOnce.js';
+import { compileOnce } from '../tuning/compileOnce.js';
 import { MARKET_VERSION } from './Badge.js';
 
 export const insert = (db, values) => db.insertInto('sessions').values(values).execute();

@@ -1,6 +1,6 @@
 // What staff have to see to on a thread. A row changes only under its thread's lock.
 import { v7 as newId } from 'uuid';
-import { compileOnce } from '../db/compileOnce.js';
+import { compileOnce } from '../tuning/compileOnce.js';
 
 const toTask = (row) => ({ ...row, change: JSON.parse(row.change) });
 

@@ -1,6 +1,6 @@
 // One row per sender: where their conversation stands.
 import { sql } from 'kysely';
-import { compileOnce } from '../db/compileOnce.js';
+import { compileOnce } from '../tuning/compileOnce.js';
 import * as Counter from './Counter.js';
 
 export const toThread = (row) => row && { ...row, course: JSON.parse(row.course) };

@@ -1,7 +1,7 @@
 // The cars that wait in a dealership's New: routed to it, open and not quoted on. A viewer is
 // `{ memberId, dealershipId, now }`.
 import { sql } from 'kysely';
-import { compileOnce } from '../db/compileOnce.js';
+import { compileOnce } from '../tuning/compileOnce.js';
 import { leavingNewIds } from './Listing.js';
 import { withMarks } from './Marks.js';
 import { pageQuery, toPage } from './paging.js';

@@ -1,6 +1,7 @@
 // Everything that a dealer is sent about a listing. A field that is not named here is not sent.
 import { statusAt } from '@dealer-car-buying/rules/lifecycle';
 import { quoteStatusUnder } from '@dealer-car-buying/rules/quotes';
+import { joinJson, writeOnce } from '../tuning/joinJson.js';
 import { pick } from '../utils/pick.js';
 import { encodeCursor } from '../utils/schemas.js';
 import {
@@ -11,9 +12,6 @@ import {
   presentRevision,
   toIso,
 } from './common.js';
-
-/** The JSON of an object that has some fields, with further `fields`. */
-const joinJson = (json, fields) => `${json.slice(0, -1)},${JSON.stringify(fields).slice(1)}`;
 
 /** What is the same for every viewer. */
 const presentFacts = (card) => ({
@@ -90,11 +88,10 @@ function presentView(seen, now) {
   };
 }
 
-/** A card as JSON. Its facts are written once, and last as long as the cached card that has them. */
-export function writeCard(seen, now) {
-  seen.card.factsJson ??= JSON.stringify(presentFacts(seen.card));
-  return joinJson(seen.card.factsJson, presentView(seen, now));
-}
+const writeFacts = writeOnce(presentFacts);
+
+/** A card as JSON. */
+export const writeCard = (seen, now) => joinJson(writeFacts(seen.card), presentView(seen, now));
 
 export function writeTab({ rows, next, badge, summary, hiddenCount, now }) {
   const items = rows.map((seen) => writeCard(seen, now));

@@ -3,8 +3,8 @@ import { handleWithAction } from '../controllers/actionController.js';
 import { authenticate } from '../middleware/authenticate.js';
 import { readJson } from '../middleware/bodies.js';
 import { limitRate, limitRefused } from '../middleware/limitRate.js';
-import { sendJson } from '../middleware/sendJson.js';
 import { validate } from '../middleware/validate.js';
+import { sendJson } from '../tuning/sendJson.js';
 
 /**
  * A route is `{ method, path, summary, access, handler }`, with optional zod schemas (`params`,

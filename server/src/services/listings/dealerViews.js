@@ -12,7 +12,7 @@ import * as Photo from '../../models/Photo.js';
 import * as QuoteRevision from '../../models/QuoteRevision.js';
 import { found } from '../../utils/errors.js';
 import { idsOf } from '../../utils/idsOf.js';
-import { countBadge, recallBadge, viewerOf } from '../caches/badges.js';
+import { countBadge, recallBadge, viewerOf } from '../../tuning/caches/badges.js';
 import { distanceFrom, savedFilterOf } from '../notifications/filters.js';
 import { pageOfNew, requireFilter } from './newTab.js';
 

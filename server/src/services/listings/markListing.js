@@ -5,7 +5,7 @@ import * as Dealership from '../../models/Dealership.js';
 import * as ListingRead from '../../models/ListingRead.js';
 import * as Marks from '../../models/Marks.js';
 import { Refusal } from '../../utils/errors.js';
-import { countBadge, viewerOf } from '../caches/badges.js';
+import { countBadge, viewerOf } from '../../tuning/caches/badges.js';
 import { distanceFrom, savedFilterOf } from '../notifications/filters.js';
 import { sortOutNew } from './newTab.js';
 import { requireRouted } from './routing.js';

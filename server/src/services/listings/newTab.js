@@ -11,7 +11,7 @@ import { searchFor } from '@dealer-car-buying/rules/search';
 import * as MemberFilter from '../../models/MemberFilter.js';
 import * as Waiting from '../../models/Waiting.js';
 import { refuseFields } from '../../utils/errors.js';
-import { recallCards, recallFrozenFacts } from '../caches/cards.js';
+import { recallCards, recallFrozenFacts } from '../../tuning/caches/cards.js';
 import { distanceFrom } from '../notifications/filters.js';
 
 export function requireFilter({ bodyType, ...typed }) {

@@ -2,8 +2,8 @@
 import * as Announcement from '../../models/Announcement.js';
 import * as Notification from '../../models/Notification.js';
 import * as Waiting from '../../models/Waiting.js';
-import { recallBadges } from '../caches/badges.js';
-import { recallCards } from '../caches/cards.js';
+import { recallBadges } from '../../tuning/caches/badges.js';
+import { recallCards } from '../../tuning/caches/cards.js';
 import { distanceFrom, savedFilterOf } from './filters.js';
 import { inSlices } from '../../utils/inSlices.js';
 import { keepAllowed, STREAMS_PER_SLICE } from './listeners.js';

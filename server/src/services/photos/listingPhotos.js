@@ -4,7 +4,7 @@ import * as Listing from '../../models/Listing.js';
 import * as Photo from '../../models/Photo.js';
 import { Refusal, found, requireSeen } from '../../utils/errors.js';
 import { idsOf } from '../../utils/idsOf.js';
-import { recallCardPhoto } from '../caches/photos.js';
+import { recallCardPhoto } from '../../tuning/caches/photos.js';
 import { lockListing, lockListingFor } from '../listings/lockListing.js';
 import { requireRouted } from '../listings/routing.js';
 import { recordEvent } from '../recordEvent.js';
