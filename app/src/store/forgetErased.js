@@ -36,8 +36,8 @@ async function forgetAsDealer({ dispatch, getState }) {
   const { listingIds = [] } = await askAbout({
     listingIds: ended.slice(-MOST_ASKED).map(({ id }) => id),
   });
-  if (listingIds.length === 0) return;
   listingIds.forEach((id) => dispatch(snapshotActions.carForgotten(id)));
+  // Saved photos outlast their car's place in the snapshot, so any of them may be that seller's.
   await forgetPhotos();
   dispatch(catchUp());
 }
@@ -74,7 +74,7 @@ startListening({
     const { erasureCount, dealership } = selectMe(api.getState());
     const isNews = Boolean(erasureCount) && erasureCount !== selectErasuresChecked(api.getState());
     try {
-      if (dealership && isNews) await forgetAsDealer(api);
+      if (dealership && isNews && !sessionStarted.match(action)) await forgetAsDealer(api);
       if (!dealership && (isNews || isWorkUnchecked)) await forgetAsStaff(api, isNews);
     } catch {
       // The account is read again at the next connection, which brings the device back here.

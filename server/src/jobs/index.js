@@ -64,7 +64,12 @@ export const JOBS = [
   { name: 'remind of closing cars', everyMs: SECOND, run: remindOfClosing },
   { name: 'remind of deals', everyMs: SECOND, run: remindOfDeals },
   { name: 'forget expected pictures', everyMs: HOUR, run: forgetExpectedMessages },
-  { name: 'remove abandoned uploads', everyMs: HOUR, run: ({ spool }) => spool.removeAbandoned() },
+  {
+    name: 'remove abandoned uploads',
+    everyMs: HOUR,
+    runsWhileHeld: true,
+    run: ({ spool }) => spool.removeAbandoned(),
+  },
   { name: 'forget old routings', everyMs: HOUR, run: forgetOldRoutings },
   { name: 'answer reset requests', everyMs: SECOND, run: answerResetRequest },
   { name: 'mail missed notifications', everyMs: SECOND, run: mailMissedNotifications },

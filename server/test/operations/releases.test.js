@@ -1,13 +1,14 @@
-// The stored database of each release still opens, in place and through a restore into PostgreSQL.
+// The stored database of each release still opens, in place and through a restore.
 import assert from 'node:assert/strict';
 import { readdirSync } from 'node:fs';
-import { readFile, writeFile } from 'node:fs/promises';
+import { readFile, rename, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { describe, it } from 'node:test';
 import { gunzipSync } from 'node:zlib';
+import { CHECKSUMS_FILE, DATABASE_FILE, checksumOfFile } from '../../src/backup/backupFolder.js';
 import { sqliteFileIn } from '../../src/db/connect.js';
-import { copyDatabase, listTables } from '../../src/db/copyDatabase.js';
-import { reachDatabase } from '../../src/db/openDatabase.js';
+import { listTables } from '../../src/db/copyDatabase.js';
+import { runCommand } from '../support/serverProcess.js';
 import { scratchInstall, scratchPostgres, withPostgres, scratchServer } from './support/scratch.js';
 
 const FOLDER = path.join(import.meta.dirname, 'releases');
@@ -31,6 +32,21 @@ async function assertCarriesOn(market) {
   await market.runJobs();
 }
 
+async function assertRestores(t, name, env) {
+  const { DATA_DIR: folder } = await unpack(t, name);
+  const file = path.join(folder, DATABASE_FILE);
+  await rename(sqliteFileIn(folder), file);
+  const checksums = `${await checksumOfFile(file)}  ${DATABASE_FILE}\n`;
+  await writeFile(path.join(folder, CHECKSUMS_FILE), checksums);
+  const { exitCode, output } = await runCommand(['restore', folder], env);
+  assert.equal(exitCode, 0, output);
+
+  const market = await scratchServer(t, env);
+  assert.equal((await market.staff.get('/staff/server')).hold.openListings, 1);
+  await market.staff.post('/staff/server/release');
+  await assertCarriesOn(market);
+}
+
 async function columnsOf({ context }) {
   const tables = [...(await listTables(context.db))];
   return tables.flatMap(([table, columns]) => columns.map((name) => `${table}.${name}`)).sort();
@@ -44,13 +60,11 @@ for (const name of readdirSync(FOLDER)) {
       await assertCarriesOn(market);
     });
 
-    it('carries on in PostgreSQL', withPostgres, async (t) => {
-      const env = await scratchInstall(t, await scratchPostgres(t));
-      const databases = [await reachDatabase(await unpack(t, name)), await reachDatabase(env)];
-      await copyDatabase(...databases).finally(() =>
-        Promise.all(databases.map((db) => db.destroy())),
-      );
-      await assertCarriesOn(await scratchServer(t, env));
-    });
+    it('is restored from a backup into SQLite', async (t) =>
+      assertRestores(t, name, await scratchInstall(t)));
+
+    it('is restored from a backup into PostgreSQL', withPostgres, async (t) =>
+      assertRestores(t, name, await scratchInstall(t, await scratchPostgres(t))),
+    );
   });
 }

@@ -5,6 +5,7 @@ import { DAY, MINUTE, SECOND } from '@dealer-car-buying/rules/durations';
 import { sql } from 'kysely';
 import { createClock } from '../../src/adapters/clock.js';
 import { createClient } from '../support/client.js';
+import { startWithMail } from '../support/mailServer.js';
 import { samplePhone } from '../support/market.js';
 import { startTestServer } from '../support/testServer.js';
 import { atEnd, scratchServer } from './support/scratch.js';
@@ -41,6 +42,20 @@ it('expires the other listings when one cannot be, and warns staff until it can'
   await market.runJobs();
   assert.deepEqual(await warningsOf(market), []);
   assert.deepEqual(await market.nobody.get('/health'), { status: 'ok' });
+});
+
+it("mails the other members when one's mail cannot be written", async (t) => {
+  const market = await startWithMail(t, ({ env }) => scratchServer(t, env));
+  const [broken, other] = [await market.addDealer(), await market.addDealer()];
+  await market.publish();
+  await sql`create trigger broken before insert on mails when new."memberId" = ${sql.lit(broken.me.id)}
+    begin select raise(abort, 'Sample fault'); end`.execute(market.context.db);
+  const recipientsAfter = async (wait) => (await market.mailAfter(wait)).map(({ to }) => to);
+
+  await assert.rejects(market.mailAfter(MINUTE), /Sample fault/);
+  assert.deepEqual(await recipientsAfter(0), [other.email]);
+  await sql`drop trigger broken`.execute(market.context.db);
+  assert.deepEqual(await recipientsAfter(MINUTE), [broken.email]);
 });
 
 it('waits out a jump of the clock, and follows one that stays', async (t) => {
