@@ -165,8 +165,11 @@ describeInBrowser('Staff’s unsent work', ({ start, open }) => {
     await page.close({ runBeforeUnload: true });
     await (await question).dismiss();
 
+    const settled = page.waitForResponse('**/settle');
     await press(page, 'Retry stuck.jpg');
+    assert.deepEqual(await (await settled).json(), { saved: false });
     await shown(page, '5 added').waitFor();
+    assert.equal(await page.getByText('was not saved').count(), 0);
   });
 
   test('a figure is regrouped as it is edited, and notes that name the seller say so', async () => {

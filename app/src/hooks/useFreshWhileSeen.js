@@ -29,8 +29,9 @@ export function useFreshWhileSeen(refetch, isAbout) {
 
   useEffect(() => {
     const { current } = view;
-    function effect({ payload: event }) {
-      if (current.isAbout(event)) catchUp(Object.assign(current, { outdatedAt: Date.now() }));
+    // Every view of a query takes the event's own time, so that one reload serves them all.
+    function effect({ payload: event, meta }) {
+      if (current.isAbout(event)) catchUp(Object.assign(current, { outdatedAt: meta.heardAt }));
     }
     const stop = dispatch(addListener({ actionCreator: serverEventReceived, effect }));
     return () => {

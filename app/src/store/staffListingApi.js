@@ -121,17 +121,21 @@ export async function fetchListingRecord(id) {
   return { listing, texts };
 }
 
-// The navigation always shows a count, which no raise or text changes. A busy market costs
-// one recount in each gap, and one's own actions recount at once. Screens reload their own data.
+const mayChangeCounts = (action) =>
+  serverEventReceived.match(action) && action.payload.topic !== 'thread' && !action.payload.isRaise;
+
+// The navigation always shows a count, which no raise or text changes. A busy market costs one
+// recount in each gap, and one's own actions recount at once. Screens reload their own data.
 startListening({
-  predicate: (action) =>
-    serverEventReceived.match(action) &&
-    action.payload.topic !== 'thread' &&
-    !action.payload.isRaise,
-  async effect(_event, { dispatch, delay, subscribe, unsubscribe }) {
+  predicate: mayChangeCounts,
+  async effect(_event, { dispatch, condition, delay, subscribe, unsubscribe }) {
     unsubscribe();
-    await delay(RECOUNT_GAP_MS);
+    for (let isOutdated = true; isOutdated;) {
+      dispatch(baseApi.util.invalidateTags([COUNTS]));
+      const gapEndsAt = Date.now() + RECOUNT_GAP_MS;
+      isOutdated = await condition(mayChangeCounts, RECOUNT_GAP_MS);
+      if (isOutdated) await delay(gapEndsAt - Date.now());
+    }
     subscribe();
-    dispatch(baseApi.util.invalidateTags([COUNTS]));
   },
 });
