@@ -13,6 +13,8 @@ const asGiven = (words) => nameOf(String(words), '...');
 const listOf = (words, last) =>
   [words.slice(0, -1).join(', '), words.at(-1)].filter(Boolean).join(` ${last} `);
 
+const photosOf = (count, more = '') => `${count} ${more}photo${count === 1 ? '' : 's'}`;
+
 function quoted(note) {
   const words = toGsm(note);
   return `"${words.length > NOTE_SHOWN ? `${words.slice(0, NOTE_SHOWN)}...` : words}"`;
@@ -60,7 +62,7 @@ function readBack({ facts, pictureCount }) {
     facts.conditionNote ? condition : [...condition, 'no damage or faults'],
     wordsFor(facts, ['vin']),
     wordsFor(facts, ['name', 'suburb']),
-    pictureCount ? [`${pictureCount} photo${pictureCount === 1 ? '' : 's'}`] : [],
+    pictureCount ? [photosOf(pictureCount)] : [],
   ];
   return [
     'Please check:',
@@ -112,7 +114,7 @@ export const QUESTIONS = {
       ? `We couldn't find the suburb ${asGiven(facts.suburb)}. Is that right? Reply YES, or send it again.`
       : 'Which suburb is the car in?',
   photos: ({ pictures, pictureCount }) =>
-    `Please text ${pictureCount ? `${PHOTO_COUNT.min - pictureCount} more, to make ` : ''}at least ${PHOTO_COUNT.min} photos to ${picturePlaceOf(pictures)}. Dealers want ${VIEWS}.`,
+    `Please text at least ${photosOf(PHOTO_COUNT.min - pictureCount, pictureCount ? 'more ' : '')} to ${picturePlaceOf(pictures)}. Dealers want ${VIEWS}.`,
   confirm: readBack,
   whichCar,
 };
@@ -126,8 +128,9 @@ export const QUESTIONS_AGAIN = {
   registration: () => `${SORRY} Please send just the rego, as it is on the plate.`,
   state: () => 'Sorry, which state is it registered in: NSW, VIC, QLD, WA, SA, TAS, ACT or NT?',
   vehicle: (asked) => `${SORRY} ${vehicle(asked)}`,
-  odometerKm: () => `${SORRY} Please send the odometer reading as one number, in km.`,
-  askingPrice: () => 'Please send your asking price as one amount. A rough figure will do.',
+  odometerKm: () => `${SORRY} Please send the odometer reading in full, as one number in km.`,
+  askingPrice: () =>
+    'Please send your asking price in full, as one amount in dollars. A rough figure will do.',
   condition: () =>
     'Which applies: money owing, written off, or damage or faults? Tell us in a few words, or reply NO if none does.',
   vin: () => 'Sorry, a VIN has 17 letters and digits, with no I, O or Q. Try again, or reply SKIP.',

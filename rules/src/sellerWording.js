@@ -48,7 +48,7 @@ export const ANSWERS = {
   how: () =>
     'We check your car and show it to licensed dealers. We text you their offers, and you choose one or none.',
   legit: ({ operator }) =>
-    `Yes. ${operatorOf(operator.name)} works only with licensed dealers, and you get the licence number of the one you choose. We never ask for bank or card details. ${personOf(operator.contact)}`,
+    `These replies are automatic. ${operatorOf(operator.name)} works only with licensed dealers, and you get the licence number of the one you choose. We never ask for bank or card details. ${personOf(operator.contact)}`,
   obligation: () => "There's no obligation. You can turn down every offer.",
   payment: () =>
     'The dealer you choose pays you directly, after seeing the car and before you hand over the keys.',

@@ -125,7 +125,8 @@ function askAgain(turn, car, isAnswered) {
   const isAside =
     isAnswered || reading.later || reading.concerns.length || staffAsked || turn.hasProgress;
   if (isAside || turn.needsStaff) return ask(turn);
-  if (!isCourtesy(turn)) return miss(turn, car);
+  // An answer that only repeats what we hold counts as a miss, or we would ask for ever.
+  if (!isCourtesy(turn) || Object.keys(reading.facts).length) return miss(turn, car);
   return thread.course.isHeld || thread.question === 'photos' ? undefined : ask(turn);
 }
 
