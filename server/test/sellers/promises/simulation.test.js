@@ -63,6 +63,11 @@ describeOnBothDatabases('simulated sellers', ({ start }) => {
       }
     }
 
+    // Whatever the seed, those who are left fall silent for good.
+    const [, disappear] = ACTIONS.disappear;
+    const silence = await disappear({ market });
+    for (const seller of sellers) await check(seller, silence);
+
     const cars = finished.flatMap((seller) => seller.cars);
     test.diagnostic(`${finished.length} sellers finished, with ${cars.length} cars`);
     assert.ok(cars.length > finished.length, 'no seller finished two cars');
