@@ -160,7 +160,7 @@ describeInBrowser('Quoting', ({ start, open }) => {
     assert.equal(await savedAmounts(), undefined);
   });
 
-  test('a toast lies clear of Quote', async () => {
+  test('a toast lies clear of Quote, and of the controls in the header', async () => {
     const { server, page } = await scene({ viewport: SMALL_PHONE });
     await cards(page, 'Camry').click();
     const quote = await page.getByRole('button', { name: 'Quote', exact: true }).boundingBox();
@@ -171,6 +171,13 @@ describeInBrowser('Quoting', ({ start, open }) => {
     assert.ok(toast.y + toast.height < quote.y);
     await press(page, 'Quote');
     await page.waitForURL(/quote$/);
+
+    await press(page, 'Back');
+    await press(page, 'Back');
+    await press(page, 'Pass on 2019 Toyota Corolla');
+    const passed = await page.getByRole('status').filter({ hasText: 'Passed on' }).boundingBox();
+    const shortlist = await page.getByRole('button', { name: 'Shortlist' }).boundingBox();
+    assert.ok(passed.x + passed.width <= shortlist.x);
   });
 
   test('a typed amount waits for its own car, until it has been quoted', async () => {

@@ -3,27 +3,37 @@
 import Bell from 'lucide-react-native/icons/bell';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
-import { Pressable, StyleSheet, Text, View } from 'react-native';
+import { Pressable, StyleSheet, Text, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 import { COLORS, LAYOUT, RADIUS, SHADOWS, SPACING, STATES, TEXT } from '../../constants/theme';
 import { useTapGuard } from '../../hooks/useTapGuard';
+import { useToastRoom } from '../../hooks/useToastRoom';
 
 // A toast that slid in would cross controls on its way.
 const AT_ONCE = { type: 'timing', duration: 0 };
+const WIDEST = 480;
+// In less room than this, the words are smaller and stand without their icon.
+const ROOMY_FROM = 260;
 
 function ToastCard({ icon: Icon, message, action, number, onDone }) {
-  const isGuarded = useTapGuard(number);
+  const { left, right } = useToastRoom();
+  const room = useWindowDimensions().width - left - right;
+  const isTight = room < ROOMY_FROM;
+  const isGuarded = useTapGuard(`${number} ${left} ${right}`);
+  // On a phone it fills its room, so that no stub of the title shows beside it.
+  const size = room > WIDEST ? { maxWidth: WIDEST } : { width: room };
+  const place = { ...size, marginLeft: left, marginRight: right };
   const act = () => {
     onDone();
     action.onPress();
   };
 
   return (
-    <View role="status" style={styles.toast}>
+    <View role="status" style={[styles.toast, place, isTight && styles.tight]}>
       <View style={styles.words}>
-        <Icon aria-hidden size={20} color={COLORS.textOnBrand} />
-        <Text style={styles.message}>{message}</Text>
+        {!isTight && <Icon aria-hidden size={20} color={COLORS.textOnBrand} />}
+        <Text style={[styles.message, isTight && styles.small]}>{message}</Text>
       </View>
       {action && (
         <Pressable
@@ -36,7 +46,9 @@ function ToastCard({ icon: Icon, message, action, number, onDone }) {
             pressed && STATES.pressed,
           ]}
         >
-          <Text style={styles.actionTitle}>{action.title}</Text>
+          <Text style={[isTight ? TEXT.label : TEXT.button, styles.actionTitle]}>
+            {action.title}
+          </Text>
         </Pressable>
       )}
     </View>
@@ -71,10 +83,7 @@ const styles = StyleSheet.create({
   toast: {
     ...SHADOWS.raised,
     pointerEvents: 'box-none',
-    maxWidth: 480,
     minHeight: 48,
-    // Leaves Back and the avatar in sight.
-    marginHorizontal: LAYOUT.touchTarget + SPACING.sm,
     flexDirection: 'row',
     alignItems: 'center',
     gap: 10,
@@ -82,19 +91,25 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.card,
     backgroundColor: COLORS.night,
   },
+  tight: { gap: 0, paddingLeft: SPACING.sm, paddingRight: SPACING.xs },
   words: {
     pointerEvents: 'none',
+    flexGrow: 1,
     flexShrink: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.sm,
   },
   message: { ...TEXT.label, flexShrink: 1, paddingVertical: SPACING.xs, color: COLORS.textOnBrand },
+  small: { fontSize: TEXT.caption.fontSize, lineHeight: 14, paddingVertical: 2 },
   passive: { pointerEvents: 'none' },
   action: {
     minWidth: LAYOUT.touchTarget,
-    minHeight: LAYOUT.touchTarget,
+    minHeight: 48,
+    // Stays within the header when long words make the toast hang below it.
+    alignSelf: 'flex-start',
+    alignItems: 'center',
     justifyContent: 'center',
   },
-  actionTitle: { ...TEXT.button, color: COLORS.brandTint, textDecorationLine: 'underline' },
+  actionTitle: { color: COLORS.textOnBrand, textDecorationLine: 'underline' },
 });

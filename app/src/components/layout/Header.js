@@ -3,6 +3,7 @@ import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import { Pressable, StyleSheet, Text, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { COLORS, LAYOUT, RADIUS, SPACING, TEXT } from '../../constants/theme';
+import { useOfferToastRoom } from '../../hooks/useToastRoom';
 import IconButton from '../controls/IconButton';
 import Avatar from '../display/Avatar';
 
@@ -17,6 +18,10 @@ export default function Header({
 }) {
   const { top } = useSafeAreaInsets();
   const color = wide ? COLORS.text : COLORS.textOnBrand;
+  const buttons = actions.filter(Boolean);
+  const reachOf = (...controls) =>
+    (wide ? SPACING.md : SPACING.sm) + controls.filter(Boolean).length * LAYOUT.touchTarget;
+  useOfferToastRoom(reachOf(onBack), reachOf(...buttons, onOpenSettings));
 
   return (
     <View role="banner" style={[wide ? styles.desk : styles.phone, { paddingTop: top }]}>
@@ -32,7 +37,7 @@ export default function Header({
             </Text>
           ) : null}
         </View>
-        {actions.filter(Boolean).map((action) => (
+        {buttons.map((action) => (
           <IconButton key={action.label} color={color} {...action} />
         ))}
         {onOpenSettings && (
