@@ -30,7 +30,7 @@ export default function Sidebar({ screens, state, navigation }) {
       <View role="tablist" aria-orientation="vertical" style={styles.tabs}>
         {screens.tabs.map((tab) => {
           const selected = tab.name === current;
-          const color = selected ? COLORS.brandPressed : COLORS.textOnBrand;
+          const color = selected ? COLORS.text : COLORS.textOnBrand;
           return (
             <TabButton
               key={tab.name}

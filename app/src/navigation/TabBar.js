@@ -14,7 +14,7 @@ export default function TabBar({ tabs, state, navigation, insets }) {
       <View role="tablist" style={styles.tabs}>
         {tabs.map((tab, position) => {
           const selected = position === state.index;
-          const color = selected ? COLORS.brand : COLORS.textSecondary;
+          const color = selected ? COLORS.chosen : COLORS.textSecondary;
           return (
             <TabButton
               key={tab.name}

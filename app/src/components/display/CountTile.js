@@ -2,11 +2,9 @@
 import { Pressable, StyleSheet, Text, View } from 'react-native';
 import { COLORS, RADIUS, SHADOWS, SPACING, STATES, TEXT } from '../../constants/theme';
 
-const FILLS = { red: COLORS.brand, slate: COLORS.slate };
-
-export default function CountTile({ icon: Icon, count, label, tone = 'slate', onPress, style }) {
+export default function CountTile({ icon: Icon, count, label, onPress, style }) {
   const tile = (
-    <View style={[styles.tile, { backgroundColor: FILLS[tone] }, style]}>
+    <View style={[styles.tile, style]}>
       <View style={styles.top}>
         <Icon aria-hidden size={24} color={COLORS.textOnBrand} />
         <Text style={styles.count}>{count}</Text>
@@ -35,6 +33,7 @@ const styles = StyleSheet.create({
     padding: SPACING.md,
     gap: SPACING.xs,
     borderRadius: RADIUS.tile,
+    backgroundColor: COLORS.slate,
   },
   top: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   count: { ...TEXT.headline, flex: 1, textAlign: 'right', color: COLORS.textOnBrand },

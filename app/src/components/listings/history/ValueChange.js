@@ -23,6 +23,6 @@ export default function ValueChange({ name, from, to }) {
 
 const styles = StyleSheet.create({
   line: { ...TEXT.secondary, color: COLORS.slate },
-  before: { color: COLORS.danger, fontWeight: '500' },
+  before: { color: COLORS.textOnMuted, fontWeight: '500' },
   after: { color: COLORS.success, fontWeight: '500' },
 });

@@ -39,7 +39,7 @@ export default function OfferLine({ quote, isChosen }) {
 const styles = StyleSheet.create({
   line: { gap: 2 },
   top: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.sm },
-  number: { ...TEXT.label, color: COLORS.brandPressed },
+  number: TEXT.label,
   pill: { alignSelf: 'center' },
   amount: { ...TEXT.heading, marginLeft: 'auto' },
   struck: { color: COLORS.textOnMuted, textDecorationLine: 'line-through' },
