@@ -80,7 +80,7 @@ describeInBrowser('Finding a car', ({ start, open }) => {
     await badgeReads(page, 90);
   });
 
-  test('a filter is typed, refused by name, kept, and counts what arrives hidden', async () => {
+  test('a filter is typed, refused by name, kept, and counts hidden cars as they come and go', async () => {
     const suburbs = ['Richmond', 'Mildura', 'Geelong'];
     const { server, page } = await scene(3, (number) => ({ seller: { suburb: suburbs[number] } }));
     await choose(page, 'Sort', 'Nearest');
@@ -97,10 +97,14 @@ describeInBrowser('Finding a car', ({ start, open }) => {
     assert.match(await cards(page).first().innerText(), /Richmond/);
 
     await shown(page, 'Your filter hides no cars').waitFor();
-    await server.publish({ askingPrice: 40_000 });
+    const dear = await server.publish({ model: 'Dear', askingPrice: 40_000 });
     await shown(page, 'Your filter hides 1 car').waitFor();
     await assertAccessible(page);
+    await server.publish({ askingPrice: 40_000 });
     await page.reload();
+    await shown(page, 'Your filter hides 2 cars').waitFor();
+    await server.staff.post(`/staff/listings/${dear.id}/withdraw`);
+    await shown(page, 'Your filter hides 1 car').waitFor();
     await press(page, 'Filter');
     await press(page, 'Clear filter');
     await cards(page, 'Camry').waitFor();

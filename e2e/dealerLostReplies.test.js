@@ -116,7 +116,11 @@ const ACTIONS = {
     url: '**/pass-rest',
     button: 'Pass the rest',
     isSaved: ({ passed }) => passed,
-    shows: 'Your filter hides no cars',
+    shows: 'Passed on the rest',
+    async thenCan(page) {
+      await press(page, 'Undo');
+      await shown(page, 'Your filter hides 1 car').waitFor();
+    },
   },
   'bringing the cars back': {
     given: filtered,
@@ -156,6 +160,7 @@ describeInBrowser('A dealer whose network is cut', ({ start, open }) => {
       await page.getByRole('dialog').waitFor({ state: 'hidden' });
       await button(page, action.button).waitFor({ state: 'hidden' });
       if (action.shows) await shown(page, action.shows).waitFor();
+      await action.thenCan?.(page);
     });
   }
 

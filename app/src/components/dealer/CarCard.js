@@ -1,6 +1,6 @@
 // The card that every dealer's list is made of: the car, then that list's own figures.
 import { carTitle, formatKilometres } from '@dealer-car-buying/rules/formats';
-import { PixelRatio, Pressable, StyleSheet, Text, View } from 'react-native';
+import { PixelRatio, Pressable, StyleSheet, Text, useWindowDimensions, View } from 'react-native';
 import { COLORS, RADIUS, SHADOWS, SPACING, TEXT } from '../../constants/theme';
 import { joinFacts } from '../../utils/joinFacts';
 import Photo from '../display/Photo';
@@ -8,9 +8,15 @@ import UnknownOutcomes from '../feedback/UnknownOutcomes';
 import LatestNote from './LatestNote';
 import { describeBuild, describeDistance, subjectOf } from './wording';
 
+// On a narrower phone, a distance would leave only three or four letters of the suburb.
+const SUBURB_AND_DISTANCE_FROM = 375;
+
 /** The suburb gives way first, so that the state and the distance are never cut off. */
 function Whereabouts({ listing }) {
-  const { odometerKm, suburb, state } = listing;
+  const { odometerKm, state } = listing;
+  const distance = describeDistance(listing);
+  const isNarrow = useWindowDimensions().width < SUBURB_AND_DISTANCE_FROM;
+  const suburb = !(distance && isNarrow) && listing.suburb;
 
   return (
     <View style={[styles.line, PixelRatio.getFontScale() > 1 && styles.wrapped]}>
@@ -18,7 +24,7 @@ function Whereabouts({ listing }) {
       <Text numberOfLines={1} style={[styles.fact, styles.yields]}>
         {suburb ? `\u00A0· ${suburb}` : '\u00A0·'}
       </Text>
-      <Text style={styles.fact}>{`\u00A0${joinFacts(state, describeDistance(listing))}`}</Text>
+      <Text style={styles.fact}>{`\u00A0${joinFacts(state, distance)}`}</Text>
     </View>
   );
 }

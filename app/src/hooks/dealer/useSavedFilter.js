@@ -10,11 +10,17 @@ import { toastRefusal, useCarChanges } from './useCarChanges';
 
 const UNDO_OFFERED_FOR_MS = MINUTE;
 
+// Made here, so that a pass whose reply is lost can be undone too. It need not be hard to guess.
+const newPassId = () =>
+  'xxxxxxxx-xxxx-4xxx-8xxx-xxxxxxxxxxxx'.replace(/x/g, () =>
+    Math.floor(Math.random() * 16).toString(16),
+  );
+
 export function useSavedFilter() {
   const store = useStore();
   const { send } = useCarChanges();
   const filter = useSelector(selectSavedFilter);
-  // The { passId, count } that can be undone.
+  // The { passId, count } that can be undone. After a lost reply the count is not known.
   const [passed, setPassed] = useState(null);
   const [busy, setBusy] = useState(false);
 
@@ -32,7 +38,7 @@ export function useSavedFilter() {
   return {
     filter,
     busy,
-    passedCount: passed?.count,
+    passed,
     async save(values) {
       const saved = await send('saveFilter', values);
       const state = store.getState();
@@ -41,7 +47,11 @@ export function useSavedFilter() {
     },
     passRest: (publishedBy) =>
       whileBusy(async () => {
-        const reply = await send('passRest', { publishedBy });
+        const passId = newPassId();
+        const reply = await send('passRest', { publishedBy, passId }).catch((failure) => {
+          failure.settled?.then((isSaved) => isSaved && setPassed({ passId }));
+          throw failure;
+        });
         if (reply.count > 0) setPassed(reply);
         else showToast('Nothing to pass on. Starred cars are kept.');
       }),

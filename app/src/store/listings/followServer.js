@@ -1,5 +1,6 @@
 // Keeps a dealer's cars in step with the server: what each event changes, and catching up after a gap.
 import { SECOND } from '@dealer-car-buying/rules/durations';
+import { fitsFilter, isFilterOn } from '@dealer-car-buying/rules/filter';
 import { createAction } from '@reduxjs/toolkit';
 import { baseApi } from '../baseApi';
 import { selectOffline } from '../connectionSlice';
@@ -9,7 +10,7 @@ import { selectMe } from '../sessionSlice';
 import { refreshMe } from '../sessionThunks';
 import { hearBadge, listingTag, listTag, nextTurn } from './hearing';
 import { loadListing } from './listingsApi';
-import { selectCar, selectLink, selectShownTab } from './selectors';
+import { selectCar, selectLink, selectSavedFilter, selectShownTab } from './selectors';
 import { snapshotActions } from './snapshotSlice';
 import { TABS } from './views';
 
@@ -19,6 +20,7 @@ const HIDDEN_TABS_JITTER_MS = 30 * SECOND;
 // A stream that has been down sends many events in a row, which one reload answers.
 const BURST_MS = 50;
 const MOST_LOADED_SINGLY = 3;
+const RECOUNT_GAP_MS = 15 * SECOND;
 
 const isDealer = (state) => Boolean(selectMe(state)?.dealership);
 const canAsk = (state) => isDealer(state) && !selectOffline(state);
@@ -44,6 +46,7 @@ export const showTab = (tab) => (dispatch) => {
 export const gapNoticed = createAction('listings/gapNoticed');
 
 const listingChanged = createAction('listings/listingChanged');
+const hiddenCountOutdated = createAction('listings/hiddenCountOutdated');
 
 const patch = (id, fields) => snapshotActions.carPatched({ id, ...fields });
 
@@ -78,6 +81,14 @@ function kindOf({ topic = 'listing', listing, listingId, hasEnded, isRead }) {
   return isRead ? 'read' : topic;
 }
 
+/** Whether the event can have moved a car that the filter hides. Only the server knows all of them. */
+function mayMoveHiddenCount(event, held, filter) {
+  const kind = kindOf(event);
+  const mayMove =
+    kind === 'read' ? event.passed !== undefined : ['ended', 'listing'].includes(kind);
+  return mayMove && isFilterOn(filter) && !(held && fitsFilter(held, filter));
+}
+
 startListening({
   actionCreator: serverEventReceived,
   effect({ payload: event }, { dispatch, getState }) {
@@ -85,6 +96,24 @@ startListening({
     dispatch(hearBadge(event.badge, nextTurn()));
     const held = selectCar(getState(), event.listingId);
     for (const action of CHANGES[kindOf(event)](event, held)) dispatch(action);
+    const filter = selectSavedFilter(getState());
+    if (mayMoveHiddenCount(event, held, filter)) dispatch(hiddenCountOutdated());
+  },
+});
+
+let recountedAt = 0;
+let isRecountDue = false;
+
+startListening({
+  actionCreator: hiddenCountOutdated,
+  async effect(_, { dispatch, getState, delay }) {
+    if (isRecountDue) return;
+    isRecountDue = true;
+    const rest = Math.max(0, recountedAt + RECOUNT_GAP_MS - Date.now());
+    await delay(Math.min(rest, RECOUNT_GAP_MS) + Math.random() * JITTER_MS);
+    isRecountDue = false;
+    recountedAt = Date.now();
+    if (canAsk(getState())) dispatch(baseApi.util.invalidateTags([listTag('new')]));
   },
 });
 
