@@ -67,6 +67,21 @@ describeInBrowser('After the quote', ({ start, open }) => {
     await shown(page, /^\$18,000Total on offer/).waitFor();
   });
 
+  test('Completed keeps the price that a colleague recorded meanwhile', async () => {
+    const { server, dealer, listing } = await scene();
+    await server.quote(dealer, listing, 18_000);
+    const { deal } = await server.accept(listing, 1);
+    const page = await open(server, { as: dealer, path: 'deals' });
+    await press(page, 'Mark Completed');
+    await page.getByLabel('Stock number').fill('U42');
+    await dealer.post(`/deals/${deal.id}/complete`, { pricePaid: 17_500 });
+    await press(page, 'Completed');
+    await shown(page, 'Deal completed').waitFor();
+
+    const { pricePaid, stockNumber } = (await dealer.get(`/listings/${listing.id}`)).deal;
+    assert.deepEqual([pricePaid, stockNumber], [17_500, 'U42']);
+  });
+
   test('a problem goes to staff and back, and a completed deal is totalled, printed and saved', async () => {
     const { server, dealer, listing, staffListing } = await scene();
     await server.quote(dealer, listing, 18_000);

@@ -7,6 +7,7 @@ import {
 } from '@dealer-car-buying/rules/dealerRequests';
 import { readFields } from '@dealer-car-buying/rules/fields';
 import { carTitle, formatDollars } from '@dealer-car-buying/rules/formats';
+import { useState } from 'react';
 import { Text } from 'react-native';
 import { TEXT } from '../../constants/theme';
 import { useCarChanges } from '../../hooks/dealer/useCarChanges';
@@ -86,8 +87,15 @@ export default function ListingSheet({ name, listing, onClose }) {
   const read = (typed) =>
     readFields(Object.fromEntries(entries.map(([key, [rule]]) => [key, rule])), typed);
 
+  // A field that was left alone is not sent, so that it cannot wipe what a colleague has since saved.
+  const [opened] = useState(initial);
+  const changesIn = (values) =>
+    Object.fromEntries(
+      Object.entries(values).filter(([key, value]) => value !== (opened[key] ?? null)),
+    );
+
   async function submit() {
-    const sendValues = (typed) => send(name, { listing, ...read(typed).values });
+    const sendValues = (typed) => send(name, { listing, ...changesIn(read(typed).values) });
     if (!(await form.submit(sendValues, (typed) => read(typed).errors))) return;
     confirmByTouch();
     showToast(done);
@@ -95,7 +103,7 @@ export default function ListingSheet({ name, listing, onClose }) {
   }
 
   return (
-    <FormSheet {...titles} form={form} onSubmit={submit} onClose={onClose}>
+    <FormSheet {...titles} meaning={about} form={form} onSubmit={submit} onClose={onClose}>
       {about ? <Text style={TEXT.body}>{about}</Text> : null}
       {entries.map(([key, [, input]]) => {
         const Input = input.options ? SelectField : TextField;

@@ -8,11 +8,12 @@ import FailureBanner from '../feedback/FailureBanner';
 import Sheet from '../feedback/Sheet';
 import Row from '../layout/Row';
 
-/** An `outcome` takes the form's place in the same sheet. */
+/** An `outcome` takes the form's place in the same sheet. A new `meaning` guards the button. */
 export default function FormSheet({
   title,
   form,
   submitTitle,
+  meaning,
   onSubmit,
   onRetry = onSubmit,
   onClose,
@@ -37,7 +38,12 @@ export default function FormSheet({
   const submission = (
     <>
       <FailureBanner error={form.failure} onRetry={onRetry} />
-      <Button title={submitTitle} meaning={submitTitle} busy={form.busy} onPress={onSubmit} />
+      <Button
+        title={submitTitle}
+        meaning={`${submitTitle} ${meaning}`}
+        busy={form.busy}
+        onPress={onSubmit}
+      />
     </>
   );
 
