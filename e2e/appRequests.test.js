@@ -5,6 +5,7 @@ import { HIDDEN_TABS, requestsFor } from '../bench/support/phone.js';
 import { openStream } from '../server/test/support/stream.js';
 import { eventually, until } from '../server/test/support/waiting.js';
 import { describeInBrowser, shown } from './support/browser.js';
+import { offlineBanner } from './support/dealer.js';
 
 const STREAM_PATHS = /^\/(app\/|me\/notifications\?|me\/push-token|health)/;
 
@@ -15,13 +16,9 @@ describeInBrowser("the app's requests", ({ start, open }) => {
     const colleague = await market.addManager(dealer);
     const page = await open(market, { as: dealer });
     const requests = [];
-    const photos = new Set();
     page.on('request', (request) => {
       const path = request.url().replace(market.url, '');
-      if (!path.startsWith('/') || STREAM_PATHS.test(path) || photos.has(path)) return;
-      // The browser's cache answers for a photo that it has fetched before.
-      if (path.includes('/photos/')) photos.add(path);
-      requests.push(path);
+      if (path.startsWith('/') && !STREAM_PATHS.test(path)) requests.push(path);
     });
     await until(() => requests.includes('/listings?tab=done'), 'a catch-up');
     const stream = await openStream(market, dealer);
@@ -48,8 +45,10 @@ describeInBrowser("the app's requests", ({ start, open }) => {
     await assertAnswered({ hasEnded: true });
 
     await market.pause();
+    await offlineBanner(page).waitFor();
     await market.resume();
-    const expected = requestsFor({ topic: 'connected' }).toSorted();
+    // Having been offline, the app also asks whether its account has changed.
+    const expected = [{ topic: 'connected' }, { topic: 'account' }].flatMap(requestsFor).sort();
     const shownFirst = () => requests.filter((path) => !HIDDEN_TABS.includes(path)).sort();
     await eventually(() => assert.deepEqual(shownFirst(), expected));
   });

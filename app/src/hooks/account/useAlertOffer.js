@@ -4,11 +4,14 @@ import { useRemembered } from './useRemembered';
 import { useStayConnected } from './useStayConnected';
 import { useTexts } from './useTexts';
 
+// An offer is not worth a request from every phone when an outage ends and its banner comes back.
+const ASKED_ONCE = { refetchOnReconnect: false, refetchOnMountOrArgChange: false };
+
 /** Gives null if it has been answered, or if a way is on or none can be. Else `accept` and `dismiss`. */
 export function useAlertOffer() {
   const navigation = useNavigation();
   const [isAnswered, dismiss] = useRemembered('alertOfferAnswered');
-  const { texts } = useTexts({ skip: isAnswered !== false });
+  const { texts } = useTexts({ skip: isAnswered !== false, ...ASKED_ONCE });
   const connection = useStayConnected();
 
   const hasAWay = connection || texts?.available;

@@ -1,8 +1,9 @@
 // How texts to the dealer's own mobile stand, and the changes to that. Each rejects with the refusal.
 import { textsApi } from '../../store/textsApi';
 
-export function useTexts({ skip = false } = {}) {
-  const { data, error, refetch } = textsApi.useMyTextsQuery(undefined, { skip });
+/** `options` are the query's. */
+export function useTexts(options) {
+  const { data, error, refetch } = textsApi.useMyTextsQuery(undefined, options);
   const [sendCode] = textsApi.useSendMobileCodeMutation();
   const [confirm] = textsApi.useConfirmMobileMutation();
   const [choose] = textsApi.useChooseTextsMutation();
