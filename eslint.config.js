@@ -85,11 +85,15 @@ const LINEAR_PATTERNS = {
   },
 };
 
-// What exists only for speed stays in tuning/. A remembered badge is true only while every write
-// that can change it advances a version.
+// What exists only for speed stays in tuning/. A remembered card or badge is true only while
+// every write that can change it advances a version.
 const TUNING_BOUNDARY = {
   files: ['server/src/**'],
-  ignores: ['server/src/tuning/**', 'server/src/models/{ListingRead,Routing}.js'],
+  ignores: [
+    'server/src/tuning/**',
+    'server/src/db/migrations/**',
+    'server/src/models/{Listing,ListingRead,Routing}.js',
+  ],
   rules: {
     'no-restricted-syntax': [
       'error',
@@ -97,6 +101,11 @@ const TUNING_BOUNDARY = {
         selector:
           'CallExpression[callee.property.name=/^(insertInto|updateTable|deleteFrom)$/] > Literal[value=/^(routings|listingReads)/]',
         message: 'Write this table through its model, which keeps badges true.',
+      },
+      {
+        selector:
+          'CallExpression[callee.property.name=updateTable] > Literal[value=/^listings( |$)/]',
+        message: 'Start from `changing` in models/Listing.js, which keeps cards true.',
       },
       {
         selector:

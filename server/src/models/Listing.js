@@ -24,19 +24,16 @@ export const findByKey = (db, { createdByStaffId, idempotencyKey }) =>
     .where('idempotencyKey', '=', idempotencyKey)
     .executeTakeFirst();
 
-const bumpVersion = compileOnce((db, { id }) =>
-  db
-    .updateTable('listings')
-    .set({ version: sql`version + 1` })
-    .where('id', '=', id)
-    .returningAll(),
-);
+/** Starts every update of listings. The new version tells each process that its card is outdated. */
+export const changing = (db) => db.updateTable('listings').set({ version: sql`version + 1` });
+
+const bumpVersion = compileOnce((db, { id }) => changing(db).where('id', '=', id).returningAll());
 
 /** Holds the listing's row until the transaction ends, and gives it as it then stands. */
 export const lock = async (db, id) => (await bumpVersion(db, { id }))[0];
 
 export const update = (db, id, values) =>
-  db.updateTable('listings').set(values).where('id', '=', id).returningAll().executeTakeFirst();
+  changing(db).set(values).where('id', '=', id).returningAll().executeTakeFirst();
 
 /** Like `update`, but gives null if the VIN is taken; the transaction must then be abandoned. */
 export const claimVin = (db, id, values) =>
@@ -85,8 +82,7 @@ export const listDueToForget = (db, now, limit) =>
   db.selectFrom('listings').select('id').where('forgetRoutingAt', '<=', now).limit(limit).execute();
 
 const addOffer = compileOnce((db, { id }) =>
-  db
-    .updateTable('listings')
+  changing(db)
     .set({ lastOfferNumber: sql`"lastOfferNumber" + 1`, quoteCount: sql`"quoteCount" + 1` })
     .where('id', '=', id)
     .returning('lastOfferNumber'),

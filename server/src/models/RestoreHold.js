@@ -1,6 +1,7 @@
 // The hold on a restored database, and what it keeps from happening.
 import { expiryOf, HELD_EXPIRY } from '@dealer-car-buying/rules/lifecycle';
 import { sql } from 'kysely';
+import { changing } from './Listing.js';
 
 const TIMES_OF_ACTIVITY = { events: 'at', quoteRevisions: 'at', smsMessages: 'storedAt' };
 
@@ -21,7 +22,7 @@ export async function place(db, restoredAt) {
   await db.deleteFrom('mails').where('codeHash', 'is not', null).execute();
   await db.deleteFrom('accessCodes').execute();
   // Staff can then still record a deal on a car whose window has closed since.
-  await db.updateTable('listings').set({ expiresAt: HELD_EXPIRY }).where(isOpen).execute();
+  await changing(db).set({ expiresAt: HELD_EXPIRY }).where(isOpen).execute();
   await db.deleteFrom('restoreHolds').execute();
   const lastActivityAt = await lastActivityIn(db);
   await db.insertInto('restoreHolds').values({ restoredAt, lastActivityAt }).execute();
@@ -55,16 +56,14 @@ export const countWaiting = (db, now) =>
 export async function lift(db) {
   const { numDeletedRows } = await db.deleteFrom('restoreHolds').executeTakeFirst();
   // Reading them by an update locks them, so that no choice comes or goes before the new expiry.
-  const held = await db
-    .updateTable('listings')
-    .set({ version: sql`version + 1` })
+  const held = await changing(db)
     .where(isOpen)
     .where('expiresAt', '=', HELD_EXPIRY)
     .returning(['id', 'closesAt', 'choiceAt'])
     .execute();
   for (const listing of held) {
     const expiresAt = expiryOf(listing);
-    await db.updateTable('listings').set({ expiresAt }).where('id', '=', listing.id).execute();
+    await changing(db).set({ expiresAt }).where('id', '=', listing.id).execute();
   }
   return numDeletedRows > 0;
 }

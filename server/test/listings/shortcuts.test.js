@@ -36,6 +36,8 @@ describeOnBothDatabases('shortcuts', ({ start }) => {
       await change();
       assert.equal(await badge(), 4 - index, `after change ${index}`);
     }
+    other.clock.set(Date.parse(cars[0].closesAt) - 1);
+    assert.equal(await badge(), 1, 'after the clock was set back');
     await other.stop();
   });
 

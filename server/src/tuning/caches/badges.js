@@ -11,13 +11,17 @@ export const viewerOf = ({ clock }, member) => ({
 /** Counts afresh, as after a write. Staff have no badge. */
 export async function countBadge(context, member) {
   if (!member.dealershipId) return 0;
-  const counted = await Badge.count(context.db, viewerOf(context, member));
-  context.caches.badges.set(member.id, { ...counted, dropsAt: counted.dropsAt ?? Infinity });
+  const viewer = viewerOf(context, member);
+  const counted = await Badge.count(context.db, viewer);
+  const holds = { countedAt: viewer.now, dropsAt: counted.dropsAt ?? Infinity };
+  context.caches.badges.set(member.id, { ...counted, ...holds });
   return counted.badge;
 }
 
 const canBuildOn = (known, member, now) =>
   known?.badgeVersion === member.badgeVersion &&
+  // A clock that has been set back opens cars again.
+  now >= known.countedAt &&
   now < known.dropsAt &&
   member.marketVersion - known.marketVersion < Badge.CHANGES_KEPT / 2;
 
@@ -32,7 +36,7 @@ async function catchUp({ db, caches }, behind, through, now) {
     const badge = known.badge + change;
     const caughtUp = { badge, marketVersion: through, dropsAt: Math.min(known.dropsAt, dropsAt) };
     // A read or a quote that landed meanwhile has advanced `badgeVersion`, which voids this entry.
-    caches.badges.set(id, { ...known, ...caughtUp });
+    caches.badges.set(id, { ...known, ...caughtUp, countedAt: now });
     return [id, badge];
   });
 }

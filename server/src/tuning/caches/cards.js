@@ -20,10 +20,7 @@ async function recall({ db, caches }, ids, isCurrent) {
   return cards;
 }
 
-/**
- * The cards for rows of `{ id, version }`. Every change to a listing first locks it, which advances
- * its version, so no write has to remember this cache.
- */
+/** The cards for rows of `{ id, version }`. Every update of a listing advances its version. */
 export const recallCards = (context, rows) =>
   recall(
     context,
