@@ -1,6 +1,7 @@
 // Calls every route as every kind of caller, against the outcomes written down in access/.
 import assert from 'node:assert/strict';
 import { before, it } from 'node:test';
+import { REPLIES } from '../src/replies/index.js';
 import { ROUTES } from '../src/routes/index.js';
 import { ACCOUNT_ROWS } from './access/accountRows.js';
 import { LISTING_ROWS } from './access/listingRows.js';
@@ -17,13 +18,14 @@ import { describeOnBothDatabases } from './support/databases.js';
  */
 const ROWS = { ...ACCOUNT_ROWS, ...LISTING_ROWS, ...SERVER_ROWS, ...TEXT_ROWS, ...PHONE_ROWS };
 
-it('has a row for every route, and no other', () => {
+it('has a row and a described reply for every route, and no other', () => {
   const names = ROUTES.map(({ method, path }) => `${method.toUpperCase()} ${path}`);
   assert.deepEqual(Object.keys(ROWS).sort(), names.sort());
+  assert.deepEqual([...REPLIES.keys()].sort(), names);
 });
 
 /** Resolves to OK or the refusal's code, without waiting for a stream to end. */
-async function outcomeOf({ url }, name, { token, body, query, ...params }) {
+async function outcomeOf({ url, checkReply }, name, { token, body, query, ...params }) {
   const [method, pattern] = name.split(' ');
   const path = pattern.replace(/:(\w+)/g, (_, key) => encodeURIComponent(params[key]));
   const response = await fetch(`${url}${path}?${new URLSearchParams(query)}`, {
@@ -32,7 +34,13 @@ async function outcomeOf({ url }, name, { token, body, query, ...params }) {
     body: body instanceof FormData || body instanceof Blob ? body : JSON.stringify(body),
   });
   if (!response.ok) return (await response.json()).code;
-  await response.body?.cancel();
+  const { status, headers } = response;
+  const isJson = headers.get('content-type').includes('json');
+  checkReply(method, path, {
+    status,
+    headers,
+    body: await (isJson ? response.json() : response.body.cancel()),
+  });
   return OK;
 }
 

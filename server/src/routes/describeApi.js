@@ -1,7 +1,9 @@
-// The OpenAPI description, made from the schemas that validate requests.
+// The OpenAPI description, made from the schemas that validate requests and those in replies/.
 import { REFUSALS } from '@dealer-car-buying/rules/refusals';
 import { z } from 'zod';
 import { VERSION } from '../config/version.js';
+import { REPLIES } from '../replies/index.js';
+import { NAMED } from '../replies/parts.js';
 
 const PLACES = { params: 'path', query: 'query', headers: 'header' };
 
@@ -40,6 +42,27 @@ function requestBodyOf({ body, takesPhotos, takesCsv }) {
   return body || takesPhotos ? { content } : undefined;
 }
 
+const referenceTo = (name) => `#/components/schemas/${name}`;
+
+/** Every reply as a named JSON schema. One with no name of its own takes its first call's. */
+function describeReplies() {
+  for (const [call, reply] of REPLIES) {
+    const id = call.toLowerCase().replaceAll(/[^a-z]+/g, '-');
+    if (!reply.mediaType && !NAMED.has(reply)) NAMED.add(reply, { id });
+  }
+  const { schemas } = z.toJSONSchema(NAMED, { io: 'input', uri: referenceTo });
+  return Object.fromEntries(
+    Object.entries(schemas).map(([name, { $schema, $id, ...schema }]) => [name, schema]),
+  );
+}
+
+function replyContentOf({ method, path }) {
+  const reply = REPLIES.get(`${method.toUpperCase()} ${path}`);
+  if (!reply) return undefined;
+  if (reply.mediaType) return { [reply.mediaType]: {} };
+  return { 'application/json': { schema: { $ref: referenceTo(NAMED.get(reply).id) } } };
+}
+
 const operationOf = (route) => ({
   summary: route.summary,
   ...(route.access !== 'public' && {
@@ -49,12 +72,13 @@ const operationOf = (route) => ({
   parameters: parametersOf(route),
   requestBody: requestBodyOf(route),
   responses: {
-    200: { description: 'Done' },
+    200: { description: 'Done', content: replyContentOf(route) },
     default: { $ref: '#/components/responses/Refusal' },
   },
 });
 
 export function describeApi(routes) {
+  const schemas = describeReplies();
   const paths = {};
   for (const route of routes) {
     const path = route.path.replaceAll(/:(\w+)/g, '{$1}');
@@ -66,6 +90,7 @@ export function describeApi(routes) {
     info: { title: 'Dealer Car Buying', version: VERSION },
     paths,
     components: {
+      schemas,
       securitySchemes: { bearer: { type: 'http', scheme: 'bearer' } },
       responses: { Refusal: { description: 'Refused', content } },
     },

@@ -19,11 +19,13 @@ export function createClient(target, token) {
       body: isJson ? JSON.stringify(body) : body,
     });
     const hasJson = response.headers.get('content-type')?.includes('json');
-    return {
+    const reply = {
       status: response.status,
       headers: response.headers,
       body: hasJson ? await response.json() : Buffer.from(await response.arrayBuffer()),
     };
+    target.checkReply?.(method, path, reply);
+    return reply;
   }
 
   const succeeding = (method) => async (path, body, headers) => {

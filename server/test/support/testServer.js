@@ -8,6 +8,7 @@ import { createWorkers } from '../../src/adapters/workers.js';
 import { readSettings } from '../../src/config/settings.js';
 import { JOBS } from '../../src/jobs/index.js';
 import { runUntilIdle } from '../../src/jobs/runner.js';
+import { checkReply } from './checkReplies.js';
 import { ADMIN_EMAIL, PASSWORD, WEBHOOK_SECRET, createMarket } from './market.js';
 
 export const TEST_ENVIRONMENT = {
@@ -46,7 +47,7 @@ function createClock(isLive) {
 export async function startTestServer({ env, live = false, withoutStaff = false, ...parts } = {}) {
   const dataDir = await mkdtemp(path.join(tmpdir(), 'dealer-car-buying-'));
   const clock = createClock(live);
-  const server = { clock, dataDir };
+  const server = { clock, dataDir, checkReply };
   let running;
 
   server.resume = async (newEnv) => {
