@@ -44,6 +44,9 @@ it('prints a link for the first admin, whom reset-admin lets back in', async (te
   assert.deepEqual(await server.nobody.get('/operator'), {
     name: 'Dealer Car Buying',
     contact: null,
+    privacyUrl: null,
+    iosAppUrl: null,
+    androidAppUrl: null,
     needsFirstAdmin: false,
     mailConfigured: false,
     demoSignIns: [],

@@ -20,6 +20,7 @@ describeOnBothDatabases('teams', ({ start }) => {
     const { id, inviteCode } = invited;
     assert.deepEqual(invited, {
       ...{ id, email, displayName: 'kim', role: 'manager', status: 'pending', isAdmin: false },
+      quoteLimit: null,
       inviteCode,
       inviteLink: `https://cars.example.com/app/activate?code=${inviteCode}`,
       mailed: false,
