@@ -44,16 +44,16 @@ export const QUOTE_STATUS_ON_ENDING = {
 export const quoteStatusUnder = (listingStatus, status) =>
   status === 'active' && listingStatus === 'expired' ? 'expired' : status;
 
-/** The words for each standing in My Quotes. */
-export const STANDING_LABELS = {
+/** The words for each status in My Quotes. */
+export const QUOTE_STATUS_LABELS = {
   open: 'Open',
   lost: 'Accepted elsewhere',
   expired: 'Expired',
   withdrawn: 'Withdrawn',
 };
 
-/** A key of STANDING_LABELS, or `accepted`, for a dealer's listing that has a quote. */
-export function quoteStanding(listing, now) {
+/** A key of QUOTE_STATUS_LABELS, or `accepted`, for a dealer's listing that has a quote. */
+export function shownQuoteStatus(listing, now) {
   const { status } = listing.myQuote;
   if (status !== 'active') return status;
   return isQuotingOpen(listing, now) || listing.awaitingOutcome ? 'open' : 'expired';

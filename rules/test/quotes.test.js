@@ -13,7 +13,7 @@ import {
   statusAt,
 } from '../src/lifecycle.js';
 import { AMOUNT } from '../src/limits.js';
-import { findQuoteRefusal, isOutlying, quoteStanding, tabOf } from '../src/quotes.js';
+import { findQuoteRefusal, isOutlying, shownQuoteStatus, tabOf } from '../src/quotes.js';
 import { forAll } from './property.js';
 
 const closesAt = Date.parse('2027-03-03T01:00:00Z');
@@ -72,10 +72,10 @@ describe('quotes', () => {
 
   it('shows a quote as expired from closing, unless a choice is waiting', () => {
     const quoted = { ...listing, myQuote: { status: 'active' } };
-    assert.equal(quoteStanding(quoted, now), 'open');
-    assert.equal(quoteStanding(quoted, closesAt), 'expired');
-    assert.equal(quoteStanding({ ...quoted, awaitingOutcome: true }, closesAt), 'open');
-    assert.equal(quoteStanding({ ...listing, myQuote: { status: 'lost' } }, now), 'lost');
+    assert.equal(shownQuoteStatus(quoted, now), 'open');
+    assert.equal(shownQuoteStatus(quoted, closesAt), 'expired');
+    assert.equal(shownQuoteStatus({ ...quoted, awaitingOutcome: true }, closesAt), 'open');
+    assert.equal(shownQuoteStatus({ ...listing, myQuote: { status: 'lost' } }, now), 'lost');
   });
 
   it('puts a listing in one tab: won, else quoted, else new while open', () => {

@@ -15,11 +15,33 @@ import { createStreamHub } from './services/notifications/streamHub.js';
 import { createRequestRates } from './services/operations/requestRates.js';
 import { createServerState } from './services/operations/serverState.js';
 import { createSending, finishSending } from './services/sms/handOver.js';
+import * as sellerNews from './services/sellers/sellerNews.js';
 import { createBatches } from './utils/batches.js';
 import { createLog } from './utils/log.js';
 
 // Few enough that an acceptance never waits long for the listing's lock.
 const QUOTES_A_BATCH = 40;
+
+/**
+ * What every service is handed. Inside `transact` it is called `tx`: its `db` is then the
+ * transaction, and `signal(message)` queues a signal for after the commit.
+ *
+ * @typedef {object} Context
+ * @property {object} settings The environment, as config/settings.js read it.
+ * @property {import('kysely').Kysely} db For models alone to query.
+ * @property {(work: (tx: Context) => Promise) => Promise} transact Runs one use case.
+ * @property {{ now: () => number }} clock The only source of the time, in milliseconds.
+ * @property {object} signals Tells every process that something changed. A signal can be lost.
+ * @property {object} streams The event streams that this process holds open.
+ * @property {object} sms The gateway. `isLocal` says that no text leaves the server.
+ * @property {?object} mailer Null when no mail server is set.
+ * @property {object} photoStore Files by key, on disk or in S3.
+ * @property {object} images Opens pictures, in other processes.
+ * @property {object} spool Where an upload waits on disk.
+ * @property {object} workers Hashes and checks passwords, on other threads.
+ * @property {object} sellerNews How a listing's use cases tell the seller's conversation.
+ * @property {string} publicUrl The address in links.
+ */
 
 /** `overrides` replaces any of the parts, as tests do with the clock. */
 export async function openContext(settings, overrides = {}) {
@@ -45,6 +67,7 @@ export async function openContext(settings, overrides = {}) {
     sending: createSending(),
     phonesBeingRead: new Map(),
     requestRates: createRequestRates(),
+    sellerNews,
     serverState: createServerState(),
     transact: (work) => transact(context, work),
     ...overrides,

@@ -2,8 +2,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import sharp from 'sharp';
-import { BODIES } from '../src/demo/drawings/bodies.js';
-import { drawCar, PAINTS, VIEWS } from '../src/demo/drawings/drawCar.js';
+import { BODIES } from '../src/drawings/bodies.js';
+import { drawCar, PAINTS, VIEWS } from '../src/drawings/drawCar.js';
 import { SAMPLE_CARS } from '../src/demo/sampleCars.js';
 
 const CAR = { bodyType: 'Sedan', colour: 'Red', registration: '1AB2CD', odometerKm: 58400 };

@@ -5,7 +5,7 @@ const MAX_ATTEMPTS = 3;
 
 /**
  * `work` gets a copy of the context whose `db` is the transaction, with `signal(signal)` added.
- * Locks are taken in this order: dealerships by id, accounts, listings by id, thread, announcements.
+ * docs/architecture.md gives the order of locks. One that deadlocks all the same is run again.
  */
 export async function transact(context, work, attempt = 1) {
   const signals = [];

@@ -3,6 +3,21 @@ import { sql } from 'kysely';
 import { compileOnce } from '../tuning/compileOnce.js';
 import * as Counter from './Counter.js';
 
+/**
+ * One phone's conversation. Its cars and tasks are rows of their own.
+ *
+ * @typedef {object} Thread
+ * @property {string} phone E.164, or a sender's name. `canText` is 1 for an Australian mobile.
+ * @property {0|1} optedOut The seller stopped our texts. `paused` holds only the automatic ones.
+ * @property {0|1} closed Staff closed it as spam.
+ * @property {0|1} practice Only staff have spoken for it, so nothing is really sent.
+ * @property {?string} carId The car that is being asked about.
+ * @property {?string} question What the seller was last asked, until they answer it.
+ * @property {object} course What the step table in rules/src/course remembers between texts.
+ * @property {number} messageCount Also the position of the latest text.
+ * @property {number} version Goes up each time that the row is locked.
+ */
+
 export const toThread = (row) => row && { ...row, course: JSON.parse(row.course) };
 
 export const find = async (db, phone) =>

@@ -8,7 +8,7 @@ import {
 import { FILTER_FIELDS, NEW_SORT_VALUES } from '@dealer-car-buying/rules/filter';
 import { AMOUNT } from '@dealer-car-buying/rules/limits';
 import { MONTH_PATTERN } from '@dealer-car-buying/rules/months';
-import { AMOUNT_MESSAGE, STANDING_LABELS } from '@dealer-car-buying/rules/quotes';
+import { AMOUNT_MESSAGE, QUOTE_STATUS_LABELS } from '@dealer-car-buying/rules/quotes';
 import { z } from 'zod';
 import * as dealer from '../controllers/dealerController.js';
 import {
@@ -52,7 +52,7 @@ const tabQuery = z.object({
   starred: loosely(z.stringbool().transform((isOn) => isOn || undefined)),
   ...FILTER_LIMITS,
   bodyType: bodyTypes,
-  status: loosely(z.enum(Object.keys(STANDING_LABELS))),
+  status: loosely(z.enum(Object.keys(QUOTE_STATUS_LABELS))),
   month,
   cursor: cursorOf(),
 });

@@ -118,7 +118,7 @@ describeOnBothDatabases('the three tabs', ({ start }) => {
     }
   });
 
-  it('filters My Quotes by standing, latest quote first, and totals the open ones', async () => {
+  it('filters My Quotes by status, latest quote first, and totals the open ones', async () => {
     const market = await start();
     const [dealer, rival] = [await market.addDealer(), await market.addDealer()];
     const expired = await market.publish();
@@ -133,13 +133,13 @@ describeOnBothDatabases('the three tabs', ({ start }) => {
     market.clock.set(expired.closesAt);
     await market.quote(dealer, raised, 12_500);
 
-    const standings = {
+    const statuses = {
       open: [raised, open],
       lost: [lost],
       withdrawn: [withdrawn],
       expired: [expired],
     };
-    for (const [status, expected] of Object.entries(standings)) {
+    for (const [status, expected] of Object.entries(statuses)) {
       const { items, summary } = await dealer.get(`/listings?tab=quoted&status=${status}`);
       assert.deepEqual(
         [idsOf(items), summary],

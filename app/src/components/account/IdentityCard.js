@@ -10,7 +10,7 @@ import Card from '../layout/Card';
 export default function IdentityCard({ me, wide }) {
   return (
     <View>
-      <View style={[styles.band, wide ? styles.standingAlone : styles.underHeader]} />
+      <View style={[styles.band, wide ? styles.onDesk : styles.underHeader]} />
       <Card style={[styles.card, wide && styles.inset]}>
         <Avatar name={me.displayName} size={64} />
         <View style={styles.words}>
@@ -25,7 +25,7 @@ export default function IdentityCard({ me, wide }) {
 
 const styles = StyleSheet.create({
   band: { height: 80, backgroundColor: COLORS.brand },
-  standingAlone: { height: 104, borderRadius: RADIUS.sheet },
+  onDesk: { height: 104, borderRadius: RADIUS.sheet },
   underHeader: {
     marginTop: -SPACING.md,
     marginHorizontal: -SPACING.md,

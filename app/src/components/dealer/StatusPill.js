@@ -1,5 +1,5 @@
 // What has become of the dealership's quote or deal.
-import { quoteStanding, STANDING_LABELS } from '@dealer-car-buying/rules/quotes';
+import { shownQuoteStatus, QUOTE_STATUS_LABELS } from '@dealer-car-buying/rules/quotes';
 import { useCountdown } from '../../hooks/dealer/useCountdown';
 import Pill from '../display/Pill';
 
@@ -12,8 +12,8 @@ function dealStatusOf({ completedAt, fellThroughAt, problem }) {
 }
 
 export default function StatusPill({ listing, style }) {
-  const status = useCountdown(listing.closesAt, (now) => quoteStanding(listing, now));
+  const status = useCountdown(listing.closesAt, (now) => shownQuoteStatus(listing, now));
 
   if (listing.deal) return <Pill {...dealStatusOf(listing.deal)} style={style} />;
-  return <Pill label={STANDING_LABELS[status]} tone={QUOTE_TONES[status]} style={style} />;
+  return <Pill label={QUOTE_STATUS_LABELS[status]} tone={QUOTE_TONES[status]} style={style} />;
 }

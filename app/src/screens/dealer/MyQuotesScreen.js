@@ -1,6 +1,6 @@
 // Cars that the dealership has quoted on and not won.
 import { formatDollars, formatNumber } from '@dealer-car-buying/rules/formats';
-import { STANDING_LABELS } from '@dealer-car-buying/rules/quotes';
+import { QUOTE_STATUS_LABELS } from '@dealer-car-buying/rules/quotes';
 import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
 import ListFilter from 'lucide-react-native/icons/list-filter';
 import Tag from 'lucide-react-native/icons/tag';
@@ -22,7 +22,7 @@ const SORTS = [
 
 const STATUSES = [
   { value: undefined, label: 'All' },
-  ...Object.entries(STANDING_LABELS).map(([value, label]) => ({ value, label })),
+  ...Object.entries(QUOTE_STATUS_LABELS).map(([value, label]) => ({ value, label })),
 ];
 
 const figuresOf = ({ openCount, openTotal }) => [
@@ -76,7 +76,7 @@ export default function MyQuotesScreen({ navigation }) {
       cars={cars}
       card={QuoteCard}
       table={QUOTE_COLUMNS}
-      subtitle={joinFacts(STANDING_LABELS[status], sort && SORTS[1].label)}
+      subtitle={joinFacts(QUOTE_STATUS_LABELS[status], sort && SORTS[1].label)}
       header={header}
       empty={whyEmpty()}
     />

@@ -2,7 +2,7 @@
 // The device knows which cars belong in it and in what order, so a car moves without a reload.
 import { filterParams, fitsFilter, NEW_SORT_VALUES } from '@dealer-car-buying/rules/filter';
 import { monthOf } from '@dealer-car-buying/rules/months';
-import { isDealToDo, quoteStanding, tabOf } from '@dealer-car-buying/rules/quotes';
+import { isDealToDo, shownQuoteStatus, tabOf } from '@dealer-car-buying/rules/quotes';
 import { matchesSearch } from '@dealer-car-buying/rules/search';
 
 export const TABS = ['new', 'quoted', 'done'];
@@ -18,7 +18,7 @@ export const isWholeTab = ({ q, status, month, passed, starred }) =>
 const IS_IN_TAB = {
   new: (car, { starred, passed = false, filter }) =>
     (starred || car.passed === passed) && fitsFilter(car, filter),
-  quoted: (car, { status }, now) => !status || quoteStanding(car, now) === status,
+  quoted: (car, { status }, now) => !status || shownQuoteStatus(car, now) === status,
   done: (car, { month }) => !month || monthOf(car.deal.acceptedAt) === month,
 };
 
@@ -35,7 +35,7 @@ const AHEAD = 1e14;
 const SORT_VALUES = {
   new: (car, sort = 'newest') => NEW_SORT_VALUES[sort](car),
   quoted: (car, sort, now) =>
-    sort === 'ending' && quoteStanding(car, now) === 'open'
+    sort === 'ending' && shownQuoteStatus(car, now) === 'open'
       ? Date.parse(car.closesAt) - AHEAD
       : -Date.parse(car.myQuote.updatedAt),
   done: ({ deal }) => -Date.parse(deal.acceptedAt) - (isDealToDo(deal) ? AHEAD : 0),

@@ -53,7 +53,7 @@ export const statesIn = (message) =>
     .map((span) => ({ ...span, code: STATE_CODES.find((code) => span.groups[code]) }));
 
 /** 'sure' if a label or a plate is beside it, 'answer' if we asked, or else null. */
-function standingOf(message, span, { expects, question }) {
+function certaintyOf(message, span, { expects, question }) {
   const before = message
     .before(span)
     .split(/\b(?:now|but) /)
@@ -83,9 +83,9 @@ function standingOf(message, span, { expects, question }) {
 
 export function readState(message, scene) {
   const states = statesIn(message).slice(0, MOST_STATES);
-  const standings = states.map((span) => standingOf(message, span, scene));
-  const best = standings.includes('sure') ? 'sure' : 'answer';
-  const meant = states.filter((_, index) => standings[index] === best);
+  const certainties = states.map((span) => certaintyOf(message, span, scene));
+  const best = certainties.includes('sure') ? 'sure' : 'answer';
+  const meant = states.filter((_, index) => certainties[index] === best);
   for (const span of meant) message.claim(span, 'state');
   for (const span of scene.isAsking ? states : []) message.claim(span, 'smallTalk');
   return meant.map((span) => ({ name: 'state', value: span.code, span }));

@@ -4,8 +4,7 @@ import { isInActiveTeam } from '@dealer-car-buying/rules/roles';
 import * as AccessCode from '../../models/AccessCode.js';
 import { Refusal } from '../../utils/errors.js';
 import { hashSecret, newSecret } from '../../utils/secrets.js';
-import { codeMail } from '../mail/mailWording.js';
-import { queueMail } from '../mail/outbox.js';
+import { codeMail, queueMail } from '../mail/index.js';
 import { lockAccounts } from './access.js';
 import { countAttempt, limitOn, refuseIfSpent } from './attempts.js';
 

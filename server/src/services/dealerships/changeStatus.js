@@ -3,9 +3,8 @@ import { DEALERSHIP_CHANGES } from '@dealer-car-buying/rules/lifecycle';
 import * as Dealership from '../../models/Dealership.js';
 import * as Session from '../../models/Session.js';
 import { Refusal, found, requireSeen } from '../../utils/errors.js';
-import { expireDueListings } from '../listings/expireListings.js';
-import { routeOpenListings } from '../listings/routing.js';
-import { withdrawQuotesOf } from '../quotes/withdrawQuote.js';
+import { expireDueListings, routeOpenListings } from '../listings/index.js';
+import { withdrawQuotesOf } from '../quotes/index.js';
 import { changesBetween, recordEvent } from '../recordEvent.js';
 
 /**

@@ -5,10 +5,8 @@ import * as Dealership from '../../models/Dealership.js';
 import * as Member from '../../models/Member.js';
 import * as Quote from '../../models/Quote.js';
 import { Refusal, found, requireSeen } from '../../utils/errors.js';
-import { lockAccounts } from '../accounts/access.js';
-import { withInvitations } from '../accounts/invitationStatus.js';
-import { invite } from '../accounts/invitations.js';
-import { routeOpenListings } from '../listings/routing.js';
+import { invite, lockAccounts, withInvitations } from '../accounts/index.js';
+import { routeOpenListings } from '../listings/index.js';
 import { changesBetween, recordEvent } from '../recordEvent.js';
 
 /** Needs the accounts lock. Closure is final, so a dealer who comes back may use their licence. */

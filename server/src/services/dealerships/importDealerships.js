@@ -3,9 +3,8 @@ import { licenceKeyOf } from '@dealer-car-buying/rules/dealerships';
 import * as Dealership from '../../models/Dealership.js';
 import * as Member from '../../models/Member.js';
 import { inShortSlices } from '../../utils/inSlices.js';
-import { lockAccounts } from '../accounts/access.js';
-import { holdsEmail } from '../accounts/invitations.js';
-import { routeOpenListings } from '../listings/routing.js';
+import { holdsEmail, lockAccounts } from '../accounts/index.js';
+import { routeOpenListings } from '../listings/index.js';
 import { addDealership } from './dealerships.js';
 import { readDealershipFile } from './readDealershipFile.js';
 

@@ -2,8 +2,7 @@
 import * as Member from '../../models/Member.js';
 import { requireSeen } from '../../utils/errors.js';
 import { inShortSlices } from '../../utils/inSlices.js';
-import { lockAccounts } from '../accounts/access.js';
-import { sendInvitation } from '../accounts/invitations.js';
+import { lockAccounts, sendInvitation } from '../accounts/index.js';
 
 export const countAwaitedOwners = ({ db }) => Member.countAwaitedOwners(db);
 

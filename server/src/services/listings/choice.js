@@ -1,7 +1,7 @@
 // The offer that a seller has chosen by text. It waits on the listing until staff act on it.
 import { expiryOf, HELD_EXPIRY } from '@dealer-car-buying/rules/lifecycle';
 import * as Listing from '../../models/Listing.js';
-import { announceToStaff } from '../notifications/announce.js';
+import { announceToStaff } from '../notifications/index.js';
 import { recordEvent } from '../recordEvent.js';
 
 /** A restore's hold outlasts any choice that comes or goes. */

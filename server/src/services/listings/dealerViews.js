@@ -13,7 +13,7 @@ import * as QuoteRevision from '../../models/QuoteRevision.js';
 import { found } from '../../utils/errors.js';
 import { idsOf } from '../../utils/idsOf.js';
 import { countBadge, recallBadge, viewerOf } from '../../tuning/caches/badges.js';
-import { distanceFrom, savedFilterOf } from '../notifications/filters.js';
+import { distanceFrom, savedFilterOf } from '../notifications/index.js';
 import { pageOfNew, requireFilter } from './newTab.js';
 
 /** Fills in a page of the ids of listings that the dealership has quoted on. */

@@ -1,4 +1,6 @@
 // What staff weigh before they end a listing or dismiss a choice, and whether it has moved since.
+import { idsOf } from '../../utils/idsOf.js';
+import * as Photo from '../../models/Photo.js';
 import { isThanks } from '@dealer-car-buying/rules/conversation';
 import { asksToWithdraw } from '@dealer-car-buying/rules/tasks';
 import * as SellerContact from '../../models/SellerContact.js';
@@ -45,4 +47,12 @@ export async function requireDecisionSeen(tx, listing, seenVersion) {
     decisionVersionOf(listing, await viewConversation(tx, listing, seller?.phone)),
     'The seller has texted, or this listing has changed. Read it again first',
   );
+}
+
+/** `seenPhotoIds`, when given, are the photos that staff saw, in the order that they saw them. */
+export async function requirePhotosSeen({ db }, listingId, seenPhotoIds) {
+  if (!seenPhotoIds) return;
+  const currentIds = idsOf(await Photo.listOfListing(db, listingId));
+  const clash = 'Someone else has changed the photos. Check them and try again';
+  requireSeen(String(seenPhotoIds), String(currentIds), clash);
 }

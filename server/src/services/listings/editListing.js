@@ -16,7 +16,6 @@ import { MOBILE_MESSAGE, toMobile } from '../../utils/phones.js';
 import { pick } from '../../utils/pick.js';
 import { withStoredFlags } from '../../utils/storedFlags.js';
 import { changesBetween, recordEvent } from '../recordEvent.js';
-import { listingEdited, sellerPhoneChanged } from '../sellers/sellerNews.js';
 import { withoutChoice } from './choice.js';
 import { lockListingFor, requireAllowed } from './lockListing.js';
 
@@ -45,7 +44,7 @@ export async function insertDraft(tx, member, { facts, seller, carId }) {
   });
   await recordEvent(tx, member, 'created', { listingId: listing.id });
   if (Object.values(seller).some(Boolean)) await SellerContact.save(tx.db, listing.id, seller);
-  if (seller.phone) await sellerPhoneChanged(tx, listing, { carId });
+  if (seller.phone) await tx.sellerNews.sellerPhoneChanged(tx, listing, { carId });
   return listing;
 }
 
@@ -111,7 +110,7 @@ async function editSeller(tx, member, listing, seller) {
     editVersion: listing.editVersion + 1,
   });
   if (phoneChange)
-    await sellerPhoneChanged(tx, edited, {
+    await tx.sellerNews.sellerPhoneChanged(tx, edited, {
       previousPhone: phoneChange.from,
     });
 }
@@ -144,6 +143,6 @@ export function editListing(context, member, id, typed) {
     await editSeller(tx, member, edited, seller);
     await Listing.update(tx.db, id, place);
     await requireSealed(tx, listing, facts);
-    await listingEdited(tx, edited);
+    await tx.sellerNews.listingEdited(tx, edited);
   });
 }

@@ -1,10 +1,9 @@
 // The one way in which a listing ends, whether it is accepted, expires or is withdrawn.
+import * as DealerRequest from '../../models/DealerRequest.js';
 import { QUOTE_STATUS_ON_ENDING } from '@dealer-car-buying/rules/quotes';
 import * as Listing from '../../models/Listing.js';
 import * as Quote from '../../models/Quote.js';
-import { announceToDealerships } from '../notifications/announce.js';
-import { settleRequests } from '../quotes/dealerRequests.js';
-import { tellSeller } from '../sellers/sellerNews.js';
+import { announceToDealerships } from '../notifications/index.js';
 import { withoutChoice } from './choice.js';
 import { endRouting } from './routing.js';
 
@@ -21,7 +20,11 @@ export async function endListing(tx, listing, { status, acceptedQuoteId }) {
   const quoteStatus = QUOTE_STATUS_ON_ENDING[status];
   const dealershipIds = await Quote.settleActive(tx.db, listing.id, quoteStatus);
   await settleRequests(tx, { listingId: listing.id, kind: 'withdrawal' }, 'too_late');
-  await tellSeller(tx, ended);
+  await tx.sellerNews.tellSeller(tx, ended);
   await endRouting(tx, ended);
   await announceToDealerships(tx, quoteStatus, ended, dealershipIds);
 }
+
+/** Ends the open requests that fit `{ listingId, kind, dealershipId? }`, since events settled them. */
+export const settleRequests = (tx, match, outcome) =>
+  DealerRequest.resolve(tx.db, match, { outcome, resolvedAt: tx.clock.now() });

@@ -3,7 +3,6 @@ import { statusAt } from '@dealer-car-buying/rules/lifecycle';
 import * as Listing from '../../models/Listing.js';
 import { workThrough } from '../../utils/workThrough.js';
 import { recordEvent } from '../recordEvent.js';
-import { mayHoldChoice } from '../sellers/mayHoldChoice.js';
 import { endListing } from './endListing.js';
 import { lockListing } from './lockListing.js';
 
@@ -14,7 +13,7 @@ const BATCH_SIZE = 1000;
 export async function expireIfDue(tx, id) {
   const listing = await lockListing(tx, id);
   const isDue = listing.status === 'open' && statusAt(listing, tx.clock.now()) === 'expired';
-  if (!isDue || (await mayHoldChoice(tx, listing))) return false;
+  if (!isDue || (await tx.sellerNews.mayHoldChoice(tx, listing))) return false;
   await recordEvent(tx, null, 'expired', { listingId: id });
   await endListing(tx, listing, { status: 'expired' });
   return true;

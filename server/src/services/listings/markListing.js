@@ -6,7 +6,7 @@ import * as ListingRead from '../../models/ListingRead.js';
 import * as Marks from '../../models/Marks.js';
 import { Refusal } from '../../utils/errors.js';
 import { countBadge, viewerOf } from '../../tuning/caches/badges.js';
-import { distanceFrom, savedFilterOf } from '../notifications/filters.js';
+import { distanceFrom, savedFilterOf } from '../notifications/index.js';
 import { sortOutNew } from './newTab.js';
 import { requireRouted } from './routing.js';
 

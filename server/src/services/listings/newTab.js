@@ -12,7 +12,7 @@ import * as MemberFilter from '../../models/MemberFilter.js';
 import * as Waiting from '../../models/Waiting.js';
 import { refuseFields } from '../../utils/errors.js';
 import { recallCards, recallFrozenFacts } from '../../tuning/caches/cards.js';
-import { distanceFrom } from '../notifications/filters.js';
+import { distanceFrom } from '../notifications/index.js';
 
 export function requireFilter({ bodyType, ...typed }) {
   const { values: filter, errors } = readFilter({ bodyTypes: bodyType, ...typed });

@@ -8,10 +8,9 @@ import * as Reach from '../../models/Reach.js';
 import * as RestoreHold from '../../models/RestoreHold.js';
 import * as SellerContact from '../../models/SellerContact.js';
 import { Refusal } from '../../utils/errors.js';
-import { announceToDealerships } from '../notifications/announce.js';
-import { requirePhotosSeen } from '../photos/listingPhotos.js';
+import { announceToDealerships } from '../notifications/index.js';
+import { requirePhotosSeen } from './decision.js';
 import { recordEvent } from '../recordEvent.js';
-import { tellSeller } from '../sellers/sellerNews.js';
 import { lockListing, lockListingFor } from './lockListing.js';
 import { requireComplete } from './requireComplete.js';
 import { routeListing } from './routing.js';
@@ -43,7 +42,7 @@ export async function openForQuotes(tx, member, verified) {
     expiresAt: (await RestoreHold.findAndKeep(tx.db)) ? HELD_EXPIRY : closesAt,
     forgetRoutingAt: closesAt + ROUTING_KEPT,
   });
-  await tellSeller(tx, listing);
+  await tx.sellerNews.tellSeller(tx, listing);
 
   const dealershipIds = await routeListing(tx, listing);
   const routedCount = dealershipIds.length;

@@ -5,7 +5,6 @@ import * as Deal from '../../models/Deal.js';
 import * as Listing from '../../models/Listing.js';
 import { Refusal } from '../../utils/errors.js';
 import { recordEvent } from '../recordEvent.js';
-import { tellSeller } from '../sellers/sellerNews.js';
 import { expireIfDue } from './expireListings.js';
 import { lockListingFor } from './lockListing.js';
 import { requireComplete } from './requireComplete.js';
@@ -45,5 +44,5 @@ export const verifyListing = (context, member, id, { editVersion }) =>
     const check = { verifiedAt: tx.clock.now(), verifiedByStaffId: member.id };
     const listing = await markVerified(tx, draft, check);
     await recordEvent(tx, member, 'verified', { listingId: id });
-    await tellSeller(tx, listing);
+    await tx.sellerNews.tellSeller(tx, listing);
   });

@@ -10,7 +10,7 @@ import * as MemberMobile from '../../models/MemberMobile.js';
 import * as Thread from '../../models/Thread.js';
 import { Refusal, refuseFields } from '../../utils/errors.js';
 import { hashSecret } from '../../utils/secrets.js';
-import { lockAccounts } from '../accounts/access.js';
+import { lockAccounts } from '../accounts/index.js';
 import { queueMemberText } from './outbox.js';
 import { codeText } from './textWording.js';
 

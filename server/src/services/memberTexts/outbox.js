@@ -5,8 +5,8 @@ import * as Member from '../../models/Member.js';
 import * as MemberMobile from '../../models/MemberMobile.js';
 import * as MemberText from '../../models/MemberText.js';
 import { hashSecret } from '../../utils/secrets.js';
-import { wantsNotifications } from '../mail/outbox.js';
-import { sendWhenIdle } from '../sms/sendWhenIdle.js';
+import { wantsNotifications } from '../mail/index.js';
+import { sendWhenIdle } from '../sms/index.js';
 
 const BATCH_SIZE = 10;
 // Longer than a gateway is given to answer, so that two processes never send one text at once.

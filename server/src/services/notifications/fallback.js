@@ -8,7 +8,7 @@ import * as Counter from '../../models/Counter.js';
 import * as Member from '../../models/Member.js';
 import * as Missed from '../../models/MissedNotification.js';
 import { workThrough } from '../../utils/workThrough.js';
-import { wantsNotifications } from '../mail/outbox.js';
+import { wantsNotifications } from '../mail/index.js';
 import { BY_MAIL, BY_TEXT } from './fallbackWays.js';
 
 const PICK_UP_WAIT = 30 * SECOND;

@@ -4,10 +4,8 @@ import { DAY, HOUR, MINUTE } from '@dealer-car-buying/rules/durations';
 import { choicesTexting } from '@dealer-car-buying/rules/memberTexts';
 import { nextWakingTime } from '@dealer-car-buying/rules/menuTiming';
 import * as MemberMobile from '../../models/MemberMobile.js';
-import { notificationMail } from '../mail/mailWording.js';
-import { queueMail } from '../mail/outbox.js';
-import { queueAlert } from '../memberTexts/outbox.js';
-import { notificationText } from '../memberTexts/textWording.js';
+import { notificationMail, queueMail } from '../mail/index.js';
+import { notificationText, queueAlert } from '../memberTexts/index.js';
 import { isHiddenBy, savedFilterOf } from './filters.js';
 
 const MAIL_DIGEST_GAP = 15 * MINUTE;

@@ -11,10 +11,8 @@ import * as Storage from '../../models/Storage.js';
 import * as Thread from '../../models/Thread.js';
 import { Refusal, requireSeen } from '../../utils/errors.js';
 import { workThrough } from '../../utils/workThrough.js';
-import { endListing } from '../listings/endListing.js';
-import { lockListing } from '../listings/lockListing.js';
-import { closeUpPhotos } from '../photos/listingPhotos.js';
-import { removePhotoFiles } from '../photos/photoFiles.js';
+import { endListing, lockListing } from '../listings/index.js';
+import { closeUpPhotos, removePhotoFiles } from '../photos/index.js';
 import { recordEvent } from '../recordEvent.js';
 import { viewHoldings } from './sellerHoldings.js';
 

@@ -2,11 +2,15 @@
 import { PHOTO_COUNT } from '@dealer-car-buying/rules/limits';
 import * as Listing from '../../models/Listing.js';
 import * as Photo from '../../models/Photo.js';
-import { Refusal, found, requireSeen } from '../../utils/errors.js';
+import { Refusal, found } from '../../utils/errors.js';
 import { idsOf } from '../../utils/idsOf.js';
 import { recallCardPhoto } from '../../tuning/caches/photos.js';
-import { lockListing, lockListingFor } from '../listings/lockListing.js';
-import { requireRouted } from '../listings/routing.js';
+import {
+  lockListing,
+  lockListingFor,
+  requirePhotosSeen,
+  requireRouted,
+} from '../listings/index.js';
 import { recordEvent } from '../recordEvent.js';
 import { readPhotoFile, removePhotoFiles, storePhotoFiles } from './photoFiles.js';
 
@@ -62,14 +66,6 @@ export async function removePhoto(context, member, listingId, { photoId }) {
     return (await Photo.isStorageKeyUsed(tx.db, storageKey)) ? null : storageKey;
   });
   if (unusedKey) await removePhotoFiles(context, unusedKey);
-}
-
-/** `seenPhotoIds`, when given, are the photos that staff saw, in the order that they saw them. */
-export async function requirePhotosSeen({ db }, listingId, seenPhotoIds) {
-  if (!seenPhotoIds) return;
-  const currentIds = idsOf(await Photo.listOfListing(db, listingId));
-  const clash = 'Someone else has changed the photos. Check them and try again';
-  requireSeen(String(seenPhotoIds), String(currentIds), clash);
 }
 
 export const orderPhotos = (context, _member, listingId, { photoIds, seenPhotoIds }) =>

@@ -7,13 +7,15 @@ import * as Event from '../../models/Event.js';
 import * as Listing from '../../models/Listing.js';
 import * as Quote from '../../models/Quote.js';
 import { Refusal, requireSeen } from '../../utils/errors.js';
-import { withoutChoice } from '../listings/choice.js';
-import { requireDecisionSeen } from '../listings/decision.js';
-import { endListing } from '../listings/endListing.js';
-import { lockListing, lockListingFor } from '../listings/lockListing.js';
-import { announceToDealerships } from '../notifications/announce.js';
+import {
+  endListing,
+  lockListing,
+  lockListingFor,
+  requireDecisionSeen,
+  withoutChoice,
+} from '../listings/index.js';
+import { announceToDealerships } from '../notifications/index.js';
 import { recordEvent } from '../recordEvent.js';
-import { choiceDismissed, resendMenu } from '../sellers/sellerNews.js';
 
 async function makeDeal(tx, member, listing, quote) {
   const { id: quoteId, dealershipId, amount, offerNumber } = quote;
@@ -52,7 +54,7 @@ async function refreshMenuOnce(tx, member, listing, offerNumber) {
   const kind = 'acceptance_refused';
   if (events.some((event) => event.kind === kind && event.offerNumber === offerNumber)) return;
   await recordEvent(tx, member, kind, { listingId: listing.id, offerNumber });
-  await resendMenu(tx, listing);
+  await tx.sellerNews.resendMenu(tx, listing);
 }
 
 /** `amount` and `decisionVersion`, when given, are what staff saw. The deal is made only on those. */
@@ -86,5 +88,5 @@ export const dismissChoice = (context, member, listingId, seen = {}) =>
     await requireDecisionSeen(tx, listing, seen.decisionVersion);
     await Listing.update(tx.db, listingId, withoutChoice(listing));
     await recordEvent(tx, member, 'choice_dismissed', { listingId, offerNumber });
-    await choiceDismissed(tx, listing);
+    await tx.sellerNews.choiceDismissed(tx, listing);
   });

@@ -1,7 +1,7 @@
 // A dealership marks its deal completed, and may record what it paid and its stock number.
 import * as Deal from '../../models/Deal.js';
 import { Refusal, found } from '../../utils/errors.js';
-import { lockListing } from '../listings/lockListing.js';
+import { lockListing } from '../listings/index.js';
 import { changesBetween, recordEvent } from '../recordEvent.js';
 
 /** Resolves to the listing's id. A second call keeps the time, and corrects what it is given. */

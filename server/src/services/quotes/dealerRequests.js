@@ -4,8 +4,8 @@ import * as Deal from '../../models/Deal.js';
 import * as DealerRequest from '../../models/DealerRequest.js';
 import * as Quote from '../../models/Quote.js';
 import { Refusal, found, requireSeen } from '../../utils/errors.js';
-import { lockListing, lockListingFor } from '../listings/lockListing.js';
-import { announceToDealerships, announceToStaff } from '../notifications/announce.js';
+import { lockListing, lockListingFor } from '../listings/index.js';
+import { announceToDealerships, announceToStaff } from '../notifications/index.js';
 import { recordEvent } from '../recordEvent.js';
 
 const MAX_REQUESTS_A_CAR = 10;
@@ -67,10 +67,6 @@ export const askToWithdraw = (context, member, listingId, { note = null, amount:
     const isRepeatOf = ({ kind }) => kind === 'withdrawal';
     await fileRequest(tx, member, listing, { kind: 'withdrawal', note, amount, isRepeatOf });
   });
-
-/** Ends the open requests that fit `{ listingId, kind, dealershipId? }`, since events settled them. */
-export const settleRequests = (tx, match, outcome) =>
-  DealerRequest.resolve(tx.db, match, { outcome, resolvedAt: tx.clock.now() });
 
 /** Staff close a problem, or let a quote stand. The dealership is shown their `answer`. */
 export const resolveRequest = (context, member, listingId, { requestId, answer = null }) =>

@@ -2,11 +2,9 @@
 import * as Deal from '../../models/Deal.js';
 import * as Listing from '../../models/Listing.js';
 import { Refusal, requireSeen } from '../../utils/errors.js';
-import { lockListing } from '../listings/lockListing.js';
-import { announceToDealerships } from '../notifications/announce.js';
+import { lockListing, settleRequests } from '../listings/index.js';
+import { announceToDealerships } from '../notifications/index.js';
 import { recordEvent } from '../recordEvent.js';
-import { tellSeller } from '../sellers/sellerNews.js';
-import { settleRequests } from './dealerRequests.js';
 
 async function lockStandingDeal(tx, listingId) {
   const listing = await lockListing(tx, listingId);
@@ -29,7 +27,7 @@ export const recordFallThrough = (context, member, listingId, { reason, isComple
     await Listing.update(tx.db, listingId, { unsoldAt: tx.clock.now() });
     await recordEvent(tx, member, 'fell_through', { listingId, dealershipId, reason });
     await settleRequests(tx, { listingId, kind: 'problem' }, 'fell_through');
-    await tellSeller(tx, listing);
+    await tx.sellerNews.tellSeller(tx, listing);
     await announceToDealerships(tx, 'deal_fell_through', listing, [dealershipId]);
   });
 

@@ -7,10 +7,8 @@ import * as QuoteRevision from '../../models/QuoteRevision.js';
 import * as Routing from '../../models/Routing.js';
 import { Refusal } from '../../utils/errors.js';
 import { recordAction } from '../actions.js';
-import { lockListing } from '../listings/lockListing.js';
-import { requireRouted } from '../listings/routing.js';
-import { announceToMembers } from '../notifications/announce.js';
-import { offersChanged } from '../sellers/sellerNews.js';
+import { lockListing, requireRouted } from '../listings/index.js';
+import { announceToMembers } from '../notifications/index.js';
 
 const INACTIVE = { code: 'dealership_inactive' };
 const SETTLED = { code: 'action_settled' };
@@ -66,7 +64,7 @@ async function placeAll(tx, listingId, requests) {
     const isActive = activeIds.has(request.dealershipId);
     outcomes.push(isActive ? await placeOne(tx, listing, request) : { refusal: INACTIVE });
   }
-  if (outcomes.some(({ isSaved }) => isSaved)) await offersChanged(tx, listing);
+  if (outcomes.some(({ isSaved }) => isSaved)) await tx.sellerNews.offersChanged(tx, listing);
   // Announcements take the last lock, so they come after the seller's menu.
   for (const [index, { colleagueIds = [] }] of outcomes.entries()) {
     const { memberName, amount } = requests[index];

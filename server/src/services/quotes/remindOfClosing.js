@@ -5,8 +5,8 @@ import * as Listing from '../../models/Listing.js';
 import * as Marks from '../../models/Marks.js';
 import * as Quote from '../../models/Quote.js';
 import { workThrough } from '../../utils/workThrough.js';
-import { lockListing } from '../listings/lockListing.js';
-import { announceToDealerships } from '../notifications/announce.js';
+import { lockListing } from '../listings/index.js';
+import { announceToDealerships } from '../notifications/index.js';
 
 // An hour before closing or, in a window of under four hours, as its last quarter begins.
 const TIMING = { lead: HOUR, parts: 4 };

@@ -1,8 +1,8 @@
 // Reminds a dealership, once, of a deal that it has not finished.
 import * as Deal from '../../models/Deal.js';
 import { workThrough } from '../../utils/workThrough.js';
-import { lockListing } from '../listings/lockListing.js';
-import { announceToDealerships } from '../notifications/announce.js';
+import { lockListing } from '../listings/index.js';
+import { announceToDealerships } from '../notifications/index.js';
 import { recordEvent } from '../recordEvent.js';
 
 const BATCH_SIZE = 50;

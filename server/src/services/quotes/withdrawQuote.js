@@ -3,13 +3,15 @@ import { formatDollars } from '@dealer-car-buying/rules/formats';
 import * as Listing from '../../models/Listing.js';
 import * as Quote from '../../models/Quote.js';
 import { Refusal, found, requireSeen } from '../../utils/errors.js';
-import { withoutChoice } from '../listings/choice.js';
-import { requireDecisionSeen } from '../listings/decision.js';
-import { lockListing, lockListingFor } from '../listings/lockListing.js';
-import { announceToDealerships } from '../notifications/announce.js';
+import {
+  lockListing,
+  lockListingFor,
+  requireDecisionSeen,
+  settleRequests,
+  withoutChoice,
+} from '../listings/index.js';
+import { announceToDealerships } from '../notifications/index.js';
 import { recordEvent } from '../recordEvent.js';
-import { offerWithdrawn } from '../sellers/sellerNews.js';
-import { settleRequests } from './dealerRequests.js';
 
 async function takeOffMenu(tx, member, { listing, quote, reason }) {
   const { dealershipId, offerNumber, amount } = quote;
@@ -32,7 +34,7 @@ async function takeOffMenu(tx, member, { listing, quote, reason }) {
     'withdrawn',
   );
   tx.signal({ topic: 'quoteCount', listingId: listing.id });
-  await offerWithdrawn(tx, updated, { offerNumber, wasChosen });
+  await tx.sellerNews.offerWithdrawn(tx, updated, { offerNumber, wasChosen });
 }
 
 export const withdrawQuote = (context, member, listingId, { quoteId, reason, ...seen }) =>

@@ -9,7 +9,7 @@ import * as Task from '../../models/Task.js';
 import * as Thread from '../../models/Thread.js';
 import * as ThreadQueue from '../../models/ThreadQueue.js';
 import { found } from '../../utils/errors.js';
-import { listGatewayWarnings } from '../sms/warnings.js';
+import { listGatewayWarnings } from '../sms/index.js';
 
 const SLOW_OUTBOX = 2 * MINUTE;
 

@@ -1,7 +1,7 @@
 // Keeps a listing from expiring while its seller's choice may still be on its way.
 import { SECOND } from '@dealer-car-buying/rules/durations';
 import * as SmsMessage from '../../models/SmsMessage.js';
-import { retriesEndAt } from '../sms/downtime.js';
+import { retriesEndAt } from '../sms/index.js';
 import { changeSellerThread } from './threads.js';
 
 // A real gateway may still hold a text that was sent in time: briefly as a rule, and until its

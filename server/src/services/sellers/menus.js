@@ -9,7 +9,7 @@ import * as Menu from '../../models/Menu.js';
 import * as Quote from '../../models/Quote.js';
 import * as SmsMessage from '../../models/SmsMessage.js';
 import { workThrough } from '../../utils/workThrough.js';
-import { lockListing } from '../listings/lockListing.js';
+import { lockListing } from '../listings/index.js';
 import { queueText, sendNews } from './queueTexts.js';
 import { changeSellerThread } from './threads.js';
 

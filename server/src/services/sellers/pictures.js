@@ -9,7 +9,7 @@ import {
   removePhotoFiles,
   storePhotoFiles,
   storeRawPicture,
-} from '../photos/photoFiles.js';
+} from '../photos/index.js';
 
 // Writing more than this would stall the database.
 const MAX_RAW_BYTES = 1024 ** 2;

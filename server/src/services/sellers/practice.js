@@ -1,5 +1,5 @@
 // What a practice seller is given to play with: a phone, and pictures of a car.
-import { VIEWS, drawCar } from '../../demo/drawings/drawCar.js';
+import { VIEWS, drawCar } from '../../drawings/drawCar.js';
 import * as Car from '../../models/Car.js';
 import * as Thread from '../../models/Thread.js';
 import { samplePhone } from '../../utils/samplePhones.js';

@@ -6,7 +6,7 @@ import * as SmsMessage from '../../models/SmsMessage.js';
 import * as Thread from '../../models/Thread.js';
 import { backOff } from '../../utils/backOff.js';
 import { workThrough } from '../../utils/workThrough.js';
-import { lockListing } from '../listings/lockListing.js';
+import { lockListing } from '../listings/index.js';
 import { converse } from './converse.js';
 import { openIdsOf } from './listingsOfSeller.js';
 import { abandonPictures, convertPictures } from './pictures.js';

@@ -1,4 +1,5 @@
-// What the listing use cases tell the seller's conversation. Each runs under the listing's lock.
+// What the listing use cases tell the seller's conversation. They are handed this module as
+// `tx.sellerNews`, so that listings need not import sellers. Each runs under the listing's lock.
 import { hasEnded } from '@dealer-car-buying/rules/lifecycle';
 import { reminderAt } from '@dealer-car-buying/rules/menuTiming';
 import { NEWS } from '@dealer-car-buying/rules/sellerWording';
@@ -71,3 +72,5 @@ export const choiceDismissed = (tx, listing) => tell(tx, listing, 'choiceDismiss
 /** Staff tried to record an offer that no longer stands, so the seller needs the menu afresh. */
 export const resendMenu = (tx, listing) =>
   changeSellerThread(tx, listing, (thread) => sendMenu(tx, thread, listing));
+
+export { mayHoldChoice } from './mayHoldChoice.js';

@@ -1,0 +1,2 @@
+// What other features may use of quotes.
+export { withdrawQuotesOf } from './withdrawQuote.js';
