@@ -1,5 +1,10 @@
 // Intake. Every action on a thread answers with the thread as it now is.
-import { presentStatus, presentTexts, presentThread, presentThreads } from '../presenters/threadPresenter.js';
+import {
+  presentStatus,
+  presentTexts,
+  presentThread,
+  presentThreads,
+} from '../presenters/threadPresenter.js';
 import { addPictures, draftFromThread, refilePicture } from '../services/sellers/drafts.js';
 import * as actions from '../services/sellers/intakeActions.js';
 import { listTexts, listThreads, viewStatus, viewThread } from '../services/sellers/intakeViews.js';

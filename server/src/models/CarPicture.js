@@ -3,7 +3,16 @@
 const selectPictures = (db) =>
   db
     .selectFrom('smsPictures as p')
-    .select(['p.id', 'p.phone', 'p.messageId', 'p.carId', 'p.isVin', 'p.storageKey', 'p.width', 'p.height']);
+    .select([
+      'p.id',
+      'p.phone',
+      'p.messageId',
+      'p.carId',
+      'p.isVin',
+      'p.storageKey',
+      'p.width',
+      'p.height',
+    ]);
 
 /** A text's pictures. One that could not be opened has no storage key. */
 export const listOfText = (db, messageId) =>

@@ -12,7 +12,12 @@ export async function listOfListing(db, listingId, { phone = null, formerPhones 
     .select(['m.id', 'm.phone', 'm.direction', 'm.status', 'm.body', 'm.at'])
     .select('author.displayName as authorName')
     .where('m.phone', 'in', [phone, ...formerPhones])
-    .where((eb) => eb.or([eb('m.listingId', '=', listingId), eb('m.listingId', 'is', null).and('m.phone', '=', phone)]))
+    .where((eb) =>
+      eb.or([
+        eb('m.listingId', '=', listingId),
+        eb('m.listingId', 'is', null).and('m.phone', '=', phone),
+      ]),
+    )
     .orderBy('m.at', 'desc')
     .orderBy('m.position', 'desc')
     .limit(MOST_TEXTS)

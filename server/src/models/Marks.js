@@ -31,7 +31,11 @@ export const removeStar = (db, star) =>
     .execute();
 
 export async function listStarringDealershipIds(db, listingId) {
-  const stars = await db.selectFrom('stars').selectAll().where('listingId', '=', listingId).execute();
+  const stars = await db
+    .selectFrom('stars')
+    .selectAll()
+    .where('listingId', '=', listingId)
+    .execute();
   return stars.map(({ dealershipId }) => dealershipId);
 }
 

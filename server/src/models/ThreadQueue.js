@@ -59,6 +59,8 @@ export async function count(db, now) {
 
 /** Every reason for these threads to be queued, as `{ phone, queue, since }`. Each one's first decides. */
 export async function listReasons(db, phones, now) {
-  const { rows } = await sql`${rankedReasons(now, QUEUES, phones)} order by rank, since`.execute(db);
+  const { rows } = await sql`${rankedReasons(now, QUEUES, phones)} order by rank, since`.execute(
+    db,
+  );
   return rows.map(({ phone, rank, since }) => ({ phone, queue: QUEUES[rank], since }));
 }

@@ -98,7 +98,7 @@ export const DEALER_REPLIES = [
     'PUT /listings/:id/pass',
     'DELETE /listings/:id/pass',
   ],
-  [z.object({ filter: FILTER }), 'PUT /me/filter'],
+  [z.object({ filter: FILTER.nullable() }), 'PUT /me/filter'],
   [z.object({ passId: id, ...all(whole, 'count badge') }), 'POST /listings/pass-rest'],
   [z.object(all(whole, 'count badge')), 'DELETE /listings/pass-rest/:id'],
   [file('text/csv'), 'GET /deals.csv', 'GET /staff/deals.csv'],
