@@ -16,7 +16,24 @@ const zones = (root, forbidden) =>
 const HTTP_LAYERS = ['routes', 'gateways', 'controllers', 'middleware'];
 const VIEW_LAYERS = ['navigation', 'screens'];
 
+/** The server's features, lowest first. Each may import only those before it, by their index.js. */
+const FEATURES = [
+  ...['mail', 'sms', 'accounts', 'memberTexts', 'notifications'],
+  ...['listings', 'photos', 'quotes', 'sellers', 'dealerships', 'operations'],
+];
+
+const FEATURE_ZONES = FEATURES.flatMap((feature, level) =>
+  FEATURES.filter((other) => other !== feature).map((other) => ({
+    target: `./server/src/services/${feature}`,
+    from: `./server/src/services/${other}`,
+    except: FEATURES.indexOf(other) < level ? ['./index.js'] : [],
+    message: 'A feature imports only a lower one, by its index.js.',
+  })),
+);
+
 const IMPORT_ZONES = [
+  ...FEATURE_ZONES,
+  { target: './server/src/!(demo|commands)/**', from: './server/src/demo' },
   { target: './rules', from: ['./server', './app'] },
   { target: './server', from: './app' },
   { target: './app/src', from: './server' },

@@ -4,6 +4,22 @@ import { v7 as newId } from 'uuid';
 import { compileOnce } from '../tuning/compileOnce.js';
 import { isUniqueViolation } from '../db/dialect.js';
 
+/**
+ * A car offered to dealers. Besides these it has the fields of rules/src/listingFields.js. The
+ * seller's name, phone and suburb are a row of their own.
+ *
+ * @typedef {object} Listing
+ * @property {string} status As last recorded. `statusAt` in the rules gives the true one.
+ * @property {?number} closesAt When quoting stops.
+ * @property {?number} expiresAt When it expires: `closesAt`, or later while a choice waits.
+ * @property {?number} choiceOfferNumber The offer that the seller texted, until staff act on it.
+ * @property {?string} acceptedQuoteId Set when, and only when, it is accepted.
+ * @property {number} quoteCount Its quotes that have not been withdrawn.
+ * @property {number} lastOfferNumber The highest number given out. None is used twice.
+ * @property {number} editVersion Goes up with each edit, so that a stale one is refused.
+ * @property {number} version Goes up each time that the row is locked.
+ */
+
 const isOpen = sql`status = 'open'`;
 
 export const insert = (db, values) =>

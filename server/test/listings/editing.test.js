@@ -97,8 +97,12 @@ describeOnBothDatabases('editing listings', ({ start }) => {
 
   it('closes 48 hours after Publish, across the end of daylight saving', async () => {
     const market = await start();
+    const draft = await market.addDraft();
     market.clock.set('2027-04-03T00:00:00Z');
-    assert.equal((await market.publish()).closesAt, '2027-04-05T00:00:00.000Z');
+    const staff = await market.signIn(market.staff.email);
+    await staff.post(staffPath(draft, 'verify'));
+    const { closesAt } = await staff.post(staffPath(draft, 'publish'));
+    assert.equal(closesAt, '2027-04-05T00:00:00.000Z');
   });
 
   it('makes a verified listing a draft again only when its rego, state or VIN changes', async () => {
