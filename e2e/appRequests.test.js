@@ -1,7 +1,7 @@
 // The benchmark's phones stand in for the app, so the app must make the requests that they make.
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { HIDDEN_TABS, requestsFor } from '../bench/support/phone.js';
+import { AFTER_AN_OUTAGE, HIDDEN_TABS, requestsFor } from '../bench/support/phone.js';
 import { openStream } from '../server/test/support/stream.js';
 import { eventually, until } from '../server/test/support/waiting.js';
 import { describeInBrowser, shown } from './support/browser.js';
@@ -47,8 +47,7 @@ describeInBrowser("the app's requests", ({ start, open }) => {
     await market.pause();
     await offlineBanner(page).waitFor();
     await market.resume();
-    // Having been offline, the app also asks whether its account has changed.
-    const expected = [{ topic: 'connected' }, { topic: 'account' }].flatMap(requestsFor).sort();
+    const expected = [...requestsFor({ topic: 'connected' }), ...AFTER_AN_OUTAGE].sort();
     const shownFirst = () => requests.filter((path) => !HIDDEN_TABS.includes(path)).sort();
     await eventually(() => assert.deepEqual(shownFirst(), expected));
   });

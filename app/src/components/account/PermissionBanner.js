@@ -2,15 +2,14 @@
 // nothing reaches them while the app is closed.
 import BellOff from 'lucide-react-native/icons/bell-off';
 import BellRing from 'lucide-react-native/icons/bell-ring';
-import { useAlertOffer } from '../../hooks/account/useAlertOffer';
 import { useNotificationPermission } from '../../hooks/account/useNotificationPermission';
 import { useRemembered } from '../../hooks/account/useRemembered';
 import Banner from '../feedback/Banner';
 
-export default function PermissionBanner() {
+/** `offer` is what `useAlertOffer` gives. */
+export default function PermissionBanner({ offer }) {
   const { remedy } = useNotificationPermission();
   const [dismissed, dismiss] = useRemembered('permissionBannerDismissed');
-  const offer = useAlertOffer();
 
   if (remedy && dismissed === false) {
     return <Banner tone="info" icon={BellOff} onDismiss={dismiss} {...remedy} />;

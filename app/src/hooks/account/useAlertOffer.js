@@ -4,7 +4,7 @@ import { useRemembered } from './useRemembered';
 import { useStayConnected } from './useStayConnected';
 import { useTexts } from './useTexts';
 
-// An offer is not worth a request from every phone when an outage ends and its banner comes back.
+// An offer is not worth a request from every phone when an outage ends.
 const ASKED_ONCE = { refetchOnReconnect: false, refetchOnMountOrArgChange: false };
 
 /** Gives null if it has been answered, or if a way is on or none can be. Else `accept` and `dismiss`. */

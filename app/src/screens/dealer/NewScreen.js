@@ -15,6 +15,7 @@ import ListTools, { ChoiceTool, NoMatch, Tool } from '../../components/dealer/Li
 import NewCard from '../../components/dealer/NewCard';
 import EmptyState from '../../components/feedback/EmptyState';
 import UnknownOutcomes from '../../components/feedback/UnknownOutcomes';
+import { useAlertOffer } from '../../hooks/account/useAlertOffer';
 import { useArrivals } from '../../hooks/dealer/useArrivals';
 import { useCarList } from '../../hooks/dealer/useCarList';
 import { useNewView } from '../../hooks/dealer/useNewView';
@@ -41,6 +42,8 @@ export default function NewScreen({ navigation }) {
   const cars = useCarList(view);
   const arrivals = useArrivals(cars);
   const saved = useSavedFilter();
+  // Here and not in the banner, which an outage takes away, and with it what the server answered.
+  const alertOffer = useAlertOffer();
   const [isFiltering, setIsFiltering] = useState(false);
   const editFilter = () => setIsFiltering(true);
   const isFiltered = isFilterOn(view.filter);
@@ -83,7 +86,7 @@ export default function NewScreen({ navigation }) {
         { icon: Star, label: 'Shortlist', onPress: () => navigation.navigate('Shortlist') },
         { icon: EyeOff, label: 'Passed cars', onPress: () => navigation.navigate('PassedCars') },
       ]}
-      banner={<PermissionBanner />}
+      banner={<PermissionBanner offer={alertOffer} />}
       header={
         <ListTools search={search} below={strip}>
           <ChoiceTool
