@@ -37,11 +37,14 @@ function setFact({ thread }, car, name, value, messageId) {
 /** The stated facts that are new or different. What is only implied may fill a gap, and no more. */
 function newsIn(turn, known, { facts, how }) {
   const hasNewModel = facts.model !== undefined && facts.model !== known.model;
+  const isSuburbInName = facts.suburb && known.name?.endsWith(` ${facts.suburb}`);
   const isNews = ([name, value]) => {
     if (known[name] === undefined) return true;
     if (known[name] === value || isDelayed(turn)) return false;
     if (name === 'conditionNote') return !known[name].includes(value);
-    if (name === 'name' && known.name.split(' ').includes(value)) return how.name === 'correction';
+    // A first name does not replace the full name, unless the surname has turned out to be the suburb.
+    if (name === 'name' && known.name.split(' ').includes(value))
+      return how.name === 'correction' || isSuburbInName;
     // NO answers only what the question on condition still asked.
     if (CONDITION.includes(name) && turn.thread.question === 'condition' && !value)
       return how[name] === 'correction';

@@ -126,6 +126,13 @@ export class Message {
     return piece;
   }
 
+  /** The first word of a span that is none of the `openers`, or else its last. */
+  startAfter({ from, to }, openers) {
+    let at = from;
+    while (at < to - 1 && openers.has(this.plainAt(at))) at += 1;
+    return at;
+  }
+
   /** Every run of unclaimed words. */
   pieces() {
     return this.words.flatMap((_, at) =>

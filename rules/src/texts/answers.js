@@ -2,7 +2,7 @@
 import { anyOf, anyWords, fewWords, phrase } from './phrases.js';
 
 const YES_WORD =
-  'y|ye|yes{1,4}|yeah?|yeh|yep{1,3}|yup|ya|yah|yas|yess?ir|yse|yed|yees|aye|affirmative|absolutely|definitely|sure|indeed';
+  'y|ye|yes{1,4}|yeah?|yeh|yer|yew|yep{1,3}|yup|ya|yah|yas|yess?ir|yse|yed|yees|aye|affirmative|absolutely|definitely|sure|indeed|agreed';
 const NO_WORD = 'n|no{1,4}|nah{1,3}|na|nope|nup|naw|negative|nein';
 const ALL_IS =
   '(?:(?:that|thats|this|it|its|all|everything|everythings|the rest|rest|details|is|are|looks?|sounds?|seems?) ){0,4}';
@@ -21,7 +21,7 @@ const NO = phrase(
 const AGREED = phrase(
   'agreement with what we read back',
   `(?<!(?:not|isnt|arent|quite|is|the) )${ALL_IS}(?:correct|corect|confirm(?:ed)?|spot on|perfect|bang on|accurate|exactly$)(?! (?:the|my|it|price|rego|one|is)(?!\\S)),
-  (?:^|(?=all |thats |looks |sounds |everything))${ALL_IS}(?:good|gud|right|fine|great|ok|okay|sweet|true|in order)(?: to (?:me|go))?(?:$|(?= (?:but|except|apart|go|lets|send)(?!\\S))),
+  (?:^|(?=all |thats |looks |sounds |everything))${ALL_IS}(?:good|gud|g|right|fine|great|ok|okay|sweet|true|in order)(?: to (?:me|go))?(?:$|(?= (?:but|except|apart|go|lets|send)(?!\\S))),
   ^(?:k|kk|okey|righto|cool|beauty|awesome|bingo|(?:you )?nailed it|ok(?:ay)? good|exactly right|all is well|done|100|too easy|go for it|thats (?:it|the one|me|her)|you got it|sweet as|thatll do|shell be right)$, no changes?, nothing to change,
   otherwise yes, go ahead, lock it in, lets (?:do it|go), send it(?: through| off| out)?$, list it$, good to go`,
   ['all correct', 'looks good to me', 'spot on', 'ok'],
@@ -36,7 +36,7 @@ const SKIP = phrase(
   'doing without what we asked for',
   `(?:(?:can|could) (?:i|we) (?:just )?|ill |lets )?(?:skip{1,3}|skp|skipp?ing|sikp)(?: it| that| this| the vin| vin| the photos| photos)?(?: one)?(?: for now)?, ^(?:pass|n a|na|next|no|nah|nope)(?: sorry| mate| thanks)?(?![\\s\\S]{2}),
   (?:dont|do not|havent|didnt|not) (?:have|got)(?: it| that| one| them| any| the| a)?(?: vin| photos?| pics?| papers)?(?: number)?(?: on me| handy| with me| on hand| here)?(?: right now| atm| at the moment)?(?:$|(?= sorry| mate| but| so)), not (?:with|on) me, not handy,
-  (?:cant|cannot|couldnt|can not|unable to) (?:find|see|read|locate|get to|send|do|take)(?: it| that| one| them| any| the)?(?: vin| photos?| pics?| pictures)?(?: number| anywhere)?, no (?:vin|photos|pics|pictures),
+  cant be (?:stuffed|bothered)${anyWords(3)}, (?:cant|cannot|couldnt|can not|unable to) (?:find|see|read|locate|get to|send|do|take)(?: it| that| one| them| any| the)?(?: vin| photos?| pics?| pictures)?(?: number| anywhere)?, no (?:vin|photos|pics|pictures),
   (?:only (?:got|has) an?|short|just an?) chassis(?: number| no)?, too hard, not comfortable(?: giving (?:it|that)(?: out)?)?, ^(?:i )?cant(?= my |$), ^no more$,
   (?:rather|prefer) not(?: to)?(?: say| give (?:it|that)(?: out)?)?`,
   ['SKIP', 'dont have it on me', 'cant find it', 'can I skip that'],
@@ -55,19 +55,24 @@ const I_WILL = anyOf(
 const LATER = phrase(
   'a promise to answer later',
   `(?:(?:just|give me|gimme|wait) )?(?:one|1|a|two|2|a few|a couple(?: of)?|five|5|ten|10) (?:secs?|seconds?|mins?|minutes?|moments?|mo|ticks?(?! over| under)|jiffy), (?:hang|hold) on(?! ?to)(?: a (?:sec|min|tick|minute))?, brb, bear with me, leave it with me, give me (?:5|10|five|ten)$, stand ?by, ^wait$,
-  ${I_WILL}(?: have to| need to)?(?: just| go| go and| quickly| double| try and| try to){0,2} (?:check|look|have a (?:look|think|squiz)|find (?:it|out)|grab|get (?:it|them|some|that|those|back to (?:you|u|ya))|send|text|take (?:some|them|a few|photos|pics|a photo)|do (?:it|them|that)|let (?:you|u|ya) know|think(?: about it| it over)?|sleep on it|(?:ask|talk to|speak to|check with) (?:my|the) \\w{1,12}|dig (?:it )?out),
+  ${I_WILL}(?: have to| need to)?(?: just| go| go and| quickly| double| try and| try to){0,2} (?:check|look|have a (?:look|think|squiz)|find (?:it|out)|grab|get (?:it|them|some|that|those|back to (?:you|u|ya))|send|text|take (?:some|them|a few|photos|pics|a photo)|do (?:it|them|that)|let (?:you|u|ya) know|think(?: about it| it over)?|sleep on it|(?:ask|talk to|speak to|check with) (?:(?:my|the) \\w{1,12}|mum|dad|hubby)|dig (?:it )?out),
   (?:sending|taking|getting|checking|grabbing)(?: them| it| some| photos| pics| those)?(?: through)? (?:now|shortly|soon), on (?:its|their|the) way, ^(?:later|tonight|tomorrow|checking)$,
   (?:im|i am|currently|still|^)(?: ?(?:at work|driving|not home|not at home|not (?:with|near) the car|out at the moment|in a meeting))(?: atm| right now| at the moment)?$,
-  not (?:at )?home, can i (?:send|do)(?: them| it| those)? (?:in the morning|tomorrow|later|tonight), when i(?:m| am| get)${fewWords(1)} (?:home|back)`,
+  not (?:at )?home, can i (?:send|do)(?: them| it| that| those)? (?:in the morning|tomorrow|later|tonight), when i(?:m| am| get)${fewWords(1)} (?:home|back)`,
   ['Erm, one sec', 'will check tonight', 'sending now', 'im at work'],
 );
 
 const VEHICLE = '(?:car|ute|van|vehicle|wagon|suv|4wd|4x4|hatch|sedan|truck|one)';
+/** What follows "I also have a" when it is no car. */
+const NOT_A_CAR =
+  anyOf(`spare, set, full, tow, roof, new, dent, scratch, small, few, question, loan,
+  service, photo, pic, bull, canopy, rwc, roadworthy, second key, second set, log`);
 const ANOTHER_CAR = phrase(
   'word of another car to sell',
-  `(?:(?:i|we|ive|weve) )?(?:also (?:have|got|selling|sell|(?:want|need|like|looking|wanting) to sell|wanna sell)|(?:have|got) also)(?= (?:an?|my|our|the|another|this) (?!(?:spare|set|full|tow|roof|new|dent|scratch|small|few|question|loan|service|photo|pic|bull|canopy|rwc|roadworthy|second key|second set|log)\\w{0,9}(?!\\S))|$),
+  `(?:(?:i|we|ive|weve) )?(?:also (?:have|got|selling|sell|(?:want|need|like|looking|wanting) to sell|wanna sell)|(?:have|got) also)(?= (?:an?|my|our|the|another|this) (?!${NOT_A_CAR}\\w{0,9}(?!\\S))|$),
   (?<!(?:bought|buying|getting|buy|get|for|need|in) (?:an? |my |the )?)(?:another|second|2nd|other|different|separate|extra) ${VEHICLE}(?<!different one)(?<!other one(?! is| has))(?! (?:was|is) wrong),
-  (?<!need |needs )(?:two|2|both|three|3|a couple of) (?:cars|vehicles|utes), to sell (?:too|as well|also), can i (?:do|sell|list|add) another(?: one| car)?, ^(?:and |heres |got )?another(?: one)?$, (?:i|we|ive|weve) (?:have|got|have got) an?(?=${fewWords(4)} (?:too|as well)$)(?! (?:spare|set|full|tow|roof|new|dent|scratch|small|few|question|loan|service|photo|pic|bull|canopy|rwc|roadworthy|log)), (?:also|plus) (?:an?|my|our|the) (?:${VEHICLE}|(?:19|20)\\d\\d)`,
+  (?<!need |needs )(?:two|2|both|three|3|a couple of) (?:cars|vehicles|utes), to sell (?:too|as well|also), (?:can i (?:do|sell|list|add)|^(?:and|heres|got)) another(?: one| car)?, ^another(?: one)?$, (?:one|1) more (?:car|ute|van|vehicle),
+  can i (?:do|sell|list|add) (?:my|our|the) ${VEHICLE} (?:too|as well), (?:i|we|ive|weve) (?:have|got|have got) an?(?=${fewWords(4)} (?:too|as well)$)(?! ${NOT_A_CAR}), (?:also|plus) (?:an?|my|our|the) (?:${VEHICLE}|(?:19|20)\\d\\d)`,
   ['I also have a ute to sell', 'got another car', 'two cars'],
 );
 const WHICH_CAR = {
@@ -111,6 +116,7 @@ export function readWhichCar(message, { question }) {
   return {
     sameCar: same.length > 0 && !another,
     anotherCar: Boolean(another) && !same.length,
-    anotherCarAt: another?.from,
+    // The answer to our question is about the plate before it, and begins no further car.
+    anotherCarAt: isAsked ? undefined : another?.from,
   };
 }

@@ -1,8 +1,9 @@
 // Tells which car a text is about, and keeps the facts of two cars apart.
 import { bodyTypesOf } from '../models.js';
 import { spellingKey } from '../typed.js';
+import { factsAskedBy } from './corrections.js';
 
-const VEHICLE = ['year', 'make', 'model', 'variant', 'bodyType', 'transmission', 'fuel', 'colour'];
+const VEHICLE = factsAskedBy('vehicle');
 const ABOUT_THE_SELLER = ['name', 'suburb'];
 
 /** Claims the plates of the thread's other cars, and their models after "the" or "my". Gives the id meant. */
@@ -41,11 +42,11 @@ const startOf = ({ span, label }) => (label ?? span).from;
 /** The word at which a second car begins, or undefined if the text is about one. */
 function secondCarAt(message, findings, anotherCarAt) {
   const ofCars = findings.filter(({ name }) => !ABOUT_THE_SELLER.includes(name));
-  if (
-    ofCars.some((each) => startOf(each) < anotherCarAt) &&
-    !/to sell/.test(message.plainOf({ from: anotherCarAt, to: anotherCarAt + 2 }))
-  )
-    return anotherCarAt;
+  const followsFacts = ofCars.some((each) => startOf(each) < anotherCarAt);
+  // "To sell too" comes after the car that it speaks of.
+  const trails =
+    message.plainAt(anotherCarAt + 1) === 'sell' && message.plainAt(anotherCarAt) === 'to';
+  if (followsFacts && !trails) return anotherCarAt;
   const [second] = ['registration', 'model']
     .map((name) => ofCars.filter((each) => each.name === name))
     .map(([first, ...rest]) => ({ first, next: rest.find(({ value }) => value !== first.value) }))
@@ -121,10 +122,8 @@ export function sortByCar(message, unsorted, scene, { anotherCar, anotherCarAt }
   const findings = unsorted.toSorted((one, other) => one.span.from - other.span.from);
   const at = secondCarAt(message, findings, anotherCarAt);
   const isSecond = (each) => startOf(each) >= at && !ABOUT_THE_SELLER.includes(each.name);
-  const first = settle(
-    message,
-    findings.filter((each) => !isSecond(each)),
-  );
+  const ofFirst = findings.filter((each) => !isSecond(each));
+  const first = settle(message, ofFirst);
   const second = at === undefined ? null : settle(message, findings.filter(isSecond));
   const isNewCar = anotherCar && !second;
   if (!isNewCar) dropPassingMentions(message, first, scene);

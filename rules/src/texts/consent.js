@@ -84,9 +84,8 @@ export function readConsent(message, { question }) {
   // "Cancel?" asks something, and "cancel please" is about the listing.
   const isAboutListing = said === 'cancel' && (said !== whole || message.source.includes('?'));
   const isEnough = ENOUGH.isIn(said) && !ASKS_FOR_MORE.includes(question);
-  const only =
-    (((ONLY_STOP.isIn(said) && !isAboutListing) || isEnough) && 'stop') ||
-    (ONLY_START.isIn(said) && 'start');
+  const isStop = (ONLY_STOP.isIn(said) && !isAboutListing) || isEnough;
+  const only = isStop ? 'stop' : ONLY_START.isIn(said) && 'start';
   if (only) {
     message.claim(all, 'consent');
     return only;

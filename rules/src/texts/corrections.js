@@ -29,6 +29,11 @@ const MAY_CORRECT = phrase(
   `actually, ^no(?= \\$?\\d| its|$), ^nah, wait, hang on, instead, on second thoughts?, just (?:checked|looked)`,
   ['actually 19k'],
 );
+const GOES_BACK = phrase(
+  'a return to an earlier figure',
+  `(?:no )?(?:leave|keep) (?:that|it) at(?= \\$?\\d)`,
+  ['no leave it at 7000'],
+);
 
 // prettier-ignore
 const FACT_WORDS = {
@@ -91,8 +96,9 @@ export function readCorrection(message, { question, lastAnswered, facts, pending
   const hasStar = /(?:^|\s)\*[\w$]|\w\*(?:\s|$)/.test(message.source);
   const cues = message.find(CORRECTS);
   const hasCue = cues.length > 0 || hasStar;
-  const onlyApologises = !hasStar && cues.every(({ plain }) => /^s[or]/.test(plain));
-  const isDoubtful = message.has(MAY_CORRECT);
+  // "Sorry" and "make it" can also open an answer.
+  const mayAnswer = !hasStar && cues.every(({ plain }) => /^(?:s[or]|make it)/.test(plain));
+  const isDoubtful = message.take(GOES_BACK, 'correction').length > 0 || message.has(MAY_CORRECT);
   const wrong = [...new Set([...takeDenied(message, facts), ...takeCalledWrong(message)])];
   const corrects = hasCue || wrong.length > 0;
   const mayCorrect = corrects || isDoubtful || question === 'confirm';
@@ -100,7 +106,7 @@ export function readCorrection(message, { question, lastAnswered, facts, pending
   const last = (corrects || isDoubtful) && question !== 'confirm' ? factsAskedBy(lastAnswered) : [];
   const about = wrong.length ? wrong.flatMap(factsAskedBy) : last;
   const expects = (name) => asked.includes(name) || about.includes(name);
-  return { asked, wrong, about, corrects, mayCorrect, expects, onlyApologises };
+  return { asked, wrong, about, corrects, mayCorrect, expects, mayAnswer };
 }
 
 export const takeCorrectionWords = (message) => message.take(CORRECTS, 'correction');

@@ -3,6 +3,7 @@ import { anyOf, anyWords, fewWords, phrase } from './phrases.js';
 
 const YOU = '(?:you|u|ya|youse|yous)(?: guys| lot| people)?';
 const WHAT_IS = '(?:whats|what is|wats|wots|what are|what r)';
+const TELL_ME = `(?:(?:(?:can|could) ${YOU} )?(?:tell me|advise|explain) )?`;
 const THIS = '(?:this|it|that|the service|your service|this service|all this)';
 
 const KNOWN_QUESTIONS = {
@@ -28,7 +29,7 @@ const KNOWN_QUESTIONS = {
     'how it works',
     `how(?: does| do|s| will| would)?(?: all)? (?:${THIS}|the process)(?: all| thing| whole thing)? works?(?: exactly)?, ${WHAT_IS} (?:the )?(?:process|next steps?|next|deal|go)(?: here)?,
     what happens (?:next|now|then|from here|after (?:this|that)), (?:what|wat) (?:else )?(?:do|d) (?:${YOU}|i) (?:need|do)(?: to (?:do|know|send))?(?: from me| next| now)?$, ^(?:now what|what now|what next)$,
-    (?:(?:can|could) ${YOU} tell me )?how (?:do i|i|to) (?:sell|start|get started|go about)(?: it| selling)?(?: my car)?, how long (?:does|will) ${THIS} (?:all |usually )?take,
+    ${TELL_ME}how (?:do i|i|to) (?:sell|start|get started|go about)(?: it| selling)?(?: my car)?, how long (?:does|will) ${THIS} (?:all |usually )?take,
     (?:do|would) ${YOU} (?:buy|take) (?:used )?(?:cars|utes|vans|suvs|4wds|evs|electric cars|hybrids|diesels)$, how long (?:until|till?|before) i (?:get|hear)${anyWords(3)}, when (?:will|do) i (?:hear(?: back)?|get (?:the |some |an |any )?offers?)`,
     ['how does this work?', 'what happens next'],
   ),
@@ -47,7 +48,7 @@ const KNOWN_QUESTIONS = {
   ),
   payment: phrase(
     'how they are paid',
-    `(?:how|when)(?: and when| soon| quickly| fast)? (?:do|will|would|am|d) (?:i|we) (?:get |be |getting )?(?:paid|payed|(?:the|my) (?:money|cash|payment)),
+    `(?:how|when)(?: and when| soon| quickly| fast)? (?:do|will|would|am|d) (?:i|we) (?:get |be |getting )?(?:paid|payed|(?:the|my) (?:money|cash|payment)), ${TELL_ME}how (?:i|we) get paid,
     how (?:does|is|will) (?:the )?payment (?:work|made|be made|done|handled), (?:how|when) (?:do|will|does) (?:they|${YOU}|the dealers?) pay(?: me)?, who pays(?: me)?,
     (?:is it|do (?:they|${YOU}) pay(?: in)?|do i get(?: paid)?(?: in)?) (?:cash|bank transfer)(?: or (?:cash|bank transfer|transfer|eft|cheque))?`,
     ['how do I get paid?', 'is it cash or bank transfer'],

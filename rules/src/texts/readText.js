@@ -63,13 +63,8 @@ function readRequests(message, scene) {
   concerns.push(...readOtherQuestions(message));
   takeCourtesy(message);
   takeCorrectionWords(message);
-  return {
-    withdraw,
-    asks,
-    concerns,
-    ...puttingOff,
-    unsure: puttingOff.unsure || asks.includes('worth'),
-  };
+  const unsure = puttingOff.unsure || asks.includes('worth');
+  return { withdraw, asks, concerns, ...puttingOff, unsure };
 }
 
 /** The facts that need no label, each reader leaving fewer words for the next. */
@@ -119,15 +114,10 @@ function readRest(message, scene) {
   );
   for (const piece of message.pieces()) {
     const clause = message.clauseAround(piece);
-    const isBareQuestion =
-      message.isAsked(piece) &&
-      piece.from === clause.from &&
-      piece.to === clause.to &&
-      piece.to - piece.from > 2;
-    if (
-      clausesInTasks.has(message.words[piece.from].clause) ||
-      (!isBareQuestion && isHarmless(message, piece, scene))
-    ) {
+    const isWholeClause = piece.from === clause.from && piece.to === clause.to;
+    const isBareQuestion = message.isAsked(piece) && isWholeClause && piece.to - piece.from > 2;
+    const isInTask = clausesInTasks.has(message.words[piece.from].clause);
+    if (isInTask || (!isBareQuestion && isHarmless(message, piece, scene))) {
       message.claim(piece, 'smallTalk');
     } else if (message.isAsked(piece))
       rest.questions.push({ kind: 'question', words: message.typedOf(clause) });
@@ -153,27 +143,24 @@ function readMessage(message, setting) {
 
   const placed = readAskedSuburb(message, scene);
   const carId = readKnownCar(message, scene);
-  const labelled = [
+  const earlier = [
+    ...signed,
+    ...placed,
     ...readVin(message, scene),
     ...readLabelledPlates(message, scene),
     ...readIntroduction(message, scene),
   ];
   const whichCar = readWhichCar(message, scene);
   const requests = readRequests(message, scene);
-  const { findings, answer } = readFacts(message, { ...scene, isUnsure: requests.unsure }, [
-    ...signed,
-    ...placed,
-    ...labelled,
-  ]);
+  const { findings, answer } = readFacts(message, { ...scene, isUnsure: requests.unsure }, earlier);
   const { first, second } = sortByCar(message, findings, scene, whichCar);
   const { questions, unread } = readRest(message, scene);
   const anotherCar = whichCar.anotherCar && !second;
   const wrongFacts = scene.wrong.filter((name) => !first.has(name));
   // "Yes, but" with something that we could not read confirms nothing.
-  const isQualified =
-    answer === 'yes' &&
-    (wrongFacts.length > 0 ||
-      (unread.length > 0 && /\b(?:but|except|apart|although)\b/i.test(message.source)));
+  const hasReservation =
+    unread.length > 0 && /\b(?:but|except|apart|although)\b/i.test(message.source);
+  const isQualified = answer === 'yes' && (wrongFacts.length > 0 || hasReservation);
   return {
     ...requests,
     consent,

@@ -18,7 +18,7 @@ const THANKS = phrase(
 );
 const FILLER = phrase(
   'a word that only fills or softens',
-  `plea{1,3}se{1,3}, pls, plz, plse, kindly, mate, m8, legend$, champ, buddy, bud, bro, bruh, bruv, dude, darl(?:ing)?, luv, (?<=\\w )(?:love|dear|sir|madam|lah)$, (?<=(?:hi|yes|no|none|thanks) )po, touch wood, thank (?:god|goodness), ^(?:si|ja|oui)(?= yes| no| correct), full stop, (?<!active |st |pro |model )x{1,4}$, lol, lmao, a?(?:ha){2,6}h?, hehe,
+  `plea{1,3}se{1,3}, pls, plz, plse, kindly, mate, m8, legend$, champ, buddy, bud, bro, bruh, bruv, dude, darl(?:ing)?, luv, (?<=\\w )(?:love|dear|sir|madam|lah|ji|brother(?<=yes brother))$, (?<=(?:hi|yes|no|none|thanks)\\s)po, touch wood, thank (?:god|goodness), ^(?:si|ja|oui)(?= yes| no| correct), full stop, (?<!active |st |pro |model )x{1,4}$, lol, lmao, a?(?:ha){2,6}h?, hehe,
   u{1,4}h{0,2}m{1,4}, e{1,3}r{1,3}m{0,3}, h{1,2}m{1,5}, a{1,3}h{1,4}, u{1,2}h{1,3}, tbh, btw, fyi, no (?:worries|wuckas|probs?|rush|hurry), ^no (?:problem|drama)$`,
   ['erm', 'no worries mate', 'haha'],
 );
@@ -56,13 +56,13 @@ const PLEASANTRY = phrase(
 
 const REMARK = phrase(
   'a remark on the car, or on why it is for sale',
-  `(?:one|1|2|two|single|first|second|2nd|only|original|sole)(?: careful| lady| previous| elderly){0,2} owners?, never (?:missed|misses|skipped|skips) a beat, (?:hasnt|has not|not) missed a beat, never let (?:me|us) down, pride and joy, nothing (?:fancy|special|flash), \\d\\d? months? (?:of )?rego(?: left)?, ex (?:uber|demo|fleet|government|govt),
+  `(?:one|1|2|two|single|first|second|2nd|only|original|sole)(?: careful| lady| previous| elderly){0,2} owners?, never (?:missed|misses|skipped|skips) a beat, (?:hasnt|has not|not) missed a beat, never let (?:me|us) down, pride and joy, nothing (?:fancy|special|flash), \\d\\d? months? (?:of )?rego(?: left)?, ex (?:uber|taxi|demo|fleet|government|govt),
   (?:dont|do not|no longer|doesnt|hardly|barely|never) (?:really )?(?:need|use|drive|uses|drives|needs)(?: it| her| the car| a car| two cars)?(?: any ?more| much| now)?$, no longer (?:needed|required),
   need (?:something|a) (?:bigger|smaller|cheaper|newer)(?: car| one)?, (?:need|want)s? (?:it gone|to (?:sell|go|get rid of|offload|upgrade|downsize)), non smok(?:er|ing), never (?:been )?(?:smoked in|off ?road|towed|thrashed|on the beach), no (?:pets|smoking|low ?ballers?|time ?wasters?|swaps?|tyre kickers),
-  (?:rego|registered|regod|reg) (?:is )?(?:paid |good |valid )?(?:until|till?|to|through)(?: the)?(?: end of| next| mid)? \\S{1,12}(?: (?:20)?\\d\\d)?, (?:mostly )?stop start(?: driving| traffic)?, not (?:bad|much|many|a lot|fussed|in a (?:rush|hurry)|a (?:cent|dollar) less), serious (?:offers|buyers) only, goes hard, inc(?:l|luding)? gst,
+  (?:rego|registered|regod|reg) (?:is )?(?:paid |good |valid )?(?:until|till?|to|through)(?: the)?(?: end of| next| mid)? \\S{1,12}(?: (?:20)?\\d\\d)?, (?:mostly )?stop start(?: driving| traffic)?, not (?:bad|much|many|a lot|fussed|in a (?:rush|hurry)|a (?:cent|dollar) less), serious (?:offers|buyers) only, goes hard, (?:inc(?:l|luding)?|plus) gst,
   (?:kids?|son|daughter|wife|husband|hubby|missus|partner)(?: has| have| is| are)? (?:moved out|left home|grown up|(?:wants?|says|reckons)(?! to keep)), (?:had|having) (?:a|another) (?:baby|kid|bub), (?:got|getting|have) an? (?:new|work|company|bigger) (?:car|one|ute|van|vehicle), lost my licen[cs]e, baby on the way,
-  (?:time to |to )?part(?:ing)? with, dispose(?: of)?(?= (?:my|our|the) ), passing on(?= (?:my|our) ), (?:leave|leaving) (?:australia|the (?:country|state|territory)), (?:kids|children) (?:have )?(?:left|gone|grown), (?:dont|do not) need (?:the|a|such a) (?:big|second) car,
-  (?:no longer|cant|dont) drive(?: any ?more)?$, (?:stop|stopped|give up|giving up|given up) (?:driving|caravanning|towing|travelling), what dealers (?:would|will) (?:pay|offer|give), high \\d0s`,
+  (?:time to |to )?part(?:ing)? with, dispose(?: of)?(?= (?:my|our|the) ), passing on(?= (?:my|our) ), (?:leave|leaving) (?:australia|the (?:country|state|territory)), (?:kids|children) (?:have )?(?:left|gone|grown), (?:dont|do not) need (?:the|a|such a) (?:(?:big|second) car|\\d seater),
+  (?:no longer|cant|dont) drive(?: any ?more)?$, no longer driving, (?:stop|stopped|finished|give up|giving up|given up) (?:driving|caravanning|towing|travelling), what dealers (?:would|will) (?:pay|offer|give), (?:high|mid|low) \\d0s`,
   ['one careful owner', 'never missed a beat', 'rego until March 2027'],
 );
 

@@ -25,6 +25,9 @@ const ANSWERS = [
     { suburb, state: 'VIC' },
   ]),
   ['name', ['Sam', 'St. Kilda'], { suburb: 'St Kilda' }],
+  ['name', ['liam elizabeth', 'Elizabeth'], { name: 'Liam', suburb: 'Elizabeth' }],
+  ['vehicle', ['Kluger', '2018 GX'], { year: 2018, make: 'Toyota', variant: 'GX' }],
+  ['askingPrice', ['7k', 'actually 7500', 'no leave it at 7000'], { askingPrice: 7000 }],
 ];
 
 const summaryOf = ({ cars }, ...names) =>

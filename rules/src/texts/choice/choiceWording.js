@@ -1,20 +1,19 @@
 // The sentences that choose an offer. A text with any other word in it chooses nothing.
-import { anyOf } from '../phrases.js';
+import { anyOf, phrase } from '../phrases.js';
 
 const THANKED_FOR = 'for (?:that|the offers|(?:all )?your help|everything)';
+
+// The parts of a choice, in the order in which they come: "yes | I | will | take | 2 | it is | sold".
 const AGREEMENT = anyOf(`
   yes, yeah, yep, yup, ok, okay, sure, alright, righto, great, perfect, awesome, sweet, cool,
-  lovely,
-  beauty, excellent, brilliant, no worries, all good, then, now, definitely,
-  (?:and|so|well)(?! NUMBER),
-  ${THANKED_FOR}`);
+  lovely, beauty, excellent, brilliant, no worries, all good, then, now, definitely,
+  (?:and|so|well)(?! NUMBER), ${THANKED_FOR}`);
 const SUBJECT = anyOf(
   'i, ill, (?:id|wed)(?= like| love), im, ive, we, well(?! NUMBER), were, weve, lets, let us',
 );
 const LEADING_UP = anyOf(`
   will, would(?= like| love), am, are, have, shall, like to, love to, want to, wish to, happy to,
-  going to, gonna,
-  decided to, happily, gladly, just, hereby`);
+  going to, gonna, decided to, happily, gladly, just, hereby`);
 const TAKING = anyOf(`
   accept, accepting, accepted, acept, accpet, take, taking, choose, chose, chosen, pick, select,
   go with, going with, go for, going for, go ahead with, proceed with, sell (?:it )?to, sold to,
@@ -29,8 +28,7 @@ const APPROVAL = anyOf(`
   is the winner, wins, works(?: for me)?, will do, suits(?: me)?`);
 const CLOSING = anyOf(`
   (?:is )?accepted, (?:i |we )?accept(?: it| that)?, (?:ill|i will|well|we will) take (?:it|that),
-  sold,
-  done deal, (?:its a )?deal, lock it in, lets do it, go ahead, confirmed, happy with that,
+  sold, done deal, (?:its a )?deal, lock it in, lets do it, go ahead, confirmed, happy with that,
   is my choice`);
 
 const NUMBERED = `(?:(?:the )?(?:offer|option|opt|ofer|offr|choice|quote|bid|dealer) )?(?:(?:number|num|no|nr) )?NUMBER `;
@@ -38,13 +36,18 @@ const DETAIL = `(?:(?:for|at|from|of|on|with|by) )?(?:the |my )?(?:(?:AMOUNT|DEA
 // Few words may trail the number, since "4 sure", "4 now" and "2 good" are text-speak.
 const TRAILING = `(?:${anyOf(`yes, yep, then, and, definitely, ${THANKED_FOR}`)} ){0,3}`;
 
-const CHOICE = new RegExp(
-  `^(?:${AGREEMENT} ){0,4}(?:(?:for )?(?:the |my )?(?:CAR ){1,4})?(?:${CLOSING} (?=${SUBJECT} |${TAKING} |offer |option |number |NUMBER ))?` +
-    `(?:(?:${SUBJECT} )?(?:${LEADING_UP} ){0,3}(?:${TAKING}|${PREFERRING}) )?` +
-    `(?:${DETAIL}){0,3}(?:${NUMBERED})?(?:${DETAIL}){0,6}` +
-    `${TRAILING}(?:${APPROVAL} )?(?:${CLOSING} ){0,2}${TRAILING}$`,
-);
-const ACCEPTS = new RegExp(`\\b(?:${TAKING}|${CLOSING})\\b`);
+const FOR_CAR = '(?:for )?(?:the |my )?(?:CAR ){1,4}';
+const CLOSING_FIRST = `${CLOSING} (?=${SUBJECT} |${TAKING} |offer |option |number |NUMBER )`;
+const VERB = `(?:${SUBJECT} )?(?:${LEADING_UP} ){0,3}(?:${TAKING}|${PREFERRING}) `;
+const OPENING = `(?:${AGREEMENT} ){0,4}(?:${FOR_CAR})?(?:${CLOSING_FIRST})?`;
+const OFFER = `(?:${DETAIL}){0,3}(?:${NUMBERED})?(?:${DETAIL}){0,6}`;
+const ENDING = `${TRAILING}(?:${APPROVAL} )?(?:${CLOSING} ){0,2}${TRAILING}`;
+
+/** Such as "NUMBER", "ok ill take offer NUMBER from DEALER" and "for the CAR AMOUNT sounds good". */
+const CHOICE = new RegExp(`^${OPENING}(?:${VERB})?${OFFER}${ENDING}$`);
+
+const ACCEPTS = phrase('acceptance in so many words', `${TAKING}, ${CLOSING}`, ['go with', 'sold']);
+const NAMES_OFFER = phrase('a word that makes a number an offer', 'offer, option', ['option']);
 
 /**
  * Matches words in which each thing named is NUMBER, AMOUNT, DEALER or CAR. Gives null, or whether
@@ -52,5 +55,5 @@ const ACCEPTS = new RegExp(`\\b(?:${TAKING}|${CLOSING})\\b`);
  */
 export function matchChoice(outline) {
   if (!CHOICE.test(`${outline} `)) return null;
-  return { accepts: ACCEPTS.test(outline), namesOffer: /\b(?:offer|option)\b/.test(outline) };
+  return { accepts: ACCEPTS.isIn(outline), namesOffer: NAMES_OFFER.isIn(outline) };
 }

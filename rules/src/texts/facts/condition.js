@@ -1,12 +1,12 @@
 // Reads what a seller says of money owing, a write-off, and damage or faults.
 import { MAX_NOTE_LENGTH } from '../../limits.js';
-import { anyOf, fewWords, phrase } from '../phrases.js';
+import { anyOf, fewWords, phrase, wordSet } from '../phrases.js';
 import { isHarmless } from '../smallTalk.js';
 
 const TOPICS = {
   financeOwing: phrase(
     'money owing',
-    `(?<!(?:home|house|student|need|get|getting|new) )(?:money |finance |loan )?(?:owe|owes(?! me| us)|owed|owing|oweing|owin|owning|financed?|finace|finanace|fianance|loans?|debts?|lease|leased|novated|payout|repayments?|payments left|encumb[a-z]{3,7}|outstanding(?! condition)|money (?:on|against) it|chattel mortgage|salary (?:sacrifice|packag)[a-z]{0,3}|caveat|pawned), (?:bank|company) (?:still )?owns, (?:be|being|get|getting) (?:fully )?paid (?:off|out), paid (?:off|out) (?:next|soon|when|once),
+    `(?<!(?:home|house|student|need|get|getting|new) )(?:money |finance |loan )?(?:owe|owes(?! me| us)|owed|owing|oweing|owin|owning|financed?|finace|finanace|fianance|loans?|debts?|lease|leased|novated|payout|repayments?|payments left|encumb[a-z]{3,7}|outstanding(?! condition)|money (?:on|against) it|chattel mortgage|balloon(?: payment)?|salary (?:sacrifice|packag)[a-z]{0,3}|caveat|pawned), (?:bank|company) (?:still )?owns, (?:be|being|get|getting) (?:fully )?paid (?:off|out), paid (?:off|out) (?:next|soon|when|once),
     (?:still )?paying (?:it|her|the car|this) off, still paying, (?:left|still|more) to pay, (?:not|isnt|nearly|almost|half) (?:fully |quite |yet |all )?paid (?:it )?(?:off|out), (?:with|to) the bank, (?<=(?:\\d|k|grand) )(?:left|to go|remaining)(?! (?:hand|side|front|rear))`,
     ['still owe 5k', 'under finance', 'paying it off'],
   ),
@@ -18,9 +18,9 @@ const TOPICS = {
   damage: phrase(
     'damage or a fault',
     `damaged?, damages, dents?, dented, dints?, dings?, dinged, scratch(?:es|ed|s)?(?! that), scrapes?, scraped, scuffs?, scuffed, chips, chipped, (?:stone )?chip, crack(?:s|ed)?, rust(?:y|ed|ing)?, hail, faults?, faulty,
-    accidents?, prangs?, pranged, bingles?, crash(?:es|ed)?, smash(?:ed)?, rear ended, (?:backed|reversed|ran) into, leak(?:s|ing|y)?, broken, busted, blown, faded, fading, peeling, torn, ripped, rattles?, overheat(?:s|ing)?, flood(?:ed|s)?, seized, pinstripes,
+    accidents?, prangs?, pranged, bingles?, crash(?:es|ed)?, smash(?:ed)?, rear ended, (?:backed|reversed|ran) into, leak(?:s|ing|y)?, broken, busted, blown, faded, fading, peeling, torn, ripped, rattles?, overheat(?:s|ing)?, flood(?:ed|s)?, seized, pinstripes, knocked (?:about|around),
     (?:engine|warning|airbag|abs) light, (?:doesnt|dont|does not|not|wont|isnt|stopped) (?:always )?(?:work|working|start|starting|run|running|open|close|lock|cold), (?:doesnt|wont) (?:go|drive)$, (?:gutter|kerb|curb) rash, wear and tear, resprayed, (?:small|little|few|minor) marks?, (?:blows|burns|uses) (?:a bit of |a little |some )?(?:smoke|oil),
-    needs? (?:a |an |some |new |a new |two |2 |4 ){0,2}(?:tyres?|tires?|brakes|clutch|battery|windscreen|regas|re gas|work|repairs?|respray|fixing|replacing|attention|tlc)`,
+    needs? (?:a |an |some |new |a new |two |2 |4 ){0,2}(?:tyres?|tires?|brakes|clutch|battery|windscreen|regas|re gas|work|repairs?|respray|fixing|replacing|attention|tlc|tow)`,
     ['small dent', 'aircon doesnt work', 'needs new tyres'],
   ),
 };
@@ -91,51 +91,52 @@ function mentionsIn(message, isAsked) {
 
 /** One "no" covers "finance, accidents or damage", but not the second half of "no finance, hail damage". */
 function isListedWith(message, mentions, index) {
-  const gapBefore = (at) => message.plainOf({ from: mentions[at - 1].to, to: mentions[at].from });
-  if (!LISTS.test(gapBefore(index))) return false;
-  const isOneThing =
-    mentions[index - 1].topic === mentions[index].topic &&
-    !message.startsClause(mentions[index].from);
-  if (isOneThing || /or\b/.test(gapBefore(index))) return true;
-  return (
-    index + 1 < mentions.length &&
-    LISTS.test(gapBefore(index + 1)) &&
-    (/or\b/.test(gapBefore(index + 1)) ||
-      (index + 2 < mentions.length && /^n?or\b/.test(gapBefore(index + 2))))
-  );
+  const gapBefore = (at) =>
+    mentions[at] ? message.plainOf({ from: mentions[at - 1].to, to: mentions[at].from }) : '.';
+  const [gap, nextGap, lastGap] = [index, index + 1, index + 2].map(gapBefore);
+  if (!LISTS.test(gap)) return false;
+  const { topic, from } = mentions[index];
+  const isOneThing = mentions[index - 1].topic === topic && !message.startsClause(from);
+  const endsInOr = LISTS.test(nextGap) && (/or\b/.test(nextGap) || /^n?or\b/.test(lastGap));
+  return isOneThing || /or\b/.test(gap) || endsInOr;
 }
+
+const NOES = wordSet('no nope none nil never');
+
+/** "Finance: no, written off: no" puts each answer after its subject. */
+function hasAnswersAfter(message, mentions) {
+  const [first, second] = mentions;
+  const isAnswered = ({ to }) => NOES.has(message.plainAt(to)) || message.plainAt(to) === 'yes';
+  if (!first || !message.startsClause(first.from) || !isAnswered(first)) return false;
+  // In "finance no damage", the "no" may belong to either.
+  const isBetweenTwo = second?.from === first.to + 1;
+  const endsClause = message.startsClause(first.to + 1) && !message.startsClause(first.to);
+  return !isBetweenTwo || endsClause || isAnswered(mentions.at(-1));
+}
+
+function isInDoubt(message, mention) {
+  const { from, to } = message.pieceAround(mention);
+  const { clause } = message.words[mention.from];
+  const saysUnsure = (word) => word?.role === 'unsure' && word.clause === clause;
+  const neighbours = [message.words[from - 1], message.words[to]];
+  return IN_DOUBT.isIn(message.before(mention)) || neighbours.some(saysUnsure);
+}
+
+/** "No, owe 5k" denies nothing. */
+const namesDebt = (message, mention) =>
+  mention.plain.startsWith('owe') && /^(?:about |around )?\$?[1-9]/.test(message.after(mention));
 
 /** Sets `isSo` on each mention: true, false, or undefined where the seller is in doubt. */
 function judge(message, mentions) {
-  // "Finance: no, written off: no" puts each answer after its subject.
-  const answersAfter =
-    mentions.length > 0 &&
-    message.startsClause(mentions[0].from) &&
-    /^(?:no|nope|none|nil|never|yes)$/.test(message.plainAt(mentions[0].to)) &&
-    (mentions[1]?.from !== mentions[0].to + 1 ||
-      (message.startsClause(mentions[0].to + 1) && !message.startsClause(mentions[0].to)) ||
-      /^(?:no|nope|none|nil|never|yes)$/.test(message.plainAt(mentions.at(-1).to)));
+  const answersAfter = hasAnswersAfter(message, mentions);
   mentions.forEach((mention, index) => {
-    const [before, after] = [message.before(mention), message.after(mention)];
-    const piece = message.pieceAround(mention);
-    const isUnsure =
-      IN_DOUBT.isIn(before) ||
-      [piece.from - 1, piece.to].some(
-        (at) =>
-          message.words[at]?.role === 'unsure' &&
-          message.words[at].clause === message.words[mention.from].clause,
-      );
-    const hasSum =
-      mention.topic === 'financeOwing' &&
-      /^owe/.test(mention.plain) &&
-      /^(?:about |around )?\$?[1-9]/.test(after);
     const isDenied = answersAfter
-      ? /^(?:no|nope|none|nil|never)$/.test(message.plainAt(mention.to))
-      : DENIES.isIn(before) ||
-        DENIED_AFTER.isIn(after) ||
+      ? NOES.has(message.plainAt(mention.to))
+      : DENIES.isIn(message.before(mention)) ||
+        DENIED_AFTER.isIn(message.after(mention)) ||
         (mentions[index - 1]?.isSo === false && isListedWith(message, mentions, index));
-    mention.isSo =
-      isDenied && !hasSum ? false : isUnsure && mention.topic !== 'damage' ? undefined : true;
+    if (isDenied && !namesDebt(message, mention)) mention.isSo = false;
+    else if (mention.topic === 'damage' || !isInDoubt(message, mention)) mention.isSo = true;
     if (answersAfter && isDenied) mention.to += 1;
   });
 }
@@ -151,48 +152,36 @@ function claimDenial(message, mention) {
   message.claim({ from: mention.from - words, to: mention.to + tail }, 'fact');
 }
 
+const GOES_ON =
+  /^(?:but|it|its|was|been|all|from|a?bout|around|only|just|nothing|fully|fixed|repaired|got|with|will|otherwise|not|hail|\$?\d\S{0,9})\b/;
+const DANGLING = wordSet('im and i its otherwise');
+const NOTE_OPENER =
+  /^(?:(?:and|but|yes|yeah|yep|nah|nope|oh|also|actually|correct|apart from|firm|ono|neg|no(?= just| only| but)) ){1,3}/i;
+
+/** Drops the words that only lead on to something else, as in "owe 12k so I need 15k". */
+function trimNote(message, span, reported) {
+  const leadsToFact = !message.startsClause(span.to) && message.words[span.to]?.role === 'fact';
+  const turn = message.wordsIn(span).findLastIndex(({ plain }) => /^(?:so|but|and)$/.test(plain));
+  const reportsMore = reported.some(({ from }) => from > span.from + turn && from < span.to);
+  if (leadsToFact && turn > 0 && !reportsMore) span.to = span.from + turn;
+  while (span.to - span.from > 1 && DANGLING.has(message.plainAt(span.to - 1))) span.to -= 1;
+}
+
 /** The seller's own words: each clause that reports something, and what they go on to say of it. */
 function takeNote(message, reported, scene, isAsked) {
   const spans = [];
   for (const piece of message.pieces()) {
-    const holds = reported.some(({ from }) => from >= piece.from && from < piece.to);
-    const isAboutPart =
-      isAsked && CAR_PART.isIn(message.plainOf(piece)) && !isHarmless(message, piece, scene);
-    const goesOn =
-      isAsked &&
-      spans.at(-1)?.to === piece.from &&
-      /^(?:but|it|its|was|been|all|from|about|around|only|just|nothing|fully|fixed|repaired|got|with|will|otherwise|not|hail|\$?\d\S{0,9})\b/.test(
-        message.plainOf(piece),
-      );
-    if (holds || isAboutPart || goesOn) spans.push(piece);
+    const plain = message.plainOf(piece);
+    const reports = reported.some(({ from }) => from >= piece.from && from < piece.to);
+    const isAboutPart = isAsked && CAR_PART.isIn(plain) && !isHarmless(message, piece, scene);
+    const goesOn = isAsked && spans.at(-1)?.to === piece.from && GOES_ON.test(plain);
+    if (reports || isAboutPart || goesOn) spans.push(piece);
   }
-  // In "owe 12k so I need 15k", the last words lead up to the price.
-  for (const span of spans.filter(
-    ({ to }) => !message.startsClause(to) && message.words[to]?.role === 'fact',
-  )) {
-    const at = message.wordsIn(span).findLastIndex(({ plain }) => /^(?:so|but|and)$/.test(plain));
-    if (at > 0 && !reported.some(({ from }) => from > span.from + at && from < span.to))
-      span.to = span.from + at;
-  }
-  for (const span of spans) {
-    while (
-      span.to - span.from > 1 &&
-      /^(?:im|and|i|its|otherwise)$/.test(message.plainAt(span.to - 1))
-    )
-      span.to -= 1;
-    message.claim(span, 'fact');
-  }
-  const words = spans.map((span) =>
-    message
-      .typedOf(span)
-      .replace(
-        /^(?:(?:and|but|yes|yeah|yep|nah|nope|oh|also|actually|correct|apart from|firm|ono|neg|no(?= just| only| but)) ){1,3}/i,
-        '',
-      ),
-  );
-  return spans.length
-    ? [{ name: 'conditionNote', value: words.join(', ').slice(0, MAX_NOTE_LENGTH), span: spans[0] }]
-    : [];
+  if (!spans.length) return [];
+  for (const span of spans) trimNote(message, span, reported);
+  for (const span of spans) message.claim(span, 'fact');
+  const words = spans.map((span) => message.typedOf(span).replace(NOTE_OPENER, '')).join(', ');
+  return [{ name: 'conditionNote', value: words.slice(0, MAX_NOTE_LENGTH), span: spans[0] }];
 }
 
 /** Findings of `financeOwing`, `writtenOff` and `conditionNote`, and whether all was `clear`. */
@@ -212,12 +201,8 @@ export function readCondition(message, scene) {
     if (mention.isSo === false) claimDenial(message, mention);
   }
   const allClear = isAsked ? message.take(ALL_CLEAR, 'fact') : [];
-  const note = takeNote(
-    message,
-    mentions.filter(({ isSo }) => isSo),
-    scene,
-    isAsked,
-  );
+  const reported = mentions.filter(({ isSo }) => isSo);
+  const note = takeNote(message, reported, scene, isAsked);
 
   const isYes = (name) => inTurn?.groups[name].startsWith('y');
   const [span] = [inTurn, ...mentions, ...paidOff, ...allClear, note[0]?.span].filter(Boolean);

@@ -1,6 +1,6 @@
 // Reads a car's body type, transmission, fuel and colour.
 import { findBodyType, findFuel, findTransmission } from '../../vehicles.js';
-import { phrase } from '../phrases.js';
+import { phrase, wordSet } from '../phrases.js';
 import { isCarTalk, isGlue } from '../words/everydayWords.js';
 
 const capitalised = (plain) => plain[0].toUpperCase() + plain.slice(1);
@@ -10,9 +10,17 @@ function bodyTypeOf(plain) {
   if (/cab(?!rio)|ute|pick|tub/.test(plain)) return 'Ute';
   if (/hatch|lift/.test(plain)) return 'Hatch';
   if (/4|four/.test(plain)) return 'SUV';
+  if (/coupe/.test(plain)) return 'Coupe';
   if (/wag/.test(plain)) return 'Wagon';
   if (/cabrio|soft|vert/.test(plain)) return 'Convertible';
   return findBodyType(plain) ?? (plain.startsWith('s') ? 'Sedan' : 'People Mover');
+}
+
+function fuelOf(plain) {
+  if (plain.endsWith('gas')) return findFuel('lpg');
+  if (plain.includes('hybrid') || plain.startsWith('plug'))
+    return findFuel(plain.startsWith('plug') ? 'phev' : 'hybrid');
+  return findFuel(plain) ?? findFuel('diesel');
 }
 
 const CAB = '(?:dual|duel|double|twin|single|extra|space|king|crew|super) ?cab';
@@ -21,7 +29,7 @@ const FEATURES = {
     pattern: phrase(
       'a body type',
       `(?:${CAB} )?(?:cab chassis|tray ?(?:back|top)|tray)(?: ute)?, ${CAB}(?: ute)?, ute, utility, pick ?up(?= ute| truck|$)(?<!for pick ?up), sedan, seden, sadan, saloon, hatch(?: ?back)?, lift ?back,
-      (?:station |sports? ?)?wagg?on, suv, van, coupe, convertible, cabrio(?:let)?, soft ?top, roadster, people ?mover, light truck, bus, ^(?:its an? )?(?:4wd|4x4|four wheel drive)$`,
+      (?:station |sports? ?)?wagg?on, suv, van, (?:fastback )?coupe, convertible, cabrio(?:let)?, soft ?top, roadster, people ?mover, light truck, bus, ^(?:its an? )?(?:4wd|4x4|four wheel drive)$`,
       ['dual cab ute', 'hatchback', 'station wagon'],
     ),
     valueOf: bodyTypeOf,
@@ -40,15 +48,7 @@ const FEATURES = {
       `(?:turbo ?)?(?:diesel|deisel|desiel), plug in(?: hybrid)?, phev, (?:petrol )?hybrid, petrol, unleaded, lpg, dedicated gas, electric(?! (?:windows?|seats?|brakes?|mirrors?|tailgate|sunroof|blue))`,
       ['turbo diesel', 'plug in hybrid'],
     ),
-    valueOf: (plain) =>
-      findFuel(plain) ??
-      findFuel(
-        plain.endsWith('gas')
-          ? 'lpg'
-          : /plug/.test(plain)
-            ? 'phev'
-            : (/hybrid/.exec(plain)?.[0] ?? 'diesel'),
-      ),
+    valueOf: fuelOf,
   },
   colour: {
     pattern: phrase(
@@ -60,22 +60,7 @@ const FEATURES = {
   },
 };
 
-const FRAME = new Set([
-  'colour',
-  'color',
-  'body',
-  'type',
-  'sell',
-  'selling',
-  'door',
-  '4',
-  '5',
-  '2',
-  '3',
-  'old',
-  'little',
-  'not',
-]);
+const FRAME = wordSet('colour color body type sell selling door 2 3 4 5 old little not');
 
 const ANY_FEATURE = new RegExp(
   `^(?:${Object.values(FEATURES)

@@ -57,7 +57,7 @@ export const FIGURE_FACTS = {
 
 const ANY_LEAD_IN =
   wordSet(`a abot about abt aprox actually ah almost and approx approximately are around be bit
-  bout currently exactly got guess has have honestly i im is it its ive just least like maybe more my nah
+  bout circa currently exactly got guess has have honestly i im is it its ive just least like maybe more my nah
   nearly no now oh ok okay only or over pretty prob probably quite really reckon right roughly round say
   should shy so somewhere sure tad tick than that thats the think today under wait we well yeah yep yes`);
 

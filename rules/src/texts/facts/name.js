@@ -10,6 +10,9 @@ import { isCarWord } from './vehicle.js';
 
 const LONGEST_NAME_WORDS = 5;
 const TITLES = wordSet('mr mrs ms miss dr');
+const BEFORE_A_NAME = wordSet(
+  'and im i am its it is this just ok okay oh so well sure me actually',
+);
 const AFTER_A_NAME = wordSet('and from in here at im of speaking suburb location living staying');
 
 const NAME_LABEL = phrase(
@@ -99,58 +102,55 @@ function readNamesake(message) {
   return endsName(message, to) ? foundName(message, { from: 0, to }) : [];
 }
 
-/** "My name is Sam", "Sam here", "this is Sam". */
-export function readIntroduction(message, { asked, expects, facts, mayCorrect }) {
-  const isOpenToIt = expects('name') || !facts.name || mayCorrect;
-  const [surname] = message.find(SURNAME_LABEL);
-  if (
-    surname &&
-    facts.name &&
-    message.isOpen(surname.to) &&
-    isSurname(message.plainAt(surname.to))
-  ) {
-    message.claim(surname, 'name');
-    const [finding] = foundName(
-      message,
-      message.pieceAround({ from: surname.to, to: surname.to + 1 }, 1),
-    );
-    return [{ ...finding, value: `${facts.name.split(' ')[0]} ${finding.value}` }];
-  }
+/** "My surname is Nair" completes the name that we hold. */
+function readSurname(message, { facts }) {
+  const [label] = facts.name ? message.find(SURNAME_LABEL) : [];
+  if (!label || !message.isOpen(label.to) || !isSurname(message.plainAt(label.to))) return null;
+  message.claim(label, 'name');
+  const span = message.pieceAround({ from: label.to, to: label.to + 1 }, 1);
+  const [finding] = foundName(message, span);
+  return [{ ...finding, value: `${facts.name.split(' ')[0]} ${finding.value}` }];
+}
+
+function readLabelledName(message, { expects }) {
   for (const label of message.find(NAME_LABEL).slice(0, 3)) {
     const span = nameAt(message, label.to);
-    if (
-      !span ||
-      (label.plain.endsWith('me') &&
-        !label.plain.endsWith('name') &&
-        !(expects('name') && span.endsThere))
-    )
-      continue;
+    // "Call me Dave" gives a name, and "call me tomoz arvo" does not.
+    const mayAskForCall = /\bme$/.test(label.plain);
+    if (!span || (mayAskForCall && !(expects('name') && span.endsThere))) continue;
     message.claim(label, 'name');
     return foundName(message, span);
   }
-  const starts = [
-    ...message
-      .find(INTRODUCTION)
-      .map(({ to }) => to)
-      .filter((at) => message.continues(at)),
-    ...message.words.flatMap(({ plain }, at) =>
-      plain === 'here' && message.continues(at) ? [at - 2, at - 1] : [],
-    ),
-    ...(GIVEN_NAMES.has(message.plainAt(0)) && message.plainAt(1) === 'from' ? [0] : []),
-  ];
-  for (const at of starts.slice(0, 8)) {
+  return null;
+}
+
+/** The words at which a name would start in "this is Sam", "Sam here" and "Sam from Geelong". */
+function introducedAt(message) {
+  const introduced = message.find(INTRODUCTION).map(({ to }) => to);
+  const here = message.words.flatMap(({ plain }, at) =>
+    plain === 'here' && message.continues(at) ? [at - 2, at - 1] : [],
+  );
+  const first = GIVEN_NAMES.has(message.plainAt(0)) && message.plainAt(1) === 'from' ? [0] : [];
+  return [...introduced.filter((at) => message.continues(at)), ...here, ...first].slice(0, 8);
+}
+
+/** "My name is Sam", "Sam here", "this is Sam". */
+export function readIntroduction(message, scene) {
+  const { asked, expects, facts, mayCorrect } = scene;
+  const labelled = readSurname(message, scene) ?? readLabelledName(message, scene);
+  if (labelled) return labelled;
+  const needsName = expects('name') || !facts.name;
+  for (const at of introducedAt(message)) {
     const span = nameAt(message, at);
     const plain = message.plainAt(at);
     if (!span || isStateWord(plain) || (isEveryday(plain) && !expects('name'))) continue;
     const saysIts =
       /^(?:its|is)$/.test(message.plainAt(at - 1)) && message.plainAt(at - 2) !== 'this';
-    const isSure =
-      GIVEN_NAMES.has(plain) ||
-      (span.endsThere &&
-        !saysIts &&
-        (isCapitalised(message.words[at]) || /^(?:here|from|in)$/.test(message.plainAt(span.to))));
-    if (!isSure || (saysIts && facts.name && !expects('name'))) continue;
-    if (isOpenToIt) return foundName(message, span);
+    const looksLikeName =
+      isCapitalised(message.words[at]) || /^(?:here|from|in)$/.test(message.plainAt(span.to));
+    const isSure = GIVEN_NAMES.has(plain) || (span.endsThere && !saysIts && looksLikeName);
+    if (!isSure || (saysIts && !needsName)) continue;
+    if (needsName || mayCorrect) return foundName(message, span);
     if (isOneOf([facts.name], plain)) message.claim(span, 'smallTalk');
   }
   return asked.includes('name') && !mayCorrect ? readNamesake(message) : [];
@@ -164,15 +164,8 @@ export function readBareName(message, { asked, about, wrong, facts, question }, 
   const names = message
     .pieces()
     .slice(0, 8)
-    .flatMap(({ from, to }) => {
-      let at = from;
-      while (
-        at < to - 1 &&
-        /^(?:and|im|i|am|its|it|is|this|just|ok|okay|oh|so|well|sure|me|actually)$/.test(
-          message.plainAt(at),
-        )
-      )
-        at += 1;
+    .flatMap((piece) => {
+      const at = message.startAfter(piece, BEFORE_A_NAME);
       const span = nameAt(message, at);
       return span && (span.endsThere || GIVEN_NAMES.has(message.plainAt(at))) ? [span] : [];
     });

@@ -85,7 +85,7 @@ function meaningOfBare({ value, mayBeYear, before }, scene, stated) {
   const answered = open.find((name) => asked.includes(name));
   const corrected = open.find((name) => about.includes(name));
   if (mayBeYear) return answered === 'askingPrice' && !corrects && !(value % 50) ? answered : null;
-  if (corrected && answered && scene.onlyApologises && !wrong.length && corrects) {
+  if (corrected && answered && scene.mayAnswer && !wrong.length && corrects) {
     // "Sorry, not sure, maybe 12k" answers. "Sorry, 12k" after 85,000 km is neither plainly, so we ask again.
     if (scene.isUnsure) return answered;
     if (value < facts[corrected] / 3 && value * 10 !== facts[corrected]) return null;

@@ -70,13 +70,8 @@ export function scoreOf(message, candidate, { facts, wantsName }) {
   const home = places.find(({ state }) => state === facts.state);
   const { population } = home ?? places[0];
   const isWordy = message.wordsIn(candidate).every(({ plain }) => isEveryday(plain));
-  if (
-    isWordy &&
-    !isPinned &&
-    !isWholeClause &&
-    !(isLast && (isLedUpTo || followsName || /^its$/.test(before)))
-  )
-    return 0;
+  const endsAnswer = isLast && (isLedUpTo || followsName || before === 'its');
+  if (isWordy && !(isPinned || isWholeClause || endsAnswer)) return 0;
   if (NAME_LABEL.isIn(before) && to - from === 1 && wantsName && !isPinned) return 0;
 
   let score = 2 * (to - from) + from / 100;

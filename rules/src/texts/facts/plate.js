@@ -28,7 +28,7 @@ const NOT_A_PLATE = phrase(
 );
 const LABEL = phrase(
   'a label before a plate',
-  `(?:(?:personali[sz]ed|custom|private|vanity|licen[cs]e|number) )?(?:rego|reggo|regi?|regos|registrati?on|rejo|
+  `(?:(?:personali[sz]ed|custom|private|vanity|licen[cs]e|number) )?(?:rego|reggo|regi?|regos|registrati?on|rejo|personali[sz]ed|
   plates?|numberplate)(?: number| no| num| plates?)?(?: (?:is|iz|are|r|reads|says|its|should be|actually|to)){0,3}`,
   ['rego is', 'personalised number plates'],
 );
@@ -149,13 +149,11 @@ export function readStandardPlates(message, { expects, question }) {
       /^\d{3} ?(?:xxx|ooo)$/.test(plain) || (isFigureAsked && /^\d{3} \D|\D \d{3}$/.test(plain));
     const isBadge = isEngineBadge(plain) || findBadge(plain);
     const followsMake = message.words[at - 1]?.role === 'make' && !message.startsClause(at);
-    const isSure = expects('registration') && !isBadge && !followsMake && !plain.endsWith('xxx');
-    if (
-      isSure ||
-      !(isFigure || isBadge || followsMake) ||
-      (followsMake && isStateWord(message.plainAt(span.to)))
-    )
-      plates.push(found(message, span));
+    const isAnswer = expects('registration') && !plain.endsWith('xxx');
+    const isPlate = followsMake
+      ? isStateWord(message.plainAt(span.to))
+      : !isBadge && (isAnswer || !isFigure);
+    if (isPlate) plates.push(found(message, span));
   }
   return plates;
 }
@@ -171,26 +169,16 @@ export function readPersonalPlate(message, { expects, asked }) {
     const isBesideCar = [span.from - 1, span.to].some((at) =>
       ['make', 'vehicle'].includes(roleAt(at)),
     );
-    if (
-      isCarWord(plate) ||
-      findBadge(plate) ||
-      isEngineBadge(plate) ||
-      (isBesideCar && !isBesideState) ||
-      message.isAsked(span)
-    )
-      return false;
+    const namesCar = isCarWord(plate) || findBadge(plate) || isEngineBadge(plate);
+    if (namesCar || (isBesideCar && !isBesideState) || message.isAsked(span)) return false;
     if (span.shape === 'mixed')
       return plate.length > 3 && (isBesideState || isAlone || /\bits$/.test(message.before(span)));
     // The Northern Territory's older plates are six digits.
     if (/^\d+$/.test(plate)) return plate.length === 6 && !plate.endsWith('00') && isAlone;
     const isWholeText =
       message.words.length - (span.to - span.from) < 2 && !/[a-z]/.test(message.typedOf(span));
-    return (
-      asked.includes('registration') &&
-      isAlone &&
-      plate.length > 2 &&
-      (isBesideState || isWholeText)
-    );
+    const standsOut = isAlone && (isBesideState || isWholeText);
+    return asked.includes('registration') && plate.length > 2 && standsOut;
   };
   const span = message.words
     .slice(0, MOST_WORDS_SEARCHED)

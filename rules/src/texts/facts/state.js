@@ -64,12 +64,8 @@ function certaintyOf(message, span, { expects, question }) {
     /\b(?:was|not|no longer)\b/.test(before) ||
     (message.words[span.from - 1]?.role === 'thanks' && span.plain === 'victoria');
   const isLabelled = LABEL.isIn(before) || LABEL_AFTER.isIn(after);
-  if (
-    NOT_A_STATE_AFTER.isIn(after) ||
-    (ELSEWHERE.isIn(before) && (isDenied || !isLabelled)) ||
-    isDenied
-  )
-    return null;
+  const isElsewhere = ELSEWHERE.isIn(before) && !isLabelled;
+  if (isDenied || isElsewhere || NOT_A_STATE_AFTER.isIn(after)) return null;
   const isBesidePlate = [span.from - 1, span.to].some((at) => message.words[at]?.role === 'plate');
   if (isLabelled || isBesidePlate) return 'sure';
   // In lower case and mid-sentence, these are more often "act", "was" and "it's a".

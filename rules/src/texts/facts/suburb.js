@@ -1,7 +1,7 @@
 // Reads the suburb, which sellers give before, after or without their name.
 import { placeMisspeltAs } from '../../places.js';
 import { spellingKey } from '../../typed.js';
-import { phrase } from '../phrases.js';
+import { phrase, wordSet } from '../phrases.js';
 import { isEveryday } from '../words/everydayWords.js';
 import { GIVEN_NAMES, SURNAMES } from '../words/names.js';
 import { capitalise, foundName, isUnfamiliar, nameAt } from './name.js';
@@ -17,6 +17,7 @@ import {
 import { statesIn } from './state.js';
 
 const MOST_WORDS_SEARCHED = 30;
+const BEFORE_A_PLACE = wordSet('and its it is the but actually just near');
 const SAYS_WHERE = phrase(
   'words that say, unasked, where the car or its seller is',
   `(?:im|i am|we are|were|live|living|lives|staying|located|based|its|cars|car is|it is|kept|garaged|parked|pick ?up)(?: out| up| down| over| here| now| actually)? (?:in|at|from), located, location(?: is)?, (?<label>suburb(?: is| should be)?(?: actually)?), ^(?:from|in)`,
@@ -35,13 +36,9 @@ const LIKELY = 4;
 function found(message, span, value, places, { facts }, isKnown = true) {
   message.claim({ from: span.from, to: span.end ?? span.to }, 'place');
   const near = places.length > 1 ? places.filter(({ state }) => state === facts.state) : places;
-  const finding = {
-    name: 'suburb',
-    value,
-    span,
-    place: near.length === 1 ? near[0] : null,
-    isKnown,
-  };
+  const place = near.length === 1 ? near[0] : null;
+  const finding = { name: 'suburb', value, span, place, isKnown };
+  // "Kyle Karratha" was a name and a suburb, if the suburb then turns out to be Karratha.
   const [, name] = /^(.+) (?=\S)/.exec(facts.name ?? '') ?? [];
   const wasSurname =
     name && spellingKey(facts.name.slice(name.length)) === message.plainOf(span, '');
@@ -91,11 +88,7 @@ function unlistedAt(message, from, states, scene) {
   const span = message
     .spansFrom(from, 4)
     .find((each) => message.wordsIn(each).every(({ plain }) => isPlaceWord(plain)));
-  if (
-    !span ||
-    (message.wordsIn(span).every(({ plain }) => isEveryday(plain)) && span.to - span.from === 1)
-  )
-    return [];
+  if (!span || (span.to === from + 1 && isEveryday(message.plainAt(from)))) return [];
   const { within, to } = withStateAndPostcode(message, span, states);
   if (message.continues(to) && !/^(?:and|near|area|its|in|im)$/.test(message.plainAt(to)))
     return [];
@@ -104,15 +97,19 @@ function unlistedAt(message, from, states, scene) {
   return found(message, { ...span, end: to }, value, meant ? [meant] : [], scene, false);
 }
 
+/** Where a place would start in "Col from Dubbo" and "Col here from Dubbo". */
+function placeAfterName(message, last) {
+  const at = last + (message.plainAt(last + 1) === 'here' ? 2 : 1);
+  return /^(?:from|in|at)$/.test(message.plainAt(at)) ? [{ to: at + 1, groups: {} }] : [];
+}
+
 /** A place that was offered unasked, or one that answers our question but is not in the table. */
 export function readOtherSuburb(message, scene, hasName) {
   const { facts, question, mayCorrect } = scene;
   const states = statesIn(message);
   const isAsked = scene.asked.includes('suburb') || scene.wrong.includes('suburb');
   const afterName = message.words.flatMap(({ role }, at) =>
-    role === 'name' && /^(?:from|in|at)$/.test(message.plainAt(at + 1))
-      ? [{ to: at + 2, groups: {} }]
-      : [],
+    role === 'name' ? placeAfterName(message, at) : [],
   );
   for (const lead of [...afterName, ...message.find(SAYS_WHERE)].slice(0, 4)) {
     if (facts.suburb && !mayCorrect && !lead.groups.label && !isAsked) continue;
@@ -130,12 +127,7 @@ export function readOtherSuburb(message, scene, hasName) {
   }
 
   for (const piece of message.pieces().slice(0, 8)) {
-    let at = piece.from;
-    while (
-      at < piece.to - 1 &&
-      /^(?:and|its|it|is|the|but|actually|just|near)$/.test(message.plainAt(at))
-    )
-      at += 1;
+    const at = message.startAfter(piece, BEFORE_A_PLACE);
     const [listed] = question === 'confirm' || hasName ? candidatesAt(message, at, states) : [];
     const isWhole =
       listed?.end >= piece.to && !isEveryday(listed.typed) && !CAPITALS.has(listed.typed);

@@ -26,6 +26,7 @@ const MAKE_BY_KEY = new Map(
   ),
 );
 const MAKE_KEYS = [...MAKE_BY_KEY.keys()];
+const lookUpMake = (key) => MAKE_BY_KEY.get(key);
 
 /** Names of makes and models that are as likely to be a word, a name or a place. */
 const DOUBTFUL =
@@ -129,12 +130,7 @@ function carAt(message, at, { isAsked, knownMake, mendsSlips }) {
     (knownMake && modelOfKey(key, knownMake)) ||
     (/^\d+$|^[a-z]$/.test(key) && key !== '86' ? null : modelOfKey(key));
   const listed = nameAt(message, at, lookUpModel);
-  const make = nameAt(
-    message,
-    at,
-    (key) => MAKE_BY_KEY.get(key),
-    mendsSlips && !listed && MAKE_KEYS,
-  );
+  const make = nameAt(message, at, lookUpMake, mendsSlips && !listed && MAKE_KEYS);
   const alone =
     listed ?? (mendsSlips && !make ? nameAt(message, at, lookUpModel, MODEL_KEYS) : null);
   const model = make && modelAfter(message, make);
@@ -164,11 +160,8 @@ function variantOf(message, car, takesUnlisted) {
     isUnlisted(message.plainAt(at)) &&
     !/^\d{3}$/.test(message.plainAt(at + 1));
   const after = badgesFrom(message, car.to, isOwnWord);
-  return {
-    from: (series ?? car).from,
-    to: after.to,
-    names: [...before, ...within, ...after.names],
-  };
+  const names = [...before, ...within, ...after.names];
+  return { from: (series ?? car).from, to: after.to, names };
 }
 
 function findingsOf(message, car, takesUnlisted) {
@@ -191,19 +184,13 @@ function readUnlisted(message, knownMake) {
     .slice(0, MOST_WORDS_MENDED)
     .map((_, at) => unlistedModelAt(message, at))
     .find((span) => span && (knownMake || /^\D/.test(span.value.model)));
-  const isBesideYear =
-    first &&
-    (isYearAt(message, first.from - 1) ||
-      isYearAt(message, first.to) ||
-      isYearAt(message, first.to + 1));
-  if (!first || !(isBesideYear || (knownMake && message.words.length < 5))) return [];
+  if (!first) return [];
+  const isBesideYear = [first.from - 1, first.to, first.to + 1].some((at) => isYearAt(message, at));
+  if (!isBesideYear && !(knownMake && message.words.length < 5)) return [];
   const second = !knownMake && message.continues(first.to) && unlistedModelAt(message, first.to);
   const make = second ? { ...first, value: first.value.model } : null;
-  return findingsOf(
-    message,
-    { from: first.from, to: (second || first).to, make, model: second || first },
-    true,
-  );
+  const model = second || first;
+  return findingsOf(message, { from: first.from, to: model.to, make, model }, true);
 }
 
 /** "It's the SR5", where the model is known already. */
@@ -218,13 +205,38 @@ function readLoneVariant(message) {
   return [{ name: 'variant', value: span.names.join(' '), span }];
 }
 
-/** In "Falcon G6E" and "a HiLux with a Ranger tub", the second model is no second car. */
+const JOINS_CARS = /^(?:and|plus|also|or|other|second|no|actually|wait)$/;
+
+/** In "Kluger 2018 GX", and in "2018 GX" of a Kluger, GX is a badge although it is also a Lexus. */
+const isBadgeOfKnownCar = (message, car, hasModel) =>
+  hasModel &&
+  !car.make &&
+  Boolean(findBadge(message.plainOf(car, ''))) &&
+  !/\b(?:and|plus|also|other|second)\b/.test(message.before(car, 3));
+
+/** In "Commodore 2012 Calais" and "a HiLux with a Ranger tub", the second model is no second car. */
 function isAside(message, car, first) {
   const between = message.words.slice(first.span.to, car.from + 1);
-  const isSetApart = ({ plain, gap }) =>
-    /^(?:and|plus|also|or|other|second|no|actually|wait)$/.test(plain) || /[\n.;]/.test(gap);
+  if (between.some(({ plain, gap }) => JOINS_CARS.test(plain) || /[\n.;]/.test(gap))) return false;
+  if (followsOnlyYear(message, car, first)) return true;
   const hasFigure = between.slice(0, -1).some(({ plain }) => /\d{2}/.test(plain));
-  return !between.some(isSetApart) && !hasFigure && !isYearAt(message, car.to);
+  return !hasFigure && !isYearAt(message, car.to);
+}
+
+/** Whether all that parts two models is the only year that they have between them. */
+const followsOnlyYear = (message, car, first) =>
+  !car.make &&
+  car.from === first.span.to + 1 &&
+  !message.startsClause(first.span.to) &&
+  isYearAt(message, first.span.to) &&
+  !isYearAt(message, first.span.from - 1) &&
+  !isYearAt(message, car.to);
+
+/** A slip in spelling is mended only beside a year, or in a short answer to our question. */
+function mayBeMisspeltAt(message, at, { expects }) {
+  const isAnswer =
+    message.words.length < 7 || isYearAt(message, at + 1) || isYearAt(message, at + 2);
+  return at < MOST_WORDS_MENDED && (isYearAt(message, at - 1) || (expects('model') && isAnswer));
 }
 
 /** Findings of `year`, `make`, `model` and `variant`. */
@@ -236,22 +248,20 @@ export function readVehicle(message, scene) {
   let knownMake = isAsked ? facts.make : undefined;
   const end = Math.min(message.words.length, MOST_WORDS_SEARCHED);
   for (let at = 0, count = 0; at < end && count < MOST_CARS; at += 1) {
-    const mendsSlips =
-      at < MOST_WORDS_MENDED &&
-      !has('model') &&
-      (isYearAt(message, at - 1) ||
-        (expects('model') &&
-          (message.words.length < 7 || isYearAt(message, at + 1) || isYearAt(message, at + 2))));
+    const mendsSlips = !has('model') && mayBeMisspeltAt(message, at, scene);
     const car = message.isOpen(at) && carAt(message, at, { isAsked, knownMake, mendsSlips });
     // "Finance with Toyota" says nothing of a car that we know already.
     if (!car || (!car.model && facts.make && !expects('model') && !scene.mayCorrect)) continue;
-    count += 1;
     const first = findings.findLast(({ name }) => name === 'model');
+    const isKnownOfAnotherMake = isAsked && facts.model && car.model?.value.make !== facts.make;
+    if (isBadgeOfKnownCar(message, car, first || isKnownOfAnotherMake)) continue;
+    count += 1;
     if (NOT_FOR_SALE.isIn(message.before(car))) {
       const from = isYearAt(message, at - 1) ? at - 1 : at;
       message.claim({ from, to: car.to }, 'smallTalk');
     } else if (car.model && first && !scene.corrects && isAside(message, car, first)) {
-      if (car.from !== first.span.to || car.make) continue;
+      const isNext = car.from === first.span.to || followsOnlyYear(message, car, first);
+      if (!isNext || car.make) continue;
       message.claim(car, 'vehicle');
       findings.push({ name: 'variant', value: car.model.value.model, span: car });
     } else {
