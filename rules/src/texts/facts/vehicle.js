@@ -252,10 +252,10 @@ export function readVehicle(message, scene) {
     const car = message.isOpen(at) && carAt(message, at, { isAsked, knownMake, mendsSlips });
     // "Finance with Toyota" says nothing of a car that we know already.
     if (!car || (!car.model && facts.make && !expects('model') && !scene.mayCorrect)) continue;
+    count += 1;
     const first = findings.findLast(({ name }) => name === 'model');
     const isKnownOfAnotherMake = isAsked && facts.model && car.model?.value.make !== facts.make;
     if (isBadgeOfKnownCar(message, car, first || isKnownOfAnotherMake)) continue;
-    count += 1;
     if (NOT_FOR_SALE.isIn(message.before(car))) {
       const from = isYearAt(message, at - 1) ? at - 1 : at;
       message.claim({ from, to: car.to }, 'smallTalk');
