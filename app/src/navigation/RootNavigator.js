@@ -13,11 +13,17 @@ import { useCrashMember } from '../hooks/useCrashMember';
 import { usePush } from '../hooks/usePush';
 import { useSession } from '../hooks/useSession';
 import BlockedScreen from '../screens/auth/BlockedScreen';
-import DealerUpkeep from './DealerUpkeep';
 import { createLinking, releaseHeldLink, startingState } from './linking';
 import { navigationRef, openScreen, openWaitingScreen } from './navigationRef';
 import RootStack from './RootStack';
 import { screensFor } from './screenTables';
+import { useListingUpkeep } from '../hooks/dealer/useListingUpkeep';
+
+/** Runs the dealer's background work in a component of its own, so that it redraws no screen. */
+function DealerUpkeep() {
+  useListingUpkeep();
+  return null;
+}
 
 const THEME = {
   ...DefaultTheme,

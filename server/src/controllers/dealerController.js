@@ -1,6 +1,5 @@
 // The three tabs, a listing's detail, and what a dealer does with a listing.
 import { monthOf } from '@dealer-car-buying/rules/months';
-import { sendCsv } from '../middleware/sendCsv.js';
 import { presentDealerListing, writeTab } from '../presenters/dealerPresenter.js';
 import { presentAllDeals, presentOwnDeals } from '../presenters/dealsPresenter.js';
 import * as views from '../services/listings/dealerViews.js';
@@ -9,6 +8,10 @@ import { saveFilter } from '../services/listings/newTab.js';
 import { completeDeal } from '../services/quotes/completeDeal.js';
 import { askToWithdraw, reportProblem } from '../services/quotes/dealerRequests.js';
 import { placeQuote } from '../services/quotes/placeQuote.js';
+
+function sendCsv(response, fileName, csv) {
+  response.attachment(fileName).set('Cache-Control', 'no-store').send(csv);
+}
 
 const replyWithListing = async (...view) =>
   presentDealerListing(await views.viewDealerListing(...view));

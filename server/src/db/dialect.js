@@ -1,7 +1,7 @@
 // What differs between the two databases, for the few queries that must know.
-import { PostgresAdapter } from 'kysely';
+import { PostgresIntrospector } from 'kysely';
 
-export const isPostgres = (db) => db.getExecutor().adapter instanceof PostgresAdapter;
+export const isPostgres = (db) => db.introspection instanceof PostgresIntrospector;
 
 export const isUniqueViolation = (error) =>
   ['23505', 'SQLITE_CONSTRAINT_UNIQUE'].includes(error.code);

@@ -9,7 +9,7 @@ import { forgetOldRoutings } from '../services/listings/forgetOldRoutings.js';
 import { sendDueMail } from '../services/mail/outbox.js';
 import { forgetOldMobileCodes } from '../services/memberTexts/mobiles.js';
 import { sendMemberTexts } from '../services/memberTexts/outbox.js';
-import { forgetOldAnnouncements } from '../services/notifications/forgetOldAnnouncements.js';
+import { forgetOldAnnouncements } from '../services/notifications/announce.js';
 import {
   mailMissedNotifications,
   textMissedNotifications,

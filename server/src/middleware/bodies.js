@@ -1,6 +1,7 @@
 // Reads a JSON body, up to its limits.
 import express from 'express';
 import { Refusal } from '../utils/errors.js';
+import { MAX_IMPORT_BYTES } from '@dealer-car-buying/rules/dealerships';
 
 const MAX_JSON_BYTES = 64 * 1024;
 const MAX_JSON_DEPTH = 10;
@@ -18,3 +19,6 @@ export function readJson(request, response, next) {
     return next(new Refusal('invalid', `The body is nested more than ${MAX_JSON_DEPTH} deep`));
   });
 }
+
+/** Reads an uploaded spreadsheet as bytes, whatever type it is sent as. */
+export const readSpreadsheet = express.raw({ limit: MAX_IMPORT_BYTES, type: () => true });

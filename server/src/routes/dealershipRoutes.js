@@ -5,7 +5,7 @@ import { DEALERSHIP_STATUSES } from '@dealer-car-buying/rules/lifecycle';
 import { MAX_CHOICES, PROFILE_FIELDS } from '@dealer-car-buying/rules/routing';
 import { z } from 'zod';
 import * as dealerships from '../controllers/dealershipController.js';
-import { readSpreadsheet } from '../middleware/spreadsheets.js';
+import { readSpreadsheet } from '../middleware/bodies.js';
 import {
   cursorOf,
   fromField,

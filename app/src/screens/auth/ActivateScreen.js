@@ -10,7 +10,12 @@ import { useLink } from '../../hooks/account/useLink';
 import { useForm } from '../../hooks/useForm';
 import { useSession } from '../../hooks/useSession';
 import { checkWith } from '../../utils/fieldErrors';
-import { codeFrom } from '../../utils/linkCode';
+
+/** Takes the whole link or just its code, even broken over lines or with punctuation around it. */
+function codeFrom(pasted) {
+  const text = pasted.replace(/\s+/g, '');
+  return /[?&]code=([\w-]+)/.exec(text)?.[1] ?? text;
+}
 
 const check = (values) => ({
   ...checkWith({ password: NEW_PASSWORD_FIELD })(values),

@@ -6,6 +6,7 @@ import * as Notification from '../../models/Notification.js';
 import { idsOf } from '../../utils/idsOf.js';
 import { planFallback } from './fallback.js';
 import { isHiddenBy, savedFilterOf } from './filters.js';
+import { DAY } from '@dealer-car-buying/rules/durations';
 
 /** A filter that limits a member's alerts keeps quiet about the cars that it hides. */
 async function silenceFiltered({ db }, sequence, listing) {
@@ -36,3 +37,13 @@ export async function announceToMembers(tx, kind, listing, memberIds, details) {
 
 export const announceToStaff = (tx, kind, listing, details) =>
   announce(tx, kind, listing, {}, details);
+
+const KEPT_FOR = 3 * DAY;
+
+/** Drops announcements, with their notifications, once no device would catch up on them. */
+export async function forgetOldAnnouncements({ db, clock }) {
+  const oldest = await Announcement.findOldest(db);
+  if (!oldest || oldest.createdAt + KEPT_FOR > clock.now()) return false;
+  await Announcement.remove(db, oldest.sequence);
+  return true;
+}
