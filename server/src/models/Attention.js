@@ -38,8 +38,9 @@ function lateInWindow(reason, now, where) {
 }
 
 // A car whose seller was erased cannot be relisted, and one that was typed in afresh need not be.
+// Given `not exists`, PostgreSQL would read every listing instead of looking up each VIN.
 const CAN_BE_RELISTED = sql`exists (select 1 from "sellerContacts" s where s."listingId" = l.id)
-  and not exists (select 1 from listings later where later.vin = l.vin and later.id > l.id)`;
+  and (select count(*) from listings later where later.vin = l.vin and later.id > l.id) = 0`;
 
 const INACTIVE_DEALERSHIPS = sql`(select id from dealerships where status <> 'active')`;
 

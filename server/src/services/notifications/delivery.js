@@ -19,6 +19,19 @@ export const writeToStreams = (context, streams, write) =>
     if (allowed.length) await write(allowed, await recallBadges(context, members));
   });
 
+/**
+ * Keeps back what `write` writes until it has finished. Otherwise the phones that heard first would
+ * ask for the car's photo between slices, and the last would wait behind all of those requests.
+ */
+async function sendTogether(streams, write) {
+  for (const { channel } of streams) channel.hold();
+  try {
+    await write();
+  } finally {
+    for (const { channel } of streams) channel.release();
+  }
+}
+
 const isNewCar = ({ kind }) => kind === 'new_listing';
 
 /** Makes the function that gives a new car as a member's New would, or null if it is not there. */
@@ -67,13 +80,15 @@ export async function deliverAnnouncements(context, streams, range) {
 
   const pickedUpBy = [];
   const audience = streams.filter(({ member }) => byMember.get(member.id).length);
-  await writeToStreams(context, audience, async (slice, badges) => {
-    const newCarOf = await lookUpNewCars(context, slice, announcements);
-    for (const stream of slice) {
-      const { id } = stream.member;
-      if (notify(stream, byMember.get(id), badges.get(id), newCarOf)) pickedUpBy.push(id);
-    }
-  });
+  await sendTogether(audience, () =>
+    writeToStreams(context, audience, async (slice, badges) => {
+      const newCarOf = await lookUpNewCars(context, slice, announcements);
+      for (const stream of slice) {
+        const { id } = stream.member;
+        if (notify(stream, byMember.get(id), badges.get(id), newCarOf)) pickedUpBy.push(id);
+      }
+    }),
+  );
   await notePickedUp(context, pickedUpBy, range);
 }
 

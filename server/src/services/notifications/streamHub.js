@@ -98,7 +98,7 @@ export function createStreamHub(context) {
   return {
     /**
      * Serves a stream, `{ member, channel, pushToken?, lastId?, acknowledges }`, and resolves when
-     * it has ended. The channel has `notify`, `hint`, `beat`, `end`, `isOpen` and `ended`.
+     * it has ended. The channel is one from `openEventChannel`.
      */
     async serve(stream) {
       if ((await listTakenOver(context, [stream])).length) {
