@@ -6,6 +6,7 @@ import { createClient } from '../server/test/support/client.js';
 import { codeIn } from '../server/test/support/mailServer.js';
 import { eventually } from '../server/test/support/waiting.js';
 import { DESK, assertAccessible, describeInBrowser, press, shown } from './support/browser.js';
+import { loseNextReply } from './support/listings.js';
 
 const SAMPLE_FILE = `name,licence,phone,owner name,owner email,states,body types,makes
 Bayside Sample Cars,LMCT 1,03 5550 1234,Zoë,zoe@example.com,"VIC, NSW",All,"VW, Merc"
@@ -23,10 +24,6 @@ async function download(page, button) {
   const [saved] = await Promise.all([page.waitForEvent('download'), press(page, button)]);
   return readFile(await saved.path(), 'utf8');
 }
-
-/** The next such call reaches the server, and its reply is lost. */
-const loseReply = (page, pattern) =>
-  page.route(pattern, (route) => route.fetch().then(() => route.abort()), { times: 1 });
 
 describeInBrowser('running the business', ({ start, open }) => {
   test('an import is previewed, adds nothing twice, and its owners are invited again together', async () => {
@@ -72,7 +69,7 @@ describeInBrowser('running the business', ({ start, open }) => {
     await page.getByLabel('Licence number').fill('LMCT 1001');
     await page.getByLabel('Owner’s email').fill('owner@example.com');
     for (const choice of ['VIC', 'Ute']) await press(page, choice, 'checkbox');
-    await loseReply(page, '**/staff/dealerships');
+    await loseNextReply(page, '**/staff/dealerships');
     await press(page, 'Create dealership');
     await shown(page, 'Saved, but the link for owner@example.com did not reach').waitFor();
     await press(page, 'Done');

@@ -11,7 +11,15 @@ import {
   signIn,
 } from './support/browser.js';
 import { addColleague } from './support/intake.js';
-import { chooseFiles, deafen, editorPath, field, jpegFile, reread } from './support/listings.js';
+import {
+  chooseFiles,
+  deafen,
+  editorPath,
+  field,
+  jpegFile,
+  reread,
+  loseNextRequest,
+} from './support/listings.js';
 
 const AS_TYPED = {
   Registration: 'abc 123',
@@ -123,7 +131,7 @@ describeInBrowser('Listing editor', ({ start, open }) => {
     await field(page, 'PPSR result').selectOption('');
     await field(page, 'Seller phone').fill(draft.seller.phone.replace('+61', '0'));
     const patch = nextPatch(page);
-    await page.route(`**/staff/listings/${draft.id}`, (route) => route.abort(), { times: 1 });
+    await loseNextRequest(page, `**/staff/listings/${draft.id}`);
     await press(page, 'Save');
     assert.deepEqual(await patch, {
       editVersion: draft.editVersion,
