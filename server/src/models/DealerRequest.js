@@ -33,10 +33,6 @@ export const listOwn = async (db, dealershipId, listingIds) =>
         .execute()
     : [];
 
-/** A subquery of the listings that have an open request of this kind. */
-export const openListingIds = (db, kind) =>
-  db.selectFrom('dealerRequests').select('listingId').where(IS_OPEN).where('kind', '=', kind);
-
 /** Ends the open requests whose columns equal those of `match`. */
 export const resolve = (db, match, values) =>
   db

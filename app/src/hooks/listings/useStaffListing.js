@@ -10,9 +10,9 @@ function concerns({ topic, listingId, phone }, id, sellerPhone) {
 
 export function useStaffListing(id) {
   const query = staffListingApi.useStaffListingQuery(id, { skip: !id });
-  const { currentData: listing, error, refetch, isFetching, fulfilledTimeStamp: loadedAt } = query;
+  const { currentData: listing, error, refetch, fulfilledTimeStamp: loadedAt } = query;
   useFreshWhileSeen(refetch, (event) => Boolean(id) && concerns(event, id, listing?.seller?.phone));
-  return { listing, error, refetch, isFetching, loadedAt };
+  return { listing, error, refetch, loadedAt };
 }
 
 /**
