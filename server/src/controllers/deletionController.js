@@ -1,6 +1,5 @@
 // Asking for an account to be deleted, and deleting it.
-import { presentMember } from '../presenters/accountPresenter.js';
-import { toIso } from '../presenters/common.js';
+import { presentDeletionRequest } from '../presenters/accountPresenter.js';
 import {
   deleteAccount,
   listDeletionRequests,
@@ -18,15 +17,8 @@ const settingAsked =
 export const ask = settingAsked(true);
 export const takeBack = settingAsked(false);
 
-const presentRequest = ({ member, leavesNoOwner }) => ({
-  ...presentMember(member),
-  dealershipName: member.dealershipName,
-  askedAt: toIso(member.deletionAskedAt),
-  leavesNoOwner,
-});
-
 export const list = async (context) => ({
-  items: (await listDeletionRequests(context)).map(presentRequest),
+  items: (await listDeletionRequests(context)).map(presentDeletionRequest),
   nextCursor: null,
 });
 

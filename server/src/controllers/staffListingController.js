@@ -1,4 +1,5 @@
 // Staff take a listing from draft to deal. Every action answers with the listing as it now is.
+import { findPlace, suggestPlaces } from '@dealer-car-buying/rules/places';
 import {
   presentListingTexts,
   presentStaffListing,
@@ -55,6 +56,13 @@ export const previewRouting = (context, { query }) => previewReach(context, quer
 
 export const texts = async (context, { params }) =>
   presentListingTexts(await listListingTexts(context, params.id));
+
+/** `match` is the place that a listing would get from this suburb and state alone. */
+export const listPlaces = (_context, { query: { q = '', state } }) => ({
+  items: suggestPlaces(q, state),
+  nextCursor: null,
+  match: findPlace(q, state),
+});
 
 export const relist = relisting(relistListing);
 export const correct = relisting(correctListing);

@@ -1,11 +1,11 @@
 // Owners manage their dealership's members, and admins manage staff and owners.
 import {
+  presentAuditEntry,
   presentInvitation,
   presentListedMember,
   presentMember,
   presentRemoval,
 } from '../presenters/accountPresenter.js';
-import { presentAuditEntry } from '../presenters/auditPresenter.js';
 import { presentPage } from '../presenters/common.js';
 import { listAuditTrail } from '../services/accounts/auditTrail.js';
 import { limitQuotes } from '../services/accounts/quoteLimits.js';

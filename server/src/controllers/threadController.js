@@ -1,4 +1,5 @@
 // Intake. Every action on a thread answers with the thread as it now is.
+import { shownStatus } from '@dealer-car-buying/rules/textDelivery';
 import {
   presentStatus,
   presentTexts,
@@ -8,6 +9,7 @@ import {
 import { addPictures, draftFromThread, refilePicture } from '../services/sellers/drafts.js';
 import * as actions from '../services/sellers/intakeActions.js';
 import { listTexts, listThreads, viewStatus, viewThread } from '../services/sellers/intakeViews.js';
+import { confirmText, sendTextAgain } from '../services/sellers/outcomes.js';
 import { readPicture } from '../services/sellers/pictures.js';
 import { findPracticePhone } from '../services/sellers/practice.js';
 import { sendJpeg } from './photoController.js';
@@ -52,3 +54,14 @@ export const dropCar = actingOnThread(actions.dropCar);
 export const steerQuestions = actingOnThread(actions.steerQuestions);
 export const setConsent = actingOnThread(actions.setConsent);
 export const practise = actingOnThread(actions.sendPracticeText);
+
+const actingOnText =
+  (useCase) =>
+  async (context, { params }) => {
+    const text = await useCase(context, params.id);
+    return { id: text.id, status: shownStatus(text) };
+  };
+
+export const sendAgain = actingOnText(sendTextAgain);
+
+export const confirm = actingOnText(confirmText);

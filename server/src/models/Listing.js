@@ -1,8 +1,8 @@
 // Listings, as the use cases that change them see them.
 import { sql } from 'kysely';
 import { v7 as newId } from 'uuid';
-import { compileOnce } from '../tuning/compileOnce.js';
 import { isUniqueViolation } from '../db/dialect.js';
+import { compileOnce } from '../tuning/compileOnce.js';
 
 /**
  * A car offered to dealers. Besides these it has the fields of rules/src/listingFields.js. The
@@ -85,6 +85,18 @@ export const listDueToExpire = (db, now, limit) =>
     .where(isOpen)
     .where('expiresAt', '<=', now)
     .orderBy('expiresAt')
+    .limit(limit)
+    .execute();
+
+/** Open listings not yet reminded of, with at most `lead` and 1/`parts` of their window left. */
+export const listDueToRemind = (db, { now, lead, parts, limit }) =>
+  db
+    .selectFrom('listings')
+    .select('id')
+    .where(sql`status = 'open' and "closingRemindedAt" is null`)
+    .where('closesAt', '<=', now + lead)
+    .where(sql`("closesAt" - ${now}) * ${sql.lit(parts)} <= "closesAt" - "publishedAt"`)
+    .orderBy('closesAt')
     .limit(limit)
     .execute();
 

@@ -80,3 +80,29 @@ export const presentUnmailedLinks = (invitations) =>
       ...pick(member, ['dealershipName', 'email']),
       inviteLink: link,
     }));
+
+const AUDIT_FIELDS = [
+  'id',
+  'kind',
+  'actorName',
+  'dealershipId',
+  'dealershipName',
+  'dealershipStatus',
+];
+const AUDIT_DETAILS = ['changes', 'reason', 'voidedLinkCount', 'listingCount', 'messageCount'];
+
+/** An entry of the audit trail, for admins. It never names a seller. */
+export const presentAuditEntry = ({ member, memberName, ...event }) => ({
+  ...pick(event, [...AUDIT_FIELDS, ...AUDIT_DETAILS]),
+  at: toIso(event.at),
+  member: member
+    ? { name: memberName ?? member.displayName, email: member.email, role: member.role }
+    : null,
+});
+
+export const presentDeletionRequest = ({ member, leavesNoOwner }) => ({
+  ...presentMember(member),
+  dealershipName: member.dealershipName,
+  askedAt: toIso(member.deletionAskedAt),
+  leavesNoOwner,
+});

@@ -6,6 +6,7 @@ import {
   tidyEmail,
 } from '@dealer-car-buying/rules/accounts';
 import { z } from 'zod';
+import { actionId, settle } from '../controllers/actionController.js';
 import * as auth from '../controllers/authController.js';
 import { fromField, storableText } from '../utils/schemas.js';
 import { routesWith } from './mountRoutes.js';
@@ -97,6 +98,14 @@ export const authRoutes = [
       summary: 'Change the password, which signs out other devices',
       body: z.object({ currentPassword: z.string(), password }),
       handler: auth.replaceOwnPassword,
+    },
+    {
+      method: 'post',
+      path: '/me/actions/:id/settle',
+      summary:
+        'Whether the call with this Action-Id was saved. If it was not, it now never will be',
+      params: z.object({ id: actionId }),
+      handler: settle,
     },
   ]),
 ];

@@ -8,6 +8,7 @@ import {
   SELLER_FIELDS,
   STAFF_NOTE_FIELD,
 } from '@dealer-car-buying/rules/listingFields';
+import { STATE_CODES } from '@dealer-car-buying/rules/states';
 import { z } from 'zod';
 import * as listings from '../controllers/staffListingController.js';
 import {
@@ -181,5 +182,12 @@ export const staffListingRoutes = routesWith({ access: 'runIntake' }, [
     summary: "The texts with a listing's seller, for its printed record",
     params: idParams,
     handler: listings.texts,
+  },
+  {
+    method: 'get',
+    path: '/staff/places',
+    summary: 'Suburbs and towns that fit what has been typed',
+    query: z.object({ q: searchText, state: z.enum(STATE_CODES).optional() }),
+    handler: listings.listPlaces,
   },
 ]);

@@ -144,4 +144,18 @@ export const threadRoutes = routesWith({ access: 'runIntake' }, [
     summary: 'Whether texts and mail are getting out',
     handler: threads.status,
   },
+  {
+    method: 'post',
+    path: '/staff/texts/:id/send-again',
+    summary: 'Queue a copy of a text that failed, or whose outcome is unknown',
+    params: idParams,
+    handler: threads.sendAgain,
+  },
+  {
+    method: 'post',
+    path: '/staff/texts/:id/confirm',
+    summary: 'Say that a text whose outcome is unknown did arrive',
+    params: idParams,
+    handler: threads.confirm,
+  },
 ]);

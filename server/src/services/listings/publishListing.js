@@ -9,12 +9,11 @@ import * as RestoreHold from '../../models/RestoreHold.js';
 import * as SellerContact from '../../models/SellerContact.js';
 import { Refusal } from '../../utils/errors.js';
 import { announceToDealerships } from '../notifications/index.js';
-import { requirePhotosSeen } from './decision.js';
 import { recordEvent } from '../recordEvent.js';
+import { requirePhotosSeen } from './decision.js';
 import { lockListing, lockListingFor } from './lockListing.js';
-import { requireComplete } from './requireComplete.js';
 import { routeListing } from './routing.js';
-import { requireNoDealWaiting } from './verifyListing.js';
+import { requireComplete, requireNoDealWaiting } from './verifyListing.js';
 
 /** How long after closing a dealership can still open a listing that it did not quote on. */
 const ROUTING_KEPT = 14 * DAY;

@@ -7,7 +7,17 @@ import { Refusal } from '../../utils/errors.js';
 import { recordEvent } from '../recordEvent.js';
 import { expireIfDue } from './expireListings.js';
 import { lockListingFor } from './lockListing.js';
-import { requireComplete } from './requireComplete.js';
+
+/** Refuses Verify or Publish, naming whatever its checklist still lacks. */
+export function requireComplete(checklist, action) {
+  const missing = checklist.filter(({ done }) => !done);
+  if (!missing.length) return;
+  throw new Refusal(
+    'not_publishable',
+    `${action} still needs: ${missing.map(({ label }) => label).join(', ')}`,
+    Object.fromEntries(missing.map(({ key, label }) => [key, `${label} needed`])),
+  );
+}
 
 // An earlier listing frees its VIN at closing, even if the expiry job has not reached it yet.
 async function expireEarlierListings(tx, vin) {

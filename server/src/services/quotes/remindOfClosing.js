@@ -1,6 +1,5 @@
 // One reminder, shortly before a car closes, to the dealerships that have quoted on it or starred it.
 import { HOUR } from '@dealer-car-buying/rules/durations';
-import * as ClosingReminder from '../../models/ClosingReminder.js';
 import * as Listing from '../../models/Listing.js';
 import * as Marks from '../../models/Marks.js';
 import * as Quote from '../../models/Quote.js';
@@ -38,7 +37,7 @@ async function remind(tx, listingId) {
 
 export async function remindOfClosing(context) {
   const now = context.clock.now();
-  const due = await ClosingReminder.listDue(context.db, { ...TIMING, now, limit: BATCH_SIZE });
+  const due = await Listing.listDueToRemind(context.db, { ...TIMING, now, limit: BATCH_SIZE });
   await workThrough(due, ({ id }) => context.transact((tx) => remind(tx, id)));
   return due.length > 0;
 }

@@ -1,14 +1,14 @@
 // Takes one inbound text through the conversation. The caller holds the thread's lock, and those
 // of its open listings.
-import * as CarPicture from '../../models/CarPicture.js';
 import * as Menu from '../../models/Menu.js';
+import * as SmsPicture from '../../models/SmsPicture.js';
 import { advance, loadState } from './course.js';
 import { openIdsOf } from './listingsOfSeller.js';
 import { understand } from './understand.js';
 
 async function eventOf(tx, state, message) {
   if (message.kind !== 'text') return { type: 'fragment', message };
-  const pictures = await CarPicture.listOfText(tx.db, message.id);
+  const pictures = await SmsPicture.listOfText(tx.db, message.id);
   const pictureCount = pictures.filter(({ storageKey }) => storageKey).length;
   return {
     type: 'text',

@@ -3,8 +3,8 @@ import { step } from '@dealer-car-buying/rules/course/step';
 import { URGENCY } from '@dealer-car-buying/rules/textDelivery';
 import { v7 as newId } from 'uuid';
 import * as Car from '../../models/Car.js';
-import * as CarPicture from '../../models/CarPicture.js';
 import * as Listing from '../../models/Listing.js';
+import * as SmsPicture from '../../models/SmsPicture.js';
 import * as Task from '../../models/Task.js';
 import * as Thread from '../../models/Thread.js';
 import { holdChoice } from '../listings/index.js';
@@ -71,7 +71,7 @@ const EFFECTS = {
   menu: (tx, thread, { isFullList }, listing) => sendMenu(tx, thread, listing, { isFullList }),
   cancelTexts: (tx, thread, { type, ...matching }) => cancelTexts(tx, thread, matching),
   filePictures: (tx, _thread, { messageIds, carId, isVin }) =>
-    CarPicture.fileOfTexts(tx.db, messageIds, { carId, isVin: Number(isVin) }),
+    SmsPicture.fileOfTexts(tx.db, messageIds, { carId, isVin: Number(isVin) }),
   holdChoice: (tx, _thread, choice, listing) => holdChoice(tx, listing, choice),
   renewChoice: (tx, _thread, { listingId, at }) =>
     Listing.update(tx.db, listingId, { choiceAt: at }),

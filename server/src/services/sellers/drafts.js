@@ -5,9 +5,9 @@ import { readFields } from '@dealer-car-buying/rules/fields';
 import { PHOTO_COUNT } from '@dealer-car-buying/rules/limits';
 import { LISTING_FIELDS, SELLER_FIELDS } from '@dealer-car-buying/rules/listingFields';
 import * as Car from '../../models/Car.js';
-import * as CarPicture from '../../models/CarPicture.js';
 import * as Listing from '../../models/Listing.js';
 import * as SellerContact from '../../models/SellerContact.js';
+import * as SmsPicture from '../../models/SmsPicture.js';
 import * as Thread from '../../models/Thread.js';
 import { Refusal, found } from '../../utils/errors.js';
 import { withStoredFlags } from '../../utils/storedFlags.js';
@@ -19,7 +19,7 @@ import { changeThread } from './threads.js';
 
 /** The car's pictures that are for dealers and that a listing lacks. */
 const listLacking = async ({ db }, car, listingId) =>
-  (car ? await CarPicture.listOfPhone(db, car.phone) : []).filter(
+  (car ? await SmsPicture.listOfPhone(db, car.phone) : []).filter(
     (picture) => picture.carId === car.id && !picture.isVin && picture.listingId !== listingId,
   );
 
@@ -130,13 +130,13 @@ export async function addPictures(context, member, listingId) {
 /** Staff say which car a picture is of, or whether it is of the VIN. Resolves to the thread's phone. */
 export const refilePicture = (context, id, input) =>
   context.transact(async (tx) => {
-    const picture = found(await CarPicture.find(tx.db, id), 'Picture');
+    const picture = found(await SmsPicture.find(tx.db, id), 'Picture');
     const { phone, messageId } = picture;
     const { carId = picture.carId, isVin = Boolean(picture.isVin) } = input;
     await changeThread(tx, phone, async (thread) => {
       found(carWithId({ cars: await Car.listOfPhone(tx.db, phone) }, carId), 'Car');
-      await CarPicture.file(tx.db, id, { carId, isVin: Number(isVin) });
-      const siblings = await CarPicture.listOfText(tx.db, messageId);
+      await SmsPicture.file(tx.db, id, { carId, isVin: Number(isVin) });
+      const siblings = await SmsPicture.listOfText(tx.db, messageId);
       const isTextFiled = siblings.every((each) => each.carId === carId || !each.storageKey);
       await advance(tx, thread, { type: 'pictureFiled', carId, isVin, messageId, isTextFiled });
     });

@@ -1,9 +1,9 @@
 // Gathers what staff see in Intake.
 import { MINUTE } from '@dealer-car-buying/rules/durations';
 import * as Car from '../../models/Car.js';
-import * as CarPicture from '../../models/CarPicture.js';
 import * as Mail from '../../models/Mail.js';
 import * as SmsMessage from '../../models/SmsMessage.js';
+import * as SmsPicture from '../../models/SmsPicture.js';
 import * as StaffThread from '../../models/StaffThread.js';
 import * as Task from '../../models/Task.js';
 import * as Thread from '../../models/Thread.js';
@@ -52,7 +52,7 @@ export async function listThreads({ db, clock }, filter) {
 export async function listTexts({ db }, phone, cursor) {
   const [page, pictures] = await Promise.all([
     StaffThread.listTexts(db, phone, cursor),
-    CarPicture.listOfPhone(db, phone),
+    SmsPicture.listOfPhone(db, phone),
   ]);
   if (!page.rows.length) found(await Thread.find(db, phone), 'Thread');
   return { page, pictures };

@@ -1,7 +1,6 @@
 // Turns sellers' pictures into stored photos, and shows them to staff.
 import { readFile } from 'node:fs/promises';
 import pLimit from 'p-limit';
-import * as CarPicture from '../../models/CarPicture.js';
 import * as SmsPicture from '../../models/SmsPicture.js';
 import { Refusal, found } from '../../utils/errors.js';
 import {
@@ -90,6 +89,6 @@ export const abandonPictures = async (context, messageId) =>
   removeRawFiles(context, await SmsPicture.dropRaw(context.db, messageId));
 
 export async function readPicture(context, id, size) {
-  const { storageKey } = found(await CarPicture.find(context.db, id), 'Picture');
+  const { storageKey } = found(await SmsPicture.find(context.db, id), 'Picture');
   return readPhotoFile(context, storageKey, size);
 }

@@ -1,8 +1,12 @@
-// Says whether the server can do its job, tells staff what is wrong with it, and lifts a restore's hold.
-import { presentServer } from '../presenters/serverPresenter.js';
+// The server's health and warnings, a restore's hold, erasure and the operator's report.
+import { presentHoldings, presentServer } from '../presenters/operationsPresenter.js';
 import { listDeletionWarnings } from '../services/accounts/deletion.js';
+import { eraseSeller } from '../services/operations/eraseSeller.js';
+import { findErased } from '../services/operations/findErased.js';
 import { requireHealthy } from '../services/operations/health.js';
+import { buildReport } from '../services/operations/report.js';
 import { releaseHold, viewHold } from '../services/operations/restoreHold.js';
+import { viewHoldings } from '../services/operations/sellerHoldings.js';
 import { listFailingJobs, listServerWarnings } from '../services/operations/serverState.js';
 
 /** A failing job is no reason for a load balancer to take the process out, so it is still a 200. */
@@ -22,3 +26,12 @@ export async function release(context, { member }) {
   await releaseHold(context, member);
   return showServer(context);
 }
+
+export const previewErasure = async (context, { body }) =>
+  presentHoldings(await viewHoldings(context, body.phone));
+
+export const erase = (context, { member, body }) => eraseSeller(context, member, body);
+
+export const checkErased = (context, { member, body }) => findErased(context, member, body);
+
+export const showReport = (context, { query }) => buildReport(context, query);
