@@ -82,10 +82,16 @@ describeInBrowser('A dealer’s requests', ({ start, open }) => {
     });
   });
 
-  test('reconnecting reloads only the first page, once, and a scrolled list stays still', async () => {
+  test('a scrolled list stays still: a new car costs no call, and reconnecting one page', async () => {
     const { server, page, during } = await scene(70);
     await scrollTo(page, /Model0/);
     const place = await cards(page, /Model0/).boundingBox();
+
+    const forNewCar = await during(async () => {
+      await server.publish({ model: 'Aurion' });
+      await button(page, '1 new car').waitFor();
+    });
+    assert.deepEqual(forNewCar, []);
 
     const calls = await during(async () => {
       await page.context().setOffline(true);
@@ -96,7 +102,7 @@ describeInBrowser('A dealer’s requests', ({ start, open }) => {
       const reloaded = page.waitForResponse('**/listings?tab=new');
       await page.context().setOffline(false);
       await reloaded;
-      await button(page, '1 new car').waitFor();
+      await button(page, '2 new cars').waitFor();
     }, PAST_ANY_CATCH_UP_MS);
     assert.deepEqual(calls, [...new Set(calls)]);
     // The hidden tabs follow at a random time, or when they are opened.

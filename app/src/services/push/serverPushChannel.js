@@ -1,4 +1,5 @@
 // The real PushChannel: the server's own event stream, resumed from where this member left it.
+import { retryDelay } from '@dealer-car-buying/rules/reconnecting';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { nanoid } from '@reduxjs/toolkit';
 import { request } from '../../api/client';
@@ -8,13 +9,7 @@ import { readEventStream } from './eventStream';
 import { setIconBadge } from './notifier';
 import { shareStream } from './shareStream';
 
-const FIRST_RETRY_MS = 400;
-const LONGEST_RETRY_MS = 30_000;
 const FINAL_REFUSALS = ['signed_out', 'dealership_inactive', 'update_required'];
-
-/** The jitter spreads out the devices that a server's restart dropped together. */
-const retryDelay = (failures) =>
-  Math.min(FIRST_RETRY_MS * 2 ** failures, LONGEST_RETRY_MS) * (0.5 + Math.random() / 2);
 
 /** `onRefused` is called when the server will not serve this sign-in, or this app, any more. */
 export function createServerPushChannel({ token, memberId, onRefused }) {
@@ -58,7 +53,8 @@ export function createServerPushChannel({ token, memberId, onRefused }) {
       await connect(onEvent, listening.signal).catch(({ code }) => {
         if (FINAL_REFUSALS.includes(code)) onRefused?.();
       });
-      if (!listening.signal.aborted) timer = setTimeout(attempt, retryDelay(failures++));
+      if (listening.signal.aborted) return;
+      timer = setTimeout(attempt, retryDelay(failures++, Math.random()));
     }
 
     attempt();

@@ -1,6 +1,7 @@
 // Keeps a dealer's cars in step with the server: what each event changes, and catching up after a gap.
 import { SECOND } from '@dealer-car-buying/rules/durations';
 import { fitsFilter, isFilterOn } from '@dealer-car-buying/rules/filter';
+import { CATCH_UP_WITHIN } from '@dealer-car-buying/rules/reconnecting';
 import { createAction } from '@reduxjs/toolkit';
 import { baseApi } from '../baseApi';
 import { selectOffline } from '../connectionSlice';
@@ -14,9 +15,6 @@ import { selectCar, selectLink, selectSavedFilter, selectShownTab } from './sele
 import { snapshotActions } from './snapshotSlice';
 import { TABS } from './views';
 
-// Spreads out the phones that a restart or an outage dropped together.
-const JITTER_MS = SECOND;
-const HIDDEN_TABS_JITTER_MS = 30 * SECOND;
 // A stream that has been down sends many events in a row, which one reload answers.
 const BURST_MS = 50;
 const MOST_LOADED_SINGLY = 3;
@@ -110,7 +108,7 @@ startListening({
     if (isRecountDue) return;
     isRecountDue = true;
     const rest = Math.max(0, recountedAt + RECOUNT_GAP_MS - Date.now());
-    await delay(Math.min(rest, RECOUNT_GAP_MS) + Math.random() * JITTER_MS);
+    await delay(Math.min(rest, RECOUNT_GAP_MS) + Math.random() * CATCH_UP_WITHIN.shown);
     isRecountDue = false;
     recountedAt = Date.now();
     if (canAsk(getState())) dispatch(baseApi.util.invalidateTags([listTag('new')]));
@@ -138,7 +136,7 @@ startListening({
   actionCreator: gapNoticed,
   async effect({ payload: leastMs }, { dispatch, getState, cancelActiveListeners, delay }) {
     cancelActiveListeners();
-    await delay(leastMs + Math.random() * JITTER_MS);
+    await delay(leastMs + Math.random() * CATCH_UP_WITHIN.shown);
     const state = getState();
     if (!canAsk(state)) return;
     const canWait = (tab) =>
@@ -147,7 +145,7 @@ startListening({
     dispatch(snapshotActions.fellBehind(hidden));
     dispatch(catchUp(TABS.filter((tab) => !canWait(tab))));
     if (hidden.length === 0) return;
-    await delay(Math.random() * HIDDEN_TABS_JITTER_MS);
+    await delay(Math.random() * CATCH_UP_WITHIN.hidden);
     for (const tab of hidden) dispatch(catchUpIfBehind(tab));
   },
 });
