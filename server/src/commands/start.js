@@ -20,4 +20,5 @@ export async function run() {
   for (const { message } of listSetupWarnings(context)) console.log(message);
   if (link) console.log(`Create the first admin here (works once, for 1 hour):\n${link}`);
   void prepareReader();
+  return { url: context.publicUrl, stop };
 }

@@ -1,5 +1,4 @@
 // What a practice seller is given to play with: a phone, and pictures of a car.
-import { VIEWS, drawCar } from '../../drawings/drawCar.js';
 import * as Car from '../../models/Car.js';
 import * as Thread from '../../models/Thread.js';
 import { samplePhone } from '../../utils/samplePhones.js';
@@ -16,5 +15,7 @@ export async function drawPracticePictures({ db }, phone) {
   const { registration = 'SAMPLE', odometerKm = 0 } =
     (await Car.listOfPhone(db, phone)).at(-1)?.facts ?? {};
   const car = { bodyType: 'Sedan', colour: 'Blue', registration, odometerKm };
+  // Loaded only now, since the drawing library holds memory that a live server has no use for.
+  const { VIEWS, drawCar } = await import('../../drawings/drawCar.js');
   return Promise.all(VIEWS.map((view) => drawCar({ ...car, view })));
 }
