@@ -5,6 +5,7 @@ import { defineConfig, globalIgnores } from 'eslint/config';
 import regexp from 'eslint-plugin-regexp';
 import globals from 'globals';
 import { noBareText } from './scripts/noBareText.js';
+import { noCycle } from './scripts/noCycle.js';
 
 /** Zones from a table of each layer and the layers that it must not import. */
 const zones = (root, forbidden) =>
@@ -137,16 +138,28 @@ const TUNING_BOUNDARY = {
   },
 };
 
+// React's rules compile each file, and only the app holds React.
+const NO_REACT = {
+  ignores: ['app/**'],
+  rules: Object.fromEntries(
+    expo
+      .flatMap(({ rules = {} }) => Object.keys(rules))
+      .filter((name) => name.startsWith('react'))
+      .map((name) => [name, 'off']),
+  ),
+};
+
 export default defineConfig([
   globalIgnores(['app/dist', 'app/.expo', 'app/android', 'app/ios', 'data']),
   js.configs.recommended,
   expo,
   {
+    plugins: { project: { rules: { 'no-cycle': noCycle } } },
     rules: {
       eqeqeq: 'error',
       'no-unused-vars': ['error', { argsIgnorePattern: '^_', ignoreRestSiblings: true }],
       'prefer-const': 'error',
-      'import/no-cycle': ['error', { ignoreExternal: true }],
+      'project/no-cycle': 'error',
       'import/no-restricted-paths': [
         'error',
         { basePath: import.meta.dirname, zones: IMPORT_ZONES },
@@ -158,6 +171,7 @@ export default defineConfig([
   },
   { ignores: ['app/src/**', 'rules/src/**'], languageOptions: { globals: globals.node } },
   { files: ['app/test/**', 'app/jest*'], languageOptions: { globals: globals.jest } },
+  NO_REACT,
   RUNS_ON_PHONES,
   LINEAR_PATTERNS,
   TUNING_BOUNDARY,
