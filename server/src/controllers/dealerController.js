@@ -5,8 +5,8 @@ import { presentAllDeals, presentOwnDeals } from '../presenters/dealsPresenter.j
 import * as views from '../services/listings/dealerViews.js';
 import * as marks from '../services/listings/markListing.js';
 import { saveFilter } from '../services/listings/newTab.js';
-import { completeDeal } from '../services/quotes/completeDeal.js';
 import { askToWithdraw, reportProblem } from '../services/quotes/dealerRequests.js';
+import { completeDeal } from '../services/quotes/deals.js';
 import { placeQuote } from '../services/quotes/placeQuote.js';
 
 function sendCsv(response, fileName, csv) {

@@ -20,7 +20,7 @@ import { verifyListing } from '../services/listings/verifyListing.js';
 import { withdrawListing } from '../services/listings/withdrawListing.js';
 import { acceptOffer, dismissChoice } from '../services/quotes/acceptOffer.js';
 import { resolveRequest } from '../services/quotes/dealerRequests.js';
-import { recordFallThrough, recordHandover } from '../services/quotes/finishDeal.js';
+import { recordFallThrough, recordHandover } from '../services/quotes/deals.js';
 import { withdrawQuote } from '../services/quotes/withdrawQuote.js';
 
 export const replyWithListing = async (context, id) =>

@@ -8,10 +8,10 @@ import {
 } from '../presenters/accountPresenter.js';
 import { presentPage } from '../presenters/common.js';
 import { listAuditTrail } from '../services/accounts/auditTrail.js';
-import { limitQuotes } from '../services/accounts/quoteLimits.js';
 import {
   inviteMember,
   issueResetLink,
+  limitQuotes,
   listTeam,
   previewRemoval,
   removeMember,

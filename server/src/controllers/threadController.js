@@ -11,7 +11,7 @@ import * as actions from '../services/sellers/intakeActions.js';
 import { listTexts, listThreads, viewStatus, viewThread } from '../services/sellers/intakeViews.js';
 import { confirmText, sendTextAgain } from '../services/sellers/outcomes.js';
 import { readPicture } from '../services/sellers/pictures.js';
-import { findPracticePhone } from '../services/sellers/practice.js';
+import { sendPracticeText } from '../services/sellers/practice.js';
 import { sendJpeg } from './photoController.js';
 import { actingOnListing, replyWithListing } from './staffListingController.js';
 
@@ -20,9 +20,8 @@ const replyWithThread = async (context, phone) => presentThread(await viewThread
 const actingOnThread =
   (useCase) =>
   async (context, { member, params, body }) => {
-    const phone = params?.phone ?? body.from ?? (await findPracticePhone(context));
-    await useCase(context, member, phone, { ...params, ...body });
-    return replyWithThread(context, phone);
+    await useCase(context, member, params.phone, { ...params, ...body });
+    return replyWithThread(context, params.phone);
   };
 
 export const list = async (context, { query }) => presentThreads(await listThreads(context, query));
@@ -40,6 +39,9 @@ export const draft = async (context, { member, params, body }) =>
 export const filePicture = async (context, { params, body }) =>
   replyWithThread(context, await refilePicture(context, params.id, body));
 
+export const practise = async (context, { member, body }) =>
+  replyWithThread(context, await sendPracticeText(context, member, body));
+
 export const downloadPicture = async (context, { params, query, response }) =>
   sendJpeg(response, await readPicture(context, params.id, query.size));
 
@@ -53,7 +55,6 @@ export const startCar = actingOnThread(actions.startAnotherCar);
 export const dropCar = actingOnThread(actions.dropCar);
 export const steerQuestions = actingOnThread(actions.steerQuestions);
 export const setConsent = actingOnThread(actions.setConsent);
-export const practise = actingOnThread(actions.sendPracticeText);
 
 const actingOnText =
   (useCase) =>

@@ -54,7 +54,7 @@ function connect(settings) {
     send,
     receivesPictures: true,
     partsAMinute: settings.SMS_ANDROID_PARTS_PER_MINUTE,
-    // Each of its waits is twice the last, so the one that spans an outage's end is as long as the outage.
+    // The app doubles its wait at each retry, so it can be as late again as our outage was long.
     retriesFor: (outage) => outage,
   };
 }
@@ -109,7 +109,7 @@ function takeArrival(context, event, payload) {
   );
   // Version 1.68.0 can report a download before the phone has its sender and its content.
   const isEmpty = !pictures.length && !payload.body;
-  if (isEmpty && text.phone === 'unknown') return noteEmptyDownload(context, text);
+  if (isEmpty && text.phone === 'unknown') return noteEmptyDownload(context);
   const problem = isEmpty && !text.body && 'mmsLost';
   return receiveTextForLater(context, { ...text, pictures, problem, isPictureMessage: true });
 }

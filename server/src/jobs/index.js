@@ -1,7 +1,7 @@
 // Every background job. Each is safe to run in several processes at once.
 import { HOUR, SECOND } from '@dealer-car-buying/rules/durations';
-import { forgetExpired } from '../services/accounts/forgetExpired.js';
-import { answerResetRequest } from '../services/accounts/passwords.js';
+import { answerResetRequests } from '../services/accounts/passwords.js';
+import { forgetExpired } from '../services/accounts/sessions.js';
 import { forgetOldActions } from '../services/actions.js';
 import { clearEndedFromNew } from '../services/listings/clearEndedFromNew.js';
 import { expireDueListings } from '../services/listings/expireListings.js';
@@ -16,17 +16,16 @@ import {
 } from '../services/notifications/fallback.js';
 import { eraseDormantSellers, finishErasures } from '../services/operations/eraseSeller.js';
 import { forgetRequestCounts, shareRequestCounts } from '../services/operations/requestRates.js';
-import { remindOfDeals } from '../services/quotes/remindOfDeals.js';
-import { remindOfClosing } from '../services/quotes/remindOfClosing.js';
+import { remindOfClosing, remindOfDeals } from '../services/quotes/reminders.js';
+import { runCarTimers } from '../services/sellers/carTimers.js';
 import {
   forgetExpectedMessages,
   reportLostPictureMessage,
 } from '../services/sellers/lostPictures.js';
-import { runCarTimers } from '../services/sellers/carTimers.js';
 import { sendDueMenus, sendDueReminders } from '../services/sellers/menus.js';
 import { sendQueuedTexts } from '../services/sellers/outbox.js';
 import { readStoredPictureMessages, readStoredTexts } from '../services/sellers/readTexts.js';
-import { watchGateways } from '../services/sms/watchGateways.js';
+import { watchGateways } from '../services/sms/warnings.js';
 
 export const JOBS = [
   { name: 'watch the gateway', everyMs: 5 * SECOND, runsWhileHeld: true, run: watchGateways },
@@ -71,7 +70,7 @@ export const JOBS = [
     run: ({ spool }) => spool.removeAbandoned(),
   },
   { name: 'forget old routings', everyMs: HOUR, run: forgetOldRoutings },
-  { name: 'answer reset requests', everyMs: SECOND, run: answerResetRequest },
+  { name: 'answer reset requests', everyMs: SECOND, run: answerResetRequests },
   { name: 'mail missed notifications', everyMs: SECOND, run: mailMissedNotifications },
   { name: 'send mail', everyMs: SECOND, wakeOn: ['mail'], run: sendDueMail },
   { name: 'text missed notifications', everyMs: SECOND, run: textMissedNotifications },

@@ -99,6 +99,16 @@ export const listActiveAdmins = (db) =>
 export const listOfDealership = (db, dealershipId) =>
   teamOf(db, dealershipId).orderBy('m.id').execute();
 
+const ASKED_FOR_DELETION = sql`m."deletionAskedAt" is not null`;
+
+export const listAskingForDeletion = (db, limit) =>
+  withDealership(db).where(ASKED_FOR_DELETION).orderBy('m.deletionAskedAt').limit(limit).execute();
+
+export async function countAskingForDeletion(db) {
+  const counted = db.selectFrom('members as m').select(db.fn.countAll().as('count'));
+  return (await counted.where(ASKED_FOR_DELETION).executeTakeFirst()).count;
+}
+
 // Far past any real time, so that one number sorts removed members after the rest.
 const REMOVED_LAST = sql`(m."createdAt" + case when m.status = 'removed' then 100000000000000 else 0 end)`;
 

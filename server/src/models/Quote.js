@@ -68,6 +68,10 @@ export const listOfListing = (db, listingId) =>
     .orderBy('q.offerNumber')
     .execute();
 
+/** The offers that a seller can choose from, in the same order. */
+export const listActive = async (db, listingId) =>
+  (await listOfListing(db, listingId)).filter(({ status }) => status === 'active');
+
 export const listActiveOfDealership = (db, dealershipId) =>
   db
     .selectFrom('quotes')
@@ -80,7 +84,7 @@ export const listActiveOfDealership = (db, dealershipId) =>
 export const setStatus = (db, id, status) =>
   db.updateTable('quotes').set({ status }).where('id', '=', id).execute();
 
-/** Gives a listing's standing quotes their final status, and returns their dealerships' ids. */
+/** Gives a listing's active quotes their final status, and returns their dealerships' ids. */
 export async function settleActive(db, listingId, status) {
   const settled = await db
     .updateTable('quotes')

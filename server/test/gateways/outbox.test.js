@@ -5,7 +5,7 @@ import { it } from 'node:test';
 import { HOUR, MINUTE, SECOND } from '@dealer-car-buying/rules/durations';
 import { queueText } from '../../src/services/sellers/queueTexts.js';
 import { changeThread } from '../../src/services/sellers/threads.js';
-import { sendWhenIdle } from '../../src/services/sms/sendWhenIdle.js';
+import { sendWhenIdle } from '../../src/services/sms/handOver.js';
 import { menuSent, outboundOf } from '../sellers/support/conversation.js';
 import { describeOnBothDatabases } from '../support/databases.js';
 import { samplePhone } from '../support/market.js';

@@ -11,8 +11,8 @@ export function requireAccess(member) {
 }
 
 /**
- * Changes to accounts are few and short, so they take turns on one lock, before any listing's.
- * `actor`, when given, may have lost access while waiting, and is then refused.
+ * Changes to accounts are few and short, so they share one lock. Take it before any listing's.
+ * It refuses an `actor` who lost access while waiting for it.
  */
 export async function lockAccounts(tx, actor) {
   await Member.lockAll(tx.db);

@@ -24,7 +24,7 @@ export async function createCode(tx, purpose, people) {
   return { code, link: linkTo(tx, purpose, code), stored };
 }
 
-/** Voids the member's earlier codes, and mails a new one. `issuer` is null unless one is shown it. */
+/** Voids the member's earlier codes and mails a new one. `issuer` is whoever is shown it, or null. */
 export async function issueCode(tx, issuer, purpose, member) {
   await AccessCode.removeOfMember(tx.db, member.id);
   const people = { memberId: member.id, issuedById: issuer?.id };
@@ -44,7 +44,7 @@ async function findCode({ db, clock }, purposes, code) {
   return accessCode;
 }
 
-/** Runs `work(accessCode)` if the code is live and for one of `purposes`. A refusal is counted. */
+/** Runs `work(accessCode)` for a live code of one of `purposes`. A refusal counts as a wrong guess. */
 export async function withLiveCode(context, purposes, { code, address }, work) {
   const limit = limitOn('codesFromAddress', address);
   await refuseIfSpent(context, limit);
@@ -57,8 +57,8 @@ export async function withLiveCode(context, purposes, { code, address }, work) {
 }
 
 /**
- * Runs `redeem(tx, { accessCode, passwordHash })` under the accounts lock, and `redeem` must void
- * the code. A dead code costs no hashing.
+ * Runs `redeem(tx, { accessCode, passwordHash })`, which must void the code. The code is checked
+ * before the slow hashing of the password, and again under the accounts lock.
  */
 export const redeemCode = (context, purposes, input, redeem) =>
   withLiveCode(context, purposes, input, async () => {

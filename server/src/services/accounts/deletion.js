@@ -1,14 +1,15 @@
 // A member asks for their account to be deleted, and an admin does it.
 import { DAY } from '@dealer-car-buying/rules/durations';
 import { formatCount } from '@dealer-car-buying/rules/formats';
-import * as DeletionRequest from '../../models/DeletionRequest.js';
 import * as Member from '../../models/Member.js';
 import { Refusal, found } from '../../utils/errors.js';
 import { deletionMail, queueMail } from '../mail/index.js';
 import { lockAccounts } from './access.js';
-import { recordAccountEvent } from './accountEvents.js';
 import { countAttempt, limitOn } from './attempts.js';
+import { recordAccountEvent } from './auditTrail.js';
 import { effectsOfRemoving, endMembership, requireRemovable } from './removal.js';
+
+const MOST_LISTED = 100;
 
 async function mailAdmins(tx, member) {
   await countAttempt(tx, limitOn('deletionMailsByMember', member.id));
@@ -29,7 +30,7 @@ export const setDeletionAsked = (context, actor, isAsked) =>
   });
 
 export async function listDeletionRequests(context) {
-  const members = await DeletionRequest.list(context.db);
+  const members = await Member.listAskingForDeletion(context.db, MOST_LISTED);
   return Promise.all(
     members.map(async (member) => ({
       member,
@@ -41,9 +42,9 @@ export async function listDeletionRequests(context) {
   );
 }
 
-/** For Intake, where every staff member looks. */
+/** Shown in Intake, so that any member of staff can prompt an admin. */
 export async function listDeletionWarnings({ db }) {
-  const count = await DeletionRequest.count(db);
+  const count = await Member.countAskingForDeletion(db);
   const message = `${formatCount(count, 'request')} to delete an account. An admin answers on the Staff tab.`;
   return count ? [{ kind: 'deletion_asked', message }] : [];
 }

@@ -3,7 +3,7 @@ import * as AccessCode from '../../models/AccessCode.js';
 import * as Member from '../../models/Member.js';
 import { OperatorError } from '../../utils/errors.js';
 import { lockAccounts } from './access.js';
-import { recordAccountEvent } from './accountEvents.js';
+import { recordAccountEvent } from './auditTrail.js';
 import { createCode, issueCode, redeemCode } from './codes.js';
 import { insertMember } from './invitations.js';
 import { startSession } from './sessions.js';

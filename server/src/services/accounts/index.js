@@ -1,4 +1,3 @@
 // What other features may use of accounts.
 export { lockAccounts } from './access.js';
-export { withInvitations } from './invitationStatus.js';
-export { holdsEmail, invite, sendInvitation } from './invitations.js';
+export { invite, isEmailTakenBy, sendInvitation, withInvitations } from './invitations.js';

@@ -4,20 +4,21 @@ import * as AccessCode from '../../models/AccessCode.js';
 import * as Member from '../../models/Member.js';
 import { Refusal } from '../../utils/errors.js';
 import { lockAccounts } from './access.js';
-import { recordAccountEvent } from './accountEvents.js';
 import { countAttempt, limitOn } from './attempts.js';
+import { recordAccountEvent } from './auditTrail.js';
 import { issueCode, redeemCode, withLiveCode } from './codes.js';
 import { replacePassword } from './passwords.js';
 import { endMembership } from './removal.js';
 import { startSession } from './sessions.js';
 
-/** Whether an account keeps its email from being invited. Closure is final, so it frees them all. */
-export const holdsEmail = (account) => Boolean(account) && account.dealershipStatus !== 'closed';
+/** A closed dealership never reopens, so its members' emails can be invited elsewhere. */
+export const isEmailTakenBy = (account) =>
+  Boolean(account) && account.dealershipStatus !== 'closed';
 
-/** Resolves to the email's account in a closed dealership, if it has one. */
+/** Refuses an email that is taken. Resolves to its account in a closed dealership, if it has one. */
 async function requireUnusedEmail({ db }, email) {
   const account = await Member.findActiveByEmail(db, email);
-  if (holdsEmail(account)) throw new Refusal('email_in_use');
+  if (isEmailTakenBy(account)) throw new Refusal('email_in_use');
   return account;
 }
 
@@ -29,8 +30,8 @@ export const insertMember = ({ db, clock }, { displayName, ...values }) =>
   });
 
 /**
- * Gives a pending member a new code. The caller holds the accounts lock. A code that is only mailed,
- * and not shown to the inviter, outlives the inviter's removal.
+ * Gives a pending member a new code. The caller holds the accounts lock. Removing the inviter later
+ * voids the code only if it `isShown` to them.
  */
 export async function sendInvitation(tx, inviter, member, { isShown = true } = {}) {
   if (member.dealershipStatus === 'closed') {
@@ -65,6 +66,24 @@ export async function invite(tx, inviter, invitee, options) {
   return sendInvitation(tx, inviter, await Member.find(tx.db, id), options);
 }
 
+function invitationStatusOf(member, now) {
+  if (member.dealershipStatus === 'closed') return 'cancelled';
+  if (member.hasJoinedElsewhere) return 'joined_elsewhere';
+  if (!(member.invitedUntil > now)) return 'expired';
+  if (!member.hasCode) return 'cancelled';
+  return member.invitationBounced ? 'bounced' : 'waiting';
+}
+
+/** Gives each pending member the status of their `invitation`. */
+export async function withInvitations({ db, clock }, members) {
+  const pendingIds = members.filter(({ status }) => status === 'pending').map(({ id }) => id);
+  const invited = await Member.listInvited(db, pendingIds);
+  const statuses = new Map(
+    invited.map((member) => [member.id, invitationStatusOf(member, clock.now())]),
+  );
+  return members.map((member) => ({ ...member, invitation: statuses.get(member.id) }));
+}
+
 async function acceptInvitation(tx, member, passwordHash) {
   const former = await requireUnusedEmail(tx, member.email);
   if (former) await endMembership(tx, null, former, { reason: 'Accepted a new invitation' });
@@ -73,7 +92,7 @@ async function acceptInvitation(tx, member, passwordHash) {
   await recordAccountEvent(tx, member, 'member_joined', member);
 }
 
-/** Whom a link is for, or the refusal that using it would meet. It stays unused. */
+/** Says whom a link is for, without using it up. It refuses a link that would not work. */
 export const checkLink = (context, input) =>
   withLiveCode(context, ['invitation', 'reset', 'firstAdmin'], input, async (accessCode) => {
     const { purpose, memberId } = accessCode;

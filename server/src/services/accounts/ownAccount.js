@@ -3,7 +3,7 @@ import * as Counter from '../../models/Counter.js';
 import * as Dealership from '../../models/Dealership.js';
 import * as Member from '../../models/Member.js';
 import { changesBetween } from '../recordEvent.js';
-import { recordAccountEvent } from './accountEvents.js';
+import { recordAccountEvent } from './auditTrail.js';
 
 export async function viewOwnAccount(context, { id, dealershipId }) {
   const [member, dealership, erasureCount] = await Promise.all([

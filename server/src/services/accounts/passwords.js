@@ -6,15 +6,15 @@ import * as ResetRequest from '../../models/ResetRequest.js';
 import { refuseFields } from '../../utils/errors.js';
 import { workThrough } from '../../utils/workThrough.js';
 import { endSessions, lockAccounts } from './access.js';
-import { recordAccountEvent } from './accountEvents.js';
 import { countAttempt, limitOn } from './attempts.js';
+import { recordAccountEvent } from './auditTrail.js';
 import { issueCode } from './codes.js';
 import { isPasswordCurrent, tryPassword } from './tryPassword.js';
 
 const REQUESTS_PER_RUN = 20;
 const WRONG_PASSWORD = { currentPassword: 'That is not your current password' };
 
-/** Whoever knew the old password, or holds a reset link, is shut out. */
+/** Also ends the member's other sign-ins and voids their reset links. */
 export async function replacePassword(tx, member, passwordHash, keptTokenHash) {
   await Member.setPasswordHash(tx.db, member, passwordHash);
   await AccessCode.removeOfMember(tx.db, member.id);
@@ -42,15 +42,15 @@ export async function requestReset(context, { email, address }) {
   if (context.mailer) await ResetRequest.insert(context.db, email);
 }
 
-async function answer(tx, email) {
+async function sendResetLink(tx, email) {
   await lockAccounts(tx);
   if (!(await ResetRequest.take(tx.db, email))) return;
   const member = await Member.findActiveByEmail(tx.db, email);
   if (hasAccess(member)) await issueCode(tx, null, 'reset', member);
 }
 
-export async function answerResetRequest(context) {
+export async function answerResetRequests(context) {
   const requests = await ResetRequest.listSome(context.db, REQUESTS_PER_RUN);
-  await workThrough(requests, ({ email }) => context.transact((tx) => answer(tx, email)));
+  await workThrough(requests, ({ email }) => context.transact((tx) => sendResetLink(tx, email)));
   return requests.length > 0;
 }

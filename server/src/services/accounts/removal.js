@@ -4,7 +4,7 @@ import * as Member from '../../models/Member.js';
 import * as MemberMobile from '../../models/MemberMobile.js';
 import { Refusal } from '../../utils/errors.js';
 import { endSessions } from './access.js';
-import { recordAccountEvent } from './accountEvents.js';
+import { recordAccountEvent } from './auditTrail.js';
 
 export async function requireRemovable({ db }, actor, member) {
   if (member.id === actor.id && member.role === 'owner') {
@@ -16,7 +16,7 @@ export async function requireRemovable({ db }, actor, member) {
   }
 }
 
-/** Whether the dealership would be left with no owner who can sign in, or none at all. */
+/** An active owner needs another active one to take over. An invited owner needs any other. */
 function isOnlyOwner(member, colleagues) {
   if (member.role !== 'owner' || member.dealershipStatus === 'closed') return false;
   const canTakeOver = ({ status }) => status === 'active' || member.status === 'pending';

@@ -1,13 +1,15 @@
 // Signing in and out, and knowing who is behind a token.
 import { DAY, HOUR } from '@dealer-car-buying/rules/durations';
+import * as AccessCode from '../../models/AccessCode.js';
+import * as Allowance from '../../models/Allowance.js';
 import * as Session from '../../models/Session.js';
 import { Refusal } from '../../utils/errors.js';
 import { hashSecret, newSecret } from '../../utils/secrets.js';
 import { lockAccounts, requireAccess } from './access.js';
 import { isPasswordCurrent, tryPassword } from './tryPassword.js';
 
-/** How long a sign-in lasts unused. Staff's open every seller's details, so they end sooner. */
-export const IDLE_LIFE = { dealer: 90 * DAY, staff: 14 * DAY };
+/** How long a sign-in lasts unused. Staff can see every seller's details, so theirs end sooner. */
+const IDLE_LIFE = { dealer: 90 * DAY, staff: 14 * DAY };
 
 const NOTE_USE_EVERY = HOUR;
 
@@ -30,7 +32,7 @@ export async function memberForToken({ db, clock, log }, token) {
   return member;
 }
 
-/** Signs a member in inside the caller's transaction, which an inactive dealership rolls back. */
+/** Signs a member in, inside the caller's transaction. It refuses if their dealership is inactive. */
 export async function startSession(tx, memberId) {
   const token = newSecret();
   await Session.insert(tx.db, {
@@ -61,7 +63,7 @@ export async function signOut(context, tokenHash) {
   });
 }
 
-/** The token goes to this device, and the streams that another member has on it end. */
+/** Gives the push token to this sign-in, and ends any streams that another member opened with it. */
 export async function claimPushToken(context, member, pushToken) {
   const [holder] = await Session.listHolders(context.db, [pushToken]);
   if (holder?.tokenHash === member.tokenHash) return;
@@ -69,5 +71,15 @@ export async function claimPushToken(context, member, pushToken) {
     await lockAccounts(tx);
     await Session.movePushToken(tx.db, pushToken, member.tokenHash);
     tx.signal({ topic: 'access', pushToken });
+  });
+}
+
+/** Drops ended sign-ins, dead codes and the counts of limits whose window has passed. */
+export async function forgetExpired({ db, clock }) {
+  await AccessCode.removeExpired(db, clock.now());
+  await Allowance.removeExpired(db, clock.now());
+  await Session.removeUnusedSince(db, {
+    dealer: clock.now() - IDLE_LIFE.dealer,
+    staff: clock.now() - IDLE_LIFE.staff,
   });
 }

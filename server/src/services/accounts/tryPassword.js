@@ -2,20 +2,10 @@
 import { isPasswordTooLong } from '@dealer-car-buying/rules/accounts';
 import * as Allowance from '../../models/Allowance.js';
 import * as Member from '../../models/Member.js';
+import { inTurn } from '../../utils/inTurn.js';
 import { countAttempt, limitOn, refuseIfSpent } from './attempts.js';
 
-const lastInLine = new Map();
-
-/** Runs `work` once all earlier work under the same `key` has settled. */
-async function inTurn(key, work) {
-  const turn = (lastInLine.get(key) ?? Promise.resolve()).then(work, work);
-  lastInLine.set(key, turn);
-  try {
-    return await turn;
-  } finally {
-    if (lastInLine.get(key) === turn) lastInLine.delete(key);
-  }
-}
+const guessesUnderWay = new Map();
 
 async function isPasswordOf({ workers }, member, password) {
   if (member && !isPasswordTooLong(password)) {
@@ -27,16 +17,16 @@ async function isPasswordOf({ workers }, member, password) {
 }
 
 /**
- * The active member with this email and password, or null. A guess is counted before it is checked,
- * so that parallel guesses cannot pass the limit, and a right one is given back. Guesses take turns
- * so that many right ones at once do not fill the limit meanwhile.
+ * Resolves to the active member with this email and password, or null. A guess is counted before it
+ * is checked, so that parallel guesses cannot pass the limit, and uncounted if it was right. Guesses
+ * are checked one at a time, so that many right ones at once cannot fill the limit.
  */
 export function tryPassword(context, { email, password, address }) {
   const fromAddress = limitOn('passwordsFromAddress', address);
-  return inTurn(`${address} ${email}`, async () => {
+  return inTurn(guessesUnderWay, `${address} ${email}`, async () => {
     await refuseIfSpent(context, fromAddress);
     const member = await Member.findActiveByEmail(context.db, email);
-    // Guesses count against the password of their time, so a reset ends a lockout everywhere.
+    // The password's hash is part of the key, so a reset ends a lockout at every address.
     const forEmail = limitOn('passwordsForEmail', address, email, member?.passwordHash);
     await countAttempt(context, forEmail);
     const isRight = await isPasswordOf(context, member, password);
@@ -45,6 +35,6 @@ export function tryPassword(context, { email, password, address }) {
   });
 }
 
-/** Whether the password that `tryPassword` accepted is still this member's. Needs the lock. */
+/** Whether the password that `tryPassword` accepted is unchanged. The caller holds the accounts lock. */
 export const isPasswordCurrent = async ({ db }, { email, passwordHash }) =>
   (await Member.findActiveByEmail(db, email))?.passwordHash === passwordHash;

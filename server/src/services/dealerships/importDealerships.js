@@ -3,7 +3,7 @@ import { licenceKeyOf } from '@dealer-car-buying/rules/dealerships';
 import * as Dealership from '../../models/Dealership.js';
 import * as Member from '../../models/Member.js';
 import { inShortSlices } from '../../utils/inSlices.js';
-import { holdsEmail, lockAccounts } from '../accounts/index.js';
+import { isEmailTakenBy, lockAccounts } from '../accounts/index.js';
 import { routeOpenListings } from '../listings/index.js';
 import { addDealership } from './dealerships.js';
 import { readDealershipFile } from './readDealershipFile.js';
@@ -33,7 +33,7 @@ async function findClash({ db }, { licenceNumber, ownerEmail }) {
     const problem = `Duplicate: ${holder.name}${closed} already has this licence`;
     return { problem, isDuplicate: true };
   }
-  if (holdsEmail(await Member.findActiveByEmail(db, ownerEmail))) {
+  if (isEmailTakenBy(await Member.findActiveByEmail(db, ownerEmail))) {
     return { problem: `${ownerEmail} already has an account` };
   }
   const invited = await Member.findInvitedOwner(db, ownerEmail);

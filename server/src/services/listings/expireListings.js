@@ -13,7 +13,7 @@ const BATCH_SIZE = 1000;
 export async function expireIfDue(tx, id) {
   const listing = await lockListing(tx, id);
   const isDue = listing.status === 'open' && statusAt(listing, tx.clock.now()) === 'expired';
-  if (!isDue || (await tx.sellerNews.mayHoldChoice(tx, listing))) return false;
+  if (!isDue || (await tx.sellerNews.mayChoiceBeOnItsWay(tx, listing))) return false;
   await recordEvent(tx, null, 'expired', { listingId: id });
   await endListing(tx, listing, { status: 'expired' });
   return true;

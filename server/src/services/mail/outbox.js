@@ -5,7 +5,7 @@ import * as AccessCode from '../../models/AccessCode.js';
 import * as Mail from '../../models/Mail.js';
 import * as Member from '../../models/Member.js';
 import { backOff } from '../../utils/backOff.js';
-import { textOf } from './mailedCodes.js';
+import { hashSecret, newSecret } from '../../utils/secrets.js';
 
 const BATCH_SIZE = 5;
 // Longer than the mail server is given to answer, so that two processes never send one mail at once.
@@ -24,7 +24,30 @@ export async function queueMail(tx, member, mail) {
 const isStillWanted = (mail, member, now) =>
   mail.expiresAt > now && (mail.codeHash ? isInActiveTeam(member) : wantsNotifications(member));
 
-/** Whoever invited is shown that the address is wrong, unless they have since invited again. */
+/** A second code on the same terms as a live one. Whatever voids a member's codes voids both. */
+const createSpareCode = (context, codeHash) =>
+  context.transact(async (tx) => {
+    await Member.lockAll(tx.db);
+    const original = await AccessCode.findLive(tx.db, codeHash, tx.clock.now());
+    if (!original) return undefined;
+    const code = newSecret();
+    await AccessCode.insert(tx.db, { ...original, codeHash: hashSecret(code) });
+    return code;
+  });
+
+/**
+ * The text to send, or undefined if its code has died. A mail is stored without its code, so that
+ * no copy of the database opens an account. Only the process that issued the code remembers it.
+ * Any other, or the same one after a restart, sends a spare.
+ */
+async function textOf(context, { body, codeHash }) {
+  if (!codeHash) return body;
+  const code = context.unmailedCodes.get(codeHash) ?? (await createSpareCode(context, codeHash));
+  context.unmailedCodes.set(codeHash, code);
+  return code && body.replace('?code=\n', `?code=${code}\n`);
+}
+
+/** Marks an invitation as bounced, unless a newer one has replaced it. */
 const noteBounce = (context, { codeHash }, { id, dealershipId }) =>
   context.transact(async (tx) => {
     await Member.lockAll(tx.db);

@@ -56,7 +56,7 @@ async function requireTextable({ db, sms }, phone) {
   }
 }
 
-/** A mobile that is already confirmed goes on getting texts until the new one is. */
+/** The member's earlier mobile goes on getting texts until the new one is confirmed. */
 export const sendCode = (context, member, phone) =>
   context.transact(async (tx) => {
     await lockAccounts(tx, member);
@@ -75,7 +75,7 @@ export const sendCode = (context, member, phone) =>
   });
 
 export async function confirmMobile(context, member, { code, choice, state }) {
-  // Outside the transaction, which a wrong code rolls back.
+  // The guess is counted outside the transaction, which a wrong code rolls back.
   await countOrRefuse(context, guessingLimit(member), 'Too many wrong codes');
   await context.transact(async (tx) => {
     await lockAccounts(tx, member);
@@ -106,5 +106,6 @@ export const chooseTexts = (context, member, values) =>
 export const removeMobile = (context, member) =>
   context.transact(({ db }) => MemberMobile.remove(db, member.id));
 
-export const forgetOldMobileCodes = async ({ db, clock }) =>
-  void (await MemberMobile.removeExpiredCodes(db, clock.now()));
+export async function forgetOldMobileCodes({ db, clock }) {
+  await MemberMobile.removeExpiredCodes(db, clock.now());
+}

@@ -14,7 +14,7 @@ const ON_SALE = ['draft', 'verified', 'open'];
 // Not just any "sell": "will he sell for less?" is a reply to an alert.
 const OFFERS_A_CAR = /^\W*sell(?:ing)?\b|\bsell(?:ing)? (?:my|our)\b/i;
 
-/** A dealer may sell a car of their own, and then nothing that they text may be swallowed. */
+/** A dealer may be selling a car of their own. All of their texts then go to the conversation. */
 async function isSelling({ db, clock }, thread) {
   if (clock.now() - thread.lastAt < CONVERSATION_LASTS) return true;
   const listings = await Thread.listListings(db, thread.phone);
@@ -28,7 +28,7 @@ async function answer(tx, phone, body, mostADay) {
   await queueMemberText(tx, { phone, body, lifetime: HOUR });
 }
 
-/** Resolves to the text that confirms it, if anything changed. */
+/** Obeys a STOP or START. Resolves to the text that confirms it, if anything changed. */
 async function obey(tx, phone, consent) {
   if (consent === 'start') return (await MemberMobile.resume(tx.db, phone)) && resumedText(tx);
   if (!(await MemberMobile.stop(tx.db, phone))) return false;
@@ -37,26 +37,27 @@ async function obey(tx, phone, consent) {
 }
 
 /**
- * Deals with an inbound text from a dealer's mobile, and resolves to whether that was all there was
- * to it. If not, it is a seller's. A repeat does no harm.
+ * Acts on a text from a dealer's mobile. Resolves to true if that settles it, and to false if it
+ * must go on to the sellers' conversation. A repeat of a text does no harm.
  */
 export async function takeDealersReply(tx, { phone, body }) {
   const isConfirmed = await MemberMobile.isConfirmed(tx.db, phone);
-  const isDealers = isConfirmed || (await MemberMobile.hasLiveCode(tx.db, phone, tx.clock.now()));
+  const isDealersMobile =
+    isConfirmed || (await MemberMobile.hasLiveCode(tx.db, phone, tx.clock.now()));
   const isStopped = await MemberMobile.isStopped(tx.db, phone);
-  if (!isDealers && !isStopped) return false;
+  if (!isDealersMobile && !isStopped) return false;
 
-  // Any member can have a code sent to any number, so that alone never outweighs a thread.
+  // Anyone's number can be sent a code, so a phone with a thread is a seller's until it is confirmed.
   const thread = await Thread.find(tx.db, phone);
   const isSeller =
     OFFERS_A_CAR.test(body) || (thread && (!isConfirmed || (await isSelling(tx, thread))));
   const { consent } = readText(body);
-  // Nobody reads these replies, so one that may mean STOP is taken to.
+  // Nobody reads dealers' replies, so one that only might mean STOP counts as STOP.
   const isAboutConsent = consent && !(consent === 'maybe' && isSeller);
   const confirmation = isAboutConsent && (await obey(tx, phone, consent));
-  // STOP and START cover every text from us, so a past seller's thread hears them too, and confirms.
+  // STOP and START cover all of our texts, so they also go to any thread, which then confirms them.
   const changesThread = thread && consent === (thread.optedOut ? 'start' : 'stop');
-  if (isSeller || changesThread || !(isDealers || consent)) return false;
+  if (isSeller || changesThread || !(isDealersMobile || consent)) return false;
 
   if (confirmation) await answer(tx, phone, confirmation, 5);
   else if (!consent && !isStopped) await answer(tx, phone, unreadReplyText(tx), 1);

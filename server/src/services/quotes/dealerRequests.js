@@ -1,16 +1,16 @@
 // A dealership reports a problem with its deal or asks to withdraw a quote, and staff answer.
 import { formatDollars } from '@dealer-car-buying/rules/formats';
-import * as Deal from '../../models/Deal.js';
 import * as DealerRequest from '../../models/DealerRequest.js';
 import * as Quote from '../../models/Quote.js';
 import { Refusal, found, requireSeen } from '../../utils/errors.js';
 import { lockListing, lockListingFor } from '../listings/index.js';
 import { announceToDealerships, announceToStaff } from '../notifications/index.js';
 import { recordEvent } from '../recordEvent.js';
+import { lockOwnDeal } from './deals.js';
 
 const MAX_REQUESTS_A_CAR = 10;
 
-/** For each kind: the news of asking, and the outcome and news when staff simply answer. */
+/** For each kind of request: the notification of it, its outcome once answered, and that answer's. */
 const KINDS = {
   problem: { asked: 'problem_reported', outcome: 'resolved', answered: 'problem_resolved' },
   withdrawal: { asked: 'withdrawal_asked', outcome: 'declined', answered: 'withdrawal_declined' },
@@ -18,7 +18,7 @@ const KINDS = {
 
 async function fileRequest(tx, member, listing, { isRepeatOf, ...request }) {
   const { dealershipId, displayName: memberName } = member;
-  const where = { listingId: listing.id, dealershipId };
+  const own = { listingId: listing.id, dealershipId };
   const earlier = await DealerRequest.listOwn(tx.db, dealershipId, [listing.id]);
   if (earlier.some((each) => !each.resolvedAt && isRepeatOf(each))) {
     throw new Refusal('wrong_status', 'That has already been sent, and is waiting for an answer');
@@ -27,32 +27,21 @@ async function fileRequest(tx, member, listing, { isRepeatOf, ...request }) {
     const message = `A car takes at most ${MAX_REQUESTS_A_CAR} requests. Contact the operator`;
     throw new Refusal('wrong_status', message);
   }
-  await DealerRequest.insert(tx.db, {
-    ...where,
-    ...request,
-    memberName,
-    createdAt: tx.clock.now(),
-  });
+  await DealerRequest.insert(tx.db, { ...own, ...request, memberName, createdAt: tx.clock.now() });
   const { asked } = KINDS[request.kind];
-  await recordEvent(tx, member, asked, {
-    ...where,
-    reason: request.reason,
-    amount: request.amount,
-  });
+  await recordEvent(tx, member, asked, { ...own, reason: request.reason, amount: request.amount });
   await announceToStaff(tx, asked, listing);
-  tx.signal({ topic: 'listing', ...where });
+  tx.signal({ topic: 'listing', ...own });
 }
 
 /** Resolves to the listing's id. A fault can come to light after a deal is completed. */
 export const reportProblem = (context, member, dealId, { reason, note = null }) =>
   context.transact(async (tx) => {
-    const { listingId } = found(await Deal.findOwn(tx.db, dealId, member.dealershipId), 'Deal');
-    const listing = await lockListing(tx, listingId);
-    const { amount, fellThroughAt } = await Deal.findOfListing(tx.db, listingId);
-    if (fellThroughAt) throw new Refusal('wrong_status', 'This deal has fallen through');
+    const { listing, deal } = await lockOwnDeal(tx, member, dealId);
+    const { amount } = deal;
     const isRepeatOf = (earlier) => earlier.reason === reason && earlier.note === note;
     await fileRequest(tx, member, listing, { kind: 'problem', reason, note, amount, isRepeatOf });
-    return listingId;
+    return listing.id;
   });
 
 /** The quote binds the dealership until staff withdraw it. `amount` is the one that was on screen. */
@@ -68,15 +57,13 @@ export const askToWithdraw = (context, member, listingId, { note = null, amount:
     await fileRequest(tx, member, listing, { kind: 'withdrawal', note, amount, isRepeatOf });
   });
 
-/** Staff close a problem, or let a quote stand. The dealership is shown their `answer`. */
+/** Staff close a problem, or decline to withdraw a quote. The dealership is shown their `answer`. */
 export const resolveRequest = (context, member, listingId, { requestId, answer = null }) =>
   context.transact(async (tx) => {
     const listing = await lockListing(tx, listingId);
     const requests = await DealerRequest.listOfListing(tx.db, listingId);
-    const { id, kind, dealershipId, resolvedAt } = found(
-      requests.find((request) => request.id === requestId),
-      'Request',
-    );
+    const request = requests.find((each) => each.id === requestId);
+    const { id, kind, dealershipId, resolvedAt } = found(request, 'Request');
     if (resolvedAt) throw new Refusal('wrong_status', 'That has already been answered');
     const { outcome, answered } = KINDS[kind];
     await DealerRequest.resolve(tx.db, { id }, { outcome, answer, resolvedAt: tx.clock.now() });

@@ -21,18 +21,9 @@ async function takeOffMenu(tx, member, { listing, quote, reason }) {
     ...(wasChosen && withoutChoice(listing)),
     quoteCount: listing.quoteCount - 1,
   });
-  await recordEvent(tx, member, 'quote_withdrawn', {
-    listingId: listing.id,
-    dealershipId,
-    offerNumber,
-    amount,
-    reason,
-  });
-  await settleRequests(
-    tx,
-    { listingId: listing.id, dealershipId, kind: 'withdrawal' },
-    'withdrawn',
-  );
+  const about = { listingId: listing.id, dealershipId };
+  await recordEvent(tx, member, 'quote_withdrawn', { ...about, offerNumber, amount, reason });
+  await settleRequests(tx, { ...about, kind: 'withdrawal' }, 'withdrawn');
   tx.signal({ topic: 'quoteCount', listingId: listing.id });
   await tx.sellerNews.offerWithdrawn(tx, updated, { offerNumber, wasChosen });
 }
@@ -41,10 +32,8 @@ export const withdrawQuote = (context, member, listingId, { quoteId, reason, ...
   context.transact(async (tx) => {
     const listing = await lockListingFor(tx, listingId, 'withdrawQuote');
     const quotes = await Quote.listOfListing(tx.db, listingId);
-    const quote = found(
-      quotes.find(({ id }) => id === quoteId),
-      'Quote',
-    );
+    const quote = quotes.find(({ id }) => id === quoteId);
+    found(quote, 'Quote');
     if (quote.status !== 'active')
       throw new Refusal('wrong_status', 'That quote is already withdrawn');
     const moved = `That quote is now offer ${quote.offerNumber}, at ${formatDollars(quote.amount)}`;
@@ -56,26 +45,18 @@ export const withdrawQuote = (context, member, listingId, { quoteId, reason, ...
   });
 
 /**
- * Withdraws the standing quotes of a dealership that the caller has locked. That includes those
+ * Withdraws the active quotes of a dealership that the caller has locked. That includes those
  * whose expiry is not yet recorded, since a text still to be read may hold their listing open.
  */
-export async function withdrawQuotesOf(tx, member, dealership) {
+export async function withdrawQuotesOf(tx, member, { id: dealershipId, status }) {
+  const reason = `Dealership ${status}`;
   const listings = [];
-  for (const { listingId } of await Quote.listActiveOfDealership(tx.db, dealership.id)) {
+  for (const { listingId } of await Quote.listActiveOfDealership(tx.db, dealershipId)) {
     listings.push(await lockListing(tx, listingId));
   }
   for (const listing of listings) {
     // The quote may have been accepted or withdrawn while its listing's lock was awaited.
-    const quote = await Quote.findOwn(tx.db, {
-      listingId: listing.id,
-      dealershipId: dealership.id,
-    });
-    if (quote.status === 'active') {
-      await takeOffMenu(tx, member, {
-        listing,
-        quote,
-        reason: `Dealership ${dealership.status}`,
-      });
-    }
+    const quote = await Quote.findOwn(tx.db, { listingId: listing.id, dealershipId });
+    if (quote.status === 'active') await takeOffMenu(tx, member, { listing, quote, reason });
   }
 }

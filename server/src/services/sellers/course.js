@@ -8,13 +8,17 @@ import * as SmsPicture from '../../models/SmsPicture.js';
 import * as Task from '../../models/Task.js';
 import * as Thread from '../../models/Thread.js';
 import { holdChoice } from '../listings/index.js';
-import { pictureWay } from '../sms/index.js';
 import { sendMenu } from './menus.js';
-import { cancelTexts, giveNotice, operatorOf, queueText } from './queueTexts.js';
-import { sendSaleNews } from './saleNews.js';
+import { cancelTexts, giveNotice, operatorOf, queueText, sendSaleNews } from './queueTexts.js';
 import { makeSearchable } from './threads.js';
 
 const consentOf = ({ optedOut, paused }) => (optedOut ? 'stopped' : paused ? 'paused' : 'on');
+
+/** Where a seller can send pictures: to the number that they text, to another, or nowhere. */
+function pictureWay({ settings, sms }) {
+  if (settings.SMS_PICTURE_NUMBER) return { way: 'number', number: settings.SMS_PICTURE_NUMBER };
+  return { way: sms.receivesPictures ? 'here' : 'none' };
+}
 
 /** The state that `step` takes. The caller holds the thread's lock. */
 export async function loadState(tx, thread) {
@@ -58,13 +62,7 @@ async function saveTasks(tx, { phone }, before, after, member) {
 /** Each takes `(tx, thread, effect, listing)`, where `listing` is the one that the effect names. */
 const EFFECTS = {
   text: (tx, thread, { kind, body, listingId, authorId, urgency }) =>
-    queueText(tx, thread, {
-      kind,
-      body,
-      listingId,
-      authorId,
-      ...(urgency && { urgency: URGENCY[urgency] }),
-    }),
+    queueText(tx, thread, { kind, body, listingId, authorId, urgency: URGENCY[urgency] }),
   notice: (tx, thread, { listingId }) => giveNotice(tx, thread, listingId),
   newQuestion: (_tx, thread) => (thread.questionPosition = thread.messageCount + 1),
   news: (tx, thread, _effect, listing) => sendSaleNews(tx, thread, listing),
@@ -78,8 +76,8 @@ const EFFECTS = {
 };
 
 /**
- * Steps the thread through an event, and resolves to the step's result. `member` is who closes tasks by
- * it. The caller holds the thread's lock, and may give the `state` if it has loaded it already.
+ * Steps the thread through an event, and resolves to the step's result. Tasks that it closes are
+ * closed by `member`. The caller holds the thread's lock, and may pass a `state` that it has loaded.
  */
 export async function advance(tx, thread, { member, ...event }, state) {
   const before = state ?? (await loadState(tx, thread));

@@ -14,8 +14,7 @@ import { withStoredFlags } from '../../utils/storedFlags.js';
 import { insertDraft, lockListingFor, requireAllowed } from '../listings/index.js';
 import { appendPhoto, copyPhotoFiles, removePhotoFiles } from '../photos/index.js';
 import { advance, loadState } from './course.js';
-import { isUnderWay } from './listingsOfSeller.js';
-import { changeThread } from './threads.js';
+import { changeThread, isUnderWay } from './threads.js';
 
 /** The car's pictures that are for dealers and that a listing lacks. */
 const listLacking = async ({ db }, car, listingId) =>

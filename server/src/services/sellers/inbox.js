@@ -11,12 +11,11 @@ import { timeOfWriting } from '../sms/index.js';
 import { advance } from './course.js';
 import { withRawPictures, withUploadedPictures } from './pictures.js';
 import { readTextsOf } from './readTexts.js';
-import { openTask } from './tasks.js';
-import { appendText, changeThread } from './threads.js';
+import { appendText, changeThread, openTask } from './threads.js';
 
 const DIGEST_LENGTH = 16;
 
-/** For a caller that can be told. A gateway's text is cut short instead, since its sender cannot be. */
+/** For the plain webhook, whose caller sees a refusal. Other gateways' texts are cut short instead. */
 export function requireReadableLength(body) {
   if (body.length <= MAX_INBOUND_LENGTH) return;
   const limit = formatNumber(MAX_INBOUND_LENGTH);
@@ -36,6 +35,7 @@ function identityOf({ gatewayId, body, pictures = [], isPictureMessage }) {
   return `${gatewayId}:${digest.digest('base64url').slice(0, DIGEST_LENGTH)}`;
 }
 
+/** With `mayChangeId`, a text of the same time and content is a repeat even under another id. */
 async function isRepeat({ db }, { phone, gatewayId, sentAt, mayChangeId }) {
   if (!gatewayId) return false;
   if (await SmsMessage.findByGatewayId(db, phone, gatewayId)) return true;
@@ -49,9 +49,10 @@ async function append(tx, thread, text, pictureRows) {
   const { phone, body, pictures = [], author, isFragment } = text;
   const problem = pictures.length > MAX_PICTURES_A_TEXT ? 'tooManyPictures' : text.problem;
   const isOnlyANotice = problem === 'mmsLost' && !body;
-  // A phone that only staff have spoken for may be a stranger's, and is never really texted.
   if (thread.practice && !tx.sms.isLocal) await advance(tx, thread, { type: 'endPractice' });
-  thread.practice = Number(Boolean(author && (thread.practice || !thread.lastHeardAt)));
+  // If only staff have ever texted as this phone it may be a stranger's, so nothing is sent to it.
+  const hasSellerTexted = !author || (thread.lastHeardAt && !thread.practice);
+  thread.practice = Number(!hasSellerTexted);
   const id = newId();
   await appendText(tx, thread, {
     id,

@@ -5,10 +5,7 @@ import * as SmsMessage from '../../models/SmsMessage.js';
 import * as Thread from '../../models/Thread.js';
 import { Refusal, found } from '../../utils/errors.js';
 import { advance, loadState } from './course.js';
-import { receiveText } from './inbox.js';
-import { isUnderWay } from './listingsOfSeller.js';
-import { drawPracticePictures } from './practice.js';
-import { changeThread } from './threads.js';
+import { changeThread, isUnderWay } from './threads.js';
 
 const onThread = (change) => (context, member, phone, input) =>
   context.transact(async (tx) => {
@@ -16,8 +13,8 @@ const onThread = (change) => (context, member, phone, input) =>
     return changeThread(tx, phone, (thread) => change(tx, thread, { ...input, member }));
   });
 
-/** A use case that is one step. `eventOf(state, input, tx)` gives its event, or refuses. */
-const stepping = (eventOf) =>
+/** Makes a use case of one step of the course. `eventOf(state, input, tx)` gives it, or refuses. */
+const asStep = (eventOf) =>
   onThread(async (tx, thread, input) => {
     const state = await loadState(tx, thread);
     await advance(tx, thread, await eventOf(state, input, tx), state);
@@ -48,7 +45,7 @@ async function requireUnchanged({ db }, { phone }, afterMessageId) {
   }
 }
 
-export const sendReply = stepping(
+export const sendReply = asStep(
   async ({ thread }, { member, body, afterMessageId, taskIds }, tx) => {
     requireTextable(thread);
     if (afterMessageId) await requireUnchanged(tx, thread, afterMessageId);
@@ -65,20 +62,20 @@ export const releaseThread = onThread((_tx, thread) => {
   thread.claimedById = null;
 });
 
-export const resolveThread = stepping((_state, { member, taskIds }) => ({
+export const resolveThread = asStep((_state, { member, taskIds }) => ({
   type: 'resolve',
   taskIds,
   member,
 }));
 
-export const closeThread = stepping(({ listings }, { member }, tx) => {
+export const closeThread = asStep(({ listings }, { member }, tx) => {
   if (listings.some((listing) => isUnderWay(tx, listing))) {
     throw new Refusal('wrong_status', 'This seller has a listing under way. Withdraw it first');
   }
   return { type: 'spam', member };
 });
 
-export const startAnotherCar = stepping(({ thread, cars }) => {
+export const startAnotherCar = asStep(({ thread, cars }) => {
   requireAskable(thread);
   if (cars.filter(isUnfinished).length >= MAX_UNFINISHED_CARS) {
     throw new Refusal(
@@ -89,14 +86,14 @@ export const startAnotherCar = stepping(({ thread, cars }) => {
   return { type: 'anotherCar' };
 });
 
-export const dropCar = stepping((state, { member, carId }) => {
+export const dropCar = asStep((state, { member, carId }) => {
   if (found(carWithId(state, carId), 'Car').listingId) {
     throw new Refusal('wrong_status', 'This car has a listing. Withdraw that instead');
   }
   return { type: 'dropCar', carId, member };
 });
 
-export const steerQuestions = stepping(({ thread, cars }, { action }) => {
+export const steerQuestions = asStep(({ thread, cars }, { action }) => {
   const mayBeAsked = (car) =>
     isUnfinished(car) || (action === 'resume' && car.stage === 'over' && !car.listingId);
   if (!cars.some(mayBeAsked))
@@ -106,18 +103,9 @@ export const steerQuestions = stepping(({ thread, cars }, { action }) => {
 });
 
 /** Staff can record a STOP on any thread, but only the seller can undo one. */
-export const setConsent = stepping(({ thread }, { member, action }) => {
+export const setConsent = asStep(({ thread }, { member, action }) => {
   if (action === 'resume' && !thread.paused) {
     throw new Refusal('edit_conflict', 'This thread is no longer paused. Read it again');
   }
   return { type: action === 'resume' ? 'resumeTexts' : 'stopTexts', member };
 });
-
-/** Staff speak as a seller, to try the whole flow. */
-export async function sendPracticeText(context, member, phone, { body, withPictures }) {
-  if (!context.sms.isLocal) {
-    throw new Refusal('wrong_status', 'Practice texts work only while no SMS gateway is set');
-  }
-  const pictures = withPictures ? await drawPracticePictures(context, phone) : [];
-  return receiveText(context, { phone, body, pictures, author: member });
-}

@@ -1,4 +1,4 @@
-// Builds a listing's menu from the offers that stand, and sends menus and reminders when due.
+// Builds a listing's menu from its active offers, and sends menus and reminders when due.
 import { MENU_LIFE } from '@dealer-car-buying/rules/conversation';
 import { SECOND } from '@dealer-car-buying/rules/durations';
 import { menuDueAt, minorChangeDueAt } from '@dealer-car-buying/rules/menuTiming';
@@ -17,16 +17,13 @@ const BATCH_SIZE = 50;
 const OUTBOX_WAIT = 2 * SECOND;
 const RETRY_AFTER = 5 * SECOND;
 
-export const listStandingOffers = async ({ db }, listing) =>
-  (await Quote.listOfListing(db, listing.id)).filter(({ status }) => status === 'active');
-
 const encodeOffers = (offers) =>
   JSON.stringify(offers.map(({ offerNumber, amount }) => [offerNumber, amount]));
 
-/** The menu's texts as they stand now, as `{ body, offers }`. The caller is about to send them. */
+/** The menu's `texts` as of now, each `{ body, offers }`, and what to store once they are `sent`. */
 export async function buildMenu(tx, thread, listing, isFullList) {
   const now = tx.clock.now();
-  const offers = await listStandingOffers(tx, listing);
+  const offers = await Quote.listActive(tx.db, listing.id);
   const sentMenus = await SmsMessage.listSentMenus(tx.db, thread.phone);
   const isFirst = !sentMenus.some(({ listingId }) => listingId === listing.id);
   const hasOtherCars = sentMenus.some(
@@ -65,7 +62,7 @@ function waitForMenu({ clock, settings }, { lastHeardAt }, listing, lastSentAt) 
   return menuDueAt({ listing, now, lastSentAt, lastHeardAt, gap, quietHours }) - now;
 }
 
-/** Says that an offer on the seller's last menu has gone, if only the gap holds the next one back. */
+/** Tells the seller that an offer on their last menu has gone, unless it is night or a menu is due. */
 export async function tellOfferGone(tx, thread, listing, offerNumber) {
   if (!isQuotingOpen(listing, tx.clock.now())) return;
   const { lastOffers, lastSentAt } = await Menu.find(tx.db, listing.id);
@@ -76,21 +73,21 @@ export async function tellOfferGone(tx, thread, listing, offerNumber) {
   }
 }
 
-/** Whether every offer that the seller has seen still stands, and none has passed the top one. */
+/** Whether every offer that the seller has seen is still active, and none has passed the top one. */
 function isMinorChange(offers, lastOffers) {
   const seen = JSON.parse(lastOffers);
   const top = Math.max(...seen.map(([, amount]) => amount));
-  const stands = ([number]) => offers.some(({ offerNumber }) => offerNumber === number);
-  return seen.every(stands) && offers.every(({ amount }) => amount <= top);
+  const isActive = ([number]) => offers.some(({ offerNumber }) => offerNumber === number);
+  return seen.every(isActive) && offers.every(({ amount }) => amount <= top);
 }
 
 async function sendMenuIfDue(tx, thread, listing, menu) {
-  const offers = await listStandingOffers(tx, listing);
+  const offers = await Quote.listActive(tx.db, listing.id);
   if (encodeOffers(offers) === menu.lastOffers) return;
   const now = tx.clock.now();
   const gap = tx.settings.SMS_MENU_GAP_SECONDS * SECOND;
   const minorDueAt = minorChangeDueAt({ listing, lastSentAt: menu.lastSentAt, gap });
-  // It has a time of its own, which leaves `dueAt` free for a better offer to set.
+  // A minor change waits under `minorDueAt`, so that a better offer can still set `dueAt`.
   if (minorDueAt > now && isMinorChange(offers, menu.lastOffers)) {
     await Menu.update(tx.db, listing.id, { minorDueAt });
     return;
@@ -107,27 +104,27 @@ async function remind(tx, thread, listing) {
   if (!listing.choiceAt) await sendNews(tx, thread, listing, NEWS.reminder(listing));
 }
 
-/** Clears a `time` that has come, and then runs `act` if the listing is still open. */
-async function actIfDue(tx, listingId, time, act) {
+/** Clears the menu's `column` if its time has come, and then runs `act` if the listing is still open. */
+async function actIfDue(tx, listingId, column, act) {
   const listing = await lockListing(tx, listingId);
   const menu = await Menu.find(tx.db, listingId);
-  if (!menu?.[time] || menu[time] > tx.clock.now()) return;
-  await Menu.update(tx.db, listingId, { [time]: null });
+  if (!menu?.[column] || menu[column] > tx.clock.now()) return;
+  await Menu.update(tx.db, listingId, { [column]: null });
   if (!isQuotingOpen(listing, tx.clock.now())) return;
   // Most raises only put the next menu off, which must not make every Intake screen reload.
-  await changeSellerThread(tx, listing, (thread) => act(tx, thread, listing, menu), {
-    onlyTexts: true,
-  });
+  const change = (thread) => act(tx, thread, listing, menu);
+  await changeSellerThread(tx, listing, change, { onlyTexts: true });
 }
 
-const whenDue = (time, act) => async (context) => {
-  const due = await Menu.listDue(context.db, time, context.clock.now(), BATCH_SIZE);
+/** Makes a job that runs `act` on each listing whose time in `column` has come. */
+const whenDue = (column, act) => async (context) => {
+  const due = await Menu.listDue(context.db, column, context.clock.now(), BATCH_SIZE);
   await workThrough(
     due,
-    ({ listingId }) => context.transact((tx) => actIfDue(tx, listingId, time, act)),
+    ({ listingId }) => context.transact((tx) => actIfDue(tx, listingId, column, act)),
     async ({ listingId }) => {
       const retryAt = context.clock.now() + RETRY_AFTER;
-      await Menu.update(context.db, listingId, { [time]: retryAt });
+      await Menu.update(context.db, listingId, { [column]: retryAt });
       return retryAt;
     },
   );

@@ -23,7 +23,7 @@ const GIVE_UP_AFTER = DAY;
 // After a send with no answer, a receipt gets this long to say that the text went.
 const RECEIPT_TIME = MINUTE;
 const MAX_COPIES = 2;
-// The part of a slow gateway's minute that a backlog of news and menus may not fill.
+// This share of a slow gateway's minute is kept for answers, however much news is queued.
 const KEPT_FOR_ANSWERS = 0.2;
 // This many failures in a row, or failures for this long, mean that the fault is not in the texts.
 const OUTAGE = { failures: 2 * SENDS_AT_ONCE, length: 5 * SECOND };
@@ -49,19 +49,24 @@ async function claim(tx, { id, phone, kind, listingId }) {
     const message = await SmsMessage.find(tx.db, id);
     const now = tx.clock.now();
     if (message?.status !== 'queued' || message.dueAt > now) return null;
-    // It may be a STOP.
+    // An unread text may be a STOP, so it is read first.
     if (await SmsMessage.findNextUnread(tx.db, phone)) return null;
     if (message.copies >= MAX_COPIES) return applyOutcome(tx, thread, message, 'unknown');
     const { placeInLine, heldUntil } = await findPlaceInLine(tx, phone);
-    if (heldUntil > now)
-      return void (await SmsMessage.update(tx.db, id, { dueAt: heldUntil, placeInLine }));
+    if (heldUntil > now) {
+      await SmsMessage.update(tx.db, id, { dueAt: heldUntil, placeInLine });
+      return null;
+    }
 
     const content =
       mayText(thread, kind) &&
       (listing
         ? await rebuildMenu(tx, thread, listing, message)
         : withLostNotice(tx, thread, message));
-    if (!content) return void (await SmsMessage.update(tx.db, id, { status: 'cancelled' }));
+    if (!content) {
+      await SmsMessage.update(tx.db, id, { status: 'cancelled' });
+      return null;
+    }
     const share = message.urgency > URGENCY.answer ? 1 - KEPT_FOR_ANSWERS : 1;
     if (!(await takePace(tx, content.body ?? message.body, share))) throw new NoRoom();
     // The copy is counted before it goes, so that not even crashes can send a third.
@@ -78,9 +83,10 @@ async function retryLater(context, { id, storedAt }, values) {
   if (now - storedAt >= GIVE_UP_AFTER) await recordOutcome(context, id, 'failed');
 }
 
-/** When the gateway comes back, the urgent texts have been tried most, and so would wait longest. */
+/** After an outage it ends every back-off, since the most urgent texts have the longest by then. */
 async function noteGatewayState({ sending, clock, db }, isUp) {
-  const [now, { failingSince }] = [clock.now(), sending];
+  const now = clock.now();
+  const { failingSince } = sending;
   sending.failures = isUp ? 0 : sending.failures + 1;
   sending.failingSince = isUp ? null : (failingSince ?? now);
   if (isUp && failingSince && now - failingSince >= OUTAGE.length)
@@ -96,8 +102,8 @@ async function send(context, message) {
   return Outbox.updateIfQueued(context.db, id, { dueAt: context.clock.now() + RECEIPT_TIME });
 }
 
-/** Resolves to false if the gateway's minute is full. A text that cannot be claimed steps aside. */
-async function start(context, due) {
+/** Starts a send, and resolves to false if the gateway's minute is full. A failed claim is retried. */
+async function startSending(context, due) {
   const { sending, log } = context;
   const logFailure = (error) => log.error({ messageId: due.id, err: error }, 'a text was not sent');
   try {
@@ -114,13 +120,13 @@ async function start(context, due) {
   return true;
 }
 
-/** Fills the free places among the sends under way, so that a slow one holds up no other. */
+/** Keeps up to SENDS_AT_ONCE sends under way, so that a slow one holds up no other. */
 export async function sendQueuedTexts(context) {
   const { underWay } = context.sending;
   const room = Math.max(0, SENDS_AT_ONCE - underWay.size);
   const due = await Outbox.listSendable(context.db, context.clock.now(), room);
   let hasRoom = true;
-  for (const text of due) hasRoom &&= await start(context, text);
+  for (const text of due) hasRoom &&= await startSending(context, text);
 
   // While the gateway is down, one batch a tick is enough to notice it come back.
   const isDown = () => context.sending.failures >= OUTAGE.failures;

@@ -4,12 +4,14 @@ import * as Outbox from '../../models/Outbox.js';
 import * as SmsMessage from '../../models/SmsMessage.js';
 import { Refusal, found } from '../../utils/errors.js';
 import { noteLostText, queueText } from './queueTexts.js';
-import { closeTasks, openTask } from './tasks.js';
-import { changeThread } from './threads.js';
+import { changeThread, closeTasks, openTask } from './threads.js';
 
 const NOT_YET_SENT = ['queued', 'cancelled'];
 
-/** What each outcome stores, and over which statuses. Receipts come in any order, and a long text has several. */
+/**
+ * What each outcome stores, and which statuses it `replaces`. Receipts come in any order, and a
+ * long text has one for each part.
+ */
 const OUTCOMES = {
   handed: { status: 'sent', unconfirmed: 'handed', replaces: NOT_YET_SENT },
   unknown: { status: 'sent', unconfirmed: 'unknown', replaces: ['queued'], task: 'sendUnknown' },
@@ -50,6 +52,7 @@ const onOutbound = (context, id, change) =>
 export const recordOutcome = (context, id, outcome) =>
   onOutbound(context, id, (tx, thread, message) => applyOutcome(tx, thread, message, outcome));
 
+/** Makes staff's use case for a text whose shown status `appliesTo` accepts. */
 const remedy = (appliesTo, change) => async (context, id) => {
   const changed = await onOutbound(context, id, async (tx, thread, message) => {
     if (!appliesTo(shownStatus(message))) {
@@ -69,7 +72,7 @@ export const confirmText = remedy(
   },
 );
 
-/** Queues a copy, which is given. A menu is worded afresh as it goes. */
+/** Queues a copy of the text, and resolves to it. A menu is worded afresh when it is sent. */
 export const sendTextAgain = remedy(canSendAgain, async (tx, thread, message) => {
   const { id: messageId, kind, body, listingId, authorId, offers, page } = message;
   const copy = await queueText(tx, thread, { kind, body, listingId, authorId, offers, page });

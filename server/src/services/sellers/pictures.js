@@ -10,7 +10,7 @@ import {
   storeRawPicture,
 } from '../photos/index.js';
 
-// Writing more than this would stall the database.
+// Writing more than this in one transaction would stall the database.
 const MAX_RAW_BYTES = 1024 ** 2;
 
 // Pictures are brought into memory only a few at a time, however many texts are waiting.
@@ -44,8 +44,8 @@ async function removeRawFiles(context, rows) {
 }
 
 /**
- * Runs `store` with a row for each picture, and resolves to its result, which is empty if it kept
- * none. Heavy pictures wait in the photo store, unless that is down.
+ * Runs `store(rows)` with a row for each picture. It must resolve to something only if it kept them.
+ * Large pictures wait in the photo store instead of in their rows, unless the store is down.
  */
 export async function withRawPictures(context, pictures, store) {
   const isHeavy = pictures.reduce((sum, { length }) => sum + length, 0) > MAX_RAW_BYTES;

@@ -1,5 +1,9 @@
 // Writes texts to the outbox, in the transaction of their cause and under their thread's lock.
-import { REPLIES } from '@dealer-car-buying/rules/sellerWording';
+import { statusAt } from '@dealer-car-buying/rules/lifecycle';
+import { isQuotingOpen } from '@dealer-car-buying/rules/quotes';
+import { NEWS, REPLIES } from '@dealer-car-buying/rules/sellerWording';
+import { URGENCY } from '@dealer-car-buying/rules/textDelivery';
+import * as Deal from '../../models/Deal.js';
 import * as SmsMessage from '../../models/SmsMessage.js';
 import { appendText } from './threads.js';
 
@@ -10,7 +14,7 @@ export const operatorOf = ({ settings }) => ({
   cost: settings.SELLER_COST,
 });
 
-/** Whether a text of this kind may go. Only its own confirmation follows a STOP, and only staff's a pause. */
+/** After a STOP, only its confirmation may be sent. During a pause, only staff's own texts may. */
 export function mayText({ canText, optedOut, paused }, kind) {
   if (!canText) return false;
   return optedOut ? kind === 'stopped' : !paused || kind === 'staff';
@@ -19,7 +23,7 @@ export function mayText({ canText, optedOut, paused }, kind) {
 /** `kind` is question, reply, stopped, news, menu or staff. Resolves to the text, or null. */
 export async function queueText(tx, thread, values) {
   if (!mayText(thread, values.kind)) return null;
-  // Such a text never joins the outbox, so no later change of gateway can send it.
+  // A local or practice text is stored as sent, so that setting a real gateway later cannot send it.
   const staysHere = tx.sms.isLocal || thread.practice;
   if (!staysHere) tx.signal({ topic: 'outbox' });
   return appendText(tx, thread, {
@@ -29,7 +33,7 @@ export async function queueText(tx, thread, values) {
   });
 }
 
-/** Sends the notice by itself, if the seller has not had it. */
+/** Sends the notice (who we are, and how to opt out) by itself, if the seller has not had it. */
 export async function giveNotice(tx, thread, listingId) {
   if (thread.hasNotice) return;
   const body = REPLIES.notice(operatorOf(tx));
@@ -41,7 +45,7 @@ export function noteLostText(tx, thread, { body }) {
   if (body.startsWith(REPLIES.notice(operatorOf(tx)))) thread.hasNotice = 0;
 }
 
-/** What to change in a text as it goes, if the one that carried the notice was lost after it was queued. */
+/** The changes to a text that is about to go: it gains the notice if an earlier text lost that. */
 export function withLostNotice(tx, thread, { kind, body }) {
   if (thread.hasNotice || !['question', 'reply', 'news'].includes(kind)) return {};
   thread.hasNotice = 1;
@@ -58,3 +62,23 @@ export async function cancelTexts(tx, thread, values) {
 /** News of a listing, which the day's limit does not hold back. */
 export const sendNews = (tx, thread, listing, body) =>
   queueText(tx, thread, { kind: 'news', body, listingId: listing.id });
+
+async function describeSale({ db, clock }, listing) {
+  const status = statusAt(listing, clock.now());
+  if (status === 'open') {
+    return isQuotingOpen(listing, clock.now()) ? NEWS.live(listing) : NEWS.choiceWaiting(listing);
+  }
+  if (status !== 'accepted') return NEWS[status](listing);
+  const deal = await Deal.findOfListing(db, listing.id);
+  return deal.fellThroughAt ? NEWS.fellThrough(listing) : NEWS.accepted(listing, deal);
+}
+
+/** Tells the seller how far the sale has got. */
+export async function sendSaleNews(tx, thread, listing) {
+  await queueText(tx, thread, {
+    kind: 'news',
+    body: await describeSale(tx, listing),
+    listingId: listing.id,
+    urgency: listing.status === 'accepted' ? URGENCY.deal : URGENCY.news,
+  });
+}

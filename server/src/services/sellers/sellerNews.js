@@ -1,16 +1,22 @@
 // What the listing use cases tell the seller's conversation. They are handed this module as
 // `tx.sellerNews`, so that listings need not import sellers. Each runs under the listing's lock.
+import { SECOND } from '@dealer-car-buying/rules/durations';
 import { hasEnded } from '@dealer-car-buying/rules/lifecycle';
 import { reminderAt } from '@dealer-car-buying/rules/menuTiming';
 import { NEWS } from '@dealer-car-buying/rules/sellerWording';
 import * as Menu from '../../models/Menu.js';
 import * as SellerContact from '../../models/SellerContact.js';
+import * as SmsMessage from '../../models/SmsMessage.js';
+import { retriesEndAt } from '../sms/index.js';
 import { advance } from './course.js';
 import { sendMenu, tellOfferGone } from './menus.js';
 import { sendNews } from './queueTexts.js';
 import { changeSellerThread, changeThread, makeSearchable } from './threads.js';
 
-const tell = (tx, listing, type) =>
+// How long a text may take to reach us while we are up.
+const CARRIER_DELAY = 30 * SECOND;
+
+const stepSellerThread = (tx, listing, type) =>
   changeSellerThread(tx, listing, (thread) => advance(tx, thread, { type, listing }));
 
 /** Steps the seller's thread, and lets staff find it by the listing's plate, VIN and seller's name. */
@@ -46,7 +52,7 @@ export async function tellSeller(tx, listing) {
     const remindAt = reminderAt(listing, tx.settings.SMS_QUIET_HOURS);
     await Menu.insert(tx.db, { listingId: listing.id, remindAt });
   }
-  await tell(tx, listing, 'listingStatus');
+  await stepSellerThread(tx, listing, 'listingStatus');
 }
 
 /** A quote was made or raised. */
@@ -67,10 +73,22 @@ export const offerWithdrawn = (tx, listing, { offerNumber, wasChosen }) =>
   });
 
 /** Staff dismissed the choice that `listing` still shows. */
-export const choiceDismissed = (tx, listing) => tell(tx, listing, 'choiceDismissed');
+export const choiceDismissed = (tx, listing) => stepSellerThread(tx, listing, 'choiceDismissed');
 
-/** Staff tried to record an offer that no longer stands, so the seller needs the menu afresh. */
+/** Staff tried to record an offer that was withdrawn, so the seller needs the menu afresh. */
 export const resendMenu = (tx, listing) =>
   changeSellerThread(tx, listing, (thread) => sendMenu(tx, thread, listing));
 
-export { mayHoldChoice } from './mayHoldChoice.js';
+/** Whether a text that may be a choice has yet to arrive or be read, so that expiry must wait. */
+export async function mayChoiceBeOnItsWay(tx, listing) {
+  if (!listing.quoteCount || listing.choiceAt) return false;
+  if (!tx.sms.isLocal) {
+    const inTimeUntil = listing.closesAt + CARRIER_DELAY;
+    if (tx.clock.now() < Math.max(inTimeUntil, await retriesEndAt(tx, inTimeUntil))) return true;
+  }
+  // Under the thread's lock, a text that is being stored is either found here or stored as late.
+  const unread = await changeSellerThread(tx, listing, ({ phone }) =>
+    SmsMessage.findNextUnread(tx.db, phone),
+  );
+  return Boolean(unread) && unread.at < listing.closesAt;
+}

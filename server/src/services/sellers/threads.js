@@ -1,8 +1,11 @@
-// Changes a thread under its lock, and the small steps that every such change is made of.
+// Changes a thread under its lock, and holds the small steps that such changes share.
+import { hasEnded, statusAt } from '@dealer-car-buying/rules/lifecycle';
 import * as SellerContact from '../../models/SellerContact.js';
 import * as SmsMessage from '../../models/SmsMessage.js';
 import { searchKeyOf } from '../../models/StaffThread.js';
+import * as Task from '../../models/Task.js';
 import * as Thread from '../../models/Thread.js';
+import { idsOf } from '../../utils/idsOf.js';
 import { toMobile } from '../../utils/phones.js';
 
 // The search text is indexed, and PostgreSQL limits the size of an index entry.
@@ -11,7 +14,7 @@ const PREVIEW_LENGTH = 200;
 
 /**
  * Locks a phone's thread, lets `change` alter it in place, saves it and tells staff's screens.
- * With `onlyTexts`, the change does nothing but perhaps add texts, and they are told only if it did.
+ * `onlyTexts` is for a change that can only add texts: if it adds none, nothing is saved or told.
  */
 export async function changeThread(tx, phone, change, { onlyTexts = false } = {}) {
   const canText = Number(toMobile(phone) === phone);
@@ -59,3 +62,23 @@ export function makeSearchable(thread, ...terms) {
   const keys = [...terms.filter(Boolean).map(searchKeyOf), ...thread.searchText.split(' ')];
   thread.searchText = [...new Set(keys)].join(' ').slice(0, MAX_SEARCH_TEXT).toWellFormed();
 }
+
+// Two tasks that agree in these are the same task.
+const TASK_IDENTITY = ['kind', 'messageId', 'carId', 'listingId'];
+
+/** `kind` is a key of TASK_KINDS. A task that is open already is not opened twice. */
+export async function openTask(tx, thread, task) {
+  const isSame = (other) => TASK_IDENTITY.every((name) => other[name] === (task[name] ?? null));
+  if ((await Task.listOpen(tx.db, thread.phone)).some(isSame)) return;
+  await Task.insert(tx.db, { ...task, phone: thread.phone, openedAt: tx.clock.now() });
+}
+
+/** Closes the tasks that match, such as `{ kind, messageId }`, because their remedy has happened. */
+export const closeTasks = (tx, thread, matching) =>
+  Task.updateOpen(tx.db, thread.phone, matching, { closedAt: tx.clock.now() });
+
+/** Whether a listing is a draft, verified or open, and not yet past its expiry. */
+export const isUnderWay = ({ clock }, listing) => !hasEnded(statusAt(listing, clock.now()));
+
+/** The listings stored as open, which are the ones locked while a text is read. */
+export const openIdsOf = (listings) => idsOf(listings.filter(({ status }) => status === 'open'));

@@ -9,21 +9,21 @@ import {
 import { hear } from '@dealer-car-buying/rules/course/hear';
 import { SECOND } from '@dealer-car-buying/rules/durations';
 import { wentOut } from '@dealer-car-buying/rules/textDelivery';
+import * as Quote from '../../models/Quote.js';
 import * as SmsMessage from '../../models/SmsMessage.js';
 import * as StaffThread from '../../models/StaffThread.js';
-import { openIdsOf } from './listingsOfSeller.js';
-import { listStandingOffers } from './menus.js';
+import { openIdsOf } from './threads.js';
 
 // A carrier that sends a text twice gives it two ids.
 const REPEAT_WITHIN = 30 * SECOND;
 const QUOTABLE_TEXTS = 6;
 
-/** An open listing's standing offers, each with every amount at which `menus` showed it. */
+/** An open listing's active offers, each with every amount at which `menus` showed it. */
 async function offersOf(tx, listing, menus) {
   const shown = menus
     .filter(({ listingId }) => listingId === listing.id)
     .flatMap(({ offers }) => JSON.parse(offers));
-  return (await listStandingOffers(tx, listing)).map((offer) => ({
+  return (await Quote.listActive(tx.db, listing.id)).map((offer) => ({
     ...offer,
     car: listing,
     amounts: shown.filter(([number]) => number === offer.offerNumber).map(([, amount]) => amount),
@@ -43,28 +43,28 @@ function numberMayAnswerStaff(texts, message, lastMenu) {
   );
 }
 
-async function recallMenus(tx, { listings }, message, texts) {
+/** What the menus that reached the seller before `message` had offered them. */
+async function describeMenusSeen(tx, { listings }, message, texts) {
   const openIds = openIdsOf(listings);
-  const menus = (
-    listings.length ? await SmsMessage.listSentMenus(tx.db, message.phone) : []
-  ).filter(
+  const sent = listings.length ? await SmsMessage.listSentMenus(tx.db, message.phone) : [];
+  const menus = sent.filter(
     (menu) =>
       cameBefore(menu, message) &&
       (message.at - menu.sentAt < MENU_LIFE || openIds.includes(menu.listingId)),
   );
   const listingIds = new Set(menus.map(({ listingId }) => listingId));
   const cars = listings.filter(({ id }) => listingIds.has(id));
-  const standing = [];
+  const activeOffers = [];
   for (const listing of listings.filter(({ id }) => openIds.includes(id))) {
-    standing.push(...(await offersOf(tx, listing, menus)));
+    activeOffers.push(...(await offersOf(tx, listing, menus)));
   }
-  const offers = standing.filter(({ amounts }) => amounts.length);
+  const offers = activeOffers.filter(({ amounts }) => amounts.length);
   return {
     cars,
     offers,
     carCount: listingIds.size,
     otherCars: cars.filter(({ id }) => !offers.some(({ listingId }) => listingId === id)),
-    unsentNumbers: standing
+    unsentNumbers: activeOffers
       .filter(({ amounts }) => !amounts.length)
       .map(({ offerNumber }) => offerNumber),
     isLatest:
@@ -84,21 +84,21 @@ function repeatsLastText(texts, message) {
 export async function understand(tx, state, message, hasPictures) {
   const { rows: texts } = await StaffThread.listTexts(tx.db, message.phone);
   const ours = texts.filter((text) => wentOut(text) || text.status === 'queued');
-  const askings = ours.filter(
+  const questions = ours.filter(
     ({ kind, position }) => kind === 'question' && position >= state.thread.questionPosition,
   );
   const isRepeat = !hasPictures && repeatsLastText(texts, message);
-  const recalled = {
-    menu: await recallMenus(tx, state, message, texts),
+  const history = {
+    menu: await describeMenusSeen(tx, state, message, texts),
     isRepeat,
-    sawQuestion: !isRepeat && askings.some((text) => wentOut(text) && cameBefore(text, message)),
-    isQuestionLost: !askings.length,
+    sawQuestion: !isRepeat && questions.some((text) => wentOut(text) && cameBefore(text, message)),
+    isQuestionLost: !questions.length,
     lastSent: ours[0]?.body ?? '',
   };
   const reading = hear(state, message.body, {
-    ...recalled,
+    ...history,
     ourTexts: ours.slice(0, QUOTABLE_TEXTS).map(({ body }) => body),
     staffNames: [...new Set(ours.map(({ authorName }) => authorName).filter(Boolean))],
   });
-  return { ...recalled, reading };
+  return { ...history, reading };
 }

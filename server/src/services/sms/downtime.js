@@ -2,20 +2,18 @@
 import { HOUR, MINUTE } from '@dealer-car-buying/rules/durations';
 import * as GatewayNote from '../../models/GatewayNote.js';
 
-// Several of Kannel's retries, and the first few of any gateway's.
+// Long enough for several of Kannel's retries, and for the first few of any other gateway's.
 const RETRY_MARGIN = 3 * MINUTE;
 const LONGEST_WAIT = 12 * HOUR;
 
-// The processes whose last note could not be written, as when the database is down.
-const cutOff = new WeakSet();
-
+/** When the gateway will have retried every text that an outage held up. */
 const catchUpEnd = ({ sms }, { from, to }) =>
   to + RETRY_MARGIN + Math.min(sms.retriesFor?.(to - from) ?? 0, LONGEST_WAIT);
 
-/** The last outage as `{ from, to }`, or undefined. One that began during another's catch-up extends it. */
+/** The last outage as `{ from, to }`, if any. Two count as one if the first was not yet caught up. */
 export async function findOutage(context) {
   const { upAt, outage } = await GatewayNote.read(context.db, 'downtime');
-  const backAt = cutOff.has(context.sending) ? context.clock.now() : context.startedAt;
+  const backAt = context.sending.isCutOff ? context.clock.now() : context.startedAt;
   if (!(upAt < backAt)) return outage;
   const isCatchingUp = outage && upAt < catchUpEnd(context, outage);
   return { from: isCatchingUp ? outage.from : upAt, to: backAt };
@@ -25,9 +23,9 @@ export async function noteServerIsUp(context) {
   try {
     const note = { upAt: context.clock.now(), outage: await findOutage(context) };
     await GatewayNote.write(context.db, 'downtime', note);
-    cutOff.delete(context.sending);
+    context.sending.isCutOff = false;
   } catch (error) {
-    cutOff.add(context.sending);
+    context.sending.isCutOff = true;
     throw error;
   }
 }

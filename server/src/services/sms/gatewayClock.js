@@ -13,8 +13,8 @@ async function wasHeldByOutage(tx, writtenAt) {
 }
 
 /**
- * The seller's last stamped text, if we have replied to it or it was itself taken as prompt. Each
- * seller is judged by their own, since their carriers' clocks may differ.
+ * How late the seller's previous text seemed by its stamp, to compare this one with. It counts only
+ * if we replied to it or took it as on time. Other sellers' carriers may keep other clocks.
  */
 async function findWitness({ db }, thread) {
   const last = await SmsMessage.findLastStamped(db, thread.phone);

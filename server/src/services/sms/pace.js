@@ -8,8 +8,8 @@ const recentOf = ({ sends = [] }, now) => sends.filter(({ at }) => at <= now && 
 const total = (sends) => sends.reduce((sum, { parts }) => sum + parts, 0);
 
 /**
- * Counts a text against the minute's allowance, and tells whether there was room for it within
- * `share` of that. It is the last lock that a transaction takes.
+ * Counts a text against the minute's allowance, of which it may fill only `share`. Resolves to
+ * whether there was room. A transaction must take no other lock after this.
  */
 export async function takePace({ db, sms, clock }, body, share = 1) {
   if (!sms.partsAMinute) return true;

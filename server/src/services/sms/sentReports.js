@@ -11,8 +11,9 @@ export const noteSentReport = ({ db, clock }) =>
   GatewayNote.write(db, 'sentReports', { at: clock.now() });
 
 /**
- * Where a phone's next text stands behind those that the gateway still holds. It waits here until
- * `heldUntil`, where a STOP can still cancel it, unless this gateway has never been known to report.
+ * `placeInLine` is how many of the phone's texts are ahead of its next one in the gateway's queue.
+ * If there are any, and the gateway has ever sent a report, the next one stays in our outbox until
+ * `heldUntil`, so that a STOP can still cancel it.
  */
 export async function findPlaceInLine({ db, clock }, phone) {
   const ahead = await Outbox.listAwaitingReport(db, phone, clock.now() - DAY);

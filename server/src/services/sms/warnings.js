@@ -1,11 +1,13 @@
-// What staff and the operator should know about the way that texts travel.
+// Watches the gateway, and says what staff and the operator should know about how texts travel.
 import { NOTABLE_OFFSET } from '@dealer-car-buying/rules/clockOffset';
 import { DAY, MINUTE, SECOND } from '@dealer-car-buying/rules/durations';
 import * as ExpectedMessage from '../../models/ExpectedMessage.js';
 import * as GatewayNote from '../../models/GatewayNote.js';
+import { noteServerIsUp } from './downtime.js';
 import { largestOffset } from './gatewayClock.js';
-import { areReportsMissing } from './sentReports.js';
+import { areReportsMissing, markOverdueReports } from './sentReports.js';
 
+/** Turns `{ kind: message }` into a list, without the kinds that have no message. */
 const warnings = (messages) =>
   Object.entries(messages)
     .filter(([, message]) => message)
@@ -46,4 +48,10 @@ export async function listGatewayWarnings(context) {
       'A picture message came with no sender or content. Look for it on the gateway phone, and check its mms:received webhook.',
   });
   return [...listSetupWarnings(context), ...observed];
+}
+
+export async function watchGateways(context) {
+  if (context.sms.isLocal) return;
+  await noteServerIsUp(context);
+  await markOverdueReports(context);
 }
