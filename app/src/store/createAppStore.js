@@ -1,6 +1,6 @@
 // Builds the store, restores what the device kept, and connects the API client to it.
 import { configureStore } from '@reduxjs/toolkit';
-import { PERSIST, persistStore, REHYDRATE } from 'redux-persist';
+import { FLUSH, PERSIST, persistStore, REHYDRATE } from 'redux-persist';
 import { connectClient } from '../api/client';
 import { baseApi } from './baseApi';
 import { createClientListener } from './clientListener';
@@ -35,7 +35,7 @@ const createReducers = () => ({
 const CHECKS = {
   immutableCheck: false,
   serializableCheck: {
-    ignoredActions: [PERSIST, REHYDRATE],
+    ignoredActions: [FLUSH, PERSIST, REHYDRATE],
     ignoredActionPaths: ['meta', 'payload.settled', 'payload.askNow'],
     ignoreState: true,
   },
