@@ -22,6 +22,12 @@ export const FACT_LABELS = {
   suburb: 'Suburb',
 };
 
+/** The facts that say what a car is. */
+// prettier-ignore
+export const VEHICLE_FACTS = ['year', 'make', 'model', 'bodyType', 'variant', 'transmission', 'fuel', 'colour'];
+export const CONDITION_FLAGS = ['financeOwing', 'writtenOff'];
+export const CONDITION_FACTS = [...CONDITION_FLAGS, 'conditionNote'];
+
 const formatFlag = (flag) => (flag ? 'Yes' : 'No');
 
 const FORMATS = {

@@ -8,6 +8,8 @@ export const formatDollars = (amount) => `$${formatNumber(amount)}`;
 
 export const formatKilometres = (kilometres) => `${formatNumber(kilometres)} km`;
 
+export const capitalise = (words) => words.replace(/^./, (first) => first.toUpperCase());
+
 /** `1 other quote`, `2 other quotes`. */
 export const formatCount = (count, noun) =>
   `${formatNumber(count)} ${noun}${count === 1 ? '' : 's'}`;

@@ -1,5 +1,6 @@
 // How a seller is asked about a car, and how its facts are repeated back.
-import { formatDollars, formatKilometres } from './formats.js';
+import { CONDITION_FACTS } from './carFacts.js';
+import { capitalise, formatDollars, formatKilometres } from './formats.js';
 import { toGsm } from './gsm.js';
 import { PHOTO_COUNT } from './limits.js';
 import { carOf, nameOf, picturePlaceOf } from './sellerWording.js';
@@ -8,7 +9,6 @@ const NOTE_SHOWN = 200;
 const SORRY = "Sorry, we didn't get that.";
 
 const lower = (words) => words.replace(/\b[A-Z][a-z]/g, (start) => start.toLowerCase());
-const capitalised = (words) => words.replace(/^./, (first) => first.toUpperCase());
 const asGiven = (words) => nameOf(String(words), '...');
 const listOf = (words, last) =>
   [words.slice(0, -1).join(', '), words.at(-1)].filter(Boolean).join(` ${last} `);
@@ -54,7 +54,7 @@ export const nudge = (facts) => `Still selling your ${carOf(facts)}? If not, jus
 
 function readBack({ facts, pictureCount }) {
   const title = wordsFor(facts, ['year', 'make', 'model', 'variant', 'bodyType']).join(' ');
-  const condition = wordsFor(facts, ['financeOwing', 'writtenOff', 'conditionNote']);
+  const condition = wordsFor(facts, CONDITION_FACTS);
   const lines = [
     [title, ...wordsFor(facts, ['transmission', 'fuel', 'colour'])],
     wordsFor(facts, ['registration', 'state']),
@@ -66,7 +66,7 @@ function readBack({ facts, pictureCount }) {
   ];
   return [
     'Please check:',
-    ...lines.filter((words) => words.length).map((words) => capitalised(words.join(', '))),
+    ...lines.filter((words) => words.length).map((words) => capitalise(words.join(', '))),
     "Reply YES if that's all right, or tell us what to change.",
   ].join('\n');
 }
@@ -85,7 +85,7 @@ function condition({ facts }) {
     facts.writtenOff === undefined && 'has it ever been written off',
     `does it have any ${facts.conditionNote ? 'other ' : ''}damage or faults`,
   ].filter(Boolean);
-  return `${capitalised(listOf(asks, 'or'))}? Tell us what, or reply NO if not.`;
+  return `${capitalise(listOf(asks, 'or'))}? Tell us what, or reply NO if not.`;
 }
 
 function whichCar({ facts, otherCar }) {

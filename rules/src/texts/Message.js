@@ -1,37 +1,14 @@
 // A text as words in clauses. Each part of the reader claims the words that it accounts for, and a
 // claimed word then parts its neighbours as a comma would, which takes a run-on text apart.
-import { UNKNOWN_EMOJI } from './tidyText.js';
+//
+//   word    `typed` as the seller wrote it, `plain` as `wordsOf` gives it, the `gap` before it, the
+//           number of its `clause`, and the `role` under which it was claimed, or null
+//   span    `{ from, to }`: the words from one position up to, but without, another
+//   piece   a span of unclaimed words, which ends at a claimed word or with its clause
+import { CLAUSE_END, TOKEN, plainOf } from './tokens.js';
 
-/** Phone numbers, addresses, dates and times are full of digits that are no facts. */
-export const CONTACT = 'somecontact';
-export const DATE = 'somedate';
-
-const PHONE = /(?:(?:\+?61 ?|\(?0)[2-478]\)?(?:[ .-]?\d){8}|1[38]00(?: ?\d){6})(?!\d)/;
-const ADDRESS = /(?:https?:|www\.)\S{1,200}|[\w.]{1,40}@\w{1,40}\.[\w.]{1,40}/;
-const DATE_OR_TIME =
-  /\d{1,2}(?:[/.-]\d{1,2}[/.-]\d{2,4}|\/(?:20\d\d|\d\d?)|:\d\d)(?![\dk]|,\d)|\d\d?(?:[.:]?\d\d)? ?[ap]m\b/;
-// A comma or full stop between digits belongs to the number, unless a longer number starts there.
-const WORD =
-  /(?:[\p{L}\p{M}\d$]|(?<=[\p{L}\d])'(?=\p{L})|(?<=(?<!\d)\d{1,3}),(?=\d{1,3}(?!\d)|xxx)|(?<=(?<!\d)\d{1,2}),(?=\d{4}(?!\d))(?!19|20)|(?<=\d)\.(?=\d{1,3}(?!\d))){1,60}|&/u;
-const TOKEN = new RegExp(
-  `(${PHONE.source}|${ADDRESS.source})|(${DATE_OR_TIME.source})|${WORD.source}`,
-  'giu',
-);
-const CLAUSE_END = new RegExp(`[\\n.,;!?|()${UNKNOWN_EMOJI}]| [-/]|[-/] `);
-
-function plainOf([typed, contact, date]) {
-  if (contact || date) return contact ? CONTACT : DATE;
-  if (typed === '&') return 'and';
-  const lower = typed.toLowerCase();
-  return /^[a-z\d]+$/.test(lower) ? lower : lower.normalize('NFD').replace(/['\p{M}]/gu, '') || '_';
-}
-
-/** The words of a tidied text in lower case, without apostrophes or accents. */
-export const wordsOf = (text) => Array.from(text.matchAll(TOKEN), plainOf);
-
-/** A span is `{ from, to }`: the words from one place up to, but without, another. */
 export class Message {
-  #open = null;
+  #unclaimedText = null;
   #clauseStarts = [];
   #wordAtOffset = new Map();
 
@@ -54,39 +31,57 @@ export class Message {
     this.#clauseStarts.push(this.words.length);
   }
 
+  /** The positions of the first few words. */
+  positions(most) {
+    return [...this.words.slice(0, most).keys()];
+  }
+
   plainAt(at) {
     return this.words[at]?.plain ?? '';
   }
 
-  isOpen(at) {
-    return this.words[at]?.role === null;
+  roleAt(at) {
+    return this.words[at]?.role;
+  }
+
+  isUnclaimed(at) {
+    return this.roleAt(at) === null;
+  }
+
+  /** Whether the word just before or just after a span was claimed under one of these roles. */
+  isBeside({ from, to }, ...roles) {
+    return roles.includes(this.roleAt(from - 1)) || roles.includes(this.roleAt(to));
+  }
+
+  get whole() {
+    return { from: 0, to: this.words.length };
   }
 
   /** Whether this word and the one before it are unclaimed words of one clause. */
   continues(at) {
-    return this.isOpen(at) && this.isOpen(at - 1) && !this.startsClause(at);
+    return this.isUnclaimed(at) && this.isUnclaimed(at - 1) && !this.startsClause(at);
   }
 
   startsClause(at) {
     return this.words[at]?.clause !== this.words[at - 1]?.clause;
   }
 
-  /** The unclaimed words, each run on a line of its own and at its original offset. */
-  get open() {
-    this.#open ??= this.words
+  /** The unclaimed words, each piece on a line of its own and at its original offset. */
+  get unclaimedText() {
+    this.#unclaimedText ??= this.words
       .map(({ plain, role }, at) =>
         role ? '\n'.repeat(plain.length + 1) : plain + (this.continues(at + 1) ? ' ' : '\n'),
       )
       .join('');
-    return this.#open;
+    return this.#unclaimedText;
   }
 
   /** The spans of unclaimed words that a phrase matches, each with its `plain` words and `groups`. */
   find({ regexp }) {
-    const { open } = this;
+    const text = this.unclaimedText;
     const spans = [];
     regexp.lastIndex = 0;
-    for (let match = regexp.exec(open); match; match = regexp.exec(open)) {
+    for (let match = regexp.exec(text); match; match = regexp.exec(text)) {
       const [plain] = match;
       const from = this.#wordAtOffset.get(match.index);
       const to = this.#wordAtOffset.get(match.index + plain.length + 1);
@@ -97,30 +92,30 @@ export class Message {
   }
 
   has(phrase) {
-    return phrase.isIn(this.open);
+    return phrase.isIn(this.unclaimedText);
   }
 
   claim({ from, to }, role) {
     for (const word of this.words.slice(from, to)) word.role ??= role;
-    this.#open = null;
+    this.#unclaimedText = null;
   }
 
   release({ from, to }) {
     for (const word of this.words.slice(from, to)) word.role = null;
-    this.#open = null;
+    this.#unclaimedText = null;
   }
 
-  /** Finds and claims. */
+  /** Claims every match of a phrase, and gives their spans. */
   take(phrase, role) {
     const spans = this.find(phrase);
     for (const span of spans) this.claim(span, role);
     return spans;
   }
 
-  /** The run of unclaimed words around a span, reaching at most `reach` words each way. */
+  /** The piece around a span, reaching at most `reach` words each way. */
   pieceAround({ from, to }, reach = Infinity) {
     const piece = { from, to };
-    const isWith = (at, other) => this.isOpen(at) && !this.startsClause(Math.max(at, other));
+    const isWith = (at, other) => this.isUnclaimed(at) && !this.startsClause(Math.max(at, other));
     while (from - piece.from < reach && isWith(piece.from - 1, piece.from)) piece.from -= 1;
     while (piece.to - to < reach && isWith(piece.to, piece.to - 1)) piece.to += 1;
     return piece;
@@ -133,10 +128,11 @@ export class Message {
     return at;
   }
 
-  /** Every run of unclaimed words. */
   pieces() {
     return this.words.flatMap((_, at) =>
-      this.isOpen(at) && !this.continues(at) ? [this.pieceAround({ from: at, to: at + 1 })] : [],
+      this.isUnclaimed(at) && !this.continues(at)
+        ? [this.pieceAround({ from: at, to: at + 1 })]
+        : [],
     );
   }
 
@@ -151,7 +147,7 @@ export class Message {
 
   /** The spans of unclaimed words that start at a word, from `longest` words down to one. */
   spansFrom(from, longest) {
-    if (!this.isOpen(from)) return [];
+    if (!this.isUnclaimed(from)) return [];
     const spans = [{ from, to: from + 1 }];
     while (spans.length < longest && this.continues(spans[0].to)) {
       spans.unshift({ from, to: spans[0].to + 1 });
@@ -165,7 +161,7 @@ export class Message {
   }
 
   /** Whether a question mark ends the clause of a span. */
-  isAsked(span) {
+  hasQuestionMark(span) {
     const { to } = this.clauseAround(span);
     return (this.words[to]?.gap ?? this.source.slice(this.words[to - 1].end)).includes('?');
   }

@@ -63,7 +63,7 @@ const LATER = phrase(
 );
 
 const VEHICLE = '(?:car|ute|van|vehicle|wagon|suv|4wd|4x4|hatch|sedan|truck|one)';
-/** What follows "I also have a" when it is no car. */
+/** What follows "I also have a" when it is not a car. */
 const NOT_A_CAR =
   anyOf(`spare, set, full, tow, roof, new, dent, scratch, small, few, question, loan,
   service, photo, pic, bull, canopy, rwc, roadworthy, second key, second set, log`);
@@ -90,7 +90,7 @@ const WHICH_CAR = {
 
 const SKIPPABLE = ['vin', 'photos'];
 
-/** `{ skip, unsure, later }` */
+/** Whether the seller puts the question off: by a `skip`, by being `unsure`, or until `later`. */
 export function readPuttingOff(message, { question }) {
   const isAboutVin = question === 'vin';
   const skip = SKIPPABLE.includes(question) && message.take(SKIP, 'later').length > 0;
@@ -116,7 +116,7 @@ export function readWhichCar(message, { question }) {
   return {
     sameCar: same.length > 0 && !another,
     anotherCar: Boolean(another) && !same.length,
-    // The answer to our question is about the plate before it, and begins no further car.
+    // The answer to our question is about the plate before it, so it does not begin another.
     anotherCarAt: isAsked ? undefined : another?.from,
   };
 }

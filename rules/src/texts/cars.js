@@ -1,13 +1,13 @@
 // Tells which car a text is about, and keeps the facts of two cars apart.
+import { VEHICLE_FACTS } from '../carFacts.js';
 import { bodyTypesOf } from '../models.js';
 import { spellingKey } from '../typed.js';
-import { factsAskedBy } from './corrections.js';
 
-const VEHICLE = factsAskedBy('vehicle');
 const ABOUT_THE_SELLER = ['name', 'suburb'];
+const MOST_WORDS_SEARCHED = 80;
 
-/** Claims the plates of the thread's other cars, and their models after "the" or "my". Gives the id meant. */
-export function readKnownCar(message, { cars, facts, asked, isAsking }) {
+/** Claims the plates of the thread's other cars, and their models after "the" or "my". Gives the id of the one that is named. */
+export function readKnownCar(message, { cars, facts, askedFacts, isAsking }) {
   const ids = new Set();
   const isCurrent = (car) => isAsking && car.registration === facts.registration;
   const names = cars.flatMap((car) => [
@@ -17,7 +17,7 @@ export function readKnownCar(message, { cars, facts, asked, isAsking }) {
       key: spellingKey(name ?? ''),
     })),
   ]);
-  for (let at = 0; at < Math.min(message.words.length, 80) && cars.length; at += 1) {
+  for (const at of cars.length ? message.positions(MOST_WORDS_SEARCHED) : []) {
     const isDefinite =
       /^(?:the|my|our|withdraw)$/.test(message.plainAt(at - 1)) ||
       (!isAsking && message.words.length < 3);
@@ -26,7 +26,7 @@ export function readKnownCar(message, { cars, facts, asked, isAsking }) {
       const named = names.filter(
         ({ key, isPlate }) =>
           key === typed &&
-          (isPlate || (isDefinite && !asked.includes('model') && !/^\d/.test(key))),
+          (isPlate || (isDefinite && !askedFacts.includes('model') && !/^\d/.test(key))),
       );
       if (!named.length) continue;
       if (new Set(named.map(({ car }) => car)).size === 1) ids.add(named[0].car.id);
@@ -44,9 +44,9 @@ function secondCarAt(message, findings, anotherCarAt) {
   const ofCars = findings.filter(({ name }) => !ABOUT_THE_SELLER.includes(name));
   const followsFacts = ofCars.some((each) => startOf(each) < anotherCarAt);
   // "To sell too" comes after the car that it speaks of.
-  const trails =
+  const isAfterItsCar =
     message.plainAt(anotherCarAt + 1) === 'sell' && message.plainAt(anotherCarAt) === 'to';
-  if (followsFacts && !trails) return anotherCarAt;
+  if (followsFacts && !isAfterItsCar) return anotherCarAt;
   const [second] = ['registration', 'model']
     .map((name) => ofCars.filter((each) => each.name === name))
     .map(([first, ...rest]) => ({ first, next: rest.find(({ value }) => value !== first.value) }))
@@ -66,14 +66,13 @@ const isTakenBack = (message, first, next) =>
     .wordsIn({ from: first.span.to, to: next.span.to + 1 })
     .some(({ role, plain }) => role === 'correction' || /^(?:actually|no|wait)$/.test(plain));
 
-/** One finding for each fact. Two values settle nothing, unless the seller took the first one back. */
-function settle(message, findings) {
+/** Maps each fact to one finding. Two values for a fact are left unread, unless the seller took the first back. */
+function oneForEachFact(message, findings) {
   const byName = new Map();
   for (const name of new Set(findings.map((each) => each.name))) {
     const all = findings.filter((each) => each.name === name);
-    const said = all.some(({ isImplied }) => !isImplied)
-      ? all.filter(({ isImplied }) => !isImplied)
-      : all;
+    const stated = all.filter(({ isImplied }) => !isImplied);
+    const said = stated.length ? stated : all;
     const [first, last] = [said[0], said.at(-1)];
     if (said.every(({ value }) => value === first.value)) byName.set(name, first);
     else if (name === 'variant')
@@ -86,49 +85,51 @@ function settle(message, findings) {
   return byName;
 }
 
-/** People call an SUV a wagon (which stands if they insist), and need not name the body of a model that has only one. */
-function addBodyType(byName, known, isInsisted = false) {
+const LOOSE_BODY_NAMES = { Wagon: 'SUV', Hatch: 'SUV', Van: 'People Mover' };
+
+/**
+ * Fills in the body of a model that has only one. People also call an SUV a wagon, which is put right
+ * unless they insist on it at the read-back.
+ */
+function settleBodyType(byName, known, isInsisted = false) {
   const model = byName.get('model');
   const valueOf = (name) => byName.get(name)?.value ?? known[name];
   const bodyTypes = valueOf('model') ? bodyTypesOf(valueOf('make'), valueOf('model')) : [];
   const said = byName.get('bodyType');
-  const isLoose =
-    said &&
-    !isInsisted &&
-    !bodyTypes.includes(said.value) &&
-    { Wagon: 'SUV', Hatch: 'SUV', Van: 'People Mover' }[said.value];
-  if (isLoose && bodyTypes.includes(isLoose)) said.value = isLoose;
+  const meant = LOOSE_BODY_NAMES[said?.value];
+  if (!isInsisted && bodyTypes.includes(meant) && !bodyTypes.includes(said.value))
+    said.value = meant;
   if (model && !said && bodyTypes.length === 1)
     byName.set('bodyType', { ...model, name: 'bodyType', value: bodyTypes[0], isImplied: true });
 }
 
 /** A car that is only mentioned in passing does not change the one that we hold. */
-function dropPassingMentions(message, byName, { facts, asked, mayCorrect }) {
+function dropPassingMentions(message, byName, { facts, askedFacts, mayCorrect }) {
   const differs = (name) =>
     byName.has(name) && facts[name] !== undefined && byName.get(name).value !== facts[name];
-  if (mayCorrect || asked.includes('model') || differs('registration')) return;
+  if (mayCorrect || askedFacts.includes('model') || differs('registration')) return;
   if (differs('model') && byName.has('year')) return;
   const isOtherCar = differs('make') || differs('model');
-  for (const name of VEHICLE.filter(
-    (each) => byName.has(each) && (isOtherCar || (differs(each) && each === 'bodyType')),
-  )) {
-    if (isOtherCar) message.release(byName.get(name).span);
+  if (!isOtherCar && differs('bodyType')) byName.delete('bodyType');
+  if (!isOtherCar) return;
+  for (const name of VEHICLE_FACTS.filter((each) => byName.has(each))) {
+    message.release(byName.get(name).span);
     byName.delete(name);
   }
 }
 
 /** The findings of the first car and of any second one, each as a map by the fact's name. */
-export function sortByCar(message, unsorted, scene, { anotherCar, anotherCarAt }) {
+export function sortByCar(message, unsorted, setting, { anotherCar, anotherCarAt }) {
   const findings = unsorted.toSorted((one, other) => one.span.from - other.span.from);
   const at = secondCarAt(message, findings, anotherCarAt);
   const isSecond = (each) => startOf(each) >= at && !ABOUT_THE_SELLER.includes(each.name);
   const ofFirst = findings.filter((each) => !isSecond(each));
-  const first = settle(message, ofFirst);
-  const second = at === undefined ? null : settle(message, findings.filter(isSecond));
+  const first = oneForEachFact(message, ofFirst);
+  const second = at === undefined ? null : oneForEachFact(message, findings.filter(isSecond));
   const isNewCar = anotherCar && !second;
-  if (!isNewCar) dropPassingMentions(message, first, scene);
-  addBodyType(first, isNewCar ? {} : scene.facts, scene.question === 'confirm');
-  if (second) addBodyType(second, {});
+  if (!isNewCar) dropPassingMentions(message, first, setting);
+  settleBodyType(first, isNewCar ? {} : setting.facts, setting.question === 'confirm');
+  if (second) settleBodyType(second, {});
   const state = second?.get('state');
   if (state && !first.has('state') && /\bboth\b/i.test(message.source)) first.set('state', state);
   return { first, second };

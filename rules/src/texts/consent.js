@@ -78,17 +78,15 @@ const ONLY_START = phrase(
 
 /** 'stop', 'maybe', 'start' or null. */
 export function readConsent(message, { question }) {
-  const all = { from: 0, to: message.words.length };
-  const whole = message.plainOf(all);
+  const whole = message.plainOf(message.whole);
   const said = withoutCourtesy(whole);
   // "Cancel?" asks something, and "cancel please" is about the listing.
   const isAboutListing = said === 'cancel' && (said !== whole || message.source.includes('?'));
   const isEnough = ENOUGH.isIn(said) && !ASKS_FOR_MORE.includes(question);
   const isStop = (ONLY_STOP.isIn(said) && !isAboutListing) || isEnough;
-  const only = isStop ? 'stop' : ONLY_START.isIn(said) && 'start';
-  if (only) {
-    message.claim(all, 'consent');
-    return only;
+  if (isStop || ONLY_START.isIn(said)) {
+    message.claim(message.whole, 'consent');
+    return isStop ? 'stop' : 'start';
   }
 
   const requests = message.find(NO_TEXTS).filter((span) => !DENIED.isIn(message.before(span)));

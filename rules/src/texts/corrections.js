@@ -1,19 +1,19 @@
 // Works out which facts a bare word or number can be: the answer to our question, or a correction.
+import { CONDITION_FACTS, VEHICLE_FACTS } from '../carFacts.js';
 import { spellingKey } from '../typed.js';
 import { figureOf } from './facts/figures.js';
 import { anyOf, phrase } from './phrases.js';
 
-const VEHICLE = ['year', 'make', 'model', 'bodyType', 'variant', 'transmission', 'fuel', 'colour'];
 const FACTS_ASKED = {
   registration: ['registration', 'state'],
-  vehicle: VEHICLE,
-  condition: ['financeOwing', 'writtenOff', 'conditionNote'],
+  vehicle: VEHICLE_FACTS,
+  condition: CONDITION_FACTS,
   name: ['name', 'suburb'],
 };
 
-/** The facts that answer a question. */
-export function factsAskedBy(question) {
-  if (VEHICLE.includes(question)) return VEHICLE;
+/** The facts that an answer to a question may hold. It also takes the name of a fact. */
+function factsAskedBy(question) {
+  if (VEHICLE_FACTS.includes(question)) return VEHICLE_FACTS;
   return FACTS_ASKED[question] ?? (question ? [question] : []);
 }
 
@@ -57,6 +57,7 @@ const DENIAL = phrase(
   ['its Jon not John'],
 );
 
+const MOST_DENIALS = 4;
 const LONGEST_VALUE_WORDS = 4;
 
 /** Claims "not 85000" where that is what we hold, and gives the names of the facts so denied. */
@@ -67,7 +68,7 @@ function takeDenied(message, facts) {
       : typeof value === 'string' && spellingKey(value) === message.plainOf(span, '');
   return message
     .find(DENIAL)
-    .slice(0, LONGEST_VALUE_WORDS)
+    .slice(0, MOST_DENIALS)
     .flatMap((denial) => {
       for (const span of message.spansFrom(denial.to, LONGEST_VALUE_WORDS)) {
         const name = Object.keys(facts).find((each) => isValue(span, facts[each]));
@@ -88,25 +89,32 @@ const takeCalledWrong = (message) =>
       return Object.keys(FACT_WORDS).find((name) => span.groups[name]);
     });
 
-/**
- * What the rest of the reader needs to know: the facts that were `asked` for, those called `wrong`,
- * those that a correction would be `about`, and whether the text `corrects` or `mayCorrect`.
- */
+/** Gives the parts of a `Setting` (in readText.js) that say what was asked and what is being corrected. */
 export function readCorrection(message, { question, lastAnswered, facts, pending }) {
+  // People mark a correction with a star: "*185000".
   const hasStar = /(?:^|\s)\*[\w$]|\w\*(?:\s|$)/.test(message.source);
   const cues = message.find(CORRECTS);
-  const hasCue = cues.length > 0 || hasStar;
-  // "Sorry" and "make it" can also open an answer.
-  const mayAnswer = !hasStar && cues.every(({ plain }) => /^(?:s[or]|make it)/.test(plain));
-  const isDoubtful = message.take(GOES_BACK, 'correction').length > 0 || message.has(MAY_CORRECT);
-  const wrong = [...new Set([...takeDenied(message, facts), ...takeCalledWrong(message)])];
-  const corrects = hasCue || wrong.length > 0;
-  const mayCorrect = corrects || isDoubtful || question === 'confirm';
-  const asked = pending === 'staff' ? [] : factsAskedBy(pending ?? question);
-  const last = (corrects || isDoubtful) && question !== 'confirm' ? factsAskedBy(lastAnswered) : [];
-  const about = wrong.length ? wrong.flatMap(factsAskedBy) : last;
-  const expects = (name) => asked.includes(name) || about.includes(name);
-  return { asked, wrong, about, corrects, mayCorrect, expects, mayAnswer };
+  const hasWeakCue = message.take(GOES_BACK, 'correction').length > 0 || message.has(MAY_CORRECT);
+  const deniedFacts = [...new Set([...takeDenied(message, facts), ...takeCalledWrong(message)])];
+  const corrects = cues.length > 0 || hasStar || deniedFacts.length > 0;
+  const mayCorrect = corrects || hasWeakCue || question === 'confirm';
+  const couldOpenAnswer = ({ plain }) => /^(?:sorry|sory|soz|sry|make it)/.test(plain);
+  const mayOnlyApologise =
+    corrects && !hasStar && !deniedFacts.length && cues.every(couldOpenAnswer);
+
+  const askedFacts = pending === 'staff' ? [] : factsAskedBy(pending ?? question);
+  const last = mayCorrect && question !== 'confirm' ? factsAskedBy(lastAnswered) : [];
+  const correctableFacts = deniedFacts.length ? deniedFacts.flatMap(factsAskedBy) : last;
+  const expects = (name) => askedFacts.includes(name) || correctableFacts.includes(name);
+  return {
+    askedFacts,
+    deniedFacts,
+    correctableFacts,
+    corrects,
+    mayCorrect,
+    mayOnlyApologise,
+    expects,
+  };
 }
 
 export const takeCorrectionWords = (message) => message.take(CORRECTS, 'correction');

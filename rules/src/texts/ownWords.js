@@ -1,7 +1,7 @@
 // Removes what the seller did not write: our texts, pasted or quoted by a reaction, and a phone's footer.
-import { Message, wordsOf } from './Message.js';
+import { Message } from './Message.js';
 import { phrase } from './phrases.js';
-import { UNKNOWN_EMOJI, tidyText } from './tidyText.js';
+import { UNKNOWN_EMOJI, tidyText, wordsOf } from './tokens.js';
 import { isEveryday } from './words/everydayWords.js';
 
 /** A seller may well use a few of our words, but not this many in a row. */
@@ -36,7 +36,8 @@ function isReaction(tidy, ourWords) {
     /\bstop to\b/.test(quoted) ||
     ourWords.some((words) => quoted.includes(' ') && words.join(' ').includes(quoted));
   const isForeign = around.filter(isEveryday).length * 2 <= around.length;
-  return isOurs && isForeign && around.length <= LONGEST_REACTION_WORDS && !/\d|stop/.test(around);
+  const mayChooseOrStop = around.some((word) => /\d|stop/.test(word));
+  return isOurs && isForeign && around.length <= LONGEST_REACTION_WORDS && !mayChooseOrStop;
 }
 
 /** Claims each run of words that one of our texts holds too. A short text of ours counts whole. */
@@ -62,6 +63,7 @@ export function ownWordsOf(tidy, ourTexts) {
   message.take(NOT_THE_SELLERS, 'ours');
   for (const ours of ourWords) claimPasted(message, ours);
   if (!message.words.some(({ role }) => role)) return tidy;
-  const withItsMark = (piece) => message.typedOf(piece) + (message.isAsked(piece) ? '?' : '');
+  const withItsMark = (piece) =>
+    message.typedOf(piece) + (message.hasQuestionMark(piece) ? '?' : '');
   return message.pieces().map(withItsMark).join('\n');
 }

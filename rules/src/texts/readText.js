@@ -1,31 +1,33 @@
 // Reads a seller's text. It only reports: what the text says, and which clauses it cannot account for.
-import { readPuttingOff, readWhichCar, readYesOrNo } from './answers.js';
+import { readPuttingOff, readWhichCar } from './answers.js';
 import { readKnownCar, sortByCar } from './cars.js';
-import { readChoice } from './choice/readChoice.js';
+import { readChoice } from './choice.js';
 import { readConsent } from './consent.js';
 import { readCorrection, takeCorrectionWords } from './corrections.js';
-import { readCondition } from './facts/condition.js';
-import { readFeatures } from './facts/features.js';
-import { readBareName, readIntroduction } from './facts/name.js';
-import { readOdometerAndPrice, takeFigureOffers } from './facts/odometerAndPrice.js';
-import { readLabelledPlates, readPersonalPlate, readStandardPlates } from './facts/plate.js';
+import { takeFigureOffers } from './facts/odometerAndPrice.js';
+import { readLabelledFacts, readOtherFacts } from './facts/readFacts.js';
 import { readSignature, takeStaffNames } from './facts/signature.js';
-import { readState } from './facts/state.js';
-import {
-  readAskedSuburb,
-  readOtherSuburb,
-  readSuburbAfterName,
-  readUnaskedNameAndSuburb,
-  takeLocale,
-} from './facts/suburb.js';
-import { readVehicle } from './facts/vehicle.js';
-import { readVin } from './facts/vin.js';
+import { readAskedSuburb } from './facts/suburb.js';
+import { readLeftovers } from './leftovers.js';
 import { Message } from './Message.js';
 import { ownWordsOf } from './ownWords.js';
+import { PHRASES } from './phrases.js';
 import { readKnownQuestions, readOtherQuestions } from './questions.js';
-import { isHarmless, takeCourtesy, takeExcuses, takeSmallTalk } from './smallTalk.js';
-import { tidyText } from './tidyText.js';
+import { takeCourtesy, takeExcuses, takeSmallTalk } from './smallTalk.js';
+import { tidyText } from './tokens.js';
 import { readConcerns, readKeyword, readWithdrawal } from './wishes.js';
+
+/**
+ * @typedef {object} Setting What each part of the reader is given: the keys in docs/reader.md, and these.
+ * @property {boolean} isAsking We are asking about a car, or this text opens the conversation.
+ * @property {string[]} askedFacts The facts that our question asks for.
+ * @property {string[]} deniedFacts The facts that the text calls wrong.
+ * @property {string[]} correctableFacts The facts that a bare value in a correction can be.
+ * @property {(fact: string) => boolean} expects Whether a fact is asked for or correctable.
+ * @property {boolean} corrects The text says that it is a correction: "oops", "not 85000".
+ * @property {boolean} mayCorrect It does, or it hints at one ("actually"), or it answers the read-back.
+ * @property {boolean} mayOnlyApologise It only has a word such as "sorry", which can open an answer too.
+ */
 
 /** A longer text (ten SMS parts), or one of more words, goes to staff unread, which bounds the work. */
 export const LONGEST_TEXT = 1600;
@@ -53,12 +55,12 @@ function readWithoutWords(text) {
 }
 
 /** What the seller wants or asks, and their courtesies. All of it is claimed before most facts are read. */
-function readRequests(message, scene) {
+function readRequests(message, setting) {
   const withdraw = readWithdrawal(message);
-  const asks = readKnownQuestions(message, scene);
+  const asks = readKnownQuestions(message, setting);
   const concerns = readConcerns(message);
-  takeSmallTalk(message, scene);
-  const puttingOff = readPuttingOff(message, scene);
+  takeSmallTalk(message, setting);
+  const puttingOff = readPuttingOff(message, setting);
   takeFigureOffers(message);
   concerns.push(...readOtherQuestions(message));
   takeCourtesy(message);
@@ -67,96 +69,58 @@ function readRequests(message, scene) {
   return { withdraw, asks, concerns, ...puttingOff, unsure };
 }
 
-/** The facts that need no label, each reader leaving fewer words for the next. */
-function readFacts(message, scene, earlier) {
-  const findings = [...earlier];
-  const has = (name) => findings.some((each) => each.name === name);
-  findings.push(...readVehicle(message, scene));
-  findings.push(...readStandardPlates(message, scene));
-  if (!has('suburb') && !scene.expects('suburb'))
-    findings.push(...readOtherSuburb(message, scene, has('name')));
-  findings.push(...readState(message, scene));
-  if (!has('registration')) findings.push(...readPersonalPlate(message, scene));
-  findings.push(...readOdometerAndPrice(message, scene));
-  const condition = readCondition(message, scene);
-  findings.push(...condition.findings);
-  const answer = readYesOrNo(message, scene);
-  if (!has('name')) findings.push(...readBareName(message, scene, has('suburb')));
-  if (!has('name') && !has('suburb') && !scene.facts.name && scene.isAsking && findings.length) {
-    findings.push(...readUnaskedNameAndSuburb(message, scene));
-  }
-  if (!has('suburb')) findings.push(...readOtherSuburb(message, scene, has('name')));
-  const name = findings.find((each) => each.name === 'name');
-  if (name && !has('suburb') && scene.asked.includes('suburb') && !scene.facts.suburb) {
-    findings.push(...readSuburbAfterName(message, scene, name));
-  }
-  if (has('suburb') || scene.asked.includes('suburb')) takeLocale(message);
-  findings.push(...readFeatures(message, scene));
-  return { findings, answer: condition.isClear ? 'no' : answer };
-}
-
-function howOf({ name, isImplied }, { asked, corrects, mayCorrect, facts, question }, isNewCar) {
+/** How a fact was given: `implied`, as a `correction`, as the `answer` to our question, or `labelled`. */
+function howOf(
+  { name, isImplied },
+  { askedFacts, corrects, mayCorrect, facts, question },
+  isNewCar,
+) {
   if (isImplied) return 'implied';
   // A new plate may be a second car, unless the seller plainly says that it is not.
   const isCorrecting = name === 'registration' ? corrects || question === 'confirm' : mayCorrect;
   if (isCorrecting && facts[name] !== undefined && !isNewCar) return 'correction';
-  return asked.includes(name) ? 'answer' : 'labelled';
+  return askedFacts.includes(name) ? 'answer' : 'labelled';
 }
 
 const mapFindings = (byName, valueOf) =>
   Object.fromEntries([...byName].map(([name, finding]) => [name, valueOf(finding)]));
 
-/** Sorts what nobody claimed into small talk, questions and clauses that a person must read. */
-function readRest(message, scene) {
-  const rest = { questions: [], unread: [] };
-  const clausesInTasks = new Set(
-    message.words.filter(({ role }) => role === 'concern').map(({ clause }) => clause),
-  );
-  for (const piece of message.pieces()) {
-    const clause = message.clauseAround(piece);
-    const isWholeClause = piece.from === clause.from && piece.to === clause.to;
-    const isBareQuestion = message.isAsked(piece) && isWholeClause && piece.to - piece.from > 2;
-    const isInTask = clausesInTasks.has(message.words[piece.from].clause);
-    if (isInTask || (!isBareQuestion && isHarmless(message, piece, scene))) {
-      message.claim(piece, 'smallTalk');
-    } else if (message.isAsked(piece))
-      rest.questions.push({ kind: 'question', words: message.typedOf(clause) });
-    else rest.unread.push(message.typedOf(clause));
-  }
-  return { ...rest, unread: [...new Set(rest.unread)] };
+/** Works out the rest of the `Setting`, which claims the words of a correction. */
+function settingFor(message, given) {
+  const isOpening = !given.question && !given.cars.length && !given.offers.length;
+  const hasCarQuestion = ![null, 'offer'].includes(given.question);
+  const isAsking = (isOpening || hasCarQuestion) && given.pending !== 'staff';
+  return { ...given, isAsking, ...readCorrection(message, given) };
 }
 
-function readMessage(message, setting) {
-  const consent = readConsent(message, setting);
+/** The order matters, since each part reads only the words that those before it left unclaimed. */
+function readMessage(message, given) {
+  const consent = readConsent(message, given);
   const keyword = readKeyword(message);
   takeExcuses(message);
-  const isOpening = !setting.question && !setting.cars.length && !setting.offers.length;
-  const hasCarQuestion = ![null, 'offer'].includes(setting.question);
-  const isAsking = (isOpening || hasCarQuestion) && setting.pending !== 'staff';
-  const scene = { ...setting, isAsking, ...readCorrection(message, setting) };
-  takeStaffNames(message, scene);
-  const { findings: signed, signatureAt } = readSignature(message, scene);
+  const setting = settingFor(message, given);
+  takeStaffNames(message, setting);
+  const { findings: signed, signatureAt } = readSignature(message, setting);
   const body = message.source.slice(0, message.words[signatureAt]?.start);
-  const chosen = !consent && !keyword && readChoice(body, scene);
+  const chosen = !consent && !keyword && readChoice(body, setting);
   if (chosen && !signed.length) return chosen;
   if (chosen) return { ...chosen, facts: { name: signed[0].value }, how: { name: 'labelled' } };
 
-  const placed = readAskedSuburb(message, scene);
-  const carId = readKnownCar(message, scene);
-  const earlier = [
-    ...signed,
-    ...placed,
-    ...readVin(message, scene),
-    ...readLabelledPlates(message, scene),
-    ...readIntroduction(message, scene),
-  ];
-  const whichCar = readWhichCar(message, scene);
-  const requests = readRequests(message, scene);
-  const { findings, answer } = readFacts(message, { ...scene, isUnsure: requests.unsure }, earlier);
-  const { first, second } = sortByCar(message, findings, scene, whichCar);
-  const { questions, unread } = readRest(message, scene);
+  const placed = readAskedSuburb(message, setting);
+  const carId = readKnownCar(message, setting);
+  const earlier = [...signed, ...placed, ...readLabelledFacts(message, setting)];
+  const whichCar = readWhichCar(message, setting);
+  const requests = readRequests(message, setting);
+  const { findings, answer } = readOtherFacts(
+    message,
+    { ...setting, isUnsure: requests.unsure },
+    earlier,
+  );
+  const { first, second } = sortByCar(message, findings, setting, whichCar);
+  const { questions, unread } = readLeftovers(message, setting);
+
   const anotherCar = whichCar.anotherCar && !second;
-  const wrongFacts = scene.wrong.filter((name) => !first.has(name));
+  const wrongFacts = setting.deniedFacts.filter((name) => !first.has(name));
   // "Yes, but" with something that we could not read confirms nothing.
   const hasReservation =
     unread.length > 0 && /\b(?:but|except|apart|although)\b/i.test(message.source);
@@ -169,7 +133,7 @@ function readMessage(message, setting) {
     anotherCar,
     sameCar: whichCar.sameCar,
     facts: mapFindings(first, ({ value }) => value),
-    how: mapFindings(first, (finding) => howOf(finding, scene, anotherCar)),
+    how: mapFindings(first, (finding) => howOf(finding, setting, anotherCar)),
     otherFacts: second && mapFindings(second, ({ value }) => value),
     place: first.get('suburb')?.place ?? null,
     isKnownSuburb: first.get('suburb')?.isKnown ?? false,
@@ -182,19 +146,31 @@ function readMessage(message, setting) {
 }
 
 /** The setting and the reading are described in docs/reader.md. */
-export function readText(text, given = {}) {
-  const known = Object.entries(given).filter(([, value]) => value !== undefined && value !== null);
-  const setting = { ...NO_SETTING, ...Object.fromEntries(known) };
+export function readText(text, partial = {}) {
+  const known = Object.entries(partial).filter(
+    ([, value]) => value !== undefined && value !== null,
+  );
+  const given = { ...NO_SETTING, ...Object.fromEntries(known) };
   const tidy = tidyText(text.slice(0, LONGEST_TEXT));
   const tooLong = { ...nothingRead(), unread: [tidy.slice(0, 200)] };
   // A few characters unfold into many when tidied, so the limit holds for both forms.
   if (Math.max(text.length, tidy.length) > LONGEST_TEXT) return tooLong;
-  const own = ownWordsOf(tidy, setting.ourTexts);
+  const own = ownWordsOf(tidy, given.ourTexts);
   if (!own) return { ...nothingRead(), isEmpty: true };
   const message = new Message(own);
   if (message.words.length > MOST_WORDS) return tooLong;
   return {
     ...nothingRead(),
-    ...(message.words.length ? readMessage(message, setting) : readWithoutWords(text)),
+    ...(message.words.length ? readMessage(message, given) : readWithoutWords(text)),
   };
+}
+
+/**
+ * A pattern is compiled when it is first used, and again for speed when it is next used, which would
+ * slow the first texts. This does both in many short steps, between which a server can do other work.
+ */
+export function* stepsToPrepare() {
+  for (const { examples, isIn } of PHRASES) yield [isIn(examples[0]), isIn(examples[0])];
+  yield readText('ABC123 VIC, 2016 Amarok', { question: 'registration' });
+  yield readText('Sam, Geelong', { question: 'name' });
 }

@@ -1,9 +1,5 @@
-// Words that change nothing, and the verdict on whatever no part of the reader has claimed.
-import { findBadge, modelOfKey } from '../models.js';
-import { findMake } from '../vehicles.js';
-import { CONTACT, DATE, wordsOf } from './Message.js';
+// Words that change nothing: courtesies, excuses, pleasantries and remarks on the car.
 import { anyWords, phrase } from './phrases.js';
-import { isCarTalk, isEveryday, isGlue } from './words/everydayWords.js';
 
 const GREETING = phrase(
   'a greeting',
@@ -89,49 +85,4 @@ export function takeCourtesy(message) {
   message.take(GREETING, 'greeting');
   message.take(THANKS, 'thanks');
   message.take(FILLER, 'smallTalk');
-}
-
-const FACT_ROLES = ['fact', 'plate', 'state', 'vehicle', 'make', 'name', 'place'];
-const isCount = (word) => /^(?:\d{1,2}|20[0-3]\d)$/.test(word) || word === DATE;
-
-const SERIES_CODE = /^(?:[a-z]{1,2}\d{1,3}[a-z]?|\d{2,3}(?:t|i|d|gt|l))$/;
-
-/** A model or series that was too doubtful to take as a fact: "golf", "e46", "fg". */
-const isCarName = (word) =>
-  !isEveryday(word) &&
-  !/^\d+$/.test(word) &&
-  Boolean(modelOfKey(word) || findBadge(word) || SERIES_CODE.test(word));
-
-/**
- * Whether a piece of a text needs nobody's eye. While we are asking about a car, the seller may praise
- * it and say why it is going. Later, anything beyond a courtesy or a fact may bear on the sale.
- */
-export function isHarmless(message, piece, { isAsking, question, facts }) {
-  const repeated = isAsking ? wordsOf(`${facts.name ?? ''} ${facts.suburb ?? ''}`) : [];
-  const words = message
-    .wordsIn(piece)
-    .map(({ plain }) => plain)
-    .filter((word) => !repeated.includes(word));
-  if (words.every(isGlue)) return true;
-  const roles = message.wordsIn(message.clauseAround(piece)).map(({ role }) => role);
-  const isReservation =
-    question === 'confirm' && /\b(?:but|except|although)\b/i.test(message.source);
-  const isBesideFact = roles.some((role) => FACT_ROLES.includes(role));
-  const hasFact = message.words.some(({ role }) => FACT_ROLES.includes(role));
-  const mayRemark = (isAsking && (hasFact || !isReservation)) || isBesideFact;
-  // One word where we asked for a name may be one that we took for a plain word.
-  const mayBeName = question === 'name' && !roles.includes('name') && roles.length === 1;
-  const isOfCar = (word) => isCarTalk(word) || (isAsking && !facts.odometerKm && isCarName(word));
-  const isRemark = mayRemark && !mayBeName && words.some(isOfCar);
-  // "Will send them tomorrow when it's light" only says more of the same.
-  const putsOff = isAsking && roles.includes('later') && words.length < 8;
-  const isSignature = words.length === 1 && message.words.length > 1;
-  return words.every(
-    (word) =>
-      isGlue(word) ||
-      (isBesideFact && /^(?:no|nah|nope|nothing)$/.test(word)) ||
-      (isRemark && (isOfCar(word) || isCount(word) || findMake(word))) ||
-      (putsOff && (isEveryday(word) || isCount(word))) ||
-      (word === CONTACT && isSignature),
-  );
 }

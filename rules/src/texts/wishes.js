@@ -79,7 +79,7 @@ const CONCERNS = {
 const SHOW_ME =
   '(?:(?:re)?send |show |list |see |what are |any |can i see )?(?:me )?(?:all )?(?:of )?(?:the |my )?';
 
-// These are the whole text or nothing: "help me sell my car" is no call for HELP.
+// These are the whole text or nothing: "help me sell my car" does not ask for HELP.
 const KEYWORDS = {
   help: phrase(
     'a call for help',
@@ -97,18 +97,18 @@ const KEYWORDS = {
 
 /** 'help', 'offers' or null. */
 export function readKeyword(message) {
-  const all = { from: 0, to: message.words.length };
-  const said = withoutCourtesy(message.plainOf(all));
+  const said = withoutCourtesy(message.plainOf(message.whole));
   const keyword = Object.keys(KEYWORDS).find((name) => KEYWORDS[name].isIn(said)) ?? null;
-  if (keyword) message.claim(all, 'keyword');
+  if (keyword) message.claim(message.whole, 'keyword');
   return keyword;
 }
 
 export function readWithdrawal(message) {
   const spans = message.find(WITHDRAW);
-  const isAskedOnly = (span) => message.isAsked(span) && !/\b(?:can|could) you\b/.test(span.plain);
+  const isOnlyQuestion = (span) =>
+    message.hasQuestionMark(span) && !/\b(?:can|could) you\b/.test(span.plain);
   const isDenied = (span) => /\b(?:dont|not|never)(?: \w{1,6}){0,2}$/.test(message.before(span));
-  const wishes = spans.filter((span) => !isAskedOnly(span) && !isDenied(span));
+  const wishes = spans.filter((span) => !isOnlyQuestion(span) && !isDenied(span));
   if (!wishes.length || message.has(UNSETTLED)) return false;
   for (const span of wishes) message.claim(span, 'concern');
   return true;

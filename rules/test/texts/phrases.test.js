@@ -3,8 +3,8 @@ import assert from 'node:assert/strict';
 import { it } from 'node:test';
 import { Message } from '../../src/texts/Message.js';
 import { PHRASES } from '../../src/texts/phrases.js';
-import { stepsToPrepare } from '../../src/texts/prepare.js';
-import { tidyText } from '../../src/texts/tidyText.js';
+import { stepsToPrepare } from '../../src/texts/readText.js';
+import { tidyText } from '../../src/texts/tokens.js';
 
 it('matches each pattern with its own examples', () => {
   assert.ok([...stepsToPrepare()].length > PHRASES.length);

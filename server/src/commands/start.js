@@ -1,6 +1,6 @@
 // `dealer-car-buying start`: serves until the process is told to stop.
 import { setTimeout as pause } from 'node:timers/promises';
-import { stepsToPrepare } from '@dealer-car-buying/rules/texts/prepare';
+import { stepsToPrepare } from '@dealer-car-buying/rules/texts/readText';
 import { startServer } from '../../server.js';
 import { readSettings } from '../config/settings.js';
 import { createFirstAdminLink } from '../services/accounts/firstAdmin.js';

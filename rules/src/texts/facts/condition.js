@@ -1,7 +1,8 @@
 // Reads what a seller says of money owing, a write-off, and damage or faults.
+import { CONDITION_FLAGS } from '../../carFacts.js';
 import { MAX_NOTE_LENGTH } from '../../limits.js';
+import { isHarmless } from '../leftovers.js';
 import { anyOf, fewWords, phrase, wordSet } from '../phrases.js';
-import { isHarmless } from '../smallTalk.js';
 
 const TOPICS = {
   financeOwing: phrase(
@@ -35,12 +36,12 @@ const CAR_PART = phrase(
   `air ?con, airbags?, gasket, turbo, radiator, alternator, diff, dpf, dsg, cvt, injectors?, steering, sunroof, speedo, timing (?:belt|chain), ac, a c, battery, bonnet, boot, brakes?, bumper, bar, clutch, dash, doors?, engine, exhaust, gearbox, guard, (?:head|tail) ?lights?, lights?, mirror, motor, paint, panels?, radio, roof, seats?, sensors?, suspension, tailgate, transmission, tyres?, windows?, windscreen, wheels?, rims?, lining, locks?, key`,
   ['rear window'],
 );
-const FILLS = anyOf(
+const FILLER = anyOf(
   `a, an, any, been, ever, had, has, have, got, in, on, it, its, is, was, under, the, of, major, real, known, other, mechanical, body, panel, big, serious, single, even, one, more, money, cent, thing, car, involved, that, really, current, outstanding`,
 );
 const DENIES = phrase(
   'a denial before a fault',
-  `(?:no|not|never|nver|nil|zero|0|none|nothing|nothin|nowt|without|free (?:of|from)|clear of|dont|doesnt|hasnt|havent|isnt|wasnt|aint|neither|nor|no longer)(?: ${FILLS}){0,5}$`,
+  `(?:no|not|never|nver|nil|zero|0|none|nothing|nothin|nowt|without|free (?:of|from)|clear of|dont|doesnt|hasnt|havent|isnt|wasnt|aint|neither|nor|no longer)(?: ${FILLER}){0,5}$`,
   ['never been in an', 'not a', 'nothing'],
 );
 const DENIED_AFTER = phrase(
@@ -76,17 +77,25 @@ const IN_TURN = phrase(
 );
 
 const MOST_MENTIONS = 16;
-const FLAGS = ['financeOwing', 'writtenOff'];
-const LISTS =
+const LIST_GAP =
   /^(?:(?:or|nor|and)(?: |$))?(?:(?:any|been|ever|other|major|had|an?|in)(?: |$)){0,3}$/;
 
+/** "Finance?" asks, and "still owe 5k?" tells. */
+const isWholeQuestion = (message, mention) =>
+  message.hasQuestionMark(mention) &&
+  !/\d|\b(?:no|still|has|theres|small)\b/.test(message.plainOf(message.clauseAround(mention)));
+
+/** The spans that speak of money owing, a write-off or damage, in order, each with its `topic`. */
 function mentionsIn(message, isAsked) {
   const patterns = [...Object.entries(TOPICS), ...(isAsked ? [['damage', VAGUE_FAULT]] : [])];
   return patterns
     .flatMap(([topic, pattern]) => message.find(pattern).map((span) => ({ ...span, topic })))
     .sort((one, other) => one.from - other.from)
     .filter((span, index, all) => !index || span.from >= all[index - 1].to)
-    .slice(0, MOST_MENTIONS);
+    .slice(0, MOST_MENTIONS)
+    .filter(
+      (span) => !ONLY_SPOKEN_OF.isIn(message.before(span)) && !isWholeQuestion(message, span),
+    );
 }
 
 /** One "no" covers "finance, accidents or damage", but not the second half of "no finance, hail damage". */
@@ -94,10 +103,10 @@ function isListedWith(message, mentions, index) {
   const gapBefore = (at) =>
     mentions[at] ? message.plainOf({ from: mentions[at - 1].to, to: mentions[at].from }) : '.';
   const [gap, nextGap, lastGap] = [index, index + 1, index + 2].map(gapBefore);
-  if (!LISTS.test(gap)) return false;
+  if (!LIST_GAP.test(gap)) return false;
   const { topic, from } = mentions[index];
   const isOneThing = mentions[index - 1].topic === topic && !message.startsClause(from);
-  const endsInOr = LISTS.test(nextGap) && (/or\b/.test(nextGap) || /^n?or\b/.test(lastGap));
+  const endsInOr = LIST_GAP.test(nextGap) && (/or\b/.test(nextGap) || /^n?or\b/.test(lastGap));
   return isOneThing || /or\b/.test(gap) || endsInOr;
 }
 
@@ -126,30 +135,26 @@ function isInDoubt(message, mention) {
 const namesDebt = (message, mention) =>
   mention.plain.startsWith('owe') && /^(?:about |around )?\$?[1-9]/.test(message.after(mention));
 
-/** Sets `isSo` on each mention: true, false, or undefined where the seller is in doubt. */
-function judge(message, mentions) {
+/** Sets `applies` on each mention: true, false, or undefined where the seller is in doubt. */
+function judgeMentions(message, mentions) {
   const answersAfter = hasAnswersAfter(message, mentions);
   mentions.forEach((mention, index) => {
     const isDenied = answersAfter
       ? NOES.has(message.plainAt(mention.to))
       : DENIES.isIn(message.before(mention)) ||
         DENIED_AFTER.isIn(message.after(mention)) ||
-        (mentions[index - 1]?.isSo === false && isListedWith(message, mentions, index));
-    if (isDenied && !namesDebt(message, mention)) mention.isSo = false;
-    else if (mention.topic === 'damage' || !isInDoubt(message, mention)) mention.isSo = true;
+        (mentions[index - 1]?.applies === false && isListedWith(message, mentions, index));
+    if (isDenied && !namesDebt(message, mention)) mention.applies = false;
+    else if (mention.topic === 'damage' || !isInDoubt(message, mention)) mention.applies = true;
     if (answersAfter && isDenied) mention.to += 1;
   });
 }
 
-/** "Finance?" asks, and "still owe 5k?" tells. */
-const isWholeQuestion = (message, mention) =>
-  message.isAsked(mention) &&
-  !/\d|\b(?:no|still|has|theres|small)\b/.test(message.plainOf(message.clauseAround(mention)));
-
 function claimDenial(message, mention) {
-  const words = message.before(mention).match(DENIES.regexp)?.[0].split(' ').length ?? 0;
-  const tail = message.after(mention).match(DENIED_AFTER.regexp)?.[0].split(' ').length ?? 0;
-  message.claim({ from: mention.from - words, to: mention.to + tail }, 'fact');
+  const countWords = (plain, { regexp }) => plain.match(regexp)?.[0].split(' ').length ?? 0;
+  const from = mention.from - countWords(message.before(mention), DENIES);
+  const to = mention.to + countWords(message.after(mention), DENIED_AFTER);
+  message.claim({ from, to }, 'fact');
 }
 
 const GOES_ON =
@@ -160,20 +165,20 @@ const NOTE_OPENER =
 
 /** Drops the words that only lead on to something else, as in "owe 12k so I need 15k". */
 function trimNote(message, span, reported) {
-  const leadsToFact = !message.startsClause(span.to) && message.words[span.to]?.role === 'fact';
-  const turn = message.wordsIn(span).findLastIndex(({ plain }) => /^(?:so|but|and)$/.test(plain));
-  const reportsMore = reported.some(({ from }) => from > span.from + turn && from < span.to);
-  if (leadsToFact && turn > 0 && !reportsMore) span.to = span.from + turn;
+  const leadsToFact = !message.startsClause(span.to) && message.roleAt(span.to) === 'fact';
+  const linkAt = message.wordsIn(span).findLastIndex(({ plain }) => /^(?:so|but|and)$/.test(plain));
+  const reportsMore = reported.some(({ from }) => from > span.from + linkAt && from < span.to);
+  if (leadsToFact && linkAt > 0 && !reportsMore) span.to = span.from + linkAt;
   while (span.to - span.from > 1 && DANGLING.has(message.plainAt(span.to - 1))) span.to -= 1;
 }
 
 /** The seller's own words: each clause that reports something, and what they go on to say of it. */
-function takeNote(message, reported, scene, isAsked) {
+function takeNote(message, reported, setting, isAsked) {
   const spans = [];
   for (const piece of message.pieces()) {
     const plain = message.plainOf(piece);
     const reports = reported.some(({ from }) => from >= piece.from && from < piece.to);
-    const isAboutPart = isAsked && CAR_PART.isIn(plain) && !isHarmless(message, piece, scene);
+    const isAboutPart = isAsked && CAR_PART.isIn(plain) && !isHarmless(message, piece, setting);
     const goesOn = isAsked && spans.at(-1)?.to === piece.from && GOES_ON.test(plain);
     if (reports || isAboutPart || goesOn) spans.push(piece);
   }
@@ -184,37 +189,36 @@ function takeNote(message, reported, scene, isAsked) {
   return [{ name: 'conditionNote', value: words.slice(0, MAX_NOTE_LENGTH), span: spans[0] }];
 }
 
-/** Findings of `financeOwing`, `writtenOff` and `conditionNote`, and whether all was `clear`. */
-export function readCondition(message, scene) {
-  const isAsked = scene.asked.includes('financeOwing');
+/** Findings of `financeOwing`, `writtenOff` and `conditionNote`. `isClear` says that the answer was no to all. */
+export function readCondition(message, setting) {
+  const isAsked = setting.askedFacts.includes('financeOwing');
   const [inTurn] = isAsked ? message.take(IN_TURN, 'fact') : [];
   const paidOff = message.take(PAID_OFF, 'fact');
-  const mentions = mentionsIn(message, isAsked || scene.about.includes('financeOwing')).filter(
-    (mention) =>
-      !ONLY_SPOKEN_OF.isIn(message.before(mention)) && !isWholeQuestion(message, mention),
-  );
-  judge(message, mentions);
+  const mentions = mentionsIn(message, setting.expects('financeOwing'));
+  judgeMentions(message, mentions);
   for (const mention of mentions) {
-    const isPast =
+    const isPastLoan =
       paidOff.length && mention.topic === 'financeOwing' && !/^ow|still/.test(mention.plain);
-    if (isPast) mention.isSo = false;
-    if (mention.isSo === false) claimDenial(message, mention);
+    if (isPastLoan) mention.applies = false;
+    if (mention.applies === false) claimDenial(message, mention);
   }
   const allClear = isAsked ? message.take(ALL_CLEAR, 'fact') : [];
-  const reported = mentions.filter(({ isSo }) => isSo);
-  const note = takeNote(message, reported, scene, isAsked);
+  const reported = mentions.filter(({ applies }) => applies);
+  const note = takeNote(message, reported, setting, isAsked);
 
-  const isYes = (name) => inTurn?.groups[name].startsWith('y');
-  const [span] = [inTurn, ...mentions, ...paidOff, ...allClear, note[0]?.span].filter(Boolean);
-  const isAnswered = isAsked && span && !(isYes('damage') && !note.length && !FLAGS.some(isYes));
-  const flags = FLAGS.flatMap((name) => {
+  const saidYes = (topic) => inTurn?.groups[topic].startsWith('y');
+  const [answer] = [inTurn, ...mentions, ...paidOff, ...allClear, note[0]?.span].filter(Boolean);
+  // "No, no and yes" does not say what the damage is, so the question is asked again.
+  const lacksDetail = saidYes('damage') && !note.length && !CONDITION_FLAGS.some(saidYes);
+  const flags = CONDITION_FLAGS.flatMap((name) => {
     const said = mentions.filter(({ topic }) => topic === name);
-    if (isYes(name) || said.some(({ isSo }) => isSo))
-      return [{ name, value: true, span: said[0] ?? span }];
-    if (said.some(({ isSo }) => isSo === undefined)) return [];
+    const span = said[0] ?? answer;
+    if (saidYes(name) || said.some(({ applies }) => applies)) return [{ name, value: true, span }];
+    if (said.some(({ applies }) => applies === undefined)) return [];
     if (said.length || (name === 'financeOwing' && paidOff.length))
-      return [{ name, value: false, span: said[0] ?? span }];
-    return isAnswered ? [{ name, value: false, span, isImplied: true }] : [];
+      return [{ name, value: false, span }];
+    // An answer that leaves a subject out says no to it.
+    return isAsked && answer && !lacksDetail ? [{ name, value: false, span, isImplied: true }] : [];
   });
   const isClear =
     isAsked && flags.length === 2 && !note.length && flags.every(({ value }) => !value);

@@ -1,9 +1,8 @@
 // Reads a car's body type, transmission, fuel and colour.
+import { capitalise } from '../../formats.js';
 import { findBodyType, findFuel, findTransmission } from '../../vehicles.js';
 import { phrase, wordSet } from '../phrases.js';
 import { isCarTalk, isGlue } from '../words/everydayWords.js';
-
-const capitalised = (plain) => plain[0].toUpperCase() + plain.slice(1);
 
 function bodyTypeOf(plain) {
   if (/tray|chassis/.test(plain)) return 'Cab Chassis';
@@ -56,10 +55,11 @@ const FEATURES = {
       `(?:(?:dark|light|metallic|pearl|navy|gunmetal) )?(?:white|black|silver|grey|gray|blue|red|green|yellow|orange|gold|brown|beige|maroon|purple|bronze|charcoal|burgundy|champagne)(?! (?:slip|book|leather|interior|seats|trim|wheels|rims|smoke|light))(?: in colou?r| colou?r)?`,
       ['dark blue', 'white in colour'],
     ),
-    valueOf: (plain) => capitalised(plain.replace(/(?: in)? colou?r$/, '').replace('gray', 'grey')),
+    valueOf: (plain) => capitalise(plain.replace(/(?: in)? colou?r$/, '').replace('gray', 'grey')),
   },
 };
 
+/** Words that may stand around a feature without changing the subject. */
 const FRAME = wordSet('colour color body type sell selling door 2 3 4 5 old little not');
 
 const ANY_FEATURE = new RegExp(
@@ -72,7 +72,7 @@ export const isFeatureWord = (plain) =>
   /^(?:dual|duel|single|crew|twin|king|space|super|cab|station|speed)$/.test(plain);
 
 /** Each counts beside the car's name or in a clause that says no more, but not in "a dent on the hatch". */
-export function readFeatures(message, { asked, facts }) {
+export function readFeatures(message, { askedFacts, facts }) {
   const findings = Object.entries(FEATURES).flatMap(([name, { pattern, valueOf }]) =>
     message
       .find(pattern)
@@ -89,16 +89,15 @@ export function readFeatures(message, { asked, facts }) {
       isFeatureAt(piece.from + index) ||
       isGlue(plain) ||
       FRAME.has(plain) ||
-      (asked.includes('model') && (isCarTalk(plain) || /^\d$/.test(plain)));
-    const isBesideName = [span.from - 1, span.to].some(
-      (at) => message.words[at]?.role === 'vehicle',
-    );
-    return isBesideName || message.wordsIn(piece).every(isFrame);
+      (askedFacts.includes('model') && (isCarTalk(plain) || /^\d$/.test(plain)));
+    return message.isBeside(span, 'vehicle') || message.wordsIn(piece).every(isFrame);
   };
   // A ute is a four-wheel drive too, so that says SUV only when the body is all that we asked for.
-  const isBodyAsked = asked.includes('bodyType') && facts.model && !facts.bodyType;
-  const isLoose = ({ value, span }) => value === 'SUV' && span.plain !== 'suv' && !isBodyAsked;
-  const meant = findings.filter((each) => describesCar(each) && !isLoose(each));
+  const isBodyAsked = askedFacts.includes('bodyType') && facts.model && !facts.bodyType;
+  const isOnlyDriveType = ({ value, span }) =>
+    value === 'SUV' && span.plain !== 'suv' && !isBodyAsked;
+  const meant = findings.filter((each) => describesCar(each) && !isOnlyDriveType(each));
+  // In "a hatch, not a sedan", the denial is accounted for too.
   for (const { span } of meant.length ? findings : []) {
     const denial = /\bnot(?: an?)?$/.exec(message.before(span));
     if (denial)

@@ -1,12 +1,12 @@
 // Reads the seller's name, from an introduction or the answer to our question.
 import { isOneSlipFrom } from '../../typed.js';
-import { CONTACT, DATE, wordsOf } from '../Message.js';
+import { CONTACT, DATE, wordsOf } from '../tokens.js';
 import { phrase, wordSet } from '../phrases.js';
 import { isEveryday } from '../words/everydayWords.js';
 import { GIVEN_NAMES, SURNAMES } from '../words/names.js';
+import { isCarWord } from './carNames.js';
 import { isFeatureWord } from './features.js';
 import { isStateWord } from './state.js';
-import { isCarWord } from './vehicle.js';
 
 const LONGEST_NAME_WORDS = 5;
 const TITLES = wordSet('mr mrs ms miss dr');
@@ -36,21 +36,15 @@ export const isUnfamiliar = (plain) =>
   /^\p{L}{2,24}$/u.test(plain) &&
   !/(.)\1\1/.test(plain) &&
   (plain.length === 2 || /[aeiouy]|[^a-z]/.test(plain)) &&
-  plain !== CONTACT &&
-  !(
-    isEveryday(plain) ||
-    isCarWord(plain) ||
-    isStateWord(plain) ||
-    isFeatureWord(plain) ||
-    plain === DATE
-  );
+  ![CONTACT, DATE].includes(plain) &&
+  ![isEveryday, isCarWord, isStateWord, isFeatureWord].some((isKnown) => isKnown(plain));
 
 export const canStartName = (plain) => GIVEN_NAMES.has(plain) || isUnfamiliar(plain);
 const isSurname = (plain) => SURNAMES.has(plain) || canStartName(plain);
 export const isCapitalised = ({ typed }) => /^\p{Lu}/u.test(typed);
 
 /** "mary-jane o'brien" as "Mary-Jane O'Brien". Capitals chosen with care (MacLeod, AJ) are kept. */
-export const capitalise = (typed) =>
+export const capitaliseName = (typed) =>
   typed.replace(/[^ ]{1,80}/g, (word) =>
     /^\p{Lu}.{0,80}\p{Ll}|^[A-Z][^AEIOUYLDGa-z]$/u.test(word)
       ? word
@@ -79,7 +73,8 @@ export function nameAt(message, from) {
   const hasTitle = TITLES.has(message.plainAt(from)) && message.continues(from + 1);
   const first = hasTitle ? from + 1 : from;
   const start = message.plainAt(first);
-  if (!message.isOpen(first) || !(hasTitle ? isSurname(start) : canStartName(start))) return null;
+  if (!message.isUnclaimed(first) || !(hasTitle ? isSurname(start) : canStartName(start)))
+    return null;
   let to = first + 1;
   while (to - from < LONGEST_NAME_WORDS && continuesName(message, to)) to += 1;
   const endsThere = endsName(message, to);
@@ -88,16 +83,17 @@ export function nameAt(message, from) {
 
 export function foundName(message, span) {
   message.claim(span, 'name');
-  return [{ name: 'name', value: capitalise(message.typedOf(span)), span }];
+  return [{ name: 'name', value: capitaliseName(message.typedOf(span)), span }];
 }
 
+/** Whether a word is in any of these names or texts. */
 export const isOneOf = (names, plain) => names.some((name) => wordsOf(name).includes(plain));
 
-/** Victoria and Kai, where we asked for a name, are no state and no misspelt Kia. */
+/** Where we asked for a name, Victoria is not the state and Kai is not a misspelt Kia. */
 function readNamesake(message) {
   const plain = message.plainAt(0);
   const isNamesake = GIVEN_NAMES.has(plain) && (isStateWord(plain) || isCarWord(plain));
-  if (!isNamesake || !message.isOpen(0)) return [];
+  if (!isNamesake || !message.isUnclaimed(0)) return [];
   const to = continuesName(message, 1) ? 2 : 1;
   return endsName(message, to) ? foundName(message, { from: 0, to }) : [];
 }
@@ -105,7 +101,8 @@ function readNamesake(message) {
 /** "My surname is Nair" completes the name that we hold. */
 function readSurname(message, { facts }) {
   const [label] = facts.name ? message.find(SURNAME_LABEL) : [];
-  if (!label || !message.isOpen(label.to) || !isSurname(message.plainAt(label.to))) return null;
+  if (!label || !message.isUnclaimed(label.to) || !isSurname(message.plainAt(label.to)))
+    return null;
   message.claim(label, 'name');
   const span = message.pieceAround({ from: label.to, to: label.to + 1 }, 1);
   const [finding] = foundName(message, span);
@@ -135,9 +132,9 @@ function introducedAt(message) {
 }
 
 /** "My name is Sam", "Sam here", "this is Sam". */
-export function readIntroduction(message, scene) {
-  const { asked, expects, facts, mayCorrect } = scene;
-  const labelled = readSurname(message, scene) ?? readLabelledName(message, scene);
+export function readIntroduction(message, setting) {
+  const { askedFacts, expects, facts, mayCorrect } = setting;
+  const labelled = readSurname(message, setting) ?? readLabelledName(message, setting);
   if (labelled) return labelled;
   const needsName = expects('name') || !facts.name;
   for (const at of introducedAt(message)) {
@@ -153,14 +150,19 @@ export function readIntroduction(message, scene) {
     if (needsName || mayCorrect) return foundName(message, span);
     if (isOneOf([facts.name], plain)) message.claim(span, 'smallTalk');
   }
-  return asked.includes('name') && !mayCorrect ? readNamesake(message) : [];
+  return askedFacts.includes('name') && !mayCorrect ? readNamesake(message) : [];
 }
 
 /** The name as an answer, or as a correction that differs from the one we hold by a slip. */
-export function readBareName(message, { asked, about, wrong, facts, question }, hasSuburb) {
-  const isAsked = asked.includes('name') || wrong.includes('name');
+export function readBareName(
+  message,
+  { askedFacts, correctableFacts, deniedFacts, facts, question },
+  hasSuburb,
+) {
+  const isAsked = askedFacts.includes('name') || deniedFacts.includes('name');
   const isOffered = hasSuburb && !facts.name;
-  if (!isAsked && !isOffered && !about.includes('name') && question !== 'confirm') return [];
+  if (!isAsked && !isOffered && !correctableFacts.includes('name') && question !== 'confirm')
+    return [];
   const names = message
     .pieces()
     .slice(0, 8)

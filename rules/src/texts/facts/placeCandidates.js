@@ -34,33 +34,34 @@ export function withStateAndPostcode(message, span, states) {
   for (let step = 0; step < 3; step += 1) {
     const state = states.find(({ from }) => from === to);
     if (state) [within.state, to] = [state.code, state.to];
-    else if (message.isOpen(to) && /^\d{4}$/.test(message.plainAt(to)))
+    else if (message.isUnclaimed(to) && /^\d{4}$/.test(message.plainAt(to)))
       [within.postcode, to] = [message.plainAt(to), to + 1];
-    else if (message.isOpen(to) && CAPITALS.has(message.plainAt(to))) to += 1;
+    else if (message.isUnclaimed(to) && CAPITALS.has(message.plainAt(to))) to += 1;
   }
   return { within, to };
 }
 
+/** A span with the `places` that it names, or null. Its `end` is after any state and postcode, which pin it down. */
 function candidateOf(message, span, states) {
-  const typed = message.plainOf(span);
+  const plain = message.plainOf(span);
   // The table's spelling ignores other scripts, in which a word is the seller's name.
-  const all = /^[a-z\d ]+$/.test(typed) ? placesNamed(typed) : [];
-  const isPart =
+  const all = /^[a-z\d ]+$/.test(plain) ? placesNamed(plain) : [];
+  const isPartOfLongerName =
     (message.continues(span.to) && SUFFIXES.has(message.plainAt(span.to))) ||
     (message.continues(span.from) && PREFIXES.has(message.plainAt(span.from - 1)));
-  if (!all.length || isPart) return null;
+  if (!all.length || isPartOfLongerName) return null;
   const { within, to } = withStateAndPostcode(message, span, states);
   const inState = all.filter(({ state }) => !within.state || state === within.state);
   const atPostcode = inState.filter(({ postcode }) => postcode === within.postcode);
   const places = atPostcode.length ? atPostcode : inState;
   return places.length
-    ? { ...span, end: to, typed, places, isPinned: Boolean(within.state || atPostcode.length) }
+    ? { ...span, end: to, plain, places, isPinned: Boolean(within.state || atPostcode.length) }
     : null;
 }
 
 /** How likely it is that these words are the suburb, and not the seller's name or a plain word. */
 export function scoreOf(message, candidate, { facts, wantsName }) {
-  const { from, to, end, typed, places, isPinned } = candidate;
+  const { from, to, end, plain, places, isPinned } = candidate;
   const before = message.before(candidate, 4);
   const isLedUpTo = LEAD_IN.isIn(before);
   const isLast =
@@ -69,9 +70,9 @@ export function scoreOf(message, candidate, { facts, wantsName }) {
   const followsName = message.continues(from) && canStartName(message.plainAt(from - 1));
   const home = places.find(({ state }) => state === facts.state);
   const { population } = home ?? places[0];
-  const isWordy = message.wordsIn(candidate).every(({ plain }) => isEveryday(plain));
+  const isEverydayWords = message.wordsIn(candidate).every(({ plain }) => isEveryday(plain));
   const endsAnswer = isLast && (isLedUpTo || followsName || before === 'its');
-  if (isWordy && !(isPinned || isWholeClause || endsAnswer)) return 0;
+  if (isEverydayWords && !(isPinned || isWholeClause || endsAnswer)) return 0;
   if (NAME_LABEL.isIn(before) && to - from === 1 && wantsName && !isPinned) return 0;
 
   let score = 2 * (to - from) + from / 100;
@@ -81,7 +82,7 @@ export function scoreOf(message, candidate, { facts, wantsName }) {
   if (isLast) score += 1;
   if (home) score += 2;
   if (population >= 1000) score += 1;
-  if (CAPITALS.has(typed)) score -= isLedUpTo ? 5 : 2;
+  if (CAPITALS.has(plain)) score -= isLedUpTo ? 5 : 2;
   if (!wantsName || isLedUpTo) return score + 2;
 
   const hasOtherName = message.words.some(
@@ -89,13 +90,13 @@ export function scoreOf(message, candidate, { facts, wantsName }) {
       clause !== message.words[from].clause &&
       (GIVEN_NAMES.has(plain) || (at < from && isUnfamiliar(plain))),
   );
-  const isBigSuburb = followsName && home && population > 5000 && !SURNAMES.has(typed);
-  if (GIVEN_NAMES.has(typed)) score -= hasOtherName || isBigSuburb ? 2 : 6;
+  const isBigSuburb = followsName && home && population > 5000 && !SURNAMES.has(plain);
+  if (GIVEN_NAMES.has(plain)) score -= hasOtherName || isBigSuburb ? 2 : 6;
   else if (followsName && to - from === 1) {
     // A word that is taken for a surname by mistake is put right when we ask for the suburb.
     const followsFullName = message.continues(from - 1) && canStartName(message.plainAt(from - 2));
-    if (followsFullName) score += SURNAMES.has(typed) ? 0 : 2;
-    else if (SURNAMES.has(typed) || population < 200) score -= 3;
+    if (followsFullName) score += SURNAMES.has(plain) ? 0 : 2;
+    else if (SURNAMES.has(plain) || population < 200) score -= 3;
   }
   return score;
 }

@@ -1,11 +1,10 @@
 // Reads number plates, and tells them from the badges, dates and figures that look like them.
 import { findBadge } from '../../models.js';
-import { CONTACT, DATE } from '../Message.js';
+import { CONTACT, DATE } from '../tokens.js';
 import { anyOf, fewWords, phrase, wordSet } from '../phrases.js';
 import { isEveryday } from '../words/everydayWords.js';
-import { isEngineBadge } from './badges.js';
+import { isCarWord, isEngineBadge } from './carNames.js';
 import { isStateWord } from './state.js';
-import { isCarWord } from './vehicle.js';
 
 // The general issues of every state, past and present: A is a letter and N a digit.
 const STANDARD_SHAPES = wordSet(`AANNAA AAANNA AAANNN NAANAA NNNAAA NNNAAN NAAANNN ANNNAAA ANNAA
@@ -47,7 +46,11 @@ const hasStandardShape = (plate) =>
   plate.length < 8 &&
   STANDARD_SHAPES.has(plate.replace(/[a-z]/g, 'A').replace(/\d/g, 'N'));
 
-/** 'standard', 'wordy' (standard, but "due 153" has a word in it), 'mixed' (letters and digits), 'odd' or null. */
+/**
+ * How much a span looks like a plate, or null if it cannot be one: `standard` for a general issue,
+ * `wordy` for one with a word in it ("due 153"), `mixed` for other letters with digits, and `odd`
+ * for letters or digits alone.
+ */
 function shapeOf(message, span) {
   const plate = message.plainOf(span, '');
   if (!/^[a-z\d]{2,9}$/.test(plate)) return null;
@@ -76,24 +79,25 @@ function shapeOf(message, span) {
 
 /** The best plate that starts at a word, trying each kind of shape in turn. */
 function plateAt(message, at, shapes) {
+  const mayBeSpeltOut = at < 4 && message.plainAt(at + 1).length === 1;
   const spans = message
-    .spansFrom(at, at < 4 && message.plainAt(at + 1).length === 1 ? LONGEST_PLATE : 3)
+    .spansFrom(at, mayBeSpeltOut ? LONGEST_PLATE : 3)
     .filter((span) => shapes.includes('odd') || hasStandardShape(message.plainOf(span, '')))
     .map((span) => ({ ...span, shape: shapeOf(message, span) }));
   return shapes.map((shape) => spans.find((span) => span.shape === shape)).find(Boolean);
 }
 
-function found(message, span) {
+function foundPlate(message, span) {
   message.claim(span, 'plate');
   return { name: 'registration', value: message.plainOf(span, '').toUpperCase(), span };
 }
 
 /** In "ABC123 or ABC132", the seller does not know. */
-const isOneOfTwo = (message, { from, to }) =>
-  /^or(?: is it| maybe)? \S{0,6}\d/.test(message.after({ from, to })) ||
-  /\d\S{0,6} or(?: is it| maybe)?$/.test(message.before({ from, to }));
+const isOneOfTwo = (message, span) =>
+  /^or(?: is it| maybe)? \S{0,6}\d/.test(message.after(span)) ||
+  /\d\S{0,6} or(?: is it| maybe)?$/.test(message.before(span));
 
-function plateAfter(message, label, isExpected) {
+function plateAfterLabel(message, label, isExpected) {
   if (/\bold$/.test(message.before(label, 1))) return null;
   const at =
     isStateWord(message.plainAt(label.to)) && !plateAt(message, label.to, ['wordy'])
@@ -112,10 +116,10 @@ function plateAfter(message, label, isExpected) {
 /** "RAV 444 vic": a plate that is all of the text but for its state needs no label. */
 function wholeTextPlate(message) {
   const others = message.words.flatMap(({ plain }, at) =>
-    message.isOpen(at) && !isStateWord(plain) ? [at] : [],
+    message.isUnclaimed(at) && !isStateWord(plain) ? [at] : [],
   );
   const span = others.length && plateAt(message, others[0], ['standard', 'wordy']);
-  return span && span.to > others.at(-1) ? [found(message, span)] : [];
+  return span && span.to > others.at(-1) ? [foundPlate(message, span)] : [];
 }
 
 /** These are read before anything that their letters might spell. */
@@ -125,9 +129,9 @@ export function readLabelledPlates(message, { expects }) {
     .find(LABEL)
     .slice(0, MOST_PLATES)
     .flatMap((label) => {
-      const span = plateAfter(message, label, isExpected);
+      const span = plateAfterLabel(message, label, isExpected);
       if (span && !isStateWord(message.plainAt(label.to))) message.claim(label, 'plate');
-      return span ? [{ ...found(message, span), label }] : [];
+      return span ? [{ ...foundPlate(message, span), label }] : [];
     });
   return plates.length || !isExpected ? plates : wholeTextPlate(message);
 }
@@ -148,29 +152,26 @@ export function readStandardPlates(message, { expects, question }) {
     const isFigure =
       /^\d{3} ?(?:xxx|ooo)$/.test(plain) || (isFigureAsked && /^\d{3} \D|\D \d{3}$/.test(plain));
     const isBadge = isEngineBadge(plain) || findBadge(plain);
-    const followsMake = message.words[at - 1]?.role === 'make' && !message.startsClause(at);
+    const followsMake = message.roleAt(at - 1) === 'make' && !message.startsClause(at);
     const isAnswer = expects('registration') && !plain.endsWith('xxx');
     const isPlate = followsMake
       ? isStateWord(message.plainAt(span.to))
       : !isBadge && (isAnswer || !isFigure);
-    if (isPlate) plates.push(found(message, span));
+    if (isPlate) plates.push(foundPlate(message, span));
   }
   return plates;
 }
 
 /** A personalised plate with no label counts only as the answer to our question. */
-export function readPersonalPlate(message, { expects, asked }) {
+export function readPersonalPlate(message, { expects, askedFacts }) {
   if (!expects('registration')) return [];
-  const roleAt = (at) => message.words[at]?.role;
   const isPlate = (span) => {
     const plate = message.plainOf(span, '');
     const isAlone = !message.continues(span.from) && !message.continues(span.to);
-    const isBesideState = roleAt(span.from - 1) === 'state' || roleAt(span.to) === 'state';
-    const isBesideCar = [span.from - 1, span.to].some((at) =>
-      ['make', 'vehicle'].includes(roleAt(at)),
-    );
+    const isBesideState = message.isBeside(span, 'state');
+    const isBesideCar = message.isBeside(span, 'make', 'vehicle');
     const namesCar = isCarWord(plate) || findBadge(plate) || isEngineBadge(plate);
-    if (namesCar || (isBesideCar && !isBesideState) || message.isAsked(span)) return false;
+    if (namesCar || (isBesideCar && !isBesideState) || message.hasQuestionMark(span)) return false;
     if (span.shape === 'mixed')
       return plate.length > 3 && (isBesideState || isAlone || /\bits$/.test(message.before(span)));
     // The Northern Territory's older plates are six digits.
@@ -178,11 +179,11 @@ export function readPersonalPlate(message, { expects, asked }) {
     const isWholeText =
       message.words.length - (span.to - span.from) < 2 && !/[a-z]/.test(message.typedOf(span));
     const standsOut = isAlone && (isBesideState || isWholeText);
-    return asked.includes('registration') && plate.length > 2 && standsOut;
+    return askedFacts.includes('registration') && plate.length > 2 && standsOut;
   };
-  const span = message.words
-    .slice(0, MOST_WORDS_SEARCHED)
-    .map((_, at) => plateAt(message, at, ['mixed', 'odd']))
+  const span = message
+    .positions(MOST_WORDS_SEARCHED)
+    .map((at) => plateAt(message, at, ['mixed', 'odd']))
     .find((each) => each && isPlate(each));
-  return span ? [found(message, span)] : [];
+  return span ? [foundPlate(message, span)] : [];
 }

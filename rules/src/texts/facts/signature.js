@@ -1,37 +1,38 @@
 // Tells the name that signs a text from the name of a staff member whom it greets or thanks.
 import { findBadge } from '../../models.js';
 import { placesNamed } from '../../places.js';
-import { CONTACT } from '../Message.js';
+import { CONTACT } from '../tokens.js';
 import { wordSet } from '../phrases.js';
 import { isEveryday } from '../words/everydayWords.js';
 import { GIVEN_NAMES } from '../words/names.js';
+import { isCarWord } from './carNames.js';
 import { canStartName, foundName, isCapitalised, isOneOf, nameAt } from './name.js';
 import { isStateWord } from './state.js';
-import { isCarWord } from './vehicle.js';
 
 const LONGEST_SIGNATURE_WORDS = 14;
-const ADDRESSES = wordSet('hi hey hello morning thanks you cheers ta thx worries');
+const GREETINGS = wordSet('hi hey hello morning thanks you cheers ta thx worries');
 const INTRODUCTIONS = wordSet('is im its am');
 const SIGN_OFFS = wordSet('thanks thankyou thx ta cheers regards rgds sincerely');
 const CARD_WORDS = wordSet(`${CONTACT} and of the ph m mob p e x xx`);
 
 /** "Hi Amy" and "thanks Amy" speak to one of our staff. */
-export function takeStaffNames(message, { staffNames, asked, ourTexts, facts }) {
+export function takeStaffNames(message, { staffNames, askedFacts, ourTexts, facts }) {
   message.words.forEach(({ plain }, at) => {
     const before = message.plainAt(at - 1);
     if (INTRODUCTIONS.has(before) || message.plainAt(at + 1) === 'here') return;
-    const isAddress = ADDRESSES.has(before);
+    const isGreeted = GREETINGS.has(before);
     const isStaff =
-      isOneOf(staffNames, plain) && (isAddress || !(asked.includes('name') || isEveryday(plain)));
+      isOneOf(staffNames, plain) &&
+      (isGreeted || !(askedFacts.includes('name') || isEveryday(plain)));
     // Staff may sign a text with another name than their account's.
     const hasSignedOurs =
-      isAddress &&
+      isGreeted &&
       GIVEN_NAMES.has(plain) &&
       !isEveryday(plain) &&
       !isOneOf([facts.name ?? ''], plain) &&
-      ((asked.includes('suburb') && !asked.includes('name')) || isOneOf(ourTexts, plain));
+      ((askedFacts.includes('suburb') && !askedFacts.includes('name')) || isOneOf(ourTexts, plain));
     const isOnlyGreeting =
-      isAddress &&
+      isGreeted &&
       message.words.length === 2 &&
       !message.startsClause(at) &&
       GIVEN_NAMES.has(plain);
@@ -76,12 +77,12 @@ function signerAt(message, at, { facts, question }) {
 }
 
 /** Claims a signature. It gives the seller a name, but never replaces one. */
-export function readSignature(message, scene) {
-  const { expects, facts, pending, ourTexts } = scene;
+export function readSignature(message, setting) {
+  const { expects, facts, pending, ourTexts } = setting;
   const { length } = message.words;
   if (expects('name') || expects('suburb')) return { findings: [] };
   for (let at = Math.max(1, length - LONGEST_SIGNATURE_WORDS); at < length; at += 1) {
-    const span = signerAt(message, at, scene);
+    const span = signerAt(message, at, setting);
     if (!span) continue;
     const mayBeStaff = pending === 'staff' || at === 1 || isOneOf(ourTexts, message.plainAt(at));
     const findings = facts.name || mayBeStaff ? [] : foundName(message, span);

@@ -62,12 +62,11 @@ function certaintyOf(message, span, { expects, question }) {
   const isDenied =
     /\bor$/.test(before) ||
     /\b(?:was|not|no longer)\b/.test(before) ||
-    (message.words[span.from - 1]?.role === 'thanks' && span.plain === 'victoria');
+    (message.roleAt(span.from - 1) === 'thanks' && span.plain === 'victoria');
   const isLabelled = LABEL.isIn(before) || LABEL_AFTER.isIn(after);
   const isElsewhere = ELSEWHERE.isIn(before) && !isLabelled;
   if (isDenied || isElsewhere || NOT_A_STATE_AFTER.isIn(after)) return null;
-  const isBesidePlate = [span.from - 1, span.to].some((at) => message.words[at]?.role === 'plate');
-  if (isLabelled || isBesidePlate) return 'sure';
+  if (isLabelled || message.isBeside(span, 'plate')) return 'sure';
   // In lower case and mid-sentence, these are more often "act", "was" and "it's a".
   const isWord =
     /^(?:act|wa|sa)$/.test(message.typedOf(span)) &&
@@ -77,12 +76,12 @@ function certaintyOf(message, span, { expects, question }) {
   return (expects('state') || question === 'confirm') && !isWord ? 'answer' : null;
 }
 
-export function readState(message, scene) {
+export function readState(message, setting) {
   const states = statesIn(message).slice(0, MOST_STATES);
-  const certainties = states.map((span) => certaintyOf(message, span, scene));
+  const certainties = states.map((span) => certaintyOf(message, span, setting));
   const best = certainties.includes('sure') ? 'sure' : 'answer';
   const meant = states.filter((_, index) => certainties[index] === best);
   for (const span of meant) message.claim(span, 'state');
-  for (const span of scene.isAsking ? states : []) message.claim(span, 'smallTalk');
+  for (const span of setting.isAsking ? states : []) message.claim(span, 'smallTalk');
   return meant.map((span) => ({ name: 'state', value: span.code, span }));
 }

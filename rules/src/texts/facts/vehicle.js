@@ -1,45 +1,21 @@
 // Reads what a car is: its year, make, model and variant.
-import { MODEL_KEYS, findBadge, modelOfKey } from '../../models.js';
-import { isOneSlipFrom, spellingKey } from '../../typed.js';
-import { MAKES, MAKE_ALIASES } from '../../vehicles.js';
-import { fewWords, phrase, wordSet } from '../phrases.js';
+import { findBadge } from '../../models.js';
+import { fewWords, phrase } from '../phrases.js';
 import { isEveryday } from '../words/everydayWords.js';
-import { GIVEN_NAMES } from '../words/names.js';
-import { asOnBadge, badgeAt, badgesFrom } from './badges.js';
-import { isFeatureWord } from './features.js';
-import { NUMBER_WORDS } from './numberWords.js';
-import { isStateWord } from './state.js';
+import {
+  badgeAt,
+  badgesFrom,
+  isDoubtful,
+  isUnlisted,
+  makeAt,
+  modelAfter,
+  modelAt,
+  unlistedModelAt,
+} from './carNames.js';
+import { NUMBER_WORDS } from './figures.js';
 import { isYearAt, readSpokenYears, readYears } from './year.js';
 
-// prettier-ignore
-const NICKNAMES = {
-  BMW: ['beemer', 'bimmer', 'beamer'], Subaru: ['subi', 'subie', 'suby'], Mitsubishi: ['mitsi', 'mitsy', 'mitsu', 'mitzi'],
-  Volkswagen: ['volksy', 'vdub', 'volkswagon', 'volks'], Toyota: ['yota', 'toyo'], Hyundai: ['hundai', 'hyundi', 'hiundai'],
-  Peugeot: ['pug', 'pugeot'], Suzuki: ['zook'], Kia: ['kai'], Ford: ['frod'],
-};
-const MAKE_BY_KEY = new Map(
-  MAKES.flatMap((make) =>
-    [make, ...(MAKE_ALIASES[make] ?? []), ...(NICKNAMES[make] ?? [])].map((name) => [
-      spellingKey(name),
-      make,
-    ]),
-  ),
-);
-const MAKE_KEYS = [...MAKE_BY_KEY.keys()];
-const lookUpMake = (key) => MAKE_BY_KEY.get(key);
-
-/** Names of makes and models that are as likely to be a word, a name or a place. */
-const DOUBTFUL =
-  wordSet(`smart mini ram kai pug genesis lotus mercedes jac focus escape spark territory
-  golf jazz swift liberty outback accent venue soul carnival express leaf city legend insight odyssey
-  compass discovery defender seal shark dolphin cannon rapid superb master partner expert journey born daily
-  echo crown courier transit explorer laser tribute bravo excel mentor colt rosa patrol sierra cooper rex
-  tasman leon zoe ora alto eos combo nova viva volt aqua cruiser beetle caddy delta rocky spider scenic
-  senator grange pursuit california ghost phantom continental serena silvia apollo gemini eclipse dore disco`);
-const LONGEST_NAME_WORDS = 4;
-const SHORTEST_MISSPELT = 5;
 const MOST_CARS = 4;
-
 const MOST_WORDS_SEARCHED = 100;
 const MOST_WORDS_MENDED = 20;
 
@@ -50,68 +26,6 @@ const NOT_FOR_SALE = phrase(
   (?:not|isnt)(?: an?| the)?$`,
   ['upgrading to a', 'just bought a new'],
 );
-
-const isDoubtful = (key) => DOUBTFUL.has(key) || /^\d+$|^[a-z]{1,2}$/.test(key) || isEveryday(key);
-
-/** Whether a word can only be a make or a model. */
-export const isCarWord = (plain) =>
-  MAKE_BY_KEY.has(plain) || (Boolean(modelOfKey(plain)) && !isDoubtful(plain));
-
-/** Whether a word could be a make, model or badge that the table lacks. A plate could not. */
-const isUnlisted = (plain) =>
-  /^(?:[a-z]{2,16}|[a-z]{1,2}\d{1,3})$/.test(plain) &&
-  !(isEveryday(plain) || isFeatureWord(plain) || isStateWord(plain) || MAKE_BY_KEY.has(plain));
-
-/** The longest name that `lookUp` knows at a word, or else, with `keys`, one that is a slip away. */
-function nameAt(message, at, lookUp, keys) {
-  for (const span of message.spansFrom(at, LONGEST_NAME_WORDS)) {
-    const key = message.plainOf(span, '');
-    const value = lookUp(key);
-    // "Mazda 3 23 000" is no 323, and "11 grand is fair" no Grandis.
-    if (value && !/\d \d{2}| (?:is|a|an|on|to|it|in|at)$/.test(message.plainOf(span)))
-      return { ...span, key, value };
-  }
-  const typed = message.plainAt(at);
-  const mayBeSlip =
-    keys &&
-    message.isOpen(at) &&
-    typed.length >= SHORTEST_MISSPELT &&
-    (isUnlisted(typed) || typed.endsWith('tion'));
-  if (!mayBeSlip || GIVEN_NAMES.has(typed) || findBadge(typed) || modelOfKey(typed)) return null;
-  // People double the wrong letter: "Corrola", "Comodoor".
-  const single = (word) => word.replace(/(.)\1/g, '$1');
-  const isNear = (each) =>
-    isOneSlipFrom(typed, each) || (each.at(-1) === typed.at(-1) && single(each) === single(typed));
-  const key = keys.find(
-    (each) => each.length > 3 && each[0] === typed[0] && isNear(each) && lookUp(each),
-  );
-  return key ? { from: at, to: at + 1, key, value: lookUp(key) } : null;
-}
-
-/** The model after a make, perhaps with a year or a series in between: "Holden 2009 VE Commodore". */
-function modelAfter(message, make) {
-  const lookUp = (key) => modelOfKey(key, make.value);
-  for (let at = make.to; at < make.to + 4 && message.isOpen(at);) {
-    const model = nameAt(message, at, lookUp, MODEL_KEYS);
-    const isYear = isYearAt(message, at) && nameAt(message, at + 1, lookUp);
-    if (model && !isYear) return model;
-    const skipped = badgeAt(message, at) ?? (isYearAt(message, at) && { to: at + 1 });
-    if (!skipped) return null;
-    at = skipped.to;
-  }
-  return null;
-}
-
-/** A model that is not in the table is taken as it was typed. */
-function unlistedModelAt(message, at) {
-  const plain = message.plainAt(at);
-  const isNumber =
-    /^[1-9]\d\d[a-jl-z]{0,2}$/.test(plain) && !/^\d|^k/.test(message.plainAt(at + 1));
-  if (!message.isOpen(at) || !(isNumber || (isUnlisted(plain) && !findBadge(plain)))) return null;
-  const hasNumber = /^\d$/.test(message.plainAt(at + 1)) && message.continues(at + 1);
-  const span = { from: at, to: hasNumber ? at + 2 : at + 1 };
-  return { ...span, value: { model: asOnBadge(message, span) } };
-}
 
 /** A name such as Focus or Golf needs a year beside it, "my" before it, or our question. */
 function isMeantAsCar(message, { from, to, key }, isAsked) {
@@ -126,13 +40,9 @@ function isMeantAsCar(message, { from, to, key }, isAsked) {
 
 /** The car whose name starts at a word, as `{ from, to, make, model }` with a span for each, or null. */
 function carAt(message, at, { isAsked, knownMake, mendsSlips }) {
-  const lookUpModel = (key) =>
-    (knownMake && modelOfKey(key, knownMake)) ||
-    (/^\d+$|^[a-z]$/.test(key) && key !== '86' ? null : modelOfKey(key));
-  const listed = nameAt(message, at, lookUpModel);
-  const make = nameAt(message, at, lookUpMake, mendsSlips && !listed && MAKE_KEYS);
-  const alone =
-    listed ?? (mendsSlips && !make ? nameAt(message, at, lookUpModel, MODEL_KEYS) : null);
+  const listed = modelAt(message, at, knownMake);
+  const make = makeAt(message, at, mendsSlips && !listed);
+  const alone = listed ?? (mendsSlips && !make ? modelAt(message, at, knownMake, true) : null);
   const model = make && modelAfter(message, make);
   if (model && model.to >= (alone?.to ?? 0)) return { from: at, to: model.to, make, model };
   if (alone) return isMeantAsCar(message, alone, isAsked) ? { ...alone, model: alone } : null;
@@ -142,7 +52,8 @@ function carAt(message, at, { isAsked, knownMake, mendsSlips }) {
   return { from: at, to: (unlisted ?? make).to, make, model: unlisted };
 }
 
-const isTellingBadge = (message, span) =>
+/** Many badges are also a letter or an everyday word, such as S or Active. */
+const isClearBadge = (message, span) =>
   span && message.plainOf(span).length > 1 && !isEveryday(message.plainOf(span));
 
 /** The badges before, within and after a car's name, with the span that they bring it to. */
@@ -150,7 +61,7 @@ function variantOf(message, car, takesUnlisted) {
   if (!car.model) return { from: car.from, to: car.to, names: [] };
   const series = [car.from - 2, car.from - 1]
     .map((at) => badgeAt(message, at))
-    .find((span) => span?.to === car.from && isTellingBadge(message, span));
+    .find((span) => span?.to === car.from && isClearBadge(message, span));
   const before = series ? badgesFrom(message, series.from).names.slice(0, 1) : [];
   const within =
     car.make && car.model.from > car.make.to ? badgesFrom(message, car.make.to).names : [];
@@ -180,9 +91,9 @@ function findingsOf(message, car, takesUnlisted) {
 
 /** "2012 Zastava Koral", or just "Koral" once the make is known. */
 function readUnlisted(message, knownMake) {
-  const first = message.words
-    .slice(0, MOST_WORDS_MENDED)
-    .map((_, at) => unlistedModelAt(message, at))
+  const first = message
+    .positions(MOST_WORDS_MENDED)
+    .map((at) => unlistedModelAt(message, at))
     .find((span) => span && (knownMake || /^\D/.test(span.value.model)));
   if (!first) return [];
   const isBesideYear = [first.from - 1, first.to, first.to + 1].some((at) => isYearAt(message, at));
@@ -195,10 +106,10 @@ function readUnlisted(message, knownMake) {
 
 /** "It's the SR5", where the model is known already. */
 function readLoneVariant(message) {
-  const first = message.words
-    .slice(0, MOST_WORDS_MENDED)
-    .map((_, at) => badgeAt(message, at))
-    .find((span) => isTellingBadge(message, span));
+  const first = message
+    .positions(MOST_WORDS_MENDED)
+    .map((at) => badgeAt(message, at))
+    .find((span) => isClearBadge(message, span));
   if (!first) return [];
   const span = badgesFrom(message, first.from);
   message.claim(span, 'vehicle');
@@ -214,8 +125,8 @@ const isBadgeOfKnownCar = (message, car, hasModel) =>
   Boolean(findBadge(message.plainOf(car, ''))) &&
   !/\b(?:and|plus|also|other|second)\b/.test(message.before(car, 3));
 
-/** In "Commodore 2012 Calais" and "a HiLux with a Ranger tub", the second model is no second car. */
-function isAside(message, car, first) {
+/** In "Commodore 2012 Calais" and "a HiLux with a Ranger tub", the second model is not a second car. */
+function isPartOfFirstCar(message, car, first) {
   const between = message.words.slice(first.span.to, car.from + 1);
   if (between.some(({ plain, gap }) => JOINS_CARS.test(plain) || /[\n.;]/.test(gap))) return false;
   if (followsOnlyYear(message, car, first)) return true;
@@ -240,18 +151,18 @@ function mayBeMisspeltAt(message, at, { expects }) {
 }
 
 /** Findings of `year`, `make`, `model` and `variant`. */
-export function readVehicle(message, scene) {
-  const { expects, asked, facts, question } = scene;
+export function readVehicle(message, setting) {
+  const { expects, askedFacts, facts, question } = setting;
   const isAsked = expects('model') || question === 'confirm';
   const findings = isAsked ? readSpokenYears(message) : [];
   const has = (name) => findings.some((each) => each.name === name);
   let knownMake = isAsked ? facts.make : undefined;
   const end = Math.min(message.words.length, MOST_WORDS_SEARCHED);
   for (let at = 0, count = 0; at < end && count < MOST_CARS; at += 1) {
-    const mendsSlips = !has('model') && mayBeMisspeltAt(message, at, scene);
-    const car = message.isOpen(at) && carAt(message, at, { isAsked, knownMake, mendsSlips });
+    const mendsSlips = !has('model') && mayBeMisspeltAt(message, at, setting);
+    const car = message.isUnclaimed(at) && carAt(message, at, { isAsked, knownMake, mendsSlips });
     // "Finance with Toyota" says nothing of a car that we know already.
-    if (!car || (!car.model && facts.make && !expects('model') && !scene.mayCorrect)) continue;
+    if (!car || (!car.model && facts.make && !expects('model') && !setting.mayCorrect)) continue;
     count += 1;
     const first = findings.findLast(({ name }) => name === 'model');
     const isKnownOfAnotherMake = isAsked && facts.model && car.model?.value.make !== facts.make;
@@ -259,18 +170,18 @@ export function readVehicle(message, scene) {
     if (NOT_FOR_SALE.isIn(message.before(car))) {
       const from = isYearAt(message, at - 1) ? at - 1 : at;
       message.claim({ from, to: car.to }, 'smallTalk');
-    } else if (car.model && first && !scene.corrects && isAside(message, car, first)) {
+    } else if (car.model && first && !setting.corrects && isPartOfFirstCar(message, car, first)) {
       const isNext = car.from === first.span.to || followsOnlyYear(message, car, first);
       if (!isNext || car.make) continue;
       message.claim(car, 'vehicle');
       findings.push({ name: 'variant', value: car.model.value.model, span: car });
     } else {
-      findings.push(...findingsOf(message, car, asked.includes('model')));
+      findings.push(...findingsOf(message, car, askedFacts.includes('model')));
       knownMake = car.make?.value ?? knownMake;
     }
   }
-  if (asked.includes('model') && !has('model') && !facts.model)
+  if (askedFacts.includes('model') && !has('model') && !facts.model)
     findings.push(...readUnlisted(message, knownMake));
   if (isAsked || has('model')) findings.push(...readLoneVariant(message));
-  return [...findings, ...readYears(message, scene, findings.length > 0)];
+  return [...findings, ...readYears(message, setting, findings.length > 0)];
 }

@@ -16,7 +16,7 @@ function codesFrom(message, from, mostWords) {
   const codes = [];
   let code = '';
   for (let at = from; at < from + mostWords && code.length < VIN_LENGTH; at += 1) {
-    const goesOn = at === from ? message.isOpen(at) : message.continues(at);
+    const goesOn = at === from ? message.isUnclaimed(at) : message.continues(at);
     if (!goesOn || !isPartOfCode(message.words[at])) break;
     code += message.plainAt(at);
     codes.unshift({ span: { from, to: at + 1 }, code });
@@ -25,7 +25,7 @@ function codesFrom(message, from, mostWords) {
 }
 
 /** A VIN has no I, O or Q, so those are slips for 1 and 0. One of the wrong length is asked for again. */
-export function readVin(message, { expects, asked }) {
+export function readVin(message, { expects, askedFacts }) {
   const labelled = message
     .find(LABEL)
     .slice(0, 2)
@@ -40,7 +40,7 @@ export function readVin(message, { expects, asked }) {
       const value = vin.code.replace(/[oq]/g, '0').replaceAll('i', '1').toUpperCase();
       return [{ name: 'vin', value, span: vin.span }];
     }
-    const attempt = asked.includes('vin') && codes.find(({ code }) => isLikeVin(code));
+    const attempt = askedFacts.includes('vin') && codes.find(({ code }) => isLikeVin(code));
     if (attempt) message.claim(attempt.span, 'unclear');
   }
   return [];

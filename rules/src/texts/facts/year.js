@@ -1,6 +1,6 @@
 // Reads the year in which a car was built.
 import { phrase } from '../phrases.js';
-import { NUMBER_WORDS, valueOfSpelt } from './numberWords.js';
+import { NUMBER_WORD, isRoundSum, isYear, valueOfSpelt } from './figures.js';
 
 const MOST_YEARS = 12;
 
@@ -18,10 +18,9 @@ const ANOTHER_DATE = phrase(
   ['had it since', 'rego until March'],
 );
 
-const SMALL = `(?:${[...NUMBER_WORDS.keys()].join('|')})`;
 const SPOKEN_YEAR = phrase(
   'a year as dictation spells it',
-  `(?<century>two thousand(?: and)?|twenty(?= (?:ten|eleven|twelve|twenty|[a-z]{3,5}teen)\\b)|nineteen(?= [a-z]{3,5}ty\\b)) (?<rest>${SMALL}(?:(?<=ty) ${SMALL})?)(?! (?:hundred|thousand|grand|k)\\b)`,
+  `(?<century>two thousand(?: and)?|twenty(?= (?:ten|eleven|twelve|twenty|[a-z]{3,5}teen)\\b)|nineteen(?= [a-z]{3,5}ty\\b)) (?<rest>(?:${NUMBER_WORD})(?:(?<=ty) (?:${NUMBER_WORD}))?)(?! (?:hundred|thousand|grand|k)\\b)`,
   ['two thousand and four', 'twenty sixteen', 'nineteen ninety eight'],
 );
 
@@ -32,11 +31,10 @@ export const readSpokenYears = (message) =>
     span,
   }));
 
-export const isYearAt = (message, at) => /^(?:19[5-9]|20[0-3])\d$/.test(message.plainAt(at));
+export const isYearAt = (message, at) => isYear(message.plainAt(at));
 
 /** Read after the make and model, beside which even "08" is a year. */
 export function readYears(message, { expects, question }, namesCar) {
-  const isCarAt = (at) => ['make', 'vehicle'].includes(message.words[at]?.role);
   const isExpected = expects('year') || question === 'confirm';
 
   function isBuildYear(span, digits) {
@@ -45,14 +43,15 @@ export function readYears(message, { expects, question }, namesCar) {
       /^(?:or|to|k|kms?|ono|dollars|bucks|thousand|grand|months?|years?)\b|^\d{3}$/.test(after);
     if (ANOTHER_DATE.isIn(before) || isFigure) return false;
     const isLabelled = LABEL.isIn(before) || /^(?:model|build)\b/.test(after);
-    const isBesideCar = isCarAt(span.from - 1) || isCarAt(span.to);
+    const isBesideCar = message.isBeside(span, 'make', 'vehicle');
+    const mayBePrice = isRoundSum(digits);
     if (digits.length === 4)
-      return isLabelled || isBesideCar || isExpected || (namesCar && digits % 50 > 0);
-    if (isCarAt(span.to) && !message.startsClause(span.to)) return true;
-    return (
-      isExpected &&
-      (after === 'model' || (!after && (isLabelled || isBesideCar || message.words.length === 1)))
-    );
+      return isLabelled || isBesideCar || isExpected || (namesCar && !mayBePrice);
+    // Two digits could be any count, so they need more beside them.
+    const leadsToCar = ['make', 'vehicle'].includes(message.roleAt(span.to));
+    if (leadsToCar && !message.startsClause(span.to)) return true;
+    const endsAnswer = !after && (isLabelled || isBesideCar || message.words.length === 1);
+    return isExpected && (after === 'model' || endsAnswer);
   }
 
   return message

@@ -1,4 +1,4 @@
-// Evens out the ways in which phones and people type the same thing.
+// Evens out the ways in which phones and people type the same thing, and cuts a text into words.
 
 const EMOJI = /[\p{Extended_Pictographic}\p{Regional_Indicator}]/gu;
 const FRIENDLY_EMOJI = /[👍👌🙏🙂😊😀😃😁☺✅✔☑🎉🥳🤝👏🙌❤🚗🚙🛻💰🤞💪]/u;
@@ -29,3 +29,30 @@ export const tidyText = (text) =>
     .replace(DOTTED_ABBREVIATION, '$1 ')
     .replace(MARK_IN_A_PLATE, ' ')
     .trim();
+
+/** These words stand in for phone numbers, addresses, dates and times, whose digits are not facts. */
+export const CONTACT = 'somecontact';
+export const DATE = 'somedate';
+
+const PHONE = /(?:(?:\+?61 ?|\(?0)[2-478]\)?(?:[ .-]?\d){8}|1[38]00(?: ?\d){6})(?!\d)/;
+const ADDRESS = /(?:https?:|www\.)\S{1,200}|[\w.]{1,40}@\w{1,40}\.[\w.]{1,40}/;
+const DATE_OR_TIME =
+  /\d{1,2}(?:[/.-]\d{1,2}[/.-]\d{2,4}|\/(?:20\d\d|\d\d?)|:\d\d)(?![\dk]|,\d)|\d\d?(?:[.:]?\d\d)? ?[ap]m\b/;
+// A comma or full stop between digits belongs to the number, unless a longer number starts there.
+const WORD =
+  /(?:[\p{L}\p{M}\d$]|(?<=[\p{L}\d])'(?=\p{L})|(?<=(?<!\d)\d{1,3}),(?=\d{1,3}(?!\d)|xxx)|(?<=(?<!\d)\d{1,2}),(?=\d{4}(?!\d))(?!19|20)|(?<=\d)\.(?=\d{1,3}(?!\d))){1,60}|&/u;
+export const TOKEN = new RegExp(
+  `(${PHONE.source}|${ADDRESS.source})|(${DATE_OR_TIME.source})|${WORD.source}`,
+  'giu',
+);
+export const CLAUSE_END = new RegExp(`[\\n.,;!?|()${UNKNOWN_EMOJI}]| [-/]|[-/] `);
+
+export function plainOf([typed, contact, date]) {
+  if (contact || date) return contact ? CONTACT : DATE;
+  if (typed === '&') return 'and';
+  const lower = typed.toLowerCase();
+  return /^[a-z\d]+$/.test(lower) ? lower : lower.normalize('NFD').replace(/['\p{M}]/gu, '') || '_';
+}
+
+/** The words of a tidied text in lower case, without apostrophes or accents. */
+export const wordsOf = (text) => Array.from(text.matchAll(TOKEN), plainOf);

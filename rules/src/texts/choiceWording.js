@@ -1,5 +1,6 @@
-// The sentences that choose an offer. A text with any other word in it chooses nothing.
-import { anyOf, phrase } from '../phrases.js';
+// The sentences that choose an offer, in which each thing named is NUMBER, AMOUNT, DEALER or CAR.
+// A text with any other word in it chooses nothing.
+import { anyOf, phrase } from './phrases.js';
 
 const THANKED_FOR = 'for (?:that|the offers|(?:all )?your help|everything)';
 
@@ -44,16 +45,12 @@ const OFFER = `(?:${DETAIL}){0,3}(?:${NUMBERED})?(?:${DETAIL}){0,6}`;
 const ENDING = `${TRAILING}(?:${APPROVAL} )?(?:${CLOSING} ){0,2}${TRAILING}`;
 
 /** Such as "NUMBER", "ok ill take offer NUMBER from DEALER" and "for the CAR AMOUNT sounds good". */
-const CHOICE = new RegExp(`^${OPENING}(?:${VERB})?${OFFER}${ENDING}$`);
+export const CHOICE = new RegExp(`^${OPENING}(?:${VERB})?${OFFER}${ENDING}$`);
 
-const ACCEPTS = phrase('acceptance in so many words', `${TAKING}, ${CLOSING}`, ['go with', 'sold']);
-const NAMES_OFFER = phrase('a word that makes a number an offer', 'offer, option', ['option']);
-
-/**
- * Matches words in which each thing named is NUMBER, AMOUNT, DEALER or CAR. Gives null, or whether
- * they `accept` in so many words and whether they call the number an offer (`namesOffer`).
- */
-export function matchChoice(outline) {
-  if (!CHOICE.test(`${outline} `)) return null;
-  return { accepts: ACCEPTS.isIn(outline), namesOffer: NAMES_OFFER.isIn(outline) };
-}
+export const ACCEPTS = phrase('acceptance in so many words', `${TAKING}, ${CLOSING}`, [
+  'go with',
+  'sold',
+]);
+export const NAMES_OFFER = phrase('a word that makes a number an offer', 'offer, option', [
+  'option',
+]);

@@ -1,0 +1,71 @@
+// Decides whether the words that no part of the reader has claimed are harmless, or must go to staff.
+import { findBadge, modelOfKey } from '../models.js';
+import { findMake } from '../vehicles.js';
+import { CONTACT, DATE, wordsOf } from './tokens.js';
+import { isCarTalk, isEveryday, isGlue } from './words/everydayWords.js';
+
+const FACT_ROLES = ['fact', 'plate', 'state', 'vehicle', 'make', 'name', 'place'];
+const isCount = (word) => /^(?:\d{1,2}|20[0-3]\d)$/.test(word) || word === DATE;
+
+const SERIES_CODE = /^(?:[a-z]{1,2}\d{1,3}[a-z]?|\d{2,3}(?:t|i|d|gt|l))$/;
+
+/** A model or series that was too doubtful to take as a fact: "golf", "e46", "fg". */
+const isCarName = (word) =>
+  !isEveryday(word) &&
+  !/^\d+$/.test(word) &&
+  Boolean(modelOfKey(word) || findBadge(word) || SERIES_CODE.test(word));
+
+/**
+ * Whether staff need not see a piece. While we are asking about a car, the seller may praise
+ * it and say why it is going. Later, anything beyond a courtesy or a fact may bear on the sale.
+ */
+export function isHarmless(message, piece, { isAsking, question, facts }) {
+  const repeated = isAsking ? wordsOf(`${facts.name ?? ''} ${facts.suburb ?? ''}`) : [];
+  const words = message
+    .wordsIn(piece)
+    .map(({ plain }) => plain)
+    .filter((word) => !repeated.includes(word));
+  if (words.every(isGlue)) return true;
+  const roles = message.wordsIn(message.clauseAround(piece)).map(({ role }) => role);
+  const isReservation =
+    question === 'confirm' && /\b(?:but|except|although)\b/i.test(message.source);
+  const isBesideFact = roles.some((role) => FACT_ROLES.includes(role));
+  const hasFact = message.words.some(({ role }) => FACT_ROLES.includes(role));
+  const mayRemark = (isAsking && (hasFact || !isReservation)) || isBesideFact;
+  // One word where we asked for a name may be one that we took for a plain word.
+  const mayBeName = question === 'name' && !roles.includes('name') && roles.length === 1;
+  const isOfCar = (word) => isCarTalk(word) || (isAsking && !facts.odometerKm && isCarName(word));
+  const isRemark = mayRemark && !mayBeName && words.some(isOfCar);
+  // "Will send them tomorrow when it's light" only says more of the same.
+  const putsOff = isAsking && roles.includes('later') && words.length < 8;
+  const isSignature = words.length === 1 && message.words.length > 1;
+  return words.every(
+    (word) =>
+      isGlue(word) ||
+      (isBesideFact && /^(?:no|nah|nope|nothing)$/.test(word)) ||
+      (isRemark && (isOfCar(word) || isCount(word) || findMake(word))) ||
+      (putsOff && (isEveryday(word) || isCount(word))) ||
+      (word === CONTACT && isSignature),
+  );
+}
+
+/** Claims the harmless pieces, and gives the others as `questions` for staff and `unread` clauses. */
+export function readLeftovers(message, setting) {
+  const questions = [];
+  const unread = new Set();
+  const clausesInTasks = new Set(
+    message.words.filter(({ role }) => role === 'concern').map(({ clause }) => clause),
+  );
+  for (const piece of message.pieces()) {
+    const clause = message.clauseAround(piece);
+    const isQuestion = message.hasQuestionMark(piece);
+    const isWholeClause = piece.from === clause.from && piece.to === clause.to;
+    const isWholeQuestion = isQuestion && isWholeClause && piece.to - piece.from > 2;
+    const isInTask = clausesInTasks.has(message.words[piece.from].clause);
+    if (isInTask || (!isWholeQuestion && isHarmless(message, piece, setting)))
+      message.claim(piece, 'smallTalk');
+    else if (isQuestion) questions.push({ kind: 'question', words: message.typedOf(clause) });
+    else unread.add(message.typedOf(clause));
+  }
+  return { questions, unread: [...unread] };
+}
