@@ -84,7 +84,6 @@ export const ENDPOINTS = {
   accountResetLink: (id) => `/staff/members/${id}/reset-link`,
   auditTrail: '/staff/audit',
   report: '/staff/report',
-  allDealsCsv: '/staff/deals.csv',
   previewErasure: '/staff/sellers/erasure-preview',
   findErased: '/me/erased',
   eraseSeller: '/staff/sellers/erase',

@@ -63,8 +63,8 @@ export function useForm(initialValues) {
   }
 
   /**
-   * Checks the values with `validate`, then sends them. Resolves to whether they were taken, which
-   * after a lost reply is only known later. So what follows success goes after this, not in `send`.
+   * Checks the values with `validate`, then sends them. Resolves to whether they were saved. After a
+   * lost reply that is known only later, so act on success after this resolves, and not in `send`.
    */
   async function submit(send, validate) {
     if (submitting.current) return false;

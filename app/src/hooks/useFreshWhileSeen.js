@@ -29,7 +29,7 @@ export function useFreshWhileSeen(refetch, isAbout) {
 
   useEffect(() => {
     const { current } = view;
-    // Every view of a query takes the event's own time, so that one reload serves them all.
+    // The event's own time is used, so that one reload satisfies every user of the query.
     function effect({ payload: event, meta }) {
       if (current.isAbout(event)) catchUp(Object.assign(current, { outdatedAt: meta.heardAt }));
     }

@@ -1,5 +1,6 @@
 // Which layout fits the window: a phone's, or a wide one with a sidebar or its narrow rail.
-import { useWindowDimensions } from 'react-native';
+import { useEffect, useState } from 'react';
+import { Keyboard, useWindowDimensions } from 'react-native';
 import { LAYOUT } from '../constants/theme';
 
 export function useLayout() {
@@ -9,4 +10,19 @@ export function useLayout() {
   const sidebarWidth = rail ? LAYOUT.railWidth : LAYOUT.sidebarWidth;
 
   return { wide, rail, contentWidth: wide ? width - sidebarWidth : width };
+}
+
+/** Whether a phone's keyboard covers part of the screen. Never true in a browser. */
+export function useKeyboardOpen() {
+  const [open, setOpen] = useState(false);
+
+  useEffect(() => {
+    const listeners = [
+      Keyboard.addListener('keyboardDidShow', () => setOpen(true)),
+      Keyboard.addListener('keyboardDidHide', () => setOpen(false)),
+    ];
+    return () => listeners.forEach((listener) => listener.remove());
+  }, []);
+
+  return open;
 }

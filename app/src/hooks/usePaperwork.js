@@ -2,12 +2,10 @@
 import { useState } from 'react';
 import { request } from '../api/client';
 import { printRecord, saveCsv } from '../services/paperwork';
-import { showToast } from '../services/toast';
+import { toastFailure } from '../services/toast';
 
 // Reading a reply as text drops this mark, without which Excel misreads accented names.
 const UTF8_MARK = '\uFEFF';
-
-const report = ({ code, message }) => code !== 'cancelled' && showToast(message, { tone: 'error' });
 
 export function usePaperwork() {
   const [saving, setSaving] = useState(false);
@@ -20,9 +18,9 @@ export function usePaperwork() {
         onFetched?.();
         return saveCsv(name, UTF8_MARK + text);
       })
-      .catch(report);
+      .catch(toastFailure);
     setSaving(false);
   }
 
-  return { saving, downloadCsv, print: (record) => printRecord(record).catch(report) };
+  return { saving, downloadCsv, print: (record) => printRecord(record).catch(toastFailure) };
 }

@@ -13,7 +13,7 @@ import {
 import { stayConnected } from '../services/push/stayConnected';
 import { serverEventReceived } from '../store/events';
 import { selectBadge } from '../store/sessionSlice';
-import { useOffline } from './useOffline';
+import { useOffline } from './useConnection';
 import { useSession } from './useSession';
 
 // The app works by refresh alone, so a device that refuses one of these is not worth an error.

@@ -3,8 +3,16 @@ import { can, roleOf } from '@dealer-car-buying/rules/roles';
 import { useMemo } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import { ENDPOINTS } from '../config/endpoints';
-import { selectEndedBecause, selectMe, selectRestored, selectToken } from '../store/sessionSlice';
-import { authenticate, signOut } from '../store/sessionThunks';
+import { selectNeedsUpdate, updateNeedChanged } from '../store/connectionSlice';
+import {
+  selectBadge,
+  selectEndedBecause,
+  selectMe,
+  selectRestored,
+  selectToken,
+  selectTokenUnreadable,
+} from '../store/sessionSlice';
+import { authenticate, loseSession, restoreSession, signOut } from '../store/sessionThunks';
 
 export function useSession() {
   const dispatch = useDispatch();
@@ -28,4 +36,24 @@ export function useSession() {
       signOut: () => dispatch(signOut()),
     };
   }, [dispatch, me, token, restored, endedBecause]);
+}
+
+/** How many new cars the member has not read. */
+export const useBadge = () => useSelector(selectBadge);
+
+/**
+ * What stops the whole app, if anything does, with the ways past it. Gives null, or the props of
+ * BlockedScreen.
+ */
+export function useBlock() {
+  const dispatch = useDispatch();
+  const needsUpdate = useSelector(selectNeedsUpdate);
+  const tokenUnreadable = useSelector(selectTokenUnreadable);
+
+  if (needsUpdate) return { needsUpdate, retry: () => dispatch(updateNeedChanged(false)) };
+  if (!tokenUnreadable) return null;
+  return {
+    retry: () => dispatch(restoreSession()),
+    signInAgain: () => dispatch(loseSession({ code: 'signed_out', message: 'Sign in again' })),
+  };
 }

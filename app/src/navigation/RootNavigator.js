@@ -1,23 +1,39 @@
 // Shows the screens of whoever is signed in. Each account gets a fresh tree of its own.
 import { can } from '@dealer-car-buying/rules/roles';
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
-import { useMemo, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { PRODUCT_NAME } from '../constants/product';
 import { COLORS } from '../constants/theme';
 import { TokenContext } from '../context/TokenContext';
-import { useInterruptedPick } from '../hooks/listings/useInterruptedPick';
-import { useBadge } from '../hooks/useBadge';
-import { useBlock } from '../hooks/useBlock';
-import { useConnectionUpkeep } from '../hooks/useConnectionUpkeep';
-import { useCrashMember } from '../hooks/useCrashMember';
+import { useListingUpkeep } from '../hooks/dealer/useListingUpkeep';
+import { useConnectionUpkeep } from '../hooks/useConnection';
 import { usePush } from '../hooks/usePush';
-import { useSession } from '../hooks/useSession';
+import { useBadge, useBlock, useSession } from '../hooks/useSession';
 import BlockedScreen from '../screens/auth/BlockedScreen';
+import { setCrashMember } from '../services/crashReports';
+import { findInterruptedPick } from '../services/photoPicker';
 import { createLinking, releaseHeldLink, startingState } from './linking';
 import { navigationRef, openScreen, openWaitingScreen } from './navigationRef';
 import RootStack from './RootStack';
 import { screensFor } from './screenTables';
-import { useListingUpkeep } from '../hooks/dealer/useListingUpkeep';
+
+/** Returns staff to the listing that they were photographing when Android killed the app. */
+function useInterruptedPick() {
+  useEffect(() => {
+    findInterruptedPick().then(
+      (pick) => pick && openScreen('ListingEditor', { id: pick.listingId }),
+    );
+  }, []);
+}
+
+/** Keeps crash reports labelled with the signed-in member's id, and with none after sign-out. */
+function useCrashMember() {
+  const memberId = useSession().me?.id;
+
+  useEffect(() => {
+    setCrashMember(memberId);
+  }, [memberId]);
+}
 
 /** Runs the dealer's background work in a component of its own, so that it redraws no screen. */
 function DealerUpkeep() {
@@ -71,7 +87,7 @@ export default function RootNavigator() {
   useConnectionUpkeep();
   useCrashMember();
   usePush(openScreen);
-  useInterruptedPick(openScreen);
+  useInterruptedPick();
 
   if (block) return <BlockedScreen {...block} />;
   if (!restored) return null;

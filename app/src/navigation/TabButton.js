@@ -1,8 +1,8 @@
 // One tab of the bottom bar or the sidebar: its icon, its badge and the label that it is given.
 import { Pressable, StyleSheet, Text } from 'react-native';
 import { COLORS, RADIUS, STATES, TEXT } from '../constants/theme';
-import { useListingCounts } from '../hooks/listings/useListingCounts';
-import { useBadge } from '../hooks/useBadge';
+import { useListingCounts } from '../hooks/listings/useStaffListings';
+import { useBadge } from '../hooks/useSession';
 
 export default function TabButton({ tab, selected, color, style, badgeStyle, onPress, children }) {
   const { title, icon: Icon, showsBadge, showsAttention } = tab;

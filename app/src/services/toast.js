@@ -14,3 +14,8 @@ export function showToast(message, { action, tone = 'success' } = {}) {
 }
 
 export const hideToast = () => Toast.hide();
+
+/** For a failed action that has no form to show the failure in. */
+export function toastFailure({ code, message }) {
+  if (code !== 'cancelled') showToast(message, { tone: 'error' });
+}

@@ -1,23 +1,12 @@
-// The member's own account, the buying profile, and the lists of members that owners and admins keep.
+// The member's own account, the buying profile, lists of members, and requests to be deleted.
 import { ENDPOINTS } from '../config/endpoints';
 import { baseApi, pagedQuery } from './baseApi';
 
 const sending = (method, url, action) => ({ query: (data) => ({ method, url, data, action }) });
 
-export const {
-  useRecoverPasswordMutation,
-  useReplacePasswordMutation,
-  useEditMeMutation,
-  useLinkQuery,
-  useRemovalQuery,
-  useMemberQuotesQuery,
-  useBuyingProfileQuery,
-  useReplaceBuyingProfileMutation,
-  useTeamInfiniteQuery,
-  useStaffAccountsInfiniteQuery,
-  useChangeMemberMutation,
-} = baseApi.enhanceEndpoints({ addTagTypes: ['Account'] }).injectEndpoints({
+export const accountApi = baseApi.enhanceEndpoints({ addTagTypes: ['Account'] }).injectEndpoints({
   endpoints: (build) => ({
+    operator: build.query({ query: () => ENDPOINTS.operator }),
     recoverPassword: build.mutation(sending('POST', ENDPOINTS.recoverPassword)),
     replacePassword: build.mutation(
       sending('POST', ENDPOINTS.myPassword, { subject: 'account', what: 'your new password' }),
@@ -45,5 +34,26 @@ export const {
     removal: build.query({ query: (url) => url, keepUnusedDataFor: 0, providesTags: ['Account'] }),
     memberQuotes: build.query({ query: ENDPOINTS.teamMemberQuotes, keepUnusedDataFor: 0 }),
     changeMember: build.mutation({ query: (call) => call, invalidatesTags: ['Account'] }),
+
+    setDeletionAsked: build.mutation({
+      query: (isAsked) => ({
+        method: isAsked ? 'PUT' : 'DELETE',
+        url: ENDPOINTS.myDeletionRequest,
+        action: { subject: 'deletion', what: 'your request' },
+      }),
+      invalidatesTags: ['Account'],
+    }),
+    deletionRequests: build.query({
+      query: () => ENDPOINTS.deletionRequests,
+      providesTags: ['Account'],
+    }),
+    deleteAccount: build.mutation({
+      query: (id) => ({
+        method: 'POST',
+        url: ENDPOINTS.completeDeletion(id),
+        action: { subject: `member:${id}`, what: 'the deletion of the account' },
+      }),
+      invalidatesTags: ['Account'],
+    }),
   }),
 });

@@ -36,15 +36,7 @@ const adding = (build, config, whatOf) =>
     invalidatesTags: ['Dealership'],
   });
 
-export const {
-  useDealershipsInfiniteQuery,
-  useDealershipQuery,
-  useAwaitedOwnersQuery,
-  useCreateDealershipMutation,
-  useResendInvitationsMutation,
-  useEditDealershipMutation,
-  useSetDealershipStatusMutation,
-} = baseApi
+export const dealershipsApi = baseApi
   .enhanceEndpoints({ addTagTypes: ['Account', 'Dealership', 'StaffListing'] })
   .injectEndpoints({
     endpoints: (build) => ({
@@ -77,7 +69,7 @@ export const {
     }),
   });
 
-/** A file's bytes are too large for the store, so they go round it. The server's hint follows. */
+/** A file's bytes are too large for the store, so this is not a mutation. A hint reloads the list. */
 export const sendDealershipFile = (bytes, { preview }) =>
   request({
     method: 'POST',

@@ -42,7 +42,7 @@ async function forgetAsDealer({ dispatch, getState }) {
   dispatch(catchUp());
 }
 
-/** A reply is known by the text that it answers, since the seller may have texted afresh. */
+/** An unsent reply is checked by the text that it answers, as its phone may have a new thread. */
 async function forgetAsStaff({ dispatch, getState }, isNews) {
   const state = getState();
   const replies = Object.entries(selectUnsentReplies(state)).map(([phone, { reading }]) => ({
@@ -77,7 +77,7 @@ startListening({
       if (dealership && isNews && !sessionStarted.match(action)) await forgetAsDealer(api);
       if (!dealership && (isNews || isWorkUnchecked)) await forgetAsStaff(api, isNews);
     } catch {
-      // The account is read again at the next connection, which brings the device back here.
+      // The check runs again when the account is next read, at the next connection.
       return;
     }
     isWorkUnchecked = false;

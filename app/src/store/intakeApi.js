@@ -52,6 +52,3 @@ export const intakeApi = baseApi
       })),
     }),
   });
-
-export const { useIntakeStatusQuery, useIntakeThreadsInfiniteQuery, useIntakeThreadQuery } =
-  intakeApi;

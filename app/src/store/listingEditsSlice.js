@@ -32,7 +32,7 @@ export const listingEditsSlice = createSlice({
       for (const { key, typed, value } of sent) {
         if (edits[key]?.typed === typed) delete edits[key];
         else if (edits[key]) edits[key] = { ...edits[key], base: value };
-        // It was emptied after the first Save, which left no edit since nothing was stored then.
+        // The field was emptied after the first Save, and emptying it recorded no edit at the time.
         else if (firstSave) edits[key] = { typed: '', base: value };
       }
       delete state[id];

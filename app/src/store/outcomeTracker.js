@@ -29,7 +29,7 @@ export function createOutcomeTracker({ dispatch, getState }) {
     const settled = new Promise((resolve) => (resolveSettled = resolve));
 
     async function askNow() {
-      // The server would take an action that it has since forgotten for one that never came.
+      // The server forgets old actions, and would then wrongly answer that this one was not saved.
       if (Date.now() - action.sentAt > ACTION_MEMORY) dispatch(actionForgotten(id));
       if (!isUnknown(id)) return undefined;
       const url = ENDPOINTS.settleAction(id);
@@ -58,7 +58,7 @@ export function createOutcomeTracker({ dispatch, getState }) {
         dispatch(actionForgotten(action.id));
         return reply;
       } catch (failure) {
-        // Whoever called an action off need only hear of it if it was saved all the same.
+        // A cancelled action is reported only if it was saved all the same.
         const wasCalledOff = failure.code === 'cancelled';
         if (leavesOutcomeUnknown(failure)) throw findOut(action, { wasCalledOff });
         dispatch(actionForgotten(action.id));

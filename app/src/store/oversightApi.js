@@ -2,12 +2,7 @@
 import { ENDPOINTS } from '../config/endpoints';
 import { baseApi, pagedQuery } from './baseApi';
 
-export const {
-  useReportQuery,
-  useAuditTrailInfiniteQuery,
-  useHoldingsQuery,
-  useEraseSellerMutation,
-} = baseApi.enhanceEndpoints({ addTagTypes: ['Account'] }).injectEndpoints({
+export const oversightApi = baseApi.enhanceEndpoints({ addTagTypes: ['Account'] }).injectEndpoints({
   endpoints: (build) => ({
     report: build.query({ query: (params) => ({ url: ENDPOINTS.report, params }) }),
     auditTrail: pagedQuery(build, ENDPOINTS.auditTrail, { providesTags: ['Account'] }),

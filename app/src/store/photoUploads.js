@@ -4,6 +4,7 @@ import { nanoid } from '@reduxjs/toolkit';
 import { REQUEST_TIMEOUT_MS } from '../config/server';
 import { askBeforeClosing } from '../services/closingQuestion';
 import { prepareUpload } from '../services/photoPicker';
+import { createSubscribers } from '../services/push/subscribers';
 import { showToast } from '../services/toast';
 import { FAILURES } from '../utils/failures';
 import { sessionEnded } from './events';
@@ -14,14 +15,14 @@ const ANSWER_EXPECTED_MS = 4000;
 
 /** Each is a picked photo with { key, listingId, send, attempt, progress, isStalled, error }. */
 let uploads = [];
-const watchers = new Set();
+const watchers = createSubscribers();
 // One at a time keeps the order in which they were picked, and suits a weak signal.
 let queue = Promise.resolve();
 
 function setUploads(next) {
   uploads = next;
   askBeforeClosing(uploads.length > 0);
-  watchers.forEach((watcher) => watcher());
+  watchers.tell();
 }
 
 const update = ({ key }, values) =>
@@ -29,10 +30,7 @@ const update = ({ key }, values) =>
 
 export const getUploads = () => uploads;
 
-export function watchUploads(watcher) {
-  watchers.add(watcher);
-  return () => watchers.delete(watcher);
-}
+export const watchUploads = watchers.add;
 
 export function dropUpload({ key }) {
   uploads.find((each) => each.key === key)?.attempt?.abort();

@@ -1,6 +1,7 @@
 // Listings as staff see and change them, kept fresh by the server's events.
 import { request } from '../api/client';
 import { ENDPOINTS } from '../config/endpoints';
+import { subjectOfListing } from '../utils/failures';
 import { baseApi, pagedQuery } from './baseApi';
 import { serverEventReceived } from './events';
 import { startListening } from './listeners';
@@ -13,7 +14,7 @@ const LIST = tagOf('list');
 const COUNTS = tagOf('counts');
 
 /** Describes a change, so that a lost reply to it is followed up. */
-const actionOn = (id, what) => ({ subject: `listing:${id ?? 'new'}`, what });
+const actionOn = (id, what) => ({ subject: subjectOfListing(id), what });
 
 /** A mutation that answers with the listing. A refusal refetches too: it may have moved on. */
 const listingChange = (build, query) =>
@@ -48,6 +49,8 @@ export const staffListingApi = baseApi
         query: ENDPOINTS.staffListing,
         providesTags: (_listing, _error, id) => [tagOf(id), 'Dealership'],
       }),
+      // The server looks suburbs up, which keeps their table out of the app.
+      places: build.query({ query: (params) => ({ url: ENDPOINTS.places, params }) }),
       routingPreview: build.query({
         query: (params) => ({ url: ENDPOINTS.routingPreview, params }),
         providesTags: ['Dealership'],

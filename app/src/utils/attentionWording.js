@@ -20,11 +20,11 @@ export function describeRequest({ kind, reason, amount, note, memberName }) {
   return `${memberName} ${subject}.${note ? ` “${note}”` : ''}`;
 }
 
-export const isOpen = (request) => !request.resolvedAt;
+export const isUnanswered = (request) => !request.resolvedAt;
 
 const ofRequests = (kind, remediesFor) => (listing) =>
   listing.requests
-    .filter((request) => request.kind === kind && isOpen(request))
+    .filter((request) => request.kind === kind && isUnanswered(request))
     .map((request) => ({
       key: request.id,
       dealership: request,
@@ -72,16 +72,16 @@ const WORDING = {
 
 /** Each thing that the listing needs, as `{ key, reason, words, dealership?, remedies }`. */
 export function needsOf(listing) {
-  const holding = listing.attentionReasons.map(({ reason }) => reason);
+  const current = listing.attentionReasons.map(({ reason }) => reason);
   // A dealership still awaits an answer to a request that was set aside, so the listing keeps it.
-  return [...new Set([...holding, 'withdrawal_asked', 'problem'])].flatMap((reason) =>
+  return [...new Set([...current, 'withdrawal_asked', 'problem'])].flatMap((reason) =>
     [WORDING[reason](listing)].flat().map(({ remedies, ...need }) => ({
       key: reason,
       reason,
       ...need,
       remedies: [
         ...remedies.filter((remedy) => remedy !== THREAD || listing.seller?.phone),
-        ...(holding.includes(reason) ? [asks('Set aside', 'setAside', { attention: reason })] : []),
+        ...(current.includes(reason) ? [asks('Set aside', 'setAside', { attention: reason })] : []),
       ],
     })),
   );

@@ -7,7 +7,7 @@ const inWords = (name) => name.replace(/_|(?=[A-Z])/g, ' ').toLowerCase();
 
 const roleOf = ({ role }) => ROLE_LABELS[role].toLowerCase();
 
-const DEEDS = {
+const ACTIONS = {
   member_invited: ({ member }) => `invited ${member.name} as ${roleOf(member)}`,
   member_joined: ({ member }) => `joined as ${roleOf(member)}`,
   member_edited: ({ member, actorName }) =>
@@ -24,8 +24,8 @@ const DEEDS = {
   restore_released: () => 'released the server after a restore',
 };
 
-export const describeDeed = (entry) =>
-  `${entry.actorName ?? 'The server'} ${DEEDS[entry.kind]?.(entry) ?? `· ${inWords(entry.kind)}`}`;
+export const describeAction = (entry) =>
+  `${entry.actorName ?? 'The server'} ${ACTIONS[entry.kind]?.(entry) ?? `· ${inWords(entry.kind)}`}`;
 
 export const describeExtras = ({ member, reason, voidedLinkCount, listingCount, messageCount }) => [
   member?.email,

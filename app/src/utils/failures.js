@@ -33,3 +33,6 @@ export const canRetry = (error) =>
 /** A list's error, unless its rows are there and the offline banner already says that they are old. */
 export const errorToShow = ({ items, error }, offline) =>
   offline && items.length > 0 ? undefined : error;
+
+/** The subject under which actions on a listing wait for their outcome. An unsaved one has no id. */
+export const subjectOfListing = (id) => `listing:${id ?? 'new'}`;

@@ -71,13 +71,13 @@ const readEachField = (listing, edits, now) =>
     const { value = null, error } = readTyped(key, edit.typed, now);
     const changed = Boolean(error) || value !== stored;
     const base = changed ? edit.base : stored;
-    const contested = base !== stored;
-    return { key, label, text: edit.typed, value, error, stored, base, changed, contested };
+    const clashing = base !== stored;
+    return { key, label, text: edit.typed, value, error, stored, base, changed, clashing };
   });
 
 /**
- * Every field as `{ key, label, text, value, error, stored, base, changed, contested }`.
- * A field is contested when a colleague saved it while it was being typed in here.
+ * Every field as `{ key, label, text, value, error, stored, base, changed, clashing }`.
+ * A field is clashing when a colleague saved it while it was being typed in here.
  */
 export function readForm(listing, edits, now) {
   const fields = readEachField(listing, edits, now);
@@ -95,3 +95,6 @@ export function toListingValues(fields) {
   }
   return values;
 }
+
+/** The old or new value of a changed field. */
+export const writeChangedValue = (key, value) => writeValue(key, value ?? null) || 'blank';

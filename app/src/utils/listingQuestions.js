@@ -17,7 +17,7 @@ import {
 } from '@dealer-car-buying/rules/formats';
 import { allows, canRelist } from '@dealer-car-buying/rules/lifecycle';
 import { LISTING_FIELDS, REASON_FIELD } from '@dealer-car-buying/rules/listingFields';
-import { describeRequest, isOpen } from './attentionWording';
+import { describeRequest, isUnanswered } from './attentionWording';
 
 const OPTIONAL_REASON = { ...REASON_FIELD, label: 'Reason (optional)', required: false };
 const asksReason = (reason) => ({ fields: { reason }, initial: { reason: '' } });
@@ -25,9 +25,9 @@ const asksReason = (reason) => ({ fields: { reason }, initial: { reason: '' } })
 const unless = (isPossible, obstacle) => (isPossible ? undefined : obstacle);
 const nowIs = ({ status }) => `This listing is now ${status}`;
 const unlessAllowed = (listing, action) => unless(allows(listing.status, action), nowIs(listing));
-const unlessStanding = (quote, number) =>
+const unlessOfferActive = (quote, number) =>
   unless(quote?.status === 'active', `Offer ${number} is no longer standing`);
-const unlessDealStands = ({ deal }) => unless(!deal.fellThroughAt, 'This deal has fallen through');
+const unlessDealOn = ({ deal }) => unless(!deal.fellThroughAt, 'This deal has fallen through');
 
 /** A sentence for each thing that the listing's `decisionVersion` covers. */
 function decisionFacts(listing) {
@@ -42,7 +42,7 @@ function decisionFacts(listing) {
   ];
 }
 
-const standsAt = ({ offerNumber, amount }) =>
+const describeAmount = ({ offerNumber, amount }) =>
   `Offer ${offerNumber} now stands at ${formatDollars(amount)}`;
 
 /** What withdrawing depends on, whether for good or to correct. */
@@ -81,7 +81,7 @@ export const LISTING_QUESTIONS = {
         offerNumber,
         'That choice no longer stands. Its offer was withdrawn, or it was dismissed',
       ) ??
-      unlessStanding(quote, offerNumber);
+      unlessOfferActive(quote, offerNumber);
     if (obstacle) return { title: 'Record acceptance', obstacle };
     return {
       title: `Accept ${formatDollars(quote.amount)} from ${quote.dealershipName}?`,
@@ -94,7 +94,7 @@ export const LISTING_QUESTIONS = {
       quote,
       isAcceptance: true,
       seen: { offerNumber, amount: quote.amount, decisionVersion: listing.decisionVersion },
-      facts: [...decisionFacts(listing), standsAt(quote)],
+      facts: [...decisionFacts(listing), describeAmount(quote)],
     };
   },
 
@@ -157,8 +157,8 @@ export const LISTING_QUESTIONS = {
       quote,
       choice: listing.choice,
       seen: { offerNumber, amount, decisionVersion: listing.decisionVersion },
-      facts: [...decisionFacts(listing), standsAt(quote)],
-      obstacle: unlessAllowed(listing, 'withdrawQuote') ?? unlessStanding(quote, offerNumber),
+      facts: [...decisionFacts(listing), describeAmount(quote)],
+      obstacle: unlessAllowed(listing, 'withdrawQuote') ?? unlessOfferActive(quote, offerNumber),
     };
   },
 
@@ -172,7 +172,7 @@ export const LISTING_QUESTIONS = {
     ...asksReason(REASON_FIELD),
     seen: { isCompleted: Boolean(listing.deal.completedAt) },
     facts: [listing.deal.completedAt && 'This deal has now been marked Completed'],
-    obstacle: unlessDealStands(listing),
+    obstacle: unlessDealOn(listing),
   }),
 
   complete: (listing) => ({
@@ -184,7 +184,7 @@ export const LISTING_QUESTIONS = {
     what: 'the handover',
     doneMessage: 'Deal completed',
     obstacle:
-      unlessDealStands(listing) ?? unless(!listing.deal.completedAt, 'This deal is now completed'),
+      unlessDealOn(listing) ?? unless(!listing.deal.completedAt, 'This deal is now completed'),
   }),
 
   answer({ requests }, { requestId }) {
@@ -217,8 +217,8 @@ export const LISTING_QUESTIONS = {
     what: 'setting it aside',
     doneMessage: 'Set aside',
     ...asksReason(OPTIONAL_REASON),
-    seen: { attention, lastRequestId: requests.findLast(isOpen)?.id },
-    facts: requests.filter(isOpen).map(describeRequest),
+    seen: { attention, lastRequestId: requests.findLast(isUnanswered)?.id },
+    facts: requests.filter(isUnanswered).map(describeRequest),
     obstacle: unless(
       attentionReasons.some(({ reason }) => reason === attention),
       'This listing has moved on, and no longer needs that',

@@ -9,7 +9,7 @@ import {
 } from '@dealer-car-buying/rules/formats';
 import { describeRequest } from './attentionWording';
 import { joinFacts } from './joinFacts';
-import { FORM_FIELDS, formKeyOf, storedValue, writeValue } from './listingForm';
+import { FORM_FIELDS, formKeyOf, storedValue, writeChangedValue, writeValue } from './listingForm';
 import { notesOfEntry, pillOfEntry } from './timelineWording';
 
 const lines = (...parts) => parts.filter(Boolean).join('\n');
@@ -19,8 +19,8 @@ const nameOf = ({ dealershipName: name, dealershipStatus: status }) =>
 
 function describeChange({ field, from, to }) {
   const key = formKeyOf(field);
-  const write = (value) => writeValue(key, value ?? null) || 'blank';
-  return `${FORM_FIELDS[key]?.label ?? field}: ${write(from)} → ${write(to)}`;
+
+  return `${FORM_FIELDS[key]?.label ?? field}: ${writeChangedValue(key, from)} → ${writeChangedValue(key, to)}`;
 }
 
 function describeEntry(entry) {

@@ -43,12 +43,12 @@ export const mostPressingCar = (thread) =>
 
 const isByAPerson = ({ direction, authorName }) => direction === 'in' || Boolean(authorName);
 
-/** What a reply that is begun now answers. A delayed text can land among earlier ones, hence the ids. */
-export const readingOf = ({ lastMessageId, messages }) => ({
+/** The texts on screen as a reply is begun. It lists ids, as a late text can land among others. */
+export const textsSeenIn = ({ lastMessageId, messages }) => ({
   lastMessageId,
   textIds: messages.filter(isByAPerson).map(({ id }) => id),
 });
 
-/** The latest text that a person, not the server, has added since a reading. */
+/** The latest text that a person, not the server, has added since `textsSeenIn` was taken. */
 export const textSince = ({ messages }, { textIds }) =>
   messages.findLast((message) => isByAPerson(message) && !textIds.includes(message.id));

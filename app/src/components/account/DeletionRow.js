@@ -2,7 +2,7 @@
 import { formatDate } from '@dealer-car-buying/rules/formats';
 import UserX from 'lucide-react-native/icons/user-x';
 import { useState } from 'react';
-import { useOwnDeletion } from '../../hooks/account/useDeletion';
+import { useOwnDeletion } from '../../hooks/account/useAccount';
 import ConfirmAction from '../feedback/ConfirmAction';
 import SettingsRow from './SettingsRow';
 

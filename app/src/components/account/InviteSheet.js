@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { Text } from 'react-native';
 import { TEXT } from '../../constants/theme';
 import { useForm } from '../../hooks/useForm';
-import { checkWith } from '../../utils/fieldErrors';
+import { checkWith } from '../../utils/forms';
 import ChipRow from '../controls/ChipRow';
 import FormSheet from '../forms/FormSheet';
 import TextField from '../forms/TextField';

@@ -7,6 +7,7 @@ import { COLORS, RADIUS, TEXT } from '../../constants/theme';
 import { copyText } from '../../services/clipboard';
 import Button from '../controls/Button';
 import Banner from '../feedback/Banner';
+import Sheet from '../feedback/Sheet';
 import Row from '../layout/Row';
 
 const LIFETIMES = { invitation: '7 days', reset: '1 hour' };
@@ -55,6 +56,17 @@ export default function LinkPanel({ kind = 'invitation', email, inviteLink, mail
         />
       </Row>
     </>
+  );
+}
+
+/** A LinkPanel in a sheet of its own. */
+export function LinkSheet(link) {
+  const title = link.kind === 'reset' ? 'Password reset link' : 'Invitation link';
+
+  return (
+    <Sheet visible title={title} onClose={link.onClose}>
+      <LinkPanel {...link} />
+    </Sheet>
   );
 }
 

@@ -5,11 +5,12 @@ import { View } from 'react-native';
 import { useForm } from '../../hooks/useForm';
 import Button from '../controls/Button';
 import FailureBanner from '../feedback/FailureBanner';
+import NotLoaded from '../feedback/NotLoaded';
 import Sheet from '../feedback/Sheet';
 import UnknownOutcomes from '../feedback/UnknownOutcomes';
 import Card from '../layout/Card';
 import InviteSheet from './InviteSheet';
-import LinkSheet from './LinkSheet';
+import { LinkSheet } from './LinkPanel';
 import MemberRow from './MemberRow';
 import OpenQuotes from './OpenQuotes';
 import QuoteLimitSheet from './QuoteLimitSheet';
@@ -18,10 +19,10 @@ import RemovalDialog from './RemovalDialog';
 /** `invitation` holds an InviteSheet's `title`, `about` and `offersAdmin`. */
 export default function MemberCard({ title, members, myId, actions, invitation, children }) {
   const [inviting, setInviting] = useState(false);
-  const [leaverId, setLeaverId] = useState(null);
-  const leaver = members.find(({ id }) => id === leaverId);
-  const [limited, setLimited] = useState(null);
-  const [quoter, setQuoter] = useState(null);
+  const [removingId, setRemovingId] = useState(null);
+  const removing = members.find(({ id }) => id === removingId);
+  const [limiting, setLimiting] = useState(null);
+  const [quotesShownFor, setQuotesShownFor] = useState(null);
   // Only an owner deals with their members' quotes.
   const overseesQuotes = Boolean(actions?.limitQuotes);
   const [link, setLink] = useState(null);
@@ -36,10 +37,12 @@ export default function MemberCard({ title, members, myId, actions, invitation, 
   function actionsFor(member) {
     if (!actions || member.id === myId) return [];
     if (member.status === 'removed') {
-      return overseesQuotes ? [{ title: 'Open quotes', onPress: () => setQuoter(member) }] : [];
+      return overseesQuotes
+        ? [{ title: 'Open quotes', onPress: () => setQuotesShownFor(member) }]
+        : [];
     }
     const limitAction = overseesQuotes &&
-      member.role === 'manager' && { title: 'Limit', onPress: () => setLimited(member) };
+      member.role === 'manager' && { title: 'Limit', onPress: () => setLimiting(member) };
     const linkAction =
       member.status === 'pending'
         ? actions.resend && {
@@ -53,7 +56,7 @@ export default function MemberCard({ title, members, myId, actions, invitation, 
     return [
       limitAction,
       linkAction,
-      { title: 'Remove', onPress: () => setLeaverId(member.id) },
+      { title: 'Remove', onPress: () => setRemovingId(member.id) },
     ].filter(Boolean);
   }
 
@@ -71,7 +74,7 @@ export default function MemberCard({ title, members, myId, actions, invitation, 
         ))}
       </View>
       <FailureBanner error={linkRequest.failure} />
-      {actions && !inviting && !leaver && !limited && (
+      {actions && !inviting && !removing && !limiting && (
         <UnknownOutcomes subject={actions.subject} except={linkRequest.failure} />
       )}
       {children}
@@ -83,23 +86,42 @@ export default function MemberCard({ title, members, myId, actions, invitation, 
         <InviteSheet {...invitation} onInvite={actions.invite} onClose={() => setInviting(false)} />
       )}
       {link && <LinkSheet {...link} onClose={() => setLink(null)} />}
-      {leaver && (
-        <RemovalDialog member={leaver} onRemove={actions.remove} onClose={() => setLeaverId(null)}>
-          {overseesQuotes && leaver.status === 'active' && <OpenQuotes member={leaver} />}
+      {removing && (
+        <RemovalDialog
+          member={removing}
+          onRemove={actions.remove}
+          onClose={() => setRemovingId(null)}
+        >
+          {overseesQuotes && removing.status === 'active' && <OpenQuotes member={removing} />}
         </RemovalDialog>
       )}
-      {limited && (
+      {limiting && (
         <QuoteLimitSheet
-          member={limited}
+          member={limiting}
           onSave={actions.limitQuotes}
-          onClose={() => setLimited(null)}
+          onClose={() => setLimiting(null)}
         />
       )}
-      {quoter && (
-        <Sheet visible title="Open quotes" onClose={() => setQuoter(null)}>
-          <OpenQuotes member={quoter} />
+      {quotesShownFor && (
+        <Sheet visible title="Open quotes" onClose={() => setQuotesShownFor(null)}>
+          <OpenQuotes member={quotesShownFor} />
         </Sheet>
       )}
     </Card>
+  );
+}
+
+/** A MemberCard over a paged list, with its loading and failed states. */
+export function PagedMemberCard({ list, ...card }) {
+  const { items, error, hasMore, loadingMore, onRefresh, onEndReached } = list;
+
+  if (items.length === 0) return <NotLoaded error={error} onRetry={onRefresh} cardCount={2} />;
+  return (
+    <MemberCard {...card} members={items}>
+      <FailureBanner error={error} onRetry={onRefresh} />
+      {hasMore && (
+        <Button variant="secondary" title="Show more" busy={loadingMore} onPress={onEndReached} />
+      )}
+    </MemberCard>
   );
 }

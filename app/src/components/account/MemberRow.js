@@ -51,7 +51,7 @@ export default function MemberRow({ member, position, isMe, actions }) {
               variant="link"
               title={title}
               label={`${title}: ${displayName}`}
-              meaning={`${position} ${status}`}
+              guardKey={`${position} ${status}`}
               {...button}
             />
           ))}

@@ -2,7 +2,7 @@
 import { QUOTE_LIMIT_FIELD } from '@dealer-car-buying/rules/dealerRequests';
 import { formatNumber } from '@dealer-car-buying/rules/formats';
 import { useForm } from '../../hooks/useForm';
-import { checkWith } from '../../utils/fieldErrors';
+import { checkWith } from '../../utils/forms';
 import FormSheet from '../forms/FormSheet';
 import TextField from '../forms/TextField';
 

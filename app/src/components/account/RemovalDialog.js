@@ -54,7 +54,7 @@ export default function RemovalDialog({ member, onRemove, onClose, children }) {
       title={`Remove ${member.displayName}?`}
       message={EFFECTS[member.status] ?? 'They have already been removed.'}
       confirmTitle="Remove"
-      meaning={removal?.version}
+      guardKey={removal?.version}
       {...(!removal && { busy: !error, onConfirm: refetch })}
       doneMessage={`${member.displayName} was removed`}
       action={() => onRemove(member, removal.version)}

@@ -1,14 +1,14 @@
 // Sets up texts to a dealer's mobile in two steps, the number and then its code, and changes them later.
 import { formatPhone } from '@dealer-car-buying/rules/formats';
 import { CODE_FIELD, MOBILE_FIELD, TEXT_CHOICES } from '@dealer-car-buying/rules/memberTexts';
-import { STATES, STATE_CODES } from '@dealer-car-buying/rules/states';
+import { STATE_CODES, STATES } from '@dealer-car-buying/rules/states';
 import { useState } from 'react';
 import { Text } from 'react-native';
 import { TEXT } from '../../constants/theme';
 import { useForm } from '../../hooks/useForm';
 import { showToast } from '../../services/toast';
 import { describeTextLimits } from '../../utils/alertWays';
-import { checkWith } from '../../utils/fieldErrors';
+import { checkWith } from '../../utils/forms';
 import Button from '../controls/Button';
 import ChipRow from '../controls/ChipRow';
 import Field from '../forms/Field';
@@ -83,7 +83,7 @@ export default function TextsSheet({ texts, sendCode, confirm, choose, remove, o
     actions[name]();
   };
   const onSubmit = pressing('main');
-  const lesser = { compact: true, variant: 'secondary', disabled: form.busy, meaning: step };
+  const lesser = { compact: true, variant: 'secondary', disabled: form.busy, guardKey: step };
 
   return (
     <FormSheet

@@ -60,7 +60,7 @@ export default function StatusCard({ dealership, onChange }) {
               key={status}
               variant={status === 'closed' ? 'danger' : 'secondary'}
               title={`${CHANGES[status].verb} dealership`}
-              meaning={dealership.status}
+              guardKey={dealership.status}
               onPress={() => setAsking({ wanted: status, seenStatus: dealership.status })}
             />
           ))}
@@ -71,7 +71,7 @@ export default function StatusCard({ dealership, onChange }) {
           danger={wanted !== 'active'}
           title={`${change.verb} ${dealership.name}?`}
           message={change.explain(dealership)}
-          meaning={change.explain(dealership)}
+          guardKey={change.explain(dealership)}
           confirmTitle={change.confirmTitle ?? change.verb}
           doneMessage={`${dealership.name} was ${change.done}`}
           action={() => onChange(wanted, seenStatus)}

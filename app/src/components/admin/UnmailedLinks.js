@@ -3,7 +3,7 @@ import { toCsv } from '@dealer-car-buying/rules/csv';
 import { formatCount } from '@dealer-car-buying/rules/formats';
 import Download from 'lucide-react-native/icons/download';
 import { saveCsv } from '../../services/paperwork';
-import { showToast } from '../../services/toast';
+import { toastFailure } from '../../services/toast';
 import Button from '../controls/Button';
 import Banner from '../feedback/Banner';
 
@@ -16,10 +16,7 @@ const COLUMNS = {
 export default function UnmailedLinks({ links }) {
   if (links.length === 0) return null;
 
-  const save = () =>
-    saveCsv('invitations.csv', toCsv(COLUMNS, links)).catch(({ message }) =>
-      showToast(message, { tone: 'error' }),
-    );
+  const save = () => saveCsv('invitations.csv', toCsv(COLUMNS, links)).catch(toastFailure);
 
   return (
     <>

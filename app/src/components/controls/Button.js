@@ -1,7 +1,7 @@
 // A labelled button. While busy it shows a spinner and takes no presses.
-import { ActivityIndicator, Pressable, StyleSheet, Text } from 'react-native';
-import { COLORS, LAYOUT, RADIUS, SPACING, STATES, TEXT } from '../../constants/theme';
-import { useTapGuard } from '../../hooks/useTapGuard';
+import { ActivityIndicator, StyleSheet, Text } from 'react-native';
+import { COLORS, LAYOUT, RADIUS, SPACING, TEXT } from '../../constants/theme';
+import GuardedPressable from './GuardedPressable';
 
 const VARIANTS = {
   primary: { ink: COLORS.textOnBrand, fill: COLORS.brand, pressedFill: COLORS.brandPressed },
@@ -22,7 +22,7 @@ const VARIANTS = {
   link: { ink: COLORS.brandPressed, fill: COLORS.clear, pressedFill: COLORS.brandTint },
 };
 
-/** With a `meaning`, it ignores taps for a moment after it appears and whenever that changes. */
+/** Its other props are those of GuardedPressable. */
 export default function Button({
   title,
   label = title,
@@ -30,26 +30,20 @@ export default function Button({
   variant = 'primary',
   compact = false,
   busy = false,
-  disabled = false,
-  meaning,
+
   style,
   ...rest
 }) {
-  const isGuarded = useTapGuard(meaning);
   const { ink, fill, pressedFill, edge = COLORS.clear } = VARIANTS[variant];
 
   return (
-    <Pressable
-      role="button"
-      aria-label={label}
-      aria-busy={busy}
-      disabled={disabled || busy || isGuarded}
-      style={({ pressed }) => [
+    <GuardedPressable
+      label={label}
+      busy={busy}
+      styleFor={(pressed) => [
         styles.button,
         compact && styles.compact,
         { backgroundColor: pressed ? pressedFill : fill, borderColor: edge },
-        disabled && STATES.disabled,
-        isGuarded && STATES.guarded,
         style,
       ]}
       {...rest}
@@ -59,7 +53,7 @@ export default function Button({
       <Text style={[compact ? TEXT.label : TEXT.button, styles.title, { color: ink }]}>
         {title}
       </Text>
-    </Pressable>
+    </GuardedPressable>
   );
 }
 

@@ -3,15 +3,7 @@ import X from 'lucide-react-native/icons/x';
 import { Pressable, StyleSheet, Text, View } from 'react-native';
 import { COLORS, LAYOUT, RADIUS, STATES, TEXT } from '../../constants/theme';
 
-export default function Chip({
-  label,
-  count,
-  selected,
-  role = 'radio',
-  disabled,
-  onPress,
-  onRemove,
-}) {
+export default function Chip({ label, count, selected, role = 'radio', onPress, onRemove }) {
   const filled = selected || Boolean(onRemove);
   const color = filled ? COLORS.textOnBrand : COLORS.slate;
 
@@ -20,13 +12,9 @@ export default function Chip({
       role={selected === undefined ? 'button' : role}
       aria-checked={selected}
       aria-label={onRemove && `Remove ${label}`}
-      disabled={disabled}
+
       onPress={onRemove ?? onPress}
-      style={({ pressed }) => [
-        styles.target,
-        pressed && STATES.pressed,
-        disabled && STATES.disabled,
-      ]}
+      style={({ pressed }) => [styles.target, pressed && STATES.pressed]}
     >
       <View style={[styles.chip, filled && styles.filled]}>
         <Text style={[TEXT.label, { color }]}>

@@ -1,34 +1,22 @@
 // A thumb-sized button that shows only an icon; its label is for screen readers.
-import { ActivityIndicator, Pressable, StyleSheet } from 'react-native';
+import { ActivityIndicator, StyleSheet } from 'react-native';
 import { COLORS, LAYOUT, RADIUS, STATES } from '../../constants/theme';
-import { useTapGuard } from '../../hooks/useTapGuard';
+import GuardedPressable from './GuardedPressable';
 
-/** With a `meaning`, it ignores taps for a moment after it appears and whenever that changes. */
+/** Its other props are those of GuardedPressable. */
 export default function IconButton({
   icon: Icon,
-  label,
   color = COLORS.slate,
   size = 22,
   busy = false,
-  disabled = false,
-  meaning,
+
   style,
   ...rest
 }) {
-  const isGuarded = useTapGuard(meaning);
   return (
-    <Pressable
-      role="button"
-      aria-label={label}
-      aria-busy={busy}
-      disabled={disabled || busy || isGuarded}
-      style={({ pressed }) => [
-        styles.button,
-        pressed && STATES.pressed,
-        disabled && STATES.disabled,
-        isGuarded && STATES.guarded,
-        style,
-      ]}
+    <GuardedPressable
+      busy={busy}
+      styleFor={(pressed) => [styles.button, pressed && STATES.pressed, style]}
       {...rest}
     >
       {busy ? (
@@ -36,7 +24,7 @@ export default function IconButton({
       ) : (
         <Icon aria-hidden size={size} color={color} />
       )}
-    </Pressable>
+    </GuardedPressable>
   );
 }
 

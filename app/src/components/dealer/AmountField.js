@@ -6,7 +6,7 @@ import { editAmount, showAmount } from '../../utils/amountTyping';
 import Field, { controlBox } from '../forms/Field';
 
 /** `value` holds only what was typed, and not the separators that the field adds. */
-export default function AmountField({ label, value, onChange, error, hint, ref, ...input }) {
+export default function AmountField({ label, value, onChange, error, hint, ...input }) {
   const shown = showAmount(value);
   const [caret, setCaret] = useState(null);
   const lastEdit = useRef({});
@@ -34,7 +34,6 @@ export default function AmountField({ label, value, onChange, error, hint, ref, 
     <Field label={label} error={error} hint={hint}>
       <View style={styles.holder}>
         <TextInput
-          ref={ref}
           aria-label={label}
           aria-invalid={Boolean(error)}
           inputMode="numeric"
@@ -46,7 +45,7 @@ export default function AmountField({ label, value, onChange, error, hint, ref, 
           onChange={noteInput}
           onChangeText={edit}
           maxFontSizeMultiplier={LARGEST_TEXT}
-          style={[controlBox({ error }), styles.input]}
+          style={[controlBox(error), styles.input]}
           {...input}
         />
         <Text aria-hidden maxFontSizeMultiplier={LARGEST_TEXT} style={styles.currency}>

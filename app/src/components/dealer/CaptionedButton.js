@@ -1,41 +1,29 @@
 // A thumb-sized icon over a short caption, for the tools of a list and the actions of a card.
-import { Pressable, StyleSheet, Text } from 'react-native';
-import { COLORS, LAYOUT, RADIUS, STATES, TEXT } from '../../constants/theme';
-import { useTapGuard } from '../../hooks/useTapGuard';
+import { StyleSheet, Text } from 'react-native';
+import { COLORS, LAYOUT, RADIUS, TEXT } from '../../constants/theme';
+import GuardedPressable from '../controls/GuardedPressable';
 
-/** `meaning` is as for Button, and `fill` colours the inside of the icon. */
+/** `fill` colours the inside of the icon. Its other props are those of GuardedPressable. */
 export default function CaptionedButton({
   icon: Icon,
   caption,
   label = caption,
   color = COLORS.textOnMuted,
   fill = 'none',
-  disabled = false,
-  meaning,
   style,
-  onPress,
+  ...rest
 }) {
-  const isGuarded = useTapGuard(meaning);
-
   return (
-    <Pressable
-      role="button"
-      aria-label={label}
-      disabled={disabled || isGuarded}
-      onPress={onPress}
-      style={({ pressed }) => [
-        styles.button,
-        style,
-        pressed && styles.pressed,
-        disabled && STATES.disabled,
-        isGuarded && STATES.guarded,
-      ]}
+    <GuardedPressable
+      label={label}
+      styleFor={(pressed) => [styles.button, style, pressed && styles.pressed]}
+      {...rest}
     >
       <Icon aria-hidden size={18} color={color} fill={fill} />
       <Text maxFontSizeMultiplier={1.2} style={[TEXT.caption, { color }]}>
         {caption}
       </Text>
-    </Pressable>
+    </GuardedPressable>
   );
 }
 

@@ -1,15 +1,28 @@
 // The card that every dealer's list is made of: the car, then that list's own figures.
 import { carTitle, formatKilometres } from '@dealer-car-buying/rules/formats';
+import StickyNote from 'lucide-react-native/icons/sticky-note';
 import { PixelRatio, Pressable, StyleSheet, Text, useWindowDimensions, View } from 'react-native';
 import { COLORS, RADIUS, SHADOWS, SPACING, TEXT } from '../../constants/theme';
+import { subjectOfListing } from '../../utils/failures';
 import { joinFacts } from '../../utils/joinFacts';
 import Photo from '../display/Photo';
 import UnknownOutcomes from '../feedback/UnknownOutcomes';
-import LatestNote from './LatestNote';
-import { describeBuild, describeDistance, subjectOf } from './wording';
+import { describeBuild, describeDistance } from './wording';
 
 // On a narrower phone, a distance would leave only three or four letters of the suburb.
 const SUBURB_AND_DISTANCE_FROM = 375;
+
+/** The dealership's latest note on a car, in one line of a card or a table. */
+export function LatestNote({ note }) {
+  return (
+    <View style={styles.noteRow}>
+      <StickyNote aria-hidden size={12} color={COLORS.accent} />
+      <Text numberOfLines={1} style={styles.note}>
+        {note}
+      </Text>
+    </View>
+  );
+}
 
 /** The suburb gives way first, so that the state and the distance are never cut off. */
 function Whereabouts({ listing }) {
@@ -77,7 +90,7 @@ export default function CarCard({
         {corner ? <View style={styles.corner}>{corner}</View> : null}
       </View>
       {foot}
-      <UnknownOutcomes subject={subjectOf(listing)} rounded={false} />
+      <UnknownOutcomes subject={subjectOfListing(listing.id)} rounded={false} />
     </View>
   );
 }
@@ -118,4 +131,6 @@ const styles = StyleSheet.create({
   },
   figures: { flexGrow: 1, justifyContent: 'flex-end', gap: 2 },
   corner: { position: 'absolute', right: 0, bottom: 2, flexDirection: 'row' },
+  noteRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+  note: { ...TEXT.caption, flex: 1, color: COLORS.accent },
 });

@@ -5,8 +5,7 @@ import { PPSR_RESULTS } from '@dealer-car-buying/rules/vehicles';
 import { Text, View } from 'react-native';
 import { TEXT } from '../../constants/theme';
 import Banner from '../feedback/Banner';
-import DetailSection from './DetailSection';
-import FactRow from './FactRow';
+import DetailSection, { FactRow } from './DetailSection';
 
 // prettier-ignore
 const VEHICLE = [

@@ -7,20 +7,49 @@ import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { createElement, useCallback, useImperativeHandle, useRef } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import { LAYOUT, SPACING, TEXT } from '../../constants/theme';
-import { useOpenListing } from '../../hooks/dealer/useOpenListing';
+import { useOpenListing } from '../../hooks/dealer/useCarList';
 import { useLayout } from '../../hooks/useLayout';
 import Banner from '../feedback/Banner';
 import EmptyState from '../feedback/EmptyState';
 import OfflineBanner from '../feedback/OfflineBanner';
+import Skeleton from '../feedback/Skeleton';
+import Card from '../layout/Card';
 import Screen from '../layout/Screen';
 import List from '../lists/List';
 import { scrollIndexOf } from '../lists/VirtualList';
-import CarSkeletons from './CarSkeletons';
 import { TableHead, TableRow } from './CarTable';
 
 const NARROWEST_TILE = 256;
 const TILES_FROM = 680;
 const TABLE_FROM = 1000;
+
+const times = (count, draw) => Array.from({ length: count }, (_, position) => draw(position));
+
+/** The shapes of car cards, while a list loads. */
+function CarSkeletons({ columns }) {
+  const tile = columns > 1;
+  const gap = tile ? SPACING.md : SPACING.sm;
+  const card = (key) => (
+    <Card key={key} style={[styles.card, !tile && styles.row]}>
+      <Skeleton width={tile ? '100%' : 96} height={tile ? 160 : 78} />
+      <View style={styles.lines}>
+        <Skeleton width="75%" height={18} />
+        <Skeleton width="60%" height={12} />
+        <Skeleton width="35%" height={20} />
+      </View>
+    </Card>
+  );
+
+  return (
+    <View role="progressbar" aria-label="Loading" style={{ gap }}>
+      {times(tile ? 2 : 6, (row) => (
+        <View key={row} style={[styles.row, { gap }]}>
+          {times(columns, card)}
+        </View>
+      ))}
+    </View>
+  );
+}
 
 /** Offline, the device has the top of each tab. Of any other list it may lack anything. */
 const mayLackCars = ({ tab, sort, filter, ...narrowing }, items) =>
@@ -148,4 +177,7 @@ export default function CarListScreen({
 const styles = StyleSheet.create({
   tableHeader: { gap: SPACING.md },
   foot: { ...TEXT.secondary, padding: SPACING.md, textAlign: 'center' },
+  row: { flexDirection: 'row' },
+  card: { flex: 1, padding: SPACING.sm, gap: 10 },
+  lines: { flexGrow: 1, gap: 10 },
 });

@@ -4,11 +4,11 @@ import { carTitle, formatKilometres } from '@dealer-car-buying/rules/formats';
 import { memo } from 'react';
 import { Pressable, StyleSheet, Text, View } from 'react-native';
 import { COLORS, RADIUS, SPACING, TEXT } from '../../constants/theme';
+import { subjectOfListing } from '../../utils/failures';
 import { joinFacts } from '../../utils/joinFacts';
 import Photo from '../display/Photo';
 import UnknownOutcomes from '../feedback/UnknownOutcomes';
-import LatestNote from './LatestNote';
-import { subjectOf } from './wording';
+import { LatestNote } from './CarCard';
 
 /** A cell's value, over a grey line that says more. */
 export function Cell({ value, detail, strong = false }) {
@@ -82,7 +82,7 @@ export const TableRow = memo(function TableRow({ columns, onOpen, ...props }) {
           <View style={[styles.cells, styles.buttons]}>{cellsOf(buttons, draw)}</View>
         )}
       </View>
-      <UnknownOutcomes subject={subjectOf(props.listing)} rounded={false} />
+      <UnknownOutcomes subject={subjectOfListing(props.listing.id)} rounded={false} />
     </View>
   );
 });

@@ -11,7 +11,7 @@ import SellerActions from './SellerActions';
 function DealCard({ listing, position, tile, onOpen, ...actions }) {
   const { amount, pricePaid, stockNumber, acceptedAt } = listing.deal;
   const seller = (
-    <SellerActions listing={listing} meaning={position} style={styles.seller} {...actions} />
+    <SellerActions listing={listing} guardKey={position} style={styles.seller} {...actions} />
   );
 
   return (

@@ -1,14 +1,65 @@
 // After the win: the seller, what was recorded of the purchase, and the paperwork and help.
-import { formatDollars } from '@dealer-car-buying/rules/formats';
+import { conditionOf } from '@dealer-car-buying/rules/condition';
+import {
+  carTitle,
+  formatDate,
+  formatDay,
+  formatDollars,
+  formatKilometres,
+  formatPhone,
+} from '@dealer-car-buying/rules/formats';
 import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../constants/theme';
 import { usePaperwork } from '../../hooks/usePaperwork';
 import { useSession } from '../../hooks/useSession';
 import Button from '../controls/Button';
 import Row from '../layout/Row';
-import FactRow from './FactRow';
-import { purchaseRecordOf } from './purchaseRecord';
+import { FactRow } from './DetailSection';
 import SellerActions from './SellerActions';
+import { describeBuild, describePlace } from './wording';
+
+/** What a dealership prints for its files about a car that it has won. */
+function purchaseRecordOf(listing, { dealership, operator }) {
+  const { deal, seller, registration, state, vin, odometerKm, colour, ppsrDate } = listing;
+  const sections = {
+    Purchase: [
+      ['Stock number', deal.stockNumber],
+      ['Accepted quote', formatDollars(deal.amount)],
+      ['Price paid', deal.pricePaid && formatDollars(deal.pricePaid)],
+      ['Accepted on', formatDate(deal.acceptedAt)],
+      ['Completed on', deal.completedAt ? formatDate(deal.completedAt) : 'Not yet completed'],
+    ],
+    Vehicle: [
+      ['Vehicle', carTitle(listing)],
+      ['Build', describeBuild(listing)],
+      ['Colour', colour],
+      ['Registration', `${registration} (${state})`],
+      ['VIN', vin],
+      ['Odometer', formatKilometres(odometerKm)],
+    ],
+    'Condition when listed': [
+      ...conditionOf(listing).map(({ label, text }) => [label, text]),
+      ['PPSR searched on', ppsrDate && formatDay(ppsrDate)],
+      ['Notes', listing.conditionNotes],
+    ],
+    Seller: [
+      ['Name', seller?.name],
+      ['Phone', seller && formatPhone(seller.phone)],
+      ['Suburb', describePlace(listing)],
+    ],
+    Buyer: [
+      ['Dealership', dealership.name],
+      ['Dealer licence', dealership.licenceNumber],
+    ],
+  };
+
+  return {
+    title: 'Purchase record',
+    subtitle: `${carTitle(listing)}, ${registration}`,
+    sections: Object.entries(sections).map(([title, rows]) => ({ title, rows })),
+    footer: `Arranged through ${operator.name}. This is a record for your files, not a contract or a tax invoice.`,
+  };
+}
 
 /** `onSheet(name)` opens one of ListingSheet's forms. */
 export default function DealDetails({ listing, offline, onSheet }) {

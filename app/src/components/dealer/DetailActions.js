@@ -7,22 +7,22 @@ import Button from '../controls/Button';
 import CaptionedButton from './CaptionedButton';
 
 /**
- * `onNext` is left out when there is no car to go on to. `isGuarded` says that this car took
- * another's place under the finger.
+ * `onNext` is left out when there is no car to go on to. `followsAnother` says that this car has
+ * just replaced another on the screen, so a double tap could land on its buttons.
  */
 export default function DetailActions({
   listing,
   isOpen,
   offline,
-  isGuarded,
+  followsAnother,
   onQuote,
-  onToggle,
+  onTogglePass,
   onNext,
 }) {
   const { myQuote, passed } = listing;
   const canPass = isOpen && !myQuote;
-  const leadsOn = !canPass && Boolean(onNext);
-  const meaning = `${passed} ${myQuote?.amount} ${myQuote?.status}`;
+  const offersNextCar = !canPass && Boolean(onNext);
+  const guardKey = `${passed} ${myQuote?.amount} ${myQuote?.status}`;
 
   return (
     <View style={styles.row}>
@@ -32,26 +32,26 @@ export default function DetailActions({
           icon={passed ? Undo2 : EyeOff}
           title={passed ? 'Restore' : 'Pass'}
           disabled={offline}
-          meaning={meaning}
-          onPress={onToggle}
+          guardKey={guardKey}
+          onPress={onTogglePass}
         />
       )}
       <Button
-        variant={leadsOn ? 'secondary' : 'primary'}
+        variant={offersNextCar ? 'secondary' : 'primary'}
         title={myQuote && myQuote.status !== 'withdrawn' ? 'Raise quote' : 'Quote'}
         disabled={!isOpen || offline}
-        meaning={isGuarded ? meaning : undefined}
+        guardKey={followsAnother ? guardKey : undefined}
         onPress={onQuote}
         style={styles.share}
       />
       {canPass && onNext && (
-        <CaptionedButton icon={ArrowRight} caption="Skip" meaning={meaning} onPress={onNext} />
+        <CaptionedButton icon={ArrowRight} caption="Skip" guardKey={guardKey} onPress={onNext} />
       )}
-      {leadsOn && (
+      {offersNextCar && (
         <Button
           icon={ArrowRight}
           title="Next car"
-          meaning={meaning}
+          guardKey={guardKey}
           onPress={onNext}
           style={styles.share}
         />

@@ -27,7 +27,7 @@ export default function FilterStrip({ saved, hiddenCount, onPassRest }) {
           {joinFacts(...describeFilter(filter))}
         </Text>
       </View>
-      {action && <Button compact variant="quiet" busy={busy} meaning={action.title} {...action} />}
+      {action && <Button compact variant="quiet" busy={busy} guardKey={action.title} {...action} />}
     </View>
   );
 }

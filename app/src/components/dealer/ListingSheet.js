@@ -88,10 +88,10 @@ export default function ListingSheet({ name, listing, onClose }) {
     readFields(Object.fromEntries(entries.map(([key, [rule]]) => [key, rule])), typed);
 
   // A field that was left alone is not sent, so that it cannot wipe what a colleague has since saved.
-  const [opened] = useState(initial);
+  const [atOpening] = useState(initial);
   const changesIn = (values) =>
     Object.fromEntries(
-      Object.entries(values).filter(([key, value]) => value !== (opened[key] ?? null)),
+      Object.entries(values).filter(([key, value]) => value !== (atOpening[key] ?? null)),
     );
 
   async function submit() {
@@ -103,7 +103,7 @@ export default function ListingSheet({ name, listing, onClose }) {
   }
 
   return (
-    <FormSheet {...titles} meaning={about} form={form} onSubmit={submit} onClose={onClose}>
+    <FormSheet {...titles} guardKey={about} form={form} onSubmit={submit} onClose={onClose}>
       {about ? <Text style={TEXT.body}>{about}</Text> : null}
       {entries.map(([key, [, input]]) => {
         const Input = input.options ? SelectField : TextField;

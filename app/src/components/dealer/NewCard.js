@@ -20,7 +20,7 @@ function NewCard({ listing, position, tile, offline, onOpen }) {
   const { id, unread, passed, starred, askingPrice, closesAt } = listing;
   const { verb, ...passLook } = passed ? RESTORE : PASS;
   // The next car slides under the finger when this one leaves.
-  const meaning = `${id} ${position} ${passed}`;
+  const guardKey = `${id} ${position} ${passed}`;
 
   const buttons = (
     <>
@@ -28,13 +28,13 @@ function NewCard({ listing, position, tile, offline, onOpen }) {
         listing={listing}
         label={`${starred ? 'Unstar' : 'Star'} ${carTitle(listing)}`}
         offline={offline}
-        meaning={meaning}
+        guardKey={guardKey}
       />
       <CaptionedButton
         {...passLook}
         label={`${verb} ${carTitle(listing)}`}
         disabled={offline}
-        meaning={meaning}
+        guardKey={guardKey}
         style={passed && styles.wider}
         onPress={() => togglePass(listing)}
       />

@@ -1,14 +1,43 @@
 // The dealership's quote on a listing, its status, and who quoted what before.
+import { PROBLEM_REASONS, REQUEST_OUTCOMES } from '@dealer-car-buying/rules/dealerRequests';
 import { formatDollars, formatMoment } from '@dealer-car-buying/rules/formats';
 import { StyleSheet, Text, View } from 'react-native';
 import { COLORS, SPACING, TEXT } from '../../constants/theme';
 import { joinFacts } from '../../utils/joinFacts';
 import Button from '../controls/Button';
+import Banner from '../feedback/Banner';
 import Card from '../layout/Card';
 import Figure from './Figure';
-import RequestBanner from './RequestBanner';
 import StatusPill from './StatusPill';
 import { compareWithAsking } from './wording';
+
+const WORDING = {
+  problem: ({ reason }) => ({
+    asked: `Problem reported: ${PROBLEM_REASONS[reason]}`,
+    waiting: 'The operator is looking into it.',
+  }),
+  withdrawal: ({ amount }) => ({
+    asked: `Asked to withdraw ${formatDollars(amount)}`,
+    waiting: 'The quote stands until the operator withdraws it.',
+  }),
+};
+
+/** A reported problem or a request to withdraw a quote, and how the operator ended it. */
+function RequestBanner({ request }) {
+  const { kind, note, memberName, at, outcome, answer } = request;
+  const { asked, waiting } = WORDING[kind](request);
+  const ending = outcome ? [REQUEST_OUTCOMES[outcome], answer].filter(Boolean).join(': ') : waiting;
+  const lines = [asked, note && `“${note}”`, joinFacts(memberName, formatMoment(at))];
+
+  return (
+    <Banner
+      rounded
+      tone={outcome ? 'info' : 'warning'}
+      message={ending}
+      detail={lines.filter(Boolean).join('\n')}
+    />
+  );
+}
 
 function Revision({ amount, kind, withdrawn, memberName, at }) {
   return (

@@ -1,11 +1,49 @@
 // A listing's photos in the page. A tap opens them over the whole screen.
+import { StatusBar } from 'expo-status-bar';
 import Maximize2 from 'lucide-react-native/icons/maximize-2';
+import X from 'lucide-react-native/icons/x';
+import ZoomIn from 'lucide-react-native/icons/zoom-in';
+import ZoomOut from 'lucide-react-native/icons/zoom-out';
 import { useState } from 'react';
-import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { COLORS, RADIUS, SPACING, STATES } from '../../constants/theme';
 import Photo from '../display/Photo';
 import PhotoStage from './PhotoStage';
-import PhotoViewer from './PhotoViewer';
+
+/** A listing's photos over the whole screen, where they can be zoomed. */
+function PhotoViewer({ onClose, onIndex, ...stage }) {
+  const { top, bottom } = useSafeAreaInsets();
+  const [zoomed, setZoomed] = useState(false);
+
+  const zoom = zoomed ? { icon: ZoomOut, label: 'Zoom out' } : { icon: ZoomIn, label: 'Zoom in' };
+  const buttons = [
+    { ...zoom, onPress: () => setZoomed(!zoomed) },
+    { icon: X, label: 'Close photos', onPress: onClose },
+  ];
+
+  function show(index) {
+    setZoomed(false);
+    onIndex(index);
+  }
+
+  return (
+    <Modal statusBarTranslucent aria-label="Photos" onRequestClose={onClose}>
+      <StatusBar style="light" />
+      <View style={[styles.backdrop, { paddingTop: top, paddingBottom: bottom }]}>
+        <PhotoStage
+          {...stage}
+          whole
+          buttons={buttons}
+          zoomed={zoomed}
+          onZoom={setZoomed}
+          onIndex={show}
+          style={styles.backdrop}
+        />
+      </View>
+    </Modal>
+  );
+}
 
 function Thumbnails({ photos, index, onIndex }) {
   return (
@@ -58,4 +96,5 @@ const styles = StyleSheet.create({
   ring: { padding: 2, borderWidth: 2, borderColor: COLORS.clear, borderRadius: RADIUS.card },
   current: { borderColor: COLORS.chosen },
   thumbnail: { width: 96, height: 64, borderRadius: RADIUS.control },
+  backdrop: { flex: 1, backgroundColor: COLORS.night },
 });

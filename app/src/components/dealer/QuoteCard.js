@@ -3,7 +3,7 @@ import { formatDollars, formatMoment } from '@dealer-car-buying/rules/formats';
 import { memo } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import { SPACING, TEXT } from '../../constants/theme';
-import { useQuotingOpen } from '../../hooks/dealer/useCountdown';
+import { useQuotingOpen } from '../../hooks/useCountdown';
 import { joinFacts } from '../../utils/joinFacts';
 import CarCard from './CarCard';
 import { ConditionFlags } from './Condition';

@@ -25,7 +25,7 @@ export function CallButton({ listing: { seller, deal } }) {
   );
 }
 
-export function CompleteButton({ listing, offline, meaning, onComplete }) {
+export function CompleteButton({ listing, offline, guardKey, onComplete }) {
   return (
     <Button
       compact
@@ -33,7 +33,7 @@ export function CompleteButton({ listing, offline, meaning, onComplete }) {
       icon={Check}
       title="Mark Completed"
       disabled={offline}
-      meaning={meaning}
+      guardKey={guardKey}
       onPress={() => onComplete(listing)}
       style={styles.snug}
     />

@@ -4,7 +4,7 @@ import { COLORS } from '../../constants/theme';
 import { useCarChanges } from '../../hooks/dealer/useCarChanges';
 import CaptionedButton from './CaptionedButton';
 
-export default function StarButton({ listing, label, offline, meaning = '' }) {
+export default function StarButton({ listing, label, offline, guardKey = '' }) {
   const { toggleStar } = useCarChanges();
 
   return (
@@ -14,7 +14,7 @@ export default function StarButton({ listing, label, offline, meaning = '' }) {
       label={label}
       fill={listing.starred ? COLORS.star : undefined}
       disabled={offline}
-      meaning={`${meaning} ${listing.starred}`}
+      guardKey={`${guardKey} ${listing.starred}`}
       onPress={() => toggleStar(listing)}
     />
   );

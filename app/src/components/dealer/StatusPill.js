@@ -1,6 +1,6 @@
 // What has become of the dealership's quote or deal.
-import { shownQuoteStatus, QUOTE_STATUS_LABELS } from '@dealer-car-buying/rules/quotes';
-import { useCountdown } from '../../hooks/dealer/useCountdown';
+import { QUOTE_STATUS_LABELS, shownQuoteStatus } from '@dealer-car-buying/rules/quotes';
+import { useCountdown } from '../../hooks/useCountdown';
 import Pill from '../display/Pill';
 
 const QUOTE_TONES = { open: 'green', lost: 'grey', expired: 'grey', withdrawn: 'amber' };
@@ -11,9 +11,9 @@ function dealStatusOf({ completedAt, fellThroughAt, problem }) {
   return completedAt ? { label: 'Completed', tone: 'green' } : { label: 'To do', tone: 'blue' };
 }
 
-export default function StatusPill({ listing, style }) {
+export default function StatusPill({ listing }) {
   const status = useCountdown(listing.closesAt, (now) => shownQuoteStatus(listing, now));
 
-  if (listing.deal) return <Pill {...dealStatusOf(listing.deal)} style={style} />;
-  return <Pill label={QUOTE_STATUS_LABELS[status]} tone={QUOTE_TONES[status]} style={style} />;
+  if (listing.deal) return <Pill {...dealStatusOf(listing.deal)} />;
+  return <Pill label={QUOTE_STATUS_LABELS[status]} tone={QUOTE_TONES[status]} />;
 }

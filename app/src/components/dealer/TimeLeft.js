@@ -4,7 +4,7 @@ import { formatTimeLeft } from '@dealer-car-buying/rules/formats';
 import Clock from 'lucide-react-native/icons/clock';
 import { StyleSheet, Text } from 'react-native';
 import { COLORS, TEXT } from '../../constants/theme';
-import { useCountdown } from '../../hooks/dealer/useCountdown';
+import { useCountdown } from '../../hooks/useCountdown';
 import Pill from '../display/Pill';
 
 function toneFor(left) {

@@ -80,7 +80,7 @@ export const DEAL_COLUMNS = [
     width: 150,
     cell: ({ position, ...props }) =>
       isDealToDo(props.listing.deal) ? (
-        <CompleteButton meaning={position} {...props} />
+        <CompleteButton guardKey={position} {...props} />
       ) : (
         <Cell
           value={props.listing.deal.completedAt ? formatDate(props.listing.deal.completedAt) : '–'}

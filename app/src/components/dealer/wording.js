@@ -19,6 +19,3 @@ export function compareWithAsking(amount, { askingPrice }) {
   const side = amount < askingPrice ? 'under' : 'over';
   return `${formatDollars(Math.abs(amount - askingPrice))} ${side} asking`;
 }
-
-/** The subject under which an action on a listing waits for its outcome. */
-export const subjectOf = ({ id }) => `listing:${id}`;

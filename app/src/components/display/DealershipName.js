@@ -8,11 +8,11 @@ const INACTIVE_PILLS = {
   suspended: { label: 'Suspended', tone: 'amber' },
 };
 
-export default function DealershipName({ name, status, textStyle, style }) {
+export default function DealershipName({ name, status, textStyle }) {
   const pill = INACTIVE_PILLS[status];
 
   return (
-    <View style={[styles.row, style]}>
+    <View style={styles.row}>
       <Text style={[styles.name, textStyle]}>{name}</Text>
       {pill && <Pill {...pill} style={styles.pill} />}
     </View>

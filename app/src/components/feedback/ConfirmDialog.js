@@ -6,7 +6,7 @@ import Row from '../layout/Row';
 import Dialog from './Dialog';
 import FailureBanner from './FailureBanner';
 
-/** `meaning` is whatever else the answer depends on: when it changes, it must be read afresh. */
+/** `guardKey` is anything else that the answer depends on. A change to it guards the button. */
 export default function ConfirmDialog({
   visible,
   title,
@@ -16,18 +16,18 @@ export default function ConfirmDialog({
   danger = false,
   busy = false,
   error,
-  meaning = '',
+  guardKey = '',
   onConfirm,
   onCancel,
   children,
 }) {
   const buttons = (
     <Row>
-      <Button variant="secondary" title={cancelTitle} meaning="" onPress={() => onCancel()} />
+      <Button variant="secondary" title={cancelTitle} guardKey="" onPress={() => onCancel()} />
       <Button
         variant={danger ? 'danger' : 'primary'}
         title={confirmTitle}
-        meaning={`${title} ${confirmTitle} ${meaning}`}
+        guardKey={`${title} ${confirmTitle} ${guardKey}`}
         busy={busy}
         onPress={() => onConfirm()}
       />

@@ -3,8 +3,8 @@ import { StyleSheet, View } from 'react-native';
 import { COLORS, RADIUS, SPACING } from '../../constants/theme';
 import Card from '../layout/Card';
 
-export default function Skeleton({ width = '100%', height = 16, style }) {
-  return <View style={[styles.block, { width, height }, style]} />;
+export default function Skeleton({ width = '100%', height = 16 }) {
+  return <View style={[styles.block, { width, height }]} />;
 }
 
 /** A column of cards that are still loading. */

@@ -1,7 +1,7 @@
 // A choice of several values: each pick adds a chip, and pressing a chip removes it.
 import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../constants/theme';
-import { toOption } from '../../utils/options';
+import { toOption } from '../../utils/forms';
 import Chip from '../controls/Chip';
 import SelectField from './SelectField';
 
@@ -23,7 +23,7 @@ export default function ChipPicker({ options, value, onChange, placeholder = 'Ad
             <Chip
               key={chosen}
               label={labelOf(chosen)}
-              disabled={field.disabled}
+
               onRemove={() => onChange(value.filter((kept) => kept !== chosen))}
             />
           ))}

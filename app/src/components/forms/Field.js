@@ -18,11 +18,7 @@ export default function Field({ label, error, hint, style, children }) {
 }
 
 /** The outlined box of a field's control. */
-export const controlBox = ({ error, disabled }) => [
-  styles.box,
-  Boolean(error) && styles.boxInError,
-  disabled && styles.boxDisabled,
-];
+export const controlBox = (error) => [styles.box, Boolean(error) && styles.boxInError];
 
 const styles = StyleSheet.create({
   field: { gap: 6 },
@@ -35,5 +31,4 @@ const styles = StyleSheet.create({
     backgroundColor: COLORS.card,
   },
   boxInError: { borderColor: COLORS.brand },
-  boxDisabled: { borderColor: COLORS.pale, backgroundColor: COLORS.muted },
 });

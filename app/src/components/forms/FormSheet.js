@@ -8,12 +8,12 @@ import FailureBanner from '../feedback/FailureBanner';
 import Sheet from '../feedback/Sheet';
 import Row from '../layout/Row';
 
-/** An `outcome` takes the form's place in the same sheet. A new `meaning` guards the button. */
+/** An `outcome` takes the form's place in the same sheet. A new `guardKey` guards the button. */
 export default function FormSheet({
   title,
   form,
   submitTitle,
-  meaning,
+  guardKey,
   onSubmit,
   onRetry = onSubmit,
   onClose,
@@ -30,7 +30,7 @@ export default function FormSheet({
       </Text>
       <Row>
         <Button variant="secondary" title="Keep editing" onPress={() => setIsAsking(false)} />
-        <Button variant="danger" title="Discard" meaning="" onPress={() => onClose()} />
+        <Button variant="danger" title="Discard" guardKey="" onPress={() => onClose()} />
       </Row>
     </>
   );
@@ -40,7 +40,7 @@ export default function FormSheet({
       <FailureBanner error={form.failure} onRetry={onRetry} />
       <Button
         title={submitTitle}
-        meaning={`${submitTitle} ${meaning}`}
+        guardKey={`${submitTitle} ${guardKey}`}
         busy={form.busy}
         onPress={onSubmit}
       />

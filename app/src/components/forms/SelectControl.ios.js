@@ -6,7 +6,7 @@ import Button from '../controls/Button';
 import Sheet from '../feedback/Sheet';
 import OptionPicker from './OptionPicker';
 
-export default function SelectControl({ disabled, value, onChange, ...picker }) {
+export default function SelectControl({ value, onChange, ...picker }) {
   const [open, setOpen] = useState(false);
   const [onWheel, setOnWheel] = useState(value);
   const chosen = picker.options.find((option) => option.value === value);
@@ -27,7 +27,7 @@ export default function SelectControl({ disabled, value, onChange, ...picker }) 
         role="combobox"
         aria-label={picker.label}
         aria-valuetext={shown}
-        disabled={disabled}
+
         onPress={openWheel}
         style={({ pressed }) => [styles.control, pressed && STATES.pressed]}
       >

@@ -3,11 +3,11 @@ import { StyleSheet } from 'react-native';
 import { COLORS, LAYOUT, RADIUS, TEXT } from '../../constants/theme';
 import OptionPicker from './OptionPicker';
 
-export default function SelectControl({ disabled, ...picker }) {
+export default function SelectControl(picker) {
   return (
     <OptionPicker
       {...picker}
-      enabled={!disabled}
+
       dropdownIconColor={COLORS.clear}
       style={[styles.picker, picker.value === '' && styles.empty]}
     />

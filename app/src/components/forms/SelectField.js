@@ -2,7 +2,7 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { StyleSheet, View } from 'react-native';
 import { COLORS } from '../../constants/theme';
-import { toOption } from '../../utils/options';
+import { toOption } from '../../utils/forms';
 import Field, { controlBox } from './Field';
 import SelectControl from './SelectControl';
 
@@ -14,20 +14,18 @@ export default function SelectField({
   value,
   onChange,
   placeholder = 'Choose…',
-  disabled = false,
-  style,
+
   children,
 }) {
   return (
-    <Field label={label} error={error} hint={hint} style={style}>
-      <View style={[controlBox({ error, disabled }), styles.holder]}>
+    <Field label={label} error={error} hint={hint}>
+      <View style={[controlBox(error), styles.holder]}>
         <SelectControl
           label={label}
           placeholder={placeholder}
           options={options.map(toOption)}
           value={value ?? ''}
           onChange={onChange}
-          disabled={disabled}
         />
         <View style={styles.chevron}>
           <ChevronDown aria-hidden size={20} color={COLORS.slate} />

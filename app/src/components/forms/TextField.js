@@ -26,7 +26,7 @@ export default function TextField({
   onChange,
   onInputEvent,
   multiline = false,
-  disabled = false,
+
   style,
   inputStyle,
   ...rest
@@ -43,12 +43,12 @@ export default function TextField({
           value={String(value ?? '')}
           onChange={onInputEvent}
           onChangeText={onChange}
-          readOnly={disabled}
+
           multiline={multiline}
           secureTextEntry={isPassword && !revealed}
           placeholderTextColor={COLORS.textSecondary}
           style={[
-            controlBox({ error, disabled }),
+            controlBox(error),
             styles.input,
             multiline && styles.multiline,
             isPassword && styles.besideToggle,

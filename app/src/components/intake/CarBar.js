@@ -3,7 +3,8 @@ import { formatFact } from '@dealer-car-buying/rules/carFacts';
 import { joinFacts } from '../../utils/joinFacts';
 import { canDraft, plateOf, stagePillOf } from '../../utils/threads';
 import Button from '../controls/Button';
-import { STATUS_PILLS } from '../listings/ListingStatus';
+import Pill from '../display/Pill';
+import ListingStatus, { STATUS_PILLS } from '../listings/ListingStatus';
 import PaneBar from './PaneBar';
 
 const figuresOf = ({ facts }) =>
@@ -11,7 +12,7 @@ const figuresOf = ({ facts }) =>
 
 export default function CarBar({ car, position, busy, onShow, onMakeDraft, onOpenListing }) {
   const { label: stage } = STATUS_PILLS[car.listingStatus] ?? stagePillOf(car);
-  const meaning = `${position} ${car.id} ${car.listingId}`;
+  const guardKey = `${position} ${car.id} ${car.listingId}`;
 
   return (
     <PaneBar
@@ -24,7 +25,7 @@ export default function CarBar({ car, position, busy, onShow, onMakeDraft, onOpe
           compact
           variant="secondary"
           title="Open listing"
-          meaning={meaning}
+          guardKey={guardKey}
           onPress={onOpenListing}
         />
       )}
@@ -33,11 +34,20 @@ export default function CarBar({ car, position, busy, onShow, onMakeDraft, onOpe
           compact
           variant={car.stage === 'ready' ? 'primary' : 'secondary'}
           title="Make draft"
-          meaning={meaning}
+          guardKey={guardKey}
           busy={busy}
           onPress={onMakeDraft}
         />
       )}
     </PaneBar>
   );
+}
+
+/**
+ * Where one of a seller's cars stands: its listing's status, or else how far the questions have
+ * got.
+ */
+export function CarStage({ car }) {
+  if (car.listingStatus) return <ListingStatus listing={{ status: car.listingStatus }} />;
+  return <Pill {...stagePillOf(car)} />;
 }

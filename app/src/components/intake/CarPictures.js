@@ -13,7 +13,7 @@ export default function CarPictures({ thread, car, pictures, actions }) {
         compact
         variant="secondary"
         title={title}
-        meaning={id}
+        guardKey={id}
         onPress={() => {
           close();
           actions.run('filePicture', { id, ...change });

@@ -3,14 +3,14 @@ import { StyleSheet, Text, View } from 'react-native';
 import { BANNER_TONES, COLORS, SPACING, TEXT } from '../../constants/theme';
 import Button from '../controls/Button';
 
-/** `meaning` changes whenever the notice may have moved, which guards its buttons against a stray tap. */
+/** `guardKey` must change whenever the notice may have moved, to guard against a stray tap. */
 export default function Notice({
   tone = 'warning',
   title,
   about,
   quote,
   buttons = [],
-  meaning,
+  guardKey,
   children,
 }) {
   const { color, backgroundColor } = BANNER_TONES[tone];
@@ -26,7 +26,13 @@ export default function Notice({
       {buttons.length > 0 && (
         <View style={styles.buttons}>
           {buttons.map((button) => (
-            <Button key={button.title} compact variant="secondary" meaning={meaning} {...button} />
+            <Button
+              key={button.title}
+              compact
+              variant="secondary"
+              guardKey={guardKey}
+              {...button}
+            />
           ))}
         </View>
       )}

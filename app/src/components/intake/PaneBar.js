@@ -1,9 +1,9 @@
-// A white strip atop a thread: a title over a grey line, then its buttons.
+// The white panes of the desk, and the bar at the top of one.
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { Pressable, StyleSheet, Text, View } from 'react-native';
-import { COLORS, LAYOUT, SPACING, STATES, TEXT } from '../../constants/theme';
+import { COLORS, LAYOUT, RADIUS, SHADOWS, SPACING, STATES, TEXT } from '../../constants/theme';
 
-/** With `onPress`, the words themselves open something. */
+/** A title over a grey line, then its buttons. With `onPress`, the words open something. */
 export default function PaneBar({ title, detail, onPress, children }) {
   const words = (
     <>
@@ -39,6 +39,15 @@ export default function PaneBar({ title, detail, onPress, children }) {
   );
 }
 
+/** A white pane of the desk. */
+export function Panel({ label, style, children }) {
+  return (
+    <View role="region" aria-label={label} style={[styles.panel, style]}>
+      {children}
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
   bar: {
     minHeight: 60,
@@ -55,4 +64,15 @@ const styles = StyleSheet.create({
   words: { flex: 1, minHeight: LAYOUT.touchTarget, justifyContent: 'center' },
   heading: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
   title: { ...TEXT.button, flexShrink: 1, fontWeight: '700' },
+  panel: {
+    ...SHADOWS.card,
+    flex: 1,
+    marginVertical: 12,
+    marginRight: 12,
+    overflow: 'hidden',
+    borderWidth: 1,
+    borderColor: COLORS.border,
+    borderRadius: RADIUS.card,
+    backgroundColor: COLORS.card,
+  },
 });

@@ -9,7 +9,7 @@ import { View } from 'react-native';
 import { copyText } from '../../services/clipboard';
 import { canBeTexted, plateOf, sellerTitle } from '../../utils/threads';
 import Sheet from '../feedback/Sheet';
-import CarStage from './CarStage';
+import { CarStage } from './CarBar';
 import OptionRow from './OptionRow';
 
 export default function ThreadDetailsSheet({ thread, onClose, onShowCar, onAsk }) {

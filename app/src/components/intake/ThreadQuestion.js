@@ -39,7 +39,7 @@ export default function ThreadQuestion({ question: { name, target }, latest, act
     <ConfirmDialog
       visible
       {...QUESTIONS[name](target)}
-      meaning={latest}
+      guardKey={latest}
       onConfirm={confirm}
       onCancel={onClose}
     />

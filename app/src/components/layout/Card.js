@@ -1,17 +1,14 @@
-// A white card with an optional title row; it becomes a button when given onPress.
+// A white card with an optional title; it becomes a button when given onPress.
 import { Pressable, StyleSheet, Text, View } from 'react-native';
 import { COLORS, RADIUS, SHADOWS, SPACING, TEXT } from '../../constants/theme';
 
-export default function Card({ title, subtitle, aside, onPress, label, style, children, ...rest }) {
+export default function Card({ title, subtitle, onPress, style, children, ...rest }) {
   const content = (
     <>
       {title ? (
-        <View style={styles.head}>
-          <View style={styles.titles}>
-            <Text style={TEXT.title}>{title}</Text>
-            {subtitle ? <Text style={TEXT.secondary}>{subtitle}</Text> : null}
-          </View>
-          {aside}
+        <View style={styles.titles}>
+          <Text style={TEXT.title}>{title}</Text>
+          {subtitle ? <Text style={TEXT.secondary}>{subtitle}</Text> : null}
         </View>
       ) : null}
       {children}
@@ -28,7 +25,7 @@ export default function Card({ title, subtitle, aside, onPress, label, style, ch
   return (
     <Pressable
       role="button"
-      aria-label={label}
+
       onPress={onPress}
       style={({ pressed }) => [styles.card, style, pressed && styles.pressed]}
       {...rest}
@@ -47,6 +44,5 @@ const styles = StyleSheet.create({
     backgroundColor: COLORS.card,
   },
   pressed: { backgroundColor: COLORS.muted },
-  head: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACING.sm },
-  titles: { flex: 1, gap: 2 },
+  titles: { gap: 2 },
 });

@@ -16,7 +16,7 @@ export default function Screen({
   footer,
   width = 'form',
   scroll = true,
-  scrollRef,
+
   contentStyle,
   children,
 }) {
@@ -32,7 +32,6 @@ export default function Screen({
       <View role="main" style={[styles.fill, !footer && clearOfHomeBar]}>
         {scroll ? (
           <ScrollView
-            ref={scrollRef}
             tabIndex={0}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={[column, styles.scrolled, contentStyle]}

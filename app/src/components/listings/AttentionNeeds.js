@@ -7,7 +7,7 @@ import Button from '../controls/Button';
 import DealershipName from '../display/DealershipName';
 import Pill from '../display/Pill';
 
-function Need({ need: { reason, words, dealership, remedies }, meaning, onRemedy }) {
+function Need({ need: { reason, words, dealership, remedies }, guardKey, onRemedy }) {
   return (
     <View style={styles.need}>
       <View style={styles.wrapping}>
@@ -28,7 +28,7 @@ function Need({ need: { reason, words, dealership, remedies }, meaning, onRemedy
             compact
             variant={index === 0 ? 'primary' : 'secondary'}
             title={remedy.title}
-            meaning={meaning}
+            guardKey={guardKey}
             onPress={() => onRemedy(remedy)}
           />
         ))}
@@ -43,7 +43,7 @@ export default function AttentionNeeds({ listing, position = 0, onRemedy }) {
     <Need
       key={need.key}
       need={need}
-      meaning={`${listing.id} ${position} ${index}`}
+      guardKey={`${listing.id} ${position} ${index}`}
       onRemedy={onRemedy}
     />
   ));

@@ -6,7 +6,7 @@ import PencilLine from 'lucide-react-native/icons/pencil-line';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import Button from '../controls/Button';
-import ButtonRow from './ButtonRow';
+import { ButtonRow } from '../layout/Row';
 
 const ENDINGS = {
   correct: {

@@ -16,8 +16,8 @@ import FailureBanner from '../feedback/FailureBanner';
 import NotLoaded from '../feedback/NotLoaded';
 import GroupedNumberField from '../forms/GroupedNumberField';
 import TextField from '../forms/TextField';
+import { SellerWarnings } from './ListingNotices';
 import OfferLine from './offers/OfferLine';
-import SellerWarnings from './offers/SellerWarnings';
 
 const RELIST_WAYS = [
   { value: true, label: 'Publish now' },
@@ -68,12 +68,12 @@ function Question({ listing, question, onDone, onClose }) {
   const { title, message, quote, choice, request, obstacle } = shown;
   const [isLeaving, setIsLeaving] = useState(false);
   const hasTyped = Boolean(form.values.reason || form.values.answer);
-  const meaning = JSON.stringify(shown.seen);
+  const guardKey = JSON.stringify(shown.seen);
   // Enter in a field confirms too, and a second press of it must not answer an unread question.
-  const isUnread = useTapGuard(meaning ?? '') || Boolean(changes);
+  const isUnread = useTapGuard(guardKey ?? '') || Boolean(changes);
 
   if (obstacle) {
-    const close = <Button variant="secondary" title="Close" meaning="" onPress={onClose} />;
+    const close = <Button variant="secondary" title="Close" guardKey="" onPress={onClose} />;
     return (
       <Dialog visible title={title} onClose={onClose} footer={close}>
         <Banner rounded message={obstacle} detail="Nothing was changed from here." />
@@ -101,7 +101,7 @@ function Question({ listing, question, onDone, onClose }) {
       title={title}
       danger={!changes && (shown.danger ?? true)}
       confirmTitle={changes ? 'I’ve read it' : shown.confirmTitle}
-      meaning={meaning}
+      guardKey={guardKey}
       busy={form.busy}
       onConfirm={changes ? markRead : confirm}
       onCancel={() => (hasTyped ? setIsLeaving(true) : onClose())}

@@ -24,3 +24,19 @@ export default function ListingNotices({ listing }) {
     </>
   );
 }
+
+/** What the seller has said that may take a choice back. */
+export function SellerWarnings({ choice, wantsToWithdraw = false }) {
+  return (
+    <>
+      {wantsToWithdraw && <Banner rounded tone="error" message="The seller asked to withdraw" />}
+      {choice?.laterText ? (
+        <Banner
+          rounded
+          message="The seller texted again after choosing"
+          detail={`“${choice.laterText}”`}
+        />
+      ) : null}
+    </>
+  );
+}

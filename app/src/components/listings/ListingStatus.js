@@ -1,13 +1,15 @@
 // A listing's status as a pill, or how far its deal has come, followed by what it needs from staff.
 import { ATTENTION_LABELS, dealStageAt } from '@dealer-car-buying/rules/attention';
+import { formatTimeLeft } from '@dealer-car-buying/rules/formats';
+import { isQuotingOpen } from '@dealer-car-buying/rules/quotes';
+import { REFUSALS } from '@dealer-car-buying/rules/refusals';
 import Check from 'lucide-react-native/icons/check';
 import Flag from 'lucide-react-native/icons/flag';
 import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../constants/theme';
+import { useCountdown } from '../../hooks/useCountdown';
 import { useServerNow } from '../../hooks/useServerNow';
 import Pill from '../display/Pill';
-
-const CLOCK_TICK_MS = 60_000;
 
 export const STATUS_PILLS = {
   draft: { label: 'Draft', tone: 'grey' },
@@ -26,7 +28,16 @@ const DEAL_PILLS = {
 };
 
 export function DealPill({ deal }) {
-  return <Pill {...DEAL_PILLS[dealStageAt(deal, useServerNow(CLOCK_TICK_MS))]} />;
+  return <Pill {...DEAL_PILLS[dealStageAt(deal, useServerNow())]} />;
+}
+
+/** How long an open listing still takes quotes. It goes inside a Text. */
+export function QuotingTimeLeft({ listing }) {
+  return useCountdown(listing.closesAt, (now) =>
+    isQuotingOpen(listing, now)
+      ? formatTimeLeft(listing.closesAt, now)
+      : REFUSALS.quoting_closed.message,
+  );
 }
 
 export default function ListingStatus({ listing: { status, hasChoice, attention, deal } }) {

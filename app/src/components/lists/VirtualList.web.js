@@ -3,13 +3,47 @@
 // goes stale when one is added or removed. It is given their places from their heights instead.
 import { createContext, useCallback, useContext, useState } from 'react';
 import { FlatList, View } from 'react-native';
-import { createRowRuler } from './rowRuler';
 
 const A_FEW_ROWS_A_FRAME = {
   scrollEventThrottle: 16,
   updateCellsBatchingPeriod: 16,
   maxToRenderPerBatch: 2,
 };
+const FIRST_GUESS = 120;
+
+/**
+ * Works out where each row of a list lies from the heights that have been measured. A row goes by
+ * its first item's key. One that was never shown counts as tall as the first that was.
+ */
+function createRowRuler() {
+  const heights = new Map();
+  let guess;
+  let laidOut = null;
+
+  function layOut(data, columns, keyOf) {
+    const rows = [];
+    for (let index = 0, offset = 0; index * columns < data.length; index += 1) {
+      const length = heights.get(keyOf(data[index * columns])) ?? guess ?? FIRST_GUESS;
+      rows.push({ index, offset, length });
+      offset += length;
+    }
+    return { data, columns, rows };
+  }
+
+  return {
+    note(key, height) {
+      if (heights.get(key) === height) return;
+      heights.set(key, height);
+      guess ??= height;
+      laidOut = null;
+    },
+    rowsOf(data, columns, keyOf) {
+      if (laidOut?.data !== data || laidOut.columns !== columns)
+        laidOut = layOut(data, columns, keyOf);
+      return laidOut.rows;
+    },
+  };
+}
 
 const NoteHeight = createContext(null);
 

@@ -1,34 +1,28 @@
 // Lists of members, and what an owner or an admin may do to them. Each call rejects with the refusal.
 import { ENDPOINTS } from '../../config/endpoints';
-import {
-  useChangeMemberMutation,
-  useMemberQuotesQuery,
-  useRemovalQuery,
-  useStaffAccountsInfiniteQuery,
-  useTeamInfiniteQuery,
-} from '../../store/accountApi';
+import { accountApi } from '../../store/accountApi';
 import { usePagedList } from '../usePagedList';
 import { useSession } from '../useSession';
 
 const useList = (query) => ({ ...usePagedList(query), hasMore: query.hasNextPage });
 
-export const useTeam = () => useList(useTeamInfiniteQuery());
+export const useTeam = () => useList(accountApi.useTeamInfiniteQuery());
 
-export const useStaffAccounts = () => useList(useStaffAccountsInfiniteQuery());
+export const useStaffAccounts = () => useList(accountApi.useStaffAccountsInfiniteQuery());
 
 /** What removing a member would void or leave. */
 export function useRemoval(id) {
   const pathOf = useSession().can('administer')
     ? ENDPOINTS.accountRemoval
     : ENDPOINTS.teamMemberRemoval;
-  const { data: removal, error, refetch } = useRemovalQuery(pathOf(id));
+  const { data: removal, error, refetch } = accountApi.useRemovalQuery(pathOf(id));
   return { removal, error, refetch };
 }
 
-export const useOpenQuotesOf = (id) => useMemberQuotesQuery(id);
+export const useOpenQuotesOf = (id) => accountApi.useMemberQuotesQuery(id);
 
 function useMemberActions(paths, subject) {
-  const [changeMember] = useChangeMemberMutation();
+  const [changeMember] = accountApi.useChangeMemberMutation();
   const call = (what, request) =>
     changeMember({ method: 'POST', ...request, action: { subject, what } }).unwrap();
 

@@ -1,9 +1,4 @@
 // The operator's public details, or an empty object until they have loaded.
-import { ENDPOINTS } from '../../config/endpoints';
-import { baseApi } from '../../store/baseApi';
+import { accountApi } from '../../store/accountApi';
 
-const { useOperatorQuery } = baseApi.injectEndpoints({
-  endpoints: (build) => ({ operator: build.query({ query: () => ENDPOINTS.operator }) }),
-});
-
-export const useOperator = () => useOperatorQuery().data ?? {};
+export const useOperator = () => accountApi.useOperatorQuery().data ?? {};

@@ -1,7 +1,6 @@
 // Holds back new cars that would move the rows under the reader, or land out of sight.
 import { useEffect, useMemo, useRef, useState } from 'react';
-import { latestOf } from './useCarList';
-import { useOpenListing } from './useOpenListing';
+import { latestOf, useOpenListing } from './useCarList';
 
 const NEAR_TOP = 80;
 

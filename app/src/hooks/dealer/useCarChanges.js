@@ -2,13 +2,8 @@
 import { carTitle } from '@dealer-car-buying/rules/formats';
 import { useMemo } from 'react';
 import { useDispatch } from 'react-redux';
-import { showToast } from '../../services/toast';
+import { showToast, toastFailure } from '../../services/toast';
 import { sendChange } from '../../store/listings/listingsApi';
-
-/** For an action with no form of its own. An unknown outcome shows where the action was taken. */
-export function toastRefusal({ code, message }) {
-  if (code !== 'cancelled') showToast(message, { tone: 'error' });
-}
 
 /** `send(name, argument)` rejects with the refusal. The others say what happened themselves. */
 export function useCarChanges() {
@@ -19,10 +14,10 @@ export function useCarChanges() {
 
     function restore(listing) {
       showToast(`${carTitle(listing)} is back in New`);
-      send('pass', { listing: { ...listing, passed: true }, passed: false }).catch(toastRefusal);
+      send('pass', { listing: { ...listing, passed: true }, passed: false }).catch(toastFailure);
     }
     function pass(listing) {
-      const sent = send('pass', { listing, passed: true }).catch(toastRefusal);
+      const sent = send('pass', { listing, passed: true }).catch(toastFailure);
       // An Undo waits for its pass, so that the two cannot reach the server in the wrong order.
       const action = { title: 'Undo', onPress: () => sent.then(() => restore(listing)) };
       showToast(`Passed on ${carTitle(listing)}`, { action });
@@ -32,7 +27,7 @@ export function useCarChanges() {
       send,
       togglePass: (listing) => (listing.passed ? restore(listing) : pass(listing)),
       toggleStar: (listing) =>
-        send('star', { listing, starred: !listing.starred }).catch(toastRefusal),
+        send('star', { listing, starred: !listing.starred }).catch(toastFailure),
     };
   }, [dispatch]);
 }

@@ -1,21 +1,24 @@
 // One of the dealer's lists: its cars, how fresh they are, and how to load more.
 import { SECOND } from '@dealer-car-buying/rules/durations';
-import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useMemo, useState } from 'react';
+import { useFocusEffect, useNavigation } from '@react-navigation/native';
+import { useCallback, useEffect, useMemo, useState } from 'react';
 import { shallowEqual, useDispatch, useSelector } from 'react-redux';
 import { probeServer } from '../../store/clientListener';
 import { catchUp, showTab } from '../../store/listings/followServer';
 import { listingsApi, NOT_ON_RECONNECT } from '../../store/listings/listingsApi';
 import {
-  selectHiddenSince,
   selectAsOf,
   selectCarsIn,
+  selectHiddenSince,
   selectLink,
+  selectNewView,
   selectTab,
 } from '../../store/listings/selectors';
+import { snapshotActions } from '../../store/listings/snapshotSlice';
 import { orderOf } from '../../store/listings/views';
 import { FAILURES } from '../../utils/failures';
-import { useOffline } from '../useOffline';
+import { useOffline } from '../useConnection';
+import { useSearch } from '../useSearch';
 
 const FRESH_FOR_MS = 30 * SECOND;
 // On a weak signal the next page needs a long head start.
@@ -99,4 +102,30 @@ export function useCarList(view) {
       },
     },
   };
+}
+
+/** New's search and sort. They live in the store so that "Next car" follows the same order. */
+export function useNewView() {
+  const dispatch = useDispatch();
+  const view = useSelector(selectNewView);
+  const { q, search } = useSearch(view.q);
+
+  useEffect(() => {
+    dispatch(snapshotActions.newChoicesChanged({ q }));
+  }, [dispatch, q]);
+
+  const setSort = (sort) => dispatch(snapshotActions.newChoicesChanged({ sort }));
+  return { view, search, setSort };
+}
+
+/**
+ * Opens a listing's detail. The function keeps its identity, so that memoised cards stay still.
+ * `from` names the list that "Next car" is to follow, when that is not New.
+ */
+export function useOpenListing(from) {
+  const navigation = useNavigation();
+  return useCallback(
+    ({ id }) => navigation.navigate('ListingDetail', { id, ...(from && { from }) }),
+    [navigation, from],
+  );
 }

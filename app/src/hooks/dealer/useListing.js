@@ -5,7 +5,7 @@ import { listingsApi, loadListing, NOT_ON_RECONNECT } from '../../store/listings
 import { selectCar, selectLink } from '../../store/listings/selectors';
 import { keepFirstPhoto, markRead } from '../../store/listings/upkeep';
 import { FAILURES } from '../../utils/failures';
-import { useOffline } from '../useOffline';
+import { useOffline } from '../useConnection';
 
 // Asking the server, and redrawing the list underneath, can wait until this screen has been drawn.
 const AFTER_FIRST_DRAW_MS = 60;

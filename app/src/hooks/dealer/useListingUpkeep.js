@@ -15,9 +15,9 @@ import {
   selectUnsentRead,
 } from '../../store/listings/selectors';
 import { snapshotActions } from '../../store/listings/snapshotSlice';
-import { closeWindows, keepFirstPhoto, selectCarsToPicture } from '../../store/listings/upkeep';
+import { closeWindows, keepFirstPhoto, selectCarsNeedingPhoto } from '../../store/listings/upkeep';
 import { TABS } from '../../store/listings/views';
-import { useOffline } from '../useOffline';
+import { useOffline } from '../useConnection';
 
 // The stream's greeting asks for a catch-up too, and takes this one's place if it comes in time.
 const WAIT_FOR_STREAM_MS = 5 * SECOND;
@@ -62,7 +62,7 @@ function useKeepingPhotos(offline) {
 
   useEffect(() => {
     if (offline) return undefined;
-    const cars = selectCarsToPicture(store.getState()).filter(({ id }) => !kept.current.has(id));
+    const cars = selectCarsNeedingPhoto(store.getState()).filter(({ id }) => !kept.current.has(id));
     let timer;
     async function keepNext() {
       const car = cars.shift();

@@ -6,13 +6,13 @@ import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { useDispatch, useSelector, useStore } from 'react-redux';
 import { confirmByTouch, refuseByTouch } from '../../services/haptics';
-import { showToast } from '../../services/toast';
+import { showToast, toastFailure } from '../../services/toast';
 import { selectClockOffset } from '../../store/connectionSlice';
 import { selectTypedAmount } from '../../store/listings/selectors';
 import { snapshotActions } from '../../store/listings/snapshotSlice';
 import { selectMe } from '../../store/sessionSlice';
 import { useForm } from '../useForm';
-import { toastRefusal, useCarChanges } from './useCarChanges';
+import { useCarChanges } from './useCarChanges';
 
 const UNCLEAR_AMOUNT = 'This is not a clear amount in whole dollars. Type it like 18,500.';
 
@@ -38,7 +38,7 @@ export function useQuoteForm(listing, onSaved) {
   const quoteLimit = useSelector((state) => selectMe(state)?.quoteLimit);
   const form = useKeptForm(listing);
   const [isSaved, setIsSaved] = useState(false);
-  const [doubted, setDoubted] = useState(false);
+  const [isConfirming, setIsConfirming] = useState(false);
 
   const { myQuote: quote } = listing;
   const amount = parseDollars(form.values.amount);
@@ -47,12 +47,12 @@ export function useQuoteForm(listing, onSaved) {
     if (failure.settled) throw failure;
     refuseByTouch();
     const message = `Your quote on the ${carTitle(listing)} was not saved. ${failure.message}`;
-    if (!navigation.isFocused()) toastRefusal({ ...failure, message });
+    if (!navigation.isFocused()) toastFailure({ ...failure, message });
     throw { ...failure, fields: { amount: failure.message } };
   }
 
   async function sendQuote() {
-    setDoubted(false);
+    setIsConfirming(false);
     if (!(await form.submit(() => send('quote', { listing, amount }).catch(explain)))) return;
     setIsSaved(true);
     dispatch(snapshotActions.amountTyped({ id: listing.id, typed: '' }));
@@ -71,7 +71,7 @@ export function useQuoteForm(listing, onSaved) {
       const isUnclear = amount === null && form.values.amount.trim() !== '';
       return form.setErrors({ amount: isUnclear ? UNCLEAR_AMOUNT : refusal.message });
     }
-    return isOutlying({ listing, quote, amount }) ? setDoubted(true) : sendQuote();
+    return isOutlying({ listing, quote, amount }) ? setIsConfirming(true) : sendQuote();
   }
 
   /** Adds to what is typed, or else to the current quote. */
@@ -86,6 +86,10 @@ export function useQuoteForm(listing, onSaved) {
     busy: form.busy || isSaved,
     submit,
     raiseBy,
-    secondAsk: { visible: doubted, onConfirm: sendQuote, onCancel: () => setDoubted(false) },
+    confirmation: {
+      visible: isConfirming,
+      onConfirm: sendQuote,
+      onCancel: () => setIsConfirming(false),
+    },
   };
 }

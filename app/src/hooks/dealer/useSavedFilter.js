@@ -3,10 +3,10 @@ import { MINUTE } from '@dealer-car-buying/rules/durations';
 import { formatCount } from '@dealer-car-buying/rules/formats';
 import { useEffect, useState } from 'react';
 import { useSelector, useStore } from 'react-redux';
-import { showToast } from '../../services/toast';
+import { showToast, toastFailure } from '../../services/toast';
 import { selectSavedFilter } from '../../store/listings/selectors';
 import { meReceived, selectBadge, selectMe } from '../../store/sessionSlice';
-import { toastRefusal, useCarChanges } from './useCarChanges';
+import { useCarChanges } from './useCarChanges';
 
 const UNDO_OFFERED_FOR_MS = MINUTE;
 
@@ -31,7 +31,7 @@ export function useSavedFilter() {
 
   async function whileBusy(work) {
     setBusy(true);
-    await work().catch(toastRefusal);
+    await work().catch(toastFailure);
     setBusy(false);
   }
 

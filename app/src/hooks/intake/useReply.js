@@ -4,7 +4,7 @@ import { useDispatch, useSelector } from 'react-redux';
 import { ENDPOINTS } from '../../config/endpoints';
 import { intakeApi, subjectOfThread } from '../../store/intakeApi';
 import { replySent, replyTyped, selectUnsentReplies } from '../../store/unsentRepliesSlice';
-import { readingOf, textSince } from '../../utils/threads';
+import { textsSeenIn, textSince } from '../../utils/threads';
 import { useForm } from '../useForm';
 
 /** "We're looking into it" answers nothing, so the seller's question stays open. */
@@ -19,7 +19,7 @@ export function useReply(thread) {
   const form = useForm({});
   const body = unsent?.body ?? '';
   const isUnsettled = form.busy || form.failure?.code === 'unknown_outcome';
-  const overtakenBy = unsent && !isUnsettled ? textSince(thread, unsent.reading) : undefined;
+  const newerText = unsent && !isUnsettled ? textSince(thread, unsent.reading) : undefined;
 
   async function sendAfter(afterMessageId) {
     if (!body.trim()) return;
@@ -31,18 +31,18 @@ export function useReply(thread) {
         action: { subject: subjectOfThread(thread), what: 'your reply' },
       }).unwrap();
     });
-    if (isSent) dispatch(replySent({ phone, body, reading: readingOf(latest) }));
+    if (isSent) dispatch(replySent({ phone, body, reading: textsSeenIn(latest) }));
   }
 
   return {
     body,
     sending: form.busy,
-    overtakenBy,
-    // A conflict shows as `overtakenBy` once the thread has been fetched again.
-    failure: overtakenBy && form.failure?.code === 'edit_conflict' ? undefined : form.failure,
+    newerText,
+    // A conflict shows as `newerText` once the thread has been fetched again.
+    failure: newerText && form.failure?.code === 'edit_conflict' ? undefined : form.failure,
     type(typed) {
       if (form.failure) form.reset({});
-      dispatch(replyTyped({ phone, body: typed, reading: readingOf(thread) }));
+      dispatch(replyTyped({ phone, body: typed, reading: textsSeenIn(thread) }));
     },
     send: () => sendAfter(unsent?.reading.lastMessageId),
     sendAnyway: () => sendAfter(lastMessageId),

@@ -1,10 +1,10 @@
 // How the server is set up to reach people, what is wrong with it, and a restore's hold.
 import { SAFETY_POLL } from '../../constants/intake';
-import { intakeApi, useIntakeStatusQuery } from '../../store/intakeApi';
+import { intakeApi } from '../../store/intakeApi';
 
 /** Little is in it until the server has answered. */
 export function useStaffStatus() {
-  const { data: status } = useIntakeStatusQuery(undefined, SAFETY_POLL);
+  const { data: status } = intakeApi.useIntakeStatusQuery(undefined, SAFETY_POLL);
   const { data: server } = intakeApi.useServerStateQuery(undefined, SAFETY_POLL);
   const [release] = intakeApi.useReleaseHoldMutation();
 

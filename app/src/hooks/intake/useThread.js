@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { ENDPOINTS } from '../../config/endpoints';
 import { SAFETY_POLL } from '../../constants/intake';
 import { showToast } from '../../services/toast';
-import { intakeApi, subjectOfThread, useIntakeThreadQuery } from '../../store/intakeApi';
+import { intakeApi, subjectOfThread } from '../../store/intakeApi';
 import { useForm } from '../useForm';
 import { useFreshWhileSeen } from '../useFreshWhileSeen';
 
@@ -61,7 +61,7 @@ const ACTIONS = {
 };
 
 export function useThread(phone) {
-  const { currentData, error, refetch } = useIntakeThreadQuery(phone, SAFETY_POLL);
+  const { currentData, error, refetch } = intakeApi.useIntakeThreadQuery(phone, SAFETY_POLL);
   const [send] = intakeApi.useChangeThreadMutation();
   const form = useForm({});
   const [pressed, setPressed] = useState(null);
@@ -94,4 +94,46 @@ export function useThread(phone) {
     failure: form.failure,
   };
   return { thread, error, refetch, actions };
+}
+
+/** A thread's texts, with the older ones that staff have asked for in front of the latest. */
+export function useOlderTexts({ phone, messages: latest, olderCursor }) {
+  const [fetchPage] = intakeApi.useLazyOlderTextsQuery();
+  const form = useForm({});
+  // It keeps the latest texts too, since new ones push those out of the thread's own reply.
+  const [loaded, setLoaded] = useState(null);
+
+  const latestIds = new Set(latest.map(({ id }) => id));
+  const messages = [...(loaded?.messages ?? []).filter(({ id }) => !latestIds.has(id)), ...latest];
+  const cursor = loaded ? loaded.cursor : olderCursor;
+
+  const load = () =>
+    form.submit(async () => {
+      const { items, nextCursor } = await fetchPage({ phone, cursor }).unwrap();
+      setLoaded({ messages: [...items, ...messages], cursor: nextCursor });
+    });
+
+  return { messages, older: cursor ? { load, busy: form.busy, failure: form.failure } : null };
+}
+
+const findProblems = ({ body }) => ({ body: !body.trim() && 'Type what the seller says' });
+
+/**
+ * The form of a text that staff send as if from a seller, to try the flow with the local gateway.
+ * With no `from`, the server picks an unused number. `onSent` gets the thread's phone.
+ */
+export function usePracticeText(from, onSent) {
+  const form = useForm({ from, body: '' });
+  const [post] = intakeApi.useIntakePracticeTextMutation();
+
+  const deliver = async (values) => onSent((await post(values).unwrap()).phone);
+
+  return {
+    form,
+    send: () => form.submit(deliver, findProblems),
+    sendPictures: () =>
+      form.submit(({ body }) =>
+        deliver({ from, body: body.trim() || 'Here are the photos', withPictures: true }),
+      ),
+  };
 }

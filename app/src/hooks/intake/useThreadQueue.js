@@ -2,11 +2,11 @@
 import { useState } from 'react';
 import { useSelector } from 'react-redux';
 import { SAFETY_POLL } from '../../constants/intake';
-import { useIntakeThreadsInfiniteQuery } from '../../store/intakeApi';
+import { intakeApi } from '../../store/intakeApi';
 import { selectUnsentReplies } from '../../store/unsentRepliesSlice';
-import { useDebounced } from '../useDebounced';
 import { useFreshWhileSeen } from '../useFreshWhileSeen';
 import { usePagedList } from '../usePagedList';
+import { useDebounced } from '../useSearch';
 
 const isAboutThreads = ({ topic }) => topic === 'thread';
 
@@ -16,13 +16,13 @@ export function useThreadQueue() {
   const settled = useDebounced(search.trim());
   const q = (search && settled) || undefined;
   const name = q ? 'all' : chosen;
-  const query = useIntakeThreadsInfiniteQuery({ queue: name, q }, SAFETY_POLL);
+  const query = intakeApi.useIntakeThreadsInfiniteQuery({ queue: name, q }, SAFETY_POLL);
   const list = usePagedList(query);
   const counts = query.data?.pages[0].counts;
 
   // Waiting choices stay at the top of All, however many texts have come since.
   const pinsChoices = name === 'all' && !q && counts?.choice > 0;
-  const choices = useIntakeThreadsInfiniteQuery(
+  const choices = intakeApi.useIntakeThreadsInfiniteQuery(
     { queue: 'choice' },
     { ...SAFETY_POLL, skip: !pinsChoices },
   );

@@ -1,14 +1,16 @@
 // Saves, verifies and publishes the listing in the editor. Verify and Publish save first.
+import { allows } from '@dealer-car-buying/rules/lifecycle';
+import { publishChecklist, VERIFIED_FIELDS } from '@dealer-car-buying/rules/publishing';
 import { useState } from 'react';
 import { showToast } from '../../services/toast';
 import { staffListingApi } from '../../store/staffListingApi';
-import { FORM_FIELDS } from '../../utils/listingForm';
+import { FORM_FIELDS, isEditable, storedValue } from '../../utils/listingForm';
 import { useForm } from '../useForm';
+import { useDebounced } from '../useSearch';
 import { useListingForm } from './useListingForm';
 import { idsOfPhotos } from './useListingPhotos';
 import { useListingSaves } from './useListingSaves';
-import { useStaffListing } from './useStaffListing';
-import { useUnseenChanges } from './useUnseenChanges';
+import { useMatches, useStaffListing } from './useStaffListing';
 
 const STEPS = {
   save: { done: 'Saved' },
@@ -21,6 +23,29 @@ const COLLEAGUE_CAME_FIRST = {
   message: 'This draft was saved earlier, and someone else has edited it since',
 };
 
+// The server fills the postcode in by itself.
+const WATCHED_KEYS = Object.keys(FORM_FIELDS).filter((key) => key !== 'postcode');
+
+const valuesOf = (listing) =>
+  WATCHED_KEYS.map((key) => ({ key, value: storedValue(listing, key) }));
+
+const byKey = (fields) => Object.fromEntries(fields.map(({ key, value }) => [key, value]));
+
+/**
+ * What others have changed in a draft while it was on screen. It must be read before Verify or
+ * Publish. `markSeen` takes `[{ key, value }]`, and `unseen` is `[{ key, from, to }]`.
+ */
+function useUnseenChanges(id, listing) {
+  const [seen, setSeen] = useState(id ? null : byKey(valuesOf(undefined)));
+  if (!seen && listing) setSeen(byKey(valuesOf(listing)));
+
+  const unseen = (seen && listing && isEditable(listing, 'vin') ? valuesOf(listing) : [])
+    .map(({ key, value }) => ({ key, from: seen[key], to: value }))
+    .filter(({ from, to }) => from !== to);
+
+  return { unseen, markSeen: (fields) => setSeen((before) => ({ ...before, ...byKey(fields) })) };
+}
+
 const notSaved = (fields) => ({
   message: 'Not saved',
   detail: fields
@@ -31,7 +56,7 @@ const notSaved = (fields) => ({
 function requireSavable(changed) {
   const invalid = changed.filter(({ error }) => error);
   if (invalid.length) throw notSaved(invalid);
-  if (changed.some(({ contested }) => contested)) throw { message: 'Choose which change to keep' };
+  if (changed.some(({ clashing }) => clashing)) throw { message: 'Choose which change to keep' };
 }
 
 function explain(refusal) {
@@ -131,4 +156,19 @@ export function useListingEditor(id, onCreated) {
     /** A photo needs a listing to belong to. What was typed stays unsaved, so it cannot be refused. */
     requireId: async () => id ?? (await saves.create([])).id,
   };
+}
+
+/** How near the listing is to Publish, counting what is typed but not yet saved. */
+export function useReadiness(listing, { values, changed }) {
+  const isDraft = allows(listing?.status ?? 'draft', 'editFacts');
+  const make = useDebounced(values.make);
+  const matches = useMatches(isDraft ? { ...values, make } : {});
+  const isVerified =
+    listing?.status === 'verified' && !changed.some(({ key }) => VERIFIED_FIELDS.includes(key));
+  const checklist = [
+    ...publishChecklist(values, values.seller, listing?.photos.length ?? 0),
+    { key: 'verified', label: 'Verification', done: isVerified },
+  ];
+
+  return { isDraft, isVerified, checklist, matches };
 }

@@ -5,12 +5,10 @@ import { editsDropped, fieldEdited, selectEdits } from '../../store/listingEdits
 import { isEditable, readForm, toListingValues, writeValue } from '../../utils/listingForm';
 import { useServerNow } from '../useServerNow';
 
-const CLOCK_TICK_MS = 60_000;
-
 export function useListingForm(id, listing) {
   const dispatch = useDispatch();
   const edits = useSelector((state) => selectEdits(state, id));
-  const now = useServerNow(CLOCK_TICK_MS);
+  const now = useServerNow();
   const [typingIn, setTypingIn] = useState(null);
   const [refused, setRefused] = useState({});
 
@@ -50,9 +48,9 @@ export function useListingForm(id, listing) {
     fields,
     changed,
     values: toListingValues(fields),
-    contested: changed.filter((each) => each.contested),
+    clashing: changed.filter((each) => each.clashing),
     /** Edits that can no longer be saved, because the listing was published or ended first. */
-    stranded: fields.filter((each) => each.changed && !isEditable(listing, each.key)),
+    lockedOut: fields.filter((each) => each.changed && !isEditable(listing, each.key)),
     keepMine: ({ key, text, stored }) => type(key, text, stored),
     drop,
     showErrors(refusedFields = {}) {

@@ -41,8 +41,8 @@ export function useListingSaves({ onCreated, markSeen }) {
     }
   }
 
-  // After a lost reply the very same request goes again, so it is known what the draft was made
-  // from. Whatever differs from that is a colleague's work, and whatever was typed since is an edit.
+  // After a lost reply the same request is repeated, so the draft's first values are known. A value
+  // that differs from them is a colleague's change, and anything typed since stays an edit.
   async function post(fields) {
     const { firstSave = { retryKey: nanoid(), sent: asSent(fields) } } = selectEdits(
       store.getState(),

@@ -1,6 +1,11 @@
 // One listing for staff, and the actions that they take on it.
-import { staffListingApi } from '../../store/staffListingApi';
+import { toastFailure } from '../../services/toast';
+import { fetchListingRecord, staffListingApi } from '../../store/staffListingApi';
+import { listingRecord } from '../../utils/listingRecord';
+import { useForm } from '../useForm';
 import { useFreshWhileSeen } from '../useFreshWhileSeen';
+import { usePaperwork } from '../usePaperwork';
+import { useDebounced } from '../useSearch';
 
 /** An event that names no listing or thread stands for many. */
 function concerns({ topic, listingId, phone }, id, sellerPhone) {
@@ -32,4 +37,33 @@ export function useMatches({ state, bodyType, make }) {
     { skip },
   );
   return skip ? undefined : currentData;
+}
+
+/**
+ * The places that fit a typed suburb, and the one that the server would choose by itself. `{
+ * items, match }`, or undefined until the answer for this very suburb has come.
+ */
+export function usePlaces(suburb, state) {
+  const q = useDebounced(suburb);
+  const { currentData } = staffListingApi.usePlacesQuery(
+    { q, state: state ?? undefined },
+    { skip: !q },
+  );
+  return q && q === suburb ? currentData : undefined;
+}
+
+/** Prints a listing's whole history, with the seller's texts, as it stands on the server now. */
+export function useListingRecord(id) {
+  const { print } = usePaperwork();
+  const { submit, busy } = useForm({});
+
+  const printRecord = () =>
+    submit(() =>
+      fetchListingRecord(id).then(
+        ({ listing, texts }) => print(listingRecord(listing, texts)),
+        toastFailure,
+      ),
+    );
+
+  return { printRecord, busy };
 }

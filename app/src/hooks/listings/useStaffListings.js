@@ -1,10 +1,16 @@
 // The list of listings for staff, with its filters and their counts.
 import { useEffect, useRef, useState } from 'react';
 import { staffListingApi } from '../../store/staffListingApi';
-import { useDebounced } from '../useDebounced';
 import { useFreshWhileSeen } from '../useFreshWhileSeen';
 import { usePagedList } from '../usePagedList';
-import { useListingCounts } from './useListingCounts';
+import { useDebounced } from '../useSearch';
+
+// A listing can come to need attention just because time has passed, which no event announces.
+const RECOUNT = { pollingInterval: 60_000 };
+
+/** How many listings are under way, and how many need attention. */
+export const useListingCounts = ({ skip = false } = {}) =>
+  staffListingApi.useStaffListingCountsQuery(undefined, { ...RECOUNT, skip });
 
 export function useStaffListings() {
   const counts = useListingCounts();

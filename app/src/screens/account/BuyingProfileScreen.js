@@ -10,12 +10,12 @@ import NotLoaded from '../../components/feedback/NotLoaded';
 import UnknownOutcomes from '../../components/feedback/UnknownOutcomes';
 import FormSection from '../../components/forms/FormSection';
 import Screen from '../../components/layout/Screen';
-import { useBuyingProfile } from '../../hooks/account/useBuyingProfile';
+import { useBuyingProfile } from '../../hooks/account/useAccount';
 import { useForm } from '../../hooks/useForm';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { showToast } from '../../services/toast';
 import { describeProfileChange, mergeProfiles, withTypedMake } from '../../utils/buyingProfile';
-import { checkWith } from '../../utils/fieldErrors';
+import { checkWith } from '../../utils/forms';
 
 /** The form, which follows the stored profile as it changes and keeps its unsaved edits on top. */
 function useProfileForm(profile) {
@@ -56,7 +56,7 @@ function ProfileForm({ profile, onSave }) {
       ) : null}
       <UnknownOutcomes subject="profile" except={form.failure} />
       <FailureBanner error={form.failure} onRetry={save} />
-      <Button title="Save" meaning={theirChange} busy={form.busy} onPress={save} />
+      <Button title="Save" guardKey={theirChange} busy={form.busy} onPress={save} />
     </>
   );
 

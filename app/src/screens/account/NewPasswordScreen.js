@@ -9,7 +9,7 @@ import Screen from '../../components/layout/Screen';
 import { useAccount } from '../../hooks/account/useAccount';
 import { useForm } from '../../hooks/useForm';
 import { showToast } from '../../services/toast';
-import { checkWith } from '../../utils/fieldErrors';
+import { checkWith } from '../../utils/forms';
 
 const check = (values) => ({
   ...checkWith({ password: NEW_PASSWORD_FIELD })(values),

@@ -1,5 +1,5 @@
 // The owner's list of the dealership's members.
-import PagedMemberCard from '../../components/account/PagedMemberCard';
+import { PagedMemberCard } from '../../components/account/MemberCard';
 import Screen from '../../components/layout/Screen';
 import { useOwnerActions, useTeam } from '../../hooks/account/useMembers';
 import { useSession } from '../../hooks/useSession';

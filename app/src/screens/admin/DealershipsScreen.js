@@ -18,8 +18,8 @@ import Screen from '../../components/layout/Screen';
 import List from '../../components/lists/List';
 import { SPACING } from '../../constants/theme';
 import { ALL_DEALERSHIPS, useDealerships } from '../../hooks/admin/useDealerships';
-import { useDebounced } from '../../hooks/useDebounced';
 import { useLayout } from '../../hooks/useLayout';
+import { useSearch } from '../../hooks/useSearch';
 import { useSession } from '../../hooks/useSession';
 
 const CREATE_TITLE = 'New dealership';
@@ -37,9 +37,9 @@ const STATUSES = [
 export default function DealershipsScreen({ navigation }) {
   const { can } = useSession();
   const { wide } = useLayout();
-  const [search, setSearch] = useState('');
+  const { q, search } = useSearch();
   const [status, setStatus] = useState();
-  const q = useDebounced(search.trim());
+
   const list = useDealerships(
     status === NEVER_SIGNED_IN ? { q, neverSignedIn: true } : { q, status },
   );
@@ -87,7 +87,7 @@ export default function DealershipsScreen({ navigation }) {
     >
       <View style={[styles.filters, wide && styles.deskFilters]}>
         <View style={wide && styles.deskSearch}>
-          <SearchBox value={search} onChange={setSearch} placeholder="Search name or licence" />
+          <SearchBox {...search} placeholder="Search name or licence" />
         </View>
         <ChipRow label="Status" options={STATUSES} value={status} onChange={setStatus} />
         {wide && create && (

@@ -1,8 +1,8 @@
 // Imports dealerships from a spreadsheet, after a preview that names each row that will be left out.
-import { formatCount } from '@dealer-car-buying/rules/formats';
+import { formatCount, formatNumber } from '@dealer-car-buying/rules/formats';
 import FileUp from 'lucide-react-native/icons/file-up';
-import { Text } from 'react-native';
-import ImportRows from '../../components/admin/ImportRows';
+import { useState } from 'react';
+import { StyleSheet, Text, View } from 'react-native';
 import UnmailedLinks from '../../components/admin/UnmailedLinks';
 import Button from '../../components/controls/Button';
 import Banner from '../../components/feedback/Banner';
@@ -10,11 +10,38 @@ import FailureBanner from '../../components/feedback/FailureBanner';
 import Card from '../../components/layout/Card';
 import Row from '../../components/layout/Row';
 import Screen from '../../components/layout/Screen';
-import { TEXT } from '../../constants/theme';
+import { COLORS, SPACING, TEXT } from '../../constants/theme';
 import { useDealershipImport } from '../../hooks/admin/useDealershipImport';
 import { saveCsv } from '../../services/paperwork';
 
 const TEMPLATE = 'name,licence,phone,owner name,owner email,states,body types,makes\r\n';
+
+const ROWS_AT_A_TIME = 20;
+
+/** Some rows of an imported file, each with its line and any problem, a screenful at a time. */
+function ImportRows({ title, subtitle, rows }) {
+  const [limit, setLimit] = useState(ROWS_AT_A_TIME);
+  if (rows.length === 0) return null;
+
+  return (
+    <Card title={`${title} (${formatNumber(rows.length)})`} subtitle={subtitle}>
+      <View role="list">
+        {rows.slice(0, limit).map(({ line, name, problem }) => (
+          <View key={line} role="listitem" style={styles.row}>
+            <Text style={styles.line}>Line {line}</Text>
+            <View style={styles.words}>
+              <Text style={TEXT.value}>{name || 'No name'}</Text>
+              {problem ? <Text style={styles.problem}>{problem}</Text> : null}
+            </View>
+          </View>
+        ))}
+      </View>
+      {rows.length > limit && (
+        <Button variant="secondary" title="Show more" onPress={() => setLimit(limit * 3)} />
+      )}
+    </Card>
+  );
+}
 
 const dealerships = (count) => formatCount(count, 'dealership');
 
@@ -44,7 +71,7 @@ export default function ImportDealershipsScreen() {
       <FailureBanner error={failure} onRetry={proceed} />
       <Button
         title={`Import ${dealerships(good.length)}`}
-        meaning={good.length}
+        guardKey={good.length}
         busy={busy}
         onPress={proceed}
       />
@@ -99,3 +126,17 @@ export default function ImportDealershipsScreen() {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'baseline',
+    gap: SPACING.sm,
+    paddingVertical: SPACING.sm,
+    borderTopWidth: 1,
+    borderTopColor: COLORS.border,
+  },
+  line: { ...TEXT.secondary, minWidth: 64 },
+  words: { flex: 1, gap: 2 },
+  problem: { ...TEXT.secondary, color: COLORS.danger },
+});

@@ -1,9 +1,9 @@
 // Creates a dealership with its owner and first buying profile, and shows the owner's link.
 import { NEW_DEALERSHIP_FIELDS } from '@dealer-car-buying/rules/dealerships';
 import { useState } from 'react';
-import LinkSheet from '../../components/account/LinkSheet';
+import { LinkSheet } from '../../components/account/LinkPanel';
 import ProfileFields from '../../components/account/ProfileFields';
-import DetailFields from '../../components/admin/DetailFields';
+import { DetailFields } from '../../components/admin/DetailsSheet';
 import Button from '../../components/controls/Button';
 import Banner from '../../components/feedback/Banner';
 import ConfirmDialog from '../../components/feedback/ConfirmDialog';
@@ -16,7 +16,7 @@ import { useCreateDealership } from '../../hooks/admin/useDealerships';
 import { useForm } from '../../hooks/useForm';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { withTypedMake } from '../../utils/buyingProfile';
-import { checkWith } from '../../utils/fieldErrors';
+import { checkWith } from '../../utils/forms';
 
 const BLANK = {
   name: '',

@@ -1,13 +1,13 @@
 // The admin's list of staff accounts, the way to the audit trail, and the erasure of a seller's details.
 import ScrollText from 'lucide-react-native/icons/scroll-text';
-import PagedMemberCard from '../../components/account/PagedMemberCard';
+import { PagedMemberCard } from '../../components/account/MemberCard';
 import SettingsRow from '../../components/account/SettingsRow';
 import DeletionRequests from '../../components/admin/DeletionRequests';
 import EraseSellerCard from '../../components/admin/EraseSellerCard';
 import Card from '../../components/layout/Card';
 import Screen from '../../components/layout/Screen';
-import { useDeletionRequests } from '../../hooks/account/useDeletion';
 import { useAdminActions, useStaffAccounts } from '../../hooks/account/useMembers';
+import { useDeletionRequests } from '../../hooks/admin/useOversight';
 import { useSession } from '../../hooks/useSession';
 
 const INVITATION = {

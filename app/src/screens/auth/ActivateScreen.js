@@ -9,7 +9,7 @@ import AuthScreen from '../../components/layout/AuthScreen';
 import { useLink } from '../../hooks/account/useLink';
 import { useForm } from '../../hooks/useForm';
 import { useSession } from '../../hooks/useSession';
-import { checkWith } from '../../utils/fieldErrors';
+import { checkWith } from '../../utils/forms';
 
 /** Takes the whole link or just its code, even broken over lines or with punctuation around it. */
 function codeFrom(pasted) {

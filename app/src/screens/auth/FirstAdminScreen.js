@@ -12,7 +12,7 @@ import AuthScreen from '../../components/layout/AuthScreen';
 import { useLink } from '../../hooks/account/useLink';
 import { useForm } from '../../hooks/useForm';
 import { useSession } from '../../hooks/useSession';
-import { checkWith } from '../../utils/fieldErrors';
+import { checkWith } from '../../utils/forms';
 
 const check = checkWith({
   displayName: DISPLAY_NAME_FIELD,

@@ -9,7 +9,7 @@ import AuthScreen from '../../components/layout/AuthScreen';
 import { useAccount } from '../../hooks/account/useAccount';
 import { useOperator } from '../../hooks/account/useOperator';
 import { useForm } from '../../hooks/useForm';
-import { checkWith } from '../../utils/fieldErrors';
+import { checkWith } from '../../utils/forms';
 
 const check = checkWith({ email: EMAIL_FIELD });
 

@@ -1,16 +1,34 @@
 // Signs a dealer or a staff member in with their email and password.
 import { useRef } from 'react';
-import { StyleSheet, View } from 'react-native';
-import SampleSignIns from '../../components/auth/SampleSignIns';
+import { StyleSheet, Text, View } from 'react-native';
 import Button from '../../components/controls/Button';
 import Banner from '../../components/feedback/Banner';
 import FailureBanner from '../../components/feedback/FailureBanner';
 import TextField from '../../components/forms/TextField';
 import AuthScreen from '../../components/layout/AuthScreen';
 import { PRODUCT_NAME } from '../../constants/product';
+import { COLORS, SPACING, TEXT } from '../../constants/theme';
 import { useOperator } from '../../hooks/account/useOperator';
 import { useForm } from '../../hooks/useForm';
 import { useSession } from '../../hooks/useSession';
+
+/** The demo's sample accounts, each one press away. */
+function SampleSignIns({ accounts, onChoose }) {
+  return (
+    <View style={styles.samples}>
+      <Text style={styles.heading}>This is a demo with sample data. Try it as:</Text>
+      {accounts.map((account) => (
+        <Button
+          key={account.email}
+          compact
+          variant="secondary"
+          title={account.label}
+          onPress={() => onChoose(account)}
+        />
+      ))}
+    </View>
+  );
+}
 
 const findBlanks = ({ email, password }) => ({
   email: !email.trim() && 'Enter your email',
@@ -91,4 +109,11 @@ export default function SignInScreen({ navigation }) {
 
 const styles = StyleSheet.create({
   links: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-around' },
+  samples: {
+    gap: SPACING.sm,
+    paddingTop: SPACING.md,
+    borderTopWidth: 1,
+    borderTopColor: COLORS.border,
+  },
+  heading: { ...TEXT.secondary, textAlign: 'center' },
 });

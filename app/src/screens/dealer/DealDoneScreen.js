@@ -1,6 +1,6 @@
 // Cars that the dealership has won, with those still to be handed over first.
 import { formatDollars, formatNumber } from '@dealer-car-buying/rules/formats';
-import { formatMonth, monthOf, shiftMonth } from '@dealer-car-buying/rules/months';
+import { formatMonth, monthOf } from '@dealer-car-buying/rules/months';
 import Calendar from 'lucide-react-native/icons/calendar';
 import Download from 'lucide-react-native/icons/download';
 import Handshake from 'lucide-react-native/icons/handshake';
@@ -8,16 +8,14 @@ import { useMemo, useState } from 'react';
 import CarListScreen from '../../components/dealer/CarListScreen';
 import DealCard from '../../components/dealer/DealCard';
 import ListingSheet from '../../components/dealer/ListingSheet';
-import ListTools, { ChoiceTool, NoMatch, Tool } from '../../components/dealer/ListTools';
+import ListTools, { ChoiceTool, NoMatch, Tool, Totals } from '../../components/dealer/ListTools';
 import { DEAL_COLUMNS } from '../../components/dealer/tableColumns';
-import Totals from '../../components/dealer/Totals';
 import EmptyState from '../../components/feedback/EmptyState';
 import { ENDPOINTS } from '../../config/endpoints';
 import { useCarList } from '../../hooks/dealer/useCarList';
-import { useSearch } from '../../hooks/dealer/useSearch';
 import { usePaperwork } from '../../hooks/usePaperwork';
-
-const MONTHS_OFFERED = 24;
+import { useSearch } from '../../hooks/useSearch';
+import { monthOptions } from '../../utils/forms';
 
 const NO_DEALS = (
   <EmptyState
@@ -27,13 +25,10 @@ const NO_DEALS = (
   />
 );
 
-function monthsUpTo(time) {
-  const months = Array.from({ length: time ? MONTHS_OFFERED : 0 }, (_, age) =>
-    shiftMonth(monthOf(time), -age),
-  );
-  const options = months.map((value) => ({ value, label: formatMonth(value) }));
-  return [{ value: undefined, label: 'All deals' }, ...options];
-}
+const monthsUpTo = (time) => [
+  { value: undefined, label: 'All deals' },
+  ...(time ? monthOptions(monthOf(time)) : []),
+];
 
 const figuresOf = ({ month, count, total }) => [
   { value: formatNumber(count), label: `Won in ${formatMonth(month)}` },

@@ -6,13 +6,12 @@ import ListFilter from 'lucide-react-native/icons/list-filter';
 import Tag from 'lucide-react-native/icons/tag';
 import { useMemo, useState } from 'react';
 import CarListScreen from '../../components/dealer/CarListScreen';
-import ListTools, { ChoiceTool, NoMatch } from '../../components/dealer/ListTools';
+import ListTools, { ChoiceTool, NoMatch, Totals } from '../../components/dealer/ListTools';
 import QuoteCard from '../../components/dealer/QuoteCard';
 import { QUOTE_COLUMNS } from '../../components/dealer/tableColumns';
-import Totals from '../../components/dealer/Totals';
 import EmptyState from '../../components/feedback/EmptyState';
 import { useCarList } from '../../hooks/dealer/useCarList';
-import { useSearch } from '../../hooks/dealer/useSearch';
+import { useSearch } from '../../hooks/useSearch';
 import { joinFacts } from '../../utils/joinFacts';
 
 const SORTS = [

@@ -1,13 +1,16 @@
 // Open cars that the dealership has not quoted on.
 import { isFilterOn } from '@dealer-car-buying/rules/filter';
+import { formatCount } from '@dealer-car-buying/rules/formats';
 import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
 import Car from 'lucide-react-native/icons/car';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import Sliders from 'lucide-react-native/icons/sliders-horizontal';
+import Sparkles from 'lucide-react-native/icons/sparkles';
 import Star from 'lucide-react-native/icons/star';
 import { useState } from 'react';
-import PermissionBanner from '../../components/account/PermissionBanner';
-import ArrivalsPill from '../../components/dealer/ArrivalsPill';
+import { StyleSheet, View } from 'react-native';
+import PermissionBanner, { useAlertOffer } from '../../components/account/PermissionBanner';
+import Button from '../../components/controls/Button';
 import CarListScreen from '../../components/dealer/CarListScreen';
 import FilterSheet from '../../components/dealer/FilterSheet';
 import FilterStrip from '../../components/dealer/FilterStrip';
@@ -15,10 +18,9 @@ import ListTools, { ChoiceTool, NoMatch, Tool } from '../../components/dealer/Li
 import NewCard from '../../components/dealer/NewCard';
 import EmptyState from '../../components/feedback/EmptyState';
 import UnknownOutcomes from '../../components/feedback/UnknownOutcomes';
-import { useAlertOffer } from '../../hooks/account/useAlertOffer';
+import { COLORS, RADIUS, SHADOWS, SPACING } from '../../constants/theme';
 import { useArrivals } from '../../hooks/dealer/useArrivals';
-import { useCarList } from '../../hooks/dealer/useCarList';
-import { useNewView } from '../../hooks/dealer/useNewView';
+import { useCarList, useNewView } from '../../hooks/dealer/useCarList';
 import { useSavedFilter } from '../../hooks/dealer/useSavedFilter';
 
 const SORTS = [
@@ -37,12 +39,30 @@ const NOTHING_NEW = (
   />
 );
 
+/** Floats over a list to say that cars have arrived out of sight. */
+function ArrivalsPill({ count, onPress }) {
+  return (
+    <View aria-live="polite" style={styles.float}>
+      {count > 0 && (
+        <Button
+          compact
+          icon={Sparkles}
+          title={formatCount(count, 'new car')}
+          guardKey=""
+          onPress={onPress}
+          style={styles.pill}
+        />
+      )}
+    </View>
+  );
+}
+
 export default function NewScreen({ navigation }) {
   const { view, search, setSort } = useNewView();
   const cars = useCarList(view);
   const arrivals = useArrivals(cars);
   const saved = useSavedFilter();
-  // Here and not in the banner, which an outage takes away, and with it what the server answered.
+  // The banner unmounts during an outage, so its query lives here and is not sent again after it.
   const alertOffer = useAlertOffer();
   const [isFiltering, setIsFiltering] = useState(false);
   const editFilter = () => setIsFiltering(true);
@@ -113,3 +133,13 @@ export default function NewScreen({ navigation }) {
     </CarListScreen>
   );
 }
+
+const styles = StyleSheet.create({
+  float: { position: 'absolute', bottom: SPACING.md, alignSelf: 'center' },
+  pill: {
+    ...SHADOWS.raised,
+    paddingHorizontal: SPACING.md,
+    borderRadius: RADIUS.round,
+    backgroundColor: COLORS.chosen,
+  },
+});

@@ -7,7 +7,7 @@ import Button from '../../components/controls/Button';
 import ChipRow from '../../components/controls/ChipRow';
 import EmptyState from '../../components/feedback/EmptyState';
 import CarAnswers from '../../components/intake/CarAnswers';
-import CarStage from '../../components/intake/CarStage';
+import { CarStage } from '../../components/intake/CarBar';
 import PaneBar from '../../components/intake/PaneBar';
 import { COLORS, SPACING } from '../../constants/theme';
 import { canDraft, carName, carsInPlay, plateOf } from '../../utils/threads';
@@ -67,7 +67,7 @@ export default function CarPane({ thread, car, actions, onShow, onOverlay }) {
                 icon={FilePlus}
                 variant={car.stage === 'ready' ? 'primary' : 'secondary'}
                 title="Make draft"
-                meaning={car.id}
+                guardKey={car.id}
                 busy={actions.isBusy('makeDraft', car)}
                 onPress={() => actions.run('makeDraft', car)}
               />

@@ -15,9 +15,9 @@ import Conversation from '../../components/intake/Conversation';
 import OptionRow from '../../components/intake/OptionRow';
 import ReplyBox from '../../components/intake/ReplyBox';
 import { COLORS, SPACING } from '../../constants/theme';
-import { useOlderTexts } from '../../hooks/intake/useOlderTexts';
 import { useReply } from '../../hooks/intake/useReply';
 import { useStaffStatus } from '../../hooks/intake/useStaffStatus';
+import { useOlderTexts } from '../../hooks/intake/useThread';
 import { useSession } from '../../hooks/useSession';
 import { canBeTexted } from '../../utils/threads';
 import PracticeSheet from './PracticeSheet';
@@ -43,7 +43,7 @@ export default function ChatPane({ thread, actions }) {
   const { claimedBy, optedOut } = thread;
   const mine = claimedBy?.id === me?.id;
   const canReply = canBeTexted(thread);
-  const isHeld = canReply && Boolean(reply.overtakenBy);
+  const isHeld = canReply && Boolean(reply.newerText);
   const failure = reply.failure ?? actions.failure;
   const closeSheet = () => setSheet(null);
 
@@ -73,7 +73,7 @@ export default function ChatPane({ thread, actions }) {
         {isHeld && (
           <Banner
             message="This thread changed while you were typing"
-            detail={newsOf(reply.overtakenBy)}
+            detail={newsOf(reply.newerText)}
             action={{ title: 'Send anyway', onPress: reply.sendAnyway }}
           />
         )}
@@ -103,7 +103,7 @@ export default function ChatPane({ thread, actions }) {
             <Tool
               icon={Hand}
               title={mine ? 'Release' : 'Claim'}
-              meaning={String(mine)}
+              guardKey={String(mine)}
               busy={actions.isBusy('claim') || actions.isBusy('release')}
               onPress={() => actions.run(mine ? 'release' : 'claim')}
             />

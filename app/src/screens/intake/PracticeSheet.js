@@ -6,7 +6,7 @@ import FailureBanner from '../../components/feedback/FailureBanner';
 import Sheet from '../../components/feedback/Sheet';
 import TextField from '../../components/forms/TextField';
 import { TEXT } from '../../constants/theme';
-import { usePracticeText } from '../../hooks/intake/usePracticeText';
+import { usePracticeText } from '../../hooks/intake/useThread';
 import { sellerTitle } from '../../utils/threads';
 
 export default function PracticeSheet({ thread, onSent, onClose }) {

@@ -10,7 +10,7 @@ import ThreadRow from '../../components/intake/ThreadRow';
 import List from '../../components/lists/List';
 import { QUEUES } from '../../constants/intake';
 import { SPACING } from '../../constants/theme';
-import { useOffline } from '../../hooks/useOffline';
+import { useOffline } from '../../hooks/useConnection';
 import { useServerNow } from '../../hooks/useServerNow';
 import { useSession } from '../../hooks/useSession';
 import { errorToShow } from '../../utils/failures';

@@ -1,5 +1,6 @@
 // One seller's thread: their cars, what it asks of staff, the texts and the reply box.
 import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import Button from '../../components/controls/Button';
 import ErrorState from '../../components/feedback/ErrorState';
@@ -10,11 +11,35 @@ import CarBar from '../../components/intake/CarBar';
 import ThreadDetailsSheet from '../../components/intake/ThreadDetailsSheet';
 import ThreadNotices from '../../components/intake/ThreadNotices';
 import ThreadQuestion from '../../components/intake/ThreadQuestion';
+import { ButtonRow } from '../../components/layout/Row';
+import ListingDialog from '../../components/listings/ListingDialog';
 import { SPACING } from '../../constants/theme';
-import { useKeyboardOpen } from '../../hooks/useKeyboardOpen';
+import { useKeyboardOpen } from '../../hooks/useLayout';
 import { carName, carOf, carsInPlay } from '../../utils/threads';
-import ChoiceActions from '../listings/ChoiceActions';
 import ChatPane from './ChatPane';
+
+/** The two answers to a seller's waiting choice, each one press and one confirmation. */
+function ChoiceActions({ listingId }) {
+  // The question keeps its listing, should the seller go on to choose for another car.
+  const [asking, setAsking] = useState(null);
+  const asks = (name) => () => setAsking({ id: listingId, question: { name } });
+
+  return (
+    <>
+      <ButtonRow>
+        <Button compact title="Record acceptance" onPress={asks('accept')} />
+        <Button
+          compact
+          variant="secondary"
+          title="Dismiss"
+          label="Dismiss choice"
+          onPress={asks('dismissChoice')}
+        />
+      </ButtonRow>
+      {asking && <ListingDialog {...asking} onClose={() => setAsking(null)} />}
+    </>
+  );
+}
 
 /**
  * `overlay` is what is open over the thread: `{ name: 'more' }`, `{ name: 'car', target }` or a

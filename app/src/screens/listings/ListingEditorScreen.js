@@ -6,8 +6,8 @@ import Screen from '../../components/layout/Screen';
 import { useListingForm } from '../../hooks/listings/useListingForm';
 import { useUploads } from '../../hooks/listings/useListingPhotos';
 import { useStaffListing } from '../../hooks/listings/useStaffListing';
+import { useOffline } from '../../hooks/useConnection';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
-import { useOffline } from '../../hooks/useOffline';
 import ListingPane from './ListingPane';
 
 export default function ListingEditorScreen({ route, navigation }) {

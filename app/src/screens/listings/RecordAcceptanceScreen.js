@@ -1,5 +1,6 @@
 // Takes the offer number that the seller replied with, and confirms it before their phone is released.
 import { allows } from '@dealer-car-buying/rules/lifecycle';
+import { parseWholeNumber } from '@dealer-car-buying/rules/typed';
 import { useState } from 'react';
 import Button from '../../components/controls/Button';
 import Banner from '../../components/feedback/Banner';
@@ -10,12 +11,45 @@ import TextField from '../../components/forms/TextField';
 import Screen from '../../components/layout/Screen';
 import ListingDialog from '../../components/listings/ListingDialog';
 import ListingNotices from '../../components/listings/ListingNotices';
-import ListingSummary from '../../components/listings/ListingSummary';
 import ChoiceCard from '../../components/listings/offers/ChoiceCard';
-import DealCard from '../../components/listings/offers/DealCard';
+import DealSection from '../../components/listings/offers/DealSection';
 import OfferPicker from '../../components/listings/offers/OfferPicker';
-import { useAcceptance } from '../../hooks/listings/useAcceptance';
+import StaffListingSummary from '../../components/listings/StaffListingSummary';
 import { useStaffListing } from '../../hooks/listings/useStaffListing';
+import { subjectOfListing } from '../../utils/failures';
+
+const readOfferNumber = (typed) => parseWholeNumber(typed.replace(/^(?:\s*offer)?\s*#?/i, ''));
+
+function findOfferProblem({ quotes }, number) {
+  if (number === null) return 'Enter the number of the offer that the seller chose';
+  const quote = quotes.find(({ offerNumber }) => offerNumber === number);
+  if (!quote) return `No standing offer has the number ${number}`;
+  return quote.status === 'active' ? undefined : `Offer ${number} is no longer standing`;
+}
+
+/**
+ * The number of the offer to accept, as staff type or pick it. Until staff type, the number
+ * follows the seller's choice. `onChosen` gets a standing offer's.
+ */
+function useAcceptance(listing, onChosen) {
+  const [typed, setTyped] = useState(null);
+  const [problem, setProblem] = useState();
+  const text = typed ?? String(listing?.choice?.offerNumber ?? '');
+  const offerNumber = readOfferNumber(text);
+
+  function review() {
+    const found = findOfferProblem(listing, offerNumber);
+    setProblem(found);
+    if (!found) onChosen(offerNumber);
+  }
+
+  function onChange(value) {
+    setTyped(String(value));
+    setProblem(undefined);
+  }
+
+  return { offerNumber, review, numberField: { value: text, error: problem, onChange } };
+}
 
 function findObstacle({ status, quotes, deal }) {
   if (deal) return 'An acceptance is already recorded';
@@ -51,10 +85,10 @@ function Acceptance({ id, navigation }) {
 
   return (
     <Screen footer={footer} banner={obstacle && <Banner tone="info" message={obstacle} />}>
-      {!question && <UnknownOutcomes subject={`listing:${id}`} />}
-      <ListingSummary listing={listing} brief />
+      {!question && <UnknownOutcomes subject={subjectOfListing(id)} />}
+      <StaffListingSummary listing={listing} brief />
       <ListingNotices listing={listing} />
-      {listing.deal && <DealCard deal={listing.deal} requests={listing.requests} />}
+      {listing.deal && <DealSection deal={listing.deal} requests={listing.requests} />}
       {!obstacle && listing.choice && (
         <ChoiceCard listing={listing} canRecord={false} onAsk={setQuestion} />
       )}

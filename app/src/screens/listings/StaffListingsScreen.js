@@ -7,23 +7,56 @@ import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { DealsExportSheet } from '../../components/admin/DealsExport';
+import Button from '../../components/controls/Button';
+import ChipRow from '../../components/controls/ChipRow';
+import SearchBox from '../../components/controls/SearchBox';
 import EmptyState from '../../components/feedback/EmptyState';
 import OfflineBanner from '../../components/feedback/OfflineBanner';
 import Screen from '../../components/layout/Screen';
-import ListingDialog from '../../components/listings/ListingDialog';
 import AttentionCard from '../../components/listings/browse/AttentionCard';
-import DealsExport from '../../components/listings/browse/DealsExport';
-import ListingFilters from '../../components/listings/browse/ListingFilters';
 import ListingTable from '../../components/listings/browse/ListingTable';
 import StaffListingCard from '../../components/listings/browse/StaffListingCard';
+import ListingDialog from '../../components/listings/ListingDialog';
+import { STATUS_PILLS } from '../../components/listings/ListingStatus';
 import List from '../../components/lists/List';
 import { SPACING } from '../../constants/theme';
 import { useStaffListings } from '../../hooks/listings/useStaffListings';
+import { useOffline } from '../../hooks/useConnection';
 import { useLayout } from '../../hooks/useLayout';
-import { useOffline } from '../../hooks/useOffline';
 import { errorToShow } from '../../utils/failures';
 
 const TABLE_FROM = 960;
+
+const CHIPS = [
+  { value: 'attention', label: 'Needs attention' },
+  { value: undefined, label: 'All' },
+  ...Object.entries(STATUS_PILLS).map(([value, { label }]) => ({ value, label })),
+];
+
+/**
+ * What stands above the list of listings: the search box, and chips for attention and each status.
+ */
+function ListingFilters({ filters, compact, newListing }) {
+  const { counts, status, setStatus, search, setSearch } = filters;
+  const chips = CHIPS.map((chip) => ({ ...chip, count: counts?.[chip.value] }));
+
+  return (
+    <View style={styles.filters}>
+      <View style={styles.searchRow}>
+        <SearchBox
+          value={search}
+          onChange={setSearch}
+          placeholder="Rego, VIN, car, seller or phone"
+          label="Search listings"
+          style={styles.search}
+        />
+        {!compact && <Button compact {...newListing} />}
+      </View>
+      <ChipRow label="Status" options={chips} value={status} onChange={setStatus} />
+    </View>
+  );
+}
 
 function NoListings({ filters: { status, setStatus, setSearch }, isSearching, newListing }) {
   function showAll() {
@@ -119,7 +152,7 @@ export default function StaffListingsScreen({ navigation }) {
           onClose={() => setAsking(null)}
         />
       )}
-      {isExporting && <DealsExport onClose={() => setIsExporting(false)} />}
+      {isExporting && <DealsExportSheet onClose={() => setIsExporting(false)} />}
     </Screen>
   );
 }
@@ -127,4 +160,7 @@ export default function StaffListingsScreen({ navigation }) {
 const styles = StyleSheet.create({
   deskHeader: { paddingTop: SPACING.md, paddingHorizontal: SPACING.md },
   table: { flex: 1, padding: SPACING.md, paddingTop: SPACING.sm },
+  filters: { gap: SPACING.sm },
+  searchRow: { flexDirection: 'row', gap: 12 },
+  search: { flex: 1 },
 });

@@ -2,7 +2,7 @@
 // handed to the snapshot, which the screens read.
 import { carTitle, formatDollars } from '@dealer-car-buying/rules/formats';
 import { ENDPOINTS } from '../../config/endpoints';
-import { isConnectionFailure } from '../../utils/failures';
+import { isConnectionFailure, subjectOfListing } from '../../utils/failures';
 import { baseApi } from '../baseApi';
 import { hearBadge, hearListing, listingTag, listTag, nextTurn } from './hearing';
 import { snapshotActions } from './snapshotSlice';
@@ -14,7 +14,7 @@ export const NOT_ON_RECONNECT = { refetchOnReconnect: false };
 // Whoever sent the request shows its failure.
 const outcomeOf = ({ queryFulfilled }) => queryFulfilled.catch(({ error }) => ({ error }));
 
-const about = ({ id }, what) => ({ subject: `listing:${id}`, what });
+const about = ({ id }, what) => ({ subject: subjectOfListing(id), what });
 
 /** Loads one listing. A load that is under way may predate the reason for this one. */
 export const loadListing = (id) => async (dispatch) => {

@@ -36,7 +36,7 @@ export const keepFirstPhoto = (car) => (_dispatch, getState) =>
   car.photos[0] && keepPhoto(car.photos[0].cardUrl, selectToken(getState()));
 
 /** The kept cars that may still be acted on, whose first photo is worth having offline. */
-export function selectCarsToPicture(state) {
+export function selectCarsNeedingPhoto(state) {
   const snapshot = selectSnapshot(state);
   return keptCarsOf(snapshot).filter((car) =>
     car.deal ? isDealToDo(car.deal) : isQuotingOpen(car, snapshot.asOf),

@@ -1,6 +1,7 @@
 // A row of Needs attention: the car, which opens its listing, and what it needs.
 import { Pressable, StyleSheet, Text, View } from 'react-native';
 import { SPACING, STATES, TEXT } from '../../../constants/theme';
+import { subjectOfListing } from '../../../utils/failures';
 import { joinFacts } from '../../../utils/joinFacts';
 import UnknownOutcomes from '../../feedback/UnknownOutcomes';
 import Card from '../../layout/Card';
@@ -26,7 +27,7 @@ export default function AttentionCard({ listing, position, isRoomy, onOpen, onRe
         {facts ? <Text style={TEXT.secondary}>{facts}</Text> : null}
       </Pressable>
       <View style={[styles.needs, isRoomy && styles.needsBeside]}>
-        <UnknownOutcomes subject={`listing:${listing.id}`} />
+        <UnknownOutcomes subject={subjectOfListing(listing.id)} />
         <AttentionNeeds listing={listing} position={position} onRemedy={onRemedy} />
       </View>
     </Card>

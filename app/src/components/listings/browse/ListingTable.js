@@ -6,8 +6,7 @@ import { joinFacts } from '../../../utils/joinFacts';
 import DealershipName from '../../display/DealershipName';
 import Photo from '../../display/Photo';
 import List from '../../lists/List';
-import ListingStatus from '../ListingStatus';
-import TimeLeft from '../TimeLeft';
+import ListingStatus, { QuotingTimeLeft } from '../ListingStatus';
 import { askingPriceOf, offersOf, sellerPhoneOf } from './listingLines';
 
 function Lines({ first, second }) {
@@ -44,7 +43,7 @@ function OffersCell({ listing }) {
     <>
       <Lines
         first={offersOf(listing)}
-        second={status === 'open' && <TimeLeft listing={listing} />}
+        second={status === 'open' && <QuotingTimeLeft listing={listing} />}
       />
       {dealershipName ? (
         <DealershipName name={dealershipName} status={dealershipStatus} textStyle={styles.second} />

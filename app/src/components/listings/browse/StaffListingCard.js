@@ -8,7 +8,7 @@ import DealershipName from '../../display/DealershipName';
 import IconRow from '../../display/IconRow';
 import Card from '../../layout/Card';
 import ListingHeading from '../ListingHeading';
-import TimeLeft from '../TimeLeft';
+import { QuotingTimeLeft } from '../ListingStatus';
 import { askingPriceOf, offersOf, sellerPhoneOf } from './listingLines';
 
 export default function StaffListingCard({ listing, onPress }) {
@@ -23,7 +23,7 @@ export default function StaffListingCard({ listing, onPress }) {
       {priceLine ? <IconRow icon={Tag}>{priceLine}</IconRow> : null}
       {status === 'open' && (
         <IconRow icon={Clock}>
-          <TimeLeft listing={listing} />
+          <QuotingTimeLeft listing={listing} />
         </IconRow>
       )}
       {dealershipName ? (

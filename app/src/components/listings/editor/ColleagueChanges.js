@@ -12,13 +12,13 @@ const lastEditorOf = ({ timeline }, key) =>
     ?.actorName ?? 'A colleague';
 
 function Clash({ listing, form }) {
-  const [field, ...others] = form.contested;
+  const [field, ...others] = form.clashing;
   const answer = (title, choose) => (
     <Button
       compact
       variant="secondary"
       title={title}
-      meaning={`${field.key} ${field.stored}`}
+      guardKey={`${field.key} ${field.stored}`}
       onPress={() => choose(field)}
     />
   );
@@ -54,7 +54,7 @@ function Unseen({ listing, changes, onRead }) {
         compact
         variant="secondary"
         title="I’ve read it"
-        meaning={JSON.stringify(changes)}
+        guardKey={JSON.stringify(changes)}
         onPress={() => onRead(changes)}
       />
     </View>
@@ -62,20 +62,20 @@ function Unseen({ listing, changes, onRead }) {
 }
 
 export default function ColleagueChanges({ editor: { listing, form, unseen, markRead } }) {
-  const { contested, stranded } = form;
+  const { clashing, lockedOut } = form;
 
   return (
     <>
-      {contested.length > 0 && <Clash listing={listing} form={form} />}
-      {!contested.length && unseen.length > 0 && (
+      {clashing.length > 0 && <Clash listing={listing} form={form} />}
+      {!clashing.length && unseen.length > 0 && (
         <Unseen listing={listing} changes={unseen} onRead={markRead} />
       )}
-      {stranded.length > 0 && (
+      {lockedOut.length > 0 && (
         <Banner
           rounded
           message="This listing was locked before your changes were saved"
-          detail={stranded.map(({ label, text }) => `${label}: ${text || 'blank'}`).join('\n')}
-          action={{ title: 'Discard', onPress: () => form.drop(stranded) }}
+          detail={lockedOut.map(({ label, text }) => `${label}: ${text || 'blank'}`).join('\n')}
+          action={{ title: 'Discard', onPress: () => form.drop(lockedOut) }}
         />
       )}
     </>

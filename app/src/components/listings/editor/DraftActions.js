@@ -48,7 +48,7 @@ export default function DraftActions({ editor, readiness, uploads, compact }) {
   const [isWarning, setIsWarning] = useState(false);
   const missing = checklist.filter(({ done }) => !done);
   const reachesNobody = !missing.length && matches?.canSee === 0;
-  const needsALook = reachesNobody || uploads.some(({ error }) => error);
+  const isWorrying = reachesNobody || uploads.some(({ error }) => error);
 
   const warning = !missing.length && warningFor(uploads, reachesNobody);
   const mustRead = unseen.length > 0;
@@ -59,7 +59,7 @@ export default function DraftActions({ editor, readiness, uploads, compact }) {
       variant={isNext ? 'primary' : 'secondary'}
       busy={busyWith === action}
       disabled={busyWith ? busyWith !== action : disabled}
-      meaning={action === 'save' ? undefined : `${mustRead}`}
+      guardKey={action === 'save' ? undefined : `${mustRead}`}
       onPress={onPress}
       style={compact ? styles.share : styles.button}
     />
@@ -67,7 +67,7 @@ export default function DraftActions({ editor, readiness, uploads, compact }) {
 
   return (
     <View style={compact ? styles.stacked : styles.inline}>
-      <Text style={[TEXT.secondary, !compact && styles.grow, needsALook && styles.warning]}>
+      <Text style={[TEXT.secondary, !compact && styles.grow, isWorrying && styles.warning]}>
         {joinFacts(describeReadiness(missing, matches), describeUploads(uploads))}
       </Text>
       <View style={styles.inline}>

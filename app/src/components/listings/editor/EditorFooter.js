@@ -2,6 +2,7 @@
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { COLORS, SPACING } from '../../../constants/theme';
 import { useUnknownOutcomes } from '../../../hooks/useUnknownOutcomes';
+import { subjectOfListing } from '../../../utils/failures';
 import Button from '../../controls/Button';
 import FailureBanner from '../../feedback/FailureBanner';
 import UnknownOutcomes from '../../feedback/UnknownOutcomes';
@@ -12,18 +13,18 @@ import { EDITOR_WIDTH } from './EditorColumns';
 
 export default function EditorFooter({ editor, readiness, uploads, compact, isAsking }) {
   const { listing, form, busyWith, unseen, run, retry } = editor;
-  const subject = `listing:${listing?.id ?? 'new'}`;
+  const subject = subjectOfListing(listing?.id);
   // A dialog tells of its own action.
   const hasOutcomes = useUnknownOutcomes(subject).length > 0 && !isAsking;
   const { isDraft, checklist } = readiness;
-  const isMadeGood =
+  const isNowComplete =
     editor.failure?.code === 'not_publishable' && checklist.every(({ done }) => done);
-  const failure = isMadeGood ? null : editor.failure;
-  const hasClash = form.contested.length > 0;
+  const failure = isNowComplete ? null : editor.failure;
+  const hasClash = form.clashing.length > 0;
   // One's own save can come back as a live update before its reply does.
   const hasNotice =
     !busyWith &&
-    Boolean(failure || hasClash || form.stranded.length || unseen.length || hasOutcomes);
+    Boolean(failure || hasClash || form.lockedOut.length || unseen.length || hasOutcomes);
   if (!isDraft && !form.changed.length && !hasNotice) return null;
 
   return (

@@ -8,7 +8,7 @@ import { TEXT } from '../../../constants/theme';
 import { openWebPage } from '../../../services/webPages';
 import Button from '../../controls/Button';
 import Banner from '../../feedback/Banner';
-import ButtonRow from '../ButtonRow';
+import { ButtonRow } from '../../layout/Row';
 
 export function VerifiedBy({ listing: { verifiedAt, verifiedByName } }) {
   return verifiedAt ? (

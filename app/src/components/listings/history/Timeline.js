@@ -1,14 +1,62 @@
 // A listing's history, newest first.
+import { formatDollars, formatMoment } from '@dealer-car-buying/rules/formats';
 import Printer from 'lucide-react-native/icons/printer';
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { SPACING } from '../../../constants/theme';
-import { useListingRecord } from '../../../hooks/listings/useListingRecord';
+import { StyleSheet, Text, View } from 'react-native';
+import { COLORS, RADIUS, SPACING, TEXT } from '../../../constants/theme';
+import { useListingRecord } from '../../../hooks/listings/useStaffListing';
+import { joinFacts } from '../../../utils/joinFacts';
+import { formKeyOf } from '../../../utils/listingForm';
+import { notesOfEntry, pillOfEntry } from '../../../utils/timelineWording';
 import Button from '../../controls/Button';
+import DealershipName from '../../display/DealershipName';
+import Pill from '../../display/Pill';
 import FormSection from '../../forms/FormSection';
-import TimelineCard from './TimelineCard';
+import ValueChange, { OldToNew } from './ValueChange';
 
 const SHOWN_AT_FIRST = 6;
+
+/** One thing that happened to a listing: what, who, when, and old → new. */
+function TimelineCard({ entry }) {
+  const { at, actorName, dealershipName, offerNumber, amount, previousAmount } = entry;
+
+  return (
+    <View role="listitem" style={styles.card}>
+      <View style={styles.head}>
+        <Pill {...pillOfEntry(entry)} />
+        <Text style={TEXT.caption}>{formatMoment(at)}</Text>
+      </View>
+      {dealershipName ? (
+        <DealershipName
+          name={dealershipName}
+          status={entry.dealershipStatus}
+          textStyle={TEXT.label}
+        />
+      ) : null}
+      {offerNumber ? (
+        <Text style={styles.line}>
+          {previousAmount ? (
+            <>
+              Offer {offerNumber} ·{' '}
+              <OldToNew from={formatDollars(previousAmount)} to={formatDollars(amount)} />
+            </>
+          ) : (
+            joinFacts(`Offer ${offerNumber}`, amount && formatDollars(amount))
+          )}
+        </Text>
+      ) : null}
+      {entry.changes?.map(({ field, from, to }) => (
+        <ValueChange key={field} name={formKeyOf(field)} from={from} to={to} />
+      ))}
+      {notesOfEntry(entry).map((note) => (
+        <Text key={note} style={styles.line}>
+          {note}
+        </Text>
+      ))}
+      {actorName ? <Text style={TEXT.caption}>By {actorName}</Text> : null}
+    </View>
+  );
+}
 
 /** Newest first, with each run of one person's photo changes as a single entry. */
 function condense(timeline) {
@@ -61,4 +109,20 @@ export default function Timeline({ listing: { id, timeline } }) {
 const styles = StyleSheet.create({
   cards: { gap: SPACING.sm },
   print: { marginVertical: -10, marginRight: -12 },
+  card: {
+    padding: 12,
+    gap: SPACING.xs,
+    borderWidth: 1,
+    borderColor: COLORS.border,
+    borderRadius: RADIUS.control,
+  },
+  head: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: SPACING.xs,
+    marginBottom: 2,
+  },
+  line: { ...TEXT.secondary, color: COLORS.slate },
 });

@@ -1,7 +1,7 @@
 // One field's change, old → new.
 import { StyleSheet, Text } from 'react-native';
 import { COLORS, TEXT } from '../../../constants/theme';
-import { FORM_FIELDS, writeValue } from '../../../utils/listingForm';
+import { FORM_FIELDS, writeChangedValue } from '../../../utils/listingForm';
 
 export function OldToNew({ from, to }) {
   return (
@@ -12,11 +12,10 @@ export function OldToNew({ from, to }) {
 }
 
 export default function ValueChange({ name, from, to }) {
-  const write = (value) => writeValue(name, value ?? null) || 'blank';
-
   return (
     <Text style={styles.line}>
-      {FORM_FIELDS[name].label}: <OldToNew from={write(from)} to={write(to)} />
+      {FORM_FIELDS[name].label}:{' '}
+      <OldToNew from={writeChangedValue(name, from)} to={writeChangedValue(name, to)} />
     </Text>
   );
 }

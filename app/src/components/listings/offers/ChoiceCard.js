@@ -4,9 +4,9 @@ import { StyleSheet, Text } from 'react-native';
 import { BANNER_TONES, COLORS, RADIUS, TEXT } from '../../../constants/theme';
 import Button from '../../controls/Button';
 import Card from '../../layout/Card';
-import ButtonRow from '../ButtonRow';
+import { ButtonRow } from '../../layout/Row';
+import { SellerWarnings } from '../ListingNotices';
 import OfferLine from './OfferLine';
-import SellerWarnings from './SellerWarnings';
 
 /** `canRecord` is false on the screen whose own button does the recording. */
 export default function ChoiceCard({ listing: { choice, quotes }, canRecord = true, onAsk }) {

@@ -1,5 +1,5 @@
 // An offer at a glance: its number on the seller's menu, the dealership and the amount.
-import { formatDollars } from '@dealer-car-buying/rules/formats';
+import { formatDollars, formatMoment } from '@dealer-car-buying/rules/formats';
 import { StyleSheet, Text, View } from 'react-native';
 import { COLORS, SPACING, TEXT } from '../../../constants/theme';
 import DealershipName from '../../display/DealershipName';
@@ -36,6 +36,20 @@ export default function OfferLine({ quote, isChosen }) {
   );
 }
 
+/** Each amount that a dealership has quoted, newest first, with who sent it and when. */
+export function Revisions({ revisions }) {
+  return (
+    <View style={styles.revisions}>
+      {[...revisions].reverse().map(({ amount, memberName, at }) => (
+        <Text key={`${at} ${amount}`} style={styles.revision}>
+          <Text style={styles.revisionAmount}>{formatDollars(amount)}</Text> · {memberName} ·{' '}
+          {formatMoment(at)}
+        </Text>
+      ))}
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
   line: { gap: 2 },
   top: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.sm },
@@ -43,4 +57,7 @@ const styles = StyleSheet.create({
   pill: { alignSelf: 'center' },
   amount: { ...TEXT.heading, marginLeft: 'auto' },
   struck: { color: COLORS.textOnMuted, textDecorationLine: 'line-through' },
+  revisions: { gap: 2, flexShrink: 1 },
+  revision: { ...TEXT.caption, color: COLORS.textOnMuted },
+  revisionAmount: { fontWeight: '600' },
 });

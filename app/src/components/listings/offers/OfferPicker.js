@@ -1,26 +1,25 @@
 // The offers as a choice of one. Those that no longer stand are shown but cannot be picked.
 import { Pressable, StyleSheet, View } from 'react-native';
 import { COLORS, RADIUS, SPACING, STATES } from '../../../constants/theme';
-import OfferLine, { rankOffers } from './OfferLine';
-import Revisions from './Revisions';
+import OfferLine, { rankOffers, Revisions } from './OfferLine';
 
 export default function OfferPicker({ listing: { quotes, choice }, offerNumber, onPick }) {
   return (
     <View role="radiogroup" aria-label="Offers" style={styles.offers}>
       {rankOffers(quotes).map((quote) => {
-        const isStanding = quote.status === 'active';
-        const isPicked = isStanding && quote.offerNumber === offerNumber;
+        const isActive = quote.status === 'active';
+        const isPicked = isActive && quote.offerNumber === offerNumber;
         return (
           <Pressable
             key={quote.id}
             role="radio"
             aria-checked={isPicked}
-            disabled={!isStanding}
+            disabled={!isActive}
             onPress={() => onPick(quote.offerNumber)}
             style={({ pressed }) => [
               styles.offer,
               isPicked && styles.picked,
-              !isStanding && styles.gone,
+              !isActive && styles.gone,
               pressed && STATES.pressed,
             ]}
           >

@@ -5,12 +5,11 @@ import { StyleSheet, Text, View } from 'react-native';
 import { COLORS, SPACING, TEXT } from '../../../constants/theme';
 import Button from '../../controls/Button';
 import FormSection from '../../forms/FormSection';
-import OfferLine, { rankOffers } from './OfferLine';
-import Revisions from './Revisions';
+import OfferLine, { rankOffers, Revisions } from './OfferLine';
 
 export default function OffersSection({ listing, onAsk, onRecord }) {
   const { status, quotes, choice } = listing;
-  const isStanding = (quote) => quote.status === 'active';
+  const isActive = (quote) => quote.status === 'active';
 
   return (
     <FormSection title="Offers" style={styles.section}>
@@ -26,13 +25,13 @@ export default function OffersSection({ listing, onAsk, onRecord }) {
           <OfferLine quote={quote} isChosen={choice?.offerNumber === quote.offerNumber} />
           <View style={styles.foot}>
             <Revisions revisions={quote.revisions} />
-            {isStanding(quote) && allows(status, 'withdrawQuote') && (
+            {isActive(quote) && allows(status, 'withdrawQuote') && (
               <Button
                 compact
                 variant="link"
                 title="Withdraw"
                 label={`Withdraw offer ${quote.offerNumber}`}
-                meaning={index}
+                guardKey={index}
                 onPress={() => onAsk({ name: 'withdrawQuote', dealershipId: quote.dealershipId })}
                 style={styles.withdraw}
               />
@@ -40,10 +39,10 @@ export default function OffersSection({ listing, onAsk, onRecord }) {
           </View>
         </View>
       ))}
-      {!choice && allows(status, 'accept') && quotes.some(isStanding) && (
+      {!choice && allows(status, 'accept') && quotes.some(isActive) && (
         <Button icon={Handshake} title="Record acceptance" onPress={() => onRecord()} />
       )}
-      {choice && allows(status, 'accept') && quotes.filter(isStanding).length > 1 && (
+      {choice && allows(status, 'accept') && quotes.filter(isActive).length > 1 && (
         <Button compact variant="link" title="Record another offer" onPress={() => onRecord()} />
       )}
     </FormSection>

@@ -2,11 +2,15 @@
 import { allows } from '@dealer-car-buying/rules/lifecycle';
 import { PHOTO_COUNT } from '@dealer-car-buying/rules/limits';
 import Camera from 'lucide-react-native/icons/camera';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Images from 'lucide-react-native/icons/images';
+import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { RADIUS, SPACING } from '../../../constants/theme';
+import { Pressable, StyleSheet, View } from 'react-native';
+import { COLORS, RADIUS, SPACING, STATES } from '../../../constants/theme';
 import Button from '../../controls/Button';
+import IconButton from '../../controls/IconButton';
 import Photo from '../../display/Photo';
 import Pill from '../../display/Pill';
 import Banner from '../../feedback/Banner';
@@ -15,8 +19,42 @@ import Dialog from '../../feedback/Dialog';
 import FailureBanner from '../../feedback/FailureBanner';
 import FormSection from '../../forms/FormSection';
 import Row from '../../layout/Row';
-import PhotoTile from './PhotoTile';
 import UploadRow from './UploadRow';
+
+/** A stored photo. Until the listing is published it can be moved or deleted. */
+function PhotoTile({ photos, index, canArrange, onView, onRemove }) {
+  const name = `photo ${index + 1}`;
+  const mover = (icon, direction, to) => (
+    <IconButton
+      icon={icon}
+      label={`Move ${name} ${direction}`}
+      disabled={!photos.stored[to]}
+      guardKey={`${index} ${photos.stored[to]?.id}`}
+      onPress={() => photos.isOrdering || photos.move(index, to)}
+    />
+  );
+
+  return (
+    <View style={styles.tile}>
+      <Pressable
+        role="button"
+        aria-label={`View ${name}`}
+        onPress={onView}
+        style={({ pressed }) => pressed && STATES.pressed}
+      >
+        <Photo url={photos.stored[index].cardUrl} style={styles.photo} />
+      </Pressable>
+      {index === 0 && <Pill label="Cover" style={styles.cover} />}
+      {canArrange && (
+        <View style={styles.tools}>
+          {mover(ChevronLeft, 'earlier', index - 1)}
+          <IconButton icon={Trash} size={18} label={`Delete ${name}`} onPress={onRemove} />
+          {mover(ChevronRight, 'later', index + 1)}
+        </View>
+      )}
+    </View>
+  );
+}
 
 function PhotoFailure({ photos: { failure, add } }) {
   if (failure?.code !== 'camera_denied') return <FailureBanner error={failure} />;
@@ -119,4 +157,13 @@ const styles = StyleSheet.create({
   cell: { padding: SPACING.xs },
   uploads: { gap: SPACING.sm },
   large: { aspectRatio: 4 / 3, borderRadius: RADIUS.control },
+  tile: {
+    overflow: 'hidden',
+    borderWidth: 1,
+    borderColor: COLORS.border,
+    borderRadius: RADIUS.control,
+  },
+  photo: { aspectRatio: 4 / 3 },
+  cover: { position: 'absolute', top: 6, left: 6, pointerEvents: 'none' },
+  tools: { flexDirection: 'row', justifyContent: 'space-between' },
 });
