@@ -22,7 +22,7 @@ export async function runAction(context, action, run) {
   }
 
   try {
-    const reply = await run({ ...context, transact });
+    const reply = await run({ ...context, transact, plainContext: context });
     // An action with nothing to change opens no transaction, and is still a success.
     if (!isRecorded) await transact(() => {});
     return reply;
@@ -32,6 +32,9 @@ export async function runAction(context, action, run) {
     throw error;
   }
 }
+
+/** The context for work that comes before an action, and must not record it as saved. */
+export const outsideAction = (context) => context.plainContext ?? context;
 
 /** Resolves to whether the action was saved. If it was not, a copy still on its way is refused. */
 export async function settleAction({ db, clock }, action) {

@@ -44,6 +44,22 @@ it('expires the other listings when one cannot be, and warns staff until it can'
   assert.deepEqual(await market.nobody.get('/health'), { status: 'ok' });
 });
 
+it('does not call a failed suspension saved for the expiry that went before it', async (t) => {
+  const market = await scratchServer(t);
+  const { dealership } = await market.addDealer();
+  const listing = await market.publish();
+  market.clock.advance(3 * DAY);
+  await sql`create trigger broken before update of status on dealerships
+    begin select raise(abort, 'Sample fault'); end`.execute(market.context.db);
+
+  const path = `/staff/dealerships/${dealership.id}/status`;
+  const headers = { 'action-id': 'sample-action' };
+  const { status } = await market.staff.request('put', path, { status: 'suspended' }, headers);
+  assert.equal(status, 500);
+  assert.equal(await storedStatusOf(market, listing), 'expired');
+  assert.deepEqual(await market.staff.post('/me/actions/sample-action/settle'), { saved: false });
+});
+
 it("mails the other members when one's mail cannot be written", async (t) => {
   const market = await startWithMail(t, ({ env }) => scratchServer(t, env));
   const [broken, other] = [await market.addDealer(), await market.addDealer()];

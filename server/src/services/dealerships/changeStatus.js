@@ -3,13 +3,14 @@ import { DEALERSHIP_CHANGES } from '@dealer-car-buying/rules/lifecycle';
 import * as Dealership from '../../models/Dealership.js';
 import * as Session from '../../models/Session.js';
 import { Refusal, found, requireSeen } from '../../utils/errors.js';
+import { outsideAction } from '../actions.js';
 import { expireDueListings, routeOpenListings } from '../listings/index.js';
 import { withdrawQuotesOf } from '../quotes/index.js';
 import { changesBetween, recordEvent } from '../recordEvent.js';
 
 /**
- * A quote that has already expired must stay so, even if the expiry job is behind. A listing that
- * cannot expire is that job's to report, and must not keep staff from suspending anyone.
+ * Records expiries first, so that a quote which has expired is not withdrawn instead. A listing that
+ * fails to expire must not keep staff from suspending anyone, and the expiry job will report it.
  */
 async function catchUpOnExpiry(context) {
   try {
@@ -20,7 +21,7 @@ async function catchUpOnExpiry(context) {
 }
 
 export async function changeDealershipStatus(context, member, id, status, seenStatus) {
-  await catchUpOnExpiry(context);
+  await catchUpOnExpiry(outsideAction(context));
   await context.transact(async (tx) => {
     const before = found(await Dealership.lock(tx.db, id), 'Dealership');
     if (before.status === status) return;
@@ -35,7 +36,7 @@ export async function changeDealershipStatus(context, member, id, status, seenSt
       changes: changesBetween(before, { status }),
     });
     if (status === 'active') {
-      // While it is inactive its tokens are refused with the reason. They must not work again after.
+      // Its sign-ins were kept while it was inactive, so that its members could be told why.
       await Session.removeOfDealership(tx.db, id);
       await routeOpenListings(tx, dealership);
     } else {
