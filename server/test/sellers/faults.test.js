@@ -1,11 +1,13 @@
 // A text or a thread that goes wrong costs no other, and no seller misses the notice.
 import assert from 'node:assert/strict';
+import { readdir } from 'node:fs/promises';
+import path from 'node:path';
 import { it } from 'node:test';
 import { MINUTE } from '@dealer-car-buying/rules/durations';
 import { receiveText } from '../../src/services/sellers/inbox.js';
 import { describeOnBothDatabases } from '../support/databases.js';
 import { sampleJpeg } from '../support/market.js';
-import { menuSent, outboundOf, sellerOf } from './support/conversation.js';
+import { menuSent, outboundOf, sellerOf, threadPath } from './support/conversation.js';
 
 const log = { info() {}, warn() {}, error() {} };
 
@@ -76,5 +78,24 @@ describeOnBothDatabases('a fault', ({ start }) => {
       const sent = outboundOf(await seller.thread()).filter(({ status }) => status === 'sent');
       assert.match(sent[0].body, /^Hi, this is .*STOP/);
     }
+  });
+
+  it("while a draft's pictures are copied leaves no copy where erasure cannot find it", async () => {
+    const market = await start({ log });
+    const seller = sellerOf(market);
+    await seller.answerUntil();
+    const photos = path.join(market.dataDir, 'photos');
+    const listFiles = async () =>
+      (await readdir(photos, { recursive: true })).filter((name) => name.endsWith('.jpg')).sort();
+    const { storageKey } = await market.context.db
+      .selectFrom('smsPictures')
+      .select('storageKey')
+      .orderBy('id', 'desc')
+      .executeTakeFirst();
+    await market.context.photoStore.remove(`${storageKey}-large.jpg`);
+    const filesBefore = await listFiles();
+
+    await market.staff.refused('not_found', 'post', threadPath(seller.phone, 'draft'), {});
+    assert.deepEqual(await listFiles(), filesBefore);
   });
 });

@@ -1,9 +1,9 @@
 // Creates drafts and edits listings, from values as staff type them.
 import { readFields } from '@dealer-car-buying/rules/fields';
 import {
-  findSellerLeaks,
   LISTING_FIELDS,
   SELLER_FIELDS,
+  findSellerLeaks,
 } from '@dealer-car-buying/rules/listingFields';
 import { locate } from '@dealer-car-buying/rules/places';
 import { SELLER_FIELDS_AFTER_PUBLISH, VERIFIED_FIELDS } from '@dealer-car-buying/rules/publishing';
@@ -14,13 +14,21 @@ import * as SellerContact from '../../models/SellerContact.js';
 import { Refusal, refuseFields } from '../../utils/errors.js';
 import { MOBILE_MESSAGE, toMobile } from '../../utils/phones.js';
 import { pick } from '../../utils/pick.js';
-import { withStoredFlags } from '../../utils/storedFlags.js';
 import { changesBetween, recordEvent } from '../recordEvent.js';
 import { withoutChoice } from './choice.js';
 import { lockListingFor, requireAllowed } from './lockListing.js';
 
 const sellerErrors = (errors) =>
   Object.fromEntries(Object.entries(errors).map(([name, message]) => [`seller.${name}`, message]));
+
+/** Values as the database takes them, with true and false as 1 and 0. */
+const withStoredFlags = (values) =>
+  Object.fromEntries(
+    Object.entries(values).map(([name, value]) => [
+      name,
+      typeof value === 'boolean' ? Number(value) : value,
+    ]),
+  );
 
 function readTyped(typed, now) {
   const facts = readFields(LISTING_FIELDS, typed, now);
@@ -36,7 +44,7 @@ function readTyped(typed, now) {
 /** Adds a draft of clean values, inside the caller's transaction. `carId` is its texted car. */
 export async function insertDraft(tx, member, { facts, seller, carId }) {
   const listing = await Listing.insert(tx.db, {
-    ...facts,
+    ...withStoredFlags(facts),
     ...locate({ ...facts, suburb: seller.suburb }),
     searchText: searchTextOf(facts),
     createdByStaffId: member.id,
@@ -53,12 +61,8 @@ export async function createDraft(context, member, typed, idempotencyKey) {
   const { facts, seller } = readTyped(typed, context.clock.now());
   refuseFields(findSellerLeaks(facts, seller.name));
   try {
-    return await context.transact((tx) =>
-      insertDraft(tx, member, {
-        facts: { ...facts, idempotencyKey },
-        seller,
-      }),
-    );
+    const draft = { facts: { ...facts, idempotencyKey }, seller };
+    return await context.transact((tx) => insertDraft(tx, member, draft));
   } catch (error) {
     const key = { createdByStaffId: member.id, idempotencyKey };
     const earlier = idempotencyKey && (await Listing.findByKey(context.db, key));
@@ -85,11 +89,8 @@ function requireSellerEditable(listing, changes, now) {
   for (const { field, to } of changes) {
     if (!SELLER_FIELDS_AFTER_PUBLISH.includes(field)) requireAllowed(listing, 'editFacts', now);
     if (listing.publishedAt && to === null) {
-      refuseFields(
-        sellerErrors({
-          [field]: `${SELLER_FIELDS[field].label} is required once a listing is published`,
-        }),
-      );
+      const message = `${SELLER_FIELDS[field].label} is required once a listing is published`;
+      refuseFields(sellerErrors({ [field]: message }));
     }
   }
 }
@@ -109,13 +110,12 @@ async function editSeller(tx, member, listing, seller) {
     ...(phoneChange && withoutChoice(listing)),
     editVersion: listing.editVersion + 1,
   });
-  if (phoneChange)
-    await tx.sellerNews.sellerPhoneChanged(tx, edited, {
-      previousPhone: phoneChange.from,
-    });
+  if (phoneChange) {
+    await tx.sellerNews.sellerPhoneChanged(tx, edited, { previousPhone: phoneChange.from });
+  }
 }
 
-/** The place as an edit leaves it. A stored postcode is kept until the suburb changes or it is cleared. */
+/** Where the car is after an edit. Its postcode is kept, unless that or the suburb is changed. */
 async function placeAfter(tx, listing, facts, seller) {
   const stored = await SellerContact.find(tx.db, listing.id);
   const { suburb = stored?.suburb } = seller;
@@ -124,8 +124,8 @@ async function placeAfter(tx, listing, facts, seller) {
   return locate({ suburb, state, postcode });
 }
 
-/** Checks only what this edit changes, so that an old fault does not block it. Publish checks all. */
-async function requireSealed({ db }, before, facts) {
+/** Refuses facts that give the seller away. Only changed ones are checked here, and all at Publish. */
+async function requireNoLeaks({ db }, before, facts) {
   const changed = changesBetween(before, facts).map(({ field }) => field);
   const seller = await SellerContact.find(db, before.id);
   refuseFields(findSellerLeaks(pick(facts, changed), seller?.name));
@@ -142,7 +142,7 @@ export function editListing(context, member, id, typed) {
     const edited = await editFacts(tx, member, listing, facts);
     await editSeller(tx, member, edited, seller);
     await Listing.update(tx.db, id, place);
-    await requireSealed(tx, listing, facts);
+    await requireNoLeaks(tx, listing, facts);
     await tx.sellerNews.listingEdited(tx, edited);
   });
 }

@@ -25,11 +25,12 @@ export const fileKeysOf = (storageKey) => SIZES.map((size) => fileKey(storageKey
 
 /** Copies a photo's files, and resolves to the copy's storage key. */
 export async function copyPhotoFiles(context, sourceKey) {
+  // Both are read first, so that a missing one leaves no half copy behind.
+  const files = await Promise.all(SIZES.map((size) => readPhotoFile(context, sourceKey, size)));
   const storageKey = randomUUID();
-  for (const size of SIZES) {
-    const bytes = await readPhotoFile(context, sourceKey, size);
-    await context.photoStore.put(fileKey(storageKey, size), bytes);
-  }
+  await Promise.all(
+    fileKeysOf(storageKey).map((key, at) => context.photoStore.put(key, files[at])),
+  );
   return storageKey;
 }
 

@@ -6,67 +6,58 @@ import { PHOTO_COUNT } from '@dealer-car-buying/rules/limits';
 import { LISTING_FIELDS, SELLER_FIELDS } from '@dealer-car-buying/rules/listingFields';
 import * as Car from '../../models/Car.js';
 import * as Listing from '../../models/Listing.js';
+import * as Photo from '../../models/Photo.js';
 import * as SellerContact from '../../models/SellerContact.js';
 import * as SmsPicture from '../../models/SmsPicture.js';
 import * as Thread from '../../models/Thread.js';
 import { Refusal, found } from '../../utils/errors.js';
-import { withStoredFlags } from '../../utils/storedFlags.js';
+import { idsOf } from '../../utils/idsOf.js';
 import { insertDraft, lockListingFor, requireAllowed } from '../listings/index.js';
 import { appendPhoto, copyPhotoFiles, removePhotoFiles } from '../photos/index.js';
 import { advance, loadState } from './course.js';
 import { changeThread, isUnderWay } from './threads.js';
 
-/** The car's pictures that are for dealers and that a listing lacks. */
-const listLacking = async ({ db }, car, listingId) =>
-  (car ? await SmsPicture.listOfPhone(db, car.phone) : []).filter(
+/** The car's pictures that a listing lacks. Those of its VIN are not for dealers. */
+async function listLacking({ db }, car, listingId) {
+  if (!car) return [];
+  return (await SmsPicture.listOfPhone(db, car.phone)).filter(
     (picture) => picture.carId === car.id && !picture.isVin && picture.listingId !== listingId,
   );
+}
 
 /**
- * Runs `work(tx, attach)` in one transaction, where `attach(member, listing)` adds the car's pictures
- * as photos. They are copies, so that removing one from the listing leaves the thread's alone.
+ * Copies the files of `pictures`, so that removing a photo leaves the thread's picture alone. Then
+ * runs `work(tx, copies)`, which resolves to a listing, and removes the copies that it did not take.
  */
-async function withPictures(context, { car, listingId }, work) {
+async function withCopies(context, pictures, work) {
   const copies = [];
-  for (const { id, storageKey, width, height } of (
-    await listLacking(context, car, listingId)
-  ).slice(0, PHOTO_COUNT.max)) {
-    copies.push({
-      pictureId: id,
-      storageKey: await copyPhotoFiles(context, storageKey),
-      width,
-      height,
-    });
+  const remove = (unused) =>
+    Promise.all(unused.map(({ storageKey }) => removePhotoFiles(context, storageKey)));
+  let listing;
+  try {
+    for (const { id, storageKey: sourceKey, width, height } of pictures.slice(0, PHOTO_COUNT.max)) {
+      const storageKey = await copyPhotoFiles(context, sourceKey);
+      copies.push({ pictureId: id, storageKey, width, height });
+    }
+    listing = await context.transact((tx) => work(tx, copies));
+  } catch (error) {
+    // After any other error the commit may have gone through, and then the files are needed.
+    if (error instanceof Refusal) await remove(copies);
+    throw error;
   }
-  let attached = [];
-  const removeUnused = () =>
-    Promise.all(
-      copies
-        .filter((copy) => !attached.includes(copy))
-        .map(({ storageKey }) => removePhotoFiles(context, storageKey)),
-    );
+  const usedKeys = (await Photo.listOfListing(context.db, listing.id)).map((row) => row.storageKey);
+  await remove(copies.filter(({ storageKey }) => !usedKeys.includes(storageKey)));
+  return listing;
+}
 
-  /** Resolves to whether the listing now has them all. */
-  const attachIn = (tx) => async (member, listing) => {
-    const lacking = await listLacking(tx, car, listing.id);
-    attached = copies
-      .filter(({ pictureId }) => lacking.some(({ id }) => id === pictureId))
-      .slice(0, PHOTO_COUNT.max - listing.photoCount);
-    for (const copy of attached) await appendPhoto(tx, member, listing.id, copy);
-    return attached.length === lacking.length;
-  };
-  const result = await context
-    .transact((tx) => work(tx, attachIn(tx)))
-    .catch(async (error) => {
-      // After any other error the commit may have gone through, and then the files are needed.
-      if (error instanceof Refusal) {
-        attached = [];
-        await removeUnused();
-      }
-      throw error;
-    });
-  await removeUnused();
-  return result;
+/** Adds the copies that the listing still lacks and has room for. Resolves to whether it lacks none. */
+async function attachCopies(tx, member, { listing, car, copies }) {
+  const lackingIds = idsOf(await listLacking(tx, car, listing.id));
+  const wanted = copies
+    .filter(({ pictureId }) => lackingIds.includes(pictureId))
+    .slice(0, PHOTO_COUNT.max - listing.photoCount);
+  for (const copy of wanted) await appendPhoto(tx, member, listing.id, copy);
+  return wanted.length === lackingIds.length;
 }
 
 function draftOf(state, car) {
@@ -78,7 +69,7 @@ function draftOf(state, car) {
     sellerConditionWords: facts.conditionNote && maskLeaks(facts.conditionNote, facts.name),
   };
   return {
-    facts: withStoredFlags(readFields(LISTING_FIELDS, typed, state.now).values),
+    facts: readFields(LISTING_FIELDS, typed, state.now).values,
     seller: readFields(SELLER_FIELDS, { ...facts, phone: canText ? phone : null }).values,
     carId: car?.id,
   };
@@ -89,7 +80,7 @@ function listingUnderWay(context, state, car) {
   return listing && isUnderWay(context, listing) ? listing : undefined;
 }
 
-/** Resolves to the car's listing, which is made from its facts and pictures unless it is under way. */
+/** Makes a draft of the car's facts and pictures. If it has a listing under way, resolves to that. */
 export async function draftFromThread(context, member, phone, { carId } = {}) {
   const seen = await loadState(context, found(await Thread.find(context.db, phone), 'Thread'));
   const wanted = carId
@@ -97,14 +88,14 @@ export async function draftFromThread(context, member, phone, { carId } = {}) {
     : (seen.cars.find(({ stage }) => stage === 'ready') ?? leadingCar(seen));
   const existing = listingUnderWay(context, seen, wanted);
   if (existing) return existing;
-  return withPictures(context, { car: wanted }, async (tx, attach) => {
+  return withCopies(context, await listLacking(context, wanted), async (tx, copies) => {
     // Only locked and read here: `insertDraft` changes the thread itself.
     const state = await changeThread(tx, phone, (thread) => loadState(tx, thread));
     const car = wanted ? found(carWithId(state, wanted.id), 'Car') : leadingCar(state);
     const made = listingUnderWay(tx, state, car);
     if (made) return made;
     const listing = await insertDraft(tx, member, draftOf(state, car));
-    await attach(member, listing);
+    await attachCopies(tx, member, { listing, car: wanted, copies });
     return listing;
   });
 }
@@ -117,12 +108,13 @@ export async function addPictures(context, member, listingId) {
   const car =
     phone && (await Car.listOfPhone(db, phone)).find((each) => each.listingId === listingId);
   if (!car) return;
-  await withPictures(context, { car, listingId }, async (tx, attach) => {
+  await withCopies(context, await listLacking(context, car, listingId), async (tx, copies) => {
     const listing = await lockListingFor(tx, listingId, 'addPhoto');
     await changeThread(tx, phone, async (thread) => {
-      if (await attach(member, listing))
-        await advance(tx, thread, { type: 'picturesAdded', listing });
+      const hasAll = await attachCopies(tx, member, { listing, car, copies });
+      if (hasAll) await advance(tx, thread, { type: 'picturesAdded', listing });
     });
+    return listing;
   });
 }
 
