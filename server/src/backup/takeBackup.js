@@ -34,7 +34,10 @@ async function copyPhotos(snapshot, photoStore, folder, checksums) {
   async function copy(key) {
     const kept = await copies.get(key);
     const bytes = kept || (await photoStore.get(key));
-    if (!bytes) return void missing.push(key);
+    if (!bytes) {
+      missing.push(key);
+      return '';
+    }
     if (!kept) await copies.put(key, bytes);
     fileCount++;
     return `${hash('sha256', bytes)}  ${photoFileOf(key)}\n`;

@@ -11,6 +11,7 @@ export function stopOnSignal(stop) {
     process.exit(0);
   }
   // Under npm, Ctrl-C arrives twice: from the terminal and from npm.
-  for (const signal of ['SIGINT', 'SIGTERM'])
+  for (const signal of ['SIGINT', 'SIGTERM']) {
     process.on(signal, () => (stopping ??= stopAndExit()));
+  }
 }

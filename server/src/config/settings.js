@@ -30,7 +30,7 @@ const publicUrl = address(/^https?$/, 'https://cars.example.com').refine(
   (typed) => isBare(new URL(typed)),
   'must end at the host or port, since the server cannot be served under a path',
 );
-// Otherwise the URL ends early, and the user and a part of the password pass for host and port.
+// An unescaped /, ? or # in the password would end the URL's host part early.
 const smtpUrl = address(/^smtps?$/, 'smtp://user:password@mail.example.com:587').refine(
   (typed) => !/^[^/]*\/\/[^/?#]*[/?#].*@/.test(typed),
   'write any /, ? or # in the password as %2F, %3F or %23',

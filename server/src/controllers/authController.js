@@ -21,6 +21,7 @@ const viewWithBadge = async (context, member) => ({
   tokenHash: member.tokenHash,
 });
 
+/** Makes a handler of a use case that ends with the member signed in. */
 const signingInBy = (useCase) => async (context, input) => {
   const { token, member } = await useCase(context, withAddress(input));
   return presentSignIn(token, await viewWithBadge(context, member));
@@ -29,18 +30,18 @@ const signingInBy = (useCase) => async (context, input) => {
 export const showOperator = async (context) =>
   presentOperator(context, await needsFirstAdmin(context));
 
-export const withPassword = signingInBy(signIn);
+export const logIn = signingInBy(signIn);
 
-export const withCode = signingInBy(activate);
+export const activateAccount = signingInBy(activate);
 
 export const showLink = async (context, input) =>
   presentLink(await checkLink(context, withAddress(input)));
 
-export const asFirstAdmin = signingInBy(setUpFirstAdmin);
+export const setUp = signingInBy(setUpFirstAdmin);
 
 export const askForReset = (context, input) => requestReset(context, withAddress(input));
 
-export const endSession = (context, { member }) => signOut(context, member.tokenHash);
+export const logOut = (context, { member }) => signOut(context, member.tokenHash);
 
 export const revoke = (context, { body }) => signOut(context, body.signOutKey);
 

@@ -1,4 +1,4 @@
-// A dealer's mobile. Every call answers with how texts to it now stand.
+// A dealer's mobile. Every call answers with the mobile and its settings as they now are.
 import * as mobiles from '../services/memberTexts/mobiles.js';
 
 export async function show(context, { member }) {

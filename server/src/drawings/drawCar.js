@@ -1,4 +1,4 @@
-// Draws the pictures of the demo's sample cars.
+// Draws the pictures of sample cars, for the demo and for practice sellers.
 import sharp from 'sharp';
 import { backdrop } from './backdrops.js';
 import { BODIES } from './bodies.js';
@@ -39,20 +39,15 @@ export async function drawCar({
   view = 'side',
   scene = 0,
 }) {
-  const car = choose(
-    DRAWINGS,
-    view,
-    'view',
-  )({
+  const draw = choose(DRAWINGS, view, 'view');
+  const car = draw({
     body: choose(BODIES, bodyType, 'body type'),
     paint: choose(PAINTS, colour, 'colour'),
     registration,
     odometerKm,
   });
-  const {
-    data,
-    info: { width, height, channels },
-  } = await backdrop(scene);
+  const { data, info } = await backdrop(scene);
+  const { width, height, channels } = info;
   return sharp(data, { raw: { width, height, channels } })
     .composite([{ input: picture(SHADOW, car, SAMPLE_MARK) }])
     .jpeg({ quality: 86 })

@@ -7,7 +7,7 @@ const RETRY_AFTER = 10 * SECOND;
 
 /**
  * A job is `{ name, everyMs, wakeOn?, runsWhileHeld?, run }`. `run` resolves to true while it has
- * more to do. After a restore a job waits for the release, unless it neither sends nor ends anything.
+ * more to do. Under a restore's hold only those run that are marked `runsWhileHeld`.
  */
 async function runJob(context, { name, run, runsWhileHeld }) {
   const { failuresByJob } = context.serverState;

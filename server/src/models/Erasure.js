@@ -66,7 +66,7 @@ export async function listFormerListingIds(db, phone) {
   return rows.map(({ listingId }) => listingId);
 }
 
-/** Resolves to the rows of pictures, and of the photos made from them, that went. */
+/** Removes the phone's pictures and the photos made from them. Resolves to their files' keys. */
 export async function removePictures(db, phone) {
   const photos = await db
     .deleteFrom('photos')
@@ -78,11 +78,13 @@ export async function removePictures(db, phone) {
     .where('phone', '=', phone)
     .returning(['storageKey', 'rawKey'])
     .execute();
-  return [...photos, ...pictures, ...pictures.map(({ rawKey }) => ({ storageKey: rawKey }))];
+  const keys = [...photos, ...pictures].flatMap(({ storageKey, rawKey }) => [storageKey, rawKey]);
+  return [...new Set(keys.filter(Boolean))];
 }
 
 /** Resolves to how many texts went. An opt-out stays, on an otherwise empty thread. */
 export async function removeThread(db, { phone, canText, optedOut, consentAt, lastAt }) {
+  // The report still counts these cars, by when each was first texted about.
   const firstTexts = db
     .selectFrom('cars')
     .select(['textedAt', 'listingId'])
@@ -98,12 +100,12 @@ export async function removeThread(db, { phone, canText, optedOut, consentAt, la
   await db.deleteFrom('expectedMessages').where('phone', '=', phone).execute();
   const texts = await db.deleteFrom('smsMessages').where('phone', '=', phone).executeTakeFirst();
   await db.deleteFrom('threads').where('phone', '=', phone).execute();
-  if (optedOut)
+  if (optedOut) {
     await db
       .insertInto('threads')
       .values({ phone, canText, optedOut, consentAt, lastAt })
       .execute();
-  else await Counter.advance(db, 'threads', -1);
+  } else await Counter.advance(db, 'threads', -1);
   return Number(texts.numDeletedRows);
 }
 
@@ -152,7 +154,7 @@ export async function removeDealersWords(db, listingId, erased) {
   }
 }
 
-/** Phones with something to erase, and with no handover awaited and no text or listing activity since `time`. */
+/** Phones with something to erase, no handover awaited, and no text or listing since `time`. */
 export function listDormant(db, time, limit) {
   const listings = db
     .selectFrom('sellerContacts as seller')

@@ -1,4 +1,4 @@
-// The record of who did what, and when. Rows are only ever added, each with its actor's name then.
+// The record of who did what, and when. Each row keeps the name that its actor had then.
 import { sql } from 'kysely';
 import { v7 as newId } from 'uuid';
 import { fetchPage } from './paging.js';

@@ -41,7 +41,7 @@ export const listNear = (db, at, within) =>
     .where(isNear('at', at, within))
     .execute();
 
-/** A picture message from the same phone at about that time, which no other announcement stands for. */
+/** A picture message from the same phone at about that time, not yet matched to an announcement. */
 export const findArrival = (db, { phone, at }, within) =>
   db
     .selectFrom('smsMessages as m')

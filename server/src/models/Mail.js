@@ -1,6 +1,5 @@
 // The outbox of mail. A row lasts only until it is sent.
-import { sql } from 'kysely';
-import { leasedQueue } from './leasedQueue.js';
+import { USES_DUE_INDEX, leasedQueue } from './leasedQueue.js';
 
 export const { insert, claimDue, postpone, remove } = leasedQueue('mails');
 
@@ -10,7 +9,7 @@ export const isFailing = async (db, now) =>
     await db
       .selectFrom('mails')
       .select('id')
-      .where(sql`"isDigest" in (0, 1)`)
+      .where(USES_DUE_INDEX)
       .where('dueAt', '>', now)
       .where('attempts', '>', 1)
       .limit(1)

@@ -25,7 +25,7 @@ const setDue = compileOnce((db, { listingId, now }) =>
 export const markChanged = async (db, listingId, now) =>
   (await setDue(db, { listingId, now })).length > 0;
 
-/** Has a menu that is being held back looked at again now. */
+/** Makes a menu that is being held back due now, so that the job weighs it again. */
 export const reconsider = (db, listingId, now) =>
   db
     .updateTable('menus')
@@ -34,12 +34,12 @@ export const reconsider = (db, listingId, now) =>
     .where('dueAt', '>', now)
     .execute();
 
-/** The listings whose `time`, `dueAt` or `remindAt`, has come. */
-export const listDue = (db, time, now, limit) =>
+/** The listings whose time has come in `column`: `dueAt`, `minorDueAt` or `remindAt`. */
+export const listDue = (db, column, now, limit) =>
   db
     .selectFrom('menus')
     .select('listingId')
-    .where(time, '<=', now)
-    .orderBy(time)
+    .where(column, '<=', now)
+    .orderBy(column)
     .limit(limit)
     .execute();

@@ -3,7 +3,7 @@ import { sql } from 'kysely';
 
 const isQueued = (table) => sql`${sql.ref(`${table}.status`)} = 'queued'`;
 
-/** Due texts that are first in line for their phone, most urgent first. A text still unread holds its phone's. */
+/** Each phone's next text if it is due, most urgent first. A phone with an unread text is skipped. */
 export function listSendable(db, now, limit) {
   const others = db
     .selectFrom('smsMessages as other')

@@ -1,5 +1,5 @@
 // The hold on a restored database, and what it keeps from happening.
-import { expiryOf, HELD_EXPIRY } from '@dealer-car-buying/rules/lifecycle';
+import { HELD_EXPIRY, expiryOf } from '@dealer-car-buying/rules/lifecycle';
 import { sql } from 'kysely';
 import { changing } from './Listing.js';
 
@@ -30,7 +30,7 @@ export async function place(db, restoredAt) {
 
 export const find = (db) => db.selectFrom('restoreHolds').selectAll().executeTakeFirst();
 
-/** Finds the hold, and keeps a release waiting until the caller's transaction ends. */
+/** Finds the hold and locks it, so that it cannot be lifted until the transaction ends. */
 export const findAndKeep = (db) =>
   db
     .updateTable('restoreHolds')
@@ -41,7 +41,7 @@ export const findAndKeep = (db) =>
 const countOf = (db, table, condition) =>
   db.selectFrom(table).select(db.fn.countAll().as('count')).where(condition);
 
-/** What a release would set going. */
+/** What would be sent, or would expire, once the hold is lifted. */
 export const countWaiting = (db, now) =>
   db
     .selectNoFrom([

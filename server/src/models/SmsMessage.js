@@ -4,10 +4,10 @@ import { sql } from 'kysely';
 import { v7 as newId } from 'uuid';
 import { raiseUrgency } from './Outbox.js';
 
-const SHOWN_COUNT = 100;
+const MOST_LATER_TEXTS = 100;
 
 const hasStatus = (status, table = 'm') => sql`${sql.ref(`${table}.status`)} = ${sql.lit(status)}`;
-// The rule of the same name, as a query.
+// The same test as `wentOut` in rules/src/textDelivery.js.
 const wentOut = sql`(m.status in ('sent', 'delivered') or (m.status = 'queued' and m.copies > 0))`;
 
 const textsOf = (db, phone) => db.selectFrom('smsMessages as m').where('m.phone', '=', phone);
@@ -54,7 +54,7 @@ export const listReceivedSince = (db, { id, phone, at, position }) =>
     .where('m.direction', '=', 'in')
     .where('m.id', '<>', id)
     .where(sql`(m.at, m.position) > (${at}, ${position})`)
-    .limit(SHOWN_COUNT)
+    .limit(MOST_LATER_TEXTS)
     .execute();
 
 /** The earliest written of a phone's texts that have yet to be read. */

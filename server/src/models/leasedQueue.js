@@ -2,6 +2,9 @@
 import { sql } from 'kysely';
 import { v7 as newId } from 'uuid';
 
+/** Always true. It names the first column of the index on `isDigest` and `dueAt`, so that is used. */
+export const USES_DUE_INDEX = sql`"isDigest" in (0, 1)`;
+
 export const leasedQueue = (table) => ({
   insert: (db, values) =>
     db
@@ -9,12 +12,12 @@ export const leasedQueue = (table) => ({
       .values({ id: newId(), ...values })
       .execute(),
 
-  /** Takes up to `limit` due rows, digests last, and hides them from others until `leaseEndsAt`. */
-  async claimDue(db, { now, leaseEndsAt, limit }) {
+  /** Takes up to `limit` due rows, digests last, and hides them from other processes for `lease` ms. */
+  async claimDue(db, { now, lease, limit }) {
     const due = await db
       .selectFrom(table)
       .select('id')
-      .where(sql`"isDigest" in (0, 1)`)
+      .where(USES_DUE_INDEX)
       .where('dueAt', '<=', now)
       .orderBy('isDigest')
       .orderBy('dueAt')
@@ -24,7 +27,7 @@ export const leasedQueue = (table) => ({
     const ids = due.map(({ id }) => id);
     return db
       .updateTable(table)
-      .set({ dueAt: leaseEndsAt, attempts: sql`attempts + 1` })
+      .set({ dueAt: now + lease, attempts: sql`attempts + 1` })
       .where('id', 'in', ids)
       .where('dueAt', '<=', now)
       .returningAll()

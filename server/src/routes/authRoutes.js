@@ -28,14 +28,14 @@ export const authRoutes = [
       path: '/auth/login',
       summary: 'Sign in',
       body: z.object({ email: z.string().transform(tidyEmail), password: z.string() }),
-      handler: auth.withPassword,
+      handler: auth.logIn,
     },
     {
       method: 'post',
       path: '/auth/activate',
       summary: 'Set a password with an invitation or reset code, and sign in',
       body: z.object({ code, password }),
-      handler: auth.withCode,
+      handler: auth.activateAccount,
     },
     {
       method: 'post',
@@ -54,7 +54,7 @@ export const authRoutes = [
         displayName: fromField(DISPLAY_NAME_FIELD).optional(),
         password,
       }),
-      handler: auth.asFirstAdmin,
+      handler: auth.setUp,
     },
     {
       method: 'post',
@@ -77,7 +77,7 @@ export const authRoutes = [
       method: 'post',
       path: '/auth/logout',
       summary: 'Sign this device out',
-      handler: auth.endSession,
+      handler: auth.logOut,
     },
     { method: 'get', path: '/me', summary: 'The signed-in member', handler: auth.showMe },
     {

@@ -25,7 +25,7 @@ export function mountRoutes(app, context, routes) {
     const isWebhook = route.access === 'public' && Boolean(route.guards);
     const steps = [
       route.access !== 'public' && authenticate(context, route.access),
-      // Behind a proxy, a gateway that knows the secret may share its address with anyone.
+      // A gateway may share a proxy's address with anyone, so only its refused calls are counted.
       !isWebhook && limitRate(context, 'requests'),
       ...(route.guards ?? []).map((guard) => guard(context)),
       isWebhook && limitRefused(context, 'requests'),

@@ -1,4 +1,4 @@
-// Whom a request counts against, when nobody is signed in.
+// The address that a request counts against in rate limits, when nobody is signed in.
 import ipaddr from 'ipaddr.js';
 
 const NETWORK_PARTS = 4;

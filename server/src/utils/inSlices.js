@@ -13,7 +13,8 @@ const LARGEST_SLICE = 50;
 
 /** For items whose cost varies widely: each slice is sized by how long the one before it took. */
 export async function inShortSlices(items, work) {
-  let [start, size] = [0, 1];
+  let start = 0;
+  let size = 1;
   while (start < items.length) {
     const startedAt = performance.now();
     await work(items.slice(start, start + size));

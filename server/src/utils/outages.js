@@ -1,4 +1,4 @@
-// Tells a database, disk or store that is down or full, which passes, from a fault in the code.
+// Recognises the errors of a database, disk or store that is down or full. They are not bugs.
 
 const SYSTEM = /^E(CONN\w+|PIPE|TIMEDOUT|NOTFOUND|AI_AGAIN|(HOST|NET)UNREACH|NOSPC|DQUOT|IO|ROFS)$/;
 const SQLITE = /^SQLITE_(FULL|IOERR|BUSY|READONLY|CANTOPEN)/;

@@ -13,7 +13,7 @@ export function toMobile(typed) {
   return isMobile ? number.number : null;
 }
 
-/** A text's sender as its thread is keyed: any number in E.164, and a name as it is. */
+/** The key of a sender's thread: a number in E.164, or a name such as a company's, unchanged. */
 export function toSender(typed) {
   const number = parse(typed);
   return number?.isPossible() ? number.number : typed;

@@ -9,8 +9,7 @@ export const id = z.guid().toLowerCase();
 
 export const idParams = z.object({ id });
 
-/** The header by which a request that is sent again is known, so that it takes effect once. */
-/** An empty key counts as none. */
+/** A request that is sent again with the same key takes effect once. An empty key counts as none. */
 export const retryHeaders = z.object({
   'idempotency-key': z
     .string()
@@ -19,7 +18,7 @@ export const retryHeaders = z.object({
     .optional(),
 });
 
-/** What a form sends before a rule has read it. Only a yes or no may come as a boolean. */
+/** A field's value as a form sends it, before a rule has read it. */
 export const typedValue = z.union([z.string(), z.number(), z.null()], 'Must be text or a number');
 export const typedFlag = z.union([z.boolean(), typedValue], 'Must be true or false');
 

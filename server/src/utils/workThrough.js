@@ -3,8 +3,8 @@ import { setImmediate as yieldToRequests } from 'node:timers/promises';
 
 /**
  * Resolves to the results of `work`. If any item failed, it rejects once all have had their turn.
- * `putOff(item)` sends one that failed to the back of the line, and resolves to when it is next due.
- * The error carries that time as `retryAt`, since a clean run before then proves nothing.
+ * `putOff(item)` postpones one that failed, and resolves to when it is next due. The error carries
+ * that time as `retryAt`, so that the job counts as failing until the item has been tried again.
  */
 export async function workThrough(items, work, putOff = () => undefined) {
   const results = [];

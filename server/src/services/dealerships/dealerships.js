@@ -9,7 +9,7 @@ import { invite, lockAccounts, withInvitations } from '../accounts/index.js';
 import { routeOpenListings } from '../listings/index.js';
 import { changesBetween, recordEvent } from '../recordEvent.js';
 
-/** Needs the accounts lock. Closure is final, so a dealer who comes back may use their licence. */
+/** The caller holds the accounts lock. A closed dealership's licence may be used again. */
 async function requireUnusedLicence({ db }, licenceNumber) {
   const [holder] = await Dealership.listByLicence(db, licenceNumber);
   if (!holder || holder.status === 'closed') return;
@@ -47,7 +47,7 @@ export const editDealership = (context, member, id, { seen, ...values }) =>
     for (const { field, from } of changes) {
       requireSeen(JSON.stringify(seen?.[field]), JSON.stringify(from));
     }
-    // A licence that is stored twice does not stop either dealership from being corrected.
+    // Only a changed licence is checked, so two dealerships that share one can still be edited.
     if (values.licenceNumber && licenceKeyOf(values.licenceNumber) !== dealership.licenceKey) {
       await lockAccounts(tx, member);
       await requireUnusedLicence(tx, values.licenceNumber);

@@ -1,10 +1,10 @@
 // The offer that a seller has chosen by text. It waits on the listing until staff act on it.
-import { expiryOf, HELD_EXPIRY } from '@dealer-car-buying/rules/lifecycle';
+import { HELD_EXPIRY, expiryOf } from '@dealer-car-buying/rules/lifecycle';
 import * as Listing from '../../models/Listing.js';
 import { announceToStaff } from '../notifications/index.js';
 import { recordEvent } from '../recordEvent.js';
 
-/** A restore's hold outlasts any choice that comes or goes. */
+/** The listing's expiry with this choice, or none. Under a restore's hold it does not change. */
 const expiryWith = ({ closesAt, expiresAt }, choiceAt) =>
   expiresAt === HELD_EXPIRY ? expiresAt : expiryOf({ closesAt, choiceAt });
 

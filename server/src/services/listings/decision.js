@@ -1,18 +1,18 @@
 // What staff weigh before they end a listing or dismiss a choice, and whether it has moved since.
-import { idsOf } from '../../utils/idsOf.js';
-import * as Photo from '../../models/Photo.js';
 import { isThanks } from '@dealer-car-buying/rules/conversation';
 import { asksToWithdraw } from '@dealer-car-buying/rules/tasks';
+import * as Photo from '../../models/Photo.js';
 import * as SellerContact from '../../models/SellerContact.js';
 import * as SmsMessage from '../../models/SmsMessage.js';
 import * as Task from '../../models/Task.js';
 import * as Thread from '../../models/Thread.js';
 import { requireSeen } from '../../utils/errors.js';
+import { idsOf } from '../../utils/idsOf.js';
 import { hashSecret } from '../../utils/secrets.js';
 
 const LATER_TEXTS_SHOWN = 5;
 
-/** What staff's listing shows of the conversation. `laterText` may take the choice back. */
+/** What staff see of the conversation. `laterText` is what the seller texted after choosing. */
 export async function viewConversation({ db }, { id, choiceMessageId }, phone) {
   const thread = phone && (await Thread.find(db, phone));
   const choice = choiceMessageId && (await SmsMessage.find(db, choiceMessageId));

@@ -1,13 +1,13 @@
 // The one way in which a listing ends, whether it is accepted, expires or is withdrawn.
-import * as DealerRequest from '../../models/DealerRequest.js';
 import { QUOTE_STATUS_ON_ENDING } from '@dealer-car-buying/rules/quotes';
+import * as DealerRequest from '../../models/DealerRequest.js';
 import * as Listing from '../../models/Listing.js';
 import * as Quote from '../../models/Quote.js';
 import { announceToDealerships } from '../notifications/index.js';
 import { withoutChoice } from './choice.js';
 import { endRouting } from './routing.js';
 
-/** Ends a listing that the caller has locked, and tells the seller and those whose quotes stood. */
+/** Ends a listing that the caller has locked, and tells the seller and those with active quotes. */
 export async function endListing(tx, listing, { status, acceptedQuoteId }) {
   const ended = await Listing.update(tx.db, listing.id, {
     ...withoutChoice(listing),
@@ -25,6 +25,6 @@ export async function endListing(tx, listing, { status, acceptedQuoteId }) {
   await announceToDealerships(tx, quoteStatus, ended, dealershipIds);
 }
 
-/** Ends the open requests that fit `{ listingId, kind, dealershipId? }`, since events settled them. */
+/** Closes dealers' open requests that fit `{ listingId, kind, dealershipId? }`, with no answer. */
 export const settleRequests = (tx, match, outcome) =>
   DealerRequest.resolve(tx.db, match, { outcome, resolvedAt: tx.clock.now() });

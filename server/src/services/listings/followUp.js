@@ -21,11 +21,10 @@ export const setAside = (context, member, listingId, { attention: seen, lastRequ
   context.transact(async (tx) => {
     await expireIfDue(tx, listingId);
     const at = tx.clock.now();
-    const holding = (await Attention.listOfListings(tx.db, [listingId], at)).map(
-      (each) => each.reason,
-    );
-    const attention = seen ?? holding[0];
-    if (!holding.includes(attention)) {
+    const rows = await Attention.listOfListings(tx.db, [listingId], at);
+    const reasons = rows.map((row) => row.reason);
+    const attention = seen ?? reasons[0];
+    if (!reasons.includes(attention)) {
       throw new Refusal(
         seen ? 'edit_conflict' : 'wrong_status',
         'This listing has moved on, and no longer needs that',

@@ -31,7 +31,7 @@ export function requireAllowed(listing, action, now) {
   throw new Refusal('wrong_status', `This listing is ${reason}`);
 }
 
-/** Locks the listing. Read the clock only after this, since the lock may be a long time coming. */
+/** Locks the listing. Read the clock only after this, since waiting for the lock takes time. */
 export const lockListing = async (tx, id) => found(await Listing.lock(tx.db, id), 'Listing');
 
 /** Locks the listing for an action, which its status, and any `editVersion` given, must allow. */

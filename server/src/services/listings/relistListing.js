@@ -30,8 +30,9 @@ async function lockRelistable(tx, id) {
       'Only a listing that expired, was withdrawn or fell through can be relisted',
     );
   }
-  if (await Listing.findRelisting(tx.db, id))
+  if (await Listing.findRelisting(tx.db, id)) {
     throw new Refusal('wrong_status', 'This listing has already been relisted');
+  }
   return old;
 }
 
@@ -57,8 +58,9 @@ async function relist(tx, member, id, { askingPrice, publish }) {
     },
     seller: (await SellerContact.find(tx.db, id)) ?? {},
   });
-  for (const photo of await Photo.listOfListing(tx.db, id))
+  for (const photo of await Photo.listOfListing(tx.db, id)) {
     await Photo.insert(tx.db, { ...photo, listingId: draft.id });
+  }
   await Listing.update(tx.db, id, { unsoldAt: null });
   const changes = changesBetween(old, newFacts);
   await recordEvent(tx, member, 'relisted', { listingId: id, ...(changes.length && { changes }) });

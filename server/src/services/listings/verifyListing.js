@@ -43,7 +43,7 @@ export async function markVerified(tx, draft, { verifiedAt, verifiedByStaffId })
   const values = { status: 'verified', verifiedAt, verifiedByStaffId };
   const listing = await Listing.claimVin(tx.db, draft.id, values);
   if (!listing) throw new Refusal('vin_in_use');
-  // Claiming waits for an acceptance that is freeing the VIN, so its deal is seen by now.
+  // `claimVin` waits for any acceptance that is freeing the VIN, so that deal is visible by now.
   await requireNoDealWaiting(tx, listing);
   return listing;
 }

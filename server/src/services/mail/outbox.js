@@ -75,8 +75,8 @@ async function send(context, mail) {
 export async function sendDueMail(context) {
   if (!context.mailer) return false;
   const now = context.clock.now();
-  const lease = { now, leaseEndsAt: now + LEASE, limit: BATCH_SIZE };
-  const mails = await Mail.claimDue(context.db, lease);
+
+  const mails = await Mail.claimDue(context.db, { now, lease: LEASE, limit: BATCH_SIZE });
   await Promise.all(mails.map((mail) => send(context, mail)));
   return mails.length > 0;
 }

@@ -51,8 +51,8 @@ async function send(context, text) {
 
 export async function sendMemberTexts(context) {
   const now = context.clock.now();
-  const lease = { now, leaseEndsAt: now + LEASE, limit: BATCH_SIZE };
-  const texts = await MemberText.claimDue(context.db, lease);
+
+  const texts = await MemberText.claimDue(context.db, { now, lease: LEASE, limit: BATCH_SIZE });
   const done = await Promise.all(texts.map((text) => send(context, text)));
   return done.includes(true);
 }

@@ -4,8 +4,8 @@ import * as Counter from '../../models/Counter.js';
 import * as Erased from '../../models/Erased.js';
 import * as Erasure from '../../models/Erasure.js';
 import * as Listing from '../../models/Listing.js';
-import * as Quote from '../../models/Quote.js';
 import * as ListingWords from '../../models/ListingWords.js';
+import * as Quote from '../../models/Quote.js';
 import * as SmsMessage from '../../models/SmsMessage.js';
 import * as Storage from '../../models/Storage.js';
 import * as Thread from '../../models/Thread.js';
@@ -25,7 +25,7 @@ const PERSONAL_FIELDS = [
   'latitude',
   'longitude',
 ];
-const WITH_REASONS = [
+const EVENTS_WITH_REASONS = [
   'withdrawn',
   'quote_withdrawn',
   'fell_through',
@@ -34,6 +34,7 @@ const WITH_REASONS = [
 ];
 const SELLERS_PER_RUN = 20;
 
+/** Locks the seller's listings and thread, and refuses if they cannot be erased yet. */
 async function lockSeller(tx, phone, seenVersion) {
   const listingIds = await Erasure.listListingIds(tx.db, phone);
   for (const id of listingIds) await lockListing(tx, id);
@@ -66,7 +67,7 @@ async function eraseHistory({ db }, phone, ownIds) {
   }
   // Staff's reasons are free text, and often name the seller.
   for (const id of ownIds) {
-    await Erasure.rewriteEvents(db, id, WITH_REASONS, withoutReason);
+    await Erasure.rewriteEvents(db, id, EVENTS_WITH_REASONS, withoutReason);
     await Erasure.rewriteEvents(db, id, ['note_added'], () => ({ note: ERASED }));
     await Erasure.rewriteEvents(db, id, ['edited'], withoutPersonalValues);
     await Erasure.replaceFallThroughReason(db, id, ERASED);
@@ -81,6 +82,7 @@ async function retireListing(tx, admin, id) {
     sellerErasedAt: tx.clock.now(),
     unsoldAt: null,
   });
+  await ListingWords.save(tx.db, id);
   if (listing.status !== 'draft') return;
   await recordEvent(tx, admin, 'withdrawn', { listingId: id, reason: 'The seller was erased' });
   await endListing(tx, listing, { status: 'withdrawn' });
@@ -101,15 +103,13 @@ async function tellDevices(tx, phone, listingIds) {
 
 async function erase(tx, admin, { listingIds, thread }) {
   const { phone } = thread;
-  const storageKeys = (await Erasure.removePictures(tx.db, phone)).map((row) => row.storageKey);
-  await Erasure.addUnfinished(tx.db, [...new Set(storageKeys.filter(Boolean))]);
+  await Erasure.addUnfinished(tx.db, await Erasure.removePictures(tx.db, phone));
   const messageCount = await Erasure.removeThread(tx.db, thread);
   const ownIds = await Erasure.removeContacts(tx.db, phone);
   await eraseHistory(tx, phone, ownIds);
   for (const id of ownIds) await retireListing(tx, admin, id);
-  for (const id of ownIds) await ListingWords.save(tx.db, id);
   for (const id of listingIds) await closeUpPhotos(tx, id);
-  // Nobody is typing a listing for a seller who is erased for being long out of touch.
+  // The note lets devices drop a half-typed listing for this phone. A dormant seller has none.
   if (admin) await Erased.notePhone(tx.db, phone, tx.clock.now());
   await tellDevices(tx, phone, listingIds);
   const counts = { listingCount: ownIds.length, messageCount };
@@ -138,7 +138,7 @@ export async function eraseSeller(context, admin, { phone, version }) {
   return counts;
 }
 
-/** Resolves to false for a seller who has been in touch, or has a car in play, after all. */
+/** Resolves to false if the seller turns out to have texted since, or to have a car on sale. */
 async function eraseIfDormant(context, phone, since) {
   try {
     await context.transact(async (tx) => {

@@ -1,5 +1,5 @@
-// Tells a device which of the things that it holds were an erased seller's. It may have been
-// offline for any time, so it names what it holds and is not told what happened.
+// A device sends what it holds, and is told which of that was an erased seller's. This works
+// however long it has been offline.
 import { DAY } from '@dealer-car-buying/rules/durations';
 import { can } from '@dealer-car-buying/rules/roles';
 import * as Erased from '../../models/Erased.js';
@@ -7,7 +7,7 @@ import * as Routing from '../../models/Routing.js';
 import { idsOf } from '../../utils/idsOf.js';
 import { toMobile } from '../../utils/phones.js';
 
-// After this, a listing typed for that phone is more likely the seller come back.
+// After this long, a listing typed for an erased phone probably means that the seller is back.
 const PHONE_MEMORY = 30 * DAY;
 
 async function filterKnownTo({ db }, dealershipId, listingIds) {

@@ -4,9 +4,8 @@ import * as Storage from '../../models/Storage.js';
 import { Refusal } from '../../utils/errors.js';
 import { minuteOf } from './requestRates.js';
 
-// Anyone may ask, so a write that worked stands for this long.
+// Anyone may ask, so a write that worked is not tried again for this long.
 const WRITES_TRUSTED_MS = 5000;
-const lastWrites = new WeakMap();
 
 async function probe({ log }, problem, attempt) {
   try {
@@ -30,11 +29,11 @@ async function probeWrites(context) {
 /** Refuses with `unavailable`, naming the part that is down. */
 export async function requireHealthy(context) {
   await probe(context, 'The database does not answer', () => Storage.ping(context.db));
-  const now = context.clock.now();
-  if (!(lastWrites.get(context)?.until > now)) {
-    const outcome = probeWrites(context);
-    lastWrites.set(context, { outcome, until: now + WRITES_TRUSTED_MS });
-    outcome.catch(() => lastWrites.delete(context));
+  const { serverState, clock } = context;
+  if (clock.now() >= serverState.writesTrustedUntil) {
+    serverState.writesTrustedUntil = clock.now() + WRITES_TRUSTED_MS;
+    serverState.writeProbe = probeWrites(context);
+    serverState.writeProbe.catch(() => (serverState.writesTrustedUntil = 0));
   }
-  await lastWrites.get(context).outcome;
+  await serverState.writeProbe;
 }

@@ -3,7 +3,7 @@
 import * as RestoreHold from '../../models/RestoreHold.js';
 import { recordEvent } from '../recordEvent.js';
 
-/** Only a restore places a hold, before any server starts, so one look that finds none is enough. */
+/** A hold is only placed before any server starts, so once there is none it stops looking. */
 export async function isHeld({ db, serverState }) {
   serverState.isReleased ||= !(await RestoreHold.find(db));
   return !serverState.isReleased;

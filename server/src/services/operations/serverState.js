@@ -6,6 +6,8 @@ const FAILURES_TO_WARN = 3;
 
 export const createServerState = () => ({
   isReleased: false,
+  writeProbe: null,
+  writesTrustedUntil: 0,
   failuresByJob: new Map(),
   untrustedProxyAt: null,
 });
@@ -33,7 +35,8 @@ export function listServerWarnings(context) {
     kind: 'job_failing',
     message: `The server keeps failing to ${job}. It goes on trying, and its log gives the reason.`,
   }));
-  if (hasUntrustedProxy(context))
+  if (hasUntrustedProxy(context)) {
     warnings.push({ kind: 'untrusted_proxy', message: PROXY_WARNING });
+  }
   return warnings;
 }

@@ -34,8 +34,9 @@ export const withdrawQuote = (context, member, listingId, { quoteId, reason, ...
     const quotes = await Quote.listOfListing(tx.db, listingId);
     const quote = quotes.find(({ id }) => id === quoteId);
     found(quote, 'Quote');
-    if (quote.status !== 'active')
+    if (quote.status !== 'active') {
       throw new Refusal('wrong_status', 'That quote is already withdrawn');
+    }
     const moved = `That quote is now offer ${quote.offerNumber}, at ${formatDollars(quote.amount)}`;
     requireSeen(seen.amount, quote.amount, moved);
     requireSeen(seen.offerNumber, quote.offerNumber, moved);

@@ -34,8 +34,9 @@ function requireTextable({ canText, optedOut }) {
 
 function requireAskable(thread) {
   requireTextable(thread);
-  if (thread.paused)
+  if (thread.paused) {
     throw new Refusal('wrong_status', 'Automatic texts are paused. Resume them first');
+  }
 }
 
 async function requireUnchanged({ db }, { phone }, afterMessageId) {
@@ -96,8 +97,9 @@ export const dropCar = asStep((state, { member, carId }) => {
 export const steerQuestions = asStep(({ thread, cars }, { action }) => {
   const mayBeAsked = (car) =>
     isUnfinished(car) || (action === 'resume' && car.stage === 'over' && !car.listingId);
-  if (!cars.some(mayBeAsked))
+  if (!cars.some(mayBeAsked)) {
     throw new Refusal('edit_conflict', 'There is no car to ask about now');
+  }
   if (action === 'resume') requireAskable(thread);
   return { type: action === 'resume' ? 'resumeQuestions' : 'endQuestions' };
 });

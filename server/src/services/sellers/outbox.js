@@ -89,8 +89,9 @@ async function noteGatewayState({ sending, clock, db }, isUp) {
   const { failingSince } = sending;
   sending.failures = isUp ? 0 : sending.failures + 1;
   sending.failingSince = isUp ? null : (failingSince ?? now);
-  if (isUp && failingSince && now - failingSince >= OUTAGE.length)
+  if (isUp && failingSince && now - failingSince >= OUTAGE.length) {
     await Outbox.hurryRetries(db, now);
+  }
 }
 
 async function send(context, message) {
