@@ -17,7 +17,7 @@ export const timeIfReadable = time.optional().catch(undefined);
 // Phones and carriers fill these in when the sender gives no subject.
 const NO_SUBJECT = /^\W*(?:no ?subject|new message|multimedia message|mms)\W*$/i;
 
-/** A picture message's words: some phones put them in the subject, and some repeat their start there. */
+/** A picture message's words. Some phones put them, or repeat their start, in the subject. */
 export function wordsOf(subject, body) {
   const [heading, text] = [subject, body].map((words) => words?.trim() ?? '');
   if (NO_SUBJECT.test(heading) || text.startsWith(heading.replace(/(?:\.{3}|…)$/, ''))) return text;
@@ -26,7 +26,7 @@ export function wordsOf(subject, body) {
 
 const isImage = ({ contentType }) => Number(/^image\//i.test(contentType));
 
-/** The attachments that are not a message's layout or words, with those that claim to be pictures first. */
+/** The attachments other than a message's layout and words, with declared images first. */
 export const picturesAmong = (attachments) =>
   attachments
     .filter(({ contentType }) => !/^(?:application\/smil|text\/(?:plain|html))/i.test(contentType))

@@ -2,7 +2,7 @@
 //
 //   routes     its webhooks, as rows of the route table, with their guards
 //   settings   zod schemas for settings of its own
-//   name       its value of SMS_GATEWAY, if it can send; `needs` lists the settings that it then needs
+//   name       its value of SMS_GATEWAY, if it can send; `needs` lists the settings that it needs
 //   connect    from the settings to its sender, which services know as `context.sms`
 //
 // A sender's `send({ id, phone, body, placeInLine }, { publicUrl, signal })` resolves to 'sent',

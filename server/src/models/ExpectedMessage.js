@@ -17,7 +17,7 @@ export const insertOnce = (db, values) =>
 export const update = (db, id, values) =>
   db.updateTable('expectedMessages').set(values).where('id', '=', id).execute();
 
-/** Puts off the longest overdue one until `dueAt`, and gives it unless another process has taken it. */
+/** Claims the longest overdue one until `dueAt`, unless another process gets it first. */
 export async function claimDue(db, now, dueAt) {
   const due = await awaited(db)
     .where('dueAt', '<=', now)

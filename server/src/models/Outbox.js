@@ -3,7 +3,7 @@ import { sql } from 'kysely';
 
 const isQueued = (table) => sql`${sql.ref(`${table}.status`)} = 'queued'`;
 
-/** Each phone's next text if it is due, most urgent first. A phone with an unread text is skipped. */
+/** Each phone's next text, if due, most urgent first. A phone with an unread text is skipped. */
 export function listSendable(db, now, limit) {
   const others = db
     .selectFrom('smsMessages as other')

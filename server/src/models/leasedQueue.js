@@ -2,7 +2,7 @@
 import { sql } from 'kysely';
 import { v7 as newId } from 'uuid';
 
-/** Always true. It names the first column of the index on `isDigest` and `dueAt`, so that is used. */
+/** Always true. It lets a query on `dueAt` use the index that starts with `isDigest`. */
 export const USES_DUE_INDEX = sql`"isDigest" in (0, 1)`;
 
 export const leasedQueue = (table) => ({
@@ -12,7 +12,7 @@ export const leasedQueue = (table) => ({
       .values({ id: newId(), ...values })
       .execute(),
 
-  /** Takes up to `limit` due rows, digests last, and hides them from other processes for `lease` ms. */
+  /** Takes up to `limit` due rows, digests last, and hides them from others for `lease` ms. */
   async claimDue(db, { now, lease, limit }) {
     const due = await db
       .selectFrom(table)

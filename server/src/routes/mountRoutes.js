@@ -7,14 +7,20 @@ import { validate } from '../middleware/validate.js';
 import { sendJson } from '../tuning/sendJson.js';
 
 /**
- * A route is `{ method, path, summary, access, handler }`, with optional zod schemas (`params`,
- * `query`, `headers`, `body`), `guards` (functions from the context to middleware), `limit` (a kind
- * of rate limit, counted after the guards) and `readBody` (middleware in place of the JSON reader).
- * `recordsItsAction` marks a use case that shares its transaction, and so records an Action-Id itself.
- * `takesPhotos` tells the OpenAPI description of a multipart body.
- * `access` is `public` or a capability. The handler gets
- * `(context, { member, request, response, ...validated })` and returns the reply, or sends its own.
+ * A row of the route table. It may also have zod schemas: `params`, `query`, `headers` and `body`.
+ *
+ * @typedef {object} Route
+ * @property {string} method With `path` and `summary`.
+ * @property {string|string[]} access `public`, or the capabilities of which the member needs one.
+ * @property {Function} handler Takes `(context, { member, request, response, ...validated })`, and
+ *   returns the reply or sends its own.
+ * @property {Function[]} [guards] Each makes middleware from the context.
+ * @property {string} [limit] A kind of rate limit, counted after the guards.
+ * @property {Function} [readBody] Middleware in place of the JSON reader.
+ * @property {boolean} [recordsItsAction] The handler is given the action, and records it itself.
+ * @property {boolean} [takesPhotos] Like `takesCsv`, tells /openapi.json what the body is.
  */
+
 export function mountRoutes(app, context, routes) {
   for (const route of routes) {
     const answer = async (request, response) => {

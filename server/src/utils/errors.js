@@ -22,7 +22,7 @@ export function found(value, noun) {
   return value;
 }
 
-/** Refuses an action if a value has changed since its sender saw it. A caller may leave `seen` out. */
+/** Refuses an action if a value has changed since its sender saw it. `seen` may be left out. */
 export function requireSeen(seen, current, message = undefined) {
   if (seen !== undefined && seen !== current) throw new Refusal('edit_conflict', message);
 }

@@ -1,4 +1,4 @@
-// MM7 (3GPP TS 23.140), by which a carrier hands over picture messages. It works beside every gateway.
+// MM7 (3GPP TS 23.140), by which carriers hand over picture messages. It works beside any gateway.
 import { z } from 'zod';
 import { limitRate } from '../../middleware/limitRate.js';
 import { readLargeBody } from '../../middleware/uploads.js';

@@ -28,7 +28,7 @@ async function decode([node, chunks]) {
   return { contentType: type, charset, id, bytes };
 }
 
-/** Resolves to `{ contentType, charset, id, bytes }` for each part that is not itself a multipart. */
+/** Resolves to `{ contentType, charset, id, bytes }` for each part that is not a multipart. */
 export async function splitParts(contentType, body) {
   const splitter = new mailsplit.Splitter({ ...LIMITS, ignoreEmbedded: true });
   splitter.write(`Content-Type: ${contentType}\r\n\r\n`);

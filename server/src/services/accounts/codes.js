@@ -24,7 +24,7 @@ export async function createCode(tx, purpose, people) {
   return { code, link: linkTo(tx, purpose, code), stored };
 }
 
-/** Voids the member's earlier codes and mails a new one. `issuer` is whoever is shown it, or null. */
+/** Replaces the member's codes with one that it mails. `issuer` is who is shown it, or null. */
 export async function issueCode(tx, issuer, purpose, member) {
   await AccessCode.removeOfMember(tx.db, member.id);
   const people = { memberId: member.id, issuedById: issuer?.id };
@@ -44,7 +44,7 @@ async function findCode({ db, clock }, purposes, code) {
   return accessCode;
 }
 
-/** Runs `work(accessCode)` for a live code of one of `purposes`. A refusal counts as a wrong guess. */
+/** Runs `work(accessCode)` for a live code of one of `purposes`. A refusal counts as a guess. */
 export async function withLiveCode(context, purposes, { code, address }, work) {
   const limit = limitOn('codesFromAddress', address);
   await refuseIfSpent(context, limit);

@@ -35,7 +35,7 @@ export async function changeOwnPassword(context, { id, tokenHash }, input) {
   });
 }
 
-/** Only notes the email, so that the reply and its timing are the same with or without an account. */
+/** Only notes the email, so that neither the reply nor its timing shows who has an account. */
 export async function requestReset(context, { email, address }) {
   await countAttempt(context, limitOn('resetsFromAddress', address));
   await countAttempt(context, limitOn('resetsForEmail', email));

@@ -32,7 +32,7 @@ export async function memberForToken({ db, clock, log }, token) {
   return member;
 }
 
-/** Signs a member in, inside the caller's transaction. It refuses if their dealership is inactive. */
+/** Signs a member in, in the caller's transaction. Refuses if their dealership is inactive. */
 export async function startSession(tx, memberId) {
   const token = newSecret();
   await Session.insert(tx.db, {
@@ -54,7 +54,7 @@ export async function signIn(context, credentials) {
   });
 }
 
-/** A token's hash can end its session and do nothing else, so a device may keep it after signing out. */
+/** A token's hash can only end its sign-in, so a device may keep it after dropping the token. */
 export async function signOut(context, tokenHash) {
   if (!(await Session.findMember(context.db, tokenHash))) return;
   await context.transact(async (tx) => {

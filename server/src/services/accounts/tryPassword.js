@@ -35,6 +35,6 @@ export function tryPassword(context, { email, password, address }) {
   });
 }
 
-/** Whether the password that `tryPassword` accepted is unchanged. The caller holds the accounts lock. */
+/** Whether the password that `tryPassword` accepted is unchanged. Ask under the accounts lock. */
 export const isPasswordCurrent = async ({ db }, { email, passwordHash }) =>
   (await Member.findActiveByEmail(db, email))?.passwordHash === passwordHash;

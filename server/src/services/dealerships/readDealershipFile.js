@@ -101,7 +101,7 @@ async function readRows(text) {
   return read;
 }
 
-/** Resolves to `{ line, name, values, problem }` for each row, numbered as a spreadsheet shows it. */
+/** Resolves to `{ line, name, values, problem }` for each row. `line` is a spreadsheet's number. */
 export async function readDealershipFile(bytes) {
   try {
     return await readRows(ensureString(bytes));

@@ -124,7 +124,7 @@ async function placeAfter(tx, listing, facts, seller) {
   return locate({ suburb, state, postcode });
 }
 
-/** Refuses facts that give the seller away. Only changed ones are checked here, and all at Publish. */
+/** Refuses changed facts that give the seller away. Publish checks all of them. */
 async function requireNoLeaks({ db }, before, facts) {
   const changed = changesBetween(before, facts).map(({ field }) => field);
   const seller = await SellerContact.find(db, before.id);

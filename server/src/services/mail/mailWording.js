@@ -54,7 +54,7 @@ export const deletionMail = (context, { displayName, dealershipName }) =>
     `${context.publicUrl}/app/`,
   ]);
 
-/** One mail for one or more notifications. `noun` counts them in the subject when there are several. */
+/** One mail for one or more notifications. The subject counts several by their `noun`. */
 export function notificationMail(context, member, notifications, noun) {
   const listingsUrl = `${context.publicUrl}/app/${member.dealershipId ? 'listings' : 'staff/listing'}`;
   const entries = notifications

@@ -1,4 +1,4 @@
-// Texts to dealers are written in the transaction of their cause, and sent when no seller's is waiting.
+// Texts to dealers are written in the transaction of their cause, and wait behind sellers' texts.
 import { MINUTE, SECOND } from '@dealer-car-buying/rules/durations';
 import * as Allowance from '../../models/Allowance.js';
 import * as Member from '../../models/Member.js';

@@ -47,7 +47,7 @@ export async function takeDealersReply(tx, { phone, body }) {
   const isStopped = await MemberMobile.isStopped(tx.db, phone);
   if (!isDealersMobile && !isStopped) return false;
 
-  // Anyone's number can be sent a code, so a phone with a thread is a seller's until it is confirmed.
+  // Any number can be sent a code, so a phone with a thread is a seller's until it is confirmed.
   const thread = await Thread.find(tx.db, phone);
   const isSeller =
     OFFERS_A_CAR.test(body) || (thread && (!isConfirmed || (await isSelling(tx, thread))));

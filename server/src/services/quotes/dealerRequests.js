@@ -10,7 +10,7 @@ import { lockOwnDeal } from './deals.js';
 
 const MAX_REQUESTS_A_CAR = 10;
 
-/** For each kind of request: the notification of it, its outcome once answered, and that answer's. */
+/** `asked` and `answered` are kinds of notification. `outcome` is stored when staff answer. */
 const KINDS = {
   problem: { asked: 'problem_reported', outcome: 'resolved', answered: 'problem_resolved' },
   withdrawal: { asked: 'withdrawal_asked', outcome: 'declined', answered: 'withdrawal_declined' },
@@ -44,7 +44,7 @@ export const reportProblem = (context, member, dealId, { reason, note = null }) 
     return listing.id;
   });
 
-/** The quote binds the dealership until staff withdraw it. `amount` is the one that was on screen. */
+/** The quote binds the dealership until staff withdraw it. `amount` is what was on screen. */
 export const askToWithdraw = (context, member, listingId, { note = null, amount: seenAmount }) =>
   context.transact(async (tx) => {
     const own = { listingId, dealershipId: member.dealershipId };

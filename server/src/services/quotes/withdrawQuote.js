@@ -1,4 +1,4 @@
-// Takes a quote off the seller's menu: one that was mistyped, or all those of an inactive dealership.
+// Takes quotes off sellers' menus: one that was mistyped, or all of an inactive dealership's.
 import { formatDollars } from '@dealer-car-buying/rules/formats';
 import * as Listing from '../../models/Listing.js';
 import * as Quote from '../../models/Quote.js';

@@ -1,4 +1,4 @@
-// Steps each car whose timer has come: its nudge, its lapse, word of Verify, or the check on its dealer.
+// Runs each car's timer, which may remind its seller, give the car up or ask how its deal went.
 import { MINUTE } from '@dealer-car-buying/rules/durations';
 import * as Car from '../../models/Car.js';
 import * as Deal from '../../models/Deal.js';

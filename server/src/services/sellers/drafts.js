@@ -50,7 +50,7 @@ async function withCopies(context, pictures, work) {
   return listing;
 }
 
-/** Adds the copies that the listing still lacks and has room for. Resolves to whether it lacks none. */
+/** Adds the copies that the listing lacks, while it has room. Resolves to whether it has all. */
 async function attachCopies(tx, member, { listing, car, copies }) {
   const lackingIds = idsOf(await listLacking(tx, car, listing.id));
   const wanted = copies
@@ -80,7 +80,7 @@ function listingUnderWay(context, state, car) {
   return listing && isUnderWay(context, listing) ? listing : undefined;
 }
 
-/** Makes a draft of the car's facts and pictures. If it has a listing under way, resolves to that. */
+/** Makes a draft of the car's facts and pictures, or gives the listing that is under way. */
 export async function draftFromThread(context, member, phone, { carId } = {}) {
   const seen = await loadState(context, found(await Thread.find(context.db, phone), 'Thread'));
   const wanted = carId
@@ -118,7 +118,7 @@ export async function addPictures(context, member, listingId) {
   });
 }
 
-/** Staff say which car a picture is of, or whether it is of the VIN. Resolves to the thread's phone. */
+/** Staff say which car a picture is of, or that it is of the VIN. Resolves to the phone. */
 export const refilePicture = (context, id, input) =>
   context.transact(async (tx) => {
     const picture = found(await SmsPicture.find(tx.db, id), 'Picture');

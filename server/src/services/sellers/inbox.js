@@ -15,7 +15,7 @@ import { appendText, changeThread, openTask } from './threads.js';
 
 const DIGEST_LENGTH = 16;
 
-/** For the plain webhook, whose caller sees a refusal. Other gateways' texts are cut short instead. */
+/** For the plain webhook, whose caller sees a refusal. Other gateways' texts are cut short. */
 export function requireReadableLength(body) {
   if (body.length <= MAX_INBOUND_LENGTH) return;
   const limit = formatNumber(MAX_INBOUND_LENGTH);
@@ -28,7 +28,7 @@ export function storableBody(body) {
   return kept.replaceAll('\0', '').toWellFormed();
 }
 
-/** What a repeat is known by. Phones reuse the ids of picture messages, so their content counts too. */
+/** The id that shows a repeat. Phones reuse picture messages' ids, so their content is added. */
 function identityOf({ gatewayId, body, pictures = [], isPictureMessage }) {
   if (!gatewayId || !(isPictureMessage || pictures.length)) return gatewayId;
   const digest = [body, ...pictures].reduce((all, part) => all.update(part), createHash('sha256'));
@@ -73,11 +73,21 @@ async function append(tx, thread, text, pictureRows) {
 }
 
 /**
- * Stores a text unless it is a repeat, and resolves to its id. It is `{ phone, body }`, with any of
- * `gatewayId`, `pictures` (their bytes), `sentAt` and the `source` whose clock gave that, `isFragment`,
- * `isPictureMessage`, `mayChangeId` (on a retry), `problem` (a kind of task to open) and `author`,
- * which marks staff's practice text.
+ * A text as a gateway hands it over. Only `phone` and `body` are required.
+ *
+ * @typedef {object} InboundText
+ * @property {string} phone
+ * @property {string} body
+ * @property {string} gatewayId The gateway's own id, by which a repeat is known.
+ * @property {boolean} mayChangeId The gateway may give a repeat another id.
+ * @property {number} sentAt When it was written, by the clock of the gateway named in `source`.
+ * @property {Buffer[]} pictures `isPictureMessage` marks one that was sent as such, even with none.
+ * @property {boolean} isFragment A part of it never came.
+ * @property {string} problem A kind of task to open for staff.
+ * @property {object} author The member of staff who sent it as practice.
  */
+
+/** Stores an InboundText unless it is a repeat, and resolves to its id. */
 export function storeText(context, given) {
   const text = { ...given, gatewayId: identityOf(given) };
   const pictures = text.pictures?.slice(0, MAX_PICTURES_A_TEXT) ?? [];

@@ -62,7 +62,7 @@ function waitForMenu({ clock, settings }, { lastHeardAt }, listing, lastSentAt) 
   return menuDueAt({ listing, now, lastSentAt, lastHeardAt, gap, quietHours }) - now;
 }
 
-/** Tells the seller that an offer on their last menu has gone, unless it is night or a menu is due. */
+/** Says that an offer on the last menu has gone, unless it is night or a new menu can go now. */
 export async function tellOfferGone(tx, thread, listing, offerNumber) {
   if (!isQuotingOpen(listing, tx.clock.now())) return;
   const { lastOffers, lastSentAt } = await Menu.find(tx.db, listing.id);
@@ -104,7 +104,7 @@ async function remind(tx, thread, listing) {
   if (!listing.choiceAt) await sendNews(tx, thread, listing, NEWS.reminder(listing));
 }
 
-/** Clears the menu's `column` if its time has come, and then runs `act` if the listing is still open. */
+/** Clears the menu's `column` if its time has come, and runs `act` if quoting is still open. */
 async function actIfDue(tx, listingId, column, act) {
   const listing = await lockListing(tx, listingId);
   const menu = await Menu.find(tx.db, listingId);

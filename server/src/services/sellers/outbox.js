@@ -103,7 +103,7 @@ async function send(context, message) {
   return Outbox.updateIfQueued(context.db, id, { dueAt: context.clock.now() + RECEIPT_TIME });
 }
 
-/** Starts a send, and resolves to false if the gateway's minute is full. A failed claim is retried. */
+/** Starts a send. Resolves to false if the gateway's minute is full. */
 async function startSending(context, due) {
   const { sending, log } = context;
   const logFailure = (error) => log.error({ messageId: due.id, err: error }, 'a text was not sent');

@@ -37,7 +37,7 @@ export async function applyOutcome(tx, thread, message, outcome) {
   if (task && message.kind !== 'stopped') await openTask(tx, thread, { kind: task, messageId });
 }
 
-/** Runs `change(tx, thread, message)` on an outbound text, and resolves to undefined if there is none. */
+/** Runs `change(tx, thread, message)` on an outbound text, if there is one with this id. */
 const onOutbound = (context, id, change) =>
   context.transact(async (tx) => {
     const { phone, direction } = (await SmsMessage.find(tx.db, id)) ?? {};

@@ -17,7 +17,7 @@ const MAX_RAW_BYTES = 1024 ** 2;
 const loadingInTurn = pLimit(2);
 const convertingInTurn = pLimit(2);
 
-/** For a `catch`: gives `instead` for a picture that cannot be opened, and passes other errors on. */
+/** For a `catch`: gives `instead` if the picture cannot be opened, and throws other errors. */
 const ifBadPicture = (instead) => (error) => {
   if (error instanceof Refusal && error.code !== 'unavailable') return instead;
   throw error;
@@ -34,7 +34,7 @@ export const withUploadedPictures = ({ images }, uploads, store) =>
     return store(pictures);
   });
 
-/** A file that cannot be removed now must not hold up its text. Erasure still finds it by its row. */
+/** A file that cannot be removed must not hold up its text. Erasure still finds it by its row. */
 async function removeRawFiles(context, rows) {
   for (const { rawKey } of rows.filter((row) => row.rawKey)) {
     await removePhotoFiles(context, rawKey).catch((error) =>

@@ -19,7 +19,7 @@ const CARRIER_DELAY = 30 * SECOND;
 const stepSellerThread = (tx, listing, type) =>
   changeSellerThread(tx, listing, (thread) => advance(tx, thread, { type, listing }));
 
-/** Steps the seller's thread, and lets staff find it by the listing's plate, VIN and seller's name. */
+/** Steps the seller's thread, and lets staff find it by the listing's plate, VIN and seller. */
 async function tellOfDetails(tx, event) {
   const { listing } = event;
   const seller = await SellerContact.find(tx.db, listing.id);

@@ -80,7 +80,7 @@ function repeatsLastText(texts, message) {
   return isCopy(last, message) && !isCopy(earlier, last);
 }
 
-/** What `step` needs to know of a text: its `reading`, and what had been sent when it was written. */
+/** What `step` needs of a text: its `reading`, and what had been sent when it was written. */
 export async function understand(tx, state, message, hasPictures) {
   const { rows: texts } = await StaffThread.listTexts(tx.db, message.phone);
   const ours = texts.filter((text) => wentOut(text) || text.status === 'queued');

@@ -10,7 +10,7 @@ const LONGEST_WAIT = 12 * HOUR;
 const catchUpEnd = ({ sms }, { from, to }) =>
   to + RETRY_MARGIN + Math.min(sms.retriesFor?.(to - from) ?? 0, LONGEST_WAIT);
 
-/** The last outage as `{ from, to }`, if any. Two count as one if the first was not yet caught up. */
+/** The last outage as `{ from, to }`, if any. It includes an earlier one not yet caught up. */
 export async function findOutage(context) {
   const { upAt, outage } = await GatewayNote.read(context.db, 'downtime');
   const backAt = context.sending.isCutOff ? context.clock.now() : context.startedAt;
