@@ -28,10 +28,7 @@ function readConcern(listing, { key, label, recordedAs, sellerFact }) {
 
 /** One `{ key, label, text, level }` each. Only the PPSR makes the level `clear`. */
 export const conditionOf = (listing) =>
-  CONCERNS.map((concern) => {
-    const { isRecorded, ...reading } = readConcern(listing, concern);
-    return reading;
-  });
+  CONCERNS.map((concern) => readConcern(listing, concern)).map(({ isRecorded, ...shown }) => shown);
 
 /** For a card: a `{ text, level }` for each warning, or else one for how much is known. */
 export function conditionFlags(listing) {

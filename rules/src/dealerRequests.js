@@ -1,8 +1,5 @@
 // What a dealership writes down about a car, and what it can ask of the operator.
-import { numberField, textField } from './fields.js';
-import { formatDollars } from './formats.js';
-import { AMOUNT } from './limits.js';
-import { parseDollars } from './typed.js';
+import { dollarsField, textField } from './fields.js';
 
 export const MAX_NOTES_A_CAR = 20;
 
@@ -22,9 +19,6 @@ export const REQUEST_OUTCOMES = {
   declined: 'The quote stands',
   too_late: 'The listing ended first',
 };
-
-const dollarsField = (label) =>
-  numberField(label, AMOUNT, { parse: parseDollars, format: formatDollars });
 
 export const NOTE_FIELD = { ...textField('Note', { maxLength: 280 }), required: true };
 

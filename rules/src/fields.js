@@ -1,7 +1,7 @@
 // Kinds of form field. Each has a label and a `read` that gives `{ value }` or `{ error }`.
-import { formatNumber } from './formats.js';
-import { MAX_NAME_LENGTH, isWithin } from './limits.js';
-import { parseDay, spellingLookup, tidyLine } from './typed.js';
+import { formatDollars, formatNumber } from './formats.js';
+import { AMOUNT, MAX_NAME_LENGTH, isWithin } from './limits.js';
+import { parseDay, parseDollars, spellingLookup, tidyCode, tidyLine } from './typed.js';
 
 export const isBlank = (typed) =>
   typeof typed === 'string' ? tidyLine(typed) === '' : (typed ?? null) === null;
@@ -49,6 +49,9 @@ export const numberField = (label, range, { parse, format = formatNumber }) => (
   },
 });
 
+export const dollarsField = (label, range = AMOUNT) =>
+  numberField(label, range, { parse: parseDollars, format: formatDollars });
+
 export const dayField = (label) => ({
   label,
   read(typed) {
@@ -66,6 +69,14 @@ export const checkedField = (field, findProblem) => ({
     return error ? { error } : result;
   },
 });
+
+// A spreadsheet or a JSON number drops the zero from Darwin's 0800.
+const tidyPostcode = (typed) => tidyCode(typed).replace(/^[89]\d\d$/, '0$&');
+
+export const POSTCODE_FIELD = checkedField(
+  textField('Postcode', { tidy: tidyPostcode }),
+  (postcode) => !/^\d{4}$/.test(postcode) && 'A postcode has four digits',
+);
 
 /** Reads one field. A blank is null, unless the field is `required`. */
 export function readField(field, typed, now) {

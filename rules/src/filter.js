@@ -1,8 +1,8 @@
 // A member's filter on New, and New's orders. A filter never changes routing or the badge.
-import { checkedField, choiceField, numberField, readFields, textField } from './fields.js';
+import { POSTCODE_FIELD, choiceField, dollarsField, numberField, readFields } from './fields.js';
 import { formatDollars, formatKilometres } from './formats.js';
 import { AMOUNT, EARLIEST_YEAR, ODOMETER_KM } from './limits.js';
-import { parseDollars, parseKilometres, parseWholeNumber, tidyCode } from './typed.js';
+import { parseKilometres, parseWholeNumber } from './typed.js';
 import { BODY_TYPES, findBodyType } from './vehicles.js';
 
 const YEARS = { min: EARLIEST_YEAR, max: 2100 };
@@ -20,22 +20,12 @@ const bodyTypesField = {
   },
 };
 
-// A spreadsheet or a JSON number drops the zero from Darwin's 0800.
-const tidyPostcode = (typed) => tidyCode(typed).replace(/^[89]\d\d$/, '0$&');
-
 export const FILTER_FIELDS = {
   yearFrom: numberField('Year', YEARS, { parse: parseWholeNumber, format: String }),
   kmTo: numberField('Kilometres', ODOMETER_KM, { parse: parseKilometres }),
-  priceTo: numberField(
-    'Price',
-    { ...AMOUNT, min: 0 },
-    { parse: parseDollars, format: formatDollars },
-  ),
+  priceTo: dollarsField('Price', { ...AMOUNT, min: 0 }),
   bodyTypes: bodyTypesField,
-  near: checkedField(
-    textField('Postcode', { tidy: tidyPostcode }),
-    (postcode) => !/^\d{4}$/.test(postcode) && 'A postcode has four digits',
-  ),
+  near: POSTCODE_FIELD,
   withinKm: numberField('Distance', DISTANCE_KM, { parse: parseKilometres }),
 };
 

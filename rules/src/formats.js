@@ -1,6 +1,6 @@
 // How money, distances, times and cars are written. Times may be ISO text or numbers.
 import { DAY, HOUR, MINUTE, SECOND } from './durations.js';
-import { localTime } from './localTime.js';
+import { MONTH_NAMES, localTime } from './localTime.js';
 
 export const formatNumber = (number) => String(number).replace(/\B(?=(\d{3}){1,6}$)/g, ',');
 
@@ -36,7 +36,6 @@ export function formatTimeLeft(closesAt, now) {
 }
 
 const WEEKDAYS = 'Sun Mon Tue Wed Thu Fri Sat'.split(' ');
-const MONTHS = 'Jan Feb Mar Apr May Jun Jul Aug Sep Oct Nov Dec'.split(' ');
 
 const twoDigits = (number) => String(number).padStart(2, '0');
 
@@ -44,7 +43,7 @@ const twoDigits = (number) => String(number).padStart(2, '0');
 export function formatMoment(time, timeZone) {
   const { weekday, day, month, hour, minute } = localTime(time, timeZone);
   const clock = `${hour % 12 || 12}:${twoDigits(minute)} ${hour < 12 ? 'am' : 'pm'}`;
-  return `${WEEKDAYS[weekday]} ${day} ${MONTHS[month - 1]}, ${clock}`;
+  return `${WEEKDAYS[weekday]} ${day} ${MONTH_NAMES[month - 1].slice(0, 3)}, ${clock}`;
 }
 
 /** The day of a moment as `14/03/2027`, in `timeZone` or else the device's own. */

@@ -1,5 +1,6 @@
 // The statuses that listings and dealerships pass through.
 import { DAY } from './durations.js';
+import { isDealToDo } from './quotes.js';
 
 export const LISTING_STATUSES = ['draft', 'verified', 'open', 'accepted', 'expired', 'withdrawn'];
 
@@ -48,7 +49,4 @@ export const DEALERSHIP_STATUSES = Object.keys(DEALERSHIP_CHANGES);
 
 /** Whether staff must step in: the deal is unfinished and its dealership can no longer sign in. */
 export const isFlagged = (deal) =>
-  Boolean(deal?.dealershipStatus) &&
-  deal.dealershipStatus !== 'active' &&
-  !deal.completedAt &&
-  !deal.fellThroughAt;
+  Boolean(deal?.dealershipStatus) && deal.dealershipStatus !== 'active' && isDealToDo(deal);

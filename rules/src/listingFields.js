@@ -1,18 +1,19 @@
 // A listing's fields, read the same way by the editor and by the server.
 import { findContactDetail, findSellerName } from './contactDetails.js';
-import { HOUR } from './durations.js';
 import {
+  POSTCODE_FIELD,
   checkedField,
   choiceField,
   dayField,
+  dollarsField,
   flagField,
   numberField,
   textField,
 } from './fields.js';
-import { formatDollars } from './formats.js';
-import { AMOUNT, EARLIEST_YEAR, KEY_COUNT, MAX_NOTE_LENGTH, ODOMETER_KM } from './limits.js';
+import { EARLIEST_YEAR, KEY_COUNT, MAX_NOTE_LENGTH, ODOMETER_KM } from './limits.js';
+import { dayOf } from './months.js';
 import { STATE_CODES, findState } from './states.js';
-import { parseDollars, parseKilometres, parseWholeNumber, tidyCode, tidyLine } from './typed.js';
+import { parseKilometres, parseWholeNumber, tidyCode, tidyLine } from './typed.js';
 import {
   BODY_TYPES,
   FUELS,
@@ -24,9 +25,6 @@ import {
   findTransmission,
   tidyMake,
 } from './vehicles.js';
-
-// Sydney's summer offset, so that a new day or year counts once it has begun in Australia.
-const australianDate = (now) => new Date(now + 11 * HOUR);
 
 const tidyParagraphs = (typed) => String(typed).split('\n').map(tidyLine).join('\n').trim();
 
@@ -61,7 +59,7 @@ function findVinProblem(vin) {
 const yearField = {
   label: 'Year',
   read(typed, now) {
-    const range = { min: EARLIEST_YEAR, max: australianDate(now).getUTCFullYear() + 1 };
+    const range = { min: EARLIEST_YEAR, max: Number(dayOf(now).slice(0, 4)) + 1 };
     return numberField('Year', range, { parse: parseWholeNumber, format: String }).read(typed);
   },
 };
@@ -79,7 +77,7 @@ export const VEHICLE_FIELDS = {
   model: sealedText('Model'),
   bodyType: choiceField('Body type', BODY_TYPES, findBodyType),
   odometerKm: numberField('Odometer', ODOMETER_KM, { parse: parseKilometres }),
-  askingPrice: numberField('Asking price', AMOUNT, { parse: parseDollars, format: formatDollars }),
+  askingPrice: dollarsField('Asking price'),
 };
 
 /** Optional facts that help a dealer to price the car. */
@@ -95,8 +93,7 @@ export const PRICING_FIELDS = {
   ppsrResult: choiceField('PPSR result', PPSR_RESULTS),
   ppsrDate: checkedField(
     dayField('PPSR search date'),
-    (day, now) =>
-      day > australianDate(now).toISOString() && 'The PPSR search date is in the future',
+    (day, now) => day > dayOf(now) && 'The PPSR search date is in the future',
   ),
 };
 
@@ -107,17 +104,12 @@ export const CONDITION_FIELDS = {
   sellerConditionWords: sealedNotes("In the seller's words"),
 };
 
-/** Where the car is kept. The server fills it in when the seller's suburb names one place. */
-const postcode = codeField(
-  'Postcode',
-  (typed) => !/^\d{4}$/.test(typed) && 'A postcode has four digits',
-);
-
 export const LISTING_FIELDS = {
   ...VEHICLE_FIELDS,
   ...PRICING_FIELDS,
   ...CONDITION_FIELDS,
-  postcode,
+  // Where the car is kept. The server fills it in when the seller's suburb names one place.
+  postcode: POSTCODE_FIELD,
 };
 
 /** The server goes on to check that the phone is an Australian mobile. */

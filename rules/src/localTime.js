@@ -12,6 +12,12 @@ const ZONES = {
   'Australia/Perth': { hours: 8, savesDaylight: false },
 };
 
+// prettier-ignore
+export const MONTH_NAMES = [
+  'January', 'February', 'March', 'April', 'May', 'June', 'July', 'August', 'September', 'October',
+  'November', 'December',
+];
+
 const APRIL = 3;
 const OCTOBER = 9;
 

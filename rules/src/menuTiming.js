@@ -21,7 +21,7 @@ export function isQuietTime(time, state, quietHours) {
 }
 
 /** The nearest half hour outside quiet hours: the next for `direction` 1, the last for -1. */
-export function nearestWakingTime(time, state, quietHours, direction) {
+function nearestWakingTime(time, state, quietHours, direction) {
   let waking = Math.floor(time / HALF_HOUR) * HALF_HOUR;
   while (isQuietTime(waking, state, quietHours)) waking += direction * HALF_HOUR;
   return waking;

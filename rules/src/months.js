@@ -1,14 +1,8 @@
 // Calendar months, written `2027-03`, and days, on Sydney's clock.
 import { HOUR } from './durations.js';
-import { localTime } from './localTime.js';
+import { MONTH_NAMES, localTime } from './localTime.js';
 
 export const MONTH_PATTERN = /^20\d\d-(0[1-9]|1[0-2])$/;
-
-// prettier-ignore
-const MONTH_NAMES = [
-  'January', 'February', 'March', 'April', 'May', 'June', 'July', 'August', 'September', 'October',
-  'November', 'December',
-];
 
 /** `2027-03-14`. The time may be ISO text or a number. */
 export function dayOf(time) {

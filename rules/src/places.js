@@ -128,7 +128,7 @@ export function suggestPlaces(typed, carState) {
 }
 
 /** The places that share a postcode, the most populous first. */
-export const placesAt = (postcode) => placesIn(byPostcode().get(postcode));
+const placesAt = (postcode) => placesIn(byPostcode().get(postcode));
 
 /** Where most of a postcode's people live, or null if the table has no such postcode. */
 export function positionOfPostcode(postcode) {

@@ -1,4 +1,5 @@
 // Turns what people type into clean values.
+import { MONTH_NAMES } from './localTime.js';
 
 // Zero-width spaces and direction marks come along when a number is pasted from a phone.
 const INVISIBLE = /[\u00ad\u200b\u200e\u200f\u202a-\u202e\u2060\u2066-\u2069]/g;
@@ -69,11 +70,11 @@ export const parseKilometres = (typed) =>
 const DAY_FIRST =
   /^(?<day>\d\d?)(?:st|nd|rd|th)?[/. -](?<month>\d\d?|[a-z]{3,}),?[/. -](?<year>(?:\d\d)?\d\d)$/;
 const YEAR_FIRST = /^(?<year>\d{4})-(?<month>\d\d?)-(?<day>\d\d?)$/;
-const MONTHS =
-  'january february march april may june july august september october november december';
 
 const monthIndexOf = (month) =>
-  /\d/.test(month) ? month - 1 : MONTHS.split(' ').findIndex((name) => name.startsWith(month));
+  /\d/.test(month)
+    ? month - 1
+    : MONTH_NAMES.findIndex((name) => name.toLowerCase().startsWith(month));
 
 /** `14/3/2027`, `14 March 2027` or an ISO date as `2027-03-14`; null if there is no such day. */
 export function parseDay(typed) {

@@ -1,10 +1,11 @@
 // A thread's cars: their stages, their facts, and which of them is being asked about.
-import { FACT_LABELS } from '../carFacts.js';
+import { CONDITION_FLAGS, FACT_LABELS } from '../carFacts.js';
 import { FRESH_START_AFTER } from '../conversation.js';
 import { PHOTO_COUNT } from '../limits.js';
-import { closeTasks, hasTask, ofCar, openTask } from './turn.js';
+import { closeTasks, ensureTask, ofCar } from './turn.js';
 
-const FLAGS = ['financeOwing', 'writtenOff'];
+/** Takes a car or a reading. */
+export const hasFacts = ({ facts }) => Object.keys(facts).length > 0;
 
 export const isUnfinished = ({ stage }) => stage === 'asking' || stage === 'confirming';
 
@@ -16,13 +17,22 @@ export const carOfListing = ({ cars }, id) => cars.find(({ listingId }) => listi
 
 export const carsUnderWay = ({ cars }) => cars.filter(({ stage }) => stage !== 'over');
 
+export function onlyCarUnderWay(state) {
+  const [car, second] = carsUnderWay(state);
+  return second ? undefined : car;
+}
+
+/** The car last spoken of, if it is waiting for its draft. The seller can still correct it. */
+export const lastCarIfReady = ({ cars, thread }) =>
+  cars.find(({ id, stage }) => id === thread.carId && stage === 'ready');
+
 /** The car being asked about: the one last spoken of, or else the oldest that is unfinished. */
 export function currentCar(state) {
   const last = carWithId(state, state.thread.carId);
   return last && isUnfinished(last) ? last : state.cars.find(isUnfinished);
 }
 
-/** The car that a thread goes by: the one being asked about, or else the latest. */
+/** The car that stands for a thread: the one being asked about, or else the latest. */
 export const leadingCar = (state) =>
   currentCar(state) ?? carsUnderWay(state).at(-1) ?? state.cars.at(-1);
 
@@ -30,8 +40,8 @@ export const leadingCar = (state) =>
 export const lapsedCar = (state) =>
   carsUnderWay(state).length ? undefined : state.cars.findLast(({ course }) => course.isLapsed);
 
-/** The cars that a text can be about. A sale counts for a while, since word about it is no new car. */
-export const carsInMind = (state) =>
+/** The cars that a text can be about. A sale counts for a while, so that word of it does not begin a new car. */
+export const carsTextMayMean = (state) =>
   state.cars.filter((car) => {
     const { status, endedAt } = listingOf(state, car) ?? {};
     const isJustSold = status === 'accepted' && state.now - endedAt < FRESH_START_AFTER;
@@ -44,11 +54,11 @@ export function factsOfListing(listing) {
   return Object.fromEntries(
     Object.keys(FACT_LABELS)
       .filter((name) => (held[name] ?? null) !== null)
-      .map((name) => [name, FLAGS.includes(name) ? Boolean(held[name]) : held[name]]),
+      .map((name) => [name, CONDITION_FLAGS.includes(name) ? Boolean(held[name]) : held[name]]),
   );
 }
 
-/** What is known of a car. Once it has a listing, staff's word there stands over the seller's. */
+/** What is known of a car. Once it has a listing, the listing's facts replace the seller's. */
 export function factsOf(state, car) {
   const { name } = state.thread;
   const listing = listingOf(state, car);
@@ -82,12 +92,17 @@ export function moveTo(turn, car, stage) {
   if (stage === 'over' && course.otherCar?.carId === car.id) course.otherCar = null;
 }
 
+/** Starts the wait for each unfinished car's nudge and lapse again. */
+export function restartWaits(turn) {
+  for (const car of turn.cars.filter(isUnfinished)) car.since = turn.now;
+}
+
 export const lacksPictures = ({ pictureCount }) => pictureCount < PHOTO_COUNT.min;
 
 export function makeReady(turn, car) {
   moveTo(turn, car, 'ready');
-  if (!hasTask(turn, 'readyForDraft', car)) openTask(turn, 'readyForDraft', car);
-  if (lacksPictures(car) && !hasTask(turn, 'needsPhotos', car)) openTask(turn, 'needsPhotos', car);
+  ensureTask(turn, 'readyForDraft', car);
+  if (lacksPictures(car)) ensureTask(turn, 'needsPhotos', car);
 }
 
 /** Gives up a car that has no listing. */

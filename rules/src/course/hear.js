@@ -1,7 +1,15 @@
-// Has a text read as a reply to what the seller was last asked: a question, a menu, or nothing.
+// Gives the reader its setting, so that a text is read as a reply to what the seller was last sent: a
+// question, a menu, or neither.
 import { isQuestion } from '../conversation.js';
 import { readText } from '../texts/readText.js';
-import { carsInMind, carsUnderWay, factsOf, lapsedCar } from './cars.js';
+import {
+  carsTextMayMean,
+  carsUnderWay,
+  factsOf,
+  hasFacts,
+  lapsedCar,
+  lastCarIfReady,
+} from './cars.js';
 import { askedCar } from './questions.js';
 
 // Few private cars cost this much, and most have gone this far.
@@ -11,10 +19,8 @@ const QUESTIONS_BEFORE_FIGURES = ['state', 'vehicle'];
 // Unasked, a word or a number by itself is not taken for a personalised plate.
 const isPlainlyPlate = (plate) => /\d\D|\D\d/.test(plate ?? '');
 
-const isMenuReply = ({ choice, needsCar, unavailableOffer }) =>
+export const isMenuReply = ({ choice, needsCar, unavailableOffer }) =>
   Boolean(choice || needsCar || unavailableOffer);
-
-const hasFacts = ({ facts }) => Object.keys(facts).length > 0;
 
 /** Whoever is thanked in a reply to staff is one of them, whatever name their account has. */
 const namesThankedIn = (text) =>
@@ -23,13 +29,12 @@ const namesThankedIn = (text) =>
 /** Gives `readAs(question, more)`, which reads the text as if that question had been asked. */
 function readerOf(state, text, car, { menu, ourTexts, staffNames, question }) {
   const { thread } = state;
-  const spokenOf =
-    car ?? state.cars.find(({ id, stage }) => id === thread.carId && stage === 'ready');
+  const spokenOf = car ?? lastCarIfReady(state);
   const doubtsSuburb = question === 'suburb' && car.course.suburbCheck === 'due';
   const setting = {
     lastAnswered: spokenOf?.course.lastAnswered,
-    facts: spokenOf ? factsOf(state, spokenOf) : { ...(thread.name && { name: thread.name }) },
-    cars: carsInMind(state).map((each) => ({ ...factsOf(state, each), id: each.id })),
+    facts: spokenOf ? factsOf(state, spokenOf) : thread.name ? { name: thread.name } : {},
+    cars: carsTextMayMean(state).map((each) => ({ ...factsOf(state, each), id: each.id })),
     offers: menu.offers,
     otherCars: menu.otherCars,
     carCount: menu.carCount,
@@ -40,7 +45,7 @@ function readerOf(state, text, car, { menu, ourTexts, staffNames, question }) {
   return (asked, more) => readText(text, { ...setting, question: asked, ...more });
 }
 
-/** A number for a menu is judged by what staff asked since that menu, which is not always their last text. */
+/** `takesBareNumber` is false if the number could answer something that staff asked. Otherwise it is a choice. */
 const readAsMenuReply = (readAs, { takesBareNumber }, carCount) =>
   takesBareNumber ? readAs('offer', { carCount, pending: null }) : readAs(null, { carCount });
 
@@ -60,6 +65,7 @@ function readFigureAhead(readAs, { facts }, menu) {
   return fits && !reading.unread.length ? reading : undefined;
 }
 
+/** Reads a text while a question about a car is being asked. It may still be a reply to a menu. */
 function hearAnswer({ thread }, text, car, readAs, { menu, question, sawQuestion }) {
   const reading = readAs(sawQuestion ? question : null);
   if (isMenuReply(reading)) return reading;
@@ -72,11 +78,13 @@ function hearAnswer({ thread }, text, car, readAs, { menu, question, sawQuestion
     isOfferNumber || reading.unread.length || thread.course.awaited?.about === 'offerCar';
   if (!menu.offers.length || !mayBeForMenu) return reading;
   // A number could be about the car that we are asking about, unless a menu has come since.
+  // Counting that car too has the seller asked which car they mean.
   const isForMenuAlone = menu.isLatest && !hasFacts(reading);
   const asMenuReply = readAsMenuReply(readAs, menu, menu.carCount + (isForMenuAlone ? 0 : 1));
   return isMenuReply(asMenuReply) ? asMenuReply : reading;
 }
 
+/** Reads a text while nothing is being asked. It may be a reply to a menu, or a new car's plate. */
 function hearUnasked(state, readAs, { menu }) {
   const hasMenu = menu.cars.length > 0 || state.listings.some(({ status }) => status === 'open');
   const reading = hasMenu ? readAsMenuReply(readAs, menu, menu.carCount) : readAs(null);

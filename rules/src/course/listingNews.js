@@ -12,7 +12,15 @@ import {
   moveTo,
 } from './cars.js';
 import { flagOptOut } from './consent.js';
-import { ask, cause, closeTasks, hasTask, ofCar, openTask } from './turn.js';
+import {
+  addEffect,
+  ask,
+  cancelQueuedQuestions,
+  closeTasks,
+  hasTask,
+  ofCar,
+  openTask,
+} from './turn.js';
 
 const ENDED_BY_REMOVAL = ['choiceInDoubt', 'wantsToWithdraw', 'withdrawalAnswer', 'optedOut'];
 const NEEDED_TO_PUBLISH = ['needsPhotos', 'vinPhoto'];
@@ -59,27 +67,28 @@ export function takeListing(turn) {
   if (thread.course.otherCar?.carId === car.id && !hasTask(turn, 'whichCar'))
     openTask(turn, 'whichCar', car);
   if (car === asked) {
-    cause(turn, 'cancelTexts', { kind: 'question' });
+    cancelQueuedQuestions(turn);
     ask(turn);
   }
 
   if (turn.isMoved) thread.hasNotice = 0;
-  cause(turn, 'notice', { listingId: listing.id });
-  if (listing.status !== 'draft') cause(turn, 'news', { listingId: listing.id });
-  if (listing.quoteCount) cause(turn, 'menu', { listingId: listing.id });
+  addEffect(turn, 'notice', { listingId: listing.id });
+  if (listing.status !== 'draft') addEffect(turn, 'news', { listingId: listing.id });
+  if (listing.quoteCount) addEffect(turn, 'menu', { listingId: listing.id });
 }
 
 /** Staff have found that the listing belongs to another phone. */
 export function loseListing(turn) {
   const { listing } = turn;
   const car = carOfListing(turn, listing.id);
-  cause(turn, 'cancelTexts', { listingId: listing.id });
+  addEffect(turn, 'cancelTexts', { listingId: listing.id });
   closeTasks(turn, [...ENDED_BY_REMOVAL, ...NEEDED_TO_PUBLISH], ofListing(listing));
   if (!car) return;
   moveTo(turn, car, 'over');
   Object.assign(car, { listingId: null, course: {} });
 }
 
+/** Closes the tasks whose new fact, or VIN, staff have now put in the listing. */
 export function takeEdit(turn) {
   const listing = turn.listings.find(({ id }) => id === turn.listing.id);
   const facts = factsOfListing(listing);
@@ -91,10 +100,10 @@ export function takeEdit(turn) {
 
 function endCar(turn, car) {
   const { listing, listings, thread } = turn;
-  cause(turn, 'cancelTexts', { listingId: listing.id, kind: 'menu' });
+  addEffect(turn, 'cancelTexts', { listingId: listing.id, kind: 'menu' });
   thread.awaitedSince = null;
   if (car) moveTo(turn, car, 'over');
-  // A sale is no remedy for a doubt, and a listing that is being corrected will be back.
+  // A sale does not settle a doubt about the choice, and a listing that is being corrected will be back.
   if (listing.status === 'accepted' || listing.withdrawnToCorrect) return;
   const isLast = listings.every(({ status }) => hasEnded(status));
   const isSettled = (task) => ofListing(listing)(task) || (isLast && !task.carId);
@@ -114,12 +123,16 @@ export function takeStatus(turn) {
   }
   if (listing.status === 'open') closeTasks(turn, NEEDED_TO_PUBLISH, ofListing(listing));
   if (hasEnded(listing.status)) endCar(turn, car);
-  if (!isVerified) cause(turn, 'news', { listingId: listing.id });
+  if (!isVerified) addEffect(turn, 'news', { listingId: listing.id });
 }
 
 /** Staff dismissed the choice that `listing` still shows. The seller was told to expect word. */
 export function takeDismissal(turn) {
   const { listing } = turn;
   closeTasks(turn, ['choiceInDoubt'], ofListing(listing));
-  cause(turn, 'text', { kind: 'news', body: NEWS.choiceDismissed(listing), listingId: listing.id });
+  addEffect(turn, 'text', {
+    kind: 'news',
+    body: NEWS.choiceDismissed(listing),
+    listingId: listing.id,
+  });
 }

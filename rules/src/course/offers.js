@@ -3,21 +3,22 @@ import { MAX_REASKS, writtenBy } from '../conversation.js';
 import { expiryOf, hasEnded } from '../lifecycle.js';
 import { isQuotingOpen } from '../quotes.js';
 import { NEWS, REPLIES } from '../sellerWording.js';
-import { carOfListing, carWithId, leadingCar } from './cars.js';
+import { carOfListing, carWithId, hasFacts, leadingCar } from './cars.js';
 import { resume } from './consent.js';
 import { isDelayed } from './facts.js';
+import { isMenuReply } from './hear.js';
 import { askedCar } from './questions.js';
 import { mayReply } from './reply.js';
 import { isCourtesy } from './talk.js';
-import { ask, cause, openTask, say } from './turn.js';
+import { addEffect, ask, openTask, say } from './turn.js';
 
-const isWaiting = ({ now }, { choiceAt, expiresAt }) => Boolean(choiceAt) && now < expiresAt;
+const hasWaitingChoice = ({ now }, { choiceAt, expiresAt }) => Boolean(choiceAt) && now < expiresAt;
 
-const openOn = (turn, kind, listing) =>
+const openListingTask = (turn, kind, listing) =>
   openTask(turn, kind, listing && carOfListing(turn, listing.id), { listingId: listing?.id });
 
-/** What the text says to a menu, as `{ choice, unavailableOffer, needsCar }`. */
-export function menuReplyOf(turn) {
+/** What the text says to a menu. After we ask "which car?", a car's name completes the number sent before. */
+function menuReplyOf(turn) {
   const { reading, awaited, menu } = turn;
   const listingId = carWithId(turn, reading.carId)?.listingId;
   const namesOnlyCar =
@@ -35,32 +36,27 @@ export function menuReplyOf(turn) {
   return wasShown ? { choice } : { unavailableOffer: offerNumber };
 }
 
-export function answersMenu(turn) {
-  const { choice, needsCar, unavailableOffer } = menuReplyOf(turn);
-  return Boolean(choice || needsCar || unavailableOffer);
-}
+export const answersMenu = (turn) => isMenuReply(menuReplyOf(turn));
 
-/** Whether the text could be taking a waiting choice back. Only what plainly does not is let by. */
-function mayUndoChoice(turn) {
+/** Whether the text could be taking a waiting choice back. Any text could, unless it is plainly something else. */
+export function mayUndoChoice(turn) {
   const { reading, pictureCount } = turn;
   if (reading.withdraw || ['stop', 'maybe'].includes(reading.consent)) return true;
   if (!turn.hasWords || reading.consent || reading.keyword || menuReplyOf(turn).choice)
     return false;
-  const isAnswer =
-    Object.keys(reading.facts).length || reading.skip || reading.answer === 'yes' || pictureCount;
+  const isAnswer = hasFacts(reading) || reading.skip || reading.answer === 'yes' || pictureCount;
   return !(askedCar(turn) && isAnswer) && !isCourtesy(turn);
 }
 
-export function doubtChoices(turn, isInDoubt = mayUndoChoice(turn)) {
-  if (!isInDoubt) return;
+export function flagWaitingChoices(turn) {
   for (const listing of turn.listings.filter(({ choiceAt }) => choiceAt)) {
-    openOn(turn, 'choiceInDoubt', listing);
+    openListingTask(turn, 'choiceInDoubt', listing);
   }
 }
 
 /** `chosen` is a listing whose earlier choice still waits, if there is one. */
 function refuseAsLate(turn, chosen) {
-  openOn(turn, chosen ? 'choiceInDoubt' : 'lateChoice', chosen || turn.menu.cars[0]);
+  openListingTask(turn, chosen ? 'choiceInDoubt' : 'lateChoice', chosen || turn.menu.cars[0]);
   say(turn, REPLIES.tooLate());
   if (chosen) say(turn, NEWS.choiceWaiting(chosen));
 }
@@ -76,23 +72,23 @@ function takeChoice(turn, { listingId, offerNumber }) {
   turn.listingId = listingId;
   resume(turn, listingId);
 
-  // Gateways' retries reorder texts, and the one written last is the seller's word.
-  if (isWaiting(turn, listing) && listing.choiceOfferNumber === offerNumber) {
+  if (hasWaitingChoice(turn, listing) && listing.choiceOfferNumber === offerNumber) {
     if (isInTime && message.at > listing.choiceAt)
-      cause(turn, 'renewChoice', { listingId, at: message.at });
+      addEffect(turn, 'renewChoice', { listingId, at: message.at });
     return say(turn, REPLIES.chosen(listing, offer));
   }
-  if (!isInTime) return refuseAsLate(turn, isWaiting(turn, listing) && listing);
+  if (!isInTime) return refuseAsLate(turn, hasWaitingChoice(turn, listing) && listing);
+  // Gateways' retries reorder texts, and the one that was written last counts.
   if (writtenBy(message) < listing.choiceAt) return undefined;
-  if (isDelayed(turn)) openOn(turn, 'choiceInDoubt', listing);
+  if (isDelayed(turn)) openListingTask(turn, 'choiceInDoubt', listing);
 
-  cause(turn, 'text', {
+  addEffect(turn, 'text', {
     kind: 'news',
     body: REPLIES.chosen(listing, offer),
     listingId,
     urgency: 'deal',
   });
-  cause(turn, 'holdChoice', { listingId, offerNumber, at: message.at, messageId: message.id });
+  addEffect(turn, 'holdChoice', { listingId, offerNumber, at: message.at, messageId: message.id });
 }
 
 function askWhichCar(turn) {
@@ -111,11 +107,11 @@ export function answerMenuReply(turn) {
 
   const open = listings.filter((listing) => isQuotingOpen(listing, now));
   if (!open.length) {
-    // A number after the sale is no late choice, but it is something that staff should see.
-    if (menu.cars[0]?.status === 'accepted') return openOn(turn, 'message', menu.cars[0]);
+    // A number after the sale is not a late choice, but staff should see it.
+    if (menu.cars[0]?.status === 'accepted') return openListingTask(turn, 'message', menu.cars[0]);
     return refuseAsLate(
       turn,
-      listings.find((listing) => isWaiting(turn, listing)),
+      listings.find((listing) => hasWaitingChoice(turn, listing)),
     );
   }
   if (turn.thread.consent !== 'on') return openTask(turn, 'unclearChoice');
@@ -123,12 +119,13 @@ export function answerMenuReply(turn) {
 
   const isUnsent = open.length === 1 && menu.unsentNumbers.includes(unavailableOffer);
   say(turn, REPLIES[isUnsent ? 'notYetSent' : 'unavailable'](unavailableOffer));
-  for (const { id } of open) if (mayReply(turn)) cause(turn, 'menu', { listingId: id });
+  for (const { id } of open) if (mayReply(turn)) addEffect(turn, 'menu', { listingId: id });
 }
 
-/** Answers OFFERS. By the stored status, so that a seller is answered until an expiry is told. */
+/** Answers OFFERS. It goes by the stored status, so a closed listing counts until its expiry is recorded. */
 export function listOffers(turn) {
   resume(turn);
+  // Ending a pause has already sent the menus.
   if (turn.effects.length) return;
   const wanted = turn.listings.filter(
     ({ id, status }) => !hasEnded(status) || id === leadingCar(turn)?.listingId,
@@ -139,6 +136,6 @@ export function listOffers(turn) {
   }
   for (const listing of wanted.filter(() => mayReply(turn))) {
     const type = isQuotingOpen(listing, turn.now) ? 'menu' : 'news';
-    cause(turn, type, { listingId: listing.id, isFullList: true });
+    addEffect(turn, type, { listingId: listing.id, isFullList: true });
   }
 }

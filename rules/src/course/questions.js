@@ -1,4 +1,5 @@
 // The questions in their order, and which of them is being asked.
+import { CONDITION_FLAGS } from '../carFacts.js';
 import { bodyTypesOf } from '../models.js';
 import { CONFIRM_AGAIN, QUESTIONS, QUESTIONS_AGAIN, aboutCar } from '../questionWording.js';
 import { carWithId, carsUnderWay, currentCar, factsOf, lacksPictures, moveTo } from './cars.js';
@@ -10,7 +11,7 @@ export const QUESTION_FACTS = {
   vehicle: ['year', 'make', 'model', 'bodyType'],
   odometerKm: ['odometerKm'],
   askingPrice: ['askingPrice'],
-  condition: ['financeOwing', 'writtenOff'],
+  condition: CONDITION_FLAGS,
   vin: ['vin'],
   name: ['name'],
   suburb: ['suburb'],
@@ -51,23 +52,26 @@ function detailsFor(turn, car) {
   };
 }
 
-/** Differs whenever an answer would mean something else. A YES counts only for the facts read back. */
-function gistOf(turn, car) {
+/**
+ * A key that changes whenever an answer would mean something else. A YES counts only for the facts that
+ * were read back, while the photos are one question however many are still needed.
+ */
+function questionKeyOf(turn, car) {
   const question = nextQuestion(turn, car);
   const details = detailsFor(turn, car);
-  const gist = { confirm: details.facts, photos: null }[question];
-  return JSON.stringify([car.id, gist === undefined ? QUESTIONS[question](details) : gist]);
+  if (question === 'confirm') return JSON.stringify([car.id, details.facts]);
+  return JSON.stringify([car.id, question === 'photos' ? null : QUESTIONS[question](details)]);
 }
 
 /** Whether what we would ask now is what we asked last. */
-export const isStillAsked = (turn, car) => turn.thread.course.asked === gistOf(turn, car);
+export const isStillAsked = (turn, car) => turn.thread.course.asked === questionKeyOf(turn, car);
 
 /** Makes the next question the current one, and gives `{ words, isNew }`. */
 export function putQuestion(turn, car, form) {
   const { thread } = turn;
   const question = nextQuestion(turn, car);
   const isNew = form === 'afresh' || !isStillAsked(turn, car);
-  if (isNew) Object.assign(thread.course, { asked: gistOf(turn, car), misses: 0 });
+  if (isNew) Object.assign(thread.course, { asked: questionKeyOf(turn, car), misses: 0 });
   Object.assign(thread, { question, carId: car.id });
   if (question !== 'whichCar') moveTo(turn, car, question === 'confirm' ? 'confirming' : 'asking');
 

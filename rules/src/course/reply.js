@@ -3,17 +3,15 @@ import { MAX_REPLIES_A_DAY } from '../conversation.js';
 import { DAY } from '../durations.js';
 import { REPLIES } from '../sellerWording.js';
 import { askedCar, putQuestion } from './questions.js';
-import { hasTask, openTask } from './turn.js';
-
-const isHeard = ({ thread }) => Boolean(thread.canText) && thread.consent === 'on';
+import { ensureTask } from './turn.js';
 
 /** Counts an automatic reply against the day's limit, which stops two machines texting forever. */
 export function mayReply(turn) {
   const { thread, now } = turn;
-  if (!isHeard(turn)) return false;
+  if (!thread.canText || thread.consent !== 'on') return false;
   if (now - thread.repliesSince >= DAY) Object.assign(thread, { repliesSince: now, replyCount: 0 });
   if (thread.replyCount >= MAX_REPLIES_A_DAY) {
-    if (!hasTask(turn, 'tooManyReplies')) openTask(turn, 'tooManyReplies');
+    ensureTask(turn, 'tooManyReplies');
     return false;
   }
   thread.replyCount += 1;
@@ -30,7 +28,7 @@ export function composeReply(turn) {
   const isSwitch = car && turn.form && car.id !== thread.carId;
   if (isSwitch) car.course.isUnheardOf = true;
   const question = car && turn.form && putQuestion(turn, car, turn.form);
-  // Even one that cannot be sent ends the old question, so that no answer is taken for it.
+  // A new question ends the old one even if it cannot be sent, so that no answer is taken for the old one.
   const effects = question?.isNew ? [{ type: 'newQuestion' }] : [];
   const lines = [...turn.lines, question?.words].filter(Boolean);
   if (lines.length && mayReply(turn)) {
@@ -47,6 +45,6 @@ export function composeReply(turn) {
       urgency: turn.urgency,
     });
   }
-  // It answers the seller's text, so it goes before any menu. A listing's news goes before a question.
+  // A reply to the seller's text goes before any menu, but a listing's news goes before a question.
   turn.effects = turn.message ? [...effects, ...turn.effects] : [...turn.effects, ...effects];
 }

@@ -6,21 +6,30 @@ import {
   carsUnderWay,
   currentCar,
   drop,
+  hasFacts,
   isUnfinished,
   lacksPictures,
   makeReady,
   moveTo,
+  restartWaits,
 } from './cars.js';
 import { resume } from './consent.js';
 import { askedCar } from './questions.js';
-import { ask, cause, closeTasks, hasTask, ofCar, openTask } from './turn.js';
+import {
+  addEffect,
+  ask,
+  cancelQueuedQuestions,
+  closeTasks,
+  ensureTask,
+  hasTask,
+  ofCar,
+} from './turn.js';
 import { settleOtherCar, startCar } from './whichCar.js';
 
 /** Closes the tasks that staff were shown, or all of them. */
 export function closeShownTasks(turn) {
-  const { taskIds } = turn;
+  const { thread, taskIds } = turn;
   turn.tasks = turn.tasks.filter(({ id }) => taskIds && !taskIds.includes(id));
-  const { thread } = turn;
   if (!turn.tasks.length) thread.claimedById = null;
   // Staff have settled what a different plate meant, so it is asked no more.
   if (askedCar(turn) !== currentCar(turn) && !hasTask(turn, 'whichCar'))
@@ -36,14 +45,14 @@ export function sendReply(turn) {
   // "No rush" after a question does not take the question back.
   const staffAsked = topic === 'remark' ? (thread.course.staffAsked ?? topic) : topic;
   Object.assign(thread.course, { staffAsked, isHeld: true, awaited: null });
-  for (const car of turn.cars.filter(isUnfinished)) car.since = turn.now;
-  cause(turn, 'notice');
-  cause(turn, 'text', { kind: 'staff', body, authorId });
+  restartWaits(turn);
+  addEffect(turn, 'notice');
+  addEffect(turn, 'text', { kind: 'staff', body, authorId });
 }
 
 function askAfresh(turn) {
   turn.thread.course.staffAsked = null;
-  for (const car of turn.cars.filter(isUnfinished)) car.since = turn.now;
+  restartWaits(turn);
   ask(turn, 'afresh');
 }
 
@@ -59,14 +68,14 @@ export function resumeQuestions(turn) {
 export function endQuestions(turn) {
   const car = currentCar(turn);
   turn.thread.course.otherCar = null;
-  cause(turn, 'cancelTexts', { kind: 'question' });
+  cancelQueuedQuestions(turn);
   if (car) makeReady(turn, car);
   ask(turn);
 }
 
 export function askAboutAnotherCar(turn) {
   const { thread } = turn;
-  const blank = turn.cars.find((car) => isUnfinished(car) && !Object.keys(car.facts).length);
+  const blank = turn.cars.find((car) => isUnfinished(car) && !hasFacts(car));
   const car = blank ?? startCar(turn);
   Object.assign(thread, { closed: 0, carId: car.id });
   if (thread.course.otherCar) settleOtherCar(turn, car);
@@ -84,7 +93,7 @@ export function dropCar(turn) {
   drop(turn, car);
   closeTasks(turn, ['wantsToWithdraw', 'withdrawalAnswer', 'unclear'], ofCar(car));
   if (!wasAsked) return;
-  cause(turn, 'cancelTexts', { kind: 'question' });
+  cancelQueuedQuestions(turn);
   ask(turn);
 }
 
@@ -94,7 +103,7 @@ export function closeAsSpam(turn) {
   turn.tasks = [];
   Object.assign(turn.thread, { closed: 1, claimedById: null, awaitedSince: null });
   if (turn.thread.consent === 'paused') turn.thread.consent = 'on';
-  cause(turn, 'cancelTexts', { kind: 'question' });
+  cancelQueuedQuestions(turn);
 }
 
 /** A practice thread's phone turns out to be a real seller's, who must not inherit its cars. */
@@ -108,13 +117,13 @@ export function notePicturesAdded(turn) {
   closeTasks(turn, ['pictures'], ({ listingId }) => listingId === turn.listing.id);
 }
 
-/** Staff have said which car a picture is of. `isTextFiled` says that its text has no stray one left. */
+/** Staff have said which car a picture is of. `isTextFiled` says that every picture of its text now has a car. */
 export function notePictureFiled(turn) {
   const { carId, messageId, isTextFiled, isVin } = turn;
   const car = carWithId(turn, carId);
   if (isTextFiled)
     closeTasks(turn, ['pictures'], (task) => task.messageId === messageId && task.carId !== carId);
-  if (car.listingId && !isVin && !hasTask(turn, 'pictures', car)) openTask(turn, 'pictures', car);
+  if (car.listingId && !isVin) ensureTask(turn, 'pictures', car);
   if (!lacksPictures(car)) closeTasks(turn, ['needsPhotos'], ofCar(car));
   if (car === currentCar(turn) && turn.thread.question === 'photos' && !lacksPictures(car))
     ask(turn);

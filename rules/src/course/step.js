@@ -14,16 +14,22 @@
 //   suburbCheck     `due` or `done`, for a suburb that is in no list; `postcode` for one that is
 //   isUnheardOf     we changed to this car, and the seller has yet to speak of it
 //   wasNudged, isLapsed, question, tellVerifiedAt, askOfCallAt   for its timers, in timers.js
-import { isUnfinished, leadingCar } from './cars.js';
+import { leadingCar, restartWaits } from './cars.js';
 import { pause, start, stop } from './consent.js';
 import { takePictures } from './facts.js';
 import * as news from './listingNews.js';
-import { answerMenuReply, answersMenu, doubtChoices, listOffers } from './offers.js';
+import {
+  answerMenuReply,
+  answersMenu,
+  flagWaitingChoices,
+  listOffers,
+  mayUndoChoice,
+} from './offers.js';
 import { composeReply } from './reply.js';
 import * as staff from './staffActions.js';
 import { passOnConcerns, passOnUnread, talk } from './talk.js';
 import { answersDealerCall, runTimer, setTimers, takeDealerCallAnswer } from './timers.js';
-import { isBeforeStaff, openTask } from './turn.js';
+import { openTask, staffWillSeeText } from './turn.js';
 import { carMeant, namedCar } from './whichCar.js';
 import {
   answersStaffOnWithdrawal,
@@ -35,8 +41,8 @@ import {
 /** Everything that can happen to a thread. */
 const EVENTS = {
   // From the seller
-  text: hearText,
-  fragment: hearFragment,
+  text: takeText,
+  fragment: takeFragment,
 
   // From staff
   staffReply: staff.sendReply,
@@ -63,7 +69,7 @@ const EVENTS = {
   timer: runTimer,
 };
 
-const toStaff = (kind) => (turn) => turn.hasWords && openTask(turn, kind, carMeant(turn));
+const passToStaff = (turn) => turn.hasWords && openTask(turn, 'message', carMeant(turn));
 
 const says = (consent) => (turn) => turn.reading.consent === consent;
 
@@ -77,66 +83,65 @@ const TEXT_ROWS = [
   { when: answersMenu,                                   act: answerMenuReply },
   { when: answersStaffOnWithdrawal,                      act: passOnWithdrawalAnswer },
   { when: wantsToWithdraw,                               act: withdraw },
-  { when: ({ thread }) => thread.consent === 'stopped',  act: toStaff('message') },
-  { when: ({ reading }) => reading.keyword === 'offers', act: listOffers },
+  { when: ({ thread }) => thread.consent === 'stopped',  act: passToStaff },
+  { when: ({ reading }) => reading.keyword === 'offers', act: listOffers, mayUndoChoice },
   { when: answersDealerCall,                             act: takeDealerCallAnswer },
   { when: () => true,                                    act: talk },
 ];
 
-/** Staff closed the thread as spam. A rego opens it again, and consent is always heard. */
-function isSpam({ thread, reading }) {
-  if (reading.facts.registration && thread.canText) thread.closed = 0;
-  return thread.closed && reading.consent !== (thread.consent === 'stopped' ? 'start' : 'stop');
-}
+/** A thread that staff closed as spam is ignored, except for a change of consent. */
+const isSpam = ({ thread, reading }) =>
+  thread.closed && reading.consent !== (thread.consent === 'stopped' ? 'start' : 'stop');
 
 // These only say which car or seller is meant.
 const NAMING = ['registration', 'year', 'make', 'model', 'bodyType', 'name'];
 
-/** Nothing goes unheard: whatever the row had no use for is put before staff. */
+/** Puts before staff whatever the row had no use for, so that nothing goes unheard. */
 function passOnTheRest(turn, act) {
   const car = carMeant(turn);
   takePictures(turn, car);
   if (turn.hasBadPicture) openTask(turn, 'badPicture', car);
   if (act === talk) {
-    // While texts are paused, nothing that the course would answer is answered.
+    // While texts are paused our reply is not sent, so staff have to answer instead.
     const isUnanswered = turn.thread.consent === 'paused' && turn.lines.length;
-    if (isUnanswered && !isBeforeStaff(turn)) openTask(turn, 'message', car);
+    if (isUnanswered && !staffWillSeeText(turn)) openTask(turn, 'message', car);
     return;
   }
   const { reading } = turn;
   if (act === stop && reading.withdraw) openTask(turn, 'wantsToWithdraw', car);
-  if (isBeforeStaff(turn)) return;
+  if (staffWillSeeText(turn)) return;
   passOnConcerns(turn, car);
   passOnUnread(turn, car);
   const saysMore =
     reading.asks.length || Object.keys(reading.facts).some((name) => !NAMING.includes(name));
-  if (saysMore && !isBeforeStaff(turn)) openTask(turn, 'message', car);
+  if (saysMore && !staffWillSeeText(turn)) openTask(turn, 'message', car);
 }
 
-function hearText(turn) {
+function takeText(turn) {
   const { thread, reading, message } = turn;
   turn.hasWords = !reading.isEmpty;
   const isBlank = !turn.hasWords && !turn.pictureCount && !turn.hasBadPicture;
+  if (reading.facts.registration && thread.canText) thread.closed = 0;
   if (!isBlank && !isSpam(turn)) {
-    // What staff or we last asked holds for one text.
+    // Only the very next text can answer what staff or we last asked.
     const { staffAsked, awaited } = thread.course;
     Object.assign(turn, { staffAsked, awaited });
     Object.assign(thread.course, { staffAsked: null, awaited: null });
     thread.awaitedSince = null;
 
     const { act } = TEXT_ROWS.find(({ when }) => when(turn));
-    doubtChoices(turn);
+    if (mayUndoChoice(turn)) flagWaitingChoices(turn);
     act(turn);
     passOnTheRest(turn, act);
-    for (const car of turn.cars.filter(isUnfinished)) car.since = turn.now;
+    restartWaits(turn);
   }
   thread.lastHeardAt = Math.max(thread.lastHeardAt, message.at);
 }
 
 /** Part of a long text is never acted on, since the missing part could turn it around. */
-function hearFragment(turn) {
+function takeFragment(turn) {
   if (turn.thread.closed) return;
-  doubtChoices(turn, true);
+  flagWaitingChoices(turn);
   openTask(turn, 'fragment');
 }
 

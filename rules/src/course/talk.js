@@ -1,11 +1,20 @@
 // An ordinary text: its facts are filed, its questions answered or passed on, and ours go on.
 import { MAX_REASKS, isQuestion, isThanks } from '../conversation.js';
 import { ANSWERS, REPLIES } from '../sellerWording.js';
-import { currentCar, lacksPictures, makeReady } from './cars.js';
+import { currentCar, hasFacts, lacksPictures, makeReady } from './cars.js';
 import { resume } from './consent.js';
 import { forgetFacts, repeatBack, skip } from './facts.js';
 import { askedCar, isStillAsked } from './questions.js';
-import { ask, closeTasks, hasOpened, hasTask, isBeforeStaff, openTask, say } from './turn.js';
+import {
+  ask,
+  closeTasks,
+  hasTask,
+  ofCar,
+  openTask,
+  say,
+  staffWillSeeText,
+  textHasTask,
+} from './turn.js';
 import { fileText } from './whichCar.js';
 
 /** Each kind of concern that the reader reports, with its task and what the seller is told. */
@@ -17,7 +26,7 @@ const CONCERNS = {
 };
 
 const OPTIONAL_QUESTIONS = ['vin', 'photos'];
-// Anything longer is more than a try at the question, so answering that does not settle it.
+// A longer text may say more than a try at the answer, so its task stays after the question is answered.
 const WORDS_IN_A_TRY = 4;
 
 const isBrief = ({ message }) => message.body.trim().split(/\s+/).length <= WORDS_IN_A_TRY;
@@ -74,19 +83,19 @@ function answerKnownQuestions(turn, car) {
   return keyword === 'help' || asks.length > 0;
 }
 
-/** Tells the seller that a person will read their text. Near an offer, also that none was accepted. */
+/** Tells the seller that a person will read their text and, if they have offers, that none was accepted. */
 function acknowledge(turn) {
   const { reading, menu } = turn;
   const lines = reading.concerns.map(({ kind }) => CONCERNS[kind][1]());
   if (turn.needsStaff) lines.push(REPLIES.passedOn());
   const [line] = lines.filter((each) => each !== REPLIES.passedOn());
   // Someone who is pulling out is not told how to accept.
-  const isOfMenu = !askedCar(turn) || hasOpened(turn, 'unclearChoice');
+  const isOfMenu = !askedCar(turn) || textHasTask(turn, 'unclearChoice');
   const isNearOffer = menu.offers.length && isOfMenu && !hasTask(turn, 'wantsToWithdraw');
 
   if (line) say(turn, line);
-  else if (hasOpened(turn, 'choiceInDoubt')) say(turn, REPLIES.choiceInDoubt());
-  else if (isNearOffer && (lines.length || hasOpened(turn, 'unclearChoice'))) {
+  else if (textHasTask(turn, 'choiceInDoubt')) say(turn, REPLIES.choiceInDoubt());
+  else if (isNearOffer && (lines.length || textHasTask(turn, 'unclearChoice'))) {
     const words = REPLIES.unclearChoice(menu.cars.length > 1);
     // It is said once, but again to anyone who may think that they have named an offer.
     if (turn.lastSent !== words || holdsDigit(turn)) say(turn, words);
@@ -94,24 +103,25 @@ function acknowledge(turn) {
   } else if (lines.length) say(turn, REPLIES.passedOn());
 }
 
-function miss(turn, car) {
+/** Asks again, or after the last try hands the seller over to staff. */
+function countMiss(turn, car) {
   const { course } = turn.thread;
   course.misses = (course.misses ?? 0) + 1;
   const isLastTry = course.misses > MAX_REASKS;
   // A figure always says something, even when nobody asked for it.
-  const hasFigure = holdsDigit(turn) && !Object.keys(turn.reading.facts).length && !turn.isRepeat;
-  if ((isLastTry || hasFigure) && !isBeforeStaff(turn)) openTask(turn, 'unclear', car);
+  const hasFigure = holdsDigit(turn) && !hasFacts(turn.reading) && !turn.isRepeat;
+  if ((isLastTry || hasFigure) && !staffWillSeeText(turn)) openTask(turn, 'unclear', car);
   if (!isLastTry) return ask(turn, turn.isRepeat ? 'plain' : 'again');
   if (!course.isHeld) say(turn, REPLIES.handedOver());
   course.isHeld = true;
 }
 
 /** The text left the current question as it was. */
-function askAgain(turn, car, isAnswered) {
+function askAgain(turn, car, askedKnownQuestion) {
   const { reading, thread, staffAsked } = turn;
   if (turn.added) repeatBack(turn, car, turn.added);
   if (turn.isQuestionLost) return ask(turn, 'afresh');
-  // It crossed with the question, which is still on its way.
+  // The text was written before our question reached the seller.
   if (!turn.sawQuestion && !turn.isRepeat) return undefined;
   if (!turn.hasWords || (turn.pictureCount && !reading.unread.length)) {
     // Pictures come one text at a time, and need no reply each.
@@ -123,14 +133,19 @@ function askAgain(turn, car, isAnswered) {
   }
   if (reading.later) say(turn, REPLIES.noRush());
   const isAside =
-    isAnswered || reading.later || reading.concerns.length || staffAsked || turn.hasProgress;
+    askedKnownQuestion ||
+    reading.later ||
+    reading.concerns.length ||
+    staffAsked ||
+    turn.hasProgress;
   if (isAside || turn.needsStaff) return ask(turn);
   // An answer that only repeats what we hold counts as a miss, or we would ask for ever.
-  if (!isCourtesy(turn) || Object.keys(reading.facts).length) return miss(turn, car);
+  if (!isCourtesy(turn) || hasFacts(reading)) return countMiss(turn, car);
   return thread.course.isHeld || thread.question === 'photos' ? undefined : ask(turn);
 }
 
-function carryOn(turn, car, isAnswered) {
+/** A car still has questions to come. */
+function continueQuestions(turn, car, askedKnownQuestion) {
   const asked = askedCar(turn);
   const hasMoved = !turn.thread.question || !isStillAsked(turn, asked);
   const isTry = !hasMoved && !turn.hasProgress && isBrief(turn) && !turn.staffAsked;
@@ -144,20 +159,25 @@ function carryOn(turn, car, isAnswered) {
   } else if (!hasEarlierTask) passOnUnread(turn, car, isTry ? 'unclear' : 'message');
   if (hasConcern(turn, 'secondThoughts')) turn.thread.course.isHeld = true;
   else if (hasMoved) ask(turn, 'afresh');
-  else askAgain(turn, asked, isAnswered);
+  else askAgain(turn, asked, askedKnownQuestion);
 }
 
 /** No question is being asked, so whatever is more than thanks or a known question is for staff. */
-function passOn(turn, car, isAnswered) {
+function passOnUnasked(turn, car, askedKnownQuestion) {
   const { reading, menu } = turn;
   const kind =
     menu.offers.length && !hasTask(turn, 'wantsToWithdraw') ? 'unclearChoice' : 'message';
   const confirmsAgain =
     car?.stage === 'ready' && reading.answer === 'yes' && !reading.unread.length;
   if (!turn.hasWords || isCourtesy(turn) || confirmsAgain) return;
-  if (hasOpened(turn, 'choiceInDoubt')) return;
+  if (textHasTask(turn, 'choiceInDoubt')) return;
   if (reading.unread.length) passOnUnread(turn, car, kind);
-  else if (!isAnswered && !turn.hasProgress && !turn.pictureCount && !isBeforeStaff(turn)) {
+  else if (
+    !askedKnownQuestion &&
+    !turn.hasProgress &&
+    !turn.pictureCount &&
+    !staffWillSeeText(turn)
+  ) {
     openTask(turn, kind, car);
   }
 }
@@ -171,15 +191,15 @@ export function talk(turn) {
     car.course.lastAnswered = null;
   if (turn.hasProgress && !hasConcern(turn, 'secondThoughts')) {
     resume(turn);
-    if (car) closeTasks(turn, ['unclear'], ({ carId }) => carId === car.id);
+    if (car) closeTasks(turn, ['unclear'], ofCar(car));
   }
-  const isAnswered = answerKnownQuestions(turn, car);
+  const askedKnownQuestion = answerKnownQuestions(turn, car);
   passOnConcerns(turn, car);
-  if (askedCar(turn)) carryOn(turn, car, isAnswered);
-  else passOn(turn, car, isAnswered);
+  if (askedCar(turn)) continueQuestions(turn, car, askedKnownQuestion);
+  else passOnUnasked(turn, car, askedKnownQuestion);
 
   const deniesListing = reading.wrongFacts.length && car?.listingId;
-  if ((isQuestion(staffAsked) || deniesListing) && !isBeforeStaff(turn))
+  if ((isQuestion(staffAsked) || deniesListing) && !staffWillSeeText(turn))
     openTask(turn, 'message', car);
   acknowledge(turn);
 }

@@ -4,7 +4,7 @@ import { nextWakingTime } from '../menuTiming.js';
 import { nudge } from '../questionWording.js';
 import { NEWS, REPLIES } from '../sellerWording.js';
 import { carWithId, currentCar, drop, factsOf, isUnfinished, listingOf } from './cars.js';
-import { ask, cause, openTask, say } from './turn.js';
+import { addEffect, ask, openTask, say } from './turn.js';
 
 const whenAwake = (turn, car, time) =>
   nextWakingTime(Math.max(time, turn.now), factsOf(turn, car).state, turn.quietHours);
@@ -40,7 +40,7 @@ const TIMERS = [
     then(turn, car) {
       car.course.tellVerifiedAt = null;
       if (listingOf(turn, car)?.status === 'verified')
-        cause(turn, 'news', { listingId: car.listingId });
+        addEffect(turn, 'news', { listingId: car.listingId });
     },
   },
   {
@@ -51,7 +51,7 @@ const TIMERS = [
       if (!deal || deal.completedAt || deal.fellThroughAt || thread.consent !== 'on') return;
       thread.course.awaited = { about: 'dealerCall', carId: car.id };
       const body = NEWS.dealerCall(listingOf(turn, car), deal);
-      cause(turn, 'text', { kind: 'news', body, listingId: car.listingId, urgency: 'nudge' });
+      addEffect(turn, 'text', { kind: 'news', body, listingId: car.listingId, urgency: 'nudge' });
     },
   },
 ];

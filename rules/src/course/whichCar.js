@@ -4,26 +4,32 @@ import { REPLIES } from '../sellerWording.js';
 import {
   addCar,
   carWithId,
-  carsInMind,
+  carsTextMayMean,
   carsUnderWay,
   currentCar,
   factsOf,
+  hasFacts,
   isUnfinished,
   lapsedCar,
+  lastCarIfReady,
   listingOf,
   moveTo,
+  onlyCarUnderWay,
 } from './cars.js';
 import {
   addPictures,
-  doubtLatestPictures,
   forgetFacts,
   isDelayed,
   statementOf,
   takeFacts,
   takePictures,
+  unfileLatestPictures,
 } from './facts.js';
 import { QUESTION_FACTS } from './questions.js';
 import { closeTasks, openTask, say } from './turn.js';
+
+/** Stands in for the car when only the seller can say whether a text is a correction or a second car. */
+const ASK_WHICH = Symbol('ask which car');
 
 const plateOf = (turn, car) => factsOf(turn, car).registration;
 
@@ -31,7 +37,7 @@ const holdsPlate = ({ message }, plate) =>
   Boolean(plate) && message.body.toUpperCase().replace(/\W/g, '').includes(plate);
 
 const carWithPlate = (turn, plate) =>
-  plate && carsInMind(turn).findLast((car) => plateOf(turn, car) === plate);
+  carsTextMayMean(turn).findLast((car) => plate && plateOf(turn, car) === plate);
 
 /** "The first one", of two. */
 function carByOrder(turn) {
@@ -43,7 +49,7 @@ function carByOrder(turn) {
   return { first: underWay[0], second: underWay[1], other }[which];
 }
 
-/** The car that the text names. While we ask what a car is, a model is the answer and no name. */
+/** The car that the text names. While we ask what a car is, a model is the answer, and names no other car. */
 export function namedCar(turn) {
   const { reading, thread } = turn;
   const car = carWithId(turn, reading.carId);
@@ -54,12 +60,8 @@ export function namedCar(turn) {
 }
 
 /** The car that the text is about, if that is beyond doubt or the seller will be shown it. */
-export function carMeant(turn) {
-  const underWay = carsUnderWay(turn);
-  const last = carWithId(turn, turn.thread.carId);
-  const unnamed = underWay.length === 1 ? underWay[0] : last?.stage === 'ready' && last;
-  return namedCar(turn) || currentCar(turn) || unnamed || undefined;
-}
+export const carMeant = (turn) =>
+  namedCar(turn) ?? currentCar(turn) ?? onlyCarUnderWay(turn) ?? lastCarIfReady(turn);
 
 /** Begins a car, or gives nothing if the seller has too many unfinished ones for texts to handle. */
 export function startCar(turn) {
@@ -67,7 +69,7 @@ export function startCar(turn) {
   const hasOthers = carsUnderWay(turn).length > 0;
   if (!hasOthers && turn.cars.length) turn.thread.hasNotice = 0;
   if (hasOthers && turn.message) say(turn, REPLIES.anotherCar());
-  doubtLatestPictures(turn);
+  unfileLatestPictures(turn);
   turn.hasProgress = true;
   return addCar(turn);
 }
@@ -94,11 +96,11 @@ function corrects(turn, fact) {
   return reading.how[fact] === 'correction' || refusesReadBack || isDelayed(turn);
 }
 
-/** The car for a plate that is none of the thread's. Gives null when the seller has to say. */
+/** The car for a plate that is none of the thread's. */
 function carForNewPlate(turn, car) {
   if (!car || car.stage === 'over') return startCar(turn);
   if (!plateOf(turn, car) || corrects(turn, 'registration')) return car;
-  if (!listingOf(turn, car)?.verifiedAt) return null;
+  if (!listingOf(turn, car)?.verifiedAt) return ASK_WHICH;
   // Staff have checked that car's plate, so this is another, unless it is a slip in a reply to the menu.
   const isSlip = turn.menu.offers.length && /\b(?:offer|option)\b/i.test(turn.message.body);
   return isSlip ? undefined : startCar(turn);
@@ -110,18 +112,9 @@ const answersQuestion = ({ thread, reading }) =>
 /** Another model, for a car whose own was settled, may be a second car just as another plate may. */
 function hasOtherModel(turn, car) {
   const { model } = turn.reading.facts;
-  const isSettled =
-    car?.facts.model &&
-    !car.listingId &&
-    car.stage !== 'over' &&
-    turn.thread.question !== 'vehicle';
-  return (
-    isSettled &&
-    model &&
-    model !== car.facts.model &&
-    !corrects(turn, 'model') &&
-    !answersQuestion(turn)
-  );
+  if (!model || !car?.facts.model || model === car.facts.model) return false;
+  const isSettled = !car.listingId && car.stage !== 'over' && turn.thread.question !== 'vehicle';
+  return isSettled && !corrects(turn, 'model') && !answersQuestion(turn);
 }
 
 function findCar(turn) {
@@ -131,7 +124,7 @@ function findCar(turn) {
   if (reading.anotherCar && !namedCar(turn))
     return isAlreadyBegun(turn, car) ? car : startCar(turn);
   if (plate && !carWithPlate(turn, plate)) return carForNewPlate(turn, car);
-  if (!plate && hasOtherModel(turn, car)) return null;
+  if (!plate && hasOtherModel(turn, car)) return ASK_WHICH;
   return revive(turn, car ?? lapsedCar(turn)) ?? (isNewSeller(turn) ? startCar(turn) : undefined);
 }
 
@@ -189,7 +182,7 @@ export function fileText(turn) {
   if (thread.course.otherCar) return answerWhichCar(turn);
 
   const car = findCar(turn);
-  if (car === null) {
+  if (car === ASK_WHICH) {
     const first = carMeant(turn);
     setAside(turn, first);
     // Staff could otherwise go ahead with a plate that the seller is correcting.
@@ -197,9 +190,8 @@ export function fileText(turn) {
     turn.hasProgress = true;
     return first;
   }
-  const hasFacts = Object.keys(reading.facts).length > 0;
   if (!car || (car.stage === 'over' && !car.listingId)) {
-    if (hasFacts || reading.anotherCar) {
+    if (hasFacts(reading) || reading.anotherCar) {
       openTask(turn, 'message');
       turn.needsStaff = true;
     }
@@ -207,16 +199,12 @@ export function fileText(turn) {
     return car;
   }
 
-  // Pictures that follow a change of car that the seller has not taken up could be of either.
+  // We have moved on to this car and the seller has yet to speak of it, so pictures could be of the last one.
   const isEither =
-    car.course.isUnheardOf && !hasFacts && !namedCar(turn) && thread.question !== 'photos';
+    car.course.isUnheardOf && !hasFacts(reading) && !namedCar(turn) && thread.question !== 'photos';
   if (!isEither) car.course.isUnheardOf = false;
   thread.carId = car.id;
-  forgetFacts(
-    turn,
-    car,
-    reading.wrongFacts.filter((name) => !(name in reading.facts)),
-  );
+  forgetFacts(turn, car, reading.wrongFacts);
   takeFacts(turn, car, statementOf(turn));
   takePictures(turn, isEither ? undefined : car);
   if (reading.otherFacts) addSecondCar(turn, reading.otherFacts);

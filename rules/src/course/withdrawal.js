@@ -1,6 +1,6 @@
 // A wish to withdraw. It names its car, and only staff take a listing down.
 import { REPLIES } from '../sellerWording.js';
-import { carsUnderWay, drop, factsOf } from './cars.js';
+import { carWithId, carsUnderWay, drop, factsOf, onlyCarUnderWay } from './cars.js';
 import { ask, closeTasks, openTask, say } from './turn.js';
 import { namedCar } from './whichCar.js';
 
@@ -15,7 +15,7 @@ export function withdraw(turn) {
   const underWay = carsUnderWay(turn);
   const named = namedCar(turn);
   const namesUnknownCar = !named && turn.reading.facts.registration;
-  const car = named ?? (underWay.length === 1 && !namesUnknownCar ? underWay[0] : undefined);
+  const car = named ?? (namesUnknownCar ? undefined : onlyCarUnderWay(turn));
   if (car && turn.awaited?.about === 'withdrawalCar') {
     closeTasks(turn, ['wantsToWithdraw'], ({ carId }) => !carId);
   }
@@ -39,11 +39,6 @@ export const answersStaffOnWithdrawal = ({ staffAsked }) => staffAsked === 'with
 /** Staff asked whether to withdraw, so the answer is theirs to read, whatever it says. */
 export function passOnWithdrawalAnswer(turn) {
   const wish = turn.tasks.findLast(({ kind }) => kind === 'wantsToWithdraw');
-  const underWay = carsUnderWay(turn);
-  const wished = turn.cars.find(({ id }) => id === wish?.carId);
-  openTask(
-    turn,
-    'withdrawalAnswer',
-    namedCar(turn) ?? wished ?? (underWay.length === 1 ? underWay[0] : undefined),
-  );
+  const car = namedCar(turn) ?? carWithId(turn, wish?.carId) ?? onlyCarUnderWay(turn);
+  openTask(turn, 'withdrawalAnswer', car);
 }
