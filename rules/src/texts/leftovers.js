@@ -1,6 +1,7 @@
 // Decides whether the words that no part of the reader has claimed are harmless, or must go to staff.
 import { findBadge, modelOfKey } from '../models.js';
 import { findMake } from '../vehicles.js';
+import { phrase } from './phrases.js';
 import { CONTACT, DATE, wordsOf } from './tokens.js';
 import { isCarTalk, isEveryday, isGlue } from './words/everydayWords.js';
 
@@ -8,6 +9,18 @@ const FACT_ROLES = ['fact', 'plate', 'state', 'vehicle', 'make', 'name', 'place'
 const isCount = (word) => /^(?:\d{1,2}|20[0-3]\d)$/.test(word) || word === DATE;
 
 const SERIES_CODE = /^(?:[a-z]{1,2}\d{1,3}[a-z]?|\d{2,3}(?:t|i|d|gt|l))$/;
+
+export const RESERVATION = phrase(
+  'a word that holds something back from a yes',
+  `but, except, although, though, tho, apart, aside, besides, other than`,
+  ['yes apart from the colour'],
+);
+const ABOUT_A_DETAIL = phrase(
+  'a detail of the read-back, or a change to one',
+  `prices?, asking, amount, figure, kms?, ks, klms, kilomet[a-z]{1,4}, odo[a-z]{0,6}, mileage, year, model, colou?r,
+  rego, plates?, state, spelt, spell(?:ed|ing), more, less, lower, newer, older, changed?, update`,
+  ['the price should be lower'],
+);
 
 /** A model or series that was too doubtful to take as a fact: "golf", "e46", "fg". */
 const isCarName = (word) =>
@@ -27,11 +40,13 @@ export function isHarmless(message, piece, { isAsking, question, facts }) {
     .filter((word) => !repeated.includes(word));
   if (words.every(isGlue)) return true;
   const roles = message.wordsIn(message.clauseAround(piece)).map(({ role }) => role);
-  const isReservation =
-    question === 'confirm' && /\b(?:but|except|although)\b/i.test(message.source);
+  // "Yes, the kms are a bit more now" is all plain words, but it disputes the read-back.
+  const disputesReadBack =
+    question === 'confirm' &&
+    (RESERVATION.isIn(message.plainOf(message.whole)) || ABOUT_A_DETAIL.isIn(words.join(' ')));
   const isBesideFact = roles.some((role) => FACT_ROLES.includes(role));
   const hasFact = message.words.some(({ role }) => FACT_ROLES.includes(role));
-  const mayRemark = (isAsking && (hasFact || !isReservation)) || isBesideFact;
+  const mayRemark = (isAsking && (hasFact || !disputesReadBack)) || isBesideFact;
   // One word where we asked for a name may be one that we took for a plain word.
   const mayBeName = question === 'name' && !roles.includes('name') && roles.length === 1;
   const isOfCar = (word) => isCarTalk(word) || (isAsking && !facts.odometerKm && isCarName(word));

@@ -8,7 +8,7 @@ import { takeFigureOffers } from './facts/odometerAndPrice.js';
 import { readLabelledFacts, readOtherFacts } from './facts/readFacts.js';
 import { readSignature, takeStaffNames } from './facts/signature.js';
 import { readAskedSuburb } from './facts/suburb.js';
-import { readLeftovers } from './leftovers.js';
+import { RESERVATION, readLeftovers } from './leftovers.js';
 import { Message } from './Message.js';
 import { ownWordsOf } from './ownWords.js';
 import { PHRASES } from './phrases.js';
@@ -122,8 +122,7 @@ function readMessage(message, given) {
   const anotherCar = whichCar.anotherCar && !second;
   const wrongFacts = setting.deniedFacts.filter((name) => !first.has(name));
   // "Yes, but" with something that we could not read confirms nothing.
-  const hasReservation =
-    unread.length > 0 && /\b(?:but|except|apart|although)\b/i.test(message.source);
+  const hasReservation = unread.length > 0 && RESERVATION.isIn(message.plainOf(message.whole));
   const isQualified = answer === 'yes' && (wrongFacts.length > 0 || hasReservation);
   return {
     ...requests,

@@ -20,6 +20,7 @@ const TOPICS = {
     'damage or a fault',
     `damaged?, damages, dents?, dented, dints?, dings?, dinged, scratch(?:es|ed|s)?(?! that), scrapes?, scraped, scuffs?, scuffed, chips, chipped, (?:stone )?chip, crack(?:s|ed)?, rust(?:y|ed|ing)?, hail, faults?, faulty,
     accidents?, prangs?, pranged, bingles?, crash(?:es|ed)?, smash(?:ed)?, rear ended, (?:backed|reversed|ran) into, leak(?:s|ing|y)?, broken, busted, blown, faded, fading, peeling, torn, ripped, rattles?, overheat(?:s|ing)?, flood(?:ed|s)?, seized, pinstripes, knocked (?:about|around),
+    (?:engine|motor|clutch|turbo|battery)(?: is| has|s)? gone, (?:odo|odometer|speedo)(?: was| has been| got)? (?:replaced|changed|swapped|wound back),
     (?:engine|warning|airbag|abs) light, (?:doesnt|dont|does not|not|wont|isnt|stopped) (?:always )?(?:work|working|start|starting|run|running|open|close|lock|cold), (?:doesnt|wont) (?:go|drive)$, (?:gutter|kerb|curb) rash, wear and tear, resprayed, (?:small|little|few|minor) marks?, (?:blows|burns|uses) (?:a bit of |a little |some )?(?:smoke|oil),
     needs? (?:a |an |some |new |a new |two |2 |4 ){0,2}(?:tyres?|tires?|brakes|clutch|battery|windscreen|regas|re gas|work|repairs?|respray|fixing|replacing|attention|tlc|tow)`,
     ['small dent', 'aircon doesnt work', 'needs new tyres'],
