@@ -61,6 +61,15 @@ describeOnBothDatabases('untidy answers', ({ start }) => {
     );
   });
 
+  it('do not confirm a car with a yes that disputes the read-back', async () => {
+    for (const text of ['Yes apart from the colour', 'yes, kms are a bit more now']) {
+      const seller = await asked('confirm');
+      await seller.say(text);
+      const { cars, needsStaff } = await seller.thread();
+      assert.deepEqual([cars[0].stage, needsStaff], ['confirming', true], text);
+    }
+  });
+
   it('are asked for again after filler', async () => {
     assert.match(await (await asked('name')).say('Erm, one sec'), /What's your name/);
   });
