@@ -13,6 +13,7 @@ import {
   button,
   cards,
   choose,
+  openTab,
   publishMany,
   scrollTo,
   startQuote,
@@ -108,6 +109,33 @@ describeInBrowser('Finding a car', ({ start, open }) => {
     await press(page, 'Filter');
     await press(page, 'Clear filter');
     await cards(page, 'Camry').waitFor();
+  });
+
+  test('a new postcode changes the distances in My Quotes, set here or on another device', async () => {
+    const { dealer, listings, page } = await scene(2, () => ({ seller: { suburb: 'Mildura' } }), {
+      filter: { near: '3000' },
+    });
+    await dealer.put(`/listings/${listings[0].id}/quote`, { amount: 18_000 });
+    async function quotedCarShowsItsDistance() {
+      const { distanceKm } = await dealer.get(`/listings/${listings[0].id}`);
+      await openTab(page, 'My Quotes');
+      await cards(page, 'Model0')
+        .filter({ hasText: ` ${distanceKm} km away` })
+        .waitFor();
+      return distanceKm;
+    }
+    const fromMelbourne = await quotedCarShowsItsDistance();
+
+    await openTab(page, 'New');
+    await press(page, 'Filter');
+    await page.getByLabel('Your postcode').fill('3550');
+    await press(page, 'Save filter');
+    await page.getByLabel('Your postcode').waitFor({ state: 'hidden' });
+    const fromBendigo = await quotedCarShowsItsDistance();
+
+    await dealer.put('/me/filter', { near: '2000' });
+    const fromSydney = await quotedCarShowsItsDistance();
+    assert.ok(fromBendigo < fromMelbourne && fromMelbourne < fromSydney);
   });
 
   test('a written-off car says so on its card and on Quote entry, and an unknown is not clean', async () => {

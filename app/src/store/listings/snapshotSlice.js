@@ -98,6 +98,9 @@ export const snapshotSlice = createSlice({
     carForgotten({ snapshot }, { payload: id }) {
       delete snapshot.cars[id];
     },
+    distancesForgotten({ snapshot }) {
+      for (const car of Object.values(snapshot.cars)) car.distanceKm = null;
+    },
     carRead({ snapshot }, { payload: id }) {
       snapshot.cars[id].unread = false;
       snapshot.unsentReads.push(id);

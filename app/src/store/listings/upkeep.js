@@ -2,11 +2,16 @@
 import { isDealToDo, isQuotingOpen } from '@dealer-car-buying/rules/quotes';
 import { keepPhoto } from '../../services/photoCache';
 import { selectClockOffset, selectOffline } from '../connectionSlice';
-import { badgeChanged, selectBadge, selectToken } from '../sessionSlice';
+import { startListening } from '../listeners';
+import { badgeChanged, meReceived, selectBadge, selectToken } from '../sessionSlice';
+import { gapNoticed } from './followServer';
 import { keptCarsOf } from './keptSnapshot';
 import { loadListing } from './listingsApi';
-import { selectCar, selectOpenCars, selectSnapshot } from './selectors';
+import { selectCar, selectOpenCars, selectSavedFilter, selectSnapshot } from './selectors';
 import { snapshotActions } from './snapshotSlice';
+
+// By then New has asked with the new postcode, so its old query is not the one that reloads.
+const NEW_VIEW_DRAWN_MS = 100;
 
 const serverNow = (state) => Date.now() + selectClockOffset(state);
 
@@ -42,3 +47,15 @@ export function selectCarsNeedingPhoto(state) {
     car.deal ? isDealToDo(car.deal) : isQuotingOpen(car, snapshot.asOf),
   );
 }
+
+const postcodeOf = (state) => selectSavedFilter(state)?.near ?? null;
+
+// Every car's distance is from the member's postcode, whether it changed here or on another device.
+startListening({
+  predicate: (action, now, before) =>
+    meReceived.match(action) && postcodeOf(now) !== postcodeOf(before),
+  effect(_, { dispatch }) {
+    dispatch(snapshotActions.distancesForgotten());
+    dispatch(gapNoticed(NEW_VIEW_DRAWN_MS));
+  },
+});
