@@ -1,11 +1,13 @@
 // The pressable part of every kind of button.
+import { useContext } from 'react';
 import { Pressable } from 'react-native';
 import { STATES } from '../../constants/theme';
+import { RowPositionContext } from '../../context/RowPositionContext';
 import { useTapGuard } from '../../hooks/useTapGuard';
 
 /**
- * With a `guardKey`, it ignores taps for a moment after it appears and whenever that changes.
- * `styleFor(pressed)` gives its look.
+ * With a `guardKey`, it ignores taps for a moment after it appears, after the key changes, and
+ * after its row moves in a list. `styleFor(pressed)` gives its look.
  */
 export default function GuardedPressable({
   label,
@@ -15,7 +17,8 @@ export default function GuardedPressable({
   styleFor,
   ...rest
 }) {
-  const isGuarded = useTapGuard(guardKey);
+  const rowPosition = useContext(RowPositionContext);
+  const isGuarded = useTapGuard(guardKey === undefined ? undefined : `${guardKey} ${rowPosition}`);
   return (
     <Pressable
       role="button"

@@ -96,8 +96,8 @@ export default function CarListScreen({
   }));
 
   const renderItem = useCallback(
-    (listing, position) => {
-      const props = { listing, position, offline, onOpen: open, ...cardProps };
+    (listing) => {
+      const props = { listing, offline, onOpen: open, ...cardProps };
       return isTable ? (
         <TableRow columns={table} {...props} />
       ) : (

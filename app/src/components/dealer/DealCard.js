@@ -8,11 +8,9 @@ import CarCard from './CarCard';
 import { AmountAndStatus } from './QuoteCard';
 import SellerActions from './SellerActions';
 
-function DealCard({ listing, position, tile, onOpen, ...actions }) {
+function DealCard({ listing, tile, onOpen, ...actions }) {
   const { amount, pricePaid, stockNumber, acceptedAt } = listing.deal;
-  const seller = (
-    <SellerActions listing={listing} guardKey={position} style={styles.seller} {...actions} />
-  );
+  const seller = <SellerActions listing={listing} style={styles.seller} {...actions} />;
 
   return (
     <CarCard listing={listing} tile={tile} onOpen={onOpen} foot={seller}>

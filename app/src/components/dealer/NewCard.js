@@ -15,12 +15,11 @@ import TimeLeft from './TimeLeft';
 const PASS = { caption: 'Pass', verb: 'Pass on', icon: EyeOff };
 const RESTORE = { caption: 'Restore', verb: 'Restore', icon: Undo2 };
 
-function NewCard({ listing, position, tile, offline, onOpen }) {
+function NewCard({ listing, tile, offline, onOpen }) {
   const { togglePass } = useCarChanges();
   const { id, unread, passed, starred, askingPrice, closesAt } = listing;
   const { verb, ...passLook } = passed ? RESTORE : PASS;
-  // The next car slides under the finger when this one leaves.
-  const guardKey = `${id} ${position} ${passed}`;
+  const guardKey = `${id} ${passed}`;
 
   const buttons = (
     <>

@@ -25,7 +25,7 @@ export function CallButton({ listing: { seller, deal } }) {
   );
 }
 
-export function CompleteButton({ listing, offline, guardKey, onComplete }) {
+export function CompleteButton({ listing, offline, onComplete }) {
   return (
     <Button
       compact
@@ -33,7 +33,7 @@ export function CompleteButton({ listing, offline, guardKey, onComplete }) {
       icon={Check}
       title="Mark Completed"
       disabled={offline}
-      guardKey={guardKey}
+      guardKey={listing.id}
       onPress={() => onComplete(listing)}
       style={styles.snug}
     />

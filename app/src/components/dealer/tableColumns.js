@@ -78,9 +78,9 @@ export const DEAL_COLUMNS = [
   {
     title: 'Handover',
     width: 150,
-    cell: ({ position, ...props }) =>
+    cell: (props) =>
       isDealToDo(props.listing.deal) ? (
-        <CompleteButton guardKey={position} {...props} />
+        <CompleteButton {...props} />
       ) : (
         <Cell
           value={props.listing.deal.completedAt ? formatDate(props.listing.deal.completedAt) : '–'}

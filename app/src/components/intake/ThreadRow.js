@@ -5,6 +5,7 @@ import Hand from 'lucide-react-native/icons/hand';
 import { StyleSheet, Text, View } from 'react-native';
 import { QUEUES } from '../../constants/intake';
 import { COLORS, SPACING, TEXT } from '../../constants/theme';
+import { useUnsentReply } from '../../hooks/intake/useReply';
 import { joinFacts } from '../../utils/joinFacts';
 import { carsInPlay, sellerSubtitle, sellerTitle } from '../../utils/threads';
 import Pill from '../display/Pill';
@@ -27,7 +28,8 @@ function previewOf({ lastMessage, choice, staffReason }, unsent) {
   return `${lastMessage.direction === 'out' ? 'Us: ' : ''}${lastMessage.body || 'A picture'}`;
 }
 
-export default function ThreadRow({ thread, unsent, now, myId, selected = false, onPress }) {
+export default function ThreadRow({ thread, now, myId, selected = false, onPress }) {
+  const unsent = useUnsentReply(thread.phone)?.body;
   const { queue, claimedBy } = thread;
   const needsUs = queue === 'choice' || queue === 'reply';
   const about = joinFacts(sellerSubtitle(thread), thread.registration);

@@ -37,15 +37,9 @@ function Need({ need: { reason, words, dealership, remedies }, guardKey, onRemed
   );
 }
 
-/** `position` is the listing's place in a list, which shifts as other rows leave. */
-export default function AttentionNeeds({ listing, position = 0, onRemedy }) {
+export default function AttentionNeeds({ listing, onRemedy }) {
   return needsOf(listing).map((need, index) => (
-    <Need
-      key={need.key}
-      need={need}
-      guardKey={`${listing.id} ${position} ${index}`}
-      onRemedy={onRemedy}
-    />
+    <Need key={need.key} need={need} guardKey={`${listing.id} ${index}`} onRemedy={onRemedy} />
   ));
 }
 

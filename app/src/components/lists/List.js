@@ -1,13 +1,18 @@
 // A paged list of cards, with its loading, failed and empty states and pull to refresh.
-import { useCallback } from 'react';
+import { memo, useCallback } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { COLORS, SPACING } from '../../constants/theme';
+import { RowPositionContext } from '../../context/RowPositionContext';
 import ErrorState from '../feedback/ErrorState';
 import FailureBanner from '../feedback/FailureBanner';
 import { SkeletonCards } from '../feedback/Skeleton';
 import VirtualList, { cellWidth } from './VirtualList';
 
 const idOf = (item) => item.id;
+
+const Cell = memo(function Cell({ item, renderItem, columns, inset }) {
+  return <View style={{ ...cellWidth(columns), padding: inset }}>{renderItem(item)}</View>;
+});
 
 export default function List({
   items,
@@ -29,7 +34,9 @@ export default function List({
   const inset = gap / 2;
   const renderCell = useCallback(
     ({ item, index }) => (
-      <View style={{ ...cellWidth(columns), padding: inset }}>{renderItem(item, index)}</View>
+      <RowPositionContext value={index}>
+        <Cell item={item} renderItem={renderItem} columns={columns} inset={inset} />
+      </RowPositionContext>
     ),
     [renderItem, columns, inset],
   );

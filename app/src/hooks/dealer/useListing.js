@@ -1,14 +1,11 @@
 // One listing: from the snapshot at once, then from the server. Showing it marks it read.
-import { useEffect, useMemo } from 'react';
+import { useDeferredValue, useEffect, useMemo } from 'react';
 import { useDispatch, useSelector, useStore } from 'react-redux';
 import { listingsApi, loadListing, NOT_ON_RECONNECT } from '../../store/listings/listingsApi';
 import { selectCar, selectLink } from '../../store/listings/selectors';
 import { keepFirstPhoto, markRead } from '../../store/listings/upkeep';
 import { FAILURES } from '../../utils/failures';
 import { useOffline } from '../useConnection';
-
-// Asking the server, and redrawing the list underneath, can wait until this screen has been drawn.
-const AFTER_FIRST_DRAW_MS = 60;
 
 const { listing: details } = listingsApi.endpoints;
 
@@ -21,27 +18,21 @@ export function useListing(id) {
   const selectRequest = useMemo(() => details.select(id), [id]);
   const error = useSelector((state) => selectRequest(state).error);
   const isHeld = Boolean(listing);
+  // Both effects redraw the list underneath, so they wait until this screen has been drawn in full.
+  const isDrawn = useDeferredValue(true, false);
 
   useEffect(() => {
-    if (isBehind) return undefined;
+    if (isBehind || !isDrawn) return undefined;
     const options = { forceRefetch: true, subscriptionOptions: NOT_ON_RECONNECT };
-    let subscription;
-    const subscribe = () => (subscription = dispatch(details.initiate(id, options)));
-    const timer = setTimeout(subscribe, isHeld ? AFTER_FIRST_DRAW_MS : 0);
-    return () => {
-      clearTimeout(timer);
-      subscription?.unsubscribe();
-    };
-  }, [dispatch, id, isBehind, isHeld]);
+    const subscription = dispatch(details.initiate(id, options));
+    return subscription.unsubscribe;
+  }, [dispatch, id, isBehind, isDrawn]);
 
   useEffect(() => {
-    if (!isHeld) return;
-    const car = selectCar(store.getState(), id);
-    setTimeout(() => {
-      store.dispatch(markRead(id));
-      store.dispatch(keepFirstPhoto(car));
-    }, AFTER_FIRST_DRAW_MS);
-  }, [store, id, isHeld]);
+    if (!isHeld || !isDrawn) return;
+    store.dispatch(markRead(id));
+    store.dispatch(keepFirstPhoto(selectCar(store.getState(), id)));
+  }, [store, id, isHeld, isDrawn]);
 
   return {
     listing,

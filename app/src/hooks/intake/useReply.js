@@ -11,10 +11,12 @@ import { useForm } from '../useForm';
 const keepsTasks = (body) =>
   SAVED_REPLIES.some((saved) => saved.keepsTasks && saved.body === body.trim());
 
+export const useUnsentReply = (phone) => useSelector((state) => selectUnsentReplies(state)[phone]);
+
 export function useReply(thread) {
   const { phone, lastMessageId } = thread;
   const dispatch = useDispatch();
-  const unsent = useSelector((state) => selectUnsentReplies(state)[phone]);
+  const unsent = useUnsentReply(phone);
   const [post] = intakeApi.useChangeThreadMutation();
   const form = useForm({});
   const body = unsent?.body ?? '';

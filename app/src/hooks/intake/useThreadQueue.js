@@ -1,9 +1,7 @@
 // The chosen queue of threads, the count of each queue, and a search that looks through them all.
 import { useState } from 'react';
-import { useSelector } from 'react-redux';
 import { SAFETY_POLL } from '../../constants/intake';
 import { intakeApi } from '../../store/intakeApi';
-import { selectUnsentReplies } from '../../store/unsentRepliesSlice';
 import { useFreshWhileSeen } from '../useFreshWhileSeen';
 import { usePagedList } from '../usePagedList';
 import { useDebounced } from '../useSearch';
@@ -39,7 +37,7 @@ export function useThreadQueue() {
     searching: Boolean(q),
     counts,
     list: { ...list, items: [...pinned, ...others] },
-    unsentReplies: useSelector(selectUnsentReplies),
+
     choose(next) {
       setChosen(next);
       setSearch('');

@@ -37,7 +37,7 @@ export default function QueuePane({ queue, tiles, practice, openPhone, onOpen })
   const { me } = useSession();
   const now = useServerNow(15 * SECOND);
   const offline = useOffline();
-  const { list, unsentReplies } = queue;
+  const { list } = queue;
 
   const header = (
     <View style={styles.header}>
@@ -63,7 +63,7 @@ export default function QueuePane({ queue, tiles, practice, openPhone, onOpen })
       renderItem={(thread) => (
         <ThreadRow
           thread={thread}
-          unsent={unsentReplies[thread.phone]?.body}
+
           now={now}
           myId={me?.id}
           selected={thread.phone === openPhone}

@@ -111,11 +111,11 @@ export default function StaffListingsScreen({ navigation }) {
     else open(listing);
   }
 
-  const drawCard = (listing, position) =>
+  const drawCard = (listing) =>
     isAttention ? (
       <AttentionCard
         listing={listing}
-        position={position}
+
         isRoomy={isDesk}
         onOpen={() => open(listing)}
         onRemedy={(remedy) => applyRemedy(listing, remedy)}

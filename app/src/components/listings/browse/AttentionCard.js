@@ -9,7 +9,7 @@ import AttentionNeeds from '../AttentionNeeds';
 import ListingHeading from '../ListingHeading';
 import { offersOf, sellerPhoneOf } from './listingLines';
 
-export default function AttentionCard({ listing, position, isRoomy, onOpen, onRemedy }) {
+export default function AttentionCard({ listing, isRoomy, onOpen, onRemedy }) {
   const facts = joinFacts(listing.seller?.name, sellerPhoneOf(listing), offersOf(listing));
 
   return (
@@ -28,7 +28,7 @@ export default function AttentionCard({ listing, position, isRoomy, onOpen, onRe
       </Pressable>
       <View style={[styles.needs, isRoomy && styles.needsBeside]}>
         <UnknownOutcomes subject={subjectOfListing(listing.id)} />
-        <AttentionNeeds listing={listing} position={position} onRemedy={onRemedy} />
+        <AttentionNeeds listing={listing} onRemedy={onRemedy} />
       </View>
     </Card>
   );
