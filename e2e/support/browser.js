@@ -5,7 +5,7 @@ import { after, afterEach, before, describe } from 'node:test';
 import { chromium } from 'playwright-core';
 import { PASSWORD } from '../../server/test/support/market.js';
 import { findProgram, skipWithout } from '../../server/test/support/programs.js';
-import { startTestServer } from '../../server/test/support/testServer.js';
+import { suiteServers } from '../../server/test/support/suiteServers.js';
 
 export const SMALL_PHONE = { width: 360, height: 640 };
 export const PHONE = { width: 390, height: 844 };
@@ -16,10 +16,20 @@ const AXE_SCRIPT = createRequire(import.meta.url)('axe-core').source;
 // Chromium itself logs each refused or failed request, which no page can prevent.
 const NETWORK_NOTICE = /^Failed to load resource/;
 
+// The address bar's pop-ups are pages of their own, which Chromium would load for every window.
+// This list replaces Playwright's, so the rest are those of its own that a test could notice.
+const UNWANTED_FEATURES = [
+  ...['WebUIOmniboxPopup', 'WebUIOmniboxAimPopup', 'WebUIOmniboxFullPopup', 'AimEnabled'],
+  ...['AvoidUnnecessaryBeforeUnloadCheckSync', 'AvoidCorsURLLoaderRestartOnRedirect'],
+  ...['DestroyProfileOnBrowserClose', 'PaintHolding', 'ThirdPartyStoragePartitioning'],
+  ...['HttpsUpgrades', 'HttpsFirstBalancedModeAutoEnable', 'LensOverlay', 'MediaRouter'],
+  ...['NetworkTimeServiceQuerying', 'OptimizationHints', 'PreconnectToSearch'],
+];
+
 export const launchChromium = () =>
   chromium.launch({
     executablePath: findProgram('chromium'),
-    args: ['--disable-background-networking', '--disable-component-update', '--disable-quic'],
+    args: ['--disable-quic', `--disable-features=${UNWANTED_FEATURES}`],
   });
 
 /** The visible element with this text. Screens under the top one stay in the page. */
@@ -55,7 +65,7 @@ export async function assertAccessible(page) {
  */
 export function describeInBrowser(title, defineTests) {
   describe(title, { skip: skipWithout('chromium', 'Chromium') }, () => {
-    const servers = [];
+    const servers = suiteServers();
     const complaints = [];
     let browser;
 
@@ -64,17 +74,13 @@ export function describeInBrowser(title, defineTests) {
     });
     afterEach(async () => {
       await Promise.all(browser.contexts().map((context) => context.close()));
-      await Promise.all(servers.splice(0).map((server) => server.stop()));
+      await servers.stopAll();
       assert.deepEqual(complaints.splice(0), []);
     });
     after(() => browser.close());
 
-    async function start({ env, ...options } = {}) {
-      const WEB_DIR = process.env.WEB_DIR;
-      const server = await startTestServer({ live: true, ...options, env: { WEB_DIR, ...env } });
-      servers.push(server);
-      return server;
-    }
+    const start = ({ env, ...options } = {}) =>
+      servers.start({ live: true, ...options, env: { WEB_DIR: process.env.WEB_DIR, ...env } });
 
     async function open(server, { as, path = '', viewport = PHONE, ...options } = {}) {
       const locale = { locale: 'en-AU', timezoneId: 'Australia/Melbourne' };

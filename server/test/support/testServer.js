@@ -1,8 +1,9 @@
 // The real server on a free port, with a data folder of its own.
-import { mkdtemp, rm } from 'node:fs/promises';
+import { cp, mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { setTimeout as delay } from 'node:timers/promises';
+import { sql } from 'kysely';
 import { startServer } from '../../server.js';
 import { createWorkers } from '../../src/adapters/workers.js';
 import { readSettings } from '../../src/config/settings.js';
@@ -42,10 +43,12 @@ function createClock(isLive) {
 /**
  * By default the clock stands still and jobs run only in `runJobs()`. With `live` the clock ticks
  * and the jobs run by themselves. Either way `clock.advance` and `clock.set` move it. The result
- * also has everything from `createMarket`, unless it starts `withoutStaff`.
+ * also has everything from `createMarket`, unless it starts `withoutStaff`. Its data folder starts
+ * as a copy of `template`, if one is given.
  */
-export async function startTestServer({ env, live = false, withoutStaff = false, ...parts } = {}) {
+export async function startTestServer({ env, live, withoutStaff, template, ...parts } = {}) {
   const dataDir = await mkdtemp(path.join(tmpdir(), 'dealer-car-buying-'));
+  if (template) await cp(template, dataDir, { recursive: true });
   const clock = createClock(live);
   const server = { clock, dataDir, checkReply };
   let running;
@@ -63,6 +66,8 @@ export async function startTestServer({ env, live = false, withoutStaff = false,
     const workers = createWorkers({ passwordCost: 4 });
     running = await startServer(settings, { clock, workers, jobs: live ? JOBS : [], ...parts });
     Object.assign(server, { url: running.url, context: running.context });
+    // Waiting for the disk proves nothing here. The tests of crashes run a server process, which does.
+    if (!settings.DATABASE_URL) await sql`pragma synchronous = off`.execute(running.context.db);
   };
 
   /** Stops the server but keeps its data and port for `resume`. */
