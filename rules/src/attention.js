@@ -25,6 +25,9 @@ export const WINDOW_LEFT = { no_quotes: 2, seller_silent: 4 };
 /** What is set aside comes back after this long if it still holds. An unsold car stays aside. */
 export const SET_ASIDE_FOR = 3 * DAY;
 
+/** The count of Needs attention stops at one more than this, so that a backlog cannot slow it. */
+export const MOST_COUNTED = 999;
+
 /** How far a deal has come: `completed`, `fellThrough`, `late` or `awaitingHandover`. */
 export function dealStageAt({ acceptedAt, completedAt, fellThroughAt }, now) {
   if (fellThroughAt) return 'fellThrough';

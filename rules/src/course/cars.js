@@ -50,12 +50,12 @@ export const carsTextMayMean = (state) =>
 
 /** The facts that a listing holds. It comes with its seller's `name` and `suburb`. */
 export function factsOfListing(listing) {
-  const held = { ...listing, conditionNote: listing.sellerConditionWords };
-  return Object.fromEntries(
-    Object.keys(FACT_LABELS)
-      .filter((name) => (held[name] ?? null) !== null)
-      .map((name) => [name, CONDITION_FLAGS.includes(name) ? Boolean(held[name]) : held[name]]),
-  );
+  const facts = {};
+  for (const name of Object.keys(FACT_LABELS)) {
+    const value = listing[name === 'conditionNote' ? 'sellerConditionWords' : name] ?? null;
+    if (value !== null) facts[name] = CONDITION_FLAGS.includes(name) ? Boolean(value) : value;
+  }
+  return facts;
 }
 
 /** What is known of a car. Once it has a listing, the listing's facts replace the seller's. */

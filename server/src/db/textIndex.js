@@ -30,10 +30,22 @@ function forSqlite(table, columns) {
   ];
 }
 
-export async function createTextIndex(db, table, columns) {
-  for (const statement of (isPostgres(db) ? forPostgres : forSqlite)(table, columns)) {
-    await sql.raw(statement).execute(db);
-  }
+async function runAll(db, statements) {
+  for (const statement of statements) await sql.raw(statement).execute(db);
+}
+
+export const createTextIndex = (db, table, columns) =>
+  runAll(db, (isPostgres(db) ? forPostgres : forSqlite)(table, columns));
+
+export function dropTextIndex(db, table, columns) {
+  const index = indexOf(table);
+  const triggers = ['Insert', 'Delete', 'Update'].map((event) => `drop trigger ${index}${event}`);
+  return runAll(
+    db,
+    isPostgres(db)
+      ? columns.map((column) => `drop index "${index}_${column}"`)
+      : [...triggers, `drop table ${index}`],
+  );
 }
 
 /** Whether a column of the table aliased `alias` fits all the LIKE `patterns`. */

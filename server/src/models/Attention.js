@@ -3,37 +3,37 @@ import {
   ATTENTION_REASONS,
   DRAFT_LEFT_AFTER,
   HANDOVER_LATE_AFTER,
+  MOST_COUNTED,
   WINDOW_LEFT,
 } from '@dealer-car-buying/rules/attention';
 import { sql } from 'kysely';
 import { isUnfinished } from './Deal.js';
+import { allOf, pageQuery } from './paging.js';
 
 // Far past any real time, so that one number sorts by reason and then by the longest wait.
 const RANK_STEP = 100_000_000_000_000;
 
-const ofListings = (since, where) => ({ table: 'listings', alias: 'l', key: 'id', since, where });
+const LISTING_ID_IN = { listings: 'id', deals: 'listingId', dealerRequests: 'listingId' };
 
-const ofDeals = (since, where) => ({
-  table: 'deals',
-  alias: 'deal',
-  key: 'listingId',
-  since,
-  where: sql`${isUnfinished} and ${where}`,
-});
+// A source is the rows of a table for which a reason holds. It has held since `delay` after `at`.
+const sourceIn =
+  (table, alias) =>
+  (at, where, delay = 0) => ({ table, alias, at, where, delay });
 
-const ofRequests = (kind) => ({
-  table: 'dealerRequests',
-  alias: 'r',
-  key: 'listingId',
-  since: sql`r."createdAt"`,
-  where: sql`r."resolvedAt" is null and r.kind = ${sql.lit(kind)}`,
-});
+const ofListings = sourceIn('listings', 'l');
+const ofDeals = sourceIn('deals', 'deal');
+
+const ofRequests = (kind) =>
+  sourceIn('dealerRequests', 'r')(
+    sql`r."createdAt"`,
+    sql`r."resolvedAt" is null and r.kind = ${sql.lit(kind)}`,
+  );
 
 function lateInWindow(reason, now, where) {
-  const since = sql`(l."closesAt" - (l."closesAt" - l."publishedAt") / ${sql.lit(WINDOW_LEFT[reason])})`;
+  const at = sql`(l."closesAt" - (l."closesAt" - l."publishedAt") / ${sql.lit(WINDOW_LEFT[reason])})`;
   return ofListings(
-    since,
-    sql`l.status = 'open' and l."closesAt" > ${now} and ${since} <= ${now} and ${where}`,
+    at,
+    sql`l.status = 'open' and l."closesAt" > ${now} and ${at} <= ${now} and ${where}`,
   );
 }
 
@@ -44,7 +44,10 @@ const CAN_BE_RELISTED = sql`exists (select 1 from "sellerContacts" s where s."li
 
 const INACTIVE_DEALERSHIPS = sql`(select id from dealerships where status <> 'active')`;
 
-/** Where each reason's listings are found, and since when it has held. Each has its own index. */
+/**
+ * Each reason's sources, each of which has its own index. Only a dealer's request may hold for a
+ * listing together with another source: `partsOfQueue` would list any other such listing twice.
+ */
 const sourcesAt = (now) => ({
   withdrawal_asked: [ofRequests('withdrawal')],
   seller_silent: [
@@ -52,7 +55,10 @@ const sourcesAt = (now) => ({
   ],
   problem: [ofRequests('problem')],
   dealership_inactive: [
-    ofDeals(sql`deal."acceptedAt"`, sql`deal."dealershipId" in ${INACTIVE_DEALERSHIPS}`),
+    ofDeals(
+      sql`deal."acceptedAt"`,
+      sql`${isUnfinished} and deal."dealershipId" in ${INACTIVE_DEALERSHIPS}`,
+    ),
   ],
   no_quotes: [lateInWindow('no_quotes', now, sql`l."quoteCount" = 0`)],
   unsold: [
@@ -64,15 +70,17 @@ const sourcesAt = (now) => ({
   ],
   handover_late: [
     ofDeals(
-      sql`(deal."acceptedAt" + ${sql.lit(HANDOVER_LATE_AFTER)})`,
-      sql`deal."acceptedAt" <= ${now - HANDOVER_LATE_AFTER}
+      sql`deal."acceptedAt"`,
+      sql`${isUnfinished} and deal."acceptedAt" <= ${now - HANDOVER_LATE_AFTER}
         and deal."dealershipId" not in ${INACTIVE_DEALERSHIPS}`,
+      HANDOVER_LATE_AFTER,
     ),
   ],
   unfinished_draft: [
     ofListings(
-      sql`(l."createdAt" + ${sql.lit(DRAFT_LEFT_AFTER)})`,
+      sql`l."createdAt"`,
       sql`l.status in ('draft', 'verified') and l."createdAt" <= ${now - DRAFT_LEFT_AFTER}`,
+      DRAFT_LEFT_AFTER,
     ),
   ],
 });
@@ -82,48 +90,95 @@ const isSetAside = (reason, listingId, since, now) =>
     where aside."listingId" = ${listingId} and aside.reason = ${sql.lit(reason)}
     and (aside.until is null or (aside.until > ${now} and aside.at >= ${since})))`;
 
-// The limit is never reached. It makes the database fetch these few rows first, by their ids.
-const rowsOf = ({ table, key }, listingIds) =>
-  listingIds
-    ? sql`(select * from ${sql.table(table)}
-        where ${sql.ref(key)} in (${sql.join(listingIds)}) limit 1000000)`
-    : sql.table(table);
-
-/** A row of `listingId` and `position` for every reason that holds, of all listings or of some. */
-function reasonsAt(now, listingIds) {
-  const selects = Object.entries(sourcesAt(now)).flatMap(([reason, sources]) =>
-    sources.map((source) => {
-      const { alias, key, since, where } = source;
-      const listingId = sql.ref(`${alias}.${key}`);
-      const rank = sql.lit(ATTENTION_REASONS.indexOf(reason) * RANK_STEP);
-      return sql`select ${listingId} as "listingId", ${since} + ${rank} as position
-        from ${rowsOf(source, listingIds)} as ${sql.table(alias)}
-        where ${where} and not ${isSetAside(reason, listingId, since, now)}`;
+/**
+ * For each source, the `rows` that are not set aside. A row's position in the queue is `at` plus
+ * `offset`. `readFrom` gives what to read in place of each table.
+ */
+const findingsAt = (db, now, readFrom = (table) => table) =>
+  Object.entries(sourcesAt(now)).flatMap(([reason, sources]) =>
+    sources.map(({ table, alias, at, where, delay }) => {
+      const listingId = sql.ref(`${alias}.${LISTING_ID_IN[table]}`);
+      const rows = db
+        .selectFrom(`${readFrom(table)} as ${alias}`)
+        .where(where)
+        .where(sql`not ${isSetAside(reason, listingId, sql`${at} + ${sql.lit(delay)}`, now)}`);
+      const offset = ATTENTION_REASONS.indexOf(reason) * RANK_STEP + delay;
+      return { table, rows, listingId, at, offset };
     }),
   );
-  return sql`(${sql.join(selects, sql` union all `)})`.as('reasons');
+
+const withPosition = ({ rows, listingId, at, offset }) =>
+  rows.select([listingId.as('listingId'), sql`${at} + ${sql.lit(offset)}`.as('position')]);
+
+/** A row of `listingId` and `position` for every reason that holds of these listings. */
+function reasonsOf(db, now, listingIds) {
+  // Each table's few rows are fetched first and once, by their ids.
+  const fewOf = (table) => `${table}Few`;
+  const withFew = Object.entries(LISTING_ID_IN).reduce(
+    (query, [table, column]) =>
+      query.with(
+        (cte) => cte(fewOf(table)).materialized(),
+        () => db.selectFrom(table).selectAll().where(column, 'in', listingIds),
+      ),
+    db,
+  );
+  return withFew.selectFrom(allOf(findingsAt(db, now, fewOf).map(withPosition)).as('reasons'));
 }
 
-/** A subquery of the listings that need attention, each with the `position` that orders them. */
-export const queue = (db, now) =>
-  db
-    .selectFrom(reasonsAt(now))
+const WITH_OPEN_REQUEST = sql`(select "listingId" from "dealerRequests" where "resolvedAt" is null)`;
+
+/**
+ * Findings that between them hold each listing once, at its most pressing reason. Only the few
+ * with a request have to be grouped, so a backlog is read in the order of its index, and not whole.
+ */
+function partsOfQueue(db, now) {
+  const grouped = reasonsOf(db, now, WITH_OPEN_REQUEST)
     .select(['listingId', sql`min(position)`.as('position')])
     .groupBy('listingId');
+  const withRequest = {
+    rows: db.selectFrom(grouped.as('asked')),
+    listingId: sql.ref('asked.listingId'),
+    at: sql.ref('asked.position'),
+    offset: 0,
+  };
+  const others = findingsAt(db, now)
+    .filter(({ table }) => table !== 'dealerRequests')
+    .map((part) => ({
+      ...part,
+      rows: part.rows.where(part.listingId, 'not in', WITH_OPEN_REQUEST),
+    }));
+  return [withRequest, ...others];
+}
 
+/**
+ * A subquery of `listingId` and `position`, with every listing that can be on the page after
+ * `cursor`. `matches(listingId)`, if given, makes a condition that they must meet.
+ */
+export function candidatesFor(db, now, cursor, matches) {
+  const pages = partsOfQueue(db, now).map(({ rows, listingId, at, offset }) => {
+    const page = pageQuery(
+      matches ? rows.where(matches(listingId)) : rows,
+      { by: at, key: listingId, direction: 'asc' },
+      cursor && [cursor[0] - offset, cursor[1]],
+    );
+    return db
+      .selectFrom(page.as('page'))
+      .select(['sortKey as listingId', sql`"sortValue" + ${sql.lit(offset)}`.as('position')]);
+  });
+  return allOf(pages);
+}
+
+/** Stops at one more than `MOST_COUNTED`. */
 export async function count(db, now) {
-  const query = db.selectFrom(reasonsAt(now)).select(sql`count(distinct "listingId")`.as('count'));
+  const counted = allOf(partsOfQueue(db, now).map(withPosition)).limit(sql.lit(MOST_COUNTED + 1));
+  const query = db.selectFrom(counted.as('counted')).select(sql`count(*)`.as('count'));
   return (await query.executeTakeFirst()).count;
 }
 
 /** Every `{ listingId, reason, since }` of these listings, the most pressing first. */
 export async function listOfListings(db, listingIds, now) {
   if (!listingIds.length) return [];
-  const rows = await db
-    .selectFrom(reasonsAt(now, listingIds))
-    .selectAll()
-    .orderBy('position')
-    .execute();
+  const rows = await reasonsOf(db, now, listingIds).selectAll().orderBy('position').execute();
   return rows.map(({ listingId, position }) => ({
     listingId,
     reason: ATTENTION_REASONS[Math.floor(position / RANK_STEP)],

@@ -87,14 +87,10 @@ export async function removeThread(db, { phone, canText, optedOut, consentAt, la
   // The report still counts these cars, by when each was first texted about.
   const firstTexts = db
     .selectFrom('cars')
-    .select(['textedAt', 'listingId'])
+    .select('textedAt')
     .where('phone', '=', phone)
     .where('textedAt', 'is not', null);
-  await db
-    .insertInto('erasedCars')
-    .columns(['textedAt', 'listingId'])
-    .expression(firstTexts)
-    .execute();
+  await db.insertInto('erasedCars').columns(['textedAt']).expression(firstTexts).execute();
   await db.deleteFrom('cars').where('phone', '=', phone).execute();
   await db.deleteFrom('tasks').where('phone', '=', phone).execute();
   await db.deleteFrom('expectedMessages').where('phone', '=', phone).execute();

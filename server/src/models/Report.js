@@ -1,4 +1,6 @@
 // The counts behind the operator's report. Each reads one index, over the times `{ from, until }`.
+import { STATE_CODES } from '@dealer-car-buying/rules/states';
+import { BODY_TYPES } from '@dealer-car-buying/rules/vehicles';
 import { sql } from 'kysely';
 
 const COUNT = sql`count(*)`.as('count');
@@ -33,23 +35,35 @@ export const sumAccepted = (db, times) =>
     .select([COUNT, sql`cast(coalesce(sum(amount), 0) as bigint)`.as('value')])
     .executeTakeFirst();
 
-const firstTextIn = (table) => sql`(select "textedAt" from ${sql.table(table)}
-  where "listingId" = listings.id and "textedAt" is not null and listings."relistedFromId" is null limit 1)`;
-
-// A relisting, and a listing that no text of the seller's began, start with their draft.
-const STARTED_AT = sql`coalesce(${firstTextIn('cars')}, ${firstTextIn('erasedCars')}, "createdAt")`;
-
-/**
- * The published cars of each state and body type. Every first quote takes an offer number, so the
- * last one counts a listing's quotes. A row for each car would cost more than the rest together, so
- * their times to publish come as one list.
- */
-export async function sumPublished(db, times) {
-  const rows = await within(db, 'listings', 'publishedAt', times)
-    .select(['state', 'bodyType', sql`count(nullif("lastOfferNumber", 0))`.as('quoted')])
+/** Every first quote takes an offer number, so the last one counts a listing's quotes. */
+export const sumPublished = (db, times) =>
+  within(db, 'listings', 'publishedAt', times)
+    .select(['state', 'bodyType', COUNT, sql`count(nullif("lastOfferNumber", 0))`.as('quoted')])
     .select(sql`sum("lastOfferNumber")`.as('quotes'))
-    .select(sql`string_agg(cast("publishedAt" - ${STARTED_AT} as text), ',')`.as('waits'))
+    // Every value is named, since the index starts with these two.
+    .where('state', 'in', STATE_CODES)
+    .where('bodyType', 'in', BODY_TYPES)
     .groupBy(['state', 'bodyType'])
     .execute();
-  return rows.map((row) => ({ ...row, waits: JSON.parse(`[${row.waits}]`) }));
+
+/** A relisting, and a listing that no text of the seller's began, start with their draft. */
+export function noteTimeToPublish(db, { id, relistedFromId, createdAt, publishedAt }) {
+  const firstText = db
+    .selectFrom('cars')
+    .select('textedAt')
+    .where('listingId', '=', id)
+    .where('textedAt', 'is not', null)
+    .limit(1);
+  const ms = relistedFromId
+    ? publishedAt - createdAt
+    : sql`${publishedAt} - coalesce(${firstText}, ${createdAt})`;
+  return db.insertInto('timesToPublish').values({ publishedAt, ms }).execute();
+}
+
+/** They come as one text, since a row for each car would cost more than the rest of the report. */
+export async function listTimesToPublish(db, times) {
+  const { list } = await within(db, 'timesToPublish', 'publishedAt', times)
+    .select(sql`string_agg(cast(ms as text), ',')`.as('list'))
+    .executeTakeFirst();
+  return JSON.parse(`[${list ?? ''}]`);
 }

@@ -7,9 +7,12 @@ export const find = (db, listingId) =>
     .where('listingId', '=', listingId)
     .executeTakeFirst();
 
+const draftedAtOf = (db, listingId) =>
+  db.selectFrom('listings').select('createdAt').where('id', '=', listingId);
+
 export const save = (db, listingId, values) =>
   db
     .insertInto('sellerContacts')
-    .values({ listingId, ...values })
+    .values({ listingId, draftedAt: draftedAtOf(db, listingId), ...values })
     .onConflict((conflict) => conflict.column('listingId').doUpdateSet(values))
     .execute();

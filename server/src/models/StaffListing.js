@@ -5,16 +5,8 @@ import { toMobile } from '../utils/phones.js';
 import * as Attention from './Attention.js';
 import { flaggedListingIds } from './Deal.js';
 import { withFirstPhoto } from './Photo.js';
-import { fetchPage, pageQuery } from './paging.js';
-import {
-  anyOf,
-  carSearches,
-  conditionsOn,
-  containing,
-  fitsAny,
-  lookUp,
-  phoneDigitsOf,
-} from './searching.js';
+import { allOf, fetchPage, pageQuery, toPage } from './paging.js';
+import { anyOf, containing, lookUp, phoneDigitsOf, unindexed } from './searching.js';
 
 // Any shorter code would be found in most VINs.
 const PART_OF_VIN = /^[A-HJ-NPR-Z\d]{5,}$/;
@@ -24,6 +16,8 @@ const NEWEST_FIRST = { by: 'l.createdAt', key: 'l.id' };
 
 // No index has this order, so the few rows are found first instead of being met among all others.
 const FEW_NEWEST_FIRST = { by: sql`(l."createdAt" + 0)`, key: 'l.id' };
+
+const NEWEST_SELLERS_FIRST = { by: 'contact.draftedAt', key: 'contact.listingId' };
 
 const many = (condition) => ({ condition, order: NEWEST_FIRST });
 const few = (condition) => ({ condition, order: FEW_NEWEST_FIRST });
@@ -38,8 +32,22 @@ function waysToHave(db, status, now) {
   return [isStored, few(sql`l.status = 'open' and l."expiresAt" <= ${now}`)];
 }
 
-const sellersWhere = (db, condition) =>
-  db.selectFrom('sellerContacts as contact').select('contact.listingId').where(condition);
+// Each name stands for many listings, so fewer of them make a term common.
+const CAR_NAMES = { table: 'carNames', key: 'searchText', alias: 'l', most: 100 };
+const CODES = { table: 'listings', key: 'id', alias: 'l' };
+const SELLERS = { table: 'sellerContacts', key: 'listingId', alias: 'contact' };
+
+/** Each word begins a word of the make, model, variant or year, or all of them together do. */
+function carNameSearches({ words, code }) {
+  const beginning = (starts) => containing('searchText', ...starts.map((start) => ` ${start}`));
+  if (!code) return [];
+  return [beginning(words), ...(words.length > 1 ? [beginning([code.toLowerCase()])] : [])];
+}
+
+const codeSearches = ({ code }) => [
+  ...(code ? [containing('registration', code)] : []),
+  ...(PART_OF_VIN.test(code) ? [containing('vin', code)] : []),
+];
 
 function sellerSearches(typed) {
   const digits = phoneDigitsOf(typed);
@@ -47,39 +55,55 @@ function sellerSearches(typed) {
   return WILDCARD.test(typed) ? [] : [{ ...containing('name', typed), inAnyCase: true }];
 }
 
-/** Resolves to the conditions of which a matching listing meets one. */
+/**
+ * Resolves to the ways of which a matching listing has one, each as `{ rows, order }`: a query of
+ * listings, and the order in which to read them when no status narrows them.
+ */
 async function waysToMatch(db, typed) {
-  const mobile = toMobile(typed);
-  if (mobile) return [sql`l.id in ${sellersWhere(db, sql`phone = ${mobile}`)}`];
-  const { code } = readSearch(typed);
-  if (WHOLE_VIN.test(typed.toUpperCase())) return [sql`l.vin = ${code}`];
+  const cars = db.selectFrom('listings as l');
+  const sellers = cars.innerJoin('sellerContacts as contact', 'contact.listingId', 'l.id');
+  const way = (rows, condition, order) =>
+    condition ? [{ rows: rows.where(condition), order }] : [];
 
-  const vinSearches = PART_OF_VIN.test(code) ? [containing('vin', code)] : [];
-  const [cars, sellers] = await Promise.all([
-    lookUp(db, { table: 'listings', key: 'id' }, [...carSearches(typed), ...vinSearches]),
-    lookUp(db, { table: 'sellerContacts', key: 'listingId' }, sellerSearches(typed)),
+  const mobile = toMobile(typed);
+  if (mobile) return way(sellers, sql`contact.phone = ${mobile}`, FEW_NEWEST_FIRST);
+  const search = readSearch(typed);
+  if (WHOLE_VIN.test(typed.toUpperCase())) {
+    return way(cars, sql`l.vin = ${search.code}`, FEW_NEWEST_FIRST);
+  }
+  const [byName, byCode, bySeller] = await Promise.all([
+    lookUp(db, CAR_NAMES, carNameSearches(search)),
+    lookUp(db, CODES, codeSearches(search)),
+    lookUp(db, SELLERS, sellerSearches(typed)),
   ]);
-  const conditions = conditionsOn(db, 'l', 'id', {
-    ...cars,
-    keys: [...cars.keys, ...sellers.keys],
-  });
-  if (!sellers.common.length) return conditions;
-  const seller = sellersWhere(db, fitsAny(db, 'contact', sellers.common)).whereRef(
-    'contact.listingId',
-    '=',
-    'l.id',
-  );
-  return [...conditions, sql`${seller} is not null`];
+  if (byName.common || byCode.common) {
+    // Every listing is being read anyway, and the page fills soonest if any match counts.
+    const all = cars.leftJoin('sellerContacts as contact', 'contact.listingId', 'l.id');
+    return way(all, anyOf([byName, byCode, bySeller].flatMap(Object.values)), NEWEST_FIRST);
+  }
+  return [
+    ...way(cars, byName.rare, FEW_NEWEST_FIRST),
+    ...way(cars, byCode.rare, FEW_NEWEST_FIRST),
+    ...way(sellers, bySeller.rare, FEW_NEWEST_FIRST),
+    ...way(sellers, bySeller.common, NEWEST_SELLERS_FIRST),
+  ];
 }
 
-/** A subquery of the ids that can be on the page, so that only those rows are joined. */
-async function pageIds(db, { status, q, cursor }, now) {
-  const all = db.selectFrom('listings as l');
-  const matching = q ? all.where(anyOf(await waysToMatch(db, q))) : all;
-  return waysToHave(db, status, now)
-    .map(({ condition, order }) => pageQuery(matching.where(condition), order, cursor))
-    .map((page) => db.selectFrom(page.as('page')).select('sortKey'))
-    .reduce((ids, more) => ids.unionAll(more));
+const isFew = ({ order }) => order === FEW_NEWEST_FIRST;
+
+/** Queries of the ids that can be on the page, so that only those rows are joined. */
+async function candidatePages(db, { status, q, cursor }, now) {
+  const everyListing = { rows: db.selectFrom('listings as l'), order: NEWEST_FIRST };
+  const matches = q ? await waysToMatch(db, q) : [everyListing];
+  return matches.flatMap((match) =>
+    waysToHave(db, status, now).map(({ condition, order }) => {
+      // A search's few rows are read first. Failing that, the index of the status leads.
+      const page = isFew(match)
+        ? pageQuery(match.rows.where(unindexed(condition)), match.order, cursor)
+        : pageQuery(match.rows.where(condition), status ? order : match.order, cursor);
+      return db.selectFrom(page.as('page')).select('sortKey');
+    }),
+  );
 }
 
 /** Adds to a query of listings all that a row of staff's list shows. */
@@ -113,22 +137,26 @@ function withRowDetails(db, listings) {
 }
 
 async function listNeedingAttention(db, { q, cursor }, now) {
-  const queue = db.selectFrom(Attention.queue(db, now).as('queue'));
-  const matching = q
-    ? queue
-        .innerJoin('listings as l', 'l.id', 'queue.listingId')
-        .where(anyOf(await waysToMatch(db, q)))
-    : queue;
+  const ways = q && (await waysToMatch(db, q));
+  if (q && !ways.length) return toPage([]);
+  const isFound = (way, listingId) =>
+    isFew(way)
+      ? unindexed(sql`${listingId} in ${way.rows.select('l.id')}`)
+      : sql`exists (select 1 from ${way.rows.select('l.id')} found where found.id = ${listingId})`;
+  const matches = ways && ((listingId) => anyOf(ways.map((way) => isFound(way, listingId))));
+  const queue = db.selectFrom(Attention.candidatesFor(db, now, cursor, matches).as('queue'));
   const order = { by: 'queue.position', key: 'queue.listingId', direction: 'asc' };
   const page = db
-    .selectFrom(pageQuery(matching, order, cursor).as('page'))
+    .selectFrom(pageQuery(queue, order).as('page'))
     .innerJoin('listings as l', 'l.id', 'page.sortKey');
   return fetchPage(withRowDetails(db, page), { ...order, by: 'page.sortValue', key: 'l.id' });
 }
 
 export async function listPage(db, filter, now) {
   if (filter.status === 'attention') return listNeedingAttention(db, filter, now);
-  const page = db.selectFrom('listings as l').where('l.id', 'in', await pageIds(db, filter, now));
+  const pages = await candidatePages(db, filter, now);
+  if (!pages.length) return toPage([]);
+  const page = db.selectFrom('listings as l').where('l.id', 'in', allOf(pages));
   return fetchPage(withRowDetails(db, page), NEWEST_FIRST);
 }
 

@@ -1,9 +1,10 @@
 // Threads and their texts as Intake lists and searches them.
+import { sql } from 'kysely';
 import { valueOf } from './Counter.js';
 import { toThread } from './Thread.js';
 import * as ThreadQueue from './ThreadQueue.js';
 import { fetchPage } from './paging.js';
-import { anyOf, conditionsOn, containing, lookUp, phoneDigitsOf } from './searching.js';
+import { anyOf, containing, lookUp, phoneDigitsOf } from './searching.js';
 
 const TEXTS_A_PAGE = 100;
 
@@ -21,8 +22,9 @@ async function matchesSearch(db, typed) {
     words.length && containing('searchText', ...words),
     digits && containing('phone', digits),
   ];
-  const found = await lookUp(db, { table: 'threads', key: 'phone' }, searches.filter(Boolean));
-  return anyOf(conditionsOn(db, 't', 'phone', found));
+  const source = { table: 'threads', key: 'phone', alias: 't' };
+  const { rare, common } = await lookUp(db, source, searches.filter(Boolean));
+  return anyOf([rare, common]) ?? sql`false`;
 }
 
 const selectThreads = (db) =>

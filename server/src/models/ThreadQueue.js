@@ -20,47 +20,62 @@ const REASONS = {
     sellersOf('createdAt', sql`status in ('draft', 'verified')`),
     sql`select phone, "consentAt" as since from threads where paused = 1`,
   ],
-  waiting: (now) => [
-    sql`select phone, since from cars where ${UNLISTED} and stage <> 'ready'`,
-    sql`select phone, "awaitedSince" as since from threads where "awaitedSince" > ${now - LAPSE_AFTER}`,
-  ],
+  waiting: () => [sql`select phone, since from cars where ${UNLISTED} and stage <> 'ready'`],
 };
 
 export const QUEUES = Object.keys(REASONS);
 
 const allOf = (queries) => sql.join(queries, sql` union all `);
+const rankOf = (queue) => sql.lit(QUEUES.indexOf(queue));
 
-const rankedReasons = (now, queues, phones) =>
+/** The reasons of the queues up to `last`, as `phone`, `since` and the queue's `rank`. */
+const rankedReasons = (now, last = 'waiting') =>
   allOf(
-    queues.flatMap((queue, rank) =>
+    QUEUES.slice(0, QUEUES.indexOf(last) + 1).flatMap((queue) =>
       REASONS[queue](now).map(
-        (reason) => sql`select phone, since, ${sql.lit(rank)} as rank from (${reason}) reason
-          ${phones ? sql`where phone in (${sql.join(phones)})` : sql``}`,
+        (reason) => sql`select phone, since, ${rankOf(queue)} as rank from (${reason}) reason`,
       ),
     ),
   );
 
+/**
+ * One more reason to be in Waiting: the seller owes us an answer. It holds for most queued threads
+ * and gives each only one row, so those that have no other reason are never grouped.
+ */
+const awaitedWhere = (now, condition) => sql`
+  select phone, "awaitedSince" as since, ${rankOf('waiting')} as rank from threads
+  where "awaitedSince" > ${now - LAPSE_AFTER} and ${condition}`;
+
+const onlyAwaited = (now) => awaitedWhere(now, sql`phone not in (select phone from reasons)`);
+
 /** A subquery of a queue's threads, as `phone` and `since`. */
 export function membersOf(queue, now) {
-  const rank = QUEUES.indexOf(queue);
-  return sql`(
-    select phone, min(since) as since from (${rankedReasons(now, QUEUES.slice(0, rank + 1))}) reasons
-    group by phone having min(rank) = ${sql.lit(rank)})`;
+  const firstHeldBy = (reasons) => sql`
+    select phone, min(since) as since from (${reasons}) held
+    group by phone having min(rank) = ${rankOf(queue)}`;
+  if (queue !== 'waiting') return sql`(${firstHeldBy(rankedReasons(now, queue))})`;
+
+  const alsoAwaited = awaitedWhere(now, sql`phone in (select phone from reasons)`);
+  return sql`(with reasons as materialized (${rankedReasons(now)})
+    ${firstHeldBy(sql`select * from reasons union all ${alsoAwaited}`)}
+    union all select phone, since from (${onlyAwaited(now)}) awaited)`;
 }
 
 export async function count(db, now) {
-  const { rows } = await sql`
+  const { rows } = await sql`with reasons as materialized (${rankedReasons(now)})
     select rank, count(*) as count
-    from (select min(rank) as rank from (${rankedReasons(now, QUEUES)}) reasons group by phone) threads
-    group by rank`.execute(db);
-  const countOf = (rank) => rows.find((row) => row.rank === rank)?.count ?? 0;
-  return Object.fromEntries(QUEUES.map((queue, rank) => [queue, countOf(rank)]));
+    from (select min(rank) as rank from reasons group by phone) held group by rank
+    union all select ${rankOf('waiting')}, count(*) from (${onlyAwaited(now)}) awaited`.execute(db);
+  const counts = Object.fromEntries(QUEUES.map((queue) => [queue, 0]));
+  for (const row of rows) counts[QUEUES[row.rank]] += row.count;
+  return counts;
 }
 
 /** Every reason for these threads to be queued, as `{ phone, queue, since }`. Each one's first decides. */
 export async function listReasons(db, phones, now) {
-  const { rows } = await sql`${rankedReasons(now, QUEUES, phones)} order by rank, since`.execute(
-    db,
-  );
+  const isWanted = sql`phone in (${sql.join(phones)})`;
+  const { rows } = await sql`
+    select * from (${rankedReasons(now)}) reasons where ${isWanted}
+    union all ${awaitedWhere(now, isWanted)} order by rank, since`.execute(db);
   return rows.map(({ phone, rank, since }) => ({ phone, queue: QUEUES[rank], since }));
 }

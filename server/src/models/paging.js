@@ -25,5 +25,8 @@ export function toPage(rows) {
   return { rows: rows.slice(0, PAGE_SIZE), next: [last.sortValue, last.sortKey] };
 }
 
+/** The rows of several queries as one, such as the first pages of a list's parts. */
+export const allOf = (queries) => queries.reduce((all, more) => all.unionAll(more));
+
 export const fetchPage = async (query, order, cursor) =>
   toPage(await pageQuery(query, order, cursor).execute());

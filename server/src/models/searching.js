@@ -1,12 +1,11 @@
 // Conditions that match a typed search. No typed character reaches a pattern as a wildcard.
-import { readSearch } from '@dealer-car-buying/rules/search';
 import { sql } from 'kysely';
 import { isLike, selectLike } from '../db/textIndex.js';
 
 // A search is `{ column, patterns, inAnyCase? }`: the column must be LIKE all of them.
 
 // With more matches than this, reading newest first fills a page sooner than the index does.
-const MOST_FROM_INDEX = 1500;
+const MOST_FROM_INDEX = 500;
 const HAS_TRIGRAM = /[^%]{3}/;
 
 export const containing = (column, ...parts) => ({
@@ -14,52 +13,42 @@ export const containing = (column, ...parts) => ({
   patterns: parts.map((part) => `%${part}%`),
 });
 
-/** The searches of which a listing must fit one to match by make, model, variant, year or rego. */
-export function carSearches(typed) {
-  const { words, code } = readSearch(typed);
-  if (!code) return [];
-  const beginning = (starts) => containing('searchText', ...starts.map((start) => ` ${start}`));
-  return [
-    beginning(words),
-    ...(words.length > 1 ? [beginning([code.toLowerCase()])] : []),
-    containing('registration', code),
-  ];
+/** One condition for all that are not null, or null if there is none. */
+export function anyOf(conditions) {
+  const given = conditions.filter(Boolean);
+  return given.length ? sql`(${sql.join(given, sql` or `)})` : null;
 }
 
-// The coalesce keeps PostgreSQL from guessing that few rows fit, and reading all of them to sort.
-const fits = (db, alias, search) => sql`coalesce(${isLike(db, alias, search)}, false)`;
+/** The same condition, but one that the database tests row by row, and makes no guesses from. */
+export const unindexed = (condition) => sql`coalesce(${condition}, false)`;
 
-export const anyOf = (conditions) => (eb) => eb.or(conditions);
-
-export const fitsAny = (db, alias, searches) =>
-  anyOf(searches.map((search) => fits(db, alias, search)));
-
-async function findKeys(db, { table, key }, search) {
+/** The `key` of each of the rows that fit a search, or null if the term is common. */
+async function findKeys(db, { table, key, most = MOST_FROM_INDEX }, search) {
   if (!search.patterns.some((pattern) => HAS_TRIGRAM.test(pattern))) return null;
   const rows = await selectLike(db, table, search)
     .select(`${table}.${key} as key`)
-    .limit(MOST_FROM_INDEX + 1)
+    .limit(most + 1)
     .execute();
-  return rows.length > MOST_FROM_INDEX ? null : rows.map((row) => row.key);
+  return rows.length > most ? null : rows.map((row) => row.key);
 }
 
 /**
- * Looks `searches` up in the text index of `{ table, key }`. Resolves to the `keys` of the rows that
- * fit a rare one, and to the `common` ones, which the caller must test row by row.
+ * Looks `searches` up in the text index of `{ table, key, alias, most? }`. Resolves to two conditions
+ * for the rows aliased `alias`, which must meet one: `rare` names them by `key`, and `common` has
+ * to be tested row by row. Either is null if no row can meet it.
  */
 export async function lookUp(db, source, searches) {
+  const { key, alias } = source;
   const found = await Promise.all(searches.map((search) => findKeys(db, source, search)));
+  const keys = [...new Set(found.flatMap((some) => some ?? []))];
+  const tests = searches
+    .filter((_, at) => !found[at])
+    .map((search) => unindexed(isLike(db, alias, search)));
   return {
-    keys: found.flatMap((keys) => keys ?? []),
-    common: searches.filter((_, index) => !found[index]),
+    rare: keys.length ? sql`${sql.id(alias, key)} in (${sql.join(keys)})` : null,
+    common: anyOf(tests),
   };
 }
-
-/** Conditions for what `lookUp` found, on the table aliased `alias`. A row must meet one. */
-export const conditionsOn = (db, alias, key, { keys, common }) => [
-  ...(keys.length ? [sql`${sql.ref(`${alias}.${key}`)} in (${sql.join(keys)})`] : []),
-  ...common.map((search) => fits(db, alias, search)),
-];
 
 /** Whether a column holds `typed`, in any case, with no character taken as a wildcard. */
 export const holdsText = (column, typed) =>

@@ -1,11 +1,13 @@
 // A listing or deal that stalls enters Needs attention, and leaves by its remedy or when set aside.
 import assert from 'node:assert/strict';
 import { it } from 'node:test';
+import { MOST_COUNTED } from '@dealer-car-buying/rules/attention';
 import { DAY, HOUR } from '@dealer-car-buying/rules/durations';
 import { describeOnBothDatabases } from '../support/databases.js';
 import {
   chooseOffer,
   dealerPath,
+  fileRequest,
   idsOf,
   listed,
   noticeKindsOf,
@@ -230,6 +232,47 @@ describeOnBothDatabases('needs attention', ({ start }) => {
     const second = await market.staff.get(`${path}&cursor=${first.nextCursor}`);
     assert.deepEqual(idsOf([...first.items, ...second.items]), idsOf([open, ...drafts]));
     assert.deepEqual(idsOf((await market.staff.get(`${path}&q=aurion`)).items), [open.id]);
+  });
+
+  it('lists a backlog whole and each listing once, though its count stops', async () => {
+    const market = await start();
+    const { staff, clock, context } = market;
+    const { first, listing } = await won(market);
+    await fileRequest(market, listing, first.dealership.id, 'problem');
+    clock.advance(3 * DAY);
+    const addListings = async (count, valuesOf) => {
+      const rows = Array.from({ length: count }, (_, index) => ({
+        id: crypto.randomUUID(),
+        status: 'draft',
+        createdByStaffId: staff.me.id,
+        // Three at a time share a moment, so that pages end among equals.
+        createdAt: 1000 + Math.floor(index / 3),
+        ...valuesOf?.(index),
+      }));
+      await context.db.insertInto('listings').values(rows).execute();
+      return rows.sort((a, b) => a.createdAt - b.createdAt || a.id.localeCompare(b.id));
+    };
+    const count = async () => (await staff.get('/staff/listings/counts')).attention;
+
+    const unsold = await addListings(40, (index) => ({
+      status: 'expired',
+      closesAt: 1,
+      unsoldAt: 5000 + Math.floor(index / 3),
+    }));
+    const sellers = unsold.map(({ id }) => ({ listingId: id, name: 'Lee Sample' }));
+    await context.db.insertInto('sellerContacts').values(sellers).execute();
+    const drafts = await addListings(40);
+    const seen = [];
+    for (let cursor = ''; cursor !== null;) {
+      const page = await staff.get(`/staff/listings?status=attention${cursor}`);
+      seen.push(...idsOf(page.items));
+      cursor = page.nextCursor && `&cursor=${page.nextCursor}`;
+    }
+    assert.deepEqual(seen, idsOf([listing, ...unsold, ...drafts]));
+    assert.equal(await count(), seen.length);
+
+    await addListings(MOST_COUNTED);
+    assert.equal(await count(), MOST_COUNTED + 1);
   });
 
   it('counts the reach truly, and keeps the figures once the routings have gone', async () => {

@@ -1,7 +1,9 @@
 // What is remembered, put off or indexed for the sake of speed still gives the right answer.
 import assert from 'node:assert/strict';
 import { it } from 'node:test';
+import { PAGE_SIZE } from '@dealer-car-buying/rules/limits';
 import { v7 as newId } from 'uuid';
+import * as SellerContact from '../../src/models/SellerContact.js';
 import { createClient } from '../support/client.js';
 import { describeOnBothDatabases } from '../support/databases.js';
 import { samplePhone } from '../support/market.js';
@@ -68,7 +70,11 @@ describeOnBothDatabases('shortcuts', ({ start }) => {
       createdAt: 1000 + index,
     }));
     await context.db.insertInto('listings').values(drafts).execute();
-    const sellers = drafts.map(({ id }) => ({ listingId: id, name: 'Lee Camryn' }));
+    const sellers = drafts.map(({ id, createdAt }) => ({
+      listingId: id,
+      name: 'Lee Camryn',
+      draftedAt: createdAt,
+    }));
     await context.db.insertInto('sellerContacts').values(sellers).execute();
     const rare = await addDraft({ photoCount: 0, seller: { name: 'Kim Holden' } });
     const newest = [rare.id, ...idsOf(drafts.slice(-29)).reverse()];
@@ -77,12 +83,45 @@ describeOnBothDatabases('shortcuts', ({ start }) => {
     }
   });
 
+  it('pages through the same listings as a plain reading, for rare and common terms', async () => {
+    const { staff, context } = await start();
+    const all = Array.from({ length: MORE_THAN_AN_INDEX_GIVES }, (_, index) => ({
+      id: crypto.randomUUID(),
+      status: index % 7 ? 'withdrawn' : 'draft',
+      // Over a hundred Holdens differ, which makes that word a common one.
+      searchText: index % 9 ? ` ford ${index % 40 ? 'falcon' : 'kim'}` : ` holden v${index}`,
+      registration: index % 50 ? 'AAA111' : 'KIM3',
+      createdAt: 1000 + Math.floor(index / 2),
+      name: index % 3 ? 'Lee Marsh' : `Kim ${index % 11 ? 'Ng' : 'Holden'}`,
+    }));
+    const listings = all.map(({ name, ...row }) => ({ ...row, createdByStaffId: staff.me.id }));
+    await context.db.insertInto('listings').values(listings).execute();
+    for (const { id, name } of all) await SellerContact.save(context.db, id, { name });
+    all.sort((a, b) => b.createdAt - a.createdAt || b.id.localeCompare(a.id));
+
+    for (const q of ['holden', 'kim', 'falcon', 'marsh', 'v18', 'ng', '3', 'nobody']) {
+      const fits = ({ searchText, registration, name }) =>
+        searchText.includes(` ${q}`) || `${registration} ${name}`.toLowerCase().includes(q);
+      for (const status of [undefined, 'draft', 'attention']) {
+        const expected = all.filter((row) => fits(row) && (!status || row.status === 'draft'));
+        // Every draft here is old enough to need attention, where the oldest comes first.
+        if (status === 'attention') expected.reverse();
+        const path = `/staff/listings?q=${q}${status ? `&status=${status}` : ''}`;
+        const first = await staff.get(path);
+        const second = first.nextCursor && (await staff.get(`${path}&cursor=${first.nextCursor}`));
+        const shown = idsOf([...first.items, ...(second?.items ?? [])]);
+        assert.deepEqual(shown, idsOf(expected.slice(0, 2 * PAGE_SIZE)), path);
+      }
+    }
+  });
+
   it('searches by an edited value, and counts threads as they come and go', async () => {
     const { staff, addDraft, text } = await start();
     const { id, seller } = await addDraft({ photoCount: 0, registration: 'OLD123' });
-    await staff.patch(`/staff/listings/${id}`, { registration: 'NEW456' });
+    await staff.patch(`/staff/listings/${id}`, { registration: 'NEW456', model: 'Aurion' });
     const found = async (q) => idsOf((await staff.get(`/staff/listings?q=${q}`)).items);
     assert.deepEqual([await found('old123'), await found('new456')], [[], [id]]);
+    assert.deepEqual([await found('camry'), await found('aurion')], [[], [id]]);
 
     await text(samplePhone(100), 'STOP');
     await text(samplePhone(101), 'Hello');

@@ -25,6 +25,18 @@ async function assertCarriesOn(market) {
   assert.deepEqual([won.deal.amount, won.seller.name], [19_000, 'Sam Sample']);
   const { messages } = await market.thread(won.seller.phone);
   assert.ok(messages.some(({ body }) => body === 'Is it listed yet?'));
+  // Two letters are too few for a text index, and so are looked for in another way.
+  for (const q of [won.model, won.registration, 'Sample', 'sa']) {
+    const { items } = await market.staff.get(`/staff/listings?q=${q}`);
+    assert.ok(
+      items.some(({ id }) => id === won.id),
+      q,
+    );
+  }
+  assert.notEqual(
+    (await market.staff.get('/staff/report?from=2020-01-01')).medianMsToPublish,
+    null,
+  );
 
   const [open] = (await dealer.get('/listings?tab=quoted')).items;
   await market.quote(dealer, open, 16_000);

@@ -1,4 +1,5 @@
 // Listings for staff: those that need attention, or all of them as cards or, on a desk, a table.
+import { MOST_COUNTED } from '@dealer-car-buying/rules/attention';
 import Car from 'lucide-react-native/icons/car';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Download from 'lucide-react-native/icons/download';
@@ -39,7 +40,9 @@ const CHIPS = [
  */
 function ListingFilters({ filters, compact, newListing }) {
   const { counts, status, setStatus, search, setSearch } = filters;
-  const chips = CHIPS.map((chip) => ({ ...chip, count: counts?.[chip.value] }));
+  const shown =
+    counts?.attention > MOST_COUNTED ? { ...counts, attention: `${MOST_COUNTED}+` } : counts;
+  const chips = CHIPS.map((chip) => ({ ...chip, count: shown?.[chip.value] }));
 
   return (
     <View style={styles.filters}>

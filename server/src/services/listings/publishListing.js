@@ -5,6 +5,7 @@ import { findSellerLeaks } from '@dealer-car-buying/rules/listingFields';
 import { publishChecklist } from '@dealer-car-buying/rules/publishing';
 import * as Listing from '../../models/Listing.js';
 import * as Reach from '../../models/Reach.js';
+import * as Report from '../../models/Report.js';
 import * as RestoreHold from '../../models/RestoreHold.js';
 import * as SellerContact from '../../models/SellerContact.js';
 import { Refusal } from '../../utils/errors.js';
@@ -41,6 +42,7 @@ export async function openForQuotes(tx, member, verified) {
     expiresAt: (await RestoreHold.findAndKeep(tx.db)) ? HELD_EXPIRY : closesAt,
     forgetRoutingAt: closesAt + ROUTING_KEPT,
   });
+  await Report.noteTimeToPublish(tx.db, listing);
   await tx.sellerNews.tellSeller(tx, listing);
 
   const dealershipIds = await routeListing(tx, listing);

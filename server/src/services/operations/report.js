@@ -7,21 +7,17 @@ import { BODY_TYPES } from '@dealer-car-buying/rules/vehicles';
 import * as Dealership from '../../models/Dealership.js';
 import * as Report from '../../models/Report.js';
 import { refuseFields } from '../../utils/errors.js';
-import { inSlices } from '../../utils/inSlices.js';
+import { inShortSlices } from '../../utils/inSlices.js';
 
-// A long range is read in this many parts, with other requests between them.
-const MAX_PARTS = 200;
-
-function partsOf(from, until) {
-  const length = Math.max(DAY, Math.ceil((until - from) / MAX_PARTS));
-  return Array.from({ length: Math.ceil((until - from) / length) }, (_, index) => ({
-    from: from + index * length,
-    until: Math.min(from + (index + 1) * length, until),
+/** The times from `from` to `until`, 24 hours at a time. */
+const daysBetween = (from, until) =>
+  Array.from({ length: Math.ceil((until - from) / DAY) }, (_, index) => ({
+    from: from + index * DAY,
+    until: Math.min(from + (index + 1) * DAY, until),
   }));
-}
 
 function medianOf(numbers) {
-  const sorted = Float64Array.from(numbers).sort();
+  const sorted = new Float64Array(numbers).sort();
   const middle = (sorted.length - 1) / 2;
   return sorted.length
     ? Math.round((sorted[Math.floor(middle)] + sorted[Math.ceil(middle)]) / 2)
@@ -30,19 +26,25 @@ function medianOf(numbers) {
 
 /** Adds one part of the range to `totals`, and its published cars to `cells` and `waits`. */
 async function addPart(db, times, { totals, cells, waits }) {
-  const accepted = await Report.sumAccepted(db, times);
-  totals.texted += await Report.countTexted(db, times);
-  totals.drafted += await Report.countDrafted(db, times);
-  totals.completed += await Report.countCompleted(db, times);
+  const [texted, drafted, completed, accepted, published, timesToPublish] = await Promise.all([
+    Report.countTexted(db, times),
+    Report.countDrafted(db, times),
+    Report.countCompleted(db, times),
+    Report.sumAccepted(db, times),
+    Report.sumPublished(db, times),
+    Report.listTimesToPublish(db, times),
+  ]);
+  totals.texted += texted;
+  totals.drafted += drafted;
+  totals.completed += completed;
   totals.accepted += accepted.count;
   totals.acceptedValue += accepted.value;
-  for (const published of await Report.sumPublished(db, times)) {
-    const cell = cells[published.state][published.bodyType];
-    cell.cars += published.waits.length;
-    cell.quoted += published.quoted;
-    totals.quotes += published.quotes;
-    for (const wait of published.waits) waits.push(Math.max(0, wait));
+  for (const { state, bodyType, count, quoted, quotes } of published) {
+    cells[state][bodyType].cars += count;
+    cells[state][bodyType].quoted += quoted;
+    totals.quotes += quotes;
   }
+  for (const ms of timesToPublish) waits.push(Math.max(0, ms));
 }
 
 const tableOf = (keys, valueOf) => Object.fromEntries(keys.map((key) => [key, valueOf(key)]));
@@ -88,15 +90,17 @@ export async function buildReport({ db, clock }, typed) {
   );
   const totals = { texted: 0, drafted: 0, accepted: 0, completed: 0, acceptedValue: 0, quotes: 0 };
   const waits = [];
-  // Without its empty ends, a range of many years cannot crowd the cars into a few long parts.
-  const parts = partsOf(
+  // The range is read without its empty ends, a few days at a time, with other requests between.
+  const parts = daysBetween(
     Math.max(startOfDay(days.from), await Report.findFirstTime(db)),
     Math.min(startOfDay(shiftDay(days.to, 1)), clock.now() + DAY),
   );
-  await inSlices(parts, 1, ([times]) => addPart(db, times, { totals, cells, waits }));
+  await inShortSlices(parts, (some) =>
+    addPart(db, { from: some[0].from, until: some.at(-1).until }, { totals, cells, waits }),
+  );
 
   const supply = compareSupply(cells, await Dealership.listActiveProfiles(db));
-  const published = waits.length;
+  const published = sumOf(supply.byState, 'cars');
   return {
     ...days,
     ...totals,
