@@ -11,5 +11,8 @@ const RETRY_GROWTH = 1.25;
 export const retryDelay = (failures, random) =>
   Math.min(FIRST_RETRY * RETRY_GROWTH ** failures, LONGEST_RETRY) * (0.5 + random / 2);
 
-/** Once connected, a device reloads the list on screen, and its hidden tabs, within these times. */
-export const CATCH_UP_WITHIN = { shown: SECOND, hidden: 30 * SECOND };
+/** The wait, once connected, before reloading New and whatever is on screen. */
+export const catchUpDelay = (random) => random * SECOND;
+
+/** The further wait before reloading the hidden tabs, which lets every device's screen go first. */
+export const hiddenTabsDelay = (random) => (5 + random * 25) * SECOND;

@@ -1,5 +1,6 @@
 // Builds what every service is handed: the database, the clock, the settings and the adapters.
 import { LRUCache } from 'lru-cache';
+import pLimit from 'p-limit';
 import { createClock } from './adapters/clock.js';
 import { createImages } from './adapters/images.js';
 import { createMailer } from './adapters/mail.js';
@@ -21,6 +22,8 @@ import { createLog } from './utils/log.js';
 
 // Few enough that an acceptance never waits long for the listing's lock.
 const QUOTES_A_BATCH = 40;
+// Few enough that serving a batch's requests holds up the next for only a few milliseconds.
+const SESSIONS_A_BATCH = 20;
 
 /**
  * What every service is handed. Inside `transact` it is called `tx`: its `db` is then the
@@ -38,7 +41,7 @@ const QUOTES_A_BATCH = 40;
  * @property {object} photoStore Files by key, on disk or in S3.
  * @property {object} images Opens pictures, in other processes.
  * @property {object} spool Where an upload waits on disk.
- * @property {object} workers Hashes and checks passwords, on other threads.
+ * @property {object} workers Does slow work, such as hashing a password, on other threads.
  * @property {object} sellerNews How a listing's use cases tell the seller's conversation.
  * @property {string} publicUrl The address in links.
  */
@@ -64,6 +67,8 @@ export async function openContext(settings, overrides = {}) {
     unmailedCodes: new LRUCache({ max: 1000 }),
     caches: createCaches(),
     batchQuotes: createBatches(QUOTES_A_BATCH),
+    batchSessions: createBatches(SESSIONS_A_BATCH),
+    journalInTurn: pLimit(1),
     sending: createSending(),
     phonesBeingRead: new Map(),
     requestRates: createRequestRates(),

@@ -27,15 +27,19 @@ export const publicUrlOf = ({ PUBLIC_URL }, url) => (PUBLIC_URL ?? url).replace(
 
 /** Resolves to `{ url, close }` once `app` is being served. */
 export async function listen(app, { HOST, PORT }) {
-  // Each open connection, with its latest response.
+  // Each open connection, with how many of its requests are still being answered.
   const connections = new Map();
   const options = { ...classesFor(app), keepAliveTimeout: KEEP_ALIVE_MS };
   const server = createServer(options, (request, response) => {
-    connections.set(request.socket, response);
+    const { socket } = request;
+    const count = (step) =>
+      connections.has(socket) && connections.set(socket, connections.get(socket) + step);
+    count(1);
+    response.once('finish', () => count(-1));
     app(request, response);
   });
   server.on('connection', (socket) => {
-    connections.set(socket, null);
+    connections.set(socket, 0);
     socket.once('close', () => connections.delete(socket));
   });
   await once(server.listen(PORT, HOST, BACKLOG), 'listening').catch((error) => {
@@ -45,9 +49,7 @@ export async function listen(app, { HOST, PORT }) {
 
   // Node's own sweep spares a connection that has sent nothing yet, as browsers open ahead.
   function dropIdle() {
-    for (const [socket, response] of connections) {
-      if (!response || response.writableFinished) socket.destroy();
-    }
+    for (const [socket, unanswered] of connections) if (!unanswered) socket.destroy();
   }
 
   async function close() {

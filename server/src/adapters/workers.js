@@ -1,4 +1,4 @@
-// Runs bcrypt off the thread that answers requests.
+// Runs bcrypt, and the copying of SQLite's journal, off the thread that answers requests.
 import { Tinypool } from 'tinypool';
 
 const PASSWORD_COST = 11;
@@ -14,6 +14,7 @@ export function createWorkers({ passwordCost = PASSWORD_COST } = {}) {
     hashPassword: (password) =>
       pool.run({ password, cost: passwordCost }, { name: 'hashPassword' }),
     checkPassword: (password, hash) => pool.run({ password, hash }, { name: 'checkPassword' }),
+    copyJournal: (file) => pool.run(file, { name: 'copyJournal' }),
     close: () => pool.destroy(),
   };
 }

@@ -34,8 +34,6 @@ export function openEventChannel(response) {
     notify: (announcement, ...more) =>
       send(idField(announcement.sequence), writeNotification(announcement, ...more)),
     hint: (hint, ...more) => send(`${idField(hint.id)}event: refresh\n`, writeHint(hint, ...more)),
-    hold: () => response.cork(),
-    release: () => isOpen() && response.uncork(),
     beat: () => write(':\n\n'),
     end() {
       write(':\n\n');

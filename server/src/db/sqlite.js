@@ -4,10 +4,11 @@ import path from 'node:path';
 import Database from 'better-sqlite3';
 import { Kysely, SqliteDialect } from 'kysely';
 import { LRUCache } from 'lru-cache';
+import { readRowsOf } from '../tuning/sqliteRows.js';
 
 const CACHE_KILOBYTES = 48_000;
-// The commit that passes this many journal pages also copies them home, so fewer is a shorter wait.
-const CHECKPOINT_PAGES = 200;
+// A job copies the journal on another thread. Past this many pages a commit does it, and waits.
+const CHECKPOINT_PAGES = 20_000;
 
 /** What to run in place of a statement from Kysely. */
 function amended(text, connection) {
@@ -16,6 +17,22 @@ function amended(text, connection) {
   // A full disk rolls the transaction back itself, and a second rollback would hide that error.
   if (text === 'rollback' && !connection.inTransaction) return 'select 1';
   return text;
+}
+
+// A list is bound as JSON, for `isAnyOf`.
+const bound = (parameters) =>
+  parameters.map((value) => (Array.isArray(value) ? JSON.stringify(value) : value));
+
+/** A statement as Kysely's driver uses it. */
+function prepareOn(connection, text) {
+  const statement = connection.prepare(text);
+  const readRows = statement.reader && readRowsOf(statement);
+  return {
+    reader: statement.reader,
+    all: (parameters) => readRows(bound(parameters)),
+    run: (parameters) => statement.run(bound(parameters)),
+    iterate: (parameters) => statement.raw(false).iterate(bound(parameters)),
+  };
 }
 
 function openFile(file) {
@@ -36,7 +53,7 @@ export function sqliteDialect(file) {
   // Overwrites deleted rows, so that an erased seller cannot be read back from the file.
   connection.pragma('secure_delete = ON');
 
-  const statements = new LRUCache({ max: 500, memoMethod: (text) => connection.prepare(text) });
+  const statements = new LRUCache({ max: 500, memoMethod: (text) => prepareOn(connection, text) });
   const prepare = (text) => statements.memo(amended(text, connection));
   return new SqliteDialect({ database: { prepare, close: () => connection.close() } });
 }

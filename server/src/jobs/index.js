@@ -15,6 +15,7 @@ import {
   textMissedNotifications,
 } from '../services/notifications/fallback.js';
 import { eraseDormantSellers, finishErasures } from '../services/operations/eraseSeller.js';
+import { copyJournal } from '../services/operations/journal.js';
 import { forgetRequestCounts, shareRequestCounts } from '../services/operations/requestRates.js';
 import { remindOfClosing, remindOfDeals } from '../services/quotes/reminders.js';
 import { runCarTimers } from '../services/sellers/carTimers.js';
@@ -82,5 +83,6 @@ export const JOBS = [
   { name: 'share request counts', everyMs: SECOND, runsWhileHeld: true, run: shareRequestCounts },
   { name: 'forget request counts', everyMs: HOUR, runsWhileHeld: true, run: forgetRequestCounts },
   { name: 'erase dormant sellers', everyMs: HOUR, run: eraseDormantSellers },
+  { name: 'copy the journal', everyMs: SECOND, runsWhileHeld: true, run: copyJournal },
   { name: 'finish erasures', everyMs: 10 * SECOND, runsWhileHeld: true, run: finishErasures },
 ];

@@ -6,11 +6,10 @@ import { Refusal } from '../utils/errors.js';
 const bearerTokenOf = (request) =>
   /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
 
-/** `access` is a capability, or a list of which the member needs one. */
-export function authenticate(context, access) {
+export function authenticate(context, { access, line = 'calls' }) {
   const capabilities = [access].flat();
   return async (request, _response, next) => {
-    const member = await memberForToken(context, bearerTokenOf(request));
+    const member = await memberForToken(context, bearerTokenOf(request), line);
     if (!capabilities.some((capability) => can(member.role, capability))) {
       throw new Refusal('forbidden');
     }

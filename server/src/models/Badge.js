@@ -1,6 +1,7 @@
 // The badge: how many waiting cars a member has not read. Two versions say whether a count still
 // holds: the market's, which a car advances by opening or ending, and the dealership's own.
 import { sql } from 'kysely';
+import { isAnyOf } from '../db/dialect.js';
 import { compileOnce } from '../tuning/compileOnce.js';
 import { waitingFor } from './Waiting.js';
 
@@ -47,17 +48,17 @@ const selectCount = compileOnce((db, viewer) =>
 export const count = async (db, viewer) => (await selectCount(db, viewer))[0];
 
 /**
- * What the market's changes in the range `{ after, through }` add to each member's badge, as rows
+ * What the market's changes `after` one version, `through` another, add to each member's badge, as rows
  * of `{ memberId, change, dropsAt }`. A member with no row has no change.
  */
-export const sumChanges = (db, memberIds, { after, through }, now) =>
+export const sumChanges = compileOnce((db, { memberIds, after, through, now }) =>
   db
     .selectFrom('members as m')
     .crossJoin('marketChanges as c')
     .crossJoin('routings as r')
     .select(['m.id as memberId', sql`sum(c.change)`.as('change')])
     .select(sql`min(r."closesAt")`.as('dropsAt'))
-    .where('m.id', 'in', memberIds)
+    .where(isAnyOf(db, 'm.id', memberIds))
     .where('c.version', '>', after)
     .where('c.version', '<=', through)
     .whereRef('r.listingId', '=', 'c.listingId')
@@ -69,8 +70,8 @@ export const sumChanges = (db, memberIds, { after, through }, now) =>
       sql`not exists (select 1 from quotes as q
                       where q."listingId" = r."listingId" and q."dealershipId" = r."dealershipId")`,
     )
-    .groupBy('m.id')
-    .execute();
+    .groupBy('m.id'),
+);
 
 /** Those of `listingIds` that count towards the viewer's badge. */
 export async function filterUnread(db, viewer, listingIds) {

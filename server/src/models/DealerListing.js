@@ -5,6 +5,7 @@ import {
   VEHICLE_FIELDS,
 } from '@dealer-car-buying/rules/listingFields';
 import { sql } from 'kysely';
+import { isAnyOf } from '../db/dialect.js';
 import { compileOnce } from '../tuning/compileOnce.js';
 import { fitsSearch } from './ListingWords.js';
 import { withMarks } from './Marks.js';
@@ -25,7 +26,7 @@ const cards = (db) =>
     .leftJoin('sellerContacts as place', 'place.listingId', 'l.id')
     .select([...CARD_COLUMNS, 'place.suburb']);
 
-export const listCards = (db, ids) => cards(db).where('l.id', 'in', ids).execute();
+export const listCards = compileOnce((db, { ids }) => cards(db).where(isAnyOf(db, 'l.id', ids)));
 
 /** Cards with the viewer's marks, quote and deal. The seller hangs off a deal that stands. */
 function seenBy(db, viewer) {
@@ -47,9 +48,10 @@ function seenBy(db, viewer) {
     .select(['seller.name as sellerName', 'seller.phone as sellerPhone']);
 }
 
-/** For ids that came from the viewer's own list. */
-export const listSeenBy = async (db, viewer, ids) =>
-  ids.length ? seenBy(db, viewer).where('l.id', 'in', ids).execute() : [];
+/** For `ids` that came from the viewer's own list. */
+export const listSeenBy = compileOnce((db, viewer) =>
+  seenBy(db, viewer).where(isAnyOf(db, 'l.id', viewer.ids)),
+);
 
 const selectDetail = compileOnce((db, viewer) =>
   seenBy(db, viewer)

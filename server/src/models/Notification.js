@@ -1,5 +1,7 @@
 // One member's copy of an announcement. MissedNotification.js has those that wait to be mailed or texted.
 import { sql } from 'kysely';
+import { isAnyOf } from '../db/dialect.js';
+import { compileOnce } from '../tuning/compileOnce.js';
 
 const dueIf = (isWanted, time) =>
   sql`case when m."notificationsEnabled" = 1 and ${isWanted} then cast(${time} as bigint) end`;
@@ -17,7 +19,7 @@ export function insertForAudience(db, values, { dealershipIds, memberIds }) {
     .selectFrom('members as m')
     .select([
       'm.id',
-      sql.lit(sequence).as('sequence'),
+      sql`cast(${sequence} as bigint)`.as('sequence'),
       dueIf(sql`true`, mailDueAt).as('mailDueAt'),
       dueIf(isTexted, textDueAt).as('textDueAt'),
     ])
@@ -26,7 +28,7 @@ export function insertForAudience(db, values, { dealershipIds, memberIds }) {
     .innerJoin('dealerships as d', 'd.id', 'm.dealershipId')
     .where('d.status', '=', 'active');
   const audience =
-    (dealershipIds && dealers.where('d.id', 'in', dealershipIds)) ??
+    (dealershipIds && dealers.where(isAnyOf(db, 'd.id', dealershipIds))) ??
     (memberIds && dealers.where('m.id', 'in', memberIds)) ??
     members.where('m.dealershipId', 'is', null);
   return db
@@ -57,14 +59,14 @@ export const listBetween = (db, after, through) =>
     .orderBy('sequence')
     .execute();
 
-/** The latest `limit` announcements to a member within a range, oldest first. */
-export async function listLatest(db, memberId, { after, through, limit }) {
+/** The latest `limit` announcements to a member within a range, newest first. */
+export const listLatest = compileOnce((db, { memberId, after, through, limit }) => {
   // One look-up per announcement. As a join it could read every member's notifications.
   const own = db
     .selectFrom('notifications as n')
     .whereRef('n.sequence', '=', 'a.sequence')
     .where('n.memberId', '=', memberId);
-  const latest = await db
+  return db
     .selectFrom('announcements as a')
     .selectAll()
     .select(own.select('n.isSilent').as('isSilent'))
@@ -73,7 +75,5 @@ export async function listLatest(db, memberId, { after, through, limit }) {
     .where('a.sequence', '<=', through)
     .where(own.select('n.sequence'), 'is not', null)
     .orderBy('a.sequence', 'desc')
-    .limit(limit)
-    .execute();
-  return latest.reverse();
-}
+    .limit(limit);
+});

@@ -1,5 +1,6 @@
 // How far a listing really went: who can see it, and who opened it, passed on it and quoted.
 import { sql } from 'kysely';
+import { isAnyOf } from '../db/dialect.js';
 
 /** Whether the dealership aliased `d` trades, and somebody there has taken up their invitation. */
 const CAN_SEE = sql`(d.status = 'active' and exists
@@ -9,8 +10,10 @@ const countOf = (query, name) => query.select(sql`count(*)`.as('count')).as(name
 
 /** How many of these dealerships would see a listing. */
 export async function countAbleToSee(db, dealershipIds) {
-  if (!dealershipIds.length) return 0;
-  const able = db.selectFrom('dealerships as d').where('d.id', 'in', dealershipIds).where(CAN_SEE);
+  const able = db
+    .selectFrom('dealerships as d')
+    .where(isAnyOf(db, 'd.id', dealershipIds))
+    .where(CAN_SEE);
   return (await db.selectNoFrom(countOf(able, 'able')).executeTakeFirst()).able;
 }
 

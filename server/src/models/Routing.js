@@ -1,5 +1,6 @@
 // Which dealerships each listing went to.
 import { sql } from 'kysely';
+import { isAnyOf } from '../db/dialect.js';
 import { compileOnce } from '../tuning/compileOnce.js';
 import { noteDealershipChange } from './Badge.js';
 
@@ -9,8 +10,8 @@ export async function insert(db, listingIds, dealershipIds) {
   const pairs = db
     .selectFrom(['listings as l', 'dealerships as d'])
     .select(['l.id as listingId', 'd.id as dealershipId', 'l.publishedAt', 'l.closesAt'])
-    .where('l.id', 'in', listingIds)
-    .where('d.id', 'in', dealershipIds);
+    .where(isAnyOf(db, 'l.id', listingIds))
+    .where(isAnyOf(db, 'd.id', dealershipIds));
   await db
     .insertInto('routings')
     .columns(['listingId', 'dealershipId', 'publishedAt', 'closesAt'])

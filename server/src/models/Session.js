@@ -1,10 +1,11 @@
 // Signed-in devices, each known by the hash of its token, and each with at most one push token.
+import { isAnyOf } from '../db/dialect.js';
 import { compileOnce } from '../tuning/compileOnce.js';
 import { MARKET_VERSION } from './Badge.js';
 
 export const insert = (db, values) => db.insertInto('sessions').values(values).execute();
 
-const signedInMembers = (db) =>
+const selectMembers = compileOnce((db, { tokenHashes }) =>
   db
     .selectFrom('sessions as s')
     .innerJoin('members as m', 'm.id', 's.memberId')
@@ -12,24 +13,31 @@ const signedInMembers = (db) =>
     .select(['m.id', 'm.role', 'm.status', 'm.dealershipId', 'm.displayName'])
     .select(['m.notificationsEnabled', 's.tokenHash', 'd.status as dealershipStatus'])
     .select(['m.filter', 'm.quoteLimit', 's.pushToken', 's.usedAt'])
-    .select(['d.badgeVersion', MARKET_VERSION.as('marketVersion')]);
-
-const selectMember = compileOnce((db, { tokenHash }) =>
-  signedInMembers(db).where('s.tokenHash', '=', tokenHash),
+    .select(['d.badgeVersion', MARKET_VERSION.as('marketVersion')])
+    .where(isAnyOf(db, 's.tokenHash', tokenHashes)),
 );
 
-export const findMember = async (db, tokenHash) => (await selectMember(db, { tokenHash }))[0];
+/** The member behind each token's hash, in the same order, or undefined where there is none. */
+export async function findMembers(db, tokenHashes) {
+  const members = await selectMembers(db, { tokenHashes });
+  const byToken = new Map(members.map((member) => [member.tokenHash, member]));
+  return tokenHashes.map((tokenHash) => byToken.get(tokenHash));
+}
+
+export const findMember = async (db, tokenHash) => (await findMembers(db, [tokenHash]))[0];
 
 export const noteUse = (db, tokenHash, usedAt) =>
   db.updateTable('sessions').set({ usedAt }).where('tokenHash', '=', tokenHash).execute();
 
-export const listMembers = (db, tokenHashes) =>
-  signedInMembers(db).where('s.tokenHash', 'in', tokenHashes).execute();
+const selectHolders = compileOnce((db, { pushTokens }) =>
+  db
+    .selectFrom('sessions')
+    .selectAll()
+    .where(isAnyOf(db, 'pushToken', pushTokens)),
+);
 
 export const listHolders = async (db, pushTokens) =>
-  pushTokens.length
-    ? db.selectFrom('sessions').selectAll().where('pushToken', 'in', pushTokens).execute()
-    : [];
+  pushTokens.length ? selectHolders(db, { pushTokens }) : [];
 
 export async function movePushToken(db, pushToken, tokenHash) {
   const sessions = db.updateTable('sessions');

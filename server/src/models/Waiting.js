@@ -1,6 +1,7 @@
 // The cars that wait in a dealership's New: routed to it, open and not quoted on. A viewer is
 // `{ memberId, dealershipId, now }`.
 import { sql } from 'kysely';
+import { isAnyOf } from '../db/dialect.js';
 import { compileOnce } from '../tuning/compileOnce.js';
 import { leavingNewIds } from './Listing.js';
 import { withMarks } from './Marks.js';
@@ -16,14 +17,11 @@ const keepWaiting = (db, routings, { dealershipId, now }) =>
 
 export const waitingFor = (db, viewer) => keepWaiting(db, db.selectFrom('routings as r'), viewer);
 
-/** Gives each row the listing's `id` and `version`, and the viewer's marks on it. */
-const marked = (waiting, viewer) =>
-  withMarks(waiting.innerJoin('listings as l', 'l.id', 'r.listingId'), viewer).select([
-    'l.id',
-    'l.version',
-  ]);
+/** Gives each row the `id` and `version` of the listing `l`, and the viewer's marks on it. */
+const marked = (waiting, viewer) => withMarks(waiting, viewer).select(['l.id', 'l.version']);
 
-const markedFor = (db, viewer) => marked(waitingFor(db, viewer), viewer);
+const markedFor = (db, viewer) =>
+  marked(waitingFor(db, viewer).innerJoin('listings as l', 'l.id', 'r.listingId'), viewer);
 
 const newestQuery = (db, viewer, cursor) =>
   pageQuery(
@@ -42,15 +40,19 @@ export const listAmong = async (db, viewer, listingIds) =>
   listingIds.length ? markedFor(db, viewer).where('r.listingId', 'in', listingIds).execute() : [];
 
 /** The same for many members at once. Each row has its `memberId`. */
-export function listAmongForMembers(db, memberIds, listingIds, now) {
+export const listAmongForMembers = compileOnce((db, { memberIds, listingIds, now }) => {
   const viewer = { memberId: sql.ref('m.id'), dealershipId: sql.ref('m.dealershipId'), now };
-  const routings = db.selectFrom('members as m').crossJoin('routings as r');
+  // SQLite keeps the order of cross joins. In another, it would read each member's whole list.
+  const routings = db
+    .selectFrom('listings as l')
+    .crossJoin('members as m')
+    .crossJoin('routings as r')
+    .whereRef('r.listingId', '=', 'l.id');
   return marked(keepWaiting(db, routings, viewer), viewer)
     .select('m.id as memberId')
-    .where('m.id', 'in', memberIds)
-    .where('r.listingId', 'in', listingIds)
-    .execute();
-}
+    .where(isAnyOf(db, 'm.id', memberIds))
+    .where(isAnyOf(db, 'l.id', listingIds));
+});
 
 /** The ids of the whole list: those not `passed` on, or else those that are, or the `starred`. */
 export async function listIds(db, viewer, { passed, starred }) {

@@ -16,6 +16,7 @@ import { sendJson } from '../tuning/sendJson.js';
  *   returns the reply or sends its own.
  * @property {Function[]} [guards] Each makes middleware from the context.
  * @property {string} [limit] A kind of rate limit, counted after the guards.
+ * @property {string} [line] Names a queue of its own, so that a flood of it holds up no other call.
  * @property {Function} [readBody] Middleware in place of the JSON reader.
  * @property {boolean} [recordsItsAction] The handler is given the action, and records it itself.
  * @property {boolean} [takesPhotos] Like `takesCsv`, tells /openapi.json what the body is.
@@ -30,7 +31,7 @@ export function mountRoutes(app, context, routes) {
     };
     const isWebhook = route.access === 'public' && Boolean(route.guards);
     const steps = [
-      route.access !== 'public' && authenticate(context, route.access),
+      route.access !== 'public' && authenticate(context, route),
       // A gateway may share a proxy's address with anyone, so only its refused calls are counted.
       !isWebhook && limitRate(context, 'requests'),
       ...(route.guards ?? []).map((guard) => guard(context)),

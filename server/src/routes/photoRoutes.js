@@ -15,6 +15,8 @@ export const photoRoutes = routesWith({ access: 'runIntake', params: idParams },
     path: '/listings/:id/photos/:photoId/:size',
     summary: 'A photo, as a JPEG',
     access: ['quote', 'runIntake'],
+    // Every phone that a new car reaches asks for its photo in the same moment.
+    line: 'photos',
     params: photoParams.extend({ size: photoSize }),
     handler: photos.download,
   },

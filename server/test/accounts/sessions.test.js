@@ -11,6 +11,23 @@ const sessionsOf = ({ context }) =>
   context.db.selectFrom('sessions').selectAll().orderBy('tokenHash').execute();
 
 describeOnBothDatabases('sign-ins', ({ start }) => {
+  it('answers calls that arrive together each as its own member', async () => {
+    const server = await start();
+    const members = [server.staff, await server.addDealer(), await server.addDealer()];
+    const callers = Array.from({ length: 60 }, (_, index) => members[index % 4]);
+    const emails = await Promise.all(
+      callers.map(async (member) => {
+        const headers = { authorization: `Bearer ${member?.token ?? 'unknown'}` };
+        const { email, code } = await (await fetch(`${server.url}/me`, { headers })).json();
+        return email ?? code;
+      }),
+    );
+    assert.deepEqual(
+      emails,
+      callers.map((member) => member?.email ?? 'signed_out'),
+    );
+  });
+
   it("ends staff's after 14 days unused and a dealer's after 90, but not one in use", async () => {
     const market = await start();
     const [idle, busy] = [await market.addDealer(), await market.addDealer()];

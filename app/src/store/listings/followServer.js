@@ -1,7 +1,7 @@
 // Keeps a dealer's cars in step with the server: what each event changes, and catching up after a gap.
 import { SECOND } from '@dealer-car-buying/rules/durations';
 import { fitsFilter, isFilterOn } from '@dealer-car-buying/rules/filter';
-import { CATCH_UP_WITHIN } from '@dealer-car-buying/rules/reconnecting';
+import { catchUpDelay, hiddenTabsDelay } from '@dealer-car-buying/rules/reconnecting';
 import { createAction } from '@reduxjs/toolkit';
 import { baseApi } from '../baseApi';
 import { selectOffline } from '../connectionSlice';
@@ -108,7 +108,7 @@ startListening({
     if (isRecountDue) return;
     isRecountDue = true;
     const rest = Math.max(0, recountedAt + RECOUNT_GAP_MS - Date.now());
-    await delay(Math.min(rest, RECOUNT_GAP_MS) + Math.random() * CATCH_UP_WITHIN.shown);
+    await delay(Math.min(rest, RECOUNT_GAP_MS) + catchUpDelay(Math.random()));
     isRecountDue = false;
     recountedAt = Date.now();
     if (canAsk(getState())) dispatch(baseApi.util.invalidateTags([listTag('new')]));
@@ -136,7 +136,7 @@ startListening({
   actionCreator: gapNoticed,
   async effect({ payload: leastMs }, { dispatch, getState, cancelActiveListeners, delay }) {
     cancelActiveListeners();
-    await delay(leastMs + Math.random() * CATCH_UP_WITHIN.shown);
+    await delay(leastMs + catchUpDelay(Math.random()));
     const state = getState();
     if (!canAsk(state)) return;
     const canWait = (tab) =>
@@ -145,7 +145,7 @@ startListening({
     dispatch(snapshotActions.fellBehind(hidden));
     dispatch(catchUp(TABS.filter((tab) => !canWait(tab))));
     if (hidden.length === 0) return;
-    await delay(Math.random() * CATCH_UP_WITHIN.hidden);
+    await delay(hiddenTabsDelay(Math.random()));
     for (const tab of hidden) dispatch(catchUpIfBehind(tab));
   },
 });

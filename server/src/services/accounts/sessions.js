@@ -13,9 +13,13 @@ const IDLE_LIFE = { dealer: 90 * DAY, staff: 14 * DAY };
 
 const NOTE_USE_EVERY = HOUR;
 
-/** Read from the database on every request, so that losing access takes effect at once. */
-export async function memberForToken({ db, clock, log }, token) {
-  const member = token && (await Session.findMember(db, hashSecret(token)));
+/**
+ * Read from the database on every request, so that losing access takes effect at once. Requests that
+ * arrive together in one `line` share a query, and lines take turns.
+ */
+export async function memberForToken({ db, clock, log, batchSessions }, token, line) {
+  const findAll = (tokenHashes) => Session.findMembers(db, tokenHashes);
+  const member = token && (await batchSessions(line, hashSecret(token), findAll));
   if (!member) throw new Refusal('signed_out');
   const idleFor = clock.now() - member.usedAt;
   if (idleFor >= IDLE_LIFE[member.dealershipId ? 'dealer' : 'staff']) {
@@ -41,7 +45,9 @@ export async function startSession(tx, memberId) {
     createdAt: tx.clock.now(),
     usedAt: tx.clock.now(),
   });
-  return { token, member: await memberForToken(tx, token) };
+  const member = await Session.findMember(tx.db, hashSecret(token));
+  requireAccess(member);
+  return { token, member };
 }
 
 export async function signIn(context, credentials) {

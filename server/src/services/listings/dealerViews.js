@@ -20,7 +20,7 @@ import { pageOfNew, requireFilter } from './newTab.js';
 async function withListings({ db }, viewer, { rows, next }, filter) {
   const ids = idsOf(rows);
   const [listings, requests] = await Promise.all([
-    DealerListing.listSeenBy(db, viewer, ids),
+    DealerListing.listSeenBy(db, { ...viewer, ids }),
     DealerRequest.listOwn(db, viewer.dealershipId, ids),
   ]);
   const distanceOf = distanceFrom(filter);

@@ -19,19 +19,6 @@ export const writeToStreams = (context, streams, write) =>
     if (allowed.length) await write(allowed, await recallBadges(context, members));
   });
 
-/**
- * Keeps back what `write` writes until it has finished. Otherwise the phones that heard first would
- * ask for the car's photo between slices, and the last would wait behind all of those requests.
- */
-async function sendTogether(streams, write) {
-  for (const { channel } of streams) channel.hold();
-  try {
-    await write();
-  } finally {
-    for (const { channel } of streams) channel.release();
-  }
-}
-
 const isNewCar = ({ kind }) => kind === 'new_listing';
 
 /** Makes the function that gives a new car as a member's New would, or null if it is not there. */
@@ -40,7 +27,7 @@ async function lookUpNewCars(context, streams, announcements) {
   const memberIds = streams.map(({ member }) => member.id);
   const now = context.clock.now();
   const rows = listingIds.length
-    ? await Waiting.listAmongForMembers(context.db, memberIds, listingIds, now)
+    ? await Waiting.listAmongForMembers(context.db, { memberIds, listingIds, now })
     : [];
   const cards = await recallCards(context, rows);
   const indexes = new Map(rows.map(({ memberId, id }, index) => [memberId + id, index]));
@@ -80,15 +67,13 @@ export async function deliverAnnouncements(context, streams, range) {
 
   const pickedUpBy = [];
   const audience = streams.filter(({ member }) => byMember.get(member.id).length);
-  await sendTogether(audience, () =>
-    writeToStreams(context, audience, async (slice, badges) => {
-      const newCarOf = await lookUpNewCars(context, slice, announcements);
-      for (const stream of slice) {
-        const { id } = stream.member;
-        if (notify(stream, byMember.get(id), badges.get(id), newCarOf)) pickedUpBy.push(id);
-      }
-    }),
-  );
+  await writeToStreams(context, audience, async (slice, badges) => {
+    const newCarOf = await lookUpNewCars(context, slice, announcements);
+    for (const stream of slice) {
+      const { id } = stream.member;
+      if (notify(stream, byMember.get(id), badges.get(id), newCarOf)) pickedUpBy.push(id);
+    }
+  });
   await notePickedUp(context, pickedUpBy, range);
 }
 
@@ -96,8 +81,9 @@ async function welcomeOne(context, stream, badge, through) {
   const memberId = stream.member.id;
   // An id from the future was given out before the database was restored from a backup.
   const after = Math.min(stream.lastId ?? through, through);
-  const range = { after, through, limit: MAX_CATCH_UP };
-  const missed = after < through ? await Notification.listLatest(context.db, memberId, range) : [];
+  const range = { memberId, after, through, limit: MAX_CATCH_UP };
+  const missed =
+    after < through ? (await Notification.listLatest(context.db, range)).reverse() : [];
   const newCarOf = await lookUpNewCars(context, [stream], missed);
   stream.lastId = after;
   stream.channel.hint({ id: after, topic: 'connected' }, badge);

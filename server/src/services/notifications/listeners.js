@@ -21,11 +21,9 @@ export async function listTakenOver({ db }, streams) {
 /** Ends the streams that have lost access, and gives the rest, each with its member read afresh. */
 export async function keepAllowed(context, streams) {
   const tokenHashes = streams.map(({ member }) => member.tokenHash);
-  const members = await Session.listMembers(context.db, tokenHashes);
-  const byToken = new Map(members.map((member) => [member.tokenHash, member]));
-  for (const stream of streams) {
-    const member = byToken.get(stream.member.tokenHash);
-    if (hasAccess(member)) stream.member = member;
+  const members = await Session.findMembers(context.db, tokenHashes);
+  for (const [index, stream] of streams.entries()) {
+    if (hasAccess(members[index])) stream.member = members[index];
     else stream.channel.end();
   }
   for (const { channel } of await listTakenOver(context, streams)) channel.end();

@@ -7,13 +7,13 @@ import * as Listing from '../../models/Listing.js';
 import * as ListingWords from '../../models/ListingWords.js';
 import * as Quote from '../../models/Quote.js';
 import * as SmsMessage from '../../models/SmsMessage.js';
-import * as Storage from '../../models/Storage.js';
 import * as Thread from '../../models/Thread.js';
 import { Refusal, requireSeen } from '../../utils/errors.js';
 import { workThrough } from '../../utils/workThrough.js';
 import { endListing, lockListing } from '../listings/index.js';
 import { closeUpPhotos, removePhotoFiles } from '../photos/index.js';
 import { recordEvent } from '../recordEvent.js';
+import { emptyJournal } from './journal.js';
 import { viewHoldings } from './sellerHoldings.js';
 
 const ERASED = '(erased)';
@@ -121,7 +121,7 @@ async function erase(tx, admin, { listingIds, thread }) {
 export async function finishErasures(context) {
   const unfinished = await Erasure.listUnfinished(context.db);
   if (!unfinished.length) return;
-  const isJournalEmpty = await Storage.dropDeletedContent(context.db);
+  const isJournalEmpty = await emptyJournal(context);
   await workThrough(unfinished, async ({ id, storageKeys }) => {
     for (const key of storageKeys) await removePhotoFiles(context, key);
     if (isJournalEmpty) await Erasure.finish(context.db, id);

@@ -27,9 +27,9 @@ const canBuildOn = (known, member, now) =>
 
 /** Moves on remembered badges that all hold for one version of the market. */
 async function catchUp({ db, caches }, behind, through, now) {
-  const range = { after: behind[0].known.marketVersion, through };
+  const after = behind[0].known.marketVersion;
   const memberIds = behind.map(({ id }) => id);
-  const rows = await Badge.sumChanges(db, memberIds, range, now);
+  const rows = await Badge.sumChanges(db, { memberIds, after, through, now });
   const changes = new Map(rows.map((row) => [row.memberId, row]));
   return behind.map(({ id, known }) => {
     const { change = 0, dropsAt = Infinity } = changes.get(id) ?? {};

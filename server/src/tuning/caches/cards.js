@@ -2,21 +2,16 @@
 import { carWordsOf } from '@dealer-car-buying/rules/search';
 import * as DealerListing from '../../models/DealerListing.js';
 
-const CARDS_A_QUERY = 500;
-
 async function recall({ db, caches }, ids, isCurrent) {
   const cards = ids.map((id) => caches.cards.get(id));
   const missing = [...ids.keys()].filter(
     (index) => !cards[index] || !isCurrent(cards[index], index),
   );
-  for (let start = 0; start < missing.length; start += CARDS_A_QUERY) {
-    const indexes = missing.slice(start, start + CARDS_A_QUERY);
-    const wanted = [...new Set(indexes.map((index) => ids[index]))];
-    const rows = await DealerListing.listCards(db, wanted);
-    const loaded = new Map(rows.map((row) => [row.id, { ...row, words: carWordsOf(row) }]));
-    for (const card of loaded.values()) caches.cards.set(card.id, card);
-    for (const index of indexes) cards[index] = loaded.get(ids[index]);
-  }
+  if (!missing.length) return cards;
+  const rows = await DealerListing.listCards(db, { ids: missing.map((index) => ids[index]) });
+  const loaded = new Map(rows.map((row) => [row.id, { ...row, words: carWordsOf(row) }]));
+  for (const card of loaded.values()) caches.cards.set(card.id, card);
+  for (const index of missing) cards[index] = loaded.get(ids[index]);
   return cards;
 }
 

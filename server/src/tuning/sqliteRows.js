@@ -1,0 +1,13 @@
+// better-sqlite3 builds each row's object in native code, which takes twice as long as doing it here.
+
+/** Makes `(parameters) => rows` for a statement that reads, with the result of its own `all`. */
+export function readRowsOf(statement) {
+  const names = statement.columns().map(({ name }) => name);
+  const blank = Object.fromEntries(names.map((name) => [name, null]));
+  function toRow(values) {
+    const row = { ...blank };
+    for (let index = 0; index < names.length; index++) row[names[index]] = values[index];
+    return row;
+  }
+  return (parameters) => statement.raw().all(parameters).map(toRow);
+}
