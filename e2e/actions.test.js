@@ -7,15 +7,14 @@ import { DAY } from '@dealer-car-buying/rules/durations';
 import { DESK, describeInBrowser, press, shown, signIn } from './support/browser.js';
 import { addColleague } from './support/intake.js';
 import {
-  deafen,
   editorPath,
   field,
   inDialog,
-  loseNextReply,
   quotedListing,
   reread,
   textChoice,
 } from './support/listings.js';
+import { deafen, loseNextReply } from './support/network.js';
 
 const act = (server, { id }, path, body) =>
   server.staff.post(`/staff/listings/${id}/${path}`, body);

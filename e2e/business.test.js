@@ -6,7 +6,7 @@ import { createClient } from '../server/test/support/client.js';
 import { codeIn } from '../server/test/support/mailServer.js';
 import { eventually } from '../server/test/support/waiting.js';
 import { DESK, assertAccessible, describeInBrowser, press, shown } from './support/browser.js';
-import { loseNextReply } from './support/listings.js';
+import { loseNextReply } from './support/network.js';
 
 const SAMPLE_FILE = `name,licence,phone,owner name,owner email,states,body types,makes
 Bayside Sample Cars,LMCT 1,03 5550 1234,Zoë,zoe@example.com,"VIC, NSW",All,"VW, Merc"

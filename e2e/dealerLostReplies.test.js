@@ -10,21 +10,18 @@ import {
   storageHolds,
   submitAmount,
 } from './support/dealer.js';
+import { catchNextChange } from './support/network.js';
 
 const unknown = (what) => `We can't tell yet whether ${what} was saved`;
 const told = (page, what, verdict) => shown(page, `${what} ${verdict}`).waitFor();
 
-/** Cuts the network at the next call to `url`, once the server has it if `hasArrived`. */
+/** Cuts the network at the next change sent to `url`, once the server has it if `hasArrived`. */
 const cutAt = (page, url, hasArrived) =>
-  page.route(
-    url,
-    async (route) => {
-      if (hasArrived) await route.fetch();
-      await page.context().setOffline(true);
-      await route.abort();
-    },
-    { times: 1 },
-  );
+  catchNextChange(page, url, async (route) => {
+    if (hasArrived) await route.fetch();
+    await page.context().setOffline(true);
+    await route.abort();
+  });
 
 const quoted = ({ server, dealer, listing }) => server.quote(dealer, listing, 18_000);
 const won = async (scene) => {

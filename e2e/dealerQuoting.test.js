@@ -20,6 +20,7 @@ import {
   startQuote,
   submitAmount,
 } from './support/dealer.js';
+import { catchNextChange, stallNextRequest } from './support/network.js';
 
 const AMOUNT_ERROR = 'Enter a whole-dollar amount from $500 to $2,000,000';
 
@@ -247,7 +248,7 @@ describeInBrowser('Quoting', ({ start, open }) => {
   test('a quote that timed out offers Retry, and is saved once', async () => {
     const { page, savedAmounts } = await scene();
     await startQuote(page, 'Camry');
-    await page.route('**/listings/*/quote', () => {}, { times: 1 });
+    await stallNextRequest(page, '**/listings/*/quote');
     await submitAmount(page, '18000');
 
     await shown(page, 'Your $18,000 quote was not saved').waitFor();
@@ -259,9 +260,9 @@ describeInBrowser('Quoting', ({ start, open }) => {
   test('a quote that found no server is not queued, and can be retried', async () => {
     const { server, page, savedAmounts } = await scene();
     await startQuote(page, 'Camry');
-    await page.route('**/listings/*/quote', (route) => server.pause().then(() => route.abort()), {
-      times: 1,
-    });
+    await catchNextChange(page, '**/listings/*/quote', (route) =>
+      server.pause().then(() => route.abort()),
+    );
     await submitAmount(page, '18000');
     await shown(page, 'You can submit once you are back online.').waitFor();
     assert.ok(await button(page, 'Retry').isEnabled());

@@ -25,7 +25,7 @@ import {
   textPictures,
   threadPath,
 } from './support/intake.js';
-import { deafen } from './support/listings.js';
+import { deafen, loseNextRequest } from './support/network.js';
 
 const staffTexts = async (server, phone) =>
   (await server.thread(phone)).messages
@@ -100,7 +100,7 @@ describeInBrowser('Intake', ({ start, open }) => {
     await page.reload();
     assert.equal(await replyBox(page).inputValue(), typed);
 
-    await page.route('**/messages', (route) => route.abort(), { times: 1 });
+    await loseNextRequest(page, '**/messages');
     await press(page, 'Send');
     await shown(page, 'Your reply was not saved').waitFor();
     assert.equal(await replyBox(page).inputValue(), typed);

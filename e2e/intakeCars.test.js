@@ -11,7 +11,7 @@ import {
   signIn,
 } from './support/browser.js';
 import { SELLER, answerEveryQuestion, inChat, textPictures, threadPath } from './support/intake.js';
-import { deafen } from './support/listings.js';
+import { deafen } from './support/network.js';
 
 const WITH_PICTURES = { env: { SMS_MM7: 'on' } };
 

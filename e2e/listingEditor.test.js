@@ -11,15 +11,8 @@ import {
   signIn,
 } from './support/browser.js';
 import { addColleague } from './support/intake.js';
-import {
-  chooseFiles,
-  deafen,
-  editorPath,
-  field,
-  jpegFile,
-  reread,
-  loseNextRequest,
-} from './support/listings.js';
+import { chooseFiles, editorPath, field, jpegFile, reread } from './support/listings.js';
+import { deafen, loseNextRequest, stallNextRequest } from './support/network.js';
 
 const AS_TYPED = {
   Registration: 'abc 123',
@@ -62,7 +55,7 @@ describeInBrowser('Listing editor', ({ start, open }) => {
     await page.getByRole('link', { name: 'VIC rego check' }).waitFor();
     assert.equal(await field(page, 'Make').inputValue(), 'Volkswagen');
 
-    await page.route('**/photos', (route) => route.abort(), { times: 1 });
+    await loseNextRequest(page, '**/photos');
     await chooseFiles(page, [
       await jpegFile('dropped.jpg', 60),
       await jpegFile('front.jpg', 61),
@@ -147,7 +140,7 @@ describeInBrowser('Listing editor', ({ start, open }) => {
     const draft = await server.addDraft({ photoCount: 0 });
     const page = await open(server, { as: server.staff, path: editorPath(draft), viewport: DESK });
 
-    await page.route('**/photos', () => {}, { times: 1 });
+    await stallNextRequest(page, '**/photos');
     const files = [60, 61, 62].map((width) => jpegFile(`${width}.jpg`, width));
     await chooseFiles(page, await Promise.all(files));
     await page.getByRole('progressbar', { name: 'Uploading 60.jpg' }).waitFor();

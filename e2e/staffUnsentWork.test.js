@@ -3,14 +3,8 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { DESK, describeInBrowser, press, shown, signIn } from './support/browser.js';
 import { addColleague } from './support/intake.js';
-import {
-  chooseFiles,
-  editorPath,
-  field,
-  jpegFile,
-  loseNextReply,
-  reread,
-} from './support/listings.js';
+import { chooseFiles, editorPath, field, jpegFile, reread } from './support/listings.js';
+import { loseNextReply } from './support/network.js';
 
 const threadPath = ({ seller }) => `intake/${encodeURIComponent(seller.phone)}`;
 const replyBox = (page) => page.getByRole('textbox', { name: /reply/i });

@@ -25,7 +25,9 @@ async function checkServing(url) {
 try {
   const source = process.argv[2] ?? (await pack());
   const install = ['install', '--no-audit', '--no-fund', '--prefix', folder, source];
-  assert.ok(await runProgram('npm', install, { cwd: folder }));
+  // Where SQLite has to be compiled, most of the time would go on optimising it.
+  const env = { CFLAGS: '-O0', CXXFLAGS: '-O0' };
+  assert.ok(await runProgram('npm', install, { cwd: folder, env }));
   const installed = readdirSync(path.join(folder, 'node_modules'), { recursive: true });
   assert.ok(!installed.some((name) => /(^|node_modules\/)expo$/.test(name)), 'Expo was installed');
 

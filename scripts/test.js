@@ -6,8 +6,8 @@ import { ROOT, runNode, runProgram } from './programs.js';
 import { ensureInstalled, ensureWebBuilt } from './upToDate.js';
 
 const CORES = availableParallelism();
-// A browser test keeps a browser, a server and itself busy.
-const BROWSERS_AT_ONCE = Math.max(1, Math.floor(CORES / 2));
+// A browser test keeps a browser and a server busy by turns, and at times both.
+const BROWSERS_AT_ONCE = Math.max(1, Math.floor(CORES * 0.75));
 
 const skipped = new Set();
 

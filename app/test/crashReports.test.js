@@ -45,7 +45,6 @@ let server;
 beforeAll(async () => {
   server = await startServer();
 });
-afterAll(() => server.stop());
 
 async function expectCleanReport(message) {
   await waitFor(() => expect(crashlytics.recordErrorPromise).toHaveBeenCalledTimes(1));

@@ -29,8 +29,6 @@ beforeAll(async () => {
   server = await startServer();
 });
 
-afterAll(() => server.stop());
-
 test('a winner shares the CSV, and prints a record in which names stay text', async () => {
   const dealer = await server.addDealer();
   const listing = await server.publish({ seller: { name: 'Zoë <i>Sample' } });

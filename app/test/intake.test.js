@@ -12,8 +12,6 @@ beforeAll(async () => {
   server = await startServer();
 });
 
-afterAll(() => server.stop());
-
 test('staff open a thread, claim it, send a saved reply and make its draft', async () => {
   await server.text(SELLER, 'Rego ABC123 VIC, 85,000 km');
   await launchAndSignIn(ADMIN_EMAIL);

@@ -70,8 +70,6 @@ beforeAll(async () => {
   server = await startServer();
 });
 
-afterAll(() => server.stop());
-
 beforeEach(async () => {
   conversions = [];
   ImageManipulator.manipulate.mockImplementation(manipulate);

@@ -18,8 +18,6 @@ beforeAll(async () => {
   server = await startServer();
 });
 
-afterAll(() => server.stop());
-
 /** Stores a slice as redux-persist does. Release 1.0.0 gave no version, which is written as -1. */
 function keep(key, state, version = -1) {
   const entries = Object.entries({ ...state, _persist: { version, rehydrated: true } });

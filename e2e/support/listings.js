@@ -24,25 +24,6 @@ export async function chooseFiles(page, files) {
   await (await chooser).setFiles(files);
 }
 
-/** Keeps the page from hearing the server's events, as a dropped connection would. */
-export const deafen = (page) => page.route('**/me/notifications*', (route) => route.abort());
-
-/** Cuts off the next change sent to a path that fits `pattern`. Reloads of that path go through. */
-async function cutNextChange(page, pattern, hasArrived) {
-  await page.route(pattern, async function lose(route) {
-    if (route.request().method() === 'GET') return route.fallback();
-    if (hasArrived) await route.fetch();
-    await route.abort();
-    return page.unroute(pattern, lose);
-  });
-}
-
-/** The next such change reaches the server, but its reply is lost. */
-export const loseNextReply = (page, pattern) => cutNextChange(page, pattern, true);
-
-/** The next such change never reaches the server. */
-export const loseNextRequest = (page, pattern) => cutNextChange(page, pattern, false);
-
 /** Offer 1 is Bayside's at $18,000, and offer 2 is Westgate's at $17,500. */
 export async function quotedListing(server) {
   const bayside = await server.addDealer({ name: 'Bayside Sample Cars', ownerName: 'Bo Sample' });

@@ -8,38 +8,49 @@ export const ADMIN_EMAIL = 'admin@example.com';
 
 const SIGN_INS = ['addDealer', 'addManager', 'signIn', 'activate'];
 const SCENES = ['addDraft', 'publish', 'quote', 'accept', 'text', 'thread'];
-const CONTROLS = ['advanceClock', 'runJobs', 'pause', 'resume', 'awaitingMail'];
+const CONTROLS = ['advanceClock', 'runJobs', 'pause', 'resume', 'stop', 'awaitingMail'];
 const HTTP_METHODS = ['get', 'post', 'put', 'patch', 'delete'];
 
 const methods = (names, build) => Object.fromEntries(names.map((name) => [name, build(name)]));
 
+// One process serves a whole test file, since loading the server takes longer than starting it.
+let child;
+let ready;
+let lastId = 0;
+const waiting = new Map();
+
+async function startProcess() {
+  child = fork(require.resolve('./serverProcess.mjs'), { execArgv: [] });
+  child.on('message', ({ id, result, error }) => waiting.get(id)?.(result, error));
+  await Promise.race([once(child, 'message'), once(child, 'exit')]);
+  if (!child.connected) throw Error('The server did not start; see the messages above.');
+}
+
+afterAll(async () => {
+  if (!child?.connected) return;
+  child.disconnect();
+  await once(child, 'exit');
+});
+
+const ask = (name, ...parameters) =>
+  new Promise((resolve, reject) => {
+    waiting.set(++lastId, (result, error) => (error ? reject(Error(error)) : resolve(result)));
+    child.send({ id: lastId, name, parameters });
+  });
+const asking = (name) => ask.bind(null, name);
+const withClient = (person) => ({
+  ...person,
+  ...methods(HTTP_METHODS, (method) => ask.bind(null, 'call', person.token, method)),
+});
+
 /**
  * Starts a live server and points the app at it. The result has the calls listed above, as the
- * server's own test support defines them, plus `url`, `staff`, `nobody` and `stop`. Await each one.
+ * server's own test support defines them, plus `url`, `staff` and `nobody`. Await each one. It runs
+ * until `stop` or the end of the test file.
  */
 export async function startServer(options = {}) {
-  const child = fork(require.resolve('./serverProcess.mjs'), [JSON.stringify(options)], {
-    execArgv: [],
-  });
-  const exited = once(child, 'exit');
-  const waiting = new Map();
-  let lastId = 0;
-
-  child.on('message', ({ id, result, error }) => waiting.get(id)?.(result, error));
-  const ask = (name, ...parameters) =>
-    new Promise((resolve, reject) => {
-      waiting.set(++lastId, (result, error) => (error ? reject(Error(error)) : resolve(result)));
-      child.send({ id: lastId, name, parameters });
-    });
-  const asking = (name) => ask.bind(null, name);
-  const withClient = (person) => ({
-    ...person,
-    ...methods(HTTP_METHODS, (method) => ask.bind(null, 'call', person.token, method)),
-  });
-
-  await Promise.race([once(child, 'message'), exited]);
-  if (!child.connected) throw Error('The server did not start; see the messages above.');
-  const url = await ask('url');
+  await (ready ??= startProcess());
+  const { url, staffToken } = await ask('start', options);
   pointAppAt(url);
   // A live server answers when it likes, so updates outside act() are no mistake here.
   globalThis.IS_REACT_ACT_ENVIRONMENT = false;
@@ -47,7 +58,7 @@ export async function startServer(options = {}) {
   return {
     url,
     nobody: withClient({}),
-    staff: withClient({ email: ADMIN_EMAIL, token: await ask('staffToken') }),
+    staff: withClient({ email: ADMIN_EMAIL, token: staffToken }),
     ...methods([...SCENES, ...CONTROLS], asking),
     ...methods(
       SIGN_INS,
@@ -55,9 +66,5 @@ export async function startServer(options = {}) {
         async (...given) =>
           withClient(await ask(name, ...given)),
     ),
-    async stop() {
-      child.disconnect();
-      await exited;
-    },
   };
 }

@@ -4,10 +4,14 @@ import { createClient } from '../../../server/test/support/client.js';
 import { startMailServer } from '../../../server/test/support/mailServer.js';
 import { startTestServer } from '../../../server/test/support/testServer.js';
 
-const { withMail, ...options } = JSON.parse(process.argv[2]);
-// The mail server ends with this process.
-const env = withMail && { SMTP_URL: (await startMailServer({ after() {} })).url };
-const server = await startTestServer({ live: true, env, ...options });
+let server;
+
+async function start({ withMail, ...options }) {
+  // The mail server ends with this process.
+  const env = withMail && { SMTP_URL: (await startMailServer({ after() {} })).url };
+  server = await startTestServer({ live: true, env, ...options });
+  return { url: server.url, staffToken: server.staff.token };
+}
 
 /** The kinds of a member's notifications that no device has picked up and no mail has yet carried. */
 async function awaitingMail(memberId) {
@@ -22,9 +26,8 @@ async function awaitingMail(memberId) {
 
 const extras = {
   awaitingMail,
-  url: () => server.url,
-  staffToken: () => server.staff.token,
-  advanceClock: server.clock.advance,
+  start,
+  advanceClock: (milliseconds) => server.clock.advance(milliseconds),
   call: (token, method, ...rest) => createClient(server, token)[method](...rest),
 };
 
@@ -39,5 +42,5 @@ process.on('message', async ({ id, name, parameters }) => {
     process.send({ id, error: error.message });
   }
 });
-process.on('disconnect', () => server.stop().finally(() => process.exit()));
+process.on('disconnect', () => Promise.resolve(server?.stop()).finally(() => process.exit()));
 process.send({ ready: true });

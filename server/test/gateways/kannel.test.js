@@ -4,31 +4,19 @@ import { once } from 'node:events';
 import { createServer } from 'node:net';
 import { after, before, describe, it } from 'node:test';
 import { createClient } from '../support/client.js';
-import { skipWithout } from '../support/programs.js';
-import { startTestServer } from '../support/testServer.js';
 import { until } from '../support/waiting.js';
 import { kindsOf, outboundOf, threadPath } from '../sellers/support/conversation.js';
-import { prepareKannel } from './support/kannel.js';
+import { startKannel, withKannel } from './support/kannel.js';
 import { watching } from './support/scene.js';
 import { answerQuestions } from './support/seller.js';
 
 const PHONE = '+61491570156';
 const UCS2 = 8;
 
-describe('Kannel', { skip: skipWithout('bearerbox', 'Kannel') }, () => {
-  let kannel;
-  let market;
-  let listing;
-
-  before(async () => {
-    kannel = await prepareKannel();
-    market = await startTestServer({ env: kannel.env, live: true });
-    await kannel.start(market.url);
-  });
-  after(async () => {
-    await market?.stop();
-    await kannel?.stop();
-  });
+describe('Kannel', withKannel, () => {
+  let kannel, market, stop, listing;
+  before(async () => void ({ kannel, market, stop } = await startKannel()));
+  after(() => stop?.());
 
   const text = (message, from = PHONE.slice(1), fields = {}) =>
     kannel.carrier.deliver(from, { short_message: message, ...fields });

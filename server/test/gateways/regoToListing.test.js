@@ -5,21 +5,16 @@ import sharp from 'sharp';
 import { dealerPath, staffPath } from '../listings/support.js';
 import { outboundOf, threadPath } from '../sellers/support/conversation.js';
 import { sampleJpeg } from '../support/market.js';
-import { skipWithout } from '../support/programs.js';
-import { startTestServer } from '../support/testServer.js';
 import { until } from '../support/waiting.js';
-import { prepareKannel } from './support/kannel.js';
+import { startKannel, withKannel } from './support/kannel.js';
 import { deliverReq, picture, postMm7 } from './support/mm7.js';
 import { answerQuestions } from './support/seller.js';
 
 const PHONE = '+61491570156';
-const skip = skipWithout('bearerbox', 'Kannel');
 
-it('goes from a rego through Kannel, with pictures by MM7, to a listing', { skip }, async (t) => {
-  const kannel = await prepareKannel();
-  const market = await startTestServer({ env: { ...kannel.env, SMS_MM7: 'on' }, live: true });
-  t.after(() => market.stop().then(kannel.stop));
-  await kannel.start(market.url);
+it('goes from a rego through Kannel, with pictures by MM7, to a listing', withKannel, async (t) => {
+  const { kannel, market, stop } = await startKannel({ SMS_MM7: 'on' });
+  t.after(stop);
   const dealer = await market.addDealer();
 
   async function sendPhotos() {

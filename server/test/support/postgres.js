@@ -10,9 +10,13 @@ import { promisify } from 'node:util';
 import pg from 'pg';
 import { findProgram } from './programs.js';
 
+const givenPorts = new Set();
+
 /** Below the system's own range, so that no connection takes the port before its program does. */
 export async function freePort() {
   const port = randomInt(20_000, 32_000);
+  if (givenPorts.has(port)) return freePort();
+  givenPorts.add(port);
   const server = createServer().listen(port, '127.0.0.1');
   try {
     await once(server, 'listening');

@@ -6,13 +6,16 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import smpp from 'smpp';
 import { freePort } from '../../support/postgres.js';
-import { findProgram } from '../../support/programs.js';
+import { findProgram, skipWithout } from '../../support/programs.js';
+import { startTestServer } from '../../support/testServer.js';
 import { until } from '../../support/waiting.js';
 
 const SAMPLE = new URL('../../../../deploy/kannel.conf', import.meta.url);
 const OUR_NUMBER = '61491570313';
 const RECEIPT = 0x04;
 const SUBMIT_FAILED = 0x45;
+
+export const withKannel = { skip: skipWithout('bearerbox', 'Kannel') };
 
 /** Joins the parts of each text that it is given into `texts`, as a phone does. */
 async function startCarrier() {
@@ -64,8 +67,8 @@ async function startCarrier() {
   return { server, texts, blocked, deliver, report, isBound: () => Boolean(link) };
 }
 
-/** Gives the server's settings at once. `start(serverUrl)` then starts Kannel, pointed at it. */
-export async function prepareKannel() {
+/** Resolves to `{ kannel, market, stop }`: Kannel and a live server, each pointed at the other. */
+export async function startKannel(settings) {
   const folder = await mkdtemp(path.join(tmpdir(), 'kannel-'));
   const carrier = await startCarrier();
   const [adminPort, boxPort, sendPort] = await Promise.all([freePort(), freePort(), freePort()]);
@@ -78,6 +81,7 @@ export async function prepareKannel() {
     SMS_GATEWAY_PASSWORD: 'sample-password',
     SMS_WEBHOOK_SECRET: 'sample-secret',
   };
+  const market = await startTestServer({ env: { ...env, ...settings }, live: true });
 
   /** Only what an operator fills in is changed: addresses, folders and passwords. */
   async function writeConfiguration(serverUrl) {
@@ -118,15 +122,8 @@ export async function prepareKannel() {
       () => '',
     );
 
-  async function start(serverUrl) {
-    await writeConfiguration(serverUrl);
-    startBox('bearerbox');
-    await until(async () => carrier.isBound() && /online/.test(await status()), 'bearerbox');
-    startBox('smsbox');
-    await until(async () => /smsbox:/.test(await status()), 'smsbox');
-  }
-
   async function stop() {
+    await market.stop();
     boxes.forEach(({ box }) => box.kill('SIGKILL'));
     await Promise.all(boxes.map(({ ended }) => ended));
     await once(carrier.server.close(), 'close');
@@ -139,5 +136,16 @@ export async function prepareKannel() {
     const logs = await Promise.all(names.map((name) => readFile(path.join(folder, name), 'utf8')));
     return [output, ...logs].join('');
   }
-  return { env, carrier, start, stop, readLogs };
+
+  try {
+    await writeConfiguration(market.url);
+    startBox('bearerbox');
+    await until(async () => carrier.isBound() && /online/.test(await status()), 'bearerbox');
+    startBox('smsbox');
+    await until(async () => /smsbox:/.test(await status()), 'smsbox');
+  } catch (error) {
+    await stop();
+    throw error;
+  }
+  return { kannel: { env, carrier, readLogs }, market, stop };
 }
