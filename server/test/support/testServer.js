@@ -2,7 +2,7 @@
 import { cp, mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
-import { setTimeout as delay } from 'node:timers/promises';
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import { sql } from 'kysely';
 import { startServer } from '../../server.js';
 import { createWorkers } from '../../src/adapters/workers.js';
@@ -75,8 +75,9 @@ export async function startTestServer({ env, live, withoutStaff, template, ...pa
     const stopping = running;
     running = null;
     await stopping?.stop();
-    // Lets fetch notice that its kept-alive sockets have closed, so that it does not reuse one.
-    await delay(50);
+    // Sockets are read between one turn and the next, so fetch then knows not to reuse its own.
+    await nextTurn();
+    await nextTurn();
   };
 
   server.stop = async () => {
