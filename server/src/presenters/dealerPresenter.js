@@ -91,13 +91,13 @@ function presentView(seen, now) {
 const writeFacts = writeOnce(presentFacts);
 
 /** A card as JSON. */
-export const writeCard = (seen, now) => joinJson(writeFacts(seen.card), presentView(seen, now));
+export const writeCard = (seen, now) => joinJson(presentView(seen, now), writeFacts(seen.card));
 
 export function writeTab({ rows, next, badge, summary, hiddenCount, now }) {
   const items = rows.map((seen) => writeCard(seen, now));
   const nextCursor = next && encodeCursor(next);
   const rest = { nextCursor, summary, hiddenCount, badge, now: toIso(now) };
-  return joinJson(`{"items":[${items}]}`, rest);
+  return joinJson(rest, `"items":[${items}]`);
 }
 
 /** A quote that was withdrawn and made afresh has a new offer number, which is never sent. */

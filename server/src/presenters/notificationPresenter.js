@@ -1,4 +1,5 @@
 // What the event stream carries, as JSON.
+import { joinJson } from '../tuning/joinJson.js';
 import { pick } from '../utils/pick.js';
 import { writeCard } from './dealerPresenter.js';
 
@@ -9,8 +10,8 @@ const HINT_FIELDS = [
 
 /** Only the event of a new car has a `listing`, and it is null if the car has since left New. */
 function writeEvent(fields, newCar) {
-  if (!newCar) return JSON.stringify({ ...fields, listing: newCar });
-  return `${JSON.stringify(fields).slice(0, -1)},"listing":${writeCard(newCar, newCar.now)}}`;
+  if (newCar === undefined) return JSON.stringify(fields);
+  return joinJson(fields, `"listing":${newCar && writeCard(newCar, newCar.now)}`);
 }
 
 export function writeNotification({ kind, listingId, title, body, needsReceipt }, badge, newCar) {

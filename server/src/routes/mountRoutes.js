@@ -25,7 +25,7 @@ import { sendJson } from '../tuning/sendJson.js';
 export function mountRoutes(app, context, routes) {
   for (const route of routes) {
     const answer = async (request, response) => {
-      const input = { ...validate(route, request), member: request.member, request, response };
+      const input = { member: request.member, request, response, ...validate(route, request) };
       const reply = await handleWithAction(context, route, input);
       if (!response.headersSent) sendJson(request, response, reply ?? {});
     };

@@ -61,7 +61,7 @@ export async function viewTab(context, member, { tab, ...query }) {
     TABS[tab](context, viewer, query, savedFilterOf(member)),
     recallBadge(context, member),
   ]);
-  return { ...page, badge, now: viewer.now };
+  return { badge, now: viewer.now, ...page };
 }
 
 /** The open quotes whose latest amount a colleague entered. They bind the dealership regardless. */

@@ -61,8 +61,8 @@ export async function deliverAnnouncements(context, streams, range) {
   ]);
   const bySequence = new Map(announcements.map((each) => [each.sequence, each]));
   const byMember = new Map(streams.map(({ member }) => [member.id, []]));
-  for (const { memberId, sequence, ...own } of notifications) {
-    byMember.get(memberId)?.push({ ...bySequence.get(sequence), ...own });
+  for (const { memberId, sequence, isSilent, needsReceipt } of notifications) {
+    byMember.get(memberId)?.push({ isSilent, needsReceipt, ...bySequence.get(sequence) });
   }
 
   const pickedUpBy = [];

@@ -12,9 +12,9 @@ export const viewerOf = ({ clock }, member) => ({
 export async function countBadge(context, member) {
   if (!member.dealershipId) return 0;
   const viewer = viewerOf(context, member);
-  const counted = await Badge.count(context.db, viewer);
-  const holds = { countedAt: viewer.now, dropsAt: counted.dropsAt ?? Infinity };
-  context.caches.badges.set(member.id, { ...counted, ...holds });
+  const { dropsAt, ...counted } = await Badge.count(context.db, viewer);
+  const known = { countedAt: viewer.now, dropsAt: dropsAt ?? Infinity, ...counted };
+  context.caches.badges.set(member.id, known);
   return counted.badge;
 }
 

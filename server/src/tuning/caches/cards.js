@@ -9,7 +9,8 @@ async function recall({ db, caches }, ids, isCurrent) {
   );
   if (!missing.length) return cards;
   const rows = await DealerListing.listCards(db, { ids: missing.map((index) => ids[index]) });
-  const loaded = new Map(rows.map((row) => [row.id, { ...row, words: carWordsOf(row) }]));
+  // With the spread first, Node 20 gives each card a shape of its own, which slows every read of one.
+  const loaded = new Map(rows.map((row) => [row.id, { words: carWordsOf(row), ...row }]));
   for (const card of loaded.values()) caches.cards.set(card.id, card);
   for (const index of missing) cards[index] = loaded.get(ids[index]);
   return cards;
