@@ -1,10 +1,7 @@
 // The Express app: the API at the root and the web app under /app/.
 import compression from 'compression';
 import express from 'express';
-import { refuseOldApps } from './middleware/appVersion.js';
-import { browserRules } from './middleware/browserRules.js';
-import { logRequests } from './middleware/logRequests.js';
-import { noticeProxy } from './middleware/noticeProxy.js';
+import { forEveryRequest } from './middleware/everyRequest.js';
 import { refuseUnknownRoute, sendRefusal } from './middleware/refusals.js';
 import { serveWebApp } from './middleware/webApp.js';
 import { ROUTES } from './routes/index.js';
@@ -17,8 +14,7 @@ export function createApp(context) {
   app.disable('x-powered-by');
   app.locals.routes = ROUTES;
   app.locals.spool = context.spool;
-  app.use(logRequests(context.log), noticeProxy(context), browserRules(context.settings));
-  app.use(refuseOldApps(context.settings));
+  app.use(forEveryRequest(context));
   mountRoutes(app, context, ROUTES);
   app.get('/', (_request, response) => response.redirect('/app/'));
   app.use('/app', compression(), serveWebApp(context.settings.WEB_DIR));

@@ -5,6 +5,7 @@ import { startServer } from '../../server.js';
 import { readSettings } from '../config/settings.js';
 import { createFirstAdminLink } from '../services/accounts/firstAdmin.js';
 import { listSetupWarnings } from '../services/sms/warnings.js';
+import { collectGarbageSooner } from '../tuning/heap.js';
 import { stopOnSignal } from './stopOnSignal.js';
 
 async function prepareReader() {
@@ -13,6 +14,7 @@ async function prepareReader() {
 }
 
 export async function run() {
+  collectGarbageSooner();
   const { context, stop } = await startServer(readSettings(process.env));
   stopOnSignal(stop);
   const link = await createFirstAdminLink(context);

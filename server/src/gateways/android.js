@@ -4,7 +4,7 @@ import { z } from 'zod';
 import { wholeNumber } from '../config/settingTypes.js';
 import { limitRate } from '../middleware/limitRate.js';
 import { readLargeBody } from '../middleware/uploads.js';
-import { guard } from '../middleware/webhooks.js';
+import { guard } from '../middleware/authenticate.js';
 import { receiveTextForLater } from '../services/sellers/inbox.js';
 import { expectPictureMessage, noteEmptyDownload } from '../services/sellers/lostPictures.js';
 import { recordOutcome } from '../services/sellers/outcomes.js';

@@ -3,7 +3,7 @@ import { MAX_PICTURES_A_TEXT } from '@dealer-car-buying/rules/conversation';
 import { z } from 'zod';
 import { readJson } from '../middleware/bodies.js';
 import { readPhotos } from '../middleware/uploads.js';
-import { guard } from '../middleware/webhooks.js';
+import { guard } from '../middleware/authenticate.js';
 import { receiveText, requireReadableLength } from '../services/sellers/inbox.js';
 import { sender } from '../utils/schemas.js';
 import { isSameSecret } from '../utils/signatures.js';

@@ -3,7 +3,7 @@ import { MIMEType } from 'node:util';
 import express from 'express';
 import { SegmentedMessage } from 'sms-segments-calculator';
 import { z } from 'zod';
-import { guard } from '../middleware/webhooks.js';
+import { guard } from '../middleware/authenticate.js';
 import { receiveText } from '../services/sellers/inbox.js';
 import { recordOutcome } from '../services/sellers/outcomes.js';
 import { id, sender } from '../utils/schemas.js';

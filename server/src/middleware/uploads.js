@@ -8,7 +8,7 @@ import { MAX_PHOTO_BYTES } from '@dealer-car-buying/rules/limits';
 import express from 'express';
 import multer from 'multer';
 import pLimit from 'p-limit';
-import { collectGarbage } from '../utils/collectGarbage.js';
+import { collectGarbage } from '../tuning/heap.js';
 import { Refusal } from '../utils/errors.js';
 import { isOutage } from '../utils/outages.js';
 

@@ -53,7 +53,7 @@ const upsert = compileOnce(
 );
 
 /** Makes the dealership's quote stand at `amount`, and gives its id. */
-export const stand = async (db, values) => (await upsert(db, { id: newId(), ...values }))[0].id;
+export const save = async (db, values) => (await upsert(db, { id: newId(), ...values }))[0].id;
 
 /** A listing's quotes with their dealerships, highest first; the earlier of equal ones leads. */
 export const listOfListing = (db, listingId) =>

@@ -2,7 +2,7 @@
 import { z } from 'zod';
 import { limitRate } from '../../middleware/limitRate.js';
 import { readLargeBody } from '../../middleware/uploads.js';
-import { guard } from '../../middleware/webhooks.js';
+import { guard } from '../../middleware/authenticate.js';
 import { receiveTextForLater } from '../../services/sellers/inbox.js';
 import { isSameSecret } from '../../utils/signatures.js';
 

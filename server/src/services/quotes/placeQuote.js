@@ -47,7 +47,7 @@ async function placeOne(tx, listing, request) {
 
   const isRaise = standingAmount(quote) !== null;
   const offerNumber = isRaise ? quote.offerNumber : await takeOfferNumber(tx, request);
-  const quoteId = await Quote.stand(tx.db, { ...request, offerNumber, now });
+  const quoteId = await Quote.save(tx.db, { ...request, offerNumber, now });
   await QuoteRevision.insert(tx.db, { ...request, quoteId, offerNumber, at: now });
   tx.signal({ topic: 'listing', listingId, dealershipId, isRaise });
   if (!isRaise) tx.signal({ topic: 'quoteCount', listingId });
