@@ -40,6 +40,11 @@ describe('listing fields', () => {
     assert.match(errorOf('ppsrDate', '2/3/2027'), /future/);
   });
 
+  it("gives Darwin's postcode back the zero that a number drops", () => {
+    assert.deepEqual(readField(LISTING_FIELDS.postcode, 800), { value: '0800' });
+    assert.match(errorOf('postcode', '300'), /four digits/);
+  });
+
   it('takes any 17 characters but I, O and Q as a VIN, with no check digit', () => {
     forAll(fc.stringMatching(/^[A-HJ-NPR-Z0-9]{17}$/), fc.constantFrom(...'ioQ'), (vin, letter) => {
       assert.deepEqual(readField(LISTING_FIELDS.vin, vin.toLowerCase()), { value: vin });

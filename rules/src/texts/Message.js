@@ -53,6 +53,10 @@ export class Message {
     return roles.includes(this.roleAt(from - 1)) || roles.includes(this.roleAt(to));
   }
 
+  hasRole(...roles) {
+    return this.words.some(({ role }) => roles.includes(role));
+  }
+
   get whole() {
     return { from: 0, to: this.words.length };
   }

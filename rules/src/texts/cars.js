@@ -7,7 +7,7 @@ const ABOUT_THE_SELLER = ['name', 'suburb'];
 const MOST_WORDS_SEARCHED = 80;
 
 /** Claims the plates of the thread's other cars, and their models after "the" or "my". Gives the id of the one that is named. */
-export function readKnownCar(message, { cars, facts, askedFacts, isAsking }) {
+export function readKnownCar(message, { cars, facts, asksFor, isAsking }) {
   const ids = new Set();
   const isCurrent = (car) => isAsking && car.registration === facts.registration;
   const names = cars.flatMap((car) => [
@@ -25,8 +25,7 @@ export function readKnownCar(message, { cars, facts, askedFacts, isAsking }) {
       const typed = message.plainOf(span, '');
       const named = names.filter(
         ({ key, isPlate }) =>
-          key === typed &&
-          (isPlate || (isDefinite && !askedFacts.includes('model') && !/^\d/.test(key))),
+          key === typed && (isPlate || (isDefinite && !asksFor('model') && !/^\d/.test(key))),
       );
       if (!named.length) continue;
       if (new Set(named.map(({ car }) => car)).size === 1) ids.add(named[0].car.id);
@@ -104,10 +103,10 @@ function settleBodyType(byName, known, isInsisted = false) {
 }
 
 /** A car that is only mentioned in passing does not change the one that we hold. */
-function dropPassingMentions(message, byName, { facts, askedFacts, mayCorrect }) {
+function dropPassingMentions(message, byName, { facts, asksFor, mayCorrect }) {
   const differs = (name) =>
     byName.has(name) && facts[name] !== undefined && byName.get(name).value !== facts[name];
-  if (mayCorrect || askedFacts.includes('model') || differs('registration')) return;
+  if (mayCorrect || asksFor('model') || differs('registration')) return;
   if (differs('model') && byName.has('year')) return;
   const isOtherCar = differs('make') || differs('model');
   if (!isOtherCar && differs('bodyType')) byName.delete('bodyType');

@@ -105,15 +105,16 @@ export function readCorrection(message, { question, lastAnswered, facts, pending
   const askedFacts = pending === 'staff' ? [] : factsAskedBy(pending ?? question);
   const last = mayCorrect && question !== 'confirm' ? factsAskedBy(lastAnswered) : [];
   const correctableFacts = deniedFacts.length ? deniedFacts.flatMap(factsAskedBy) : last;
-  const expects = (name) => askedFacts.includes(name) || correctableFacts.includes(name);
+  const asksFor = (name) => askedFacts.includes(name);
+  const expects = (name) => asksFor(name) || correctableFacts.includes(name);
   return {
-    askedFacts,
+    asksFor,
+    expects,
     deniedFacts,
     correctableFacts,
     corrects,
     mayCorrect,
     mayOnlyApologise,
-    expects,
   };
 }
 

@@ -10,7 +10,7 @@ const isCount = (word) => /^(?:\d{1,2}|20[0-3]\d)$/.test(word) || word === DATE;
 
 const SERIES_CODE = /^(?:[a-z]{1,2}\d{1,3}[a-z]?|\d{2,3}(?:t|i|d|gt|l))$/;
 
-export const RESERVATION = phrase(
+const RESERVATION = phrase(
   'a word that holds something back from a yes',
   `but, except, although, though, tho, apart, aside, besides, other than`,
   ['yes apart from the colour'],
@@ -21,6 +21,19 @@ const ABOUT_A_DETAIL = phrase(
   rego, plates?, state, spelt, spell(?:ed|ing), more, less, lower, newer, older, changed?, update`,
   ['the price should be lower'],
 );
+
+export const holdsBack = (message) => RESERVATION.isIn(message.plainOf(message.whole));
+
+/** "Yes, the kms are a bit more now" is all plain words, but it disputes the read-back. */
+function disputesReadBack(message, piece) {
+  const isAboutDetail = ABOUT_A_DETAIL.isIn(message.plainOf(piece));
+  if (!message.hasRole(...FACT_ROLES)) return isAboutDetail || holdsBack(message);
+  // With a fact in the text, the piece may only label it: "but the price is 19k", "19k is the price".
+  const isFactAt = (at) => FACT_ROLES.includes(message.roleAt(at));
+  const labelsLast =
+    isFactAt(piece.from - 1) && /^(?:as|is|for|on)$/.test(message.plainAt(piece.from));
+  return isAboutDetail && message.hasRole('yes') && !isFactAt(piece.to) && !labelsLast;
+}
 
 /** A model or series that was too doubtful to take as a fact: "golf", "e46", "fg". */
 const isCarName = (word) =>
@@ -39,18 +52,13 @@ export function isHarmless(message, piece, { isAsking, question, facts }) {
     .map(({ plain }) => plain)
     .filter((word) => !repeated.includes(word));
   if (words.every(isGlue)) return true;
+  if (question === 'confirm' && disputesReadBack(message, piece)) return false;
   const roles = message.wordsIn(message.clauseAround(piece)).map(({ role }) => role);
-  // "Yes, the kms are a bit more now" is all plain words, but it disputes the read-back.
-  const disputesReadBack =
-    question === 'confirm' &&
-    (RESERVATION.isIn(message.plainOf(message.whole)) || ABOUT_A_DETAIL.isIn(words.join(' ')));
   const isBesideFact = roles.some((role) => FACT_ROLES.includes(role));
-  const hasFact = message.words.some(({ role }) => FACT_ROLES.includes(role));
-  const mayRemark = (isAsking && (hasFact || !disputesReadBack)) || isBesideFact;
   // One word where we asked for a name may be one that we took for a plain word.
   const mayBeName = question === 'name' && !roles.includes('name') && roles.length === 1;
   const isOfCar = (word) => isCarTalk(word) || (isAsking && !facts.odometerKm && isCarName(word));
-  const isRemark = mayRemark && !mayBeName && words.some(isOfCar);
+  const isRemark = (isAsking || isBesideFact) && !mayBeName && words.some(isOfCar);
   // "Will send them tomorrow when it's light" only says more of the same.
   const putsOff = isAsking && roles.includes('later') && words.length < 8;
   const isSignature = words.length === 1 && message.words.length > 1;

@@ -62,7 +62,7 @@ export function ownWordsOf(tidy, ourTexts) {
 
   message.take(NOT_THE_SELLERS, 'ours');
   for (const ours of ourWords) claimPasted(message, ours);
-  if (!message.words.some(({ role }) => role)) return tidy;
+  if (!message.hasRole('ours')) return tidy;
   const withItsMark = (piece) =>
     message.typedOf(piece) + (message.hasQuestionMark(piece) ? '?' : '');
   return message.pieces().map(withItsMark).join('\n');

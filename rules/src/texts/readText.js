@@ -8,7 +8,7 @@ import { takeFigureOffers } from './facts/odometerAndPrice.js';
 import { readLabelledFacts, readOtherFacts } from './facts/readFacts.js';
 import { readSignature, takeStaffNames } from './facts/signature.js';
 import { readAskedSuburb } from './facts/suburb.js';
-import { RESERVATION, readLeftovers } from './leftovers.js';
+import { holdsBack, readLeftovers } from './leftovers.js';
 import { Message } from './Message.js';
 import { ownWordsOf } from './ownWords.js';
 import { PHRASES } from './phrases.js';
@@ -20,13 +20,14 @@ import { readConcerns, readKeyword, readWithdrawal } from './wishes.js';
 /**
  * @typedef {object} Setting What each part of the reader is given: the keys in docs/reader.md, and these.
  * @property {boolean} isAsking We are asking about a car, or this text opens the conversation.
- * @property {string[]} askedFacts The facts that our question asks for.
+ * @property {(fact: string) => boolean} asksFor Whether our question asks for a fact.
  * @property {string[]} deniedFacts The facts that the text calls wrong.
  * @property {string[]} correctableFacts The facts that a bare value in a correction can be.
  * @property {(fact: string) => boolean} expects Whether a fact is asked for or correctable.
  * @property {boolean} corrects The text says that it is a correction: "oops", "not 85000".
  * @property {boolean} mayCorrect It does, or it hints at one ("actually"), or it answers the read-back.
  * @property {boolean} mayOnlyApologise It only has a word such as "sorry", which can open an answer too.
+ * @property {boolean} isUnsure The seller says that they do not know. It is set once requests are read.
  */
 
 /** A longer text (ten SMS parts), or one of more words, goes to staff unread, which bounds the work. */
@@ -70,16 +71,12 @@ function readRequests(message, setting) {
 }
 
 /** How a fact was given: `implied`, as a `correction`, as the `answer` to our question, or `labelled`. */
-function howOf(
-  { name, isImplied },
-  { askedFacts, corrects, mayCorrect, facts, question },
-  isNewCar,
-) {
+function howOf({ name, isImplied }, { asksFor, corrects, mayCorrect, facts, question }, isNewCar) {
   if (isImplied) return 'implied';
   // A new plate may be a second car, unless the seller plainly says that it is not.
   const isCorrecting = name === 'registration' ? corrects || question === 'confirm' : mayCorrect;
   if (isCorrecting && facts[name] !== undefined && !isNewCar) return 'correction';
-  return askedFacts.includes(name) ? 'answer' : 'labelled';
+  return asksFor(name) ? 'answer' : 'labelled';
 }
 
 const mapFindings = (byName, valueOf) =>
@@ -111,18 +108,15 @@ function readMessage(message, given) {
   const earlier = [...signed, ...placed, ...readLabelledFacts(message, setting)];
   const whichCar = readWhichCar(message, setting);
   const requests = readRequests(message, setting);
-  const { findings, answer } = readOtherFacts(
-    message,
-    { ...setting, isUnsure: requests.unsure },
-    earlier,
-  );
+  setting.isUnsure = requests.unsure;
+  const { findings, answer } = readOtherFacts(message, setting, earlier);
   const { first, second } = sortByCar(message, findings, setting, whichCar);
   const { questions, unread } = readLeftovers(message, setting);
 
   const anotherCar = whichCar.anotherCar && !second;
   const wrongFacts = setting.deniedFacts.filter((name) => !first.has(name));
   // "Yes, but" with something that we could not read confirms nothing.
-  const hasReservation = unread.length > 0 && RESERVATION.isIn(message.plainOf(message.whole));
+  const hasReservation = unread.length > 0 && holdsBack(message);
   const isQualified = answer === 'yes' && (wrongFacts.length > 0 || hasReservation);
   return {
     ...requests,
@@ -139,16 +133,14 @@ function readMessage(message, given) {
     answer: isQualified ? null : answer,
     wrongFacts,
     concerns: [...requests.concerns, ...questions],
-    smallTalk: message.words.some(({ role }) => ['smallTalk', 'greeting', 'thanks'].includes(role)),
+    smallTalk: message.hasRole('smallTalk', 'thanks'),
     unread,
   };
 }
 
 /** The setting and the reading are described in docs/reader.md. */
 export function readText(text, partial = {}) {
-  const known = Object.entries(partial).filter(
-    ([, value]) => value !== undefined && value !== null,
-  );
+  const known = Object.entries(partial).filter(([, value]) => (value ?? null) !== null);
   const given = { ...NO_SETTING, ...Object.fromEntries(known) };
   const tidy = tidyText(text.slice(0, LONGEST_TEXT));
   const tooLong = { ...nothingRead(), unread: [tidy.slice(0, 200)] };

@@ -82,7 +82,7 @@ export function takeSmallTalk(message, { isAsking, question }) {
 }
 
 export function takeCourtesy(message) {
-  message.take(GREETING, 'greeting');
+  message.take(GREETING, 'smallTalk');
   message.take(THANKS, 'thanks');
   message.take(FILLER, 'smallTalk');
 }

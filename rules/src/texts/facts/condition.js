@@ -192,7 +192,7 @@ function takeNote(message, reported, setting, isAsked) {
 
 /** Findings of `financeOwing`, `writtenOff` and `conditionNote`. `isClear` says that the answer was no to all. */
 export function readCondition(message, setting) {
-  const isAsked = setting.askedFacts.includes('financeOwing');
+  const isAsked = setting.asksFor('financeOwing');
   const [inTurn] = isAsked ? message.take(IN_TURN, 'fact') : [];
   const paidOff = message.take(PAID_OFF, 'fact');
   const mentions = mentionsIn(message, setting.expects('financeOwing'));

@@ -72,7 +72,7 @@ export const isFeatureWord = (plain) =>
   /^(?:dual|duel|single|crew|twin|king|space|super|cab|station|speed)$/.test(plain);
 
 /** Each counts beside the car's name or in a clause that says no more, but not in "a dent on the hatch". */
-export function readFeatures(message, { askedFacts, facts }) {
+export function readFeatures(message, { asksFor, facts }) {
   const findings = Object.entries(FEATURES).flatMap(([name, { pattern, valueOf }]) =>
     message
       .find(pattern)
@@ -89,11 +89,11 @@ export function readFeatures(message, { askedFacts, facts }) {
       isFeatureAt(piece.from + index) ||
       isGlue(plain) ||
       FRAME.has(plain) ||
-      (askedFacts.includes('model') && (isCarTalk(plain) || /^\d$/.test(plain)));
+      (asksFor('model') && (isCarTalk(plain) || /^\d$/.test(plain)));
     return message.isBeside(span, 'vehicle') || message.wordsIn(piece).every(isFrame);
   };
   // A ute is a four-wheel drive too, so that says SUV only when the body is all that we asked for.
-  const isBodyAsked = askedFacts.includes('bodyType') && facts.model && !facts.bodyType;
+  const isBodyAsked = asksFor('bodyType') && facts.model && !facts.bodyType;
   const isOnlyDriveType = ({ value, span }) =>
     value === 'SUV' && span.plain !== 'suv' && !isBodyAsked;
   const meant = findings.filter((each) => describesCar(each) && !isOnlyDriveType(each));

@@ -133,7 +133,7 @@ function introducedAt(message) {
 
 /** "My name is Sam", "Sam here", "this is Sam". */
 export function readIntroduction(message, setting) {
-  const { askedFacts, expects, facts, mayCorrect } = setting;
+  const { asksFor, expects, facts, mayCorrect } = setting;
   const labelled = readSurname(message, setting) ?? readLabelledName(message, setting);
   if (labelled) return labelled;
   const needsName = expects('name') || !facts.name;
@@ -150,16 +150,16 @@ export function readIntroduction(message, setting) {
     if (needsName || mayCorrect) return foundName(message, span);
     if (isOneOf([facts.name], plain)) message.claim(span, 'smallTalk');
   }
-  return askedFacts.includes('name') && !mayCorrect ? readNamesake(message) : [];
+  return asksFor('name') && !mayCorrect ? readNamesake(message) : [];
 }
 
 /** The name as an answer, or as a correction that differs from the one we hold by a slip. */
 export function readBareName(
   message,
-  { askedFacts, correctableFacts, deniedFacts, facts, question },
+  { asksFor, correctableFacts, deniedFacts, facts, question },
   hasSuburb,
 ) {
-  const isAsked = askedFacts.includes('name') || deniedFacts.includes('name');
+  const isAsked = asksFor('name') || deniedFacts.includes('name');
   const isOffered = hasSuburb && !facts.name;
   if (!isAsked && !isOffered && !correctableFacts.includes('name') && question !== 'confirm')
     return [];

@@ -91,11 +91,11 @@ function kindOf(figure, { question, mayCorrect }) {
 
 /** The fact that a figure with no label or unit is meant as. `stated` are those that the text labels. */
 function meaningOfBare({ value, mayBeYear, before }, setting, stated) {
-  const { askedFacts, correctableFacts, deniedFacts, corrects, mayCorrect, facts } = setting;
+  const { asksFor, correctableFacts, deniedFacts, corrects, mayCorrect, facts } = setting;
   const possible = NAMES.filter(
     (name) => (corrects || !stated.includes(name)) && wording.leadsUpTo(name, before),
   );
-  const answered = possible.find((name) => askedFacts.includes(name));
+  const answered = possible.find((name) => asksFor(name));
   const corrected = possible.find((name) => correctableFacts.includes(name));
   if (mayBeYear)
     return answered === 'askingPrice' && !corrects && isRoundSum(value) ? answered : null;
@@ -126,7 +126,7 @@ function withoutNextLabel(message, figure, next) {
 
 /** Each figure with the words around it and its `kind`, which is 'range' or what `kindOf` gives. */
 function classifiedFiguresIn(message, setting) {
-  const isAsked = NAMES.some((name) => setting.askedFacts.includes(name));
+  const isAsked = NAMES.some((name) => setting.asksFor(name));
   if (isAsked && figuresIn(message).length === 1) message.take(wording.FAMILY_SAYS, 'answer');
   const figures = figuresIn(message)
     .slice(0, MOST_FIGURES)

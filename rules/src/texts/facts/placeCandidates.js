@@ -70,11 +70,12 @@ export function scoreOf(message, candidate, { facts, wantsName }) {
   const followsName = message.continues(from) && canStartName(message.plainAt(from - 1));
   const home = places.find(({ state }) => state === facts.state);
   const { population } = home ?? places[0];
-  const isEverydayWords = message.wordsIn(candidate).every(({ plain }) => isEveryday(plain));
+  const isEverydayWords = message.wordsIn(candidate).every((word) => isEveryday(word.plain));
   const endsAnswer = isLast && (isLedUpTo || followsName || before === 'its');
   if (isEverydayWords && !(isPinned || isWholeClause || endsAnswer)) return 0;
   if (NAME_LABEL.isIn(before) && to - from === 1 && wantsName && !isPinned) return 0;
 
+  // A longer name is likelier, and of two that are otherwise equal the later one wins.
   let score = 2 * (to - from) + from / 100;
   if (isLedUpTo) score += /(?:near|of|around)$/.test(before) ? -2 : 5;
   if (isPinned) score += 5;
@@ -85,10 +86,11 @@ export function scoreOf(message, candidate, { facts, wantsName }) {
   if (CAPITALS.has(plain)) score -= isLedUpTo ? 5 : 2;
   if (!wantsName || isLedUpTo) return score + 2;
 
+  // We asked for a name too, and many places are also names.
   const hasOtherName = message.words.some(
-    ({ plain, clause }, at) =>
-      clause !== message.words[from].clause &&
-      (GIVEN_NAMES.has(plain) || (at < from && isUnfamiliar(plain))),
+    (word, at) =>
+      word.clause !== message.words[from].clause &&
+      (GIVEN_NAMES.has(word.plain) || (at < from && isUnfamiliar(word.plain))),
   );
   const isBigSuburb = followsName && home && population > 5000 && !SURNAMES.has(plain);
   if (GIVEN_NAMES.has(plain)) score -= hasOtherName || isBigSuburb ? 2 : 6;

@@ -163,7 +163,7 @@ export function readStandardPlates(message, { expects, question }) {
 }
 
 /** A personalised plate with no label counts only as the answer to our question. */
-export function readPersonalPlate(message, { expects, askedFacts }) {
+export function readPersonalPlate(message, { expects, asksFor }) {
   if (!expects('registration')) return [];
   const isPlate = (span) => {
     const plate = message.plainOf(span, '');
@@ -179,7 +179,7 @@ export function readPersonalPlate(message, { expects, askedFacts }) {
     const isWholeText =
       message.words.length - (span.to - span.from) < 2 && !/[a-z]/.test(message.typedOf(span));
     const standsOut = isAlone && (isBesideState || isWholeText);
-    return askedFacts.includes('registration') && plate.length > 2 && standsOut;
+    return asksFor('registration') && plate.length > 2 && standsOut;
   };
   const span = message
     .positions(MOST_WORDS_SEARCHED)

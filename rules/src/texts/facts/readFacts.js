@@ -32,7 +32,7 @@ export const readLabelledFacts = (message, setting) => [
 
 /** Gives all the `findings`, with those made `earlier`, and any `answer` of yes or no. */
 export function readOtherFacts(message, setting, earlier) {
-  const { askedFacts, expects, facts, isAsking } = setting;
+  const { asksFor, expects, facts, isAsking } = setting;
   const findings = [...earlier];
   const findingOf = (name) => findings.find((each) => each.name === name);
   const has = (name) => Boolean(findingOf(name));
@@ -52,9 +52,9 @@ export function readOtherFacts(message, setting, earlier) {
   if (!has('name') && !has('suburb') && !facts.name && isAsking && findings.length)
     read(readUnaskedNameAndSuburb);
   if (!has('suburb')) read(readOtherSuburb, has('name'));
-  if (has('name') && !has('suburb') && askedFacts.includes('suburb') && !facts.suburb)
+  if (has('name') && !has('suburb') && asksFor('suburb') && !facts.suburb)
     read(readSuburbAfterName, findingOf('name'));
-  if (has('suburb') || askedFacts.includes('suburb')) takeDistrict(message);
+  if (has('suburb') || asksFor('suburb')) takeDistrict(message);
   read(readFeatures);
   return { findings, answer: condition.isClear ? 'no' : answer };
 }

@@ -1,8 +1,8 @@
 // Tells the name that signs a text from the name of a staff member whom it greets or thanks.
 import { findBadge } from '../../models.js';
 import { placesNamed } from '../../places.js';
-import { CONTACT } from '../tokens.js';
 import { wordSet } from '../phrases.js';
+import { CONTACT } from '../tokens.js';
 import { isEveryday } from '../words/everydayWords.js';
 import { GIVEN_NAMES } from '../words/names.js';
 import { isCarWord } from './carNames.js';
@@ -16,21 +16,20 @@ const SIGN_OFFS = wordSet('thanks thankyou thx ta cheers regards rgds sincerely'
 const CARD_WORDS = wordSet(`${CONTACT} and of the ph m mob p e x xx`);
 
 /** "Hi Amy" and "thanks Amy" speak to one of our staff. */
-export function takeStaffNames(message, { staffNames, askedFacts, ourTexts, facts }) {
+export function takeStaffNames(message, { staffNames, asksFor, ourTexts, facts }) {
   message.words.forEach(({ plain }, at) => {
     const before = message.plainAt(at - 1);
     if (INTRODUCTIONS.has(before) || message.plainAt(at + 1) === 'here') return;
     const isGreeted = GREETINGS.has(before);
     const isStaff =
-      isOneOf(staffNames, plain) &&
-      (isGreeted || !(askedFacts.includes('name') || isEveryday(plain)));
+      isOneOf(staffNames, plain) && (isGreeted || !(asksFor('name') || isEveryday(plain)));
     // Staff may sign a text with another name than their account's.
     const hasSignedOurs =
       isGreeted &&
       GIVEN_NAMES.has(plain) &&
       !isEveryday(plain) &&
       !isOneOf([facts.name ?? ''], plain) &&
-      ((askedFacts.includes('suburb') && !askedFacts.includes('name')) || isOneOf(ourTexts, plain));
+      ((asksFor('suburb') && !asksFor('name')) || isOneOf(ourTexts, plain));
     const isOnlyGreeting =
       isGreeted &&
       message.words.length === 2 &&

@@ -58,11 +58,11 @@ function foundListed(message, candidate, setting) {
 
 /** The listed place that answers our question. It is read first, since it may hold any word at all. */
 export function readAskedSuburb(message, setting) {
-  const { askedFacts, deniedFacts, facts, mayCorrect } = setting;
+  const { asksFor, deniedFacts, facts, mayCorrect } = setting;
   if (!setting.expects('suburb') || (deniedFacts.length && !deniedFacts.includes('suburb')))
     return [];
   const wantsName = setting.expects('name') && !deniedFacts.includes('suburb');
-  const needsOnlyName = askedFacts.includes('name') && facts.suburb && !mayCorrect;
+  const needsOnlyName = asksFor('name') && facts.suburb && !mayCorrect;
   message.take(STREET, 'smallTalk');
   const states = statesIn(message);
   const [best] = message
@@ -115,7 +115,7 @@ const isWhereItIsKept = (message, { end, plain }) =>
 export function readOtherSuburb(message, setting, hasName) {
   const { facts, question, mayCorrect } = setting;
   const states = statesIn(message);
-  const isAsked = setting.askedFacts.includes('suburb') || setting.deniedFacts.includes('suburb');
+  const isAsked = setting.asksFor('suburb') || setting.deniedFacts.includes('suburb');
   const afterName = message.words.flatMap(({ role }, at) =>
     role === 'name' ? placeAfterName(message, at) : [],
   );
@@ -136,7 +136,7 @@ export function readOtherSuburb(message, setting, hasName) {
     const isWhole =
       listed?.end >= piece.to && !isEveryday(listed.plain) && !CAPITALS.has(listed.plain);
     if (isWhole && (mayCorrect || !facts.suburb)) return foundListed(message, listed, setting);
-    const isLeftOver = isAsked && (hasName || !setting.askedFacts.includes('name'));
+    const isLeftOver = isAsked && (hasName || !setting.asksFor('name'));
     const unlisted = isLeftOver ? readUnlistedAt(message, at, states, setting) : [];
     if (unlisted.length) return unlisted;
   }

@@ -134,7 +134,7 @@ function isPartOfFirstCar(message, car, first) {
   return !hasFigure && !isYearAt(message, car.to);
 }
 
-/** Whether all that parts two models is the only year that they have between them. */
+/** Whether two models have only a year between them, and neither has another: "Commodore 2012 Calais". */
 const followsOnlyYear = (message, car, first) =>
   !car.make &&
   car.from === first.span.to + 1 &&
@@ -152,7 +152,7 @@ function mayBeMisspeltAt(message, at, { expects }) {
 
 /** Findings of `year`, `make`, `model` and `variant`. */
 export function readVehicle(message, setting) {
-  const { expects, askedFacts, facts, question } = setting;
+  const { expects, asksFor, facts, question } = setting;
   const isAsked = expects('model') || question === 'confirm';
   const findings = isAsked ? readSpokenYears(message) : [];
   const has = (name) => findings.some((each) => each.name === name);
@@ -176,11 +176,11 @@ export function readVehicle(message, setting) {
       message.claim(car, 'vehicle');
       findings.push({ name: 'variant', value: car.model.value.model, span: car });
     } else {
-      findings.push(...findingsOf(message, car, askedFacts.includes('model')));
+      findings.push(...findingsOf(message, car, asksFor('model')));
       knownMake = car.make?.value ?? knownMake;
     }
   }
-  if (askedFacts.includes('model') && !has('model') && !facts.model)
+  if (asksFor('model') && !has('model') && !facts.model)
     findings.push(...readUnlisted(message, knownMake));
   if (isAsked || has('model')) findings.push(...readLoneVariant(message));
   return [...findings, ...readYears(message, setting, findings.length > 0)];

@@ -25,7 +25,7 @@ function codesFrom(message, from, mostWords) {
 }
 
 /** A VIN has no I, O or Q, so those are slips for 1 and 0. One of the wrong length is asked for again. */
-export function readVin(message, { expects, askedFacts }) {
+export function readVin(message, { expects, asksFor }) {
   const labelled = message
     .find(LABEL)
     .slice(0, 2)
@@ -40,7 +40,7 @@ export function readVin(message, { expects, askedFacts }) {
       const value = vin.code.replace(/[oq]/g, '0').replaceAll('i', '1').toUpperCase();
       return [{ name: 'vin', value, span: vin.span }];
     }
-    const attempt = askedFacts.includes('vin') && codes.find(({ code }) => isLikeVin(code));
+    const attempt = asksFor('vin') && codes.find(({ code }) => isLikeVin(code));
     if (attempt) message.claim(attempt.span, 'unclear');
   }
   return [];
