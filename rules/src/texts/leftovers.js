@@ -52,7 +52,6 @@ export function isHarmless(message, piece, { isAsking, question, facts }) {
     .map(({ plain }) => plain)
     .filter((word) => !repeated.includes(word));
   if (words.every(isGlue)) return true;
-  if (question === 'confirm' && disputesReadBack(message, piece)) return false;
   const roles = message.wordsIn(message.clauseAround(piece)).map(({ role }) => role);
   const isBesideFact = roles.some((role) => FACT_ROLES.includes(role));
   // One word where we asked for a name may be one that we took for a plain word.
@@ -61,6 +60,7 @@ export function isHarmless(message, piece, { isAsking, question, facts }) {
   const isRemark = (isAsking || isBesideFact) && !mayBeName && words.some(isOfCar);
   // "Will send them tomorrow when it's light" only says more of the same.
   const putsOff = isAsking && roles.includes('later') && words.length < 8;
+  if (question === 'confirm' && !putsOff && disputesReadBack(message, piece)) return false;
   const isSignature = words.length === 1 && message.words.length > 1;
   return words.every(
     (word) =>
