@@ -15,8 +15,9 @@ export const save = (db, memberId, filter) =>
 export const listLimitingAlerts = (db, sequence) =>
   db
     .selectFrom('members as m')
-    .innerJoin('notifications as n', 'n.memberId', 'm.id')
+    .crossJoin('notifications as n')
     .select(['m.id', 'm.filter'])
     .where(sql`m."filterLimitsAlerts" = 1`)
+    .whereRef('n.memberId', '=', 'm.id')
     .where('n.sequence', '=', sequence)
     .execute();
