@@ -7,8 +7,10 @@ import {
   WINDOW_LEFT,
 } from '@dealer-car-buying/rules/attention';
 import { sql } from 'kysely';
+import { isAnyOf } from '../db/dialect.js';
+import { compileOnce } from '../tuning/compileOnce.js';
 import { isUnfinished } from './Deal.js';
-import { allOf, pageQuery } from './paging.js';
+import { allOf, mergePages, pageQuery, toPage } from './paging.js';
 
 // Far past any real time, so that one number sorts by reason and then by the longest wait.
 const RANK_STEP = 100_000_000_000_000;
@@ -42,6 +44,8 @@ function lateInWindow(reason, now, where) {
 const CAN_BE_RELISTED = sql`exists (select 1 from "sellerContacts" s where s."listingId" = l.id)
   and (select count(*) from listings later where later.vin = l.vin and later.id > l.id) = 0`;
 
+const before = (now, ms) => sql`cast(${now} as bigint) - ${sql.lit(ms)}`;
+
 const INACTIVE_DEALERSHIPS = sql`(select id from dealerships where status <> 'active')`;
 
 /**
@@ -71,7 +75,7 @@ const sourcesAt = (now) => ({
   handover_late: [
     ofDeals(
       sql`deal."acceptedAt"`,
-      sql`${isUnfinished} and deal."acceptedAt" <= ${now - HANDOVER_LATE_AFTER}
+      sql`${isUnfinished} and deal."acceptedAt" <= ${before(now, HANDOVER_LATE_AFTER)}
         and deal."dealershipId" not in ${INACTIVE_DEALERSHIPS}`,
       HANDOVER_LATE_AFTER,
     ),
@@ -79,7 +83,7 @@ const sourcesAt = (now) => ({
   unfinished_draft: [
     ofListings(
       sql`l."createdAt"`,
-      sql`l.status in ('draft', 'verified') and l."createdAt" <= ${now - DRAFT_LEFT_AFTER}`,
+      sql`l.status in ('draft', 'verified') and l."createdAt" <= ${before(now, DRAFT_LEFT_AFTER)}`,
       DRAFT_LEFT_AFTER,
     ),
   ],
@@ -110,15 +114,15 @@ const findingsAt = (db, now, readFrom = (table) => table) =>
 const withPosition = ({ rows, listingId, at, offset }) =>
   rows.select([listingId.as('listingId'), sql`${at} + ${sql.lit(offset)}`.as('position')]);
 
-/** A row of `listingId` and `position` for every reason that holds of these listings. */
-function reasonsOf(db, now, listingIds) {
+/** A row of `listingId` and `position` for every reason of the listings whose id `isWanted`. */
+function reasonsOf(db, now, isWanted) {
   // Each table's few rows are fetched first and once, by their ids.
   const fewOf = (table) => `${table}Few`;
   const withFew = Object.entries(LISTING_ID_IN).reduce(
     (query, [table, column]) =>
       query.with(
         (cte) => cte(fewOf(table)).materialized(),
-        () => db.selectFrom(table).selectAll().where(column, 'in', listingIds),
+        () => db.selectFrom(table).selectAll().where(isWanted(column)),
       ),
     db,
   );
@@ -132,7 +136,7 @@ const WITH_OPEN_REQUEST = sql`(select "listingId" from "dealerRequests" where "r
  * with a request have to be grouped, so a backlog is read in the order of its index, and not whole.
  */
 function partsOfQueue(db, now) {
-  const grouped = reasonsOf(db, now, WITH_OPEN_REQUEST)
+  const grouped = reasonsOf(db, now, (id) => sql`${sql.ref(id)} in ${WITH_OPEN_REQUEST}`)
     .select(['listingId', sql`min(position)`.as('position')])
     .groupBy('listingId');
   const withRequest = {
@@ -150,11 +154,7 @@ function partsOfQueue(db, now) {
   return [withRequest, ...others];
 }
 
-/**
- * A subquery of `listingId` and `position`, with every listing that can be on the page after
- * `cursor`. `matches(listingId)`, if given, makes a condition that they must meet.
- */
-export function candidatesFor(db, now, cursor, matches) {
+function queuePage(db, now, cursor, matches) {
   const pages = partsOfQueue(db, now).map(({ rows, listingId, at, offset }) => {
     const page = pageQuery(
       matches ? rows.where(matches(listingId)) : rows,
@@ -163,22 +163,39 @@ export function candidatesFor(db, now, cursor, matches) {
     );
     return db
       .selectFrom(page.as('page'))
-      .select(['sortKey as listingId', sql`"sortValue" + ${sql.lit(offset)}`.as('position')]);
+      .select([sql`"sortValue" + ${sql.lit(offset)}`.as('sortValue'), 'sortKey']);
   });
-  return allOf(pages);
+  return mergePages(db, pages, 'asc');
 }
 
-/** Stops at one more than `MOST_COUNTED`. */
-export async function count(db, now) {
+const selectFirstPage = compileOnce((db, { now }) => queuePage(db, now));
+
+/** A page whose `sortKey`s are listings. `matches(listingId)`, if given, makes a condition on them. */
+export const listPage = async (db, now, cursor, matches) =>
+  toPage(
+    await (cursor || matches
+      ? queuePage(db, now, cursor, matches).execute()
+      : selectFirstPage(db, { now })),
+  );
+
+const selectCount = compileOnce((db, { now }) => {
   const counted = allOf(partsOfQueue(db, now).map(withPosition)).limit(sql.lit(MOST_COUNTED + 1));
-  const query = db.selectFrom(counted.as('counted')).select(sql`count(*)`.as('count'));
-  return (await query.executeTakeFirst()).count;
-}
+  return db.selectFrom(counted.as('counted')).select(sql`count(*)`.as('count'));
+});
+
+/** Stops at one more than `MOST_COUNTED`. */
+export const count = async (db, now) => (await selectCount(db, { now }))[0].count;
+
+const selectOfListings = compileOnce((db, { listingIds, now }) =>
+  reasonsOf(db, now, (id) => isAnyOf(db, id, listingIds))
+    .selectAll()
+    .orderBy('position'),
+);
 
 /** Every `{ listingId, reason, since }` of these listings, the most pressing first. */
 export async function listOfListings(db, listingIds, now) {
   if (!listingIds.length) return [];
-  const rows = await reasonsOf(db, now, listingIds).selectAll().orderBy('position').execute();
+  const rows = await selectOfListings(db, { listingIds, now });
   return rows.map(({ listingId, position }) => ({
     listingId,
     reason: ATTENTION_REASONS[Math.floor(position / RANK_STEP)],

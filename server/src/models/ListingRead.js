@@ -59,6 +59,16 @@ export async function undoPass(db, viewer, passId) {
   return Number(numDeletedRows + numUpdatedRows);
 }
 
-/** Only for a listing that closed long ago, and so is in no badge. */
-export const removeOfListing = (db, listingId) =>
-  db.deleteFrom('listingReads').where('listingId', '=', listingId).execute();
+/** Removes up to `limit`, and resolves to how many. Only for a listing that is in no badge. */
+export async function removeSomeOfListing(db, listingId, limit) {
+  const readers = db
+    .selectFrom('listingReads')
+    .select('memberId')
+    .where('listingId', '=', listingId);
+  const { numDeletedRows } = await db
+    .deleteFrom('listingReads')
+    .where('listingId', '=', listingId)
+    .where('memberId', 'in', readers.limit(limit))
+    .executeTakeFirst();
+  return Number(numDeletedRows);
+}

@@ -1,11 +1,13 @@
 // Listings as staff browse and search them.
 import { readSearch } from '@dealer-car-buying/rules/search';
 import { sql } from 'kysely';
+import { isAnyOf } from '../db/dialect.js';
+import { compileOnce } from '../tuning/compileOnce.js';
 import { toMobile } from '../utils/phones.js';
 import * as Attention from './Attention.js';
 import { flaggedListingIds } from './Deal.js';
 import { withFirstPhoto } from './Photo.js';
-import { allOf, fetchPage, pageQuery, toPage } from './paging.js';
+import { mergePages, pageQuery, toPage } from './paging.js';
 import { anyOf, containing, lookUp, phoneDigitsOf, unindexed } from './searching.js';
 
 // Any shorter code would be found in most VINs.
@@ -91,26 +93,32 @@ async function waysToMatch(db, typed) {
 
 const isFew = ({ order }) => order === FEW_NEWEST_FIRST;
 
-/** Queries of the ids that can be on the page, so that only those rows are joined. */
-async function candidatePages(db, { status, q, cursor }, now) {
-  const everyListing = { rows: db.selectFrom('listings as l'), order: NEWEST_FIRST };
-  const matches = q ? await waysToMatch(db, q) : [everyListing];
-  return matches.flatMap((match) =>
-    waysToHave(db, status, now).map(({ condition, order }) => {
+async function pageNewestFirst(db, { status, cursor }, ways, now) {
+  const pages = ways.flatMap((way) =>
+    waysToHave(db, status, now).map(({ condition, order }) =>
       // A search's few rows are read first. Failing that, the index of the status leads.
-      const page = isFew(match)
-        ? pageQuery(match.rows.where(unindexed(condition)), match.order, cursor)
-        : pageQuery(match.rows.where(condition), status ? order : match.order, cursor);
-      return db.selectFrom(page.as('page')).select('sortKey');
-    }),
+      isFew(way)
+        ? pageQuery(way.rows.where(unindexed(condition)), way.order, cursor)
+        : pageQuery(way.rows.where(condition), status ? order : way.order, cursor),
+    ),
   );
+  return toPage(await mergePages(db, pages, 'desc').execute());
 }
 
-/** Adds to a query of listings all that a row of staff's list shows. */
-function withRowDetails(db, listings) {
+function pageNeedingAttention(db, { q, cursor }, ways, now) {
+  const isFound = (way, listingId) =>
+    isFew(way)
+      ? unindexed(sql`${listingId} in ${way.rows.select('l.id')}`)
+      : sql`exists (select 1 from ${way.rows.select('l.id')} found where found.id = ${listingId})`;
+  const matches = (listingId) => anyOf(ways.map((way) => isFound(way, listingId)));
+  return Attention.listPage(db, now, cursor, q && matches);
+}
+
+/** All that a row of staff's list shows, for the listings with these `ids`. */
+const selectRows = compileOnce((db, { ids }) => {
   const ofQuotes = (value) =>
     db.selectFrom('quotes as q').select(value.as('value')).whereRef('q.listingId', '=', 'l.id');
-  return withFirstPhoto(listings)
+  return withFirstPhoto(db.selectFrom('listings as l').where(isAnyOf(db, 'l.id', ids)))
     .leftJoin('sellerContacts as seller', 'seller.listingId', 'l.id')
     .leftJoin('deals as won', 'won.listingId', 'l.id')
     .leftJoin('dealerships as winner', 'winner.id', 'won.dealershipId')
@@ -134,30 +142,18 @@ function withRowDetails(db, listings) {
       'winner.status as dealershipStatus',
       'winner.phone as dealershipPhone',
     ]);
-}
+});
 
-async function listNeedingAttention(db, { q, cursor }, now) {
-  const ways = q && (await waysToMatch(db, q));
-  if (q && !ways.length) return toPage([]);
-  const isFound = (way, listingId) =>
-    isFew(way)
-      ? unindexed(sql`${listingId} in ${way.rows.select('l.id')}`)
-      : sql`exists (select 1 from ${way.rows.select('l.id')} found where found.id = ${listingId})`;
-  const matches = ways && ((listingId) => anyOf(ways.map((way) => isFound(way, listingId))));
-  const queue = db.selectFrom(Attention.candidatesFor(db, now, cursor, matches).as('queue'));
-  const order = { by: 'queue.position', key: 'queue.listingId', direction: 'asc' };
-  const page = db
-    .selectFrom(pageQuery(queue, order).as('page'))
-    .innerJoin('listings as l', 'l.id', 'page.sortKey');
-  return fetchPage(withRowDetails(db, page), { ...order, by: 'page.sortValue', key: 'l.id' });
-}
-
+/** The page's ids are found first, so that only its own rows are joined. */
 export async function listPage(db, filter, now) {
-  if (filter.status === 'attention') return listNeedingAttention(db, filter, now);
-  const pages = await candidatePages(db, filter, now);
-  if (!pages.length) return toPage([]);
-  const page = db.selectFrom('listings as l').where('l.id', 'in', allOf(pages));
-  return fetchPage(withRowDetails(db, page), NEWEST_FIRST);
+  const everyListing = { rows: db.selectFrom('listings as l'), order: NEWEST_FIRST };
+  const ways = filter.q ? await waysToMatch(db, filter.q) : [everyListing];
+  if (!ways.length) return toPage([]);
+  const findPage = filter.status === 'attention' ? pageNeedingAttention : pageNewestFirst;
+  const page = await findPage(db, filter, ways, now);
+  const ids = page.rows.map(({ sortKey }) => sortKey);
+  const rows = await selectRows(db, { ids });
+  return { ...page, rows: rows.sort((a, b) => ids.indexOf(a.id) - ids.indexOf(b.id)) };
 }
 
 /** How many listings have each of `statuses`. */

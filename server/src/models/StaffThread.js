@@ -4,7 +4,7 @@ import { valueOf } from './Counter.js';
 import { toThread } from './Thread.js';
 import * as ThreadQueue from './ThreadQueue.js';
 import { fetchPage } from './paging.js';
-import { anyOf, containing, lookUp, phoneDigitsOf } from './searching.js';
+import { anyOf, containing, lookUp, phoneDigitsOf, unindexed } from './searching.js';
 
 const TEXTS_A_PAGE = 100;
 
@@ -15,7 +15,8 @@ export const searchKeyOf = (text) =>
     .toLowerCase()
     .replace(/[^\p{L}\d]/gu, '');
 
-async function matchesSearch(db, typed) {
+/** Resolves to the condition that a thread aliased `t` `matches`, and whether the term `isCommon`. */
+async function readThreadSearch(db, typed) {
   const words = typed.split(' ').map(searchKeyOf).filter(Boolean);
   const digits = phoneDigitsOf(typed);
   const searches = [
@@ -24,7 +25,7 @@ async function matchesSearch(db, typed) {
   ];
   const source = { table: 'threads', key: 'phone', alias: 't' };
   const { rare, common } = await lookUp(db, source, searches.filter(Boolean));
-  return anyOf([rare, common]) ?? sql`false`;
+  return { matches: anyOf([rare, common]) ?? sql`false`, isCommon: Boolean(common) };
 }
 
 const selectThreads = (db) =>
@@ -40,13 +41,17 @@ export const find = async (db, phone) =>
   toThread(await selectThreads(db).where('t.phone', '=', phone).executeTakeFirst());
 
 /** A queue's page is found first, so that only its own threads are read. */
-async function fetchQueued(db, { queue, cursor }, matches, now) {
-  const queued = db
+async function fetchQueued(db, { queue, cursor }, search, now) {
+  const members = db
     .selectFrom(ThreadQueue.membersOf(queue, now).as('queued'))
-    .$if(Boolean(matches), (all) =>
-      all.innerJoin('threads as t', 't.phone', 'queued.phone').where(matches),
+    .selectAll('queued')
+    // A rare term's condition names phones, so only a common one has to read each thread.
+    .$if(Boolean(search?.isCommon), (all) =>
+      all.innerJoin('threads', 'threads.phone', 'queued.phone').select('threads.searchText'),
     );
-  const order = { by: 'queued.since', key: 'queued.phone', direction: 'asc' };
+  // Given a list of phones to join by, PostgreSQL would look each up in the far slower text index.
+  const queued = db.selectFrom(members.as('t')).where(unindexed(search?.matches ?? sql`true`));
+  const order = { by: 't.since', key: 't.phone', direction: 'asc' };
   const { rows, next } = await fetchPage(queued, order, cursor);
   const phones = rows.map(({ sortKey }) => sortKey);
   const threads = phones.length
@@ -56,11 +61,11 @@ async function fetchQueued(db, { queue, cursor }, matches, now) {
 }
 
 export async function listPage(db, filter, now) {
-  const matches = filter.q && (await matchesSearch(db, filter.q));
-  const threads = matches ? selectThreads(db).where(matches) : selectThreads(db);
+  const search = filter.q ? await readThreadSearch(db, filter.q) : null;
+  const threads = search ? selectThreads(db).where(search.matches) : selectThreads(db);
   const { rows, next } = await (filter.queue === 'all'
     ? fetchPage(threads, { by: 't.lastAt', key: 't.phone' }, filter.cursor)
-    : fetchQueued(db, filter, matches, now));
+    : fetchQueued(db, filter, search, now));
   return { rows: rows.map(toThread), next };
 }
 

@@ -1,6 +1,8 @@
 // Intake's queues, each a view of choices, tasks and stages. A thread is in the first that has it.
 import { LAPSE_AFTER } from '@dealer-car-buying/rules/conversation';
 import { sql } from 'kysely';
+import { isAnyOf } from '../db/dialect.js';
+import { compileOnce } from '../tuning/compileOnce.js';
 
 // The same words as in the index `unlistedCars`, so that the index is used.
 const UNLISTED = sql`stage <> 'drafted' and stage <> 'over'`;
@@ -44,7 +46,7 @@ const rankedReasons = (now, last = 'waiting') =>
  */
 const awaitedWhere = (now, condition) => sql`
   select phone, "awaitedSince" as since, ${rankOf('waiting')} as rank from threads
-  where "awaitedSince" > ${now - LAPSE_AFTER} and ${condition}`;
+  where "awaitedSince" > cast(${now} as bigint) - ${sql.lit(LAPSE_AFTER)} and ${condition}`;
 
 const onlyAwaited = (now) => awaitedWhere(now, sql`phone not in (select phone from reasons)`);
 
@@ -61,21 +63,33 @@ export function membersOf(queue, now) {
     union all select phone, since from (${onlyAwaited(now)}) awaited)`;
 }
 
-export async function count(db, now) {
-  const { rows } = await sql`with reasons as materialized (${rankedReasons(now)})
+const selectCounts = compileOnce((db, { now }) => {
+  const counts = sql`(with reasons as materialized (${rankedReasons(now)})
     select rank, count(*) as count
     from (select min(rank) as rank from reasons group by phone) held group by rank
-    union all select ${rankOf('waiting')}, count(*) from (${onlyAwaited(now)}) awaited`.execute(db);
+    union all select ${rankOf('waiting')}, count(*) from (${onlyAwaited(now)}) awaited)`;
+  return db.selectFrom(counts.as('counts')).selectAll();
+});
+
+export async function count(db, now) {
+  const rows = await selectCounts(db, { now });
   const counts = Object.fromEntries(QUEUES.map((queue) => [queue, 0]));
   for (const row of rows) counts[QUEUES[row.rank]] += row.count;
   return counts;
 }
 
+const selectReasons = compileOnce((db, { phones, now }) => {
+  const reasons = sql`(${rankedReasons(now)} union all ${awaitedWhere(now, sql`true`)})`;
+  return db
+    .selectFrom(reasons.as('reasons'))
+    .selectAll()
+    .where(isAnyOf(db, 'phone', phones))
+    .orderBy('rank')
+    .orderBy('since');
+});
+
 /** Every reason for these threads to be queued, as `{ phone, queue, since }`. Each one's first decides. */
 export async function listReasons(db, phones, now) {
-  const isWanted = sql`phone in (${sql.join(phones)})`;
-  const { rows } = await sql`
-    select * from (${rankedReasons(now)}) reasons where ${isWanted}
-    union all ${awaitedWhere(now, isWanted)} order by rank, since`.execute(db);
+  const rows = await selectReasons(db, { phones, now });
   return rows.map(({ phone, rank, since }) => ({ phone, queue: QUEUES[rank], since }));
 }

@@ -25,8 +25,15 @@ export function toPage(rows) {
   return { rows: rows.slice(0, PAGE_SIZE), next: [last.sortValue, last.sortKey] };
 }
 
-/** The rows of several queries as one, such as the first pages of a list's parts. */
+/** The rows of several queries as one. */
 export const allOf = (queries) => queries.reduce((all, more) => all.unionAll(more));
+
+/** One page out of the pages of a list's parts, each of which gives `sortValue` and `sortKey`. */
+export function mergePages(db, pages, direction) {
+  const rows = allOf(pages.map((page) => db.selectFrom(page.as('page')).selectAll()));
+  const order = { by: 'part.sortValue', key: 'part.sortKey', direction };
+  return pageQuery(db.selectFrom(rows.as('part')).distinct(), order);
+}
 
 export const fetchPage = async (query, order, cursor) =>
   toPage(await pageQuery(query, order, cursor).execute());

@@ -308,6 +308,34 @@ describeOnBothDatabases('needs attention', ({ start }) => {
     assert.deepEqual((await later.get(staffPath(listing))).reach, reach);
   });
 
+  it('keeps the figures while it forgets more reads than one step takes', async () => {
+    const market = await start();
+    const { db } = market.context;
+    const { dealership } = await market.addDealer();
+    const listing = await market.publish();
+    const readers = Array.from({ length: 250 }, (_, index) => ({
+      id: crypto.randomUUID(),
+      dealershipId: dealership.id,
+      email: `reader${index}@example.com`,
+      displayName: 'Bo Sample',
+      role: 'manager',
+      status: 'removed',
+      createdAt: 1,
+    }));
+    await db.insertInto('members').values(readers).execute();
+    const reads = readers.map(({ id }) => ({ memberId: id, listingId: listing.id, readAt: 1 }));
+    await db.insertInto('listingReads').values(reads).execute();
+
+    market.clock.advance(17 * DAY);
+    await market.runJobs();
+    const staff = await market.signIn(market.staff.email);
+    const { reach } = await staff.get(staffPath(listing));
+    assert.deepEqual(reach, { routed: 1, canSee: 1, opened: 1, passed: 0, quoted: 0 });
+    for (const table of ['listingReads', 'routings']) {
+      assert.deepEqual(await db.selectFrom(table).selectAll().execute(), [], table);
+    }
+  });
+
   it('keeps notes from dealers, gives the texts for a record, and erases both', async () => {
     const market = await start();
     const { staff } = market;

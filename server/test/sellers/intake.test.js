@@ -67,6 +67,9 @@ describeOnBothDatabases('Intake', ({ start }) => {
     const { phone } = waiting[3];
     assert.deepEqual(await phonesIn(desk, `queue=waiting&q=${phone.slice(3)}`), [phone]);
     assert.equal((await phonesIn(desk, ''))[0], 'Bank');
+    // Two letters are too few for the text index, and are looked for thread by thread.
+    await waiting[5].say('Rego ZQ123');
+    assert.deepEqual(await phonesIn(desk, 'queue=waiting&q=zq'), [waiting[5].phone]);
   });
 
   it('finds a thread by phone, rego, VIN or name, however typed', async () => {

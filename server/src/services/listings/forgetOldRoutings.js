@@ -6,17 +6,22 @@ import * as Routing from '../../models/Routing.js';
 import { workThrough } from '../../utils/workThrough.js';
 
 const BATCH_SIZE = 50;
+// Each read mark is on a page of its own, so a thousand at once would hold up other requests.
+const READS_PER_STEP = 100;
 
-async function forget({ db }, id) {
-  if (!(await Listing.lock(db, id)).forgetRoutingAt) return;
-  const finalReach = JSON.stringify(await Reach.measure(db, id));
-  await Listing.update(db, id, { forgetRoutingAt: null, finalReach });
+async function forgetSome({ db }, id) {
+  const listing = await Listing.lock(db, id);
+  if (!listing.forgetRoutingAt) return;
+  if (!listing.finalReach) {
+    await Listing.update(db, id, { finalReach: JSON.stringify(await Reach.measure(db, id)) });
+  }
+  if ((await ListingRead.removeSomeOfListing(db, id, READS_PER_STEP)) === READS_PER_STEP) return;
   await Routing.removeOfListing(db, id);
-  await ListingRead.removeOfListing(db, id);
+  await Listing.update(db, id, { forgetRoutingAt: null });
 }
 
 export async function forgetOldRoutings(context) {
   const due = await Listing.listDueToForget(context.db, context.clock.now(), BATCH_SIZE);
-  await workThrough(due, ({ id }) => context.transact((tx) => forget(tx, id)));
+  await workThrough(due, ({ id }) => context.transact((tx) => forgetSome(tx, id)));
   return due.length > 0;
 }

@@ -19,7 +19,7 @@ import { matchingDealershipIds } from './routing.js';
 
 /** Null before Publish, and for a listing whose routings were forgotten with no figures kept. */
 function reachOf(db, { id, forgetRoutingAt, finalReach }) {
-  return forgetRoutingAt ? Reach.measure(db, id) : JSON.parse(finalReach);
+  return forgetRoutingAt && !finalReach ? Reach.measure(db, id) : JSON.parse(finalReach);
 }
 
 /** Like `Promise.all`, for an object. */
