@@ -105,7 +105,7 @@ test('after 5,000 old quotes, the newest show on a phone that refuses 2 MB', asy
   const { store } = createAppStore();
   await waitFor(() => expect(selectToken(store.getState())).toBeTruthy());
   const view = { tab: 'quoted' };
-  store.dispatch(snapshotActions.pageHeard({ view, page: { ...page, items }, turn: 1 }));
+  store.dispatch(snapshotActions.pageReceived({ view, page: { ...page, items }, sequence: 1 }));
   expect(selectCarsIn(store.getState(), view)).toHaveLength(5000);
   await storageHolds('Quote0');
   await restartOffline();

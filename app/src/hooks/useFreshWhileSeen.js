@@ -31,7 +31,7 @@ export function useFreshWhileSeen(refetch, isAbout) {
     const { current } = view;
     // The event's own time is used, so that one reload satisfies every user of the query.
     function effect({ payload: event, meta }) {
-      if (current.isAbout(event)) catchUp(Object.assign(current, { outdatedAt: meta.heardAt }));
+      if (current.isAbout(event)) catchUp(Object.assign(current, { outdatedAt: meta.receivedAt }));
     }
     const stop = dispatch(addListener({ actionCreator: serverEventReceived, effect }));
     return () => {

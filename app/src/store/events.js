@@ -7,7 +7,7 @@ export const sessionEnded = createAction('session/ended');
 /** An event from the server's stream: { kind, topic?, listingId?, phone?, badge }. */
 export const serverEventReceived = createAction('server/eventReceived', (payload) => ({
   payload,
-  meta: { heardAt: Date.now() },
+  meta: { receivedAt: Date.now() },
 }));
 
 /** What is on screen may be behind the server, after a clash or a lost reply. */

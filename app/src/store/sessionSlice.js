@@ -12,7 +12,7 @@ const initialState = {
   tokenUnreadable: false,
 };
 
-function takeMe(state, { badge, now: _now, ...me }) {
+function storeMe(state, { badge, now: _now, ...me }) {
   state.me = me;
   state.badge = badge;
 }
@@ -32,10 +32,10 @@ export const sessionSlice = createSlice({
     sessionStarted(state, { payload: { token, me } }) {
       state.token = token;
       state.endedBecause = null;
-      takeMe(state, me);
+      storeMe(state, me);
     },
     meReceived(state, { payload: me }) {
-      takeMe(state, me);
+      storeMe(state, me);
     },
     erasuresChecked(state, { payload: erasureCount }) {
       state.erasuresChecked = erasureCount;

@@ -9,8 +9,8 @@ import { listingsApi, NOT_ON_RECONNECT } from '../../store/listings/listingsApi'
 import {
   selectAsOf,
   selectCarsIn,
+  selectFreshness,
   selectHiddenSince,
-  selectLink,
   selectNewView,
   selectTab,
 } from '../../store/listings/selectors';
@@ -33,7 +33,7 @@ const countUpTo = (cars, last, compare) => cars.findLastIndex((car) => compare(c
 const useFirst = (cars, count) => useMemo(() => cars.slice(0, count), [cars, count]);
 
 /**
- * The device may know cars from anywhere in a list, so the rows stop where the pages have reached.
+ * The device may hold cars from anywhere in a list, so the rows stop where the pages have reached.
  * A reload brings only the first page, and the rows below it stay until scrolling renews them.
  */
 function useRows(view, lastPage) {
@@ -53,7 +53,7 @@ function useRows(view, lastPage) {
 export function useCarList(view) {
   const dispatch = useDispatch();
   const offline = useOffline();
-  const skip = useSelector((state) => selectLink(state, view.tab)) === 'behind';
+  const skip = useSelector((state) => selectFreshness(state, view.tab)) === 'behind';
   const query = listingsApi.useCarsInfiniteQuery(view, {
     ...NOT_ON_RECONNECT,
     refetchOnMountOrArgChange: FRESH_FOR_MS / SECOND,

@@ -2,7 +2,7 @@
 import { useDeferredValue, useEffect, useMemo } from 'react';
 import { useDispatch, useSelector, useStore } from 'react-redux';
 import { listingsApi, loadListing, NOT_ON_RECONNECT } from '../../store/listings/listingsApi';
-import { selectCar, selectLink } from '../../store/listings/selectors';
+import { selectCar, selectFreshness } from '../../store/listings/selectors';
 import { keepFirstPhoto, markRead } from '../../store/listings/upkeep';
 import { FAILURES } from '../../utils/failures';
 import { useOffline } from '../useConnection';
@@ -13,7 +13,7 @@ export function useListing(id) {
   const dispatch = useDispatch();
   const store = useStore();
   const offline = useOffline();
-  const isBehind = useSelector((state) => selectLink(state, 'new')) === 'behind';
+  const isBehind = useSelector((state) => selectFreshness(state, 'new')) === 'behind';
   const listing = useSelector((state) => selectCar(state, id));
   const selectRequest = useMemo(() => details.select(id), [id]);
   const error = useSelector((state) => selectRequest(state).error);

@@ -9,7 +9,7 @@ import { gapNoticed } from '../../store/listings/followServer';
 import { listingsApi, NOT_ON_RECONNECT, sendChange } from '../../store/listings/listingsApi';
 import {
   selectAsOf,
-  selectLink,
+  selectFreshness,
   selectNextClosing,
   selectSavedFilter,
   selectUnsentRead,
@@ -36,7 +36,7 @@ function useCatchingUp(offline) {
 }
 
 function useLoadedTab(view) {
-  const skip = useSelector((state) => selectLink(state, view.tab)) !== 'live';
+  const skip = useSelector((state) => selectFreshness(state, view.tab)) !== 'live';
   const options = { ...NOT_ON_RECONNECT, refetchOnMountOrArgChange: false, skip };
   listingsApi.endpoints.cars.useInfiniteQuerySubscription(view, options);
 }

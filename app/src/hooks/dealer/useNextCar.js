@@ -7,7 +7,7 @@ import {
   selectAsOf,
   selectCar,
   selectCarsIn,
-  selectLink,
+  selectFreshness,
   selectNewView,
 } from '../../store/listings/selectors';
 import { orderOf } from '../../store/listings/views';
@@ -21,7 +21,7 @@ const loadAhead = (view, id) => (dispatch, getState) => {
   const state = getState();
   const page = lists.select(view)(state).data?.pages.at(-1);
   const car = selectCar(state, id);
-  if (!car || !page?.nextCursor || selectLink(state, 'new') === 'behind') return;
+  if (!car || !page?.nextCursor || selectFreshness(state, 'new') === 'behind') return;
   if (orderOf(view, selectAsOf(state))(car, page.items.at(-CARS_LOADED_AHEAD)) < 0) return;
   dispatch(lists.initiate(view, { direction: 'forward', subscribe: false }));
 };

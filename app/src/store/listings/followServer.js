@@ -9,9 +9,9 @@ import { screensOutdated, serverEventReceived } from '../events';
 import { startListening } from '../listeners';
 import { selectMe } from '../sessionSlice';
 import { refreshMe } from '../sessionThunks';
-import { hearBadge, listingTag, listTag, nextTurn } from './hearing';
 import { loadListing } from './listingsApi';
-import { selectCar, selectLink, selectSavedFilter, selectShownTab } from './selectors';
+import { listingTag, listTag, nextSequence, receiveBadge } from './receiving';
+import { selectCar, selectFreshness, selectSavedFilter, selectShownTab } from './selectors';
 import { snapshotActions } from './snapshotSlice';
 import { TABS } from './views';
 
@@ -25,14 +25,14 @@ const canAsk = (state) => isDealer(state) && !selectOffline(state);
 
 /** Reloads the first page of these tabs' lists. The listing on screen goes with New. */
 export const catchUp = (tabs) => (dispatch) => {
-  const turn = nextTurn();
+  const sequence = nextSequence();
   const tags = [...tabs.map(listTag), tabs.includes('new') && 'DealerListing'];
   dispatch(baseApi.util.invalidateTags(tags.filter(Boolean)));
-  dispatch(snapshotActions.caughtUp({ tabs, turn }));
+  dispatch(snapshotActions.caughtUp({ tabs, sequence }));
 };
 
 const catchUpIfBehind = (tab) => (dispatch, getState) => {
-  if (selectLink(getState(), tab) === 'behind' && canAsk(getState())) dispatch(catchUp([tab]));
+  if (selectFreshness(getState(), tab) === 'behind' && canAsk(getState())) dispatch(catchUp([tab]));
 };
 
 export const showTab = (tab) => (dispatch) => {
@@ -51,12 +51,15 @@ const patch = (id, fields) => snapshotActions.carPatched({ id, ...fields });
 /** Those who quoted need the outcome. For the rest the car just leaves, unless it is on screen. */
 function ended({ listingId: id, status }, held) {
   if (held?.myQuote) return held.status === 'open' || held.seller ? [listingChanged(id)] : [];
-  return [patch(id, { status, turn: nextTurn() }), baseApi.util.invalidateTags([listingTag(id)])];
+  return [
+    patch(id, { status, sequence: nextSequence() }),
+    baseApi.util.invalidateTags([listingTag(id)]),
+  ];
 }
 
 /** The actions that each kind of event leads to, given the car as the device holds it. */
 const CHANGES = {
-  card: ({ listing }) => [snapshotActions.carHeard({ car: listing, turn: nextTurn() })],
+  card: ({ listing }) => [snapshotActions.carReceived({ car: listing, sequence: nextSequence() })],
   quoteCount: ({ listingId, otherQuoteCount }) => [patch(listingId, { otherQuoteCount })],
   read: ({ listingId, passed }) => [
     patch(listingId, { unread: false, ...(passed !== undefined && { passed }) }),
@@ -91,7 +94,7 @@ startListening({
   actionCreator: serverEventReceived,
   effect({ payload: event }, { dispatch, getState }) {
     if (!isDealer(getState())) return;
-    dispatch(hearBadge(event.badge, nextTurn()));
+    dispatch(receiveBadge(event.badge, nextSequence()));
     const held = selectCar(getState(), event.listingId);
     for (const action of CHANGES[kindOf(event)](event, held)) dispatch(action);
     const filter = selectSavedFilter(getState());
@@ -140,7 +143,7 @@ startListening({
     const state = getState();
     if (!canAsk(state)) return;
     const canWait = (tab) =>
-      !['new', selectShownTab(state)].includes(tab) && selectLink(state, tab) !== 'starting';
+      !['new', selectShownTab(state)].includes(tab) && selectFreshness(state, tab) !== 'starting';
     const hidden = TABS.filter(canWait);
     dispatch(snapshotActions.fellBehind(hidden));
     dispatch(catchUp(TABS.filter((tab) => !canWait(tab))));

@@ -4,7 +4,7 @@ import { carTitle, formatDollars } from '@dealer-car-buying/rules/formats';
 import { ENDPOINTS } from '../../config/endpoints';
 import { isConnectionFailure, subjectOfListing } from '../../utils/failures';
 import { baseApi } from '../baseApi';
-import { hearBadge, hearListing, listingTag, listTag, nextTurn } from './hearing';
+import { listingTag, listTag, nextSequence, receiveBadge, receiveListing } from './receiving';
 import { snapshotActions } from './snapshotSlice';
 import { paramsOf } from './views';
 
@@ -32,13 +32,15 @@ const change = (build, query, shown = () => ({})) =>
       const showFrom = (source) => {
         const fields = Object.fromEntries(names.map((name) => [name, source[name]]));
         if (!names.length) return;
-        dispatch(snapshotActions.carPatched({ id: listing.id, ...fields, turn: nextTurn() }));
+        dispatch(
+          snapshotActions.carPatched({ id: listing.id, ...fields, sequence: nextSequence() }),
+        );
       };
       showFrom(shown(argument));
       const { data, error } = await outcomeOf(lifecycle);
       showFrom(error ? listing : shown(argument));
-      if (data?.id) dispatch(hearListing(data, nextTurn()));
-      else if (data) dispatch(hearBadge(data.badge, nextTurn()));
+      if (data?.id) dispatch(receiveListing(data, nextSequence()));
+      else if (data) dispatch(receiveBadge(data.badge, nextSequence()));
       // After a refusal, or a save whose reply was lost, the listing is not as it was shown.
       else if (await (error.settled ?? error.status)) dispatch(loadListing(listing.id));
     },
@@ -64,13 +66,13 @@ export const listingsApi = baseApi
         serializeQueryArgs: ({ queryArgs }) => paramsOf(queryArgs),
         providesTags: (_pages, _error, { tab }) => [listTag(tab)],
         async onQueryStarted(view, { dispatch, ...lifecycle }) {
-          const turn = nextTurn();
+          const sequence = nextSequence();
           const { data } = await outcomeOf(lifecycle);
           if (!data) return;
           const page = data.pages.at(-1);
           const after = data.pages.at(-2)?.items.at(-1);
-          dispatch(snapshotActions.pageHeard({ view, page, after, turn }));
-          dispatch(hearBadge(page.badge, turn));
+          dispatch(snapshotActions.pageReceived({ view, page, after, sequence }));
+          dispatch(receiveBadge(page.badge, sequence));
         },
       }),
 
@@ -79,9 +81,9 @@ export const listingsApi = baseApi
         providesTags: (_listing, _error, id) => [listingTag(id)],
         keepUnusedDataFor: 0,
         async onQueryStarted(id, { dispatch, ...lifecycle }) {
-          const turn = nextTurn();
+          const sequence = nextSequence();
           const { data, error } = await outcomeOf(lifecycle);
-          if (data) dispatch(hearListing(data, turn));
+          if (data) dispatch(receiveListing(data, sequence));
           else if (error.code === 'not_found') dispatch(snapshotActions.carForgotten(id));
         },
       }),
@@ -92,7 +94,7 @@ export const listingsApi = baseApi
           const { data, error } = await outcomeOf(lifecycle);
           if (isConnectionFailure(error)) return;
           dispatch(snapshotActions.readSent(id));
-          dispatch(hearBadge(data?.badge, nextTurn()));
+          dispatch(receiveBadge(data?.badge, nextSequence()));
         },
       }),
 

@@ -12,7 +12,7 @@ export const selectAsOf = (state) => selectSnapshot(state).asOf;
 export const selectCar = (state, id) => selectCars(state)[id];
 export const selectTab = (state, tab) => selectSnapshot(state).tabs[tab];
 export const selectUnsentRead = (state) => selectSnapshot(state).unsentReads[0];
-export const selectLink = (state, tab) => state.listings.links[tab];
+export const selectFreshness = (state, tab) => state.listings.freshness[tab];
 export const selectShownTab = (state) => state.listings.shownTab;
 export const selectSavedFilter = (state) => selectMe(state)?.filter ?? undefined;
 
