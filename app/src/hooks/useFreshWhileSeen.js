@@ -1,8 +1,8 @@
 // Reloads a query on the server's events, but only while its screen is in front. A covered screen
 // costs no call, and catches up once on its return.
-import { useIsFocused } from '@react-navigation/native';
+import { useFocusEffect } from '@react-navigation/native';
 import { addListener } from '@reduxjs/toolkit';
-import { useEffect, useRef } from 'react';
+import { useCallback, useEffect, useRef } from 'react';
 import { useDispatch } from 'react-redux';
 import { serverEventReceived } from '../store/events';
 
@@ -20,12 +20,18 @@ async function catchUp(view) {
 /** `isAbout(event)` says whether an event concerns the query. It must be false while it is skipped. */
 export function useFreshWhileSeen(refetch, isAbout) {
   const dispatch = useDispatch();
-  const isInFront = useIsFocused();
+
   const view = useRef({});
 
-  useEffect(() => {
-    catchUp(Object.assign(view.current, { refetch, isAbout, isInFront }));
-  });
+  useEffect(() => void Object.assign(view.current, { refetch, isAbout }));
+
+  // Kept out of state, which would redraw the whole screen each time that it is covered or shown.
+  useFocusEffect(
+    useCallback(() => {
+      catchUp(Object.assign(view.current, { isInFront: true }));
+      return () => void (view.current.isInFront = false);
+    }, []),
+  );
 
   useEffect(() => {
     const { current } = view;
@@ -33,10 +39,6 @@ export function useFreshWhileSeen(refetch, isAbout) {
     function effect({ payload: event, meta }) {
       if (current.isAbout(event)) catchUp(Object.assign(current, { outdatedAt: meta.receivedAt }));
     }
-    const stop = dispatch(addListener({ actionCreator: serverEventReceived, effect }));
-    return () => {
-      current.isInFront = false;
-      stop();
-    };
+    return dispatch(addListener({ actionCreator: serverEventReceived, effect }));
   }, [dispatch]);
 }
