@@ -20,7 +20,6 @@ async function catchUp(view) {
 /** `isAbout(event)` says whether an event concerns the query. It must be false while it is skipped. */
 export function useFreshWhileSeen(refetch, isAbout) {
   const dispatch = useDispatch();
-
   const view = useRef({});
 
   useEffect(() => void Object.assign(view.current, { refetch, isAbout }));

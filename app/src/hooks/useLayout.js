@@ -1,8 +1,9 @@
-// Which layout fits the window: a phone's, or a wide one with a sidebar or its narrow rail.
+// How much room a screen has: the layout that fits the window, and whether a keyboard is open.
 import { useEffect, useState } from 'react';
 import { Keyboard, useWindowDimensions } from 'react-native';
 import { LAYOUT } from '../constants/theme';
 
+/** A phone's layout, or a wide one with a sidebar or its narrow rail. */
 export function useLayout() {
   const { width } = useWindowDimensions();
   const wide = width >= LAYOUT.wideFrom;

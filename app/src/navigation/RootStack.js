@@ -1,4 +1,4 @@
-// The stack of screens, with the sidebar beside it on a wide screen.
+// The navigators: the stack, the tabs at its foot, and the sidebar beside it on a wide screen.
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { StatusBar } from 'expo-status-bar';

@@ -1,4 +1,4 @@
-// Corrects a dealership's details.
+// A dealership's details as fields, and the sheet that corrects them.
 import { DEALERSHIP_FIELDS } from '@dealer-car-buying/rules/dealerships';
 import { useState } from 'react';
 import { useForm } from '../../hooks/useForm';

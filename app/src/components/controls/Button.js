@@ -30,7 +30,6 @@ export default function Button({
   variant = 'primary',
   compact = false,
   busy = false,
-
   style,
   ...rest
 }) {

@@ -12,7 +12,6 @@ export default function Chip({ label, count, selected, role = 'radio', onPress, 
       role={selected === undefined ? 'button' : role}
       aria-checked={selected}
       aria-label={onRemove && `Remove ${label}`}
-
       onPress={onRemove ?? onPress}
       style={({ pressed }) => [styles.target, pressed && STATES.pressed]}
     >

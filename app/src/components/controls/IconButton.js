@@ -9,7 +9,6 @@ export default function IconButton({
   color = COLORS.slate,
   size = 22,
   busy = false,
-
   style,
   ...rest
 }) {

@@ -1,4 +1,4 @@
-// A titled card of the listing's detail.
+// A titled card of the listing's detail, and the rows of facts in it.
 import Copy from 'lucide-react-native/icons/copy';
 import { Pressable, StyleSheet, Text, View } from 'react-native';
 import { COLORS, LAYOUT, SPACING, STATES, TEXT } from '../../constants/theme';

@@ -23,7 +23,6 @@ export default function ChipPicker({ options, value, onChange, placeholder = 'Ad
             <Chip
               key={chosen}
               label={labelOf(chosen)}
-
               onRemove={() => onChange(value.filter((kept) => kept !== chosen))}
             />
           ))}

@@ -27,7 +27,6 @@ export default function SelectControl({ value, onChange, ...picker }) {
         role="combobox"
         aria-label={picker.label}
         aria-valuetext={shown}
-
         onPress={openWheel}
         style={({ pressed }) => [styles.control, pressed && STATES.pressed]}
       >

@@ -7,7 +7,6 @@ export default function SelectControl(picker) {
   return (
     <OptionPicker
       {...picker}
-
       dropdownIconColor={COLORS.clear}
       style={[styles.picker, picker.value === '' && styles.empty]}
     />

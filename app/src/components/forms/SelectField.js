@@ -14,7 +14,6 @@ export default function SelectField({
   value,
   onChange,
   placeholder = 'Choose…',
-
   children,
 }) {
   return (

@@ -26,7 +26,6 @@ export default function TextField({
   onChange,
   onInputEvent,
   multiline = false,
-
   style,
   inputStyle,
   ...rest
@@ -43,7 +42,6 @@ export default function TextField({
           value={String(value ?? '')}
           onChange={onInputEvent}
           onChangeText={onChange}
-
           multiline={multiline}
           secureTextEntry={isPassword && !revealed}
           placeholderTextColor={COLORS.textSecondary}

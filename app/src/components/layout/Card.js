@@ -25,7 +25,6 @@ export default function Card({ title, subtitle, onPress, style, children, ...res
   return (
     <Pressable
       role="button"
-
       onPress={onPress}
       style={({ pressed }) => [styles.card, style, pressed && styles.pressed]}
       {...rest}

@@ -16,7 +16,6 @@ export default function Screen({
   footer,
   width = 'form',
   scroll = true,
-
   contentStyle,
   children,
 }) {

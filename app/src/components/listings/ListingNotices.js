@@ -1,4 +1,4 @@
-// Warnings about a listing's seller.
+// Warnings about a listing's seller, on its screen and beside a choice.
 import { hasEnded } from '@dealer-car-buying/rules/lifecycle';
 import Banner from '../feedback/Banner';
 

@@ -1,4 +1,4 @@
-// One seller's thread and what staff can do to it. Key its component by the phone.
+// One seller's thread, its older texts, and what staff can do to it.
 import { useState } from 'react';
 import { ENDPOINTS } from '../../config/endpoints';
 import { SAFETY_POLL } from '../../constants/intake';
@@ -60,6 +60,7 @@ const ACTIONS = {
   confirmText: { request: onText('confirm'), what: 'confirming the text' },
 };
 
+/** Key its component by the phone. */
 export function useThread(phone) {
   const { currentData, error, refetch } = intakeApi.useIntakeThreadQuery(phone, SAFETY_POLL);
   const [send] = intakeApi.useChangeThreadMutation();

@@ -37,7 +37,6 @@ export function useThreadQueue() {
     searching: Boolean(q),
     counts,
     list: { ...list, items: [...pinned, ...others] },
-
     choose(next) {
       setChosen(next);
       setSearch('');

@@ -1,4 +1,4 @@
-// One listing for staff, and the actions that they take on it.
+// One listing for staff, the actions that they take on it, and what its editor looks up.
 import { toastFailure } from '../../services/toast';
 import { fetchListingRecord, staffListingApi } from '../../store/staffListingApi';
 import { listingRecord } from '../../utils/listingRecord';

@@ -39,7 +39,6 @@ export default function DealershipsScreen({ navigation }) {
   const { wide } = useLayout();
   const { q, search } = useSearch();
   const [status, setStatus] = useState();
-
   const list = useDealerships(
     status === NEVER_SIGNED_IN ? { q, neverSignedIn: true } : { q, status },
   );

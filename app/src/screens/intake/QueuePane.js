@@ -63,7 +63,6 @@ export default function QueuePane({ queue, tiles, practice, openPhone, onOpen })
       renderItem={(thread) => (
         <ThreadRow
           thread={thread}
-
           now={now}
           myId={me?.id}
           selected={thread.phone === openPhone}

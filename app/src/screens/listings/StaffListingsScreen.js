@@ -118,7 +118,6 @@ export default function StaffListingsScreen({ navigation }) {
     isAttention ? (
       <AttentionCard
         listing={listing}
-
         isRoomy={isDesk}
         onOpen={() => open(listing)}
         onRemedy={(remedy) => applyRemedy(listing, remedy)}
