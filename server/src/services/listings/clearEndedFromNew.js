@@ -6,7 +6,8 @@ import { workThrough } from '../../utils/workThrough.js';
 import { lockListing } from './lockListing.js';
 
 const LISTINGS_PER_RUN = 20;
-const ROUTINGS_PER_STEP = 100;
+// Each is on a page of its own, and on SQLite every call waits for the step that is under way.
+const ROUTINGS_PER_STEP = 40;
 
 async function clearSome(tx, id) {
   await lockListing(tx, id);
