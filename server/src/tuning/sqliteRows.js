@@ -2,9 +2,14 @@
 
 /** Makes `(parameters) => rows` for a statement that reads, with the result of its own `all`. */
 export function readRowsOf(statement) {
-  const names = statement.columns().map(({ name }) => name);
-  const blank = Object.fromEntries(names.map((name) => [name, null]));
+  let names = [];
+  let blank;
   function toRow(values) {
+    // A migration, even in another process, can change what `select *` gives.
+    if (values.length !== names.length) {
+      names = statement.columns().map(({ name }) => name);
+      blank = Object.fromEntries(names.map((name) => [name, null]));
+    }
     const row = { ...blank };
     for (let index = 0; index < names.length; index++) row[names[index]] = values[index];
     return row;
