@@ -4,6 +4,7 @@ import { stat } from 'node:fs/promises';
 import { test } from 'node:test';
 import { sql } from 'kysely';
 import { sqliteFileIn } from '../../src/db/connect.js';
+import { measureJournal } from '../../src/models/Storage.js';
 import { copyJournal, emptyJournal } from '../../src/services/operations/journal.js';
 import { startTestServer } from '../support/testServer.js';
 
@@ -27,6 +28,17 @@ test('a commit leaves the copying to the job, and what is written meanwhile is k
   await server.pause();
   await server.resume();
   assert.equal((await dealer.get('/me')).email, dealer.email);
+});
+
+test('the job also copies what was committed during its copy', async (t) => {
+  const { db, workers, journalInTurn } = (await afterALargeWrite(t)).server.context;
+  const commits = [sql`insert into padding values ('late')`];
+  async function copyWithACommit(file) {
+    await workers.copyJournal(file);
+    await commits.pop()?.execute(db);
+  }
+  await copyJournal({ db, journalInTurn, workers: { copyJournal: copyWithACommit } });
+  assert.equal((await measureJournal(db)).uncopiedPages, 0);
 });
 
 test('an erasure during a copy still empties the journal', async (t) => {
