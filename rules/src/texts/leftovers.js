@@ -1,7 +1,7 @@
 // Decides whether the words that no part of the reader has claimed are harmless, or must go to staff.
 import { findBadge, modelOfKey } from '../models.js';
 import { findMake } from '../vehicles.js';
-import { phrase } from './phrases.js';
+import { anyOf, phrase } from './phrases.js';
 import { CONTACT, DATE, wordsOf } from './tokens.js';
 import { isCarTalk, isEveryday, isGlue } from './words/everydayWords.js';
 
@@ -15,18 +15,28 @@ const RESERVATION = phrase(
   `but, except, although, though, tho, apart, aside, besides, other than`,
   ['yes apart from the colour'],
 );
+const DETAIL = anyOf(
+  `prices?, asking, amount, figure, kms?, ks, klms, kilomet[a-z]{1,4}, odo[a-z]{0,6}, mileage, year, model, colou?r,
+  rego, plates?, state`,
+);
 const ABOUT_A_DETAIL = phrase(
   'a detail of the read-back, or a change to one',
-  `prices?, asking, amount, figure, kms?, ks, klms, kilomet[a-z]{1,4}, odo[a-z]{0,6}, mileage, year, model, colou?r,
-  rego, plates?, state, spelt, spell(?:ed|ing), more, less, lower, newer, older, changed?, update`,
+  `${DETAIL}, spelt, spell(?:ed|ing), more, less, lower, newer, older, changed?, update`,
   ['the price should be lower'],
+);
+const ONLY_AGREES = phrase(
+  'a clause that names a detail or an update only to accept it',
+  `^(?:(?:yes|yep|yeah|the|and|${DETAIL}) ){1,8}(?:is|are|looks?) (?:all |both )?(?:right|correct|fine|good)$,
+  ^(?:yes )?thank(?:s| you) for the update$`,
+  ['yes the rego is correct', 'price and kms are right', 'thanks for the update'],
 );
 
 export const holdsBack = (message) => RESERVATION.isIn(message.plainOf(message.whole));
 
 /** "Yes, the kms are a bit more now" is all plain words, but it disputes the read-back. */
 function disputesReadBack(message, piece) {
-  const isAboutDetail = ABOUT_A_DETAIL.isIn(message.plainOf(piece));
+  const onlyAgrees = ONLY_AGREES.isIn(message.plainOf(message.clauseAround(piece)));
+  const isAboutDetail = !onlyAgrees && ABOUT_A_DETAIL.isIn(message.plainOf(piece));
   if (!message.hasRole(...FACT_ROLES)) return isAboutDetail || holdsBack(message);
   // With a fact in the text, the piece may only label it: "but the price is 19k", "19k is the price".
   const isFactAt = (at) => FACT_ROLES.includes(message.roleAt(at));
