@@ -34,7 +34,15 @@ const FEATURE_ZONES = FEATURES.flatMap((feature, level) =>
 
 const IMPORT_ZONES = [
   ...FEATURE_ZONES,
-  { target: './server/src/!(demo|commands)/**', from: './server/src/demo' },
+  {
+    target: [
+      './server/{*.js,src/*.js}',
+      './server/src/!(demo|commands)/**',
+      './server/src/commands/!(demo.js)',
+    ],
+    from: './server/src/demo',
+    message: 'Only the demo command imports demo/.',
+  },
   { target: './rules', from: ['./server', './app'] },
   { target: './server', from: './app' },
   { target: './app/src', from: './server' },
