@@ -10,8 +10,9 @@ export const TEXT_CHOICES = {
 
 /** The choices under which a kind of notification is texted. */
 export function choicesTexting(kind) {
-  if (NOTIFICATION_KINDS[kind].isOutcome) return Object.keys(TEXT_CHOICES);
-  return kind === 'new_listing' ? ['cars'] : [];
+  const { isOutcome, isNewCar } = NOTIFICATION_KINDS[kind];
+  if (isOutcome) return Object.keys(TEXT_CHOICES);
+  return isNewCar ? ['cars'] : [];
 }
 
 export const CODE_LENGTH = 6;

@@ -2,6 +2,7 @@
 // quote, and any details that belong to the dealership being told. `digest` is the noun under which
 // a kind is gathered when it has to be mailed or texted; a kind without one goes at once.
 // `isOutcome` marks what became of a dealership's own quote or deal, which its members can have texted.
+// `isNewCar` marks the kind that carries its card, obeys a member's filter, and is news only until read.
 import {
   carTitle,
   formatCount,
@@ -14,6 +15,7 @@ const wording = (word) => (listing, details) => word(carTitle(listing), { ...lis
 
 export const NOTIFICATION_KINDS = {
   new_listing: {
+    isNewCar: true,
     digest: 'new car',
     word: wording((car, { state, odometerKm, askingPrice }) => ({
       title: `New: ${car}`,
@@ -125,6 +127,10 @@ export const NOTIFICATION_KINDS = {
     })),
   },
 };
+
+// A newer server may send a kind that an app does not know.
+export const isNewCar = ({ kind }) => Boolean(NOTIFICATION_KINDS[kind]?.isNewCar);
+export const isWin = ({ kind }) => Boolean(NOTIFICATION_KINDS[kind]?.isWin);
 
 /** How many shown events a device may name in one call. */
 export const MAX_SEEN_EVENTS = 200;

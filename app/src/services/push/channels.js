@@ -1,7 +1,7 @@
 // Android's notification channels. A member can mute each, so wins have one to themselves.
+import { isNewCar, isWin } from '@dealer-car-buying/rules/notifications';
 import { AndroidImportance, setNotificationChannelAsync } from 'expo-notifications';
 import { Platform } from 'react-native';
-import { isNewCar, isWin } from './condense';
 
 const CHANNEL_NAMES = { listings: 'New cars', wins: 'Cars you won', updates: 'Other updates' };
 

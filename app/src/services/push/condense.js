@@ -1,10 +1,5 @@
 // Folds a burst of notifications, as after a gap, into a few that are worth an alert.
-import { NOTIFICATION_KINDS } from '@dealer-car-buying/rules/notifications';
-
-/** A newer server may send a kind that this app does not know. */
-export const isWin = ({ kind }) => Boolean(NOTIFICATION_KINDS[kind]?.isWin);
-
-export const isNewCar = ({ kind }) => kind === 'new_listing';
+import { isNewCar, isWin } from '@dealer-car-buying/rules/notifications';
 
 function summarise(notifications) {
   const count = notifications.length;

@@ -2,6 +2,7 @@
 import { carTitle, formatCount } from '@dealer-car-buying/rules/formats';
 import { toGsm } from '@dealer-car-buying/rules/gsm';
 import { CODE_MINUTES } from '@dealer-car-buying/rules/memberTexts';
+import { isNewCar } from '@dealer-car-buying/rules/notifications';
 
 const MOST_NAMED = 3;
 
@@ -36,7 +37,7 @@ export function unreadReplyText(context) {
 function describeDigest(notifications, noun) {
   const names = notifications
     .slice(-MOST_NAMED)
-    .map((each) => (each.kind === 'new_listing' ? carTitle(each) : each.title));
+    .map((each) => (isNewCar(each) ? carTitle(each) : each.title));
   const leftOut = notifications.length - names.length;
   const more = leftOut ? `, and ${leftOut} more` : '';
   return `${formatCount(notifications.length, noun)}. ${names.join(', ')}${more}`;

@@ -16,14 +16,15 @@ async function silenceFiltered({ db }, sequence, listing) {
 }
 
 async function announce(tx, kind, listing, audience, details) {
+  const { word, isNewCar } = NOTIFICATION_KINDS[kind];
   const sequence = await Announcement.insert(tx.db, {
     kind,
     listingId: listing.id,
     createdAt: tx.clock.now(),
-    ...NOTIFICATION_KINDS[kind].word(listing, details),
+    ...word(listing, details),
   });
   await Notification.insertForAudience(tx.db, { sequence, ...planFallback(tx, kind) }, audience);
-  if (kind === 'new_listing') await silenceFiltered(tx, sequence, listing);
+  if (isNewCar) await silenceFiltered(tx, sequence, listing);
   tx.signal({ topic: 'announcement' });
 }
 

@@ -1,4 +1,5 @@
 // Writes notifications and hints to streams. Access and badges are read just before each write.
+import { isNewCar } from '@dealer-car-buying/rules/notifications';
 import * as Announcement from '../../models/Announcement.js';
 import * as Notification from '../../models/Notification.js';
 import * as Waiting from '../../models/Waiting.js';
@@ -18,8 +19,6 @@ export const writeToStreams = (context, streams, write) =>
     const members = allowed.map(({ member }) => member);
     if (allowed.length) await write(allowed, await recallBadges(context, members));
   });
-
-const isNewCar = ({ kind }) => kind === 'new_listing';
 
 /** Makes the function that gives a new car as a member's New would, or null if it is not there. */
 async function lookUpNewCars(context, streams, announcements) {

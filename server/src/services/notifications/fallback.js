@@ -1,7 +1,7 @@
 // Sends by mail and by text the notifications that no device of the member picked up in time.
 import { DAY, SECOND } from '@dealer-car-buying/rules/durations';
 import { choicesTexting } from '@dealer-car-buying/rules/memberTexts';
-import { NOTIFICATION_KINDS } from '@dealer-car-buying/rules/notifications';
+import { NOTIFICATION_KINDS, isNewCar } from '@dealer-car-buying/rules/notifications';
 import * as Allowance from '../../models/Allowance.js';
 import * as Badge from '../../models/Badge.js';
 import * as Counter from '../../models/Counter.js';
@@ -38,7 +38,7 @@ async function keepStillNews({ db, clock }, member, notifications) {
   const unreadIds = new Set(await Badge.filterUnread(db, viewer, listingIds));
   return notifications.filter(({ kind, listingId, choiceAt, createdAt }) => {
     if (createdAt + STALE_AFTER <= viewer.now) return false;
-    if (kind === 'new_listing') return unreadIds.has(listingId);
+    if (isNewCar({ kind })) return unreadIds.has(listingId);
     return kind !== 'choice_waiting' || choiceAt !== null;
   });
 }

@@ -3,6 +3,7 @@
 import { DAY, HOUR, MINUTE } from '@dealer-car-buying/rules/durations';
 import { choicesTexting } from '@dealer-car-buying/rules/memberTexts';
 import { nextWakingTime } from '@dealer-car-buying/rules/menuTiming';
+import { isNewCar } from '@dealer-car-buying/rules/notifications';
 import * as MemberMobile from '../../models/MemberMobile.js';
 import { notificationMail, queueMail } from '../mail/index.js';
 import { notificationText, queueAlert } from '../memberTexts/index.js';
@@ -43,7 +44,7 @@ export const BY_TEXT = {
       // Texts cost money and attention, so they obey a filter even if it does not limit alerts.
       wants: (notification) =>
         choicesTexting(notification.kind).includes(mobile.choice) &&
-        !(notification.kind === 'new_listing' && isHiddenBy(savedFilterOf(member), notification)),
+        !(isNewCar(notification) && isHiddenBy(savedFilterOf(member), notification)),
       quietUntil: ({ isWin }) => (!isWin && wakesAt > now ? wakesAt : null),
       digestLimits: (noun) => [
         { key: `${noun} text:${member.id}`, max: 1, windowMs: TEXT_DIGEST_GAP },
