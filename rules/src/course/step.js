@@ -84,7 +84,7 @@ const TEXT_ROWS = [
   { when: answersStaffOnWithdrawal,                      act: passOnWithdrawalAnswer },
   { when: wantsToWithdraw,                               act: withdraw },
   { when: ({ thread }) => thread.consent === 'stopped',  act: passToStaff },
-  { when: ({ reading }) => reading.keyword === 'offers', act: listOffers, mayUndoChoice },
+  { when: ({ reading }) => reading.keyword === 'offers', act: listOffers },
   { when: answersDealerCall,                             act: takeDealerCallAnswer },
   { when: () => true,                                    act: talk },
 ];

@@ -23,10 +23,7 @@ const STATE_OPTIONS = [undefined, ...STATE_CODES].map((value) => ({
   label: value ?? 'All',
 }));
 
-/**
- * Plain bars, each with its label and its number, to the scale of the longest. Each of `bars` is {
- * label, count }.
- */
+/** Plain bars, to the scale of the longest. Each of `bars` is `{ label, count }`. */
 function Bars({ bars }) {
   const longest = Math.max(1, ...bars.map(({ count }) => count));
 

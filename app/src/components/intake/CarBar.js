@@ -43,10 +43,7 @@ export default function CarBar({ car, position, busy, onShow, onMakeDraft, onOpe
   );
 }
 
-/**
- * Where one of a seller's cars stands: its listing's status, or else how far the questions have
- * got.
- */
+/** A car's listing status, or else how far the questions about it have got. */
 export function CarStage({ car }) {
   if (car.listingStatus) return <ListingStatus listing={{ status: car.listingStatus }} />;
   return <Pill {...stagePillOf(car)} />;

@@ -40,8 +40,8 @@ export function useMatches({ state, bodyType, make }) {
 }
 
 /**
- * The places that fit a typed suburb, and the one that the server would choose by itself. `{
- * items, match }`, or undefined until the answer for this very suburb has come.
+ * The places that fit a typed suburb, and the one that the server would choose by itself.
+ * Gives `{ items, match }`, or undefined until the answer for this suburb has come.
  */
 export function usePlaces(suburb, state) {
   const q = useDebounced(suburb);

@@ -27,10 +27,7 @@ import { useQuotingOpen } from '../../hooks/useCountdown';
 import { useLayout } from '../../hooks/useLayout';
 import { subjectOfListing } from '../../utils/failures';
 
-/**
- * The whole of Listing detail, for a listing that has loaded: one column on a phone, two on a
- * desk.
- */
+/** A listing that has loaded: one column on a phone, two on a desk. */
 function ListingDetail({ listing, offline, error, onRetry, ...handlers }) {
   const twoColumns = useLayout().contentWidth >= LAYOUT.twoColumnsFrom;
   const isOpen = useQuotingOpen(listing);

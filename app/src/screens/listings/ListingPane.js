@@ -36,10 +36,7 @@ import { needsOf } from '../../utils/attentionWording';
 const TWO_COLUMNS_FROM = 940;
 const ROOMY_FROM = 600;
 
-/**
- * One listing's sections, in one column or two, over the bar that saves, verifies and publishes
- * it.
- */
+/** One listing's sections, in one column or two, over the bar with Save, Verify and Publish. */
 function ListingWorkspace({ id, narrow, onCreated }) {
   const navigation = useNavigation();
   const { contentWidth } = useLayout();
