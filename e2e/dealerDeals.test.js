@@ -76,7 +76,7 @@ describeInBrowser('After the quote', ({ start, open }) => {
     await page.getByLabel('Stock number').fill('U42');
     await dealer.post(`/deals/${deal.id}/complete`, { pricePaid: 17_500 });
     await press(page, 'Completed');
-    await shown(page, 'Deal completed').waitFor();
+    await shown(page, 'Deal completed', { exact: true }).waitFor();
 
     const { pricePaid, stockNumber } = (await dealer.get(`/listings/${listing.id}`)).deal;
     assert.deepEqual([pricePaid, stockNumber], [17_500, 'U42']);
