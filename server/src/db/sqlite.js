@@ -4,7 +4,6 @@ import path from 'node:path';
 import Database from 'better-sqlite3';
 import { Kysely, SqliteDialect } from 'kysely';
 import { LRUCache } from 'lru-cache';
-import { readRowsOf } from '../tuning/sqliteRows.js';
 
 const CACHE_KILOBYTES = 48_000;
 // A job copies the journal on another thread. Past this many pages a commit does it, and waits.
@@ -26,12 +25,11 @@ const bound = (parameters) =>
 /** A statement as Kysely's driver uses it. */
 function prepareOn(connection, text) {
   const statement = connection.prepare(text);
-  const readRows = statement.reader && readRowsOf(statement);
   return {
     reader: statement.reader,
-    all: (parameters) => readRows(bound(parameters)),
+    all: (parameters) => statement.all(bound(parameters)),
     run: (parameters) => statement.run(bound(parameters)),
-    iterate: (parameters) => statement.raw(false).iterate(bound(parameters)),
+    iterate: (parameters) => statement.iterate(bound(parameters)),
   };
 }
 
