@@ -11,6 +11,9 @@ const BURST_MS = 500;
 // Thousands of dealerships are saved a few at a time, so that other calls are not held up.
 const BULK_TIMEOUT_MS = 180_000;
 
+// So after a lost reply, "saved" proves only that the first few were.
+const allOrPartOf = (work) => `all or part of ${work}`;
+
 /** The subject of the actions that add to the list, or concern many of its dealerships. */
 export const ALL_DEALERSHIPS = 'dealerships';
 
@@ -57,7 +60,7 @@ export const dealershipsApi = baseApi
       resendInvitations: adding(
         build,
         { url: ENDPOINTS.awaitedOwners, timeout: BULK_TIMEOUT_MS },
-        () => 'the resending of invitations',
+        () => allOrPartOf('the resending of invitations'),
       ),
       editDealership: changing(build, 'PATCH', ENDPOINTS.dealership, 'the change of details'),
       setDealershipStatus: changing(
@@ -78,7 +81,7 @@ export const sendDealershipFile = (bytes, { preview }) =>
     headers: { 'Content-Type': 'text/csv' },
     data: bytes,
     timeout: BULK_TIMEOUT_MS,
-    action: preview ? undefined : { subject: ALL_DEALERSHIPS, what: 'the import' },
+    action: preview ? undefined : { subject: ALL_DEALERSHIPS, what: allOrPartOf('the import') },
   });
 
 // A dealership's open quotes and unfinished deals change with its listings.
