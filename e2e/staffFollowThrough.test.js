@@ -21,6 +21,9 @@ import {
   withClosedPill,
 } from './support/listings.js';
 
+// The app gathers news of accounts for half a second before it acts on it.
+const PAST_ANY_BURST = 1000;
+
 const openListings = (open, server, viewport) =>
   open(server, { as: server.staff, path: 'staff/listings', viewport });
 
@@ -185,5 +188,26 @@ describeInBrowser('Following listings through', ({ start, open }) => {
 
     await press(page, 'Back');
     await shown(page, 'top $18,500').waitFor();
+  });
+
+  test('a renamed dealership reloads the listing in front once, and not the list behind it', async () => {
+    const server = await start({ env: { SMS_MENU_GAP_SECONDS: '3600' } });
+    const { bayside, listing } = await quotedListing(server);
+    await menuGone(server, listing, '$18,000');
+    const page = await openListings(open, server, DESK);
+    await press(page, new RegExp(listing.model));
+    await server.quote(bayside, listing, 18_500);
+    await shown(page, '$18,500').waitFor();
+    await page.waitForTimeout(PAST_ANY_BURST);
+
+    const paths = [];
+    page.on('request', (sent) => paths.push(new URL(sent.url()).pathname));
+    await server.staff.patch(`/staff/dealerships/${bayside.dealership.id}`, { name: 'Pier Cars' });
+    await shown(page, 'Pier Cars').waitFor();
+    await page.waitForTimeout(PAST_ANY_BURST);
+    assert.deepEqual(
+      paths.filter((path) => path.startsWith('/staff/listings') && !path.endsWith('/counts')),
+      [`/staff/listings/${listing.id}`],
+    );
   });
 });

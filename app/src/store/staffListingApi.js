@@ -38,16 +38,14 @@ export const staffListingApi = baseApi
   .enhanceEndpoints({ addTagTypes: ['StaffListing', 'Thread', 'Dealership'] })
   .injectEndpoints({
     endpoints: (build) => ({
-      staffListings: pagedQuery(build, ENDPOINTS.staffListings, {
-        providesTags: [LIST, 'Dealership'],
-      }),
+      staffListings: pagedQuery(build, ENDPOINTS.staffListings, { providesTags: [LIST] }),
       staffListingCounts: build.query({
         query: () => ENDPOINTS.staffListingCounts,
-        providesTags: [COUNTS, 'Dealership'],
+        providesTags: [COUNTS],
       }),
       staffListing: build.query({
         query: ENDPOINTS.staffListing,
-        providesTags: (_listing, _error, id) => [tagOf(id), 'Dealership'],
+        providesTags: (_listing, _error, id) => [tagOf(id)],
       }),
       // The server looks suburbs up, which keeps their table out of the app.
       places: build.query({ query: (params) => ({ url: ENDPOINTS.places, params }) }),
