@@ -7,10 +7,13 @@ import { leavingNewIds } from './Listing.js';
 import { withMarks } from './Marks.js';
 import { pageQuery, toPage } from './paging.js';
 
-const keepWaiting = (db, routings, { dealershipId, now }) =>
+// Only the first is in the words of the index `waitingRoutings`, so the second keeps a query off it.
+const IS_WAITING = { byDealership: sql`r.waiting = 1`, byListing: sql`r.waiting <> 0` };
+
+const keepWaiting = (db, routings, { dealershipId, now }, isWaiting = IS_WAITING.byDealership) =>
   routings
     .where('r.dealershipId', '=', dealershipId)
-    .where('r.waiting', '=', sql.lit(1))
+    .where(isWaiting)
     // As a subquery, so that PostgreSQL keeps one plan instead of planning for each new time.
     .where('r.closesAt', '>', sql`(select cast(${now} as bigint))`)
     .where('r.listingId', 'not in', leavingNewIds(db));
@@ -42,13 +45,13 @@ export const listAmong = async (db, viewer, listingIds) =>
 /** The same for many members at once. Each row has its `memberId`. */
 export const listAmongForMembers = compileOnce((db, { memberIds, listingIds, now }) => {
   const viewer = { memberId: sql.ref('m.id'), dealershipId: sql.ref('m.dealershipId'), now };
-  // SQLite keeps the order of cross joins. In another, it would read each member's whole list.
+  // Either database would otherwise read each member's whole list. SQLite keeps these joins' order.
   const routings = db
     .selectFrom('listings as l')
     .crossJoin('members as m')
     .crossJoin('routings as r')
     .whereRef('r.listingId', '=', 'l.id');
-  return marked(keepWaiting(db, routings, viewer), viewer)
+  return marked(keepWaiting(db, routings, viewer, IS_WAITING.byListing), viewer)
     .select('m.id as memberId')
     .where(isAnyOf(db, 'm.id', memberIds))
     .where(isAnyOf(db, 'l.id', listingIds));
