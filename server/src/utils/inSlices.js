@@ -1,11 +1,19 @@
 // SQLite answers without yielding, so long work goes in slices, with other requests between them.
 import { setImmediate as yieldToRequests } from 'node:timers/promises';
 
+/**
+ * Starts one slice in each turn of the event loop, so their waits for PostgreSQL overlap. The slices
+ * must not depend on each other. A failure is thrown only once all of them have ended.
+ */
 export async function inSlices(items, size, work) {
-  for (let start = 0; start < items.length; start += size) {
-    await work(items.slice(start, start + size));
+  const running = [];
+  const failures = [];
+  for (let start = 0; start < items.length && !failures.length; start += size) {
+    running.push(work(items.slice(start, start + size)).catch((error) => failures.push(error)));
     await yieldToRequests();
   }
+  await Promise.all(running);
+  if (failures.length) throw failures[0];
 }
 
 const SLICE_MS = 15;

@@ -2,7 +2,7 @@
 import { hasAccess } from '@dealer-car-buying/rules/roles';
 import * as Session from '../../models/Session.js';
 
-export const STREAMS_PER_SLICE = 250;
+export const STREAMS_PER_SLICE = 100;
 
 /** Those of the streams whose push token another member has since claimed. */
 export async function listTakenOver({ db }, streams) {
