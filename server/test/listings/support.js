@@ -65,3 +65,9 @@ export async function textsTo(market, listing) {
   const { messages } = await market.thread(listing.seller.phone);
   return messages.filter(({ direction }) => direction === 'out').map(({ body }) => body);
 }
+
+/** A listing whose first offer of two has been accepted. */
+export async function won(market) {
+  const { first, second, listing } = await twoOffers(market);
+  return { first, second, listing: await market.accept(listing, 1) };
+}
