@@ -32,8 +32,16 @@ const FEATURE_ZONES = FEATURES.flatMap((feature, level) =>
   })),
 );
 
+const ENTRY_POINT_ZONES = FEATURES.map((feature) => ({
+  target: ['./server/{*.js,src/*.js,src/services/*.js}', './server/src/!(services)/**'],
+  from: `./server/src/services/${feature}`,
+  except: ['./index.js'],
+  message: 'Import a feature by its index.js.',
+}));
+
 const IMPORT_ZONES = [
   ...FEATURE_ZONES,
+  ...ENTRY_POINT_ZONES,
   {
     target: [
       './server/{*.js,src/*.js}',

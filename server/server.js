@@ -4,7 +4,7 @@ import { createApp } from './src/createApp.js';
 import { listen, publicUrlOf } from './src/httpServer.js';
 import { JOBS } from './src/jobs/index.js';
 import { startJobs } from './src/jobs/runner.js';
-import { createAdminFromSettings } from './src/services/accounts/firstAdmin.js';
+import { createAdminFromSettings } from './src/services/accounts/index.js';
 
 /**
  * Resolves once requests are answered. `prepare` runs on the context before the first of them, and

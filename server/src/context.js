@@ -12,11 +12,10 @@ import { openSignals } from './db/signals.js';
 import { transact } from './db/transact.js';
 import { connectGateway } from './gateways/index.js';
 import { createCaches } from './tuning/caches/index.js';
-import { createStreamHub } from './services/notifications/streamHub.js';
-import { createRequestRates } from './services/operations/requestRates.js';
-import { createServerState } from './services/operations/serverState.js';
-import { createSending, finishSending } from './services/sms/handOver.js';
-import * as sellerNews from './services/sellers/sellerNews.js';
+import { createStreamHub } from './services/notifications/index.js';
+import { createRequestRates, createServerState } from './services/operations/index.js';
+import { createSending, finishSending } from './services/sms/index.js';
+import { sellerNews } from './services/sellers/index.js';
 import { createBatches } from './utils/batches.js';
 import { createLog } from './utils/log.js';
 

@@ -7,7 +7,7 @@ import { Readable } from 'node:stream';
 import { createDiskStore } from '../adapters/photoStore/diskStore.js';
 import { batchesOf, copyDatabase, selectFromEveryTable } from '../db/copyDatabase.js';
 import { withBackupFile } from '../db/sqlite.js';
-import { fileKeysOf } from '../services/photos/photoFiles.js';
+import { fileKeysOf } from '../services/photos/index.js';
 import { OperatorError } from '../utils/errors.js';
 import {
   CHECKSUMS_FILE,

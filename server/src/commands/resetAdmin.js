@@ -3,7 +3,7 @@ import { tidyEmail } from '@dealer-car-buying/rules/accounts';
 import { readSettings } from '../config/settings.js';
 import { closeContext, openContext } from '../context.js';
 import { publicUrlOf, urlOf } from '../httpServer.js';
-import { resetAdmin } from '../services/accounts/firstAdmin.js';
+import { resetAdmin } from '../services/accounts/index.js';
 import { requireInstall } from './withStores.js';
 
 export async function run([email = '']) {

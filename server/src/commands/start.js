@@ -3,8 +3,8 @@ import { setTimeout as pause } from 'node:timers/promises';
 import { stepsToPrepare } from '@dealer-car-buying/rules/texts/readText';
 import { startServer } from '../../server.js';
 import { readSettings } from '../config/settings.js';
-import { createFirstAdminLink } from '../services/accounts/firstAdmin.js';
-import { listSetupWarnings } from '../services/sms/warnings.js';
+import { createFirstAdminLink } from '../services/accounts/index.js';
+import { listSetupWarnings } from '../services/sms/index.js';
 import { collectGarbageSooner } from '../tuning/heap.js';
 import { stopOnSignal } from './stopOnSignal.js';
 

@@ -5,18 +5,14 @@ import {
   presentOperator,
   presentSignIn,
 } from '../presenters/accountPresenter.js';
-import { needsFirstAdmin, setUpFirstAdmin } from '../services/accounts/firstAdmin.js';
-import { activate, checkLink } from '../services/accounts/invitations.js';
-import { editOwnAccount, viewOwnAccount } from '../services/accounts/ownAccount.js';
-import { changeOwnPassword, requestReset } from '../services/accounts/passwords.js';
-import { signIn, signOut } from '../services/accounts/sessions.js';
+import * as accounts from '../services/accounts/index.js';
 import { recallBadge } from '../tuning/caches/badges.js';
 import { addressOf } from '../utils/addresses.js';
 
 const withAddress = ({ body, request }) => ({ ...body, address: addressOf(request) });
 
 const viewWithBadge = async (context, member) => ({
-  ...(await viewOwnAccount(context, member)),
+  ...(await accounts.viewOwnAccount(context, member)),
   badge: await recallBadge(context, member),
   tokenHash: member.tokenHash,
 });
@@ -28,30 +24,30 @@ const signingInBy = (useCase) => async (context, input) => {
 };
 
 export const showOperator = async (context) =>
-  presentOperator(context, await needsFirstAdmin(context));
+  presentOperator(context, await accounts.needsFirstAdmin(context));
 
-export const logIn = signingInBy(signIn);
+export const logIn = signingInBy(accounts.signIn);
 
-export const activateAccount = signingInBy(activate);
+export const activateAccount = signingInBy(accounts.activate);
 
 export const showLink = async (context, input) =>
-  presentLink(await checkLink(context, withAddress(input)));
+  presentLink(await accounts.checkLink(context, withAddress(input)));
 
-export const setUp = signingInBy(setUpFirstAdmin);
+export const setUp = signingInBy(accounts.setUpFirstAdmin);
 
-export const askForReset = (context, input) => requestReset(context, withAddress(input));
+export const askForReset = (context, input) => accounts.requestReset(context, withAddress(input));
 
-export const logOut = (context, { member }) => signOut(context, member.tokenHash);
+export const logOut = (context, { member }) => accounts.signOut(context, member.tokenHash);
 
-export const revoke = (context, { body }) => signOut(context, body.signOutKey);
+export const revoke = (context, { body }) => accounts.signOut(context, body.signOutKey);
 
 export const showMe = async (context, { member }) =>
   presentMe(await viewWithBadge(context, member));
 
 export async function editMe(context, { member, body }) {
-  await editOwnAccount(context, member, body);
+  await accounts.editOwnAccount(context, member, body);
   return showMe(context, { member });
 }
 
 export const replaceOwnPassword = (context, input) =>
-  changeOwnPassword(context, input.member, withAddress(input));
+  accounts.changeOwnPassword(context, input.member, withAddress(input));

@@ -4,7 +4,7 @@ import {
   deleteAccount,
   listDeletionRequests,
   setDeletionAsked,
-} from '../services/accounts/deletion.js';
+} from '../services/accounts/index.js';
 import { showMe } from './authController.js';
 
 const settingAsked =

@@ -1,8 +1,8 @@
 // A dealer's mobile. Every call answers with the mobile and its settings as they now are.
-import * as mobiles from '../services/memberTexts/mobiles.js';
+import * as memberTexts from '../services/memberTexts/index.js';
 
 export async function show(context, { member }) {
-  const { mobile, code, state } = await mobiles.viewMobile(context, member);
+  const { mobile, code, state } = await memberTexts.viewMobile(context, member);
   return {
     available: !context.sms.isLocal,
     phone: mobile?.phone ?? null,
@@ -21,8 +21,8 @@ const thenShow = (change) => async (context, input) => {
 };
 
 export const sendCode = thenShow((context, member, { phone }) =>
-  mobiles.sendCode(context, member, phone),
+  memberTexts.sendCode(context, member, phone),
 );
-export const confirm = thenShow(mobiles.confirmMobile);
-export const choose = thenShow(mobiles.chooseTexts);
-export const remove = thenShow(mobiles.removeMobile);
+export const confirm = thenShow(memberTexts.confirmMobile);
+export const choose = thenShow(memberTexts.chooseTexts);
+export const remove = thenShow(memberTexts.removeMobile);

@@ -1,6 +1,6 @@
 // A device registers for notifications, listens to them and says which it has shown.
-import { claimPushToken } from '../services/accounts/sessions.js';
-import { notePickedUp } from '../services/notifications/fallback.js';
+import { claimPushToken } from '../services/accounts/index.js';
+import { notePickedUp } from '../services/notifications/index.js';
 import { openEventChannel } from './eventChannel.js';
 
 export const registerDevice = (context, { member, body }) =>

@@ -1,6 +1,6 @@
 // Uploads, arranges and serves photos.
 import { presentUpload } from '../presenters/staffListingPresenter.js';
-import { addPhoto, orderPhotos, readPhoto, removePhoto } from '../services/photos/listingPhotos.js';
+import { addPhoto, orderPhotos, readPhoto, removePhoto } from '../services/photos/index.js';
 import { refuseFields } from '../utils/errors.js';
 import { actingOnListing } from './staffListingController.js';
 

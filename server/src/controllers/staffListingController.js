@@ -5,26 +5,11 @@ import {
   presentStaffListing,
   presentStaffListings,
 } from '../presenters/staffListingPresenter.js';
-import { createDraft, editListing } from '../services/listings/editListing.js';
-import { addNote, setAside } from '../services/listings/followUp.js';
-import { publishListing } from '../services/listings/publishListing.js';
-import { correctListing, relistListing } from '../services/listings/relistListing.js';
-import {
-  countStaffListings,
-  listListingTexts,
-  listStaffListings,
-  previewReach,
-  viewStaffListing,
-} from '../services/listings/staffViews.js';
-import { verifyListing } from '../services/listings/verifyListing.js';
-import { withdrawListing } from '../services/listings/withdrawListing.js';
-import { acceptOffer, dismissChoice } from '../services/quotes/acceptOffer.js';
-import { resolveRequest } from '../services/quotes/dealerRequests.js';
-import { recordFallThrough, recordHandover } from '../services/quotes/deals.js';
-import { withdrawQuote } from '../services/quotes/withdrawQuote.js';
+import * as listings from '../services/listings/index.js';
+import * as quotes from '../services/quotes/index.js';
 
 export const replyWithListing = async (context, id) =>
-  presentStaffListing(await viewStaffListing(context, id));
+  presentStaffListing(await listings.viewStaffListing(context, id));
 
 /** A handler that runs `useCase(context, member, listingId, input)` and shows the listing. */
 export const actingOnListing =
@@ -35,14 +20,14 @@ export const actingOnListing =
   };
 
 export const list = async (context, { query }) =>
-  presentStaffListings(await listStaffListings(context, query));
+  presentStaffListings(await listings.listStaffListings(context, query));
 
-export const count = (context) => countStaffListings(context);
+export const count = (context) => listings.countStaffListings(context);
 
 export const show = (context, { params }) => replyWithListing(context, params.id);
 
 export const create = async (context, { member, body, headers }) => {
-  const draft = await createDraft(context, member, body, headers['idempotency-key']);
+  const draft = await listings.createDraft(context, member, body, headers['idempotency-key']);
   return replyWithListing(context, draft.id);
 };
 
@@ -52,10 +37,10 @@ const relisting =
   async (context, { member, params, body }) =>
     replyWithListing(context, (await useCase(context, member, params.id, body)).id);
 
-export const previewRouting = (context, { query }) => previewReach(context, query);
+export const previewRouting = (context, { query }) => listings.previewReach(context, query);
 
 export const texts = async (context, { params }) =>
-  presentListingTexts(await listListingTexts(context, params.id));
+  presentListingTexts(await listings.listListingTexts(context, params.id));
 
 /** `match` is the place that a listing would get from this suburb and state alone. */
 export const listPlaces = (_context, { query: { q = '', state } }) => ({
@@ -64,17 +49,17 @@ export const listPlaces = (_context, { query: { q = '', state } }) => ({
   match: findPlace(q, state),
 });
 
-export const relist = relisting(relistListing);
-export const correct = relisting(correctListing);
-export const edit = actingOnListing(editListing);
-export const verify = actingOnListing(verifyListing);
-export const publish = actingOnListing(publishListing);
-export const withdraw = actingOnListing(withdrawListing);
-export const accept = actingOnListing(acceptOffer);
-export const dismiss = actingOnListing(dismissChoice);
-export const withdrawOneQuote = actingOnListing(withdrawQuote);
-export const fallThrough = actingOnListing(recordFallThrough);
-export const complete = actingOnListing(recordHandover);
-export const note = actingOnListing(addNote);
-export const putAside = actingOnListing(setAside);
-export const answer = actingOnListing(resolveRequest);
+export const relist = relisting(listings.relistListing);
+export const correct = relisting(listings.correctListing);
+export const edit = actingOnListing(listings.editListing);
+export const verify = actingOnListing(listings.verifyListing);
+export const publish = actingOnListing(listings.publishListing);
+export const withdraw = actingOnListing(listings.withdrawListing);
+export const accept = actingOnListing(quotes.acceptOffer);
+export const dismiss = actingOnListing(quotes.dismissChoice);
+export const withdrawOneQuote = actingOnListing(quotes.withdrawQuote);
+export const fallThrough = actingOnListing(quotes.recordFallThrough);
+export const complete = actingOnListing(quotes.recordHandover);
+export const note = actingOnListing(listings.addStaffNote);
+export const putAside = actingOnListing(listings.setAside);
+export const answer = actingOnListing(quotes.resolveRequest);

@@ -7,16 +7,7 @@ import {
   presentRemoval,
 } from '../presenters/accountPresenter.js';
 import { presentPage } from '../presenters/common.js';
-import { listAuditTrail } from '../services/accounts/auditTrail.js';
-import {
-  inviteMember,
-  issueResetLink,
-  limitQuotes,
-  listTeam,
-  previewRemoval,
-  removeMember,
-  resendInvitation,
-} from '../services/accounts/team.js';
+import * as accounts from '../services/accounts/index.js';
 
 const presentWithLink = (issued) => ({
   ...presentMember(issued.member),
@@ -25,10 +16,12 @@ const presentWithLink = (issued) => ({
 
 /** `placeOf` gives the new member's `{ dealershipId, role }` from the request. */
 const inviting = (placeOf) => async (context, input) =>
-  presentWithLink(await inviteMember(context, input.member, { ...input.body, ...placeOf(input) }));
+  presentWithLink(
+    await accounts.inviteMember(context, input.member, { ...input.body, ...placeOf(input) }),
+  );
 
 export const list = async (context, { member, query }) =>
-  presentPage(await listTeam(context, member, query.cursor), presentListedMember);
+  presentPage(await accounts.listTeam(context, member, query.cursor), presentListedMember);
 
 export const addManager = inviting(({ member }) => ({
   dealershipId: member.dealershipId,
@@ -40,21 +33,21 @@ export const addOwner = inviting(({ params }) => ({ dealershipId: params.id, rol
 export const addStaff = inviting(({ body }) => ({ role: body.isAdmin ? 'admin' : 'staff' }));
 
 export const limit = async (context, { member, params, body }) =>
-  presentMember(await limitQuotes(context, member, params.id, body));
+  presentMember(await accounts.limitQuotes(context, member, params.id, body));
 
 export const resend = async (context, { member, params }) =>
-  presentWithLink(await resendInvitation(context, member, params.id));
+  presentWithLink(await accounts.resendInvitation(context, member, params.id));
 
 export const resetLink = async (context, { member, params }) =>
-  presentWithLink(await issueResetLink(context, member, params.id));
+  presentWithLink(await accounts.issueResetLink(context, member, params.id));
 
 export const showRemoval = async (context, { member, params }) =>
-  presentRemoval(await previewRemoval(context, member, params.id));
+  presentRemoval(await accounts.previewRemoval(context, member, params.id));
 
 export async function remove(context, { member: actor, params, query }) {
-  const { member, effects } = await removeMember(context, actor, params.id, query.version);
+  const { member, effects } = await accounts.removeMember(context, actor, params.id, query.version);
   return { ...presentMember(member), removal: effects && presentRemoval(effects) };
 }
 
 export const listAudit = async (context, { query }) =>
-  presentPage(await listAuditTrail(context, query), presentAuditEntry);
+  presentPage(await accounts.listAuditTrail(context, query), presentAuditEntry);

@@ -5,10 +5,13 @@ import { wholeNumber } from '../config/settingTypes.js';
 import { limitRate } from '../middleware/limitRate.js';
 import { readLargeBody } from '../middleware/uploads.js';
 import { guard } from '../middleware/authenticate.js';
-import { receiveTextForLater } from '../services/sellers/inbox.js';
-import { expectPictureMessage, noteEmptyDownload } from '../services/sellers/lostPictures.js';
-import { recordOutcome } from '../services/sellers/outcomes.js';
-import { noteSentReport } from '../services/sms/sentReports.js';
+import {
+  expectPictureMessage,
+  noteEmptyDownload,
+  receiveTextForLater,
+  recordOutcome,
+} from '../services/sellers/index.js';
+import { noteSentReport } from '../services/sms/index.js';
 import { Refusal } from '../utils/errors.js';
 import { id, sender } from '../utils/schemas.js';
 import { isSameSecret, sign } from '../utils/signatures.js';

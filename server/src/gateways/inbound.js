@@ -4,7 +4,7 @@ import { z } from 'zod';
 import { readJson } from '../middleware/bodies.js';
 import { readPhotos } from '../middleware/uploads.js';
 import { guard } from '../middleware/authenticate.js';
-import { receiveText, requireReadableLength } from '../services/sellers/inbox.js';
+import { receiveText, requireReadableLength } from '../services/sellers/index.js';
 import { sender } from '../utils/schemas.js';
 import { isSameSecret } from '../utils/signatures.js';
 import { gatewayId, time } from './fields.js';

@@ -1,32 +1,38 @@
 // Every background job. Each is safe to run in several processes at once.
 import { HOUR, SECOND } from '@dealer-car-buying/rules/durations';
-import { answerResetRequests } from '../services/accounts/passwords.js';
-import { forgetExpired } from '../services/accounts/sessions.js';
+import { answerResetRequests, forgetExpired } from '../services/accounts/index.js';
 import { forgetOldActions } from '../services/actions.js';
-import { clearEndedFromNew } from '../services/listings/clearEndedFromNew.js';
-import { expireDueListings } from '../services/listings/expireListings.js';
-import { forgetOldRoutings } from '../services/listings/forgetOldRoutings.js';
-import { sendDueMail } from '../services/mail/outbox.js';
-import { forgetOldMobileCodes } from '../services/memberTexts/mobiles.js';
-import { sendMemberTexts } from '../services/memberTexts/outbox.js';
-import { forgetOldAnnouncements } from '../services/notifications/announce.js';
 import {
+  clearEndedFromNew,
+  expireDueListings,
+  forgetOldRoutings,
+} from '../services/listings/index.js';
+import { sendDueMail } from '../services/mail/index.js';
+import { forgetOldMobileCodes, sendMemberTexts } from '../services/memberTexts/index.js';
+import {
+  forgetOldAnnouncements,
   mailMissedNotifications,
   textMissedNotifications,
-} from '../services/notifications/fallback.js';
-import { eraseDormantSellers, finishErasures } from '../services/operations/eraseSeller.js';
-import { copyJournal } from '../services/operations/journal.js';
-import { forgetRequestCounts, shareRequestCounts } from '../services/operations/requestRates.js';
-import { remindOfClosing, remindOfDeals } from '../services/quotes/reminders.js';
-import { runCarTimers } from '../services/sellers/carTimers.js';
+} from '../services/notifications/index.js';
+import {
+  copyJournal,
+  eraseDormantSellers,
+  finishErasures,
+  forgetRequestCounts,
+  shareRequestCounts,
+} from '../services/operations/index.js';
+import { remindOfClosing, remindOfDeals } from '../services/quotes/index.js';
 import {
   forgetExpectedMessages,
+  readStoredPictureMessages,
+  readStoredTexts,
   reportLostPictureMessage,
-} from '../services/sellers/lostPictures.js';
-import { sendDueMenus, sendDueReminders } from '../services/sellers/menus.js';
-import { sendQueuedTexts } from '../services/sellers/outbox.js';
-import { readStoredPictureMessages, readStoredTexts } from '../services/sellers/readTexts.js';
-import { watchGateways } from '../services/sms/warnings.js';
+  runCarTimers,
+  sendDueMenus,
+  sendDueReminders,
+  sendQueuedTexts,
+} from '../services/sellers/index.js';
+import { watchGateways } from '../services/sms/index.js';
 
 export const JOBS = [
   { name: 'watch the gateway', everyMs: 5 * SECOND, runsWhileHeld: true, run: watchGateways },

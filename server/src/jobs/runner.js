@@ -1,6 +1,6 @@
 // Runs each job on its interval, and at once when a signal says that it has work.
 import { SECOND } from '@dealer-car-buying/rules/durations';
-import { isHeld } from '../services/operations/restoreHold.js';
+import { isHeld } from '../services/operations/index.js';
 import { createWakeLoop } from '../utils/wakeLoop.js';
 
 const RETRY_AFTER = 10 * SECOND;

@@ -1,6 +1,6 @@
 // Who is calling: a member, by their bearer token, or the operator's gateway, by its secret.
 import { can } from '@dealer-car-buying/rules/roles';
-import { memberForToken } from '../services/accounts/sessions.js';
+import { memberForToken } from '../services/accounts/index.js';
 import { Refusal } from '../utils/errors.js';
 
 const bearerTokenOf = (request) =>

@@ -1,7 +1,7 @@
 // What every request passes before it reaches its route.
 import cors from 'cors';
 import helmet from 'helmet';
-import { noteUntrustedProxy } from '../services/operations/serverState.js';
+import { noteUntrustedProxy } from '../services/operations/index.js';
 import { Refusal } from '../utils/errors.js';
 import { isOlderThan } from '../utils/versions.js';
 

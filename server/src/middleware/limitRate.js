@@ -1,6 +1,6 @@
 // Refuses requests past a minute's limit.
 import { MINUTE, SECOND } from '@dealer-car-buying/rules/durations';
-import { countRequest } from '../services/operations/requestRates.js';
+import { countRequest } from '../services/operations/index.js';
 import { addressOf } from '../utils/addresses.js';
 import { Refusal } from '../utils/errors.js';
 

@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { limitRate } from '../../middleware/limitRate.js';
 import { readLargeBody } from '../../middleware/uploads.js';
 import { guard } from '../../middleware/authenticate.js';
-import { receiveTextForLater } from '../../services/sellers/inbox.js';
+import { receiveTextForLater } from '../../services/sellers/index.js';
 import { isSameSecret } from '../../utils/signatures.js';
 
 // A carrier's retry may be a new transaction, which still has the message's time.

@@ -7,7 +7,7 @@ import { recordEvent } from '../recordEvent.js';
 import { expireIfDue } from './expireListings.js';
 import { lockListing } from './lockListing.js';
 
-export const addNote = (context, member, listingId, { note }) =>
+export const addStaffNote = (context, member, listingId, { note }) =>
   context.transact(async (tx) => {
     await lockListing(tx, listingId);
     await recordEvent(tx, member, 'note_added', { listingId, note });

@@ -1,3 +1,3 @@
-// What other features may use of mail.
+// The entry point of mail.
 export { codeMail, deletionMail, notificationMail } from './mailWording.js';
-export { queueMail, wantsNotifications } from './outbox.js';
+export { queueMail, sendDueMail, wantsNotifications } from './outbox.js';

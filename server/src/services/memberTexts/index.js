@@ -1,4 +1,12 @@
-// What other features may use of dealers' texts.
-export { queueAlert } from './outbox.js';
+// The entry point of memberTexts.
+export {
+  chooseTexts,
+  confirmMobile,
+  forgetOldMobileCodes,
+  removeMobile,
+  sendCode,
+  viewMobile,
+} from './mobiles.js';
+export { queueAlert, sendMemberTexts } from './outbox.js';
 export { takeDealersReply } from './replies.js';
 export { notificationText } from './textWording.js';

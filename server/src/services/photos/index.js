@@ -1,7 +1,15 @@
-// What other features may use of photos.
-export { appendPhoto, closeUpPhotos } from './listingPhotos.js';
+// The entry point of photos.
+export {
+  addPhoto,
+  appendPhoto,
+  closeUpPhotos,
+  orderPhotos,
+  readPhoto,
+  removePhoto,
+} from './listingPhotos.js';
 export {
   copyPhotoFiles,
+  fileKeysOf,
   readPhotoFile,
   removePhotoFiles,
   storePhotoFiles,
