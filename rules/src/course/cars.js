@@ -62,7 +62,8 @@ export function factsOfListing(listing) {
 export function factsOf(state, car) {
   const { name } = state.thread;
   const listing = listingOf(state, car);
-  return { ...car.facts, ...(name && { name }), ...(listing && factsOfListing(listing)) };
+  // Node 20 is many times slower to add to a spread copy, and Intake does this for every row.
+  return Object.assign({}, car.facts, name && { name }, listing && factsOfListing(listing));
 }
 
 /** `since` is when its wait began, and `course` what the questions have to remember about it. */

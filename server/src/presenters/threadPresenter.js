@@ -35,7 +35,7 @@ const presentChoice = (view, { id, choiceOfferNumber, choiceAt, choiceMessageId 
 function presentCar(view, car) {
   const facts = factsOf(view, car);
   const title = facts.make || facts.model || facts.registration ? carTitle(facts) : 'Car';
-  return { ...pick(car, ['id', 'stage', 'listingId']), facts, title };
+  return { id: car.id, stage: car.stage, listingId: car.listingId, facts, title };
 }
 
 const presentTask = (task) => ({
@@ -59,7 +59,8 @@ function presentSummary(view) {
   const leading = leadingCar(view);
   const facts = leading ? factsOf(view, leading) : {};
   return {
-    ...pick(thread, ['phone', 'question']),
+    phone: thread.phone,
+    question: thread.question,
     facts,
     sellerName: facts.name ?? thread.name,
     registration: chosen?.registration ?? facts.registration ?? null,
