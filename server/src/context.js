@@ -22,7 +22,7 @@ import { createLog } from './utils/log.js';
 // Few enough that an acceptance never waits long for the listing's lock.
 const QUOTES_A_BATCH = 40;
 // Few enough that serving a batch's requests holds up the next for only a few milliseconds.
-const SESSIONS_A_BATCH = 20;
+const REQUESTS_A_BATCH = 20;
 
 /**
  * What every service is handed. Inside `transact` it is called `tx`: its `db` is then the
@@ -66,7 +66,8 @@ export async function openContext(settings, overrides = {}) {
     unmailedCodes: new LRUCache({ max: 1000 }),
     caches: createCaches(),
     batchQuotes: createBatches(QUOTES_A_BATCH),
-    batchSessions: createBatches(SESSIONS_A_BATCH),
+    batchSessions: createBatches(REQUESTS_A_BATCH),
+    batchPhotos: createBatches(REQUESTS_A_BATCH),
     journalInTurn: pLimit(1),
     sending: createSending(),
     phonesBeingRead: new Map(),

@@ -2,6 +2,7 @@
 import { sql } from 'kysely';
 import { isAnyOf } from '../db/dialect.js';
 import { compileOnce } from '../tuning/compileOnce.js';
+import { idsOf } from '../utils/idsOf.js';
 import { noteDealershipChange } from './Badge.js';
 
 /** Routes each of the listings to each of the dealerships that does not have it yet. */
@@ -35,6 +36,18 @@ const selectLink = compileOnce(linkBetween);
 
 export const reaches = async (db, listingId, dealershipId) =>
   (await selectLink(db, { listingId, dealershipId })).length > 0;
+
+const selectReached = compileOnce((db, { listingId, dealershipIds }) =>
+  db
+    .selectFrom('dealerships as d')
+    .select('d.id')
+    .where(isAnyOf(db, 'd.id', dealershipIds))
+    .where(linkBetween(db, { listingId, dealershipId: sql.ref('d.id') }), 'is not', null),
+);
+
+/** Those of the dealerships to which the listing is known. */
+export const filterReached = async (db, listingId, dealershipIds) =>
+  idsOf(await selectReached(db, { listingId, dealershipIds }));
 
 const routedTo = (db, listingId) =>
   db.selectFrom('routings').select('dealershipId').where('listingId', '=', listingId);

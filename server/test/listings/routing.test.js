@@ -73,6 +73,25 @@ describeOnBothDatabases('routing', ({ start }) => {
     await market.staff.refused('forbidden', 'put', dealerPath(hidden[0], 'quote'), { amount: 900 });
   });
 
+  it('answers each dealership for itself when many ask for photos at once', async () => {
+    const market = await start();
+    const [routed, other] = [await market.addDealer(), await market.addDealer({ states: ['NSW'] })];
+    const [listing, hidden] = [await market.publish(), await market.publish({ state: 'QLD' })];
+    const photoPath = ({ photos }) => dealerPath(listing, `photos/${photos[0].id}/card`);
+    const cases = [
+      { as: routed, path: photoPath(listing), status: 200 },
+      { as: other, path: photoPath(listing), status: 404 },
+      { as: routed, path: photoPath(hidden), status: 404 },
+    ];
+    const calls = Array.from({ length: 25 }, () => cases).flat();
+    // The first round opens the connections, so that the second arrives together.
+    for (let round = 0; round < 2; round++) {
+      const replies = await Promise.all(calls.map(({ as, path }) => as.request('get', path)));
+      const statusesOf = (all) => all.map(({ status }) => status);
+      assert.deepEqual(statusesOf(replies), statusesOf(calls));
+    }
+  });
+
   it('is fixed at publish: a new profile affects later listings only', async () => {
     const market = await start();
     const dealer = await market.addDealer();

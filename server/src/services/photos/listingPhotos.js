@@ -5,12 +5,8 @@ import * as Photo from '../../models/Photo.js';
 import { Refusal, found } from '../../utils/errors.js';
 import { idsOf } from '../../utils/idsOf.js';
 import { recallCardPhoto } from '../../tuning/caches/photos.js';
-import {
-  lockListing,
-  lockListingFor,
-  requirePhotosSeen,
-  requireRouted,
-} from '../listings/index.js';
+import { findRoutedPhoto } from '../../tuning/findRoutedPhoto.js';
+import { lockListing, lockListingFor, requirePhotosSeen } from '../listings/index.js';
 import { recordEvent } from '../recordEvent.js';
 import { readPhotoFile, removePhotoFiles, storePhotoFiles } from './photoFiles.js';
 
@@ -80,11 +76,11 @@ export const orderPhotos = (context, _member, listingId, { photoIds, seenPhotoId
     tx.signal({ topic: 'listing', listingId });
   });
 
-export async function readPhoto(context, member, { id, photoId, size }) {
-  if (member.dealershipId) await requireRouted(context, member, id);
-  const { storageKey } = found(await Photo.find(context.db, id, photoId), 'Photo');
+export async function readPhoto(context, { dealershipId }, { id, photoId, size }) {
+  const photo = dealershipId
+    ? await findRoutedPhoto(context, dealershipId, id, photoId)
+    : await Photo.find(context.db, id, photoId);
+  const { storageKey } = found(photo, 'Photo');
   const read = () => readPhotoFile(context, storageKey, size);
-  return member.dealershipId && size === 'card'
-    ? recallCardPhoto(context, storageKey, read)
-    : read();
+  return dealershipId && size === 'card' ? recallCardPhoto(context, storageKey, read) : read();
 }
