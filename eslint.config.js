@@ -1,4 +1,5 @@
 // Lints every workspace, and holds each layer to the direction in which it may import.
+import { readdirSync } from 'node:fs';
 import js from '@eslint/js';
 import expo from 'eslint-config-expo/flat.js';
 import { defineConfig, globalIgnores } from 'eslint/config';
@@ -22,6 +23,10 @@ const FEATURES = [
   ...['mail', 'sms', 'accounts', 'memberTexts', 'notifications'],
   ...['listings', 'photos', 'quotes', 'sellers', 'dealerships', 'operations'],
 ];
+
+for (const name of readdirSync(new URL('server/src/services', import.meta.url))) {
+  if (!name.includes('.') && !FEATURES.includes(name)) throw new Error(`Add ${name} to FEATURES`);
+}
 
 const FEATURE_ZONES = FEATURES.flatMap((feature, level) =>
   FEATURES.filter((other) => other !== feature).map((other) => ({
@@ -123,22 +128,18 @@ const LINEAR_PATTERNS = {
 // every write that can change it advances a version.
 const TUNING_BOUNDARY = {
   files: ['server/src/**'],
-  ignores: [
-    'server/src/tuning/**',
-    'server/src/db/migrations/**',
-    'server/src/models/{Listing,ListingRead,Routing}.js',
-  ],
+  ignores: ['server/src/tuning/**', 'server/src/db/migrations/**'],
   rules: {
     'no-restricted-syntax': [
       'error',
       {
         selector:
-          'CallExpression[callee.property.name=/^(insertInto|updateTable|deleteFrom)$/] > Literal[value=/^(routings|listingReads)/]',
-        message: 'Write this table through its model, which keeps badges true.',
+          'Program > :not(:has([callee.name=/^note(Dealership|Market)Change$/])) CallExpression[callee.property.name=/^(insertInto|updateTable|deleteFrom)$/] > Literal[value=/^(routings|listingReads)/]',
+        message: 'A function that writes this table must advance a version in models/Badge.js.',
       },
       {
         selector:
-          'CallExpression[callee.property.name=updateTable] > Literal[value=/^listings( |$)/]',
+          'CallExpression[callee.property.name=updateTable]:not(VariableDeclarator[id.name=changing] *) > Literal[value=/^listings( |$)/]',
         message: 'Start from `changing` in models/Listing.js, which keeps cards true.',
       },
       {

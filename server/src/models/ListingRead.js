@@ -59,13 +59,14 @@ export async function undoPass(db, viewer, passId) {
   return Number(numDeletedRows + numUpdatedRows);
 }
 
-/** Removes up to `limit`, and resolves to how many. Only for a listing that is in no badge. */
+/** Removes up to `limit`, and resolves to how many. */
 export async function removeSomeOfListing(db, listingId, limit) {
   const readers = db
     .selectFrom('listingReads')
     .select('memberId')
     .where('listingId', '=', listingId);
   const { numDeletedRows } = await db
+    // eslint-disable-next-line no-restricted-syntax -- Only for a long-closed listing, which is in no badge.
     .deleteFrom('listingReads')
     .where('listingId', '=', listingId)
     .where('memberId', 'in', readers.limit(limit))

@@ -3,10 +3,10 @@ import { sql } from 'kysely';
 import { isAnyOf } from '../db/dialect.js';
 import { compileOnce } from '../tuning/compileOnce.js';
 import { idsOf } from '../utils/idsOf.js';
-import { noteDealershipChange } from './Badge.js';
+import { noteDealershipChange, noteMarketChange } from './Badge.js';
 
 /** Routes each of the listings to each of the dealerships that does not have it yet. */
-export async function insert(db, listingIds, dealershipIds) {
+async function insert(db, listingIds, dealershipIds) {
   if (!listingIds.length || !dealershipIds.length) return;
   const pairs = db
     .selectFrom(['listings as l', 'dealerships as d'])
@@ -14,11 +14,23 @@ export async function insert(db, listingIds, dealershipIds) {
     .where(isAnyOf(db, 'l.id', listingIds))
     .where(isAnyOf(db, 'd.id', dealershipIds));
   await db
+    // eslint-disable-next-line no-restricted-syntax -- Both callers advance a version.
     .insertInto('routings')
     .columns(['listingId', 'dealershipId', 'publishedAt', 'closesAt'])
     .expression(pairs)
     .onConflict((conflict) => conflict.doNothing())
     .execute();
+}
+
+/** Routes a listing that opens at this `version` of the market. */
+export async function insertForListing(db, { listingId, version }, dealershipIds) {
+  await noteMarketChange(db, { version, listingId, change: 1 });
+  await insert(db, [listingId], dealershipIds);
+}
+
+export async function insertForDealership(db, dealershipId, listingIds) {
+  await insert(db, listingIds, [dealershipId]);
+  await noteDealershipChange(db, { dealershipId });
 }
 
 /** A query with a row if the listing is known to the dealership. A quote outlasts its routing. */
@@ -56,6 +68,7 @@ export const listDealershipIds = async (db, listingId) =>
   (await routedTo(db, listingId).execute()).map(({ dealershipId }) => dealershipId);
 
 const stopWaitingOn = (db, listingId) =>
+  // eslint-disable-next-line no-restricted-syntax -- A quote advances a version below, and an ending has done so.
   db.updateTable('routings').set({ waiting: 0 }).where('listingId', '=', listingId);
 
 const stopOneWaiting = compileOnce((db, { listingId, dealershipId }) =>
@@ -68,7 +81,7 @@ export async function stopWaiting(db, routing) {
   await noteDealershipChange(db, routing);
 }
 
-/** Does that for up to `limit` of the dealerships that still have it, and resolves to how many. */
+/** Does that for up to `limit` of the dealerships that still have an ended listing, and resolves to how many. */
 export async function stopWaitingOfSome(db, listingId, limit) {
   const some = routedTo(db, listingId).where('waiting', '=', 1).limit(limit);
   const { numUpdatedRows } = await stopWaitingOn(db, listingId)
@@ -78,4 +91,5 @@ export async function stopWaitingOfSome(db, listingId, limit) {
 }
 
 export const removeOfListing = (db, listingId) =>
+  // eslint-disable-next-line no-restricted-syntax -- Only for a long-closed listing, which is in no badge.
   db.deleteFrom('routings').where('listingId', '=', listingId).execute();

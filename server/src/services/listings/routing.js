@@ -13,9 +13,6 @@ import { idsOf } from '../../utils/idsOf.js';
 // same moment still find each other, and none is routed a listing that has just ended.
 const lockRouting = (tx) => Announcement.takeSequence(tx.db);
 
-const noteMarketChange = async (tx, { id: listingId }, change) =>
-  Badge.noteMarketChange(tx.db, { version: await lockRouting(tx), listingId, change });
-
 export async function matchingDealershipIds({ db }, listing) {
   const candidates = await Dealership.listCandidates(db, listing);
   return idsOf(candidates.filter((dealership) => isMatch(listing, dealership)));
@@ -24,9 +21,9 @@ export async function matchingDealershipIds({ db }, listing) {
 /** Routes a listing at publish, and gives the ids of the dealerships that it reached. */
 export async function routeListing(tx, listing) {
   await ListingWords.save(tx.db, listing.id);
-  await noteMarketChange(tx, listing, 1);
+  const version = await lockRouting(tx);
   const dealershipIds = await matchingDealershipIds(tx, listing);
-  await Routing.insert(tx.db, [listing.id], dealershipIds);
+  await Routing.insertForListing(tx.db, { listingId: listing.id, version }, dealershipIds);
   return dealershipIds;
 }
 
@@ -36,14 +33,14 @@ export async function routeOpenListings(tx, ...dealerships) {
   const listings = await Listing.listTakingQuotes(tx.db, tx.clock.now());
   for (const dealership of dealerships) {
     const matches = listings.filter((listing) => isMatch(listing, dealership));
-    await Routing.insert(tx.db, idsOf(matches), [dealership.id]);
-    await Badge.noteDealershipChange(tx.db, { dealershipId: dealership.id });
+    await Routing.insertForDealership(tx.db, dealership.id, idsOf(matches));
   }
 }
 
 /** Takes a listing that has ended out of every dealership's New tab. */
 export async function endRouting(tx, listing) {
-  await noteMarketChange(tx, listing, -1);
+  const version = await lockRouting(tx);
+  await Badge.noteMarketChange(tx.db, { version, listingId: listing.id, change: -1 });
   await Listing.update(tx.db, listing.id, { leavingNew: 1 });
   tx.signal({ topic: 'listing', listingId: listing.id, hasEnded: true, status: listing.status });
 }
