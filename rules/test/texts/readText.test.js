@@ -7,7 +7,7 @@ import { STATE_CODES } from '../../src/states.js';
 import { LONGEST_TEXT, readText } from '../../src/texts/readText.js';
 import { LOCALITIES } from '../localities.js';
 import { forAll } from '../property.js';
-import { loadTexts, MENU, QUESTIONS, settingAt } from './labelledTexts.js';
+import { COROLLA, loadTexts, MENU, QUESTIONS, settingAt } from './labelledTexts.js';
 
 const OUR_MENU = `Dealer Car Buying: offers for your 2017 Toyota Corolla (BZK418)
 2) $19,250 Westgate Auto Group
@@ -23,7 +23,21 @@ const anyText = fc.oneof(
   fc.array(sampleWord, { maxLength: 12 }).map((words) => words.join(' ')),
   fc.tuple(sampleWord, fc.nat(200)).map(([word, times]) => `${word} `.repeat(times)),
 );
-const anySetting = fc.constantFrom(...QUESTIONS).map(settingAt);
+
+/** Any question, with any of the earlier answers, and perhaps another car that has offers. */
+const anySetting = fc
+  .constantFrom(...QUESTIONS)
+  .map(settingAt)
+  .chain((setting) =>
+    fc
+      .tuple(fc.subarray(Object.entries(setting.facts)), fc.subarray(MENU))
+      .map(([facts, offers]) => ({
+        ...setting,
+        facts: Object.fromEntries(facts),
+        cars: offers.length ? [{ id: 'corolla', ...COROLLA }, ...setting.cars] : setting.cars,
+        offers,
+      })),
+  );
 
 describe('our own words', () => {
   for (const text of [
@@ -110,9 +124,9 @@ describe('any text', () => {
   });
 
   it('yields only standing offers and facts that a listing can hold', () => {
-    forAll(anyText, anySetting, fc.subarray(MENU), (text, setting, offers) => {
-      const { facts, choice, unavailableOffer } = readText(text, { ...setting, offers });
-      const standing = offers.map(({ offerNumber }) => offerNumber);
+    forAll(anyText, anySetting, (text, setting) => {
+      const { facts, choice, unavailableOffer } = readText(text, setting);
+      const standing = setting.offers.map(({ offerNumber }) => offerNumber);
       assert.ok(!choice || standing.includes(choice.offerNumber));
       assert.ok(!standing.includes(unavailableOffer));
       assert.match(facts.registration ?? 'NONE', /^[A-Z\d]{2,9}$/);
