@@ -3,6 +3,8 @@
 // a kind is gathered when it has to be mailed or texted; a kind without one goes at once.
 // `isOutcome` marks what became of a dealership's own quote or deal, which its members can have texted.
 // `isNewCar` marks the kind that carries its card, obeys a member's filter, and is news only until read.
+// `isWin` marks the kind that is texted even in quiet hours, and is the last to be folded into a summary.
+// One that `needsWaitingChoice` is news only until staff have recorded or dismissed the seller's choice.
 import {
   carTitle,
   formatCount,
@@ -109,6 +111,7 @@ export const NOTIFICATION_KINDS = {
     })),
   },
   choice_waiting: {
+    needsWaitingChoice: true,
     word: wording((car) => ({
       title: 'A seller has chosen',
       body: `Record the acceptance for the ${car}.`,

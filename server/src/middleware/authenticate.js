@@ -7,10 +7,10 @@ const bearerTokenOf = (request) =>
   /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
 
 /** Finds the member, and checks that their role allows the route. */
-export function authenticate(context, { access, line = 'calls' }) {
+export function authenticate(context, { access, queue = 'calls' }) {
   const capabilities = [access].flat();
   return async (request, _response, next) => {
-    const member = await memberForToken(context, bearerTokenOf(request), line);
+    const member = await memberForToken(context, bearerTokenOf(request), queue);
     if (!capabilities.some((capability) => can(member.role, capability))) {
       throw new Refusal('forbidden');
     }

@@ -16,7 +16,7 @@ import { sendJson } from '../tuning/sendJson.js';
  *   returns the reply or sends its own.
  * @property {Function[]} [guards] Each makes middleware from the context.
  * @property {string} [limit] A kind of rate limit, counted after the guards.
- * @property {string} [line] Names a queue of its own, so that a flood of it holds up no other call.
+ * @property {string} [queue] Names a queue of its own, so that a flood of it holds up no other call.
  * @property {Function} [readBody] Middleware in place of the JSON reader.
  * @property {boolean} [recordsItsAction] The handler is given the action, and records it itself.
  * @property {boolean} [takesPhotos] Like `takesCsv`, tells /openapi.json what the body is.

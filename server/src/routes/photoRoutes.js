@@ -16,7 +16,7 @@ export const photoRoutes = routesWith({ access: 'runIntake', params: idParams },
     summary: 'A photo, as a JPEG',
     access: ['quote', 'runIntake'],
     // Every phone that a new car reaches asks for its photo in the same moment.
-    line: 'photos',
+    queue: 'photos',
     params: photoParams.extend({ size: photoSize }),
     handler: photos.download,
   },

@@ -1,7 +1,6 @@
 // Shows notifications in the tray, or else in a toast, and acknowledges those that could be seen.
-import { MAX_SEEN_EVENTS } from '@dealer-car-buying/rules/notifications';
+import { isNewCar, isWin, MAX_SEEN_EVENTS } from '@dealer-car-buying/rules/notifications';
 import { showToast } from '../toast';
-import { condense } from './condense';
 import { isInFront, watchBackground, watchForeground } from './foreground';
 import { findWhatTrayShows, showInTray, TRAY } from './notifier';
 
@@ -9,6 +8,24 @@ const GATHER_MS = 250;
 // A new car reaches thousands of screens at once, and the server waits 30 s for their receipts.
 const RECEIPT_SPREAD_MS = 10_000;
 const MOST_IN_TRAY_AT_ONCE = 3;
+
+function summarise(notifications) {
+  const count = notifications.length;
+  const onlyNewCars = notifications.every(isNewCar);
+  return {
+    id: notifications.at(-1).id,
+    kind: onlyNewCars ? 'new_listing' : 'summary',
+    title: onlyNewCars ? `${count} new cars` : `${count} updates`,
+    body: `${notifications.at(-1).title}, and ${count - 1} more`,
+  };
+}
+
+/** At most `limit` notifications. Wins are the last to be folded away, and come last, so on top. */
+function condense(notifications, limit) {
+  if (notifications.length <= limit) return notifications;
+  const wins = notifications.filter(isWin).slice(0, limit - 1);
+  return [summarise(notifications.filter((each) => !wins.includes(each))), ...wins];
+}
 
 /** Resolves to those that were shown. A relayed one is shown by the tab that holds the stream. */
 async function tryTray(notifications) {

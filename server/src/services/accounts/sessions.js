@@ -15,11 +15,11 @@ const NOTE_USE_EVERY = HOUR;
 
 /**
  * Read from the database on every request, so that losing access takes effect at once. Requests that
- * arrive together in one `line` share a query, and lines take turns.
+ * arrive together in one `queue` share a query, and queues take turns.
  */
-export async function memberForToken({ db, clock, log, batchSessions }, token, line) {
+export async function memberForToken({ db, clock, log, batchSessions }, token, queue) {
   const findAll = (tokenHashes) => Session.findMembers(db, tokenHashes);
-  const member = token && (await batchSessions(line, hashSecret(token), findAll));
+  const member = token && (await batchSessions(queue, hashSecret(token), findAll));
   if (!member) throw new Refusal('signed_out');
   const idleFor = clock.now() - member.usedAt;
   if (idleFor >= IDLE_LIFE[member.dealershipId ? 'dealer' : 'staff']) {

@@ -39,7 +39,7 @@ async function keepStillNews({ db, clock }, member, notifications) {
   return notifications.filter(({ kind, listingId, choiceAt, createdAt }) => {
     if (createdAt + STALE_AFTER <= viewer.now) return false;
     if (isNewCar({ kind })) return unreadIds.has(listingId);
-    return kind !== 'choice_waiting' || choiceAt !== null;
+    return !NOTIFICATION_KINDS[kind].needsWaitingChoice || choiceAt !== null;
   });
 }
 
