@@ -20,6 +20,7 @@ const JOINERS_PER_TURN = 50;
 
 export function createStreamHub(context) {
   const streams = new Set();
+  const countsByMember = new Map();
   const joiners = [];
   const signals = [];
   const doubted = new Set();
@@ -105,16 +106,19 @@ export function createStreamHub(context) {
         throw new Refusal('forbidden', 'This push token now belongs to another account');
       }
       if (isClosed) throw new Refusal('unavailable');
-      const own = [...streams].filter(({ member }) => member.id === stream.member.id);
-      if (own.length >= MAX_STREAMS_PER_MEMBER) {
+      const { id } = stream.member;
+      const count = countsByMember.get(id) ?? 0;
+      if (count >= MAX_STREAMS_PER_MEMBER) {
         const message = `An account can have at most ${MAX_STREAMS_PER_MEMBER} event streams open`;
         throw new Refusal('too_many_requests', message);
       }
       streams.add(stream);
+      countsByMember.set(id, count + 1);
       joiners.push(stream);
       wake();
       await stream.channel.ended;
       streams.delete(stream);
+      countsByMember.set(id, countsByMember.get(id) - 1);
     },
 
     /** Ends every stream and refuses new ones. */
